@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {ROLES} from '../entities/shop';
+import {hasFieldChanges} from '../operations/fieldChanges';
+import {emailSchema, nameSchema, noteSchema} from '../validation/fields';
+import {reportAs} from '../validation/validationCodes';
+
+const rolesSchema = z.array(z.enum(ROLES)).min(1, reportAs('required')).max(ROLES.length);
+
+/** The body of `POST /staff`, which returns the `Staff` row. */
+export const newStaffSchema = z.object({name: nameSchema, email: emailSchema, roles: rolesSchema});
+export type NewStaff = z.output<typeof newStaffSchema>;
+
+/** The body of `PATCH /staff/:staffId`, which returns the `Staff` row. */
+export const staffChangesSchema = z
+  .object({name: nameSchema, roles: rolesSchema, active: z.boolean()})
+  .partial()
+  .refine(hasFieldChanges);
+export type StaffChanges = z.output<typeof staffChangesSchema>;
+
+/** The methods for which a shop has a merchant account and receives statements. */
+export const PAYMENT_PROVIDERS = ['walletA', 'walletB', 'card'] as const;
+export type PaymentProvider = (typeof PAYMENT_PROVIDERS)[number];
+
+export const GATEWAYS = [...PAYMENT_PROVIDERS, 'sms'] as const;
+export type Gateway = (typeof GATEWAYS)[number];
+
+/** The body of `PUT /credentials/:gateway`. No route returns these values. */
+export const gatewayCredentialsSchema = z.object({
+  /** The merchant id of a payment provider, or the sender id of the SMS gateway. */
+  accountId: nameSchema,
+  apiKey: noteSchema,
+  apiSecret: noteSchema.nullable(),
+});
+export type GatewayCredentials = z.output<typeof gatewayCredentialsSchema>;
+
+/** `GET /credentials` returns `{credentials: CredentialStatus[]}` for the configured gateways. */
+export interface CredentialStatus {
+  gateway: Gateway;
+  updatedAt: string;
+}

@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import {LANGUAGES, type Branch, type Business, type Staff} from '../entities/shop';
+import {businessFieldsSchema} from '../operations/shop/businessOperations';
+import {
+  addressSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  oneTimeCodeSchema,
+  slugSchema,
+} from '../validation/fields';
+
+/** Every request for a business names its tenant key in these two headers. */
+export const BUSINESS_ID_HEADER = 'x-business-id';
+export const BUSINESS_SLUG_HEADER = 'x-business-slug';
+
+/** The body of `POST /auth/otp/request`. */
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  language: z.enum(LANGUAGES).default('en'),
+});
+export type CodeRequest = z.output<typeof codeRequestSchema>;
+
+/** The body of `POST /auth/otp/verify`. */
+export const codeVerificationSchema = z.object({email: emailSchema, code: oneTimeCodeSchema});
+export type CodeVerification = z.output<typeof codeVerificationSchema>;
+
+export interface Membership {
+  business: Business;
+  staff: Staff;
+  branches: Branch[];
+}
+
+/** The response of `POST /auth/otp/verify`. */
+export interface SignInResult {
+  /** Good only for `POST /businesses` and `POST /devices`, until the latter binds it. */
+  token: string;
+  /** The businesses in which the email belongs to an active staff member. */
+  memberships: Membership[];
+}
+
+/** The body of `POST /businesses`, which returns the owner's `Membership`. */
+export const newBusinessSchema = businessFieldsSchema.extend({
+  slug: slugSchema,
+  ownerName: nameSchema,
+  branchName: nameSchema,
+  branchAddress: addressSchema,
+});
+export type NewBusiness = z.output<typeof newBusinessSchema>;
+
+/**
+ * The body of `POST /devices`, which binds the token to the business in the headers and to
+ * `deviceId`. Each local database has its own `deviceId`, and a known one keeps its number.
+ */
+export const deviceRegistrationSchema = z.object({deviceId: idSchema, branchId: idSchema});
+export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
+
+/** The response of `POST /devices`; `GET /devices` returns `{devices: RegisteredDevice[]}`. */
+export interface RegisteredDevice {
+  id: string;
+  deviceNumber: number;
+  branchId: string;
+  /** The server's time of the last pull, which a device makes only with an empty outbox. */
+  lastSyncedAt: string | null;
+}

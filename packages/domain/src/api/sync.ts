@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {TABLE_NAMES, type Row, type TableName} from '../entities/tables';
+import type {ConflictReason, RejectionReason} from '../operations/outcome';
+import {idSchema, timestampSchema} from '../validation/fields';
+import {LIMITS} from '../validation/limits';
+
+const MAX_CHANGED_KEY_COUNT = 2_000;
+
+export const outboxOpSchema = z.object({
+  id: idSchema,
+  operationType: z.string().max(LIMITS.nameLength),
+  payloadVersion: z.int().positive(),
+  payload: z.unknown(),
+  authorId: idSchema,
+  createdAt: timestampSchema,
+  /** The rows that the device changed. The next pull corrects them, whatever the result. */
+  changedKeys: z
+    .array(z.object({tableName: z.enum(TABLE_NAMES), rowId: idSchema}))
+    .max(MAX_CHANGED_KEY_COUNT),
+});
+export type OutboxOp = z.output<typeof outboxOpSchema>;
+
+/**
+ * The body of `POST /sync/outbox`. It checks only ids, because each operation is validated on its
+ * own and an invalid one must not block the others.
+ */
+export const pushRequestSchema = z.object({
+  operations: z.array(z.looseObject({id: idSchema})).max(LIMITS.pushOperationCount),
+});
+
+export type OperationResult = {operationId: string} & (
+  | {
+      status: 'applied';
+      /** The final number that the operation gave to a sale or credit note. */
+      documentNo: string | null;
+    }
+  | {status: 'conflict'; reason: ConflictReason; detail: string | null}
+  | {status: 'rejected'; reason: RejectionReason; detail: string | null}
+);
+
+/** The response of `POST /sync/outbox`: one result per operation, in request order. */
+export interface PushResponse {
+  results: OperationResult[];
+}
+
+export interface TableChanges<Name extends TableName = TableName> {
+  tableName: Name;
+  rows: Row<Name>[];
+  /** Tombstones: rows that a device wrote and the server does not have. */
+  deletedIds: string[];
+}
+
+/** The response of `GET /sync/changes?cursor=`. */
+export interface ChangesPage {
+  changes: TableChanges[];
+  /** The business version up to which the device is complete after applying this page. */
+  cursor: number;
+  /** The current business version. Another page follows while `cursor` is below it. */
+  latestVersion: number;
+  serverTime: string;
+}

@@ -1,0 +1,134 @@
+export const PRODUCT_CATEGORIES = [
+  'phone',
+  'laptop',
+  'tablet',
+  'audio',
+  'wearable',
+  'charger',
+  'accessory',
+  'other',
+] as const;
+export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
+
+export const SELL_UNITS = ['piece', 'pack'] as const;
+export type SellUnit = (typeof SELL_UNITS)[number];
+
+export const UNIT_STATUSES = ['in_stock', 'sold', 'rma', 'returned', 'written_off'] as const;
+export type UnitStatus = (typeof UNIT_STATUSES)[number];
+
+export const UNIT_SOURCES = ['purchase', 'trade_in'] as const;
+export type UnitSource = (typeof UNIT_SOURCES)[number];
+
+export const UNIT_EVENT_TYPES = [
+  'received',
+  'traded_in',
+  'sold',
+  'sale_voided',
+  'returned',
+  'claim_opened',
+  'claim_closed',
+  'replaced',
+  'issued_as_replacement',
+  'written_off',
+  'restocked',
+] as const;
+export type UnitEventType = (typeof UNIT_EVENT_TYPES)[number];
+
+export const MOVEMENT_TYPES = ['received', 'sold', 'sale_voided', 'returned', 'adjusted'] as const;
+export type MovementType = (typeof MOVEMENT_TYPES)[number];
+
+export interface Product {
+  id: string;
+  catalogItemId: string | null;
+  /** One of the two names may be empty; `getProductName` falls back to the other. */
+  nameBn: string;
+  nameEn: string;
+  category: ProductCategory;
+  brand: string | null;
+  model: string | null;
+  /** Display text such as `8/256 GB`. Each variant is a product of its own. */
+  variant: string | null;
+  barcode: string | null;
+  serialized: boolean;
+  sellUnit: SellUnit;
+  /** Pieces per pack; 1 when the product has no packs. */
+  packSize: number;
+  /** VAT-inclusive price of one `sellUnit`. */
+  priceMinor: number;
+  /** Price of the unit that is not `sellUnit`; null derives it from `priceMinor`. */
+  alternateUnitPriceMinor: number | null;
+  /** Cost of one `sellUnit`. */
+  costMinor: number;
+  vatRatePct: number;
+  warrantyMonths: number;
+  warrantyTermsText: string;
+  specs: Record<string, string>;
+  /** Catalog pictures, as paths on the API server. */
+  photoUrls: string[];
+  /** Photos that the shop took. */
+  photoIds: string[];
+  isArchived: boolean;
+}
+
+export interface StockUnit {
+  /** Derived from the business id and `serial`; see `deriveStockUnitId`. */
+  id: string;
+  productId: string;
+  branchId: string;
+  serial: string;
+  /** IMEI 2. It shares one uniqueness scope with `serial`. */
+  secondarySerial: string | null;
+  status: UnitStatus;
+  source: UnitSource;
+  supplier: string | null;
+  costMinor: number;
+  /** Replaces the product's price for a used unit. */
+  resalePriceMinor: number | null;
+  /** Replaces the product's warranty for a used unit. */
+  resaleWarrantyMonths: number | null;
+  receivedAt: string;
+  /** The sale through which a customer holds the unit. Only that sale may release it. */
+  currentSaleId: string | null;
+  currentSaleLineId: string | null;
+  warrantyUntil: string | null;
+}
+
+/** One entry of a unit's append-only timeline. */
+export interface UnitEvent {
+  id: string;
+  stockUnitId: string;
+  /** Position in the timeline, from 0. Device clocks differ, so `createdAt` cannot order it. */
+  eventIndex: number;
+  eventType: UnitEventType;
+  /** The id of the sale, credit note, claim or trade-in that caused the event. */
+  referenceId: string | null;
+  note: string | null;
+  staffId: string;
+  createdAt: string;
+}
+
+/** The sum of the movements of one product in one branch. */
+export interface BulkStock {
+  /** Derived from `productId` and `branchId`; see `deriveBulkStockId`. */
+  id: string;
+  productId: string;
+  branchId: string;
+  /** In pieces. Negative when devices sold the same pieces offline. */
+  qty: number;
+}
+
+export interface StockMovement {
+  id: string;
+  productId: string;
+  branchId: string;
+  movementType: MovementType;
+  pieceDelta: number;
+  /** The id of the sale or credit note that caused the movement. */
+  referenceId: string | null;
+  /** The supplier of a `received` movement or the reason of an `adjusted` one. */
+  note: string | null;
+  /** Cost of all the pieces of a `received` movement. */
+  totalCostMinor: number | null;
+  staffId: string;
+  createdAt: string;
+}

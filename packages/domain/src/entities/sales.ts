@@ -1,0 +1,150 @@
+import type {ConflictReason} from '../operations/outcome';
+import type {SellUnit} from './inventory';
+
+/** The methods through which money changes hands. `walletA` is bKash and `walletB` is Nagad. */
+export const TENDER_METHODS = ['cash', 'walletA', 'walletB', 'card'] as const;
+export type TenderMethod = (typeof TENDER_METHODS)[number];
+
+export const PAYMENT_METHODS = [...TENDER_METHODS, 'emi'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export type WalletMethod = 'walletA' | 'walletB';
+
+export function isWalletMethod(method: PaymentMethod): method is WalletMethod {
+  return method === 'walletA' || method === 'walletB';
+}
+
+export const SYNC_STATES = ['local', 'synced', 'conflict'] as const;
+export type SyncState = (typeof SYNC_STATES)[number];
+
+/** The seller's details when a document was issued. Later edits never change a reprint. */
+export interface SellerSnapshot {
+  businessName: string;
+  bin: string;
+  tin: string;
+  branchName: string;
+  branchCode: string;
+  branchAddress: string;
+  staffName: string;
+}
+
+export interface Sale {
+  /** Equal to the id of the cart, so that a cart cannot be sold twice. */
+  id: string;
+  branchId: string;
+  staffId: string;
+  fiscalYear: string;
+  /** Null until the server assigns it, and while the sale is in conflict. */
+  seq: number | null;
+  receiptNo: string | null;
+  provisionalNo: string;
+  seller: SellerSnapshot;
+  customerId: string | null;
+  customerName: string | null;
+  customerPhone: string | null;
+  customerAddress: string | null;
+  customerBin: string | null;
+  /** The total before the discount. */
+  subtotalMinor: number;
+  discountMinor: number;
+  vatMinor: number;
+  totalMinor: number;
+  /** The cash handed over, of which the cash payments record only the amount due. */
+  cashTenderedMinor: number | null;
+  createdAt: string;
+  /** The Dhaka date of `createdAt`. */
+  saleDate: string;
+  syncState: SyncState;
+  /** Set while `syncState` is `conflict`. */
+  conflictReason: ConflictReason | null;
+  voided: boolean;
+  voidReason: string | null;
+}
+
+export interface SaleLine {
+  id: string;
+  saleId: string;
+  lineIndex: number;
+  productId: string;
+  nameBn: string;
+  nameEn: string;
+  brand: string | null;
+  variant: string | null;
+  stockUnitId: string | null;
+  serial: string | null;
+  secondarySerial: string | null;
+  /** Whether the unit came from a trade-in. */
+  isUsed: boolean;
+  sellUnit: SellUnit;
+  /** Pieces in one `sellUnit`. */
+  piecesPerUnit: number;
+  qty: number;
+  returnedQty: number;
+  listPriceMinor: number;
+  unitPriceMinor: number;
+  /** The line's share of the sale's discount. */
+  discountMinor: number;
+  /** After the discount, including VAT. */
+  totalMinor: number;
+  vatRatePct: number;
+  vatMinor: number;
+  warrantyUntil: string | null;
+  warrantyTermsText: string;
+  /** Whether `stockUnitId` was unavailable, so that the line holds no unit. */
+  hasConflict: boolean;
+}
+
+/** A payment of a sale (`saleId`) or of an instalment (`instalmentId`), never both. */
+export interface Payment {
+  id: string;
+  saleId: string | null;
+  instalmentId: string | null;
+  /** Position among the payments of the same sale or instalment, from 0. */
+  paymentIndex: number;
+  branchId: string;
+  method: PaymentMethod;
+  amountMinor: number;
+  /** A wallet's transaction ID or a card's optional reference. */
+  trxId: string | null;
+  createdAt: string;
+  /** The Dhaka date of `createdAt`. */
+  paymentDate: string;
+  reconciled: boolean;
+  /** Whether an earlier payment already holds `trxId`. */
+  hasConflict: boolean;
+  /** Whether the sale was voided. A voided payment counts in no total and frees `trxId`. */
+  voided: boolean;
+}
+
+export interface CreditNote {
+  id: string;
+  saleId: string;
+  /** The branch that took the goods back and paid the refund. */
+  branchId: string;
+  staffId: string;
+  fiscalYear: string;
+  seq: number | null;
+  creditNoteNo: string | null;
+  provisionalNo: string;
+  seller: SellerSnapshot;
+  reason: string;
+  /** The value of the returned lines, including VAT. */
+  totalMinor: number;
+  vatMinor: number;
+  /** The amount paid back: `totalMinor` or, on an EMI sale, the amount collected. */
+  refundMinor: number;
+  refundMethod: TenderMethod;
+  createdAt: string;
+  /** The Dhaka date of `createdAt`. */
+  issueDate: string;
+}
+
+export interface CreditNoteLine {
+  id: string;
+  creditNoteId: string;
+  saleLineId: string;
+  qty: number;
+  isFaulty: boolean;
+  totalMinor: number;
+  vatMinor: number;
+}

@@ -1,0 +1,50 @@
+export const LANGUAGES = ['bn', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const ROLES = ['owner', 'cashier', 'stock_clerk', 'service_desk', 'buyer'] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface Business {
+  id: string;
+  name: string;
+  /** Reusable after deletion, so the tenant key is the pair of `slug` and `id`. */
+  slug: string;
+  /** Business Identification Number: 13 digits, stored without its dash. */
+  bin: string;
+  /** Taxpayer Identification Number: 12 digits. */
+  tin: string;
+  language: Language;
+  createdAt: string;
+}
+
+export interface Branch {
+  id: string;
+  name: string;
+  /** The three-character prefix of the branch's document numbers. */
+  code: string;
+  address: string;
+  walletQrPayload: string | null;
+  /** Shown for `walletB` instead of `walletQrPayload` when it is set. */
+  walletBQrPayload: string | null;
+}
+
+export interface Staff {
+  id: string;
+  name: string;
+  email: string;
+  roles: Role[];
+  active: boolean;
+}
+
+export interface Customer {
+  id: string;
+  name: string;
+  phone: string | null;
+  address: string | null;
+  bin: string | null;
+}
+
+/** Returns whether `roles` grants `requiredRole`. The owner holds every role. */
+export function hasRole(roles: readonly Role[], requiredRole: Role): boolean {
+  return roles.includes('owner') || roles.includes(requiredRole);
+}

@@ -1,0 +1,66 @@
+import type {EmiPlan, EmiTenure, Instalment} from './emi';
+import type {FlaggedOperation} from './flaggedOperation';
+import type {BulkStock, Product, StockMovement, StockUnit, UnitEvent} from './inventory';
+import type {CreditNote, CreditNoteLine, Payment, Sale, SaleLine} from './sales';
+import type {RmaClaim, TradeIn} from './service';
+import type {Branch, Business, Customer, Staff} from './shop';
+
+/**
+ * The row type of each synced table. Amounts (`...Minor`) are integer poisha, timestamps
+ * (`...At`) are ISO 8601 strings in UTC, and dates are `yyyy-MM-dd` strings in Dhaka time.
+ */
+export interface RowByTableName {
+  businesses: Business;
+  branches: Branch;
+  staff: Staff;
+  customers: Customer;
+  products: Product;
+  stockUnits: StockUnit;
+  unitEvents: UnitEvent;
+  bulkStocks: BulkStock;
+  stockMovements: StockMovement;
+  sales: Sale;
+  saleLines: SaleLine;
+  emiTenures: EmiTenure;
+  emiPlans: EmiPlan;
+  instalments: Instalment;
+  payments: Payment;
+  creditNotes: CreditNote;
+  creditNoteLines: CreditNoteLine;
+  rmaClaims: RmaClaim;
+  tradeIns: TradeIn;
+  flaggedOperations: FlaggedOperation;
+}
+
+/** Each table precedes the tables that reference it. */
+export const TABLE_NAMES = [
+  'businesses',
+  'branches',
+  'staff',
+  'customers',
+  'products',
+  'stockUnits',
+  'unitEvents',
+  'bulkStocks',
+  'stockMovements',
+  'sales',
+  'saleLines',
+  'emiTenures',
+  'emiPlans',
+  'instalments',
+  'payments',
+  'creditNotes',
+  'creditNoteLines',
+  'rmaClaims',
+  'tradeIns',
+  'flaggedOperations',
+] as const;
+
+export type TableName = (typeof TABLE_NAMES)[number];
+
+export type Row<Name extends TableName> = RowByTableName[Name];
+
+export interface RowKey {
+  tableName: TableName;
+  rowId: string;
+}

@@ -1,0 +1,107 @@
+import {z} from 'zod';
+import type {Role} from '../entities/shop';
+import type {OperationContext, OperationDefinition} from './definition';
+import {OperationRejectedError, type OperationOutcome} from './outcome';
+import {createSaleOperation} from './sales/createSale';
+import {collectInstalmentOperation, reconcilePaymentsOperation} from './sales/paymentOperations';
+import {resolveSaleOperation} from './sales/resolveSale';
+import {returnSaleOperation} from './sales/returnSale';
+import {voidSaleOperation} from './sales/voidSale';
+import {createClaimOperation, transitionClaimOperation} from './service/claimOperations';
+import {createTradeInOperation} from './service/tradeInOperations';
+import {createBranchOperation, updateBranchOperation} from './shop/branchOperations';
+import {reviewFlagOperation, updateBusinessOperation} from './shop/businessOperations';
+import {createCustomerOperation, updateCustomerOperation} from './shop/customerOperations';
+import {archiveEmiTenureOperation, saveEmiTenureOperation} from './shop/emiTenureOperations';
+import {createProductOperation, updateProductOperation} from './stock/productOperations';
+import {
+  adjustBulkOperation,
+  receiveBulkOperation,
+  receiveUnitsOperation,
+  restockUnitOperation,
+  writeOffUnitOperation,
+} from './stock/stockOperations';
+
+/** Stored with each queued operation. Increment it when a payload schema changes shape. */
+export const PAYLOAD_VERSION = 1;
+
+const OPERATION_DEFINITIONS = {
+  'business.update': updateBusinessOperation,
+  'flag.review': reviewFlagOperation,
+  'branch.create': createBranchOperation,
+  'branch.update': updateBranchOperation,
+  'customer.create': createCustomerOperation,
+  'customer.update': updateCustomerOperation,
+  'emiTenure.save': saveEmiTenureOperation,
+  'emiTenure.archive': archiveEmiTenureOperation,
+  'product.create': createProductOperation,
+  'product.update': updateProductOperation,
+  'stock.receiveUnits': receiveUnitsOperation,
+  'stock.receiveBulk': receiveBulkOperation,
+  'stock.adjustBulk': adjustBulkOperation,
+  'stock.writeOffUnit': writeOffUnitOperation,
+  'stock.restockUnit': restockUnitOperation,
+  'sale.create': createSaleOperation,
+  'sale.void': voidSaleOperation,
+  'sale.resolve': resolveSaleOperation,
+  'sale.return': returnSaleOperation,
+  'instalment.collect': collectInstalmentOperation,
+  'payment.reconcile': reconcilePaymentsOperation,
+  'rma.create': createClaimOperation,
+  'rma.transition': transitionClaimOperation,
+  'tradeIn.create': createTradeInOperation,
+};
+
+export type OperationType = keyof typeof OPERATION_DEFINITIONS;
+
+export type OperationPayload<Type extends OperationType> = z.output<
+  (typeof OPERATION_DEFINITIONS)[Type]['payloadSchema']
+>;
+
+/** An operation type with its payload. Checking `operationType` narrows `payload`. */
+export type Operation = {
+  [Type in OperationType]: {operationType: Type; payload: OperationPayload<Type>};
+}[OperationType];
+
+export const OPERATION_TYPES = Object.keys(OPERATION_DEFINITIONS) as OperationType[];
+
+export function isOperationType(value: string): value is OperationType {
+  return OPERATION_TYPES.some(operationType => operationType === value);
+}
+
+export function getRequiredRole(operationType: OperationType): Role {
+  return OPERATION_DEFINITIONS[operationType].requiredRole;
+}
+
+/** Validates and normalizes `payload`, or throws `OperationRejectedError`. */
+export function parseOperation({
+  operationType,
+  payload,
+}: {
+  operationType: string;
+  payload: unknown;
+}): Operation {
+  if (!isOperationType(operationType)) {
+    throw new OperationRejectedError(
+      'invalid_operation',
+      `operationType ${operationType} is unknown`,
+    );
+  }
+  const result = OPERATION_DEFINITIONS[operationType].payloadSchema.safeParse(payload);
+  if (!result.success) {
+    throw new OperationRejectedError(
+      'invalid_operation',
+      `payload of ${operationType} is invalid: ${z.prettifyError(result.error)}`,
+    );
+  }
+  return {operationType, payload: result.data} as Operation;
+}
+
+/** Runs the handler of a parsed operation. The caller owns the transaction and the role check. */
+export function applyOperation(
+  context: OperationContext,
+  {operationType, payload}: Operation,
+): Promise<OperationOutcome> {
+  const definition: OperationDefinition = OPERATION_DEFINITIONS[operationType];
+  return definition.applyPayload(context, payload);
+}

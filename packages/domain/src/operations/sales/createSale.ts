@@ -1,0 +1,185 @@
+import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
+import {deriveId} from '../../entities/ids';
+import {isWalletMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
+import {sumPaymentsByMethod} from '../../sales/payments';
+import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
+import {calculateWarrantyUntil} from '../../service/warranty';
+import {defineOperation, type OperationContext} from '../definition';
+import {APPLIED, createConflict, type ConflictOutcome} from '../outcome';
+import {recordMovements} from '../stock/bulkStock';
+import {markUnitSold} from '../stock/stockUnits';
+import {insertNewRow, type TenantStore} from '../tenantStore';
+import {insertEmiPlan} from './emiPlans';
+import {isTrxIdUsed} from './paymentRules';
+import {salePayloadSchema, type SalePayload} from './salePayload';
+
+async function buildLines(
+  {store, createdAt}: OperationContext,
+  payload: SalePayload,
+  totals: SaleTotals,
+): Promise<SaleLine[]> {
+  const lines: SaleLine[] = [];
+  for (const [lineIndex, {warrantyMonths, ...line}] of payload.lines.entries()) {
+    const unit =
+      line.stockUnitId === null ? null : await store.getRow('stockUnits', line.stockUnitId);
+    lines.push({
+      ...line,
+      ...totals.lines[lineIndex],
+      id: deriveId(payload.id, `saleLine/${lineIndex}`),
+      saleId: payload.id,
+      lineIndex,
+      returnedQty: 0,
+      warrantyUntil: calculateWarrantyUntil(getDhakaDate(createdAt), warrantyMonths),
+      hasConflict: line.stockUnitId !== null && unit?.status !== 'in_stock',
+    });
+  }
+  return lines;
+}
+
+async function buildPayments(
+  {store, createdAt}: OperationContext,
+  payload: SalePayload,
+): Promise<Payment[]> {
+  const payments: Payment[] = [];
+  for (const [paymentIndex, payment] of payload.payments.entries()) {
+    const isRepeatedInSale =
+      isWalletMethod(payment.method) &&
+      payments.some(({method, trxId}) => method === payment.method && trxId === payment.trxId);
+    payments.push({
+      ...payment,
+      id: deriveId(payload.id, `payment/${paymentIndex}`),
+      saleId: payload.id,
+      instalmentId: null,
+      paymentIndex,
+      branchId: payload.branchId,
+      createdAt,
+      paymentDate: getDhakaDate(createdAt),
+      reconciled: false,
+      hasConflict: isRepeatedInSale || (await isTrxIdUsed(store, payment)),
+      voided: false,
+    });
+  }
+  return payments;
+}
+
+async function hasMissingReference(
+  store: TenantStore,
+  {branchId, customer}: SalePayload,
+  lines: SaleLine[],
+): Promise<boolean> {
+  for (const {productId, stockUnitId, hasConflict} of lines) {
+    if (!(await store.hasRow('products', 'id', productId))) {
+      return true;
+    }
+    if (
+      hasConflict &&
+      stockUnitId !== null &&
+      !(await store.hasRow('stockUnits', 'id', stockUnitId))
+    ) {
+      return true;
+    }
+  }
+  if (customer && !(await store.hasRow('customers', 'id', customer.id))) {
+    return true;
+  }
+  return !(await store.hasRow('branches', 'id', branchId));
+}
+
+async function findConflict(
+  store: TenantStore,
+  payload: SalePayload,
+  lines: SaleLine[],
+  payments: Payment[],
+): Promise<ConflictOutcome | null> {
+  if (await hasMissingReference(store, payload, lines)) {
+    return createConflict('missing_reference');
+  }
+  const conflictingLine = lines.find(line => line.hasConflict);
+  if (conflictingLine) {
+    return createConflict('serial_already_sold', conflictingLine.serial);
+  }
+  const conflictingPayment = payments.find(payment => payment.hasConflict);
+  return conflictingPayment ? createConflict('duplicate_trx_id', conflictingPayment.trxId) : null;
+}
+
+function buildSale(
+  {authorId, createdAt}: OperationContext,
+  payload: SalePayload,
+  totals: SaleTotals,
+  conflict: ConflictOutcome | null,
+): Sale {
+  return {
+    id: payload.id,
+    branchId: payload.branchId,
+    staffId: authorId,
+    fiscalYear: getFiscalYear(new Date(createdAt)),
+    seq: null,
+    receiptNo: null,
+    provisionalNo: payload.provisionalNo,
+    seller: payload.seller,
+    customerId: payload.customer?.id ?? null,
+    customerName: payload.customer?.name ?? null,
+    customerPhone: payload.customer?.phone ?? null,
+    customerAddress: payload.customer?.address ?? null,
+    customerBin: payload.customer?.bin ?? null,
+    subtotalMinor: totals.subtotalMinor,
+    discountMinor: payload.discountMinor,
+    vatMinor: totals.vatMinor,
+    totalMinor: totals.totalMinor,
+    cashTenderedMinor: payload.cashTenderedMinor,
+    createdAt,
+    saleDate: getDhakaDate(createdAt),
+    syncState: conflict ? 'conflict' : 'local',
+    conflictReason: conflict?.reason ?? null,
+    voided: false,
+    voidReason: null,
+  };
+}
+
+async function deductStock(
+  context: OperationContext,
+  sale: Sale,
+  lines: SaleLine[],
+): Promise<void> {
+  for (const line of lines) {
+    if (line.stockUnitId !== null && !line.hasConflict) {
+      await markUnitSold(context, line.stockUnitId, line);
+    }
+  }
+  await recordMovements(
+    context,
+    lines
+      .filter(line => line.stockUnitId === null)
+      .map(line => ({
+        productId: line.productId,
+        branchId: sale.branchId,
+        movementType: 'sold',
+        pieceDelta: -line.qty * line.piecesPerUnit,
+        referenceId: sale.id,
+      })),
+  );
+}
+
+/** Money has changed hands, so a well-formed sale is stored whole even when it conflicts. */
+export const createSaleOperation = defineOperation({
+  requiredRole: 'cashier',
+  payloadSchema: salePayloadSchema,
+  async applyPayload(context, payload) {
+    const {store} = context;
+    const totals = calculateSaleTotals(payload.lines, payload.discountMinor);
+    const lines = await buildLines(context, payload, totals);
+    const payments = await buildPayments(context, payload);
+    const conflict = await findConflict(store, payload, lines, payments);
+    const sale = buildSale(context, payload, totals, conflict);
+
+    await insertNewRow(store, 'sales', sale);
+    await store.insertRows('saleLines', lines);
+    await store.insertRows('payments', payments);
+    await deductStock(context, sale, lines);
+    if (payload.emiTenure) {
+      const downMinor = sale.totalMinor - sumPaymentsByMethod(payments, 'emi');
+      await insertEmiPlan(store, sale, payload.emiTenure, downMinor);
+    }
+    return conflict ?? APPLIED;
+  },
+});

@@ -1,0 +1,49 @@
+import type {EmiPlan, EmiTenure} from '../../entities/emi';
+import {deriveId} from '../../entities/ids';
+import type {Payment, Sale} from '../../entities/sales';
+import {buildEmiSchedule} from '../../sales/emiSchedule';
+import type {TenantStore} from '../tenantStore';
+
+export async function insertEmiPlan(
+  store: TenantStore,
+  sale: Sale,
+  tenure: Pick<EmiTenure, 'months' | 'markupPct'>,
+  downMinor: number,
+): Promise<void> {
+  const emiPlanId = deriveId(sale.id, 'emiPlan');
+  const schedule = buildEmiSchedule({
+    ...tenure,
+    totalMinor: sale.totalMinor,
+    downMinor,
+    saleDate: sale.saleDate,
+  });
+  await store.insertRows('emiPlans', [
+    {...tenure, id: emiPlanId, saleId: sale.id, downMinor, isCancelled: false},
+  ]);
+  await store.insertRows(
+    'instalments',
+    schedule.map((instalment, instalmentIndex) => ({
+      ...instalment,
+      id: deriveId(sale.id, `instalment/${instalmentIndex}`),
+      emiPlanId,
+      instalmentIndex,
+      paidAt: null,
+    })),
+  );
+}
+
+export async function findEmiPlan(store: TenantStore, saleId: string): Promise<EmiPlan | null> {
+  const [emiPlan] = await store.findRows('emiPlans', 'saleId', saleId);
+  return emiPlan ?? null;
+}
+
+export async function listInstalmentPayments(
+  store: TenantStore,
+  emiPlanId: string,
+): Promise<Payment[]> {
+  const payments: Payment[] = [];
+  for (const instalment of await store.findRows('instalments', 'emiPlanId', emiPlanId)) {
+    payments.push(...(await store.findRows('payments', 'instalmentId', instalment.id)));
+  }
+  return payments;
+}

@@ -1,0 +1,107 @@
+import {z} from 'zod';
+import type {Payment, SaleLine} from '../../entities/sales';
+import {idSchema, trxIdSchema} from '../../validation/fields';
+import {LIMITS} from '../../validation/limits';
+import {defineOperation, type OperationContext} from '../definition';
+import {APPLIED, OperationRejectedError} from '../outcome';
+import {markUnitSold, requireInStockUnit} from '../stock/stockUnits';
+import {requireRow, type TenantStore} from '../tenantStore';
+import {isTrxIdUsed} from './paymentRules';
+import {listSaleLines, listSalePayments} from './saleRows';
+
+const resolutionSchema = z.object({
+  saleId: idSchema,
+  unitReplacements: z
+    .array(z.object({saleLineId: idSchema, stockUnitId: idSchema}))
+    .max(LIMITS.cartLineCount),
+  trxIdCorrections: z
+    .array(z.object({paymentId: idSchema, trxId: trxIdSchema}))
+    .max(LIMITS.paymentCount),
+});
+
+type Resolution = z.output<typeof resolutionSchema>;
+
+async function replaceLineUnit(
+  context: OperationContext,
+  line: SaleLine,
+  {unitReplacements}: Resolution,
+): Promise<void> {
+  const replacement = unitReplacements.find(({saleLineId}) => saleLineId === line.id);
+  if (!replacement) {
+    throw new OperationRejectedError(
+      'resolution_incomplete',
+      `unitReplacements omits line ${line.id}`,
+      line.serial,
+    );
+  }
+  const unit = await requireInStockUnit(context.store, replacement.stockUnitId);
+  if (unit.productId !== line.productId) {
+    throw new OperationRejectedError(
+      'invalid_operation',
+      `unit ${unit.id} is not of product ${line.productId}`,
+      unit.serial,
+    );
+  }
+  await markUnitSold(context, unit.id, line);
+  await context.store.updateRow('saleLines', line.id, {
+    stockUnitId: unit.id,
+    serial: unit.serial,
+    secondarySerial: unit.secondarySerial,
+    isUsed: unit.source === 'trade_in',
+    hasConflict: false,
+  });
+}
+
+async function correctTrxId(
+  store: TenantStore,
+  payment: Payment,
+  {trxIdCorrections}: Resolution,
+): Promise<void> {
+  const trxId = trxIdCorrections.find(({paymentId}) => paymentId === payment.id)?.trxId;
+  if (!trxId) {
+    throw new OperationRejectedError(
+      'resolution_incomplete',
+      `trxIdCorrections omits payment ${payment.id}`,
+      payment.trxId,
+    );
+  }
+  if (await isTrxIdUsed(store, {method: payment.method, trxId})) {
+    throw new OperationRejectedError(
+      'duplicate_trx_id',
+      `another ${payment.method} payment has trxId ${trxId}`,
+      trxId,
+    );
+  }
+  await store.updateRow('payments', payment.id, {trxId, hasConflict: false});
+}
+
+/**
+ * Needs a correction for each conflicting line and payment. A missing product, customer or branch
+ * needs none: the owner accepts the sale as its snapshot describes it.
+ */
+export const resolveSaleOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: resolutionSchema,
+  async applyPayload(context, resolution) {
+    const {store} = context;
+    const sale = await requireRow(store, 'sales', resolution.saleId);
+    if (sale.syncState !== 'conflict') {
+      throw new OperationRejectedError(
+        'conflict_already_resolved',
+        `sale ${sale.id} has syncState ${sale.syncState}`,
+      );
+    }
+    for (const line of await listSaleLines(store, sale.id)) {
+      if (line.hasConflict) {
+        await replaceLineUnit(context, line, resolution);
+      }
+    }
+    for (const payment of await listSalePayments(store, sale.id)) {
+      if (payment.hasConflict) {
+        await correctTrxId(store, payment, resolution);
+      }
+    }
+    await store.updateRow('sales', sale.id, {syncState: 'local', conflictReason: null});
+    return APPLIED;
+  },
+});

@@ -1,0 +1,120 @@
+import {z} from 'zod';
+import {getDhakaDate} from '../../dates/dhakaTime';
+import type {StockUnit} from '../../entities/inventory';
+import {TENDER_METHODS} from '../../entities/sales';
+import {PHONE_VERIFICATION_METHODS, TRADE_IN_GRADES} from '../../entities/service';
+import {
+  amountSchema,
+  idSchema,
+  nameSchema,
+  nidSchema,
+  phoneSchema,
+  photoIdsSchema,
+  positiveAmountSchema,
+  warrantyMonthsSchema,
+} from '../../validation/fields';
+import {reportAs} from '../../validation/validationCodes';
+import {defineOperation, type OperationContext} from '../definition';
+import {APPLIED, createConflict} from '../outcome';
+import {productSchema} from '../stock/productOperations';
+import {assertStockType, unitSerialsSchema} from '../stock/stockOperations';
+import {
+  findUnitBySerials,
+  insertUnit,
+  NO_SALE_LINK,
+  updateUnit,
+  type UnitEventFields,
+} from '../stock/stockUnits';
+import {insertNewRow} from '../tenantStore';
+
+export const MIN_TRADE_IN_PHOTO_COUNT = 2;
+
+export const tradeInPayloadSchema = unitSerialsSchema.extend({
+  id: idSchema,
+  branchId: idSchema,
+  productId: idSchema,
+  /** The product `productId`, when the shop has not stocked this model before. */
+  newProduct: productSchema.nullable(),
+  grade: z.enum(TRADE_IN_GRADES),
+  photoIds: photoIdsSchema.min(MIN_TRADE_IN_PHOTO_COUNT, reportAs('too_few_photos')),
+  sellerName: nameSchema,
+  /** Written to no synced row. The server stores it encrypted, with `nidPhotoId`. */
+  sellerNid: nidSchema,
+  nidPhotoId: idSchema,
+  sellerPhone: phoneSchema,
+  phoneVerified: z.enum(PHONE_VERIFICATION_METHODS),
+  priceMinor: positiveAmountSchema,
+  payoutMethod: z.enum(TENDER_METHODS),
+  resalePriceMinor: amountSchema,
+  resaleWarrantyMonths: warrantyMonthsSchema,
+});
+
+type TradeInPayload = z.output<typeof tradeInPayloadSchema>;
+
+/** Returns the unit's id. A unit that the shop once sold continues its timeline. */
+async function receiveUsedUnit(
+  context: OperationContext,
+  payload: TradeInPayload,
+  knownUnit: StockUnit | null,
+): Promise<string> {
+  const event: UnitEventFields = {eventType: 'traded_in', referenceId: payload.id};
+  const fields = {
+    productId: payload.productId,
+    branchId: payload.branchId,
+    source: 'trade_in',
+    supplier: null,
+    costMinor: payload.priceMinor,
+    resalePriceMinor: payload.resalePriceMinor,
+    resaleWarrantyMonths: payload.resaleWarrantyMonths,
+  } as const;
+  if (!knownUnit) {
+    return insertUnit(
+      context,
+      {...fields, serial: payload.serial, secondarySerial: payload.secondarySerial},
+      event,
+    );
+  }
+  await updateUnit(
+    context,
+    knownUnit.id,
+    {...fields, ...NO_SALE_LINK, status: 'in_stock', receivedAt: context.createdAt},
+    event,
+  );
+  return knownUnit.id;
+}
+
+/** The seller has been paid, so the trade-in is stored even when its serial is in stock. */
+export const createTradeInOperation = defineOperation({
+  requiredRole: 'buyer',
+  payloadSchema: tradeInPayloadSchema.refine(
+    ({productId, newProduct}) => newProduct === null || newProduct.id === productId,
+    'newProduct.id must equal productId',
+  ),
+  async applyPayload(context, payload) {
+    const {store, authorId, createdAt} = context;
+    if (payload.newProduct) {
+      await insertNewRow(store, 'products', payload.newProduct);
+    }
+    await assertStockType(store, payload, 'serialized');
+    const knownUnit = await findUnitBySerials(store, payload);
+    const isAlreadyInStock = knownUnit?.status === 'in_stock';
+    await insertNewRow(store, 'tradeIns', {
+      id: payload.id,
+      stockUnitId: isAlreadyInStock
+        ? knownUnit.id
+        : await receiveUsedUnit(context, payload, knownUnit),
+      branchId: payload.branchId,
+      staffId: authorId,
+      sellerName: payload.sellerName,
+      sellerPhone: payload.sellerPhone,
+      phoneVerified: payload.phoneVerified,
+      photoIds: payload.photoIds,
+      grade: payload.grade,
+      priceMinor: payload.priceMinor,
+      payoutMethod: payload.payoutMethod,
+      createdAt,
+      tradeInDate: getDhakaDate(createdAt),
+    });
+    return isAlreadyInStock ? createConflict('serial_already_exists', payload.serial) : APPLIED;
+  },
+});

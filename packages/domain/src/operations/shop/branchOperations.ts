@@ -1,0 +1,80 @@
+import {z} from 'zod';
+import {
+  addressSchema,
+  branchCodeSchema,
+  idSchema,
+  nameSchema,
+  qrPayloadSchema,
+} from '../../validation/fields';
+import {defineOperation} from '../definition';
+import {hasFieldChanges} from '../fieldChanges';
+import {APPLIED, OperationRejectedError} from '../outcome';
+import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
+
+export const branchFieldsSchema = z.object({
+  name: nameSchema,
+  code: branchCodeSchema,
+  address: addressSchema,
+  walletQrPayload: qrPayloadSchema.nullable(),
+  walletBQrPayload: qrPayloadSchema.nullable(),
+});
+
+/** Returns the first of BR1 to BR9, then B10 and upward, that is not in `usedCodes`. */
+export function suggestBranchCode(usedCodes: readonly string[]): string {
+  for (let branchNumber = 1; ; branchNumber += 1) {
+    const code = String(branchNumber).padStart(3, 'BR');
+    if (!usedCodes.includes(code)) {
+      return code;
+    }
+  }
+}
+
+async function assertCodeUnused(store: TenantStore, code: string): Promise<void> {
+  const [branch] = await store.findRows('branches', 'code', code);
+  if (branch) {
+    throw new OperationRejectedError(
+      'branch_code_taken',
+      `branch ${branch.id} has code ${code}`,
+      code,
+    );
+  }
+}
+
+async function assertNoDocuments(store: TenantStore, branchId: string): Promise<void> {
+  if (
+    (await store.hasRow('sales', 'branchId', branchId)) ||
+    (await store.hasRow('creditNotes', 'branchId', branchId))
+  ) {
+    throw new OperationRejectedError(
+      'branch_code_locked',
+      `branch ${branchId} has issued a document`,
+    );
+  }
+}
+
+export const createBranchOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: branchFieldsSchema.extend({id: idSchema}),
+  async applyPayload({store}, branch) {
+    await assertCodeUnused(store, branch.code);
+    await insertNewRow(store, 'branches', branch);
+    return APPLIED;
+  },
+});
+
+export const updateBranchOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: z.object({
+    id: idSchema,
+    changes: branchFieldsSchema.partial().refine(hasFieldChanges),
+  }),
+  async applyPayload({store}, {id, changes}) {
+    const branch = await requireRow(store, 'branches', id);
+    if (changes.code !== undefined && changes.code !== branch.code) {
+      await assertNoDocuments(store, id);
+      await assertCodeUnused(store, changes.code);
+    }
+    await store.updateRow('branches', id, changes);
+    return APPLIED;
+  },
+});

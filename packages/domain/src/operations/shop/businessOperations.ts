@@ -1,0 +1,33 @@
+import {z} from 'zod';
+import {LANGUAGES} from '../../entities/shop';
+import {binSchema, idSchema, nameSchema, tinSchema} from '../../validation/fields';
+import {defineOperation} from '../definition';
+import {hasFieldChanges} from '../fieldChanges';
+import {APPLIED} from '../outcome';
+import {requireRow} from '../tenantStore';
+
+export const businessFieldsSchema = z.object({
+  name: nameSchema,
+  bin: binSchema,
+  tin: tinSchema,
+  language: z.enum(LANGUAGES),
+});
+
+export const updateBusinessOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: z.object({changes: businessFieldsSchema.partial().refine(hasFieldChanges)}),
+  async applyPayload({store, businessId}, {changes}) {
+    await store.updateRow('businesses', businessId, changes);
+    return APPLIED;
+  },
+});
+
+export const reviewFlagOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: z.object({id: idSchema}),
+  async applyPayload({store}, {id}) {
+    await requireRow(store, 'flaggedOperations', id);
+    await store.updateRow('flaggedOperations', id, {isReviewed: true});
+    return APPLIED;
+  },
+});

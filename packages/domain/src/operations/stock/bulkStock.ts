@@ -1,0 +1,37 @@
+import {deriveBulkStockId, deriveId} from '../../entities/ids';
+import type {StockMovement} from '../../entities/inventory';
+import type {OperationContext} from '../definition';
+
+export type MovementFields = Pick<
+  StockMovement,
+  'productId' | 'branchId' | 'movementType' | 'pieceDelta'
+> &
+  Partial<Pick<StockMovement, 'referenceId' | 'note' | 'totalCostMinor'>>;
+
+/** Records all the movements of one operation and adds them to the branch totals. */
+export async function recordMovements(
+  {store, operationId, authorId, createdAt}: OperationContext,
+  movements: MovementFields[],
+): Promise<void> {
+  await store.insertRows(
+    'stockMovements',
+    movements.map((movement, index) => ({
+      id: deriveId(operationId, `stockMovement/${index}`),
+      referenceId: null,
+      note: null,
+      totalCostMinor: null,
+      staffId: authorId,
+      createdAt,
+      ...movement,
+    })),
+  );
+  for (const {productId, branchId, pieceDelta} of movements) {
+    const id = deriveBulkStockId(productId, branchId);
+    const bulkStock = await store.getRow('bulkStocks', id);
+    if (bulkStock) {
+      await store.updateRow('bulkStocks', id, {qty: bulkStock.qty + pieceDelta});
+    } else {
+      await store.insertRows('bulkStocks', [{id, productId, branchId, qty: pieceDelta}]);
+    }
+  }
+}

@@ -1,0 +1,99 @@
+import {z} from 'zod';
+import {PRODUCT_CATEGORIES, SELL_UNITS, type Product} from '../../entities/inventory';
+import type {ProductNames} from '../../stock/products';
+import {
+  amountSchema,
+  barcodeSchema,
+  idSchema,
+  nameSchema,
+  nameTextSchema,
+  noteTextSchema,
+  packSizeSchema,
+  photoIdsSchema,
+  ratePctSchema,
+  warrantyMonthsSchema,
+} from '../../validation/fields';
+import {LIMITS} from '../../validation/limits';
+import {reportAs} from '../../validation/validationCodes';
+import {defineOperation} from '../definition';
+import {hasFieldChanges} from '../fieldChanges';
+import {APPLIED, OperationRejectedError} from '../outcome';
+import {insertNewRow, requireRow} from '../tenantStore';
+
+export const specsSchema = z
+  .record(nameSchema, nameSchema)
+  .refine(specs => Object.keys(specs).length <= LIMITS.specCount);
+
+/** Paths and not URLs, so that a product cannot make the app contact another host. */
+export const photoUrlsSchema = z
+  .array(z.string().regex(/^\/catalog\/images\/[\w-]{1,80}\.(png|jpg)$/))
+  .max(LIMITS.photoCount);
+
+/** The editable fields. `serialized` is not one, because it determines how stock is stored. */
+export const productFieldsSchema = z.object({
+  nameBn: nameTextSchema,
+  nameEn: nameTextSchema,
+  category: z.enum(PRODUCT_CATEGORIES),
+  brand: nameSchema.nullable(),
+  model: nameSchema.nullable(),
+  variant: nameSchema.nullable(),
+  barcode: barcodeSchema.nullable(),
+  sellUnit: z.enum(SELL_UNITS),
+  packSize: packSizeSchema,
+  priceMinor: amountSchema,
+  alternateUnitPriceMinor: amountSchema.nullable(),
+  costMinor: amountSchema,
+  vatRatePct: ratePctSchema,
+  warrantyMonths: warrantyMonthsSchema,
+  warrantyTermsText: noteTextSchema,
+  specs: specsSchema,
+  photoUrls: photoUrlsSchema,
+  photoIds: photoIdsSchema,
+  isArchived: z.boolean(),
+});
+
+export function hasProductName({nameBn, nameEn}: ProductNames): boolean {
+  return nameBn !== '' || nameEn !== '';
+}
+
+/** A serialized product has no packs, and a pack holds at least two pieces. */
+export function hasValidPackSize({
+  serialized,
+  sellUnit,
+  packSize,
+}: Pick<Product, 'serialized' | 'sellUnit' | 'packSize'>): boolean {
+  return packSize === 1 ? sellUnit === 'piece' : !serialized;
+}
+
+export const productSchema = productFieldsSchema
+  .extend({id: idSchema, catalogItemId: nameSchema.nullable(), serialized: z.boolean()})
+  .refine(hasProductName, {...reportAs('required'), path: ['nameEn']})
+  .refine(hasValidPackSize, {...reportAs('invalid_pack_size'), path: ['packSize']});
+
+export const createProductOperation = defineOperation({
+  requiredRole: 'stock_clerk',
+  payloadSchema: productSchema,
+  async applyPayload({store}, product) {
+    await insertNewRow(store, 'products', product);
+    return APPLIED;
+  },
+});
+
+export const updateProductOperation = defineOperation({
+  requiredRole: 'stock_clerk',
+  payloadSchema: z.object({
+    id: idSchema,
+    changes: productFieldsSchema.partial().refine(hasFieldChanges),
+  }),
+  async applyPayload({store}, {id, changes}) {
+    const editedProduct = {...(await requireRow(store, 'products', id)), ...changes};
+    if (!hasProductName(editedProduct) || !hasValidPackSize(editedProduct)) {
+      throw new OperationRejectedError(
+        'invalid_operation',
+        `changes leave product ${id} without a name or a valid packSize`,
+      );
+    }
+    await store.updateRow('products', id, changes);
+    return APPLIED;
+  },
+});

@@ -1,0 +1,28 @@
+export const DOCUMENT_TYPES = ['receipt', 'creditNote'] as const;
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+/** The documents that share one gapless counter. */
+export interface DocumentSeries {
+  documentType: DocumentType;
+  branchCode: string;
+  fiscalYear: string;
+}
+
+/** Returns the text that starts every number of a series and so identifies the series. */
+export function formatSeriesPrefix({documentType, branchCode, fiscalYear}: DocumentSeries): string {
+  return `${branchCode}-${fiscalYear}-${documentType === 'creditNote' ? 'CN' : ''}`;
+}
+
+/** Returns a final number, such as `BR1-2026-27-000001` or `BR1-2026-27-CN000001`. */
+export function formatDocumentNumber(series: DocumentSeries, seq: number): string {
+  return `${formatSeriesPrefix(series)}${String(seq).padStart(6, '0')}`;
+}
+
+/** Returns a device's own number, such as `BR1-2026-27-P2-48` or `BR1-2026-27-CNP2-1`. */
+export function formatProvisionalNumber(
+  series: DocumentSeries,
+  deviceNumber: number,
+  deviceSeq: number,
+): string {
+  return `${formatSeriesPrefix(series)}P${deviceNumber}-${deviceSeq}`;
+}

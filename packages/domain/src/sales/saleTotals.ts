@@ -1,0 +1,56 @@
+import type {SaleLine} from '../entities/sales';
+import {allocateAmount, calculateIncludedVat, scaleAmount, sumBy} from '../money/arithmetic';
+
+export type PricedLine = Pick<SaleLine, 'unitPriceMinor' | 'qty' | 'vatRatePct'>;
+export type LineTotals = Pick<SaleLine, 'discountMinor' | 'totalMinor' | 'vatMinor'>;
+export type LineRefund = Pick<SaleLine, 'totalMinor' | 'vatMinor'>;
+
+export interface SaleTotals {
+  lines: LineTotals[];
+  subtotalMinor: number;
+  vatMinor: number;
+  totalMinor: number;
+}
+
+/** Allocates `discountMinor` to `lines`, then extracts each line's VAT from what remains. */
+export function calculateSaleTotals(
+  lines: readonly PricedLine[],
+  discountMinor: number,
+): SaleTotals {
+  const lineSubtotals = lines.map(line => line.unitPriceMinor * line.qty);
+  const subtotalMinor = sumBy(lineSubtotals, lineSubtotal => lineSubtotal);
+  if (discountMinor < 0 || discountMinor > subtotalMinor) {
+    throw new RangeError(
+      `discountMinor ${discountMinor} is not between 0 and subtotalMinor ${subtotalMinor}`,
+    );
+  }
+  const lineDiscounts = allocateAmount(discountMinor, lineSubtotals);
+  const lineTotals = lines.map((line, index) => {
+    const totalMinor = lineSubtotals[index] - lineDiscounts[index];
+    return {
+      discountMinor: lineDiscounts[index],
+      totalMinor,
+      vatMinor: calculateIncludedVat(totalMinor, line.vatRatePct),
+    };
+  });
+  return {
+    lines: lineTotals,
+    subtotalMinor,
+    vatMinor: sumBy(lineTotals, line => line.vatMinor),
+    totalMinor: subtotalMinor - discountMinor,
+  };
+}
+
+/**
+ * Returns the refund for `qty` more units of `line`. Each refund is the difference of two
+ * cumulative shares, so the refunds of a line sum to exactly the amount paid.
+ */
+export function calculateLineRefund(
+  line: Pick<SaleLine, 'qty' | 'returnedQty' | 'totalMinor' | 'vatMinor'>,
+  qty: number,
+): LineRefund {
+  const calculateShare = (amountMinor: number): number =>
+    scaleAmount(amountMinor, line.returnedQty + qty, line.qty) -
+    scaleAmount(amountMinor, line.returnedQty, line.qty);
+  return {totalMinor: calculateShare(line.totalMinor), vatMinor: calculateShare(line.vatMinor)};
+}

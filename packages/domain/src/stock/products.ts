@@ -1,0 +1,29 @@
+import type {Product, SellUnit} from '../entities/inventory';
+import type {Language} from '../entities/shop';
+
+export type ProductNames = Pick<Product, 'nameBn' | 'nameEn'>;
+export type ProductPricing = Pick<
+  Product,
+  'sellUnit' | 'packSize' | 'priceMinor' | 'alternateUnitPriceMinor'
+>;
+
+export function getProductName({nameBn, nameEn}: ProductNames, language: Language): string {
+  return language === 'bn' ? nameBn || nameEn : nameEn || nameBn;
+}
+
+export function getPiecesPerUnit(product: Pick<Product, 'packSize'>, sellUnit: SellUnit): number {
+  return sellUnit === 'pack' ? product.packSize : 1;
+}
+
+/** Returns the list price of one `sellUnit`. A derived piece price is rounded up to a poisha. */
+export function getListPrice(product: ProductPricing, sellUnit: SellUnit): number {
+  if (sellUnit === product.sellUnit) {
+    return product.priceMinor;
+  }
+  if (product.alternateUnitPriceMinor !== null) {
+    return product.alternateUnitPriceMinor;
+  }
+  return sellUnit === 'pack'
+    ? product.priceMinor * product.packSize
+    : Math.ceil(product.priceMinor / product.packSize);
+}

@@ -1,0 +1,64 @@
+import {convertToAsciiDigits} from './digits';
+
+const INVISIBLE_CHARACTER_PATTERN = /[\s\p{Cc}\p{Cf}\p{Cs}]/gu;
+
+/** Returns a serial or transaction ID without whitespace, in upper case and ASCII digits. */
+export function normalizeSerial(input: string): string {
+  return convertToAsciiDigits(input).replace(INVISIBLE_CHARACTER_PATTERN, '').toUpperCase();
+}
+
+/** Returns a typed number such as a BIN or NID without its whitespace, dashes and parentheses. */
+export function normalizeDigitString(input: string): string {
+  return normalizeSerial(input).replace(/[-–()]/g, '');
+}
+
+/** Returns a Bangladeshi mobile number as `01XXXXXXXXX`, or null if `input` is not one. */
+export function parsePhone(input: string): string | null {
+  return /^(?:\+88|0088|88)?(01[3-9]\d{8})$/.exec(normalizeDigitString(input))?.[1] ?? null;
+}
+
+export function formatPhone(phone: string): string {
+  return `${phone.slice(0, 5)}-${phone.slice(5)}`;
+}
+
+export function formatBin(bin: string): string {
+  return `${bin.slice(0, 9)}-${bin.slice(9)}`;
+}
+
+function listDigitsFromRight(digitString: string): number[] {
+  return [...digitString].map(Number).reverse();
+}
+
+function passesLuhnCheck(digitString: string): boolean {
+  const checksum = listDigitsFromRight(digitString).reduce((sum, digit, index) => {
+    const weightedDigit = index % 2 === 0 ? digit : digit * 2;
+    return sum + (weightedDigit > 9 ? weightedDigit - 9 : weightedDigit);
+  }, 0);
+  return checksum % 10 === 0;
+}
+
+export function hasImeiFormat(serial: string): boolean {
+  return /^\d{15}$/.test(serial);
+}
+
+/** Returns whether `serial` has 15 digits and a wrong check digit, which suggests a typing error. */
+export function hasInvalidImeiChecksum(serial: string): boolean {
+  return hasImeiFormat(serial) && !passesLuhnCheck(serial);
+}
+
+/** Returns whether `code` is a valid EAN-13, which identifies a model and not a unit. */
+export function isRetailBarcode(code: string): boolean {
+  if (!/^\d{13}$/.test(code)) {
+    return false;
+  }
+  const checksum = listDigitsFromRight(code).reduce(
+    (sum, digit, index) => sum + digit * (index % 2 === 0 ? 1 : 3),
+    0,
+  );
+  return checksum % 10 === 0;
+}
+
+export function isCardNumber(input: string): boolean {
+  const digitString = normalizeDigitString(input);
+  return /^\d{13,19}$/.test(digitString) && passesLuhnCheck(digitString);
+}

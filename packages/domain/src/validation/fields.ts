@@ -1,0 +1,107 @@
+// Each schema normalizes its input and accepts its own output, because a value is parsed by the
+// form, by the device's operation and again by the server.
+import {z} from 'zod';
+import {
+  isCardNumber,
+  isRetailBarcode,
+  normalizeDigitString,
+  normalizeSerial,
+  parsePhone,
+} from '../text/identifiers';
+import {LIMITS} from './limits';
+import {reportAs, type ValidationCode} from './validationCodes';
+
+// PostgreSQL refuses U+0000 and unpaired surrogates. Line feeds stay.
+const UNSTORABLE_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+
+function sanitizeText(text: string): string {
+  return text.replace(/\t/g, ' ').replace(UNSTORABLE_CHARACTER_PATTERN, '').trim();
+}
+
+function createTextSchema(maxLength: number, tooLongCode: ValidationCode): z.ZodString {
+  return z
+    .string(reportAs('required'))
+    .overwrite(sanitizeText)
+    .max(maxLength, reportAs(tooLongCode));
+}
+
+function createDigitStringSchema(pattern: RegExp, invalidCode: ValidationCode): z.ZodString {
+  return z.string().overwrite(normalizeDigitString).regex(pattern, reportAs(invalidCode));
+}
+
+export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumber {
+  return z
+    .number(reportAs('invalid_number'))
+    .int(reportAs('invalid_number'))
+    .min(minimum, reportAs('number_too_small'))
+    .max(maximum, reportAs('number_too_large'));
+}
+
+export const idSchema = z.uuid(reportAs('required')).toLowerCase();
+export const timestampSchema = z.iso.datetime({precision: 3});
+export const dateSchema = z.iso.date();
+
+/** The `...TextSchema` variants accept an empty string. */
+export const nameTextSchema = createTextSchema(LIMITS.nameLength, 'name_too_long');
+export const addressTextSchema = createTextSchema(LIMITS.addressLength, 'address_too_long');
+export const noteTextSchema = createTextSchema(LIMITS.noteLength, 'note_too_long');
+
+export const nameSchema = nameTextSchema.min(1, reportAs('required'));
+export const addressSchema = addressTextSchema.min(1, reportAs('required'));
+export const noteSchema = noteTextSchema.min(1, reportAs('required'));
+export const qrPayloadSchema = createTextSchema(LIMITS.qrPayloadLength, 'qr_payload_too_long').min(
+  1,
+  reportAs('required'),
+);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, {...reportAs('invalid_email'), abort: true})
+  .regex(z.regexes.email, reportAs('invalid_email'));
+export const slugSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9][a-z0-9-]{1,38}[a-z0-9]$/, reportAs('invalid_slug'));
+export const oneTimeCodeSchema = createDigitStringSchema(/^\d{6}$/, 'invalid_code');
+export const binSchema = createDigitStringSchema(/^\d{13}$/, 'invalid_bin');
+export const tinSchema = createDigitStringSchema(/^\d{12}$/, 'invalid_tin');
+export const nidSchema = createDigitStringSchema(/^(\d{10}|\d{13}|\d{17})$/, 'invalid_nid');
+export const phoneSchema = z
+  .string()
+  .overwrite(input => parsePhone(input) ?? input)
+  .refine(phone => parsePhone(phone) !== null, reportAs('invalid_phone'));
+
+const codeSchema = z.string().overwrite(normalizeSerial);
+export const branchCodeSchema = codeSchema.regex(/^[A-Z0-9]{3}$/, reportAs('invalid_branch_code'));
+export const trxIdSchema = codeSchema.regex(/^[A-Z0-9]{8,12}$/, reportAs('invalid_trx_id'));
+export const cardReferenceSchema = codeSchema.refine(
+  reference => /^[A-Z0-9-]{1,30}$/.test(reference) && !isCardNumber(reference),
+  reportAs('invalid_card_reference'),
+);
+export const barcodeSchema = codeSchema
+  .min(1, reportAs('required'))
+  .max(LIMITS.serialLength, reportAs('serial_too_long'));
+export const serialSchema = barcodeSchema.refine(
+  serial => !isRetailBarcode(serial),
+  reportAs('serial_is_retail_barcode'),
+);
+
+export const amountSchema = z
+  .number(reportAs('invalid_amount'))
+  .int(reportAs('invalid_amount'))
+  .min(0, reportAs('invalid_amount'))
+  .max(LIMITS.amountMinor, reportAs('amount_too_large'));
+export const positiveAmountSchema = amountSchema.min(1, reportAs('invalid_amount'));
+export const ratePctSchema = z
+  .number(reportAs('invalid_rate'))
+  .min(0, reportAs('invalid_rate'))
+  .max(100, reportAs('invalid_rate'))
+  .multipleOf(0.01, reportAs('invalid_rate'));
+export const lineQuantitySchema = createIntegerSchema(1, LIMITS.lineQuantity);
+export const packSizeSchema = createIntegerSchema(1, LIMITS.packSize);
+export const warrantyMonthsSchema = createIntegerSchema(0, LIMITS.warrantyMonths);
+export const emiMonthsSchema = createIntegerSchema(1, LIMITS.emiMonths);
+export const photoIdsSchema = z.array(idSchema).max(LIMITS.photoCount, reportAs('too_many_photos'));

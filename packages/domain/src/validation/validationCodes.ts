@@ -1,0 +1,40 @@
+/** The messages of the field schemas. The app translates each into the user's language. */
+export const VALIDATION_CODES = [
+  'required',
+  'name_too_long',
+  'address_too_long',
+  'note_too_long',
+  'serial_too_long',
+  'qr_payload_too_long',
+  'amount_too_large',
+  'number_too_large',
+  'number_too_small',
+  'invalid_amount',
+  'invalid_number',
+  'invalid_rate',
+  'invalid_email',
+  'invalid_code',
+  'invalid_slug',
+  'invalid_bin',
+  'invalid_tin',
+  'invalid_nid',
+  'invalid_phone',
+  'invalid_branch_code',
+  'invalid_trx_id',
+  'invalid_card_reference',
+  'invalid_pack_size',
+  'serial_is_retail_barcode',
+  'too_few_photos',
+  'too_many_photos',
+] as const;
+
+export type ValidationCode = (typeof VALIDATION_CODES)[number];
+
+/** Returns the zod parameters that report a failed check as `validationCode`. */
+export function reportAs(validationCode: ValidationCode): {error: ValidationCode} {
+  return {error: validationCode};
+}
+
+export function isValidationCode(message: string): message is ValidationCode {
+  return VALIDATION_CODES.some(validationCode => validationCode === message);
+}
