@@ -1,0 +1,48 @@
+import type {Skia} from '@shopify/react-native-skia';
+import type {Clock} from '@torit/domain';
+import type {Camera} from './camera';
+import type {PdfRequest, PickedFile, SharedFile, TemporaryFiles} from './files';
+import type {PrinterTransport} from './printer';
+import type {KeyValueStorage, SqliteDriver} from './storage';
+
+export type SkiaApi = typeof Skia;
+export type FontWeight = 'regular' | 'bold';
+export type Unsubscribe = () => void;
+
+/** Everything that the app needs from a device. The entry point passes it to `App`. */
+export interface Platform {
+  /** The API's origin and optional base path, without a trailing slash. */
+  apiBaseUrl: string;
+  sendHttpRequest(url: string, init: RequestInit): Promise<Response>;
+  clock: Clock;
+  /** Returns cryptographically secure bytes. */
+  getRandomBytes(byteCount: number): Uint8Array;
+
+  sqlite: SqliteDriver;
+  /** The Keychain or Keystore. */
+  secureStorage: KeyValueStorage;
+  /** Unencrypted; for device preferences only. */
+  preferences: KeyValueStorage;
+
+  /** Calls `listener` with the current state and then on each change. */
+  subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Calls `listener` each time the app enters or leaves the foreground. */
+  subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+
+  camera: Camera;
+  printer: PrinterTransport;
+  loadSkia(): Promise<SkiaApi>;
+  /** Returns the bundled Noto Sans Bengali file. */
+  readFontBase64(fontWeight: FontWeight): Promise<string>;
+
+  temporaryFiles: TemporaryFiles;
+  /** Concurrent calls run one after another. */
+  renderPdf(request: PdfRequest): Promise<void>;
+  zipDirectory(sourceDirectory: string, outputPath: string): Promise<void>;
+  /** Resolves when the share sheet closes. The receiving app may read the files after that. */
+  shareFiles(files: SharedFile[]): Promise<void>;
+  /** Returns null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
