@@ -1,5 +1,6 @@
 export * from './api/administration';
 export * from './api/auth';
+export * from './api/catalog';
 export * from './api/dataExport';
 export * from './api/errors';
 export * from './api/photos';
