@@ -1,0 +1,114 @@
+import type {
+  MovementType,
+  ProductCategory,
+  SellUnit,
+  UnitEventType,
+  UnitSource,
+  UnitStatus,
+} from '@torit/domain';
+import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
+
+export const products = sqliteTable(
+  'products',
+  {
+    id: defineIdColumn(),
+    catalogItemId: text(),
+    nameBn: text().notNull(),
+    nameEn: text().notNull(),
+    category: text().$type<ProductCategory>().notNull(),
+    brand: text(),
+    model: text(),
+    variant: text(),
+    barcode: text(),
+    serialized: defineBooleanColumn(),
+    sellUnit: text().$type<SellUnit>().notNull(),
+    packSize: integer().notNull(),
+    priceMinor: integer().notNull(),
+    alternateUnitPriceMinor: integer(),
+    costMinor: integer().notNull(),
+    vatRatePct: real().notNull(),
+    warrantyMonths: integer().notNull(),
+    warrantyTermsText: text().notNull(),
+    specs: defineJsonColumn<Record<string, string>>(),
+    photoUrls: defineJsonColumn<string[]>(),
+    photoIds: defineJsonColumn<string[]>(),
+    isArchived: defineBooleanColumn(),
+  },
+  table => [index('products_barcode').on(table.barcode), index('products_model').on(table.model)],
+);
+
+export const stockUnits = sqliteTable(
+  'stock_units',
+  {
+    id: defineIdColumn(),
+    productId: text().notNull(),
+    branchId: text().notNull(),
+    serial: text().notNull(),
+    secondarySerial: text(),
+    status: text().$type<UnitStatus>().notNull(),
+    source: text().$type<UnitSource>().notNull(),
+    supplier: text(),
+    costMinor: integer().notNull(),
+    resalePriceMinor: integer(),
+    resaleWarrantyMonths: integer(),
+    receivedAt: text().notNull(),
+    currentSaleId: text(),
+    currentSaleLineId: text(),
+    warrantyUntil: text(),
+  },
+  table => [
+    index('stock_units_product').on(
+      table.productId,
+      table.branchId,
+      table.status,
+      table.receivedAt,
+    ),
+    index('stock_units_serial').on(table.serial),
+    index('stock_units_secondary_serial').on(table.secondarySerial),
+    index('stock_units_current_sale').on(table.currentSaleId),
+  ],
+);
+
+export const unitEvents = sqliteTable(
+  'unit_events',
+  {
+    id: defineIdColumn(),
+    stockUnitId: text().notNull(),
+    eventIndex: integer().notNull(),
+    eventType: text().$type<UnitEventType>().notNull(),
+    referenceId: text(),
+    note: text(),
+    staffId: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  table => [index('unit_events_unit').on(table.stockUnitId, table.eventIndex)],
+);
+
+export const bulkStocks = sqliteTable(
+  'bulk_stocks',
+  {
+    id: defineIdColumn(),
+    productId: text().notNull(),
+    branchId: text().notNull(),
+    qty: integer().notNull(),
+  },
+  table => [index('bulk_stocks_product').on(table.productId, table.branchId)],
+);
+
+export const stockMovements = sqliteTable(
+  'stock_movements',
+  {
+    id: defineIdColumn(),
+    productId: text().notNull(),
+    branchId: text().notNull(),
+    movementType: text().$type<MovementType>().notNull(),
+    pieceDelta: integer().notNull(),
+    referenceId: text(),
+    note: text(),
+    totalCostMinor: integer(),
+    staffId: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  table => [index('stock_movements_product').on(table.productId, table.branchId, table.createdAt)],
+);

@@ -1,0 +1,42 @@
+import type {CatalogItem, PhotoType} from '@torit/domain';
+import {customType, index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import type {Cart} from '../../cart/cart';
+import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
+
+// Drizzle's own blob column needs Buffer, which Hermes lacks.
+const defineBytesColumn = customType<{data: Uint8Array}>({dataType: () => 'blob'});
+
+export const provisionalCounters = sqliteTable('provisional_counters', {
+  seriesPrefix: text().primaryKey(),
+  lastSeq: integer().notNull(),
+});
+
+export const carts = sqliteTable('carts', {
+  id: defineIdColumn(),
+  branchId: text().notNull(),
+  cart: defineJsonColumn<Cart>(),
+  /** Null for the branch's active cart. */
+  heldAt: text(),
+});
+
+/** The sales and credit notes of which this device has issued the original. */
+export const printedDocuments = sqliteTable('printed_documents', {
+  documentId: defineIdColumn(),
+});
+
+export const photos = sqliteTable(
+  'photos',
+  {
+    id: defineIdColumn(),
+    photoType: text().$type<PhotoType>().notNull(),
+    isUploaded: defineBooleanColumn(),
+    jpeg: defineBytesColumn().notNull(),
+  },
+  table => [index('photos_is_uploaded').on(table.isUploaded)],
+);
+
+/** The last response of `GET /catalog`. */
+export const catalogItems = sqliteTable('catalog_items', {
+  id: defineIdColumn(),
+  item: defineJsonColumn<CatalogItem>(),
+});

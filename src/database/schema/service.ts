@@ -1,0 +1,53 @@
+import type {
+  ClaimHistoryEntry,
+  ClaimStatus,
+  PhoneVerificationMethod,
+  TenderMethod,
+  TradeInGrade,
+} from '@torit/domain';
+import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
+
+export const rmaClaims = sqliteTable(
+  'rma_claims',
+  {
+    id: defineIdColumn(),
+    stockUnitId: text().notNull(),
+    saleId: text().notNull(),
+    branchId: text().notNull(),
+    fault: text().notNull(),
+    photoIds: defineJsonColumn<string[]>(),
+    status: text().$type<ClaimStatus>().notNull(),
+    history: defineJsonColumn<ClaimHistoryEntry[]>(),
+    isPaidRepair: defineBooleanColumn(),
+    replacementUnitId: text(),
+    createdAt: text().notNull(),
+  },
+  table => [
+    index('rma_claims_unit').on(table.stockUnitId),
+    index('rma_claims_branch').on(table.branchId, table.status),
+  ],
+);
+
+export const tradeIns = sqliteTable(
+  'trade_ins',
+  {
+    id: defineIdColumn(),
+    stockUnitId: text().notNull(),
+    branchId: text().notNull(),
+    staffId: text().notNull(),
+    sellerName: text().notNull(),
+    sellerPhone: text().notNull(),
+    phoneVerified: text().$type<PhoneVerificationMethod>().notNull(),
+    photoIds: defineJsonColumn<string[]>(),
+    grade: text().$type<TradeInGrade>().notNull(),
+    priceMinor: integer().notNull(),
+    payoutMethod: text().$type<TenderMethod>().notNull(),
+    createdAt: text().notNull(),
+    tradeInDate: text().notNull(),
+  },
+  table => [
+    index('trade_ins_unit').on(table.stockUnitId),
+    index('trade_ins_date').on(table.tradeInDate, table.branchId),
+  ],
+);

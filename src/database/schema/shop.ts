@@ -1,0 +1,53 @@
+import type {FlagReason, Language, Role} from '@torit/domain';
+import {index, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
+
+export const businesses = sqliteTable('businesses', {
+  id: defineIdColumn(),
+  name: text().notNull(),
+  slug: text().notNull(),
+  bin: text().notNull(),
+  tin: text().notNull(),
+  language: text().$type<Language>().notNull(),
+  createdAt: text().notNull(),
+});
+
+export const branches = sqliteTable('branches', {
+  id: defineIdColumn(),
+  name: text().notNull(),
+  code: text().notNull(),
+  address: text().notNull(),
+  walletQrPayload: text(),
+  walletBQrPayload: text(),
+});
+
+export const staff = sqliteTable('staff', {
+  id: defineIdColumn(),
+  name: text().notNull(),
+  email: text().notNull(),
+  roles: defineJsonColumn<Role[]>(),
+  active: defineBooleanColumn(),
+});
+
+export const customers = sqliteTable(
+  'customers',
+  {
+    id: defineIdColumn(),
+    name: text().notNull(),
+    phone: text(),
+    address: text(),
+    bin: text(),
+  },
+  table => [index('customers_name').on(table.name), index('customers_phone').on(table.phone)],
+);
+
+export const flaggedOperations = sqliteTable('flagged_operations', {
+  id: defineIdColumn(),
+  operationType: text().notNull(),
+  reason: text().$type<FlagReason>().notNull(),
+  detail: text(),
+  referenceId: text(),
+  staffId: text().notNull(),
+  createdAt: text().notNull(),
+  isReviewed: defineBooleanColumn(),
+});

@@ -1,0 +1,42 @@
+import type {RejectionReason, RowKey} from '@torit/domain';
+import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {defineIdColumn, defineJsonColumn} from './columns';
+
+/** Holds one row, which identifies this database to the server and records its last pull. */
+export const deviceState = sqliteTable('device_state', {
+  deviceId: defineIdColumn(),
+  /** Null until the server has registered `deviceId`. */
+  deviceNumber: integer(),
+  pullCursor: integer().notNull().default(0),
+  /** Null until the first download is complete. */
+  lastSyncedAt: text(),
+  /** The device's time less the server's, at the last pull. */
+  clockOffsetMs: integer().notNull().default(0),
+});
+
+const operationColumns = {
+  operationType: text().notNull(),
+  payloadVersion: integer().notNull(),
+  payload: defineJsonColumn<unknown>(),
+  authorId: text().notNull(),
+  createdAt: text().notNull(),
+  changedKeys: defineJsonColumn<RowKey[]>(),
+};
+
+export const outbox = sqliteTable('outbox', {
+  /** The push order. The device's clock can move backward, so `createdAt` cannot give it. */
+  queueIndex: integer().primaryKey({autoIncrement: true}),
+  id: text().notNull().unique(),
+  ...operationColumns,
+  attemptCount: integer().notNull().default(0),
+});
+
+/** Operations that the server rejected, kept until the owner retries or discards them. */
+export const rejectedOperations = sqliteTable('rejected_operations', {
+  /** The operation's former `outbox.queueIndex`. */
+  queueIndex: integer().primaryKey(),
+  id: text().notNull().unique(),
+  ...operationColumns,
+  reason: text().$type<RejectionReason>().notNull(),
+  detail: text(),
+});

@@ -1,0 +1,39 @@
+import type {Row, TableName} from '@torit/domain';
+import {getTableColumns, inArray, sql} from 'drizzle-orm';
+import type {Orm} from './shopDatabase';
+import {getSyncedTable} from './syncedTables';
+
+/**
+ * Stores the server's version of `rows`. They are bound as one JSON parameter that SQLite unpacks,
+ * which avoids the parameter limit and per-value work in JavaScript.
+ */
+export async function replaceRows<Name extends TableName>(
+  orm: Orm,
+  tableName: Name,
+  rows: Row<Name>[],
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  const table = getSyncedTable(tableName);
+  const fieldValues = Object.keys(getTableColumns(table)).map(
+    fieldName => sql`value ->> ${fieldName}`,
+  );
+  await deleteRows(
+    orm,
+    tableName,
+    rows.map(row => row.id),
+  );
+  await orm
+    .insert(table)
+    .select(sql`select ${sql.join(fieldValues, sql`, `)} from json_each(${JSON.stringify(rows)})`);
+}
+
+export async function deleteRows(orm: Orm, tableName: TableName, rowIds: string[]): Promise<void> {
+  if (rowIds.length > 0) {
+    const table = getSyncedTable(tableName);
+    await orm
+      .delete(table)
+      .where(inArray(table.id, sql`(select value from json_each(${JSON.stringify(rowIds)}))`));
+  }
+}

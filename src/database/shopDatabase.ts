@@ -1,0 +1,78 @@
+import {Mutex} from 'async-mutex';
+import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
+import type {Unsubscribe} from '../platform';
+import type {SqliteConnection, SqliteValue} from '../platform/storage';
+import {runInTransaction} from './sqliteTransaction';
+import {findWrittenTable, type DeviceTableName} from './tableNames';
+
+export type Orm = SqliteRemoteDatabase;
+
+type ChangeListener = (tableNames: DeviceTableName[]) => void;
+
+function createOrm(executeStatement: SqliteConnection['executeStatement']): Orm {
+  return drizzle(
+    async (sql, parameters, method) => {
+      const rows = await executeStatement(sql, parameters);
+      return {rows: method === 'get' ? rows[0] : rows};
+    },
+    {casing: 'snake_case'},
+  );
+}
+
+/** The open database of one business. A mutex keeps other statements out of a transaction. */
+export class ShopDatabase {
+  private readonly connection: SqliteConnection;
+  private readonly mutex = new Mutex();
+  private readonly changeListeners = new Set<ChangeListener>();
+  private readonly writtenTables = new Set<DeviceTableName>();
+  private readonly transactionOrm = createOrm((sql, parameters) =>
+    this.executeStatement(sql, parameters),
+  );
+
+  /** Runs single statements. Using it inside `runTransaction` deadlocks. */
+  readonly orm = createOrm((sql, parameters) =>
+    this.runExclusive(() => this.executeStatement(sql, parameters)),
+  );
+
+  constructor(connection: SqliteConnection) {
+    this.connection = connection;
+  }
+
+  /** Commits if `task` resolves and rolls back if it throws. `task` must use the `orm` passed to it. */
+  runTransaction<Result>(task: (orm: Orm) => Promise<Result>): Promise<Result> {
+    return this.runExclusive(() =>
+      runInTransaction(this.connection, () => task(this.transactionOrm)),
+    );
+  }
+
+  /** Calls `listener` after each commit with the tables that it wrote to. */
+  subscribeToChanges(listener: ChangeListener): Unsubscribe {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  /** Closes the connection after the statements and transactions already queued. */
+  closeDatabase(): Promise<void> {
+    this.changeListeners.clear();
+    return this.mutex.runExclusive(() => this.connection.closeConnection());
+  }
+
+  private executeStatement(sql: string, parameters: SqliteValue[]): Promise<SqliteValue[][]> {
+    const writtenTable = findWrittenTable(sql);
+    if (writtenTable) {
+      this.writtenTables.add(writtenTable);
+    }
+    return this.connection.executeStatement(sql, parameters);
+  }
+
+  private runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(async () => {
+      this.writtenTables.clear();
+      const result = await task();
+      if (this.writtenTables.size > 0) {
+        this.changeListeners.forEach(listener => listener([...this.writtenTables]));
+      }
+      return result;
+    });
+  }
+}
