@@ -1,0 +1,127 @@
+import {
+  API_ERROR_STATUSES,
+  ApiError,
+  BUSINESS_ID_HEADER,
+  BUSINESS_SLUG_HEADER,
+  isApiErrorCode,
+  type ApiErrorBody,
+} from '@torit/domain';
+import type {TenantKey} from '../database/databaseFiles';
+import type {Platform} from '../platform';
+
+const BASE_TIMEOUT_MS = 30_000;
+/** A slow 2G uplink. The timeout grows with the body, so that a large one can still finish. */
+const MIN_UPLOAD_CHARACTERS_PER_MS = 4;
+
+export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** The API gave no response: no network, a timeout, or another host's page in its place. */
+export class ConnectionError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'ConnectionError';
+  }
+}
+
+export interface ApiClient {
+  /** Returns the parsed response body. Throws `ApiError` or `ConnectionError`. */
+  sendRequest<ResponseBody = void>(
+    method: HttpMethod,
+    path: string,
+    body?: object,
+  ): Promise<ResponseBody>;
+}
+
+export interface ApiClientOptions {
+  token?: string;
+  tenantKey?: TenantKey;
+  /** Aborts the client's current and future requests. */
+  signal?: AbortSignal;
+  /** Called before an `ApiError` is thrown. */
+  onApiError?(error: ApiError): void;
+}
+
+type HttpPlatform = Pick<Platform, 'apiBaseUrl' | 'sendHttpRequest'>;
+
+interface HttpResponse {
+  status: number;
+  /** Undefined unless the response is JSON. */
+  body: unknown;
+}
+
+function buildHeaders(
+  {token, tenantKey}: ApiClientOptions,
+  hasBody: boolean,
+): Record<string, string> {
+  return {
+    ...(hasBody && {'content-type': 'application/json'}),
+    ...(token && {authorization: `Bearer ${token}`}),
+    ...(tenantKey && {
+      [BUSINESS_ID_HEADER]: tenantKey.businessId,
+      [BUSINESS_SLUG_HEADER]: tenantKey.slug,
+    }),
+  };
+}
+
+function createApiError({status, body}: HttpResponse): ApiError {
+  const {code, message = `HTTP status ${status}`} = (body ?? {}) as Partial<ApiErrorBody>;
+  if (isApiErrorCode(code)) {
+    return new ApiError(code, message);
+  }
+  // A bare status comes from a proxy. Its 410 must not wipe the device, so only 401 is trusted.
+  return new ApiError(
+    status === API_ERROR_STATUSES.unauthorized ? 'unauthorized' : 'internal_error',
+    message,
+  );
+}
+
+export function createApiClient(platform: HttpPlatform, options: ApiClientOptions = {}): ApiClient {
+  async function fetchResponse(
+    method: HttpMethod,
+    path: string,
+    bodyText: string | undefined,
+  ): Promise<HttpResponse> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const timeoutId = setTimeout(
+      abortRequest,
+      BASE_TIMEOUT_MS + (bodyText?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
+    );
+    options.signal?.addEventListener('abort', abortRequest);
+    try {
+      const response = await platform.sendHttpRequest(platform.apiBaseUrl + path, {
+        method,
+        headers: buildHeaders(options, bodyText !== undefined),
+        body: bodyText,
+        signal: controller.signal,
+      });
+      const isJson = response.headers.get('content-type')?.includes('application/json');
+      return {status: response.status, body: isJson ? await response.json() : undefined};
+    } catch (error) {
+      throw new ConnectionError(`${method} ${path} failed: ${String(error)}`);
+    } finally {
+      clearTimeout(timeoutId);
+      options.signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  return {
+    async sendRequest<ResponseBody>(method: HttpMethod, path: string, body?: object) {
+      if (options.signal?.aborted) {
+        throw new ConnectionError(`${method} ${path} was not sent, because signal is aborted`);
+      }
+      const response = await fetchResponse(method, path, body && JSON.stringify(body));
+      if (response.status >= 400) {
+        const error = createApiError(response);
+        options.onApiError?.(error);
+        throw error;
+      }
+      if (response.body === undefined && response.status !== 204) {
+        throw new ConnectionError(
+          `${method} ${path} returned status ${response.status} without JSON`,
+        );
+      }
+      return response.body as ResponseBody;
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import {LIMITS, type OutboxOp} from '@torit/domain';
+import {outbox} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+
+/** A Bengali letter takes three bytes in UTF-8, and no UTF-16 code unit takes more. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+export type QueuedOperation = typeof outbox.$inferSelect;
+
+export async function appendToOutbox(orm: Orm, outboxOp: OutboxOp): Promise<void> {
+  await orm.insert(outbox).values(outboxOp);
+}
+
+export async function isOutboxEmpty(orm: Orm): Promise<boolean> {
+  const rows = await orm.select({id: outbox.id}).from(outbox).limit(1);
+  return rows.length === 0;
+}
+
+/** Returns the oldest operations that fit in one request. An oversized one is returned alone. */
+export async function readNextBatch(orm: Orm): Promise<QueuedOperation[]> {
+  const candidates = await orm
+    .select()
+    .from(outbox)
+    .orderBy(outbox.queueIndex)
+    .limit(LIMITS.pushOperationCount);
+  const batch: QueuedOperation[] = [];
+  let byteCount = 0;
+  for (const operation of candidates) {
+    byteCount += JSON.stringify(operation).length * MAX_BYTES_PER_CODE_UNIT;
+    if (byteCount > LIMITS.pushBytes && batch.length > 0) {
+      break;
+    }
+    batch.push(operation);
+  }
+  return batch;
+}

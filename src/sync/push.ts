@@ -1,0 +1,68 @@
+import type {OperationResult, PushResponse, SalePayload} from '@torit/domain';
+import {eq, inArray, sql} from 'drizzle-orm';
+import {outbox, rejectedOperations, sales} from '../database/schema';
+import type {Orm, ShopDatabase} from '../database/shopDatabase';
+import type {ApiClient} from './apiClient';
+import {readNextBatch, type QueuedOperation} from './outbox';
+
+/** Stores a new sale's number ahead of the pull, because its receipt may be waiting to print. */
+async function saveReceiptNumber(orm: Orm, saleId: string, receiptNo: string): Promise<void> {
+  const seq = Number(receiptNo.split('-').at(-1));
+  await orm.update(sales).set({receiptNo, seq, syncState: 'synced'}).where(eq(sales.id, saleId));
+}
+
+async function saveResult(
+  orm: Orm,
+  operation: QueuedOperation,
+  results: OperationResult[],
+): Promise<void> {
+  const result = results.find(({operationId}) => operationId === operation.id);
+  if (!result) {
+    throw new Error(`results has no entry for operationId ${operation.id}`);
+  }
+  if (result.status === 'rejected') {
+    await orm
+      .insert(rejectedOperations)
+      .values({...operation, reason: result.reason, detail: result.detail});
+  } else if (
+    result.status === 'applied' &&
+    result.documentNo &&
+    operation.operationType === 'sale.create'
+  ) {
+    await saveReceiptNumber(orm, (operation.payload as SalePayload).id, result.documentNo);
+  }
+}
+
+async function pushBatch(
+  database: ShopDatabase,
+  apiClient: ApiClient,
+  batch: QueuedOperation[],
+): Promise<void> {
+  // Selected by id, so that an operation written during the request stays in the outbox.
+  const isInBatch = inArray(
+    outbox.id,
+    batch.map(operation => operation.id),
+  );
+  await database.orm
+    .update(outbox)
+    .set({attemptCount: sql`${outbox.attemptCount} + 1`})
+    .where(isInBatch);
+  const {results} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
+    operations: batch.map(({queueIndex, attemptCount, ...outboxOp}) => outboxOp),
+  });
+  await database.runTransaction(async orm => {
+    for (const operation of batch) {
+      await saveResult(orm, operation, results);
+    }
+    await orm.delete(outbox).where(isInBatch);
+  });
+}
+
+/** Sends the outbox in order until it is empty. A failed request leaves its operations queued. */
+export async function pushOutbox(database: ShopDatabase, apiClient: ApiClient): Promise<void> {
+  let batch = await readNextBatch(database.orm);
+  while (batch.length > 0) {
+    await pushBatch(database, apiClient, batch);
+    batch = await readNextBatch(database.orm);
+  }
+}

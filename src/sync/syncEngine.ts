@@ -1,0 +1,122 @@
+import {Mutex} from 'async-mutex';
+import type {ShopDatabase} from '../database/shopDatabase';
+import type {Platform, Unsubscribe} from '../platform';
+import type {ApiClient} from './apiClient';
+import {calculateRetryDelay} from './backoff';
+import {pullNextPage, type PullProgress} from './pull';
+import {pushOutbox} from './push';
+
+const POLL_INTERVAL_MS = 30_000;
+
+export type SyncEvent =
+  | {type: 'connectivityChanged'; isConnected: boolean}
+  | {type: 'started'}
+  | {type: 'progressed'; completedFraction: number}
+  | {type: 'succeeded'}
+  | {type: 'failed'; error: unknown};
+
+type SyncPlatform = Pick<Platform, 'clock' | 'subscribeToConnectivity' | 'subscribeToForeground'>;
+
+/** Runs one sync at a time, and decides when the next one starts. */
+export class SyncEngine {
+  private readonly platform: SyncPlatform;
+  private readonly database: ShopDatabase;
+  private readonly apiClient: ApiClient;
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<(event: SyncEvent) => void>();
+  private platformSubscriptions: Unsubscribe[] = [];
+  private queuedSync: Promise<void> | null = null;
+  private timeoutId: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+  private isAutomaticSyncOn = false;
+  private isConnected = false;
+  private isForeground = true;
+
+  constructor(platform: SyncPlatform, database: ShopDatabase, apiClient: ApiClient) {
+    this.platform = platform;
+    this.database = database;
+    this.apiClient = apiClient;
+  }
+
+  /** Syncs on each reconnect, on entering the foreground, on `requestSync` and periodically. */
+  startAutomaticSync(): void {
+    this.isAutomaticSyncOn = true;
+    this.platformSubscriptions = [
+      this.platform.subscribeToConnectivity(isConnected => {
+        this.isConnected = isConnected;
+        this.failureCount = 0;
+        this.emitEvent({type: 'connectivityChanged', isConnected});
+        this.requestSync();
+      }),
+      this.platform.subscribeToForeground(isForeground => {
+        this.isForeground = isForeground;
+        if (isForeground) {
+          this.requestSync();
+        }
+      }),
+    ];
+  }
+
+  /** Resolves when no sync is running. */
+  async stopAutomaticSync(): Promise<void> {
+    this.isAutomaticSyncOn = false;
+    this.platformSubscriptions.forEach(unsubscribe => unsubscribe());
+    clearTimeout(this.timeoutId);
+    await this.mutex.waitForUnlock();
+  }
+
+  subscribeToEvents(listener: (event: SyncEvent) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Starts a sync without waiting for it, unless the device is offline. */
+  requestSync(): void {
+    if (this.isAutomaticSyncOn && this.isConnected) {
+      // The failed event reports the error, and a retry is already scheduled.
+      this.syncNow().catch(() => undefined);
+    }
+  }
+
+  /** Resolves once everything written before the call is pushed and the pull is complete. */
+  syncNow(): Promise<void> {
+    this.queuedSync ??= this.mutex.runExclusive(() => {
+      this.queuedSync = null;
+      return this.runSync();
+    });
+    return this.queuedSync;
+  }
+
+  private async runSync(): Promise<void> {
+    clearTimeout(this.timeoutId);
+    this.emitEvent({type: 'started'});
+    try {
+      let progress: PullProgress;
+      do {
+        await pushOutbox(this.database, this.apiClient);
+        progress = await pullNextPage(this.database, this.apiClient, this.platform.clock);
+        this.emitEvent({type: 'progressed', completedFraction: progress.completedFraction});
+      } while (!progress.isComplete);
+      this.failureCount = 0;
+      this.emitEvent({type: 'succeeded'});
+    } catch (error) {
+      this.failureCount += 1;
+      this.emitEvent({type: 'failed', error});
+      throw error;
+    } finally {
+      this.scheduleNextSync();
+    }
+  }
+
+  private scheduleNextSync(): void {
+    const isRetry = this.failureCount > 0;
+    if (this.isAutomaticSyncOn && (isRetry || this.isForeground)) {
+      const delayMs = isRetry ? calculateRetryDelay(this.failureCount) : POLL_INTERVAL_MS;
+      this.timeoutId = setTimeout(() => this.requestSync(), delayMs);
+    }
+  }
+
+  private emitEvent(event: SyncEvent): void {
+    this.listeners.forEach(listener => listener(event));
+  }
+}
