@@ -1,0 +1,43 @@
+import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Customer} from '@torit/domain';
+import {
+  calculateCartTotals,
+  createEmptyCart,
+  type Cart,
+  type CartDiscount,
+  type CartLine,
+} from '../cart/cart';
+
+/** The active cart. The store saves each change to the database. */
+export const cartSlice = createSlice({
+  name: 'cart',
+  initialState: createEmptyCart,
+  reducers: {
+    replaceCart: (_cart, action: PayloadAction<Cart>) => action.payload,
+    /** Replaces each line that has the same id, and appends the others. */
+    upsertLines(cart, action: PayloadAction<CartLine[]>) {
+      for (const line of action.payload) {
+        const lineIndex = cart.lines.findIndex(({id}) => id === line.id);
+        if (lineIndex === -1) {
+          cart.lines.push(line);
+        } else {
+          cart.lines[lineIndex] = line;
+        }
+      }
+    },
+    removeLine(cart, action: PayloadAction<string>) {
+      cart.lines = cart.lines.filter(line => line.id !== action.payload);
+    },
+    setCustomer(cart, action: PayloadAction<Customer | null>) {
+      cart.customer = action.payload;
+    },
+    setDiscount(cart, action: PayloadAction<CartDiscount | null>) {
+      cart.discount = action.payload;
+    },
+  },
+});
+
+export const {replaceCart, upsertLines, removeLine, setCustomer, setDiscount} = cartSlice.actions;
+
+export const selectCart = cartSlice.selectSlice;
+export const selectCartTotals = createSelector(selectCart, calculateCartTotals);

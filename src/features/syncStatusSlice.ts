@@ -1,0 +1,53 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {AppError} from '../services/appError';
+import type {SyncEvent} from '../sync/syncEngine';
+import {reportError} from './api';
+
+export interface SyncStatus {
+  isConnected: boolean;
+  isSyncing: boolean;
+  /** How much of the server's data this device has downloaded, from 0 to 1. */
+  completedFraction: number;
+  /** Why the latest sync failed; null after a success. */
+  lastError: AppError | null;
+}
+
+const initialState: SyncStatus = {
+  isConnected: true,
+  isSyncing: false,
+  completedFraction: 0,
+  lastError: null,
+};
+
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState,
+  reducers: {
+    updateSyncStatus: (status, action: PayloadAction<Partial<SyncStatus>>) => ({
+      ...status,
+      ...action.payload,
+    }),
+  },
+  selectors: {
+    selectSyncStatus: status => status,
+    selectIsConnected: status => status.isConnected,
+  },
+});
+
+export const {updateSyncStatus} = syncStatusSlice.actions;
+export const {selectSyncStatus, selectIsConnected} = syncStatusSlice.selectors;
+
+export function convertToStatusChanges(event: SyncEvent): Partial<SyncStatus> {
+  switch (event.type) {
+    case 'connectivityChanged':
+      return {isConnected: event.isConnected};
+    case 'started':
+      return {isSyncing: true};
+    case 'progressed':
+      return {completedFraction: event.completedFraction};
+    case 'succeeded':
+      return {isSyncing: false, lastError: null};
+    case 'failed':
+      return {isSyncing: false, lastError: reportError(event.error)};
+  }
+}

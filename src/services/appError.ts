@@ -1,0 +1,48 @@
+import {
+  ApiError,
+  OperationRejectedError,
+  type ApiErrorCode,
+  type RejectionReason,
+} from '@torit/domain';
+import {PrinterError, type PrinterErrorCode} from '../platform/printer';
+import {ConnectionError} from '../sync/apiClient';
+
+export type AppErrorCode =
+  | RejectionReason
+  | ApiErrorCode
+  | `printer_${PrinterErrorCode}`
+  | 'needs_connection'
+  | 'unexpected';
+
+/** A serializable error. Each `code` has a message in both languages. */
+export interface AppError {
+  code: AppErrorCode;
+  /** A serial or similar value that is shown after the message. */
+  detail: string | null;
+}
+
+function isAppError(value: unknown): value is AppError {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    !(value instanceof Error) &&
+    'code' in value &&
+    'detail' in value
+  );
+}
+
+export function convertToAppError(error: unknown): AppError {
+  if (error instanceof OperationRejectedError) {
+    return {code: error.reason, detail: error.detail};
+  }
+  if (error instanceof ApiError) {
+    return {code: error.code, detail: null};
+  }
+  if (error instanceof PrinterError) {
+    return {code: `printer_${error.code}`, detail: null};
+  }
+  if (error instanceof ConnectionError) {
+    return {code: 'needs_connection', detail: null};
+  }
+  return isAppError(error) ? error : {code: 'unexpected', detail: null};
+}

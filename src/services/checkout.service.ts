@@ -1,0 +1,33 @@
+import type {SalePayload} from '@torit/domain';
+import {eq} from 'drizzle-orm';
+import {calculateCartTotals, type Cart} from '../cart/cart';
+import {carts} from '../database/schema';
+import type {ShopSession} from '../session/shopSession';
+import {issueDocumentHeader} from './document.service';
+import {commitPreparedOperation} from './operation.service';
+
+export type SaleSettlement = Pick<SalePayload, 'payments' | 'cashTenderedMinor' | 'emiTenure'>;
+
+/** Saves `cart` as the sale with the same id, queues it and deletes the cart, in one transaction. */
+export function confirmSale(
+  session: ShopSession,
+  cart: Cart,
+  settlement: SaleSettlement,
+): Promise<void> {
+  return commitPreparedOperation(session, async (orm, createdAt) => {
+    await orm.delete(carts).where(eq(carts.id, cart.id));
+    const header = await issueDocumentHeader(orm, session, 'receipt', createdAt);
+    const {discountMinor} = calculateCartTotals(cart);
+    return {
+      operationType: 'sale.create',
+      payload: {
+        ...header,
+        ...settlement,
+        id: cart.id,
+        customer: cart.customer,
+        lines: cart.lines,
+        discountMinor,
+      },
+    };
+  });
+}

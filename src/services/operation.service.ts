@@ -1,0 +1,77 @@
+import {
+  applyOperation,
+  generateId,
+  getRequiredRole,
+  hasRole,
+  OperationRejectedError,
+  parseOperation,
+  PAYLOAD_VERSION,
+  requireRow,
+  trackChanges,
+  type Operation,
+} from '@torit/domain';
+import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+import type {ShopSession} from '../session/shopSession';
+import {appendToOutbox} from '../sync/outbox';
+
+async function applyAndEnqueue(
+  {businessId, staffId}: ShopSession,
+  orm: Orm,
+  operation: Operation,
+  createdAt: string,
+): Promise<void> {
+  const store = trackChanges(createSqliteTenantStore(orm));
+  const author = await requireRow(store, 'staff', staffId);
+  const requiredRole = getRequiredRole(operation.operationType);
+  if (!hasRole(author.roles, requiredRole)) {
+    throw new OperationRejectedError(
+      'role_required',
+      `${operation.operationType} requires role ${requiredRole}`,
+    );
+  }
+  const operationId = generateId();
+  const outcome = await applyOperation(
+    {store, businessId, operationId, authorId: staffId, createdAt},
+    operation,
+  );
+  if (outcome.status === 'conflict') {
+    throw new OperationRejectedError(
+      outcome.reason,
+      `${operation.operationType} conflicts with local rows`,
+      outcome.detail,
+    );
+  }
+  await appendToOutbox(orm, {
+    ...operation,
+    id: operationId,
+    payloadVersion: PAYLOAD_VERSION,
+    authorId: staffId,
+    createdAt,
+    changedKeys: store.getChangedKeys(),
+  });
+}
+
+/**
+ * Like `commitOperation`, for an operation that needs other local writes in its transaction, such
+ * as a provisional number or photos. `prepareOperation` makes them through `orm`.
+ */
+export async function commitPreparedOperation(
+  session: ShopSession,
+  prepareOperation: (orm: Orm, createdAt: Date) => Promise<Operation>,
+): Promise<void> {
+  await session.database.runTransaction(async orm => {
+    const createdAt = session.platform.clock.getCurrentTime();
+    const operation = parseOperation(await prepareOperation(orm, createdAt));
+    await applyAndEnqueue(session, orm, operation, createdAt.toISOString());
+  });
+  session.syncEngine.requestSync();
+}
+
+/**
+ * Applies `operation` and appends it to the outbox in one transaction. If it is invalid or
+ * conflicts, this throws `OperationRejectedError` and saves nothing.
+ */
+export function commitOperation(session: ShopSession, operation: Operation): Promise<void> {
+  return commitPreparedOperation(session, async () => operation);
+}

@@ -1,0 +1,51 @@
+import {
+  findEmiPlan,
+  listSaleLines,
+  listSalePayments,
+  requireRow,
+  type CreditNote,
+  type EmiPlan,
+  type Instalment,
+  type Payment,
+  type Sale,
+  type SaleLine,
+} from '@torit/domain';
+import {eq} from 'drizzle-orm';
+import {creditNotes, instalments} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+
+/** A sale with all of its rows. */
+export interface SaleRecord {
+  sale: Sale;
+  lines: SaleLine[];
+  payments: Payment[];
+  emiPlan: EmiPlan | null;
+  instalments: Instalment[];
+  creditNotes: CreditNote[];
+}
+
+export function listInstalments(orm: Orm, emiPlanId: string): Promise<Instalment[]> {
+  return orm
+    .select()
+    .from(instalments)
+    .where(eq(instalments.emiPlanId, emiPlanId))
+    .orderBy(instalments.instalmentIndex);
+}
+
+export async function getSaleRecord(orm: Orm, saleId: string): Promise<SaleRecord> {
+  const store = createSqliteTenantStore(orm);
+  const emiPlan = await findEmiPlan(store, saleId);
+  return {
+    sale: await requireRow(store, 'sales', saleId),
+    lines: await listSaleLines(store, saleId),
+    payments: await listSalePayments(store, saleId),
+    emiPlan,
+    instalments: emiPlan ? await listInstalments(orm, emiPlan.id) : [],
+    creditNotes: await orm
+      .select()
+      .from(creditNotes)
+      .where(eq(creditNotes.saleId, saleId))
+      .orderBy(creditNotes.createdAt),
+  };
+}

@@ -1,0 +1,54 @@
+import {normalizeSerial, type StockUnit} from '@torit/domain';
+import {and, eq, or, sql, type SQL} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
+import {stockUnits} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+
+const MAX_SERIAL_MATCH_COUNT = 50;
+
+// The first condition uses the index on a serial's last five characters. A shorter `suffix`
+// therefore matches only a whole serial.
+function matchSerialSuffix(column: SQLiteColumn, suffix: string): SQL {
+  return sql`(substr(${column}, -5) = ${suffix.slice(-5)} and substr(${column}, ${-suffix.length}) = ${suffix})`;
+}
+
+/**
+ * Returns the units, of any branch and status, with a serial that equals `input` or ends with it.
+ * A suffix needs at least five characters. An exact match comes first.
+ */
+export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]> {
+  const suffix = normalizeSerial(input);
+  return orm
+    .select()
+    .from(stockUnits)
+    .where(
+      or(
+        matchSerialSuffix(stockUnits.serial, suffix),
+        matchSerialSuffix(stockUnits.secondarySerial, suffix),
+      ),
+    )
+    .orderBy(
+      sql`(${suffix} in (${stockUnits.serial}, ${stockUnits.secondarySerial})) is not true`,
+      stockUnits.serial,
+    )
+    .limit(MAX_SERIAL_MATCH_COUNT);
+}
+
+/** Returns the in-stock units of a product in a branch, oldest first. */
+export function listInStockUnits(
+  orm: Orm,
+  productId: string,
+  branchId: string,
+): Promise<StockUnit[]> {
+  return orm
+    .select()
+    .from(stockUnits)
+    .where(
+      and(
+        eq(stockUnits.productId, productId),
+        eq(stockUnits.branchId, branchId),
+        eq(stockUnits.status, 'in_stock'),
+      ),
+    )
+    .orderBy(stockUnits.receivedAt, stockUnits.serial);
+}

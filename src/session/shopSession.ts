@@ -1,0 +1,60 @@
+import type {ApiError} from '@torit/domain';
+import {openShopDatabase} from '../database/databaseFiles';
+import {getDeviceState} from '../database/deviceState';
+import type {ShopDatabase} from '../database/shopDatabase';
+import type {Platform} from '../platform';
+import {createApiClient, type ApiClient} from '../sync/apiClient';
+import {SyncEngine} from '../sync/syncEngine';
+import {loadCredentials, type SessionCredentials} from './credentials';
+
+/** One staff member's use of one business on this device. Services take it as a parameter. */
+export interface ShopSession extends Omit<SessionCredentials, 'token'> {
+  deviceNumber: number;
+  platform: Platform;
+  database: ShopDatabase;
+  apiClient: ApiClient;
+  syncEngine: SyncEngine;
+  /** Aborts requests, stops syncing and closes the database. The outbox stays in the file. */
+  closeSession(): Promise<void>;
+}
+
+/** Opens the session of the stored credentials, offline too. Returns null if nobody is signed in. */
+export async function openStoredSession(
+  platform: Platform,
+  onApiError?: (error: ApiError) => void,
+): Promise<ShopSession | null> {
+  const credentials = await loadCredentials(platform);
+  if (!credentials) {
+    return null;
+  }
+  const {token, ...identity} = credentials;
+  const database = await openShopDatabase(platform, identity);
+  const {deviceNumber} = await getDeviceState(database.orm);
+  if (deviceNumber === null) {
+    // The iOS Keychain outlives an uninstall, so credentials can exist without their database.
+    await database.closeDatabase();
+    return null;
+  }
+
+  const abortController = new AbortController();
+  const apiClient = createApiClient(platform, {
+    token,
+    tenantKey: identity,
+    signal: abortController.signal,
+    onApiError,
+  });
+  const syncEngine = new SyncEngine(platform, database, apiClient);
+  return {
+    ...identity,
+    deviceNumber,
+    platform,
+    database,
+    apiClient,
+    syncEngine,
+    async closeSession() {
+      abortController.abort();
+      await syncEngine.stopAutomaticSync();
+      await database.closeDatabase();
+    },
+  };
+}
