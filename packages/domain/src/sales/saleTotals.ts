@@ -4,6 +4,7 @@ import {allocateAmount, calculateIncludedVat, scaleAmount, sumBy} from '../money
 export type PricedLine = Pick<SaleLine, 'unitPriceMinor' | 'qty' | 'vatRatePct'>;
 export type LineTotals = Pick<SaleLine, 'discountMinor' | 'totalMinor' | 'vatMinor'>;
 export type LineRefund = Pick<SaleLine, 'totalMinor' | 'vatMinor'>;
+type RefundableLine = Pick<SaleLine, 'qty' | 'returnedQty' | 'totalMinor' | 'vatMinor'>;
 
 export interface SaleTotals {
   lines: LineTotals[];
@@ -41,16 +42,22 @@ export function calculateSaleTotals(
   };
 }
 
+/** The VAT follows the amount and not `qty`, so no refund has more VAT than amount. */
+function calculateCumulativeRefund(line: RefundableLine, qty: number): LineRefund {
+  const totalMinor = scaleAmount(line.totalMinor, qty, line.qty);
+  const vatMinor = totalMinor === 0 ? 0 : scaleAmount(line.vatMinor, totalMinor, line.totalMinor);
+  return {totalMinor, vatMinor};
+}
+
 /**
  * Returns the refund for `qty` more units of `line`. Each refund is the difference of two
  * cumulative shares, so the refunds of a line sum to exactly the amount paid.
  */
-export function calculateLineRefund(
-  line: Pick<SaleLine, 'qty' | 'returnedQty' | 'totalMinor' | 'vatMinor'>,
-  qty: number,
-): LineRefund {
-  const calculateShare = (amountMinor: number): number =>
-    scaleAmount(amountMinor, line.returnedQty + qty, line.qty) -
-    scaleAmount(amountMinor, line.returnedQty, line.qty);
-  return {totalMinor: calculateShare(line.totalMinor), vatMinor: calculateShare(line.vatMinor)};
+export function calculateLineRefund(line: RefundableLine, qty: number): LineRefund {
+  const before = calculateCumulativeRefund(line, line.returnedQty);
+  const after = calculateCumulativeRefund(line, line.returnedQty + qty);
+  return {
+    totalMinor: after.totalMinor - before.totalMinor,
+    vatMinor: after.vatMinor - before.vatMinor,
+  };
 }

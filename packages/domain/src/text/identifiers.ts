@@ -1,10 +1,13 @@
 import {convertToAsciiDigits} from './digits';
+import {removeUnpairedSurrogates} from './surrogates';
 
-const INVISIBLE_CHARACTER_PATTERN = /[\s\p{Cc}\p{Cf}\p{Cs}]/gu;
+const INVISIBLE_CHARACTER_PATTERN = /[\s\p{Cc}\p{Cf}]/gu;
 
 /** Returns a serial or transaction ID without whitespace, in upper case and ASCII digits. */
 export function normalizeSerial(input: string): string {
-  return convertToAsciiDigits(input).replace(INVISIBLE_CHARACTER_PATTERN, '').toUpperCase();
+  return convertToAsciiDigits(removeUnpairedSurrogates(input))
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .toUpperCase();
 }
 
 /** Returns a typed number such as a BIN or NID without its whitespace, dashes and parentheses. */
@@ -58,7 +61,9 @@ export function isRetailBarcode(code: string): boolean {
   return checksum % 10 === 0;
 }
 
+/** Ignores text around the digits, such as the name of the card network. */
 export function isCardNumber(input: string): boolean {
-  const digitString = normalizeDigitString(input);
-  return /^\d{13,19}$/.test(digitString) && passesLuhnCheck(digitString);
+  return normalizeDigitString(input)
+    .split(/\D+/)
+    .some(digitString => /^\d{13,19}$/.test(digitString) && passesLuhnCheck(digitString));
 }

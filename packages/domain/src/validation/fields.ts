@@ -8,14 +8,22 @@ import {
   normalizeSerial,
   parsePhone,
 } from '../text/identifiers';
+import {removeUnpairedSurrogates} from '../text/surrogates';
 import {LIMITS} from './limits';
 import {reportAs, type ValidationCode} from './validationCodes';
 
-// PostgreSQL refuses U+0000 and unpaired surrogates. Line feeds stay.
-const UNSTORABLE_CHARACTER_PATTERN = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+const CONTROL_CHARACTER_PATTERN = /(?!\n)\p{Cc}/gu;
 
+// PostgreSQL refuses U+0000 and unpaired surrogates. Line feeds stay.
 function sanitizeText(text: string): string {
-  return text.replace(/\t/g, ' ').replace(UNSTORABLE_CHARACTER_PATTERN, '').trim();
+  return removeUnpairedSurrogates(text)
+    .replace(/\t/g, ' ')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .trim();
+}
+
+function joinLines(text: string): string {
+  return text.replace(/\n/g, ' ');
 }
 
 function createTextSchema(maxLength: number, tooLongCode: ValidationCode): z.ZodString {
@@ -42,7 +50,9 @@ export const timestampSchema = z.iso.datetime({precision: 3});
 export const dateSchema = z.iso.date();
 
 /** The `...TextSchema` variants accept an empty string. */
-export const nameTextSchema = createTextSchema(LIMITS.nameLength, 'name_too_long');
+export const nameTextSchema = createTextSchema(LIMITS.nameLength, 'name_too_long').overwrite(
+  joinLines,
+);
 export const addressTextSchema = createTextSchema(LIMITS.addressLength, 'address_too_long');
 export const noteTextSchema = createTextSchema(LIMITS.noteLength, 'note_too_long');
 
