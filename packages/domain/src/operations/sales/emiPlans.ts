@@ -1,4 +1,4 @@
-import type {EmiPlan, EmiTenure} from '../../entities/emi';
+import type {EmiPlan, EmiTenure, Instalment} from '../../entities/emi';
 import {deriveId} from '../../entities/ids';
 import type {Payment, Sale} from '../../entities/sales';
 import {buildEmiSchedule} from '../../sales/emiSchedule';
@@ -35,6 +35,13 @@ export async function insertEmiPlan(
 export async function findEmiPlan(store: TenantStore, saleId: string): Promise<EmiPlan | null> {
   const [emiPlan] = await store.findRows('emiPlans', 'saleId', saleId);
   return emiPlan ?? null;
+}
+
+/** Returns the instalments of a sale in due order; none if the sale has no EMI plan. */
+export async function listInstalments(store: TenantStore, saleId: string): Promise<Instalment[]> {
+  const emiPlan = await findEmiPlan(store, saleId);
+  const instalments = emiPlan ? await store.findRows('instalments', 'emiPlanId', emiPlan.id) : [];
+  return instalments.sort((left, right) => left.instalmentIndex - right.instalmentIndex);
 }
 
 export async function listInstalmentPayments(

@@ -17,6 +17,7 @@ export const collectInstalmentOperation = defineOperation({
     tender: tenderSchema,
   }),
   async applyPayload({store, createdAt}, {id, instalmentId, branchId, tender}) {
+    await requireRow(store, 'branches', branchId);
     const instalment = await requireRow(store, 'instalments', instalmentId);
     const emiPlan = await requireRow(store, 'emiPlans', instalment.emiPlanId);
     const earlierPayments = await store.findRows('payments', 'instalmentId', instalmentId);

@@ -5,14 +5,14 @@ import {deriveId} from '../../entities/ids';
 import {TENDER_METHODS, type SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import {calculateLineRefund} from '../../sales/saleTotals';
-import {idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
+import {amountSchema, idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, createConflict, OperationRejectedError, type OperationOutcome} from '../outcome';
+import {createConflict, OperationRejectedError} from '../outcome';
 import {recordMovements} from '../stock/bulkStock';
-import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 import {findEmiPlan, listInstalmentPayments} from './emiPlans';
+import {releaseUnits} from './releaseUnits';
 import {provisionalNumberSchema, sellerSnapshotSchema} from './salePayload';
 import {listSaleLines} from './saleRows';
 
@@ -24,6 +24,11 @@ const returnPayloadSchema = z.object({
   seller: sellerSnapshotSchema,
   reason: noteSchema,
   refundMethod: z.enum(TENDER_METHODS),
+  /**
+   * The amount paid back on an EMI sale: `sumEmiCollections` on the device. The server's sum is
+   * larger if another device has collected an instalment meanwhile.
+   */
+  emiRefundMinor: amountSchema.optional(),
   lines: z
     .array(z.object({saleLineId: idSchema, qty: lineQuantitySchema, isFaulty: z.boolean()}))
     .min(1)
@@ -61,11 +66,31 @@ function matchReturnedLines(payload: ReturnPayload, saleLines: SaleLine[]): Retu
   });
 }
 
+/** Returns the amount collected under the sale's EMI plan, or null if it has no plan. */
+async function cancelEmiPlan(
+  store: TenantStore,
+  {saleId, lines}: ReturnPayload,
+  saleLines: SaleLine[],
+): Promise<number | null> {
+  const emiPlan = await findEmiPlan(store, saleId);
+  if (!emiPlan) {
+    return null;
+  }
+  if (sumBy(lines, line => line.qty) < sumBy(saleLines, line => line.qty)) {
+    throw new OperationRejectedError(
+      'emi_return_incomplete',
+      `lines do not cover all of EMI sale ${saleId}`,
+    );
+  }
+  await store.updateRow('emiPlans', emiPlan.id, {isCancelled: true});
+  return sumEmiCollections(store, emiPlan);
+}
+
 async function insertCreditNote(
   {store, authorId, createdAt}: OperationContext,
   payload: ReturnPayload,
   returnedLines: ReturnedLine[],
-  emiPlan: EmiPlan | null,
+  emiRefundMinor: number | null,
 ): Promise<void> {
   const creditNoteLines = returnedLines.map(({saleLine, qty, isFaulty}) => ({
     ...calculateLineRefund(saleLine, qty),
@@ -89,37 +114,12 @@ async function insertCreditNote(
     reason: payload.reason,
     totalMinor,
     vatMinor: sumBy(creditNoteLines, line => line.vatMinor),
-    refundMinor: emiPlan ? await sumEmiCollections(store, emiPlan) : totalMinor,
+    refundMinor: emiRefundMinor ?? totalMinor,
     refundMethod: payload.refundMethod,
     createdAt,
     issueDate: getDhakaDate(createdAt),
   });
   await store.insertRows('creditNoteLines', creditNoteLines);
-}
-
-/** Returns a conflict if the customer no longer holds a unit, for example after a trade-in. */
-async function restoreUnits(
-  context: OperationContext,
-  payload: ReturnPayload,
-  returnedLines: ReturnedLine[],
-): Promise<OperationOutcome> {
-  const heldUnits = await context.store.findRows('stockUnits', 'currentSaleId', payload.saleId);
-  let outcome = APPLIED;
-  for (const {saleLine, isFaulty} of returnedLines) {
-    // After a warranty replacement, this is the replacement and not saleLine.stockUnitId.
-    const unit = heldUnits.find(({currentSaleLineId}) => currentSaleLineId === saleLine.id);
-    if (unit) {
-      await updateUnit(
-        context,
-        unit.id,
-        {...NO_SALE_LINK, status: isFaulty ? 'returned' : 'in_stock', branchId: payload.branchId},
-        {eventType: 'returned', referenceId: payload.id, note: payload.reason},
-      );
-    } else if (saleLine.stockUnitId !== null && !saleLine.hasConflict) {
-      outcome = createConflict('unit_not_with_customer', saleLine.serial);
-    }
-  }
-  return outcome;
 }
 
 /** Faulty pieces are refunded but not restocked. */
@@ -147,23 +147,17 @@ export const returnSaleOperation = defineOperation({
   payloadSchema: returnPayloadSchema,
   async applyPayload(context, payload) {
     const {store} = context;
+    await requireRow(store, 'branches', payload.branchId);
     const sale = await requireRow(store, 'sales', payload.saleId);
     if (sale.voided) {
       throw new OperationRejectedError('sale_voided', `sale ${sale.id} is voided`);
     }
     const saleLines = await listSaleLines(store, sale.id);
     const returnedLines = matchReturnedLines(payload, saleLines);
-    const emiPlan = await findEmiPlan(store, sale.id);
-    if (emiPlan) {
-      if (sumBy(returnedLines, line => line.qty) < sumBy(saleLines, line => line.qty)) {
-        throw new OperationRejectedError(
-          'emi_return_incomplete',
-          `lines do not cover all of EMI sale ${sale.id}`,
-        );
-      }
-      await store.updateRow('emiPlans', emiPlan.id, {isCancelled: true});
-    }
-    await insertCreditNote(context, payload, returnedLines, emiPlan);
+    const collectedMinor = await cancelEmiPlan(store, payload, saleLines);
+    const emiRefundMinor =
+      collectedMinor === null ? null : (payload.emiRefundMinor ?? collectedMinor);
+    await insertCreditNote(context, payload, returnedLines, emiRefundMinor);
     for (const {saleLine, qty} of returnedLines) {
       // A returned line needs no unit, which ends its conflict.
       await store.updateRow('saleLines', saleLine.id, {
@@ -172,6 +166,12 @@ export const returnSaleOperation = defineOperation({
       });
     }
     await restoreBulkStock(context, payload, returnedLines);
-    return restoreUnits(context, payload, returnedLines);
+    const outcome = await releaseUnits(context, {
+      saleId: sale.id,
+      branchId: payload.branchId,
+      lines: returnedLines,
+      event: {eventType: 'returned', referenceId: payload.id, note: payload.reason},
+    });
+    return emiRefundMinor === collectedMinor ? outcome : createConflict('emi_plan_cancelled');
   },
 });

@@ -3,11 +3,11 @@ import {getDhakaDate} from '../../dates/dhakaTime';
 import type {Sale, SaleLine} from '../../entities/sales';
 import {idSchema, noteSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, OperationRejectedError, type RejectionReason} from '../outcome';
+import {OperationRejectedError, type RejectionReason} from '../outcome';
 import {recordMovements} from '../stock/bulkStock';
-import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import {requireRow, type TenantStore} from '../tenantStore';
 import {findEmiPlan, listInstalmentPayments} from './emiPlans';
+import {releaseUnits} from './releaseUnits';
 import {listSaleLines} from './saleRows';
 
 /** Returns why `sale` cannot be voided on the Dhaka date `date`, or null if it can. */
@@ -25,22 +25,8 @@ export function findVoidRejectionReason(
   return sale.saleDate === date || sale.syncState === 'conflict' ? null : 'void_period_ended';
 }
 
-async function restoreStock(
-  context: OperationContext,
-  sale: Sale,
-  lines: SaleLine[],
-): Promise<void> {
-  // Selected by currentSaleId, which excludes a unit that a conflicting sale holds.
-  for (const unit of await context.store.findRows('stockUnits', 'currentSaleId', sale.id)) {
-    const status = unit.status === 'rma' ? 'returned' : 'in_stock';
-    await updateUnit(
-      context,
-      unit.id,
-      {...NO_SALE_LINK, status},
-      {eventType: 'sale_voided', referenceId: sale.id},
-    );
-  }
-  await recordMovements(
+function restoreBulkStock(context: OperationContext, sale: Sale, lines: SaleLine[]): Promise<void> {
+  return recordMovements(
     context,
     lines
       .filter(line => line.stockUnitId === null)
@@ -88,8 +74,13 @@ export const voidSaleOperation = defineOperation({
       syncState,
       conflictReason: null,
     });
-    await restoreStock(context, sale, lines);
+    await restoreBulkStock(context, sale, lines);
     await voidPayments(store, saleId);
-    return APPLIED;
+    return releaseUnits(context, {
+      saleId,
+      branchId: sale.branchId,
+      lines: lines.map(saleLine => ({saleLine, isFaulty: false})),
+      event: {eventType: 'sale_voided', referenceId: saleId},
+    });
   },
 });

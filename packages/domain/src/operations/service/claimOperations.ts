@@ -23,6 +23,7 @@ export const createClaimOperation = defineOperation({
     const {store, authorId, createdAt} = context;
     const unit = await requireRow(store, 'stockUnits', payload.stockUnitId);
     await requireRow(store, 'sales', payload.saleId);
+    await requireRow(store, 'branches', payload.branchId);
     await insertNewRow(store, 'rmaClaims', {
       ...payload,
       status: 'received',

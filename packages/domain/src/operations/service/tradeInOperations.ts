@@ -19,8 +19,8 @@ import {APPLIED, createConflict} from '../outcome';
 import {productSchema} from '../stock/productOperations';
 import {assertStockType, unitSerialsSchema} from '../stock/stockOperations';
 import {
-  findUnitBySerials,
   insertUnit,
+  listUnitsBySerials,
   NO_SALE_LINK,
   updateUnit,
   type UnitEventFields,
@@ -55,7 +55,7 @@ type TradeInPayload = z.output<typeof tradeInPayloadSchema>;
 async function receiveUsedUnit(
   context: OperationContext,
   payload: TradeInPayload,
-  knownUnit: StockUnit | null,
+  knownUnit: StockUnit | undefined,
 ): Promise<string> {
   const event: UnitEventFields = {eventType: 'traded_in', referenceId: payload.id};
   const fields = {
@@ -74,10 +74,20 @@ async function receiveUsedUnit(
       event,
     );
   }
+  const otherSerial = [payload.serial, payload.secondarySerial].find(
+    serial => serial !== knownUnit.serial,
+  );
+  const secondarySerial = knownUnit.secondarySerial ?? otherSerial ?? null;
   await updateUnit(
     context,
     knownUnit.id,
-    {...fields, ...NO_SALE_LINK, status: 'in_stock', receivedAt: context.createdAt},
+    {
+      ...fields,
+      ...NO_SALE_LINK,
+      secondarySerial,
+      status: 'in_stock',
+      receivedAt: context.createdAt,
+    },
     event,
   );
   return knownUnit.id;
@@ -96,13 +106,13 @@ export const createTradeInOperation = defineOperation({
       await insertNewRow(store, 'products', payload.newProduct);
     }
     await assertStockType(store, payload, 'serialized');
-    const knownUnit = await findUnitBySerials(store, payload);
-    const isAlreadyInStock = knownUnit?.status === 'in_stock';
+    const knownUnits = await listUnitsBySerials(store, payload);
+    // Serials that belong to two different units also conflict, as neither timeline can continue.
+    const conflictingUnit = knownUnits.find(unit => unit.status === 'in_stock') ?? knownUnits.at(1);
     await insertNewRow(store, 'tradeIns', {
       id: payload.id,
-      stockUnitId: isAlreadyInStock
-        ? knownUnit.id
-        : await receiveUsedUnit(context, payload, knownUnit),
+      stockUnitId:
+        conflictingUnit?.id ?? (await receiveUsedUnit(context, payload, knownUnits.at(0))),
       branchId: payload.branchId,
       staffId: authorId,
       sellerName: payload.sellerName,
@@ -115,6 +125,8 @@ export const createTradeInOperation = defineOperation({
       createdAt,
       tradeInDate: getDhakaDate(createdAt),
     });
-    return isAlreadyInStock ? createConflict('serial_already_exists', payload.serial) : APPLIED;
+    return conflictingUnit
+      ? createConflict('serial_already_exists', conflictingUnit.serial)
+      : APPLIED;
   },
 });

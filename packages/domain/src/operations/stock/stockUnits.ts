@@ -22,20 +22,29 @@ export const NO_SALE_LINK: SaleLink = {
   warrantyUntil: null,
 };
 
-/** Returns a unit that has either given serial as its first or its second serial. */
-export async function findUnitBySerials(
+/** Returns each unit that has either given serial as its first or its second serial. */
+export async function listUnitsBySerials(
   store: TenantStore,
   {serial, secondarySerial}: UnitSerials,
-): Promise<StockUnit | null> {
+): Promise<StockUnit[]> {
+  const unitsById = new Map<string, StockUnit>();
   for (const value of secondarySerial === null ? [serial] : [serial, secondarySerial]) {
     for (const columnName of ['serial', 'secondarySerial'] as const) {
       const [unit] = await store.findRows('stockUnits', columnName, value);
       if (unit) {
-        return unit;
+        unitsById.set(unit.id, unit);
       }
     }
   }
-  return null;
+  return [...unitsById.values()];
+}
+
+export async function findUnitBySerials(
+  store: TenantStore,
+  serials: UnitSerials,
+): Promise<StockUnit | null> {
+  const [unit] = await listUnitsBySerials(store, serials);
+  return unit ?? null;
 }
 
 export async function requireInStockUnit(
@@ -80,8 +89,16 @@ export async function insertUnit(
   event: UnitEventFields,
 ): Promise<string> {
   const id = deriveStockUnitId(context.businessId, fields.serial);
+  const secondarySerial = fields.secondarySerial === fields.serial ? null : fields.secondarySerial;
   await context.store.insertRows('stockUnits', [
-    {...fields, ...NO_SALE_LINK, id, status: 'in_stock', receivedAt: context.createdAt},
+    {
+      ...fields,
+      ...NO_SALE_LINK,
+      id,
+      secondarySerial,
+      status: 'in_stock',
+      receivedAt: context.createdAt,
+    },
   ]);
   await insertUnitEvent(context, id, 0, event);
   return id;
