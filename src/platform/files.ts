@@ -18,6 +18,8 @@ export interface PdfRequest {
   outputPath: string;
   pageWidthPoints: number;
   pageHeightPoints: number;
+  /** Applies to all four sides. `html` sets no `@page` rule. */
+  marginPoints: number;
 }
 
 export interface SharedFile {

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ColorName} from '../theme';
+import {AppText} from './AppText';
+import {Row} from './Layout';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  /** Large and bold, for a total. */
+  isEmphasized?: boolean;
+  valueColor?: ColorName;
+}
+
+/** A label with its value. Screen readers and tests see it as `label: value`. */
+export function DetailRow({
+  label,
+  value,
+  isEmphasized = false,
+  valueColor,
+}: DetailRowProps): ReactNode {
+  const size = isEmphasized ? 'title' : 'body';
+  return (
+    <Row accessible aria-label={`${label}: ${value}`} gap="md" style={styles.row}>
+      <AppText
+        size={size}
+        isBold={isEmphasized}
+        color={isEmphasized ? 'textPrimary' : 'textSecondary'}
+        style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        size={size}
+        isBold={isEmphasized}
+        color={valueColor}
+        align="right"
+        style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
+  label: {maxWidth: '55%'},
+  value: {flex: 1},
+});

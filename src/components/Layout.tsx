@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {SPACING} from '../theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the remaining space of the parent. */
+  isFlexible?: boolean;
+}
+
+export function Column({gap, isFlexible, style, ...viewProps}: LayoutProps): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      style={[gap && {gap: SPACING[gap]}, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+/** Lays children out horizontally and centres them vertically. */
+export function Row({
+  isWrapping,
+  style,
+  ...layoutProps
+}: LayoutProps & {isWrapping?: boolean}): ReactNode {
+  return <Column {...layoutProps} style={[styles.row, isWrapping && styles.wrapping, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap'},
+  flexible: {flex: 1},
+});

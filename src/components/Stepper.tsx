@@ -1,0 +1,90 @@
+import {convertToAsciiDigits} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput} from 'react-native';
+import {useFormatters} from '../hooks/useFormatters';
+import {createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, TEXT_SIZES} from '../theme';
+import {Icon} from './Icon';
+import {Row} from './Layout';
+import {Touchable} from './Touchable';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  minimum: number;
+  /** Never receives less than `minimum`. The parent applies the maximum, so that it can say why. */
+  onChange(value: number): void;
+}
+
+/** An integer that is stepped or typed in either digit set. */
+export function Stepper({label, value, minimum, onChange}: StepperProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatDigits} = useFormatters();
+  const styles = useStyles();
+  // While the user replaces the number, the field is blank and `value` is `minimum`.
+  const [isBlank, setIsBlank] = useState(false);
+
+  function changeValue(nextValue: number): void {
+    setIsBlank(false);
+    onChange(Math.max(nextValue, minimum));
+  }
+
+  function handleChangeText(text: string): void {
+    const digitString = convertToAsciiDigits(text);
+    if (/^\d*$/.test(digitString)) {
+      changeValue(Number(digitString));
+      setIsBlank(digitString === '');
+    }
+  }
+
+  return (
+    <Row style={styles.track}>
+      <Touchable
+        aria-label={t('common.decrease', {label})}
+        disabled={value <= minimum}
+        onPress={() => changeValue(value - 1)}
+        style={styles.button}>
+        <Icon name="remove" color={value <= minimum ? 'textSecondary' : 'accentText'} />
+      </Touchable>
+      <TextInput
+        aria-label={label}
+        inputMode="numeric"
+        returnKeyType="done"
+        autoComplete="off"
+        selectTextOnFocus
+        maxLength={4}
+        value={isBlank ? '' : formatDigits(value)}
+        onChangeText={handleChangeText}
+        onBlur={() => setIsBlank(false)}
+        style={styles.input}
+      />
+      <Touchable
+        aria-label={t('common.increase', {label})}
+        onPress={() => changeValue(value + 1)}
+        style={styles.button}>
+        <Icon name="add" color="accentText" />
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  track: {padding: 3, borderRadius: RADII.button, backgroundColor: colors.accentTint},
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    width: 64,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: TEXT_SIZES.heading.fontSize,
+    color: colors.textPrimary,
+  },
+}));

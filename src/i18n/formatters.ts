@@ -1,0 +1,74 @@
+import {
+  formatBin,
+  formatMoney,
+  formatMoneyInput,
+  formatNumber,
+  formatPhone,
+  getDhakaDate,
+  getDhakaTime,
+  getProductName,
+  localizeDigits,
+  type Language,
+  type ProductNames,
+} from '@torit/domain';
+import {format} from 'date-fns/format';
+import {bn} from 'date-fns/locale/bn';
+import {enUS} from 'date-fns/locale/en-US';
+import {parseISO} from 'date-fns/parseISO';
+
+const DATE_LOCALES = {bn, en: enUS};
+
+/** A `date` is `yyyy-MM-dd`, a `month` is `yyyy-MM`, and a `timestamp` is shown in Dhaka time. */
+export interface Formatters {
+  language: Language;
+  formatMoney(amountMinor: number): string;
+  formatMoneyInput(amountMinor: number): string;
+  formatNumber(value: number): string;
+  /** Converts digits without grouping them. */
+  formatDigits(value: string | number): string;
+  formatPercent(ratePct: number): string;
+  formatPhone(phone: string): string;
+  formatBin(bin: string): string;
+  /** `7 Jan 2027` */
+  formatDate(date: string): string;
+  /** `Thu, 7 Jan 2027` */
+  formatDateWithWeekday(date: string): string;
+  /** `January 2027` */
+  formatMonth(month: string): string;
+  /** `3:10 PM` */
+  formatTime(timestamp: string): string;
+  /** `7 Jan 2027, 3:10 PM` */
+  formatDateTime(timestamp: string): string;
+  formatProductName(product: ProductNames): string;
+}
+
+function createFormatters(language: Language): Formatters {
+  const formatCalendarDate = (date: string, pattern: string): string =>
+    localizeDigits(format(parseISO(date), pattern, {locale: DATE_LOCALES[language]}), language);
+  const formatDate = (date: string): string => formatCalendarDate(date, 'd MMM yyyy');
+  // The fixed date has no daylight saving change in any device time zone.
+  const formatTime = (timestamp: string): string =>
+    localizeDigits(format(parseISO(`2001-01-10T${getDhakaTime(timestamp)}`), 'h:mm a'), language);
+
+  return {
+    language,
+    formatMoney: amountMinor => formatMoney(amountMinor, language),
+    formatMoneyInput: amountMinor => formatMoneyInput(amountMinor, language),
+    formatNumber: value => formatNumber(value, language),
+    formatDigits: value => localizeDigits(value, language),
+    formatPercent: ratePct => `${localizeDigits(ratePct, language)}%`,
+    formatPhone: phone => localizeDigits(formatPhone(phone), language),
+    formatBin: bin => localizeDigits(formatBin(bin), language),
+    formatDate,
+    formatDateWithWeekday: date => formatCalendarDate(date, 'EEE, d MMM yyyy'),
+    formatMonth: month => formatCalendarDate(month, 'LLLL yyyy'),
+    formatTime,
+    formatDateTime: timestamp => `${formatDate(getDhakaDate(timestamp))}, ${formatTime(timestamp)}`,
+    formatProductName: product => getProductName(product, language),
+  };
+}
+
+export const FORMATTERS_BY_LANGUAGE: Record<Language, Formatters> = {
+  bn: createFormatters('bn'),
+  en: createFormatters('en'),
+};

@@ -1,0 +1,3 @@
+import {defineMessages} from '../defineMessages';
+
+export const cart = defineMessages({en: {}, bn: {}});

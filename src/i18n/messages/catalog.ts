@@ -1,0 +1,3 @@
+import {defineMessages} from '../defineMessages';
+
+export const catalog = defineMessages({en: {}, bn: {}});

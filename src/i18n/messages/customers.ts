@@ -1,0 +1,3 @@
+import {defineMessages} from '../defineMessages';
+
+export const customers = defineMessages({en: {}, bn: {}});

@@ -1,0 +1,3 @@
+import {defineMessages} from '../defineMessages';
+
+export const home = defineMessages({en: {}, bn: {}});
