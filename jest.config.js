@@ -2,6 +2,7 @@ const ESM_PACKAGE_PATTERNS = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  'cookie',
   'immer',
   'n2words',
   'react-error-boundary',

@@ -21,11 +21,11 @@ export const outboxOpSchema = z.object({
 export type OutboxOp = z.output<typeof outboxOpSchema>;
 
 /**
- * The body of `POST /sync/outbox`. It checks only ids, because each operation is validated on its
- * own and an invalid one must not block the others.
+ * The body of `POST /sync/outbox`. It checks only that ids are text, because each operation is
+ * validated on its own and an invalid one must not block the others.
  */
 export const pushRequestSchema = z.object({
-  operations: z.array(z.looseObject({id: idSchema})).max(LIMITS.pushOperationCount),
+  operations: z.array(z.looseObject({id: z.string().toLowerCase()})).max(LIMITS.pushOperationCount),
 });
 
 export type OperationResult = {operationId: string} & (

@@ -1,0 +1,4 @@
+export * from './apiClient';
+export * from './shops';
+export * from './sync';
+export * from './testServer';

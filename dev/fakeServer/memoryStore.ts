@@ -1,0 +1,99 @@
+import {Mutex} from 'async-mutex';
+import type {
+  RowVersion,
+  Store,
+  TenantTransaction,
+  TransactionCallback,
+  VersionStore,
+} from '../../server/src/store/store';
+import {createMemorySignInStore} from './memorySignInStore';
+import {createMemoryTables, createMemoryTenantStore, type MemoryTables} from './memoryTenantStore';
+import {createUndoLog, type UndoLog} from './undoLog';
+
+interface Tenant {
+  tables: MemoryTables;
+  versions: Map<string, RowVersion>;
+  isDeleted: boolean;
+}
+
+function createEmptyTenant(): Tenant {
+  return {tables: createMemoryTables(), versions: new Map(), isDeleted: false};
+}
+
+function createVersionStore({versions}: Tenant, undoLog: UndoLog): VersionStore {
+  return {
+    async getLatestVersion() {
+      return [...versions.values()].reduce((latest, {version}) => Math.max(latest, version), 0);
+    },
+    async listVersions(afterVersion, limit) {
+      return [...versions.values()]
+        .filter(entry => entry.version > afterVersion)
+        .sort((left, right) => left.version - right.version)
+        .slice(0, limit);
+    },
+    async upsertVersions(entries) {
+      for (const entry of entries) {
+        undoLog.setEntry(versions, `${entry.tableName}/${entry.rowId}`, entry);
+      }
+    },
+  };
+}
+
+function createTransaction(
+  tenants: Map<string, Tenant>,
+  businessId: string,
+  undoLog: UndoLog,
+): TenantTransaction {
+  const tenant = tenants.get(businessId) ?? createEmptyTenant();
+  return {
+    ...createMemoryTenantStore(tenant.tables, undoLog),
+    ...createVersionStore(tenant, undoLog),
+    businessId,
+    runInSavepoint: undoLog.runAtomically,
+    async insertBusiness(business) {
+      const businesses = [...tenants.values()].flatMap(({tables}) => [
+        ...tables.businesses.values(),
+      ]);
+      if (businesses.some(({id, slug}) => id === business.id || slug === business.slug)) {
+        return false;
+      }
+      undoLog.setEntry(tenants, businessId, tenant);
+      undoLog.setEntry(tenant.tables.businesses, businessId, business);
+      return true;
+    },
+    lockBusiness: async () => tenant.tables.businesses.has(businessId),
+    async deleteBusiness() {
+      undoLog.setEntry(tenants, businessId, {...createEmptyTenant(), isDeleted: true});
+    },
+    isBusinessDeleted: async () => tenant.isDeleted,
+  };
+}
+
+/** Runs one transaction at a time, which provides both the business lock and snapshots. */
+export function createMemoryStore(): Store {
+  const tenants = new Map<string, Tenant>();
+  const mutex = new Mutex();
+
+  function runTransaction<Result>(
+    businessId: string,
+    callback: TransactionCallback<Result>,
+  ): Promise<Result> {
+    return mutex.runExclusive(() => {
+      const undoLog = createUndoLog();
+      return undoLog.runAtomically(() => callback(createTransaction(tenants, businessId, undoLog)));
+    });
+  }
+
+  return {
+    ...createMemorySignInStore(),
+    runTransaction,
+    readSnapshot: runTransaction,
+    async findBusinessIds(email) {
+      return [...tenants]
+        .filter(([, {tables}]) => [...tables.staff.values()].some(staff => staff.email === email))
+        .map(([businessId]) => businessId);
+    },
+    isTransientError: () => false,
+    checkConnection: async () => {},
+  };
+}

@@ -1,0 +1,2 @@
+export * from './memoryMailer';
+export * from './smtpServer';

@@ -1,0 +1,2 @@
+export * from './apiServer';
+export * from './databases';

@@ -1,0 +1,2 @@
+export * from './memorySmsGateway';
+export * from './smsServer';

@@ -1,0 +1,77 @@
+import {randomBytes} from 'node:crypto';
+import {normalizeIP} from '@fastify/rate-limit';
+import {
+  ApiError,
+  BUSINESS_ID_HEADER,
+  codeRequestSchema,
+  codeVerificationSchema,
+  generateId,
+  type SignInResult,
+} from '@torit/domain';
+import {buildSignInMail} from '../messaging/codeMessages';
+import {consumeCode, issueCode} from '../security/oneTimeCodes';
+import {enforceRateLimit} from '../security/rateLimits';
+import {getTimestamp, type RoutePlugin, type ServerContext} from '../serverContext';
+import {listMemberships} from './memberships';
+import {getTokenHash} from './requestCredentials';
+import {authenticateRequest} from './sessions';
+
+const TOKEN_BYTE_COUNT = 32;
+const UNBOUND_TOKEN_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+async function issueSignInToken(
+  {store, cipher, clock}: ServerContext,
+  email: string,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await store.insertSignInToken({
+    id: generateId(),
+    tokenHash: cipher.hashSecret(token),
+    email,
+    expiresAt: getTimestamp(clock, UNBOUND_TOKEN_LIFETIME_MS),
+  });
+  return token;
+}
+
+export const authRoutes: RoutePlugin = async (app, context) => {
+  const {store, mailer} = context;
+
+  app.post('/auth/otp/request', {schema: {body: codeRequestSchema}}, async (request, reply) => {
+    const {email, language} = request.body;
+    await enforceRateLimit(context, 'codeRequestsPerIp', normalizeIP(request.ip));
+    await enforceRateLimit(context, 'codeRequestsPerEmail', email);
+    const code = await issueCode(context, email);
+    try {
+      await mailer.sendMail(buildSignInMail(email, code, language));
+    } catch (error) {
+      request.log.error({err: error}, 'sending the sign-in mail failed');
+      throw new ApiError('mail_failed', 'the SMTP server did not accept the message');
+    }
+    return reply.status(204).send();
+  });
+
+  app.post(
+    '/auth/otp/verify',
+    {schema: {body: codeVerificationSchema}},
+    async (request): Promise<SignInResult> => {
+      const {email, code} = request.body;
+      await enforceRateLimit(context, 'codeVerificationsPerIp', normalizeIP(request.ip));
+      await consumeCode(context, email, code);
+      return {
+        token: await issueSignInToken(context, email),
+        memberships: await listMemberships(store, email),
+      };
+    },
+  );
+
+  app.post('/auth/sign-out', async (request, reply) => {
+    await store.deleteSignInTokens('tokenHash', getTokenHash(context, request));
+    if (BUSINESS_ID_HEADER in request.headers) {
+      const session = await authenticateRequest(context, request);
+      await store.runTransaction(session.businessId, transaction =>
+        transaction.deleteRow('sessions', session.id),
+      );
+    }
+    return reply.status(204).send();
+  });
+};

@@ -1,0 +1,27 @@
+import {exportRequestSchema} from '@torit/domain';
+import type {RoutePlugin} from '../serverContext';
+import {deleteAccount} from './deleteAccount';
+import {readExportPage} from './readExportPage';
+
+export const accountRoutes: RoutePlugin = async (app, context) => {
+  const {store} = context;
+  const config = {requiredRole: 'owner'} as const;
+
+  app.get('/devices', {config}, async ({session}) => {
+    const devices = await store.readSnapshot(session.businessId, transaction =>
+      transaction.listRows('devices'),
+    );
+    return {devices: devices.sort((left, right) => left.deviceNumber - right.deviceNumber)};
+  });
+
+  app.post('/export', {config, schema: {body: exportRequestSchema}}, ({session, body}) =>
+    store.readSnapshot(session.businessId, transaction =>
+      readExportPage(context, transaction, body),
+    ),
+  );
+
+  app.delete('/account', {config}, async ({session}, reply) => {
+    await deleteAccount(context, session.businessId);
+    return reply.status(204).send();
+  });
+};

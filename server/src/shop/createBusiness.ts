@@ -1,0 +1,63 @@
+import {
+  ApiError,
+  deriveId,
+  generateId,
+  suggestBranchCode,
+  type Membership,
+  type NewBusiness,
+} from '@torit/domain';
+import {findMembership} from '../auth/memberships';
+import {assertBusinessNotDeleted} from '../auth/requestCredentials';
+import {getTimestamp, type ServerContext} from '../serverContext';
+import type {SignInToken} from '../store/signInStore';
+import type {TenantTransaction} from '../store/store';
+import {assignVersions} from '../sync/assignVersions';
+
+async function insertFirstRows(
+  transaction: TenantTransaction,
+  {ownerName, branchName, branchAddress}: NewBusiness,
+  email: string,
+): Promise<void> {
+  const branchId = generateId();
+  const staffId = generateId();
+  await transaction.insertRows('branches', [
+    {
+      id: branchId,
+      name: branchName,
+      code: suggestBranchCode([]),
+      address: branchAddress,
+      walletQrPayload: null,
+      walletBQrPayload: null,
+    },
+  ]);
+  await transaction.insertRows('staff', [
+    {id: staffId, name: ownerName, email, roles: ['owner'], active: true},
+  ]);
+  await assignVersions(transaction, [
+    {tableName: 'businesses', rowId: transaction.businessId},
+    {tableName: 'branches', rowId: branchId},
+    {tableName: 'staff', rowId: staffId},
+  ]);
+}
+
+/** The id derives from the token and the slug, so a retry after a lost response returns the same business. */
+export function createBusiness(
+  {store, clock}: ServerContext,
+  signInToken: SignInToken,
+  newBusiness: NewBusiness,
+): Promise<Membership> {
+  const {name, slug, bin, tin, language} = newBusiness;
+  const id = deriveId(signInToken.id, slug);
+  const business = {id, name, slug, bin, tin, language, createdAt: getTimestamp(clock)};
+  return store.runTransaction(id, async transaction => {
+    await assertBusinessNotDeleted(transaction);
+    if (await transaction.insertBusiness(business)) {
+      await insertFirstRows(transaction, newBusiness, signInToken.email);
+    }
+    const membership = await findMembership(transaction, signInToken.email);
+    if (!membership) {
+      throw new ApiError('slug_taken', `another business has slug ${slug}`);
+    }
+    return membership;
+  });
+}

@@ -1,0 +1,39 @@
+import type {ExportPage, ExportRequest} from '@torit/domain';
+import type {ServerContext} from '../serverContext';
+import type {TenantTransaction} from '../store/store';
+import {decryptSellerIdentity} from '../tradeIns/sellerIdentities';
+
+function getNextCursor(rows: {id: string}[], limit: number): string | null {
+  return rows.length < limit ? null : rows[rows.length - 1].id;
+}
+
+export async function readExportPage(
+  {cipher, pageSize}: ServerContext,
+  transaction: TenantTransaction,
+  {entityName, cursor}: ExportRequest,
+): Promise<ExportPage> {
+  const page = {afterId: cursor, limit: pageSize};
+  switch (entityName) {
+    case 'sellerIdentities': {
+      const rows = await transaction.listRows('sellerIdentities', page);
+      return {
+        records: rows.map(row => ({...decryptSellerIdentity(cipher, transaction.businessId, row)})),
+        nextCursor: getNextCursor(rows, pageSize),
+      };
+    }
+    case 'statementRows': {
+      // A page holds the rows of one statement.
+      const contents = await transaction.listRows('statementContents', {...page, limit: 1});
+      return {
+        records: contents.flatMap(({id, rows}) =>
+          rows.map((row, rowIndex) => ({statementId: id, rowIndex, ...row})),
+        ),
+        nextCursor: getNextCursor(contents, 1),
+      };
+    }
+    default: {
+      const rows = await transaction.listRows(entityName, page);
+      return {records: rows.map(row => ({...row})), nextCursor: getNextCursor(rows, pageSize)};
+    }
+  }
+}

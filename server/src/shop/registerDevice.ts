@@ -1,0 +1,33 @@
+import {ApiError, deriveId, type DeviceRegistration, type RegisteredDevice} from '@torit/domain';
+import type {TenantTransaction} from '../store/store';
+
+/** Devices are never deleted, so no number is reused. */
+async function getNextDeviceNumber(transaction: TenantTransaction): Promise<number> {
+  const devices = await transaction.listRows('devices');
+  return Math.max(0, ...devices.map(device => device.deviceNumber)) + 1;
+}
+
+/** Records that `staffId` has signed in on the device. The caller holds the business lock. */
+export async function registerDevice(
+  transaction: TenantTransaction,
+  {deviceId, branchId}: DeviceRegistration,
+  staffId: string,
+): Promise<RegisteredDevice> {
+  if (!(await transaction.hasRow('branches', 'id', branchId))) {
+    throw new ApiError('not_found', `branch ${branchId} does not exist`);
+  }
+  const knownDevice = await transaction.getRow('devices', deviceId);
+  const device = {
+    id: deviceId,
+    deviceNumber: knownDevice?.deviceNumber ?? (await getNextDeviceNumber(transaction)),
+    branchId,
+    lastSyncedAt: knownDevice?.lastSyncedAt ?? null,
+  };
+  await transaction.upsertRow('devices', device);
+  await transaction.upsertRow('deviceSignIns', {
+    id: deriveId(deviceId, staffId),
+    deviceId,
+    staffId,
+  });
+  return device;
+}

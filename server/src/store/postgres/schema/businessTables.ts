@@ -1,0 +1,27 @@
+import {LANGUAGES} from '@torit/domain';
+import {sql} from 'drizzle-orm';
+import {check, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {isoTimestamp} from './columnTypes';
+import {createTenantPolicy} from './tenantPolicy';
+
+/** Has both `businessId` and `id`, so that it is queried like every other tenant table. */
+export const businesses = pgTable(
+  'businesses',
+  {
+    businessId: uuid().primaryKey(),
+    id: uuid().notNull(),
+    name: text().notNull(),
+    slug: text().notNull().unique(),
+    bin: text().notNull(),
+    tin: text().notNull(),
+    language: text({enum: LANGUAGES}).notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  () => [check('businesses_id_check', sql`id = business_id`), createTenantPolicy()],
+);
+
+export const deletedBusinesses = pgTable(
+  'deleted_businesses',
+  {businessId: uuid().primaryKey()},
+  () => [createTenantPolicy()],
+);

@@ -1,0 +1,97 @@
+import {
+  MOVEMENT_TYPES,
+  PRODUCT_CATEGORIES,
+  SELL_UNITS,
+  UNIT_EVENT_TYPES,
+  UNIT_SOURCES,
+  UNIT_STATUSES,
+} from '@torit/domain';
+import {bigint, boolean, date, integer, json, text, uuid} from 'drizzle-orm/pg-core';
+import {isoTimestamp, money, percentage} from './columnTypes';
+import {defineTenantTable} from './defineTenantTable';
+import {sales} from './saleTables';
+
+export const products = defineTenantTable('products', {
+  catalogItemId: text(),
+  nameBn: text().notNull(),
+  nameEn: text().notNull(),
+  category: text({enum: PRODUCT_CATEGORIES}).notNull(),
+  brand: text(),
+  model: text(),
+  variant: text(),
+  barcode: text(),
+  serialized: boolean().notNull(),
+  sellUnit: text({enum: SELL_UNITS}).notNull(),
+  packSize: integer().notNull(),
+  priceMinor: money().notNull(),
+  alternateUnitPriceMinor: money(),
+  costMinor: money().notNull(),
+  vatRatePct: percentage().notNull(),
+  warrantyMonths: integer().notNull(),
+  warrantyTermsText: text().notNull(),
+  // jsonb would reorder the lines of the spec sheet.
+  specs: json().$type<Record<string, string>>().notNull(),
+  photoUrls: text().array().notNull(),
+  photoIds: uuid().array().notNull(),
+  isArchived: boolean().notNull(),
+});
+
+export const stockUnits = defineTenantTable(
+  'stock_units',
+  {
+    productId: uuid().notNull(),
+    branchId: uuid().notNull(),
+    serial: text().notNull(),
+    secondarySerial: text(),
+    status: text({enum: UNIT_STATUSES}).notNull(),
+    source: text({enum: UNIT_SOURCES}).notNull(),
+    supplier: text(),
+    costMinor: money().notNull(),
+    resalePriceMinor: money(),
+    resaleWarrantyMonths: integer(),
+    receivedAt: isoTimestamp().notNull(),
+    currentSaleId: uuid(),
+    currentSaleLineId: uuid(),
+    warrantyUntil: date(),
+  },
+  {
+    uniqueIndexes: ['serial', 'secondarySerial'],
+    foreignKeys: [
+      ['productId', products],
+      ['currentSaleId', sales],
+    ],
+  },
+);
+
+export const unitEvents = defineTenantTable(
+  'unit_events',
+  {
+    stockUnitId: uuid().notNull(),
+    eventIndex: integer().notNull(),
+    eventType: text({enum: UNIT_EVENT_TYPES}).notNull(),
+    referenceId: uuid(),
+    note: text(),
+    staffId: uuid().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  {foreignKeys: [['stockUnitId', stockUnits]]},
+);
+
+// A sale of a missing product or branch still moves stock, so these two tables reference neither.
+export const bulkStocks = defineTenantTable('bulk_stocks', {
+  productId: uuid().notNull(),
+  branchId: uuid().notNull(),
+  qty: bigint({mode: 'number'}).notNull(),
+});
+
+export const stockMovements = defineTenantTable('stock_movements', {
+  productId: uuid().notNull(),
+  branchId: uuid().notNull(),
+  movementType: text({enum: MOVEMENT_TYPES}).notNull(),
+  pieceDelta: integer().notNull(),
+  referenceId: uuid(),
+  note: text(),
+  totalCostMinor: money(),
+  staffId: uuid().notNull(),
+  createdAt: isoTimestamp().notNull(),
+});

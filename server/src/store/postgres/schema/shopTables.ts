@@ -1,0 +1,56 @@
+import {ROLES, type FlagReason} from '@torit/domain';
+import {sql} from 'drizzle-orm';
+import {boolean, index, pgPolicy, text, uuid} from 'drizzle-orm/pg-core';
+import {isoTimestamp} from './columnTypes';
+import {defineTenantTable} from './defineTenantTable';
+import {readSetting, STAFF_EMAIL_SETTING} from './tenantPolicy';
+
+export const branches = defineTenantTable(
+  'branches',
+  {
+    name: text().notNull(),
+    code: text().notNull(),
+    address: text().notNull(),
+    walletQrPayload: text(),
+    walletBQrPayload: text(),
+  },
+  {uniqueIndexes: ['code']},
+);
+
+export const staff = defineTenantTable(
+  'staff',
+  {
+    name: text().notNull(),
+    email: text().notNull(),
+    roles: text({enum: ROLES}).array().notNull(),
+    active: boolean().notNull(),
+  },
+  {
+    uniqueIndexes: ['email'],
+    // Sign-in finds the businesses of one verified email. No other query crosses businesses.
+    buildExtraConfig: table => [
+      index('staff_sign_in_idx').on(table.email),
+      pgPolicy('sign_in_lookup', {
+        for: 'select',
+        using: sql`email = ${readSetting(STAFF_EMAIL_SETTING)}`,
+      }),
+    ],
+  },
+);
+
+export const customers = defineTenantTable('customers', {
+  name: text().notNull(),
+  phone: text(),
+  address: text(),
+  bin: text(),
+});
+
+export const flaggedOperations = defineTenantTable('flagged_operations', {
+  operationType: text().notNull(),
+  reason: text().$type<FlagReason>().notNull(),
+  detail: text(),
+  referenceId: uuid(),
+  staffId: uuid().notNull(),
+  createdAt: isoTimestamp().notNull(),
+  isReviewed: boolean().notNull(),
+});

@@ -1,0 +1,44 @@
+import {TABLE_NAMES, type OperationResult} from '@torit/domain';
+import {
+  bigint,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {businesses} from './businessTables';
+import {defineTenantTable} from './defineTenantTable';
+import {createTenantPolicy} from './tenantPolicy';
+
+export const operationResults = defineTenantTable('operation_results', {
+  result: json().$type<OperationResult>().notNull(),
+});
+
+export const documentCounters = defineTenantTable('document_counters', {
+  seriesPrefix: text().notNull(),
+  lastSeq: integer().notNull(),
+});
+
+/** An entry whose row does not exist is a tombstone. */
+export const rowVersions = pgTable(
+  'row_versions',
+  {
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.businessId, {onDelete: 'cascade'}),
+    tableName: text({enum: TABLE_NAMES}).notNull(),
+    rowId: uuid().notNull(),
+    version: bigint({mode: 'number'}).notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'row_versions_pkey',
+      columns: [table.businessId, table.tableName, table.rowId],
+    }),
+    uniqueIndex('row_versions_version_idx').on(table.businessId, table.version),
+    createTenantPolicy(),
+  ],
+);

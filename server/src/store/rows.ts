@@ -1,0 +1,46 @@
+import type {
+  CredentialStatus,
+  OperationResult,
+  PhotoType,
+  RegisteredDevice,
+  Role,
+  RowByTableName,
+  StatementRow,
+  StatementSummary,
+} from '@torit/domain';
+
+/** A token that is bound to one staff member and one device. */
+export interface SessionRow {
+  id: string;
+  tokenHash: string;
+  staffId: string;
+  deviceId: string;
+  lastUsedAt: string;
+}
+
+/** The synced tables, plus the tables of a business that no pull contains. */
+export interface StoredRowByTableName extends RowByTableName {
+  devices: RegisteredDevice;
+  /** Outlives the session, because a device may push an operation after its author signs out. */
+  deviceSignIns: {id: string; deviceId: string; staffId: string};
+  sessions: SessionRow;
+  /** `id` is the staff id. */
+  formerRoles: {id: string; roles: Role[]};
+  /** `id` is the operation id. */
+  operationResults: {id: string; result: OperationResult};
+  documentCounters: {id: string; seriesPrefix: string; lastSeq: number};
+  gatewayCredentials: CredentialStatus & {id: string; encryptedCredentials: Buffer};
+  sellerVerifications: {id: string; verifiedAt: string};
+  /** `id` is the trade-in id. */
+  sellerIdentities: {id: string; encryptedNid: Buffer; nidPhotoId: string};
+  photos: {id: string; photoType: PhotoType};
+  /** `id` is the photo id. A separate table, so that listing photos reads no image. */
+  photoContents: {id: string; encryptedJpeg: Buffer};
+  statements: StatementSummary;
+  /** `id` is the statement id. */
+  statementContents: {id: string; rows: StatementRow[]};
+}
+
+export type StoredTableName = keyof StoredRowByTableName;
+
+export type StoredRow<Name extends StoredTableName> = StoredRowByTableName[Name];

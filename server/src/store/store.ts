@@ -1,0 +1,91 @@
+// A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
+import type {Business, RowKey} from '@torit/domain';
+import type {StoredRow, StoredTableName} from './rows';
+import type {SignInStore} from './signInStore';
+
+/** A `TenantStore` that also covers the server's own tables. */
+export interface RowStore {
+  getRow<Name extends StoredTableName>(
+    tableName: Name,
+    rowId: string,
+  ): Promise<StoredRow<Name> | null>;
+  /** Returns the rows of `rowIds` that exist. */
+  getRows<Name extends StoredTableName>(
+    tableName: Name,
+    rowIds: string[],
+  ): Promise<StoredRow<Name>[]>;
+  findRows<Name extends StoredTableName>(
+    tableName: Name,
+    columnName: keyof StoredRow<Name>,
+    value: string,
+  ): Promise<StoredRow<Name>[]>;
+  hasRow<Name extends StoredTableName>(
+    tableName: Name,
+    columnName: keyof StoredRow<Name>,
+    value: string,
+  ): Promise<boolean>;
+  /** Returns rows in ascending id order: all of them, or those of `page`. */
+  listRows<Name extends StoredTableName>(
+    tableName: Name,
+    page?: {afterId: string | null; limit: number},
+  ): Promise<StoredRow<Name>[]>;
+  insertRows<Name extends StoredTableName>(tableName: Name, rows: StoredRow<Name>[]): Promise<void>;
+  /** Inserts `row`, or replaces the row that has its id. */
+  upsertRow<Name extends StoredTableName>(tableName: Name, row: StoredRow<Name>): Promise<void>;
+  updateRow<Name extends StoredTableName>(
+    tableName: Name,
+    rowId: string,
+    changes: Partial<StoredRow<Name>>,
+  ): Promise<void>;
+  deleteRow(tableName: StoredTableName, rowId: string): Promise<void>;
+}
+
+export interface RowVersion extends RowKey {
+  version: number;
+}
+
+/** The business version at which each synced row last changed. */
+export interface VersionStore {
+  /** Returns 0 when no row has a version. */
+  getLatestVersion(): Promise<number>;
+  /** Returns the lowest `limit` versions above `afterVersion`, in ascending order. */
+  listVersions(afterVersion: number, limit: number): Promise<RowVersion[]>;
+  /** `rowVersions` repeats no key. */
+  upsertVersions(rowVersions: RowVersion[]): Promise<void>;
+}
+
+export interface BusinessStore {
+  /** Returns false, and inserts nothing, if any business has the id or the slug. */
+  insertBusiness(business: Business): Promise<boolean>;
+  /** Holds the lock until the transaction ends. Returns false if the business does not exist. */
+  lockBusiness(): Promise<boolean>;
+  /** Deletes every row of the business and records its id as deleted. */
+  deleteBusiness(): Promise<void>;
+  isBusinessDeleted(): Promise<boolean>;
+}
+
+/** A transaction that can reach the rows of one business only. */
+export interface TenantTransaction extends RowStore, VersionStore, BusinessStore {
+  businessId: string;
+  /** Rolls back the writes of `callback` if it throws. The transaction stays usable. */
+  runInSavepoint<Result>(callback: () => Promise<Result>): Promise<Result>;
+}
+
+/** Must not call the `Store`: waiting for a second connection can exhaust the pool. */
+export type TransactionCallback<Result> = (transaction: TenantTransaction) => Promise<Result>;
+
+export interface Store extends SignInStore {
+  /** Commits when `callback` resolves and rolls back when it throws. */
+  runTransaction<Result>(
+    businessId: string,
+    callback: TransactionCallback<Result>,
+  ): Promise<Result>;
+  /** Runs a read-only transaction whose queries all see the same committed state. */
+  readSnapshot<Result>(businessId: string, callback: TransactionCallback<Result>): Promise<Result>;
+  /** Returns the businesses that have a staff member, active or not, with `email`. */
+  findBusinessIds(email: string): Promise<string[]>;
+  /** Returns whether `error` is a store failure that the written values did not cause. */
+  isTransientError(error: unknown): boolean;
+  /** Throws if the store is unreachable. */
+  checkConnection(): Promise<void>;
+}

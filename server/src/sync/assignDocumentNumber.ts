@@ -1,0 +1,70 @@
+import {
+  deriveId,
+  formatDocumentNumber,
+  formatSeriesPrefix,
+  type CreditNote,
+  type DocumentType,
+  type RowKey,
+  type Sale,
+} from '@torit/domain';
+import type {TenantTransaction} from '../store/store';
+
+/**
+ * The counter is keyed by the printed prefix and not by the branch, so that a number cannot repeat
+ * when a code passes to another branch.
+ */
+async function takeNextNumber(
+  transaction: TenantTransaction,
+  documentType: DocumentType,
+  {branchId, seller, fiscalYear}: Sale | CreditNote,
+): Promise<{seq: number; documentNo: string}> {
+  const branch = await transaction.getRow('branches', branchId);
+  const series = {documentType, branchCode: branch?.code ?? seller.branchCode, fiscalYear};
+  const seriesPrefix = formatSeriesPrefix(series);
+  const id = deriveId(transaction.businessId, `series/${seriesPrefix}`);
+  const counter = await transaction.getRow('documentCounters', id);
+  const seq = (counter?.lastSeq ?? 0) + 1;
+  await transaction.upsertRow('documentCounters', {id, seriesPrefix, lastSeq: seq});
+  return {seq, documentNo: formatDocumentNumber(series, seq)};
+}
+
+async function assignReceiptNumber(
+  transaction: TenantTransaction,
+  saleId: string,
+): Promise<string | null> {
+  const sale = await transaction.getRow('sales', saleId);
+  if (sale?.syncState !== 'local') {
+    return null;
+  }
+  const {seq, documentNo} = await takeNextNumber(transaction, 'receipt', sale);
+  await transaction.updateRow('sales', saleId, {seq, receiptNo: documentNo, syncState: 'synced'});
+  return documentNo;
+}
+
+async function assignCreditNoteNumber(
+  transaction: TenantTransaction,
+  creditNoteId: string,
+): Promise<string | null> {
+  const creditNote = await transaction.getRow('creditNotes', creditNoteId);
+  if (!creditNote || creditNote.seq !== null) {
+    return null;
+  }
+  const {seq, documentNo} = await takeNextNumber(transaction, 'creditNote', creditNote);
+  await transaction.updateRow('creditNotes', creditNoteId, {seq, creditNoteNo: documentNo});
+  return documentNo;
+}
+
+/** Numbers the row if it is a sale or credit note that awaits its number, and returns the number. */
+export async function assignDocumentNumber(
+  transaction: TenantTransaction,
+  {tableName, rowId}: RowKey,
+): Promise<string | null> {
+  switch (tableName) {
+    case 'sales':
+      return assignReceiptNumber(transaction, rowId);
+    case 'creditNotes':
+      return assignCreditNoteNumber(transaction, rowId);
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,104 @@
+import {
+  ApiError,
+  idSchema,
+  OperationRejectedError,
+  outboxOpSchema,
+  PAYLOAD_VERSION,
+  type OperationResult,
+  type pushRequestSchema,
+  type RowKey,
+} from '@torit/domain';
+import type {FastifyBaseLogger} from 'fastify';
+import type {z} from 'zod';
+import type {Session} from '../auth/sessions';
+import type {ServerContext} from '../serverContext';
+import {runWithBusinessLock} from '../shop/businessLock';
+import type {TenantTransaction} from '../store/store';
+import {assignVersions} from './assignVersions';
+import {listDeviceAuthors} from './authorizeAuthor';
+import {executeOperation} from './executeOperation';
+
+type OperationInput = z.output<typeof pushRequestSchema>['operations'][number];
+
+/** A newer payload may be valid, so it must stay in the outbox until the server is upgraded. */
+function assertSupportedVersion({payloadVersion}: OperationInput): void {
+  if (typeof payloadVersion === 'number' && payloadVersion > PAYLOAD_VERSION) {
+    throw new ApiError(
+      'server_outdated',
+      `payloadVersion ${payloadVersion} is newer than the server's ${PAYLOAD_VERSION}`,
+    );
+  }
+}
+
+async function readStoredResults(
+  transaction: TenantTransaction,
+  inputs: OperationInput[],
+): Promise<Map<string, OperationResult>> {
+  const operationIds = inputs.flatMap(input => idSchema.safeParse(input.id).data ?? []);
+  const rows = await transaction.getRows('operationResults', operationIds);
+  return new Map(rows.map(row => [row.id, row.result]));
+}
+
+/** Read apart from the rest of the operation, so that an invalid one is also corrected. */
+function readDeviceKeys(input: OperationInput): RowKey[] {
+  return outboxOpSchema.shape.changedKeys.safeParse(input.changedKeys).data ?? [];
+}
+
+function rejectOperation(
+  log: FastifyBaseLogger,
+  operationId: string,
+  error: unknown,
+): OperationResult {
+  if (error instanceof OperationRejectedError) {
+    log.info({operationId, rejection: error.message}, 'operation rejected');
+    return {operationId, status: 'rejected', reason: error.reason, detail: error.detail};
+  }
+  log.error({operationId, err: error}, 'operation failed');
+  return {operationId, status: 'rejected', reason: 'processing_failed', detail: null};
+}
+
+/** Applies `inputs` in order in one transaction, and returns one result for each. */
+export function pushOperations(
+  {store, cipher}: ServerContext,
+  {businessId, deviceId}: Session,
+  inputs: OperationInput[],
+  log: FastifyBaseLogger,
+): Promise<OperationResult[]> {
+  inputs.forEach(assertSupportedVersion);
+  return runWithBusinessLock(store, businessId, async transaction => {
+    const deviceAuthors = await listDeviceAuthors(transaction, deviceId);
+    const committedResults = await readStoredResults(transaction, inputs);
+    const newResults: OperationResult[] = [];
+    const changedKeys: RowKey[] = [];
+
+    // A rejection is not stored, so that the owner can retry the operation.
+    const executeInSavepoint = async (input: OperationInput): Promise<OperationResult> => {
+      try {
+        const executed = await transaction.runInSavepoint(() =>
+          executeOperation({transaction, cipher, deviceAuthors}, input),
+        );
+        committedResults.set(executed.result.operationId, executed.result);
+        newResults.push(executed.result);
+        changedKeys.push(...executed.changedKeys);
+        return executed.result;
+      } catch (error) {
+        if (store.isTransientError(error)) {
+          throw error;
+        }
+        return rejectOperation(log, input.id, error);
+      }
+    };
+
+    const results: OperationResult[] = [];
+    for (const input of inputs) {
+      results.push(committedResults.get(input.id) ?? (await executeInSavepoint(input)));
+      changedKeys.push(...readDeviceKeys(input));
+    }
+    await transaction.insertRows(
+      'operationResults',
+      newResults.map(result => ({id: result.operationId, result})),
+    );
+    await assignVersions(transaction, changedKeys);
+    return results;
+  });
+}
