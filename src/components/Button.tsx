@@ -26,7 +26,7 @@ export interface ButtonAction {
   onPress(): void;
 }
 
-interface ButtonProps extends ButtonAction {
+export interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;

@@ -15,7 +15,6 @@ export const auth = defineMessages({
     resendCode: 'Send a new code',
     codeResent: 'A new code is on its way',
     chooseShop: 'Choose a shop',
-    createAnotherShop: 'Create another shop',
     chooseBranch: 'Choose a branch',
     chooseBranchHint:
       'Which branch is this phone in? Its sales, stock and receipt numbers belong to that branch.',
@@ -51,7 +50,6 @@ export const auth = defineMessages({
     resendCode: 'নতুন কোড পাঠান',
     codeResent: 'নতুন কোড পাঠানো হয়েছে',
     chooseShop: 'দোকান বেছে নিন',
-    createAnotherShop: 'আরেকটি দোকান খুলুন',
     chooseBranch: 'শাখা বেছে নিন',
     chooseBranchHint: 'এই ফোনটি কোন শাখায় আছে? এর বিক্রি, স্টক ও রসিদ নম্বর সেই শাখার হবে।',
     createTitle: 'আপনার দোকান খুলুন',

@@ -1,0 +1,67 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText, Icon, Touchable} from '../../components';
+import {createStylesHook, RADII, SPACING} from '../../theme';
+import type {TabParamList} from '../types';
+
+const TAB_ICONS = {Home: 'home', Sell: 'cart', Inventory: 'cube', Service: 'construct'} as const;
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const tabName = route.name as keyof TabParamList;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(tabName)}
+            style={styles.tab}>
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Icon
+                name={isSelected ? TAB_ICONS[tabName] : `${TAB_ICONS[tabName]}-outline`}
+                color={color}
+              />
+            </View>
+            <AppText size="caption" isBold={isSelected} color={color} numberOfLines={1}>
+              {t(`common.tabs.${tabName}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    maxWidth: 180,
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  pill: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    backgroundColor: colors.surface,
+  },
+  selectedPill: {backgroundColor: colors.accentTint},
+}));
