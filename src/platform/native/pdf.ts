@@ -1,0 +1,28 @@
+import {Mutex} from 'async-mutex';
+import {Platform} from 'react-native';
+import {moveFile} from 'react-native-fs';
+import {generatePDF} from 'react-native-html-to-pdf';
+import type {PdfRequest} from '../files';
+
+/** A second conversion is rejected on Android and replaces the first one's promise on iOS. */
+const conversionMutex = new Mutex();
+
+export function renderPdf({
+  marginPoints = 0,
+  ...request
+}: PdfRequest & {marginPoints?: number}): Promise<void> {
+  // Android takes the margin only from CSS, and iOS takes it from `padding`.
+  const cssMarginPoints = Platform.OS === 'android' ? marginPoints : 0;
+
+  return conversionMutex.runExclusive(async () => {
+    const {filePath} = await generatePDF({
+      html: `${request.html}<style>@page {margin: ${cssMarginPoints}pt}</style>`,
+      width: Math.round(request.pageWidthPoints),
+      height: Math.ceil(request.pageHeightPoints),
+      padding: marginPoints,
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    });
+    await moveFile(filePath, request.outputPath);
+  });
+}
