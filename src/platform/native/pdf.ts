@@ -7,10 +7,7 @@ import type {PdfRequest} from '../files';
 /** A second conversion is rejected on Android and replaces the first one's promise on iOS. */
 const conversionMutex = new Mutex();
 
-export function renderPdf({
-  marginPoints = 0,
-  ...request
-}: PdfRequest & {marginPoints?: number}): Promise<void> {
+export function renderPdf({marginPoints, ...request}: PdfRequest): Promise<void> {
   // Android takes the margin only from CSS, and iOS takes it from `padding`.
   const cssMarginPoints = Platform.OS === 'android' ? marginPoints : 0;
 
