@@ -51,6 +51,8 @@ test.each([
 test.each([
   ['4006381333931', true],
   ['4006381333932', false],
+  ['194253401179', true],
+  ['194253401178', false],
   ['490154203237518', false],
 ])('isRetailBarcode(%j) is %p', (code, expectedResult) => {
   expect(isRetailBarcode(code)).toBe(expectedResult);

@@ -49,9 +49,9 @@ export function hasInvalidImeiChecksum(serial: string): boolean {
   return hasImeiFormat(serial) && !passesLuhnCheck(serial);
 }
 
-/** Returns whether `code` is a valid EAN-13, which identifies a model and not a unit. */
+/** Returns whether `code` is a valid EAN-13 or UPC-A, which identifies a model and not a unit. */
 export function isRetailBarcode(code: string): boolean {
-  if (!/^\d{13}$/.test(code)) {
+  if (!/^\d{12,13}$/.test(code)) {
     return false;
   }
   const checksum = listDigitsFromRight(code).reduce(
