@@ -17,3 +17,11 @@ export function deriveStockUnitId(businessId: string, serial: string): string {
 export function deriveBulkStockId(productId: string, branchId: string): string {
   return deriveId(productId, branchId);
 }
+
+export function deriveSaleLineId(saleId: string, lineIndex: number): string {
+  return deriveId(saleId, `saleLine/${lineIndex}`);
+}
+
+export function deriveInstalmentId(saleId: string, instalmentIndex: number): string {
+  return deriveId(saleId, `instalment/${instalmentIndex}`);
+}

@@ -1,5 +1,5 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
-import {deriveId} from '../../entities/ids';
+import {deriveId, deriveSaleLineId} from '../../entities/ids';
 import {isWalletMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
 import {sumPaymentsByMethod} from '../../sales/payments';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
@@ -25,7 +25,7 @@ async function buildLines(
     lines.push({
       ...line,
       ...totals.lines[lineIndex],
-      id: deriveId(payload.id, `saleLine/${lineIndex}`),
+      id: deriveSaleLineId(payload.id, lineIndex),
       saleId: payload.id,
       lineIndex,
       returnedQty: 0,

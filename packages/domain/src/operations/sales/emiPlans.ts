@@ -1,5 +1,5 @@
 import type {EmiPlan, EmiTenure, Instalment} from '../../entities/emi';
-import {deriveId} from '../../entities/ids';
+import {deriveId, deriveInstalmentId} from '../../entities/ids';
 import type {Payment, Sale} from '../../entities/sales';
 import {buildEmiSchedule} from '../../sales/emiSchedule';
 import type {TenantStore} from '../tenantStore';
@@ -24,7 +24,7 @@ export async function insertEmiPlan(
     'instalments',
     schedule.map((instalment, instalmentIndex) => ({
       ...instalment,
-      id: deriveId(sale.id, `instalment/${instalmentIndex}`),
+      id: deriveInstalmentId(sale.id, instalmentIndex),
       emiPlanId,
       instalmentIndex,
       paidAt: null,

@@ -1,0 +1,2 @@
+export * from './logins';
+export * from './seedDemoShop';
