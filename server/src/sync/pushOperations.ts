@@ -13,6 +13,7 @@ import type {z} from 'zod';
 import type {Session} from '../auth/sessions';
 import type {ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
+import {cacheRows} from '../store/cacheRows';
 import type {TenantTransaction} from '../store/store';
 import {assignVersions} from './assignVersions';
 import {listDeviceAuthors} from './authorizeAuthor';
@@ -65,7 +66,8 @@ export function pushOperations(
   log: FastifyBaseLogger,
 ): Promise<OperationResult[]> {
   inputs.forEach(assertSupportedVersion);
-  return runWithBusinessLock(store, businessId, async transaction => {
+  return runWithBusinessLock(store, businessId, async lockedTransaction => {
+    const transaction = cacheRows(lockedTransaction);
     const deviceAuthors = await listDeviceAuthors(transaction, deviceId);
     const committedResults = await readStoredResults(transaction, inputs);
     const newResults: OperationResult[] = [];

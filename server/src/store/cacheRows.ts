@@ -1,0 +1,62 @@
+import type {StoredRow, StoredTableName} from './rows';
+import type {TenantTransaction} from './store';
+
+/**
+ * Returns `transaction` with a write-through cache for lookups by id, because the operations of
+ * a push read the same products, branch and counter. The caller holds the business lock and makes
+ * every write through the result, so a cached row cannot become stale.
+ */
+export function cacheRows(transaction: TenantTransaction): TenantTransaction {
+  const cachesByTableName = new Map<StoredTableName, Map<string, unknown>>();
+
+  function getCache<Name extends StoredTableName>(tableName: Name): Map<string, StoredRow<Name>> {
+    const cache = cachesByTableName.get(tableName) ?? new Map();
+    cachesByTableName.set(tableName, cache);
+    return cache;
+  }
+
+  const getRow: TenantTransaction['getRow'] = async (tableName, rowId) => {
+    const row = getCache(tableName).get(rowId) ?? (await transaction.getRow(tableName, rowId));
+    if (row) {
+      getCache(tableName).set(rowId, row);
+    }
+    return row;
+  };
+
+  return {
+    ...transaction,
+    getRow,
+    async hasRow(tableName, columnName, value) {
+      return columnName === 'id'
+        ? (await getRow(tableName, value)) !== null
+        : transaction.hasRow(tableName, columnName, value);
+    },
+    async insertRows(tableName, rows) {
+      await transaction.insertRows(tableName, rows);
+      rows.forEach(row => getCache(tableName).set(row.id, row));
+    },
+    async upsertRow(tableName, row) {
+      await transaction.upsertRow(tableName, row);
+      getCache(tableName).set(row.id, row);
+    },
+    async updateRow(tableName, rowId, changes) {
+      await transaction.updateRow(tableName, rowId, changes);
+      const row = getCache(tableName).get(rowId);
+      if (row) {
+        getCache(tableName).set(rowId, {...row, ...changes});
+      }
+    },
+    async deleteRow(tableName, rowId) {
+      await transaction.deleteRow(tableName, rowId);
+      getCache(tableName).delete(rowId);
+    },
+    async runInSavepoint(callback) {
+      try {
+        return await transaction.runInSavepoint(callback);
+      } catch (error) {
+        cachesByTableName.clear();
+        throw error;
+      }
+    },
+  };
+}
