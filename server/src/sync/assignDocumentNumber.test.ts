@@ -9,7 +9,7 @@ import {
   signInOnDevice,
   stockShop,
 } from '../../../__tests__/support/server';
-import {buildReturnPayload} from '../../../dev/fixtures';
+import {buildBranch, buildReturnPayload} from '../../../dev/fixtures';
 
 const {getServer, startInstance} = setUpPostgresServer();
 let owner;
@@ -84,14 +84,7 @@ test.each([
 });
 
 test('gives each branch its own series', async () => {
-  const branch = {
-    id: generateId(),
-    name: 'Uttara',
-    code: 'BR2',
-    address: 'Sector 7',
-    walletQrPayload: null,
-    walletBQrPayload: null,
-  };
+  const branch = buildBranch({code: 'BR2'});
   await pushOp(owner, 'branch.create', branch);
   await pushOp(owner, 'sale.create', stock.buildCableSale());
 

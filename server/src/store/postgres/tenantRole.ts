@@ -29,6 +29,8 @@ export async function setUpTenantRole(database: NodePgDatabase): Promise<void> {
       loop
         execute format('grant select, insert, update, delete on %I to %I', table_name, role_name);
       end loop;
+      -- Fails the start, and not every later request, if the login cannot assume the role.
+      perform set_config('role', role_name, true);
     end $$
   `);
 }

@@ -1,0 +1,131 @@
+import {deriveId, deriveStockUnitId, generateId} from '@torit/domain';
+import {
+  buildBranch,
+  buildBulkProduct,
+  buildCustomer,
+  buildReturnPayload,
+  buildTradeInPayload,
+  SAMPLE_JPEG_BASE64,
+} from '../../../dev/fixtures';
+import {callApi} from './apiClient';
+import {generateEmail, type StaffClient} from './shops';
+import {buildOp, pullRows, pushOps, stockShop} from './sync';
+
+export const SMS_CREDENTIALS = {accountId: 'NODI', apiKey: 'sms-api-key-4471', apiSecret: null};
+export const NID_PHOTO = {photoType: 'nid', jpegBase64: SAMPLE_JPEG_BASE64};
+export const STATEMENT_UPLOAD = {
+  provider: 'walletA',
+  fileName: 'october.csv',
+  rows: [
+    {trxId: '0012345678', amountMinor: 1_250_00, date: '2026-10-04'},
+    {trxId: '', amountMinor: -20_00, date: '2026-10-02'},
+  ],
+};
+
+/**
+ * Gives the shop a row of most kinds. Returns their ids, and for each operation type a payload
+ * that is valid when the types are applied in the order of the keys.
+ */
+export async function populateShop(owner: StaffClient) {
+  const {branchId, business} = owner;
+  const {cable, phone, buildCableSale, buildPhoneSale} = await stockShop(owner);
+  const customer = buildCustomer();
+  const emiTenure = {months: 3, markupPct: 0};
+  const emiSale = buildPhoneSale('A1', {
+    customer,
+    emiTenure,
+    payments: [{method: 'emi', trxId: null, amountMinor: phone.priceMinor}],
+  });
+  const [saleToVoid, saleToReturn] = [buildCableSale(), buildCableSale()];
+  const saleInConflict = buildCableSale({customer: buildCustomer()});
+  const tradeIn = buildTradeInPayload({branchId, productId: phone.id});
+  const claimId = generateId();
+  const unitCorrection = {stockUnitId: deriveStockUnitId(business.id, 'A2'), reason: 'Damaged'};
+  const buildUnitReceipt = (serial: string) => ({
+    productId: phone.id,
+    branchId,
+    supplier: null,
+    unitCostMinor: 0,
+    units: [{serial, secondarySerial: null}],
+  });
+
+  await pushOps(owner, [
+    buildOp(owner, 'customer.create', customer),
+    buildOp(owner, 'emiTenure.save', emiTenure),
+    ...[emiSale, saleToVoid, saleToReturn, saleInConflict].map(sale =>
+      buildOp(owner, 'sale.create', sale),
+    ),
+    buildOp(owner, 'tradeIn.create', tradeIn),
+    buildOp(owner, 'stock.receiveUnits', buildUnitReceipt('A3')),
+  ]);
+  await callApi(owner, 'PUT /credentials/sms', SMS_CREDENTIALS);
+  await callApi(owner, `PUT /photos/${tradeIn.nidPhotoId}`, NID_PHOTO);
+  await callApi(owner, 'POST /staff', {name: 'Tania', email: generateEmail(), roles: ['cashier']});
+  const statement = await callApi(owner, 'POST /reconciliation/statements', STATEMENT_UPLOAD);
+  const [flag] = await pullRows(owner, 'flaggedOperations');
+  const [storedTenure] = await pullRows(owner, 'emiTenures');
+
+  const payloadsByType = {
+    'business.update': {changes: {name: 'Renamed'}},
+    'flag.review': {id: flag.id},
+    'branch.create': buildBranch({code: 'BR2'}),
+    'branch.update': {id: branchId, changes: {name: 'Renamed'}},
+    'customer.create': buildCustomer(),
+    'customer.update': {id: customer.id, changes: {name: 'Renamed'}},
+    'emiTenure.save': {months: 3, markupPct: 5},
+    'emiTenure.archive': {id: storedTenure.id},
+    'product.create': buildBulkProduct(),
+    'product.update': {id: cable.id, changes: {priceMinor: 1_00}},
+    'stock.receiveUnits': buildUnitReceipt('A4'),
+    'stock.receiveBulk': {
+      productId: cable.id,
+      branchId,
+      supplier: null,
+      totalCostMinor: 0,
+      pieceCount: 1,
+    },
+    'stock.adjustBulk': {productId: cable.id, branchId, pieceDelta: -1, reason: 'Lost'},
+    'stock.writeOffUnit': unitCorrection,
+    'stock.restockUnit': unitCorrection,
+    'sale.create': buildPhoneSale('A3'),
+    'sale.void': {saleId: saleToVoid.id, reason: 'Wrong item'},
+    'sale.resolve': {saleId: saleInConflict.id, unitReplacements: [], trxIdCorrections: []},
+    'sale.return': buildReturnPayload({
+      saleId: saleToReturn.id,
+      branchId,
+      lines: [{saleLineId: deriveId(saleToReturn.id, 'saleLine/0'), qty: 1, isFaulty: false}],
+    }),
+    'instalment.collect': {
+      id: generateId(),
+      instalmentId: deriveId(emiSale.id, 'instalment/0'),
+      branchId,
+      tender: {method: 'cash', trxId: null},
+    },
+    'payment.reconcile': {paymentIds: [deriveId(saleToReturn.id, 'payment/0')]},
+    'rma.create': {
+      id: claimId,
+      stockUnitId: deriveStockUnitId(business.id, 'A1'),
+      saleId: emiSale.id,
+      branchId,
+      fault: 'Does not charge',
+      photoIds: [],
+    },
+    'rma.transition': {id: claimId, status: 'diagnosing', replacementUnitId: null},
+    'tradeIn.create': buildTradeInPayload({branchId, productId: phone.id, serial: 'U2'}),
+  };
+  return {tradeIn, statementId: statement.id, payloadsByType};
+}
+
+/** Pushes one operation of each type, and returns the reason or else the status of each result. */
+export async function pushEveryType(client: StaffClient, payloadsByType: Record<string, unknown>) {
+  const operations = Object.entries(payloadsByType).map(([operationType, payload]) =>
+    buildOp(client, operationType, payload),
+  );
+  const results = await pushOps(client, operations);
+  return Object.fromEntries(
+    results.map((result, index) => [
+      operations[index].operationType,
+      'reason' in result ? result.reason : result.status,
+    ]),
+  );
+}

@@ -1,0 +1,156 @@
+import {generateId, TABLE_NAMES, type TenantStore} from '@torit/domain';
+import {createMemoryTables, createMemoryTenantStore} from '../../dev/fakeServer/memoryTenantStore';
+import {buildCustomer, buildNewBusiness, createTestShop} from '../../dev/fixtures';
+
+/** Calls `callback` with a store that has no rows and belongs to `businessId`. */
+type RunWithEmptyStore = (
+  businessId: string,
+  callback: (store: TenantStore) => Promise<void>,
+) => Promise<void>;
+
+/** A sold unit references its sale. */
+const INSERTION_ORDER = new Set(['businesses', 'sales', ...TABLE_NAMES] as const);
+
+/** Returns a shop whose in-memory `tables` all have rows, most of them written by the handlers. */
+async function buildSampleShop() {
+  const tables = createMemoryTables();
+  const shop = await createTestShop(createMemoryTenantStore(tables));
+  const {store, businessId, staffId, currentTime: createdAt} = shop;
+  const {name, bin, tin, language} = buildNewBusiness();
+  await store.insertRows('businesses', [
+    {id: businessId, slug: businessId, name, bin, tin, language, createdAt},
+  ]);
+  await store.insertRows('staff', [
+    {
+      id: staffId,
+      name: 'তানিয়া',
+      email: 'tania@example.com',
+      roles: ['cashier', 'buyer'],
+      active: true,
+    },
+  ]);
+  await store.insertRows('flaggedOperations', [
+    {
+      id: generateId(),
+      operationType: 'sale.create',
+      reason: 'former_role',
+      detail: null,
+      referenceId: null,
+      staffId,
+      createdAt,
+      isReviewed: false,
+    },
+  ]);
+  shop.currentTime = '2027-01-07T18:30:00.120Z';
+  await shop.runOperation('emiTenure.save', {months: 3, markupPct: 7.25});
+  const emiSale = await shop.sellPhoneOnEmi('A1');
+  await shop.collectFirstInstalment(emiSale.saleId);
+  await shop.openClaim('A1', emiSale.saleId, {photoIds: [generateId()]});
+  const walletSale = await shop.sellPhoneByWallet('A2', '0012345678');
+  await shop.returnFirstLine(walletSale.saleId);
+  await shop.buyUsedPhone('U1');
+  return {shop, tables};
+}
+
+export function describeTenantStoreContract(
+  storeName: string,
+  runWithEmptyStore: RunWithEmptyStore,
+) {
+  describe(`${storeName} as a TenantStore`, () => {
+    let sample: Awaited<ReturnType<typeof buildSampleShop>>;
+
+    beforeEach(async () => {
+      sample = await buildSampleShop();
+    });
+
+    function runWithSampleRows(callback: (store: TenantStore) => Promise<void>) {
+      return runWithEmptyStore(sample.shop.businessId, async store => {
+        for (const tableName of INSERTION_ORDER) {
+          await store.insertRows(tableName, [...sample.tables[tableName].values()]);
+        }
+        await callback(store);
+      });
+    }
+
+    test.each(TABLE_NAMES)('returns a row of %s exactly as inserted', tableName =>
+      runWithSampleRows(async store => {
+        const [row] = sample.tables[tableName].values();
+
+        expect(await store.getRow(tableName, row.id)).toEqual(row);
+      }),
+    );
+
+    test('returns null for an unknown id', () =>
+      runWithSampleRows(async store => {
+        expect(await store.getRow('products', generateId())).toBeNull();
+      }));
+
+    test('finds every row whose column equals the value', () =>
+      runWithSampleRows(async store => {
+        const units = await store.findRows('stockUnits', 'productId', sample.shop.phone.id);
+
+        expect(units.map(unit => unit.serial).sort()).toEqual(['A1', 'A2', 'U1']);
+      }));
+
+    test.each([
+      ['A1', true],
+      ['a1', false],
+      ['A%', false],
+      ["' or ''='", false],
+    ])('hasRow for serial %s returns %s', (serial, expected) =>
+      runWithSampleRows(async store => {
+        expect(await store.hasRow('stockUnits', 'serial', serial)).toBe(expected);
+      }),
+    );
+
+    test.each([
+      {brand: null},
+      {nameEn: 'O\'Neil "Pro" \\ 📱'},
+      {priceMinor: 99_99_99_999_99, vatRatePct: 0.07},
+      {photoUrls: ['/catalog/images/phone.png']},
+      {isArchived: true},
+    ])('updates only the fields of %j', changes =>
+      runWithSampleRows(async store => {
+        const {phone} = sample.shop;
+
+        await store.updateRow('products', phone.id, changes);
+
+        expect(await store.getRow('products', phone.id)).toEqual({...phone, ...changes});
+      }),
+    );
+
+    test('keeps the order of the keys of specs', () =>
+      runWithSampleRows(async store => {
+        const {id} = sample.shop.phone;
+
+        await store.updateRow('products', id, {
+          specs: {Processor: 'A16', OS: 'iOS', Battery: '3,349 mAh'},
+        });
+
+        const product = await store.getRow('products', id);
+        expect(Object.keys(product?.specs ?? {})).toEqual(['Processor', 'OS', 'Battery']);
+      }));
+
+    test('creates no row when updating an unknown id', () =>
+      runWithSampleRows(async store => {
+        const id = generateId();
+
+        await store.updateRow('customers', id, {name: 'Rafi'});
+
+        expect(await store.hasRow('customers', 'id', id)).toBe(false);
+      }));
+
+    test('accepts an empty insert', async () => {
+      await expect(
+        runWithSampleRows(store => store.insertRows('customers', [])),
+      ).resolves.toBeUndefined();
+    });
+
+    test('throws when an inserted id exists', () =>
+      runWithSampleRows(async store => {
+        const duplicate = buildCustomer({id: sample.shop.customer.id});
+
+        await expect(store.insertRows('customers', [duplicate])).rejects.toBeDefined();
+      }));
+  });
+}

@@ -1,0 +1,59 @@
+import {MAX_STATEMENT_ROW_COUNT} from '@torit/domain';
+import {
+  callApi,
+  createShop,
+  setUpPostgresServer,
+  START_TIME,
+  STATEMENT_UPLOAD,
+} from '../../../__tests__/support/server';
+
+const {getServer, advanceClock} = setUpPostgresServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await createShop(getServer());
+});
+
+function uploadStatement(overrides) {
+  return callApi(owner, 'POST /reconciliation/statements', {...STATEMENT_UPLOAD, ...overrides});
+}
+
+test('returns a statement with its summary and its rows in upload order', async () => {
+  const {id} = await uploadStatement();
+
+  expect(await callApi(owner, `GET /reconciliation/statements/${id}`)).toEqual({
+    ...STATEMENT_UPLOAD,
+    id,
+    firstDate: '2026-10-02',
+    lastDate: '2026-10-04',
+    rowCount: 2,
+    totalMinor: 1_230_00,
+    uploadedAt: START_TIME,
+  });
+});
+
+test('returns the stored statement for the same rows under another file name', async () => {
+  const summary = await uploadStatement();
+  advanceClock(1_000);
+
+  expect(await uploadStatement({fileName: 'copy.csv'})).toEqual(summary);
+});
+
+test('lists the newest statement first', async () => {
+  for (const provider of ['walletA', 'card', 'walletB']) {
+    advanceClock(1_000);
+    await uploadStatement({provider});
+  }
+
+  const {statements} = await callApi(owner, 'GET /reconciliation/statements');
+
+  expect(statements.map(statement => statement.provider)).toEqual(['walletB', 'card', 'walletA']);
+});
+
+test('accepts the largest row count', async () => {
+  const summary = await uploadStatement({
+    rows: Array(MAX_STATEMENT_ROW_COUNT).fill(STATEMENT_UPLOAD.rows[0]),
+  });
+
+  expect(summary.rowCount).toBe(200_000);
+});
