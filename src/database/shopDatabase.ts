@@ -15,6 +15,8 @@ function createOrm(executeStatement: SqliteConnection['executeStatement']): Orm 
       const rows = await executeStatement(sql, parameters);
       return {rows: method === 'get' ? rows[0] : rows};
     },
+    // No batch callback. Drizzle reads `casing` only from the third argument.
+    undefined,
     {casing: 'snake_case'},
   );
 }

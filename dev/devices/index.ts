@@ -1,0 +1,3 @@
+export * from './fakeDevice';
+export * from './shopActions';
+export * from './signedInDevice';

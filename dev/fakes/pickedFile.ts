@@ -1,0 +1,10 @@
+import type {PickedFile} from '../../src/platform/files';
+
+export function createPickedFile(fileName: string, content: Blob): PickedFile {
+  return {
+    fileName,
+    mimeType: content.type || null,
+    sizeBytes: content.size,
+    readText: () => content.text(),
+  };
+}

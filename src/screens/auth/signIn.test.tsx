@@ -1,0 +1,140 @@
+import {screen} from '@testing-library/react-native';
+import {
+  fillBusinessForm,
+  fillField,
+  launchApp,
+  pressButton,
+  renderApp,
+  requestCode,
+  restartApp,
+  selectOption,
+  signInWithEmail,
+} from '../../../__tests__/support/appDriver';
+import {setUpShop, setUpSignedOutDevice} from '../../../__tests__/support/fakeShop';
+import {
+  createFakeDevice,
+  createShopOnDevice,
+  openDeviceSession,
+  OWNER_EMAIL,
+} from '../../../dev/devices';
+import {buildBranch} from '../../../dev/fixtures';
+import {verifySignInCode} from '../../session/signIn';
+
+const WRONG_CODE_MESSAGE = 'That code is wrong or has been used. Check it or ask for a new one';
+
+describe('Sign-in', () => {
+  test('starts in Bengali', async () => {
+    const {device} = await setUpSignedOutDevice();
+
+    await launchApp(device);
+
+    expect(screen.getByRole('button', {name: 'কোড পাঠান'})).toBeOnTheScreen();
+  });
+
+  test('keeps the chosen language after a restart', async () => {
+    const {device} = await setUpSignedOutDevice();
+    await launchApp(device);
+
+    await selectOption('English');
+    await restartApp(device);
+
+    expect(screen.getByRole('button', {name: 'Send code'})).toBeOnTheScreen();
+  });
+
+  test('keeps the email when the server is unreachable', async () => {
+    const {device, server} = await setUpSignedOutDevice();
+    server.setMode('offline');
+    await renderApp(device);
+
+    await fillField('Email', OWNER_EMAIL);
+    await pressButton('Send code');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(OWNER_EMAIL);
+  });
+
+  test('refuses a wrong code', async () => {
+    const {device} = await setUpSignedOutDevice();
+    await renderApp(device);
+    const code = await requestCode(device, OWNER_EMAIL);
+
+    await fillField('Code', code === '000000' ? '000001' : '000000');
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(WRONG_CODE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('refuses a used code', async () => {
+    const {device} = await setUpSignedOutDevice();
+    await renderApp(device);
+    const code = await requestCode(device, OWNER_EMAIL);
+    await verifySignInCode(device.platform, {email: OWNER_EMAIL, code});
+
+    await fillField('Code', code);
+    await pressButton('Sign in');
+
+    expect(await screen.findByText(WRONG_CODE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('refuses an expired code', async () => {
+    const {device, serverClock} = await setUpSignedOutDevice();
+    await renderApp(device);
+    const code = await requestCode(device, OWNER_EMAIL);
+    serverClock.advanceTime(11 * 60_000);
+
+    await fillField('Code', code);
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('That code has expired. Ask for a new one')).toBeOnTheScreen();
+  });
+
+  test('asks which shop to open when the email has several', async () => {
+    const {server} = await setUpShop();
+    await createShopOnDevice(createFakeDevice(server), {
+      name: 'Padma Mobile',
+      slug: 'padma-mobile',
+    });
+    const device = createFakeDevice(server);
+    await renderApp(device);
+
+    await signInWithEmail(device, OWNER_EMAIL);
+    await pressButton(/Padma Mobile/);
+    await screen.findByRole('tab', {name: 'Home'});
+
+    expect((await openDeviceSession(device)).session.slug).toBe('padma-mobile');
+  });
+
+  test('asks which branch the device is in when the shop has several', async () => {
+    const {server, device: ownerDevice} = await setUpShop();
+    const branch = buildBranch({name: 'Uttara', code: 'BR2'});
+    await ownerDevice.commitOperation('branch.create', branch);
+    await ownerDevice.syncNow();
+    const device = createFakeDevice(server);
+    await renderApp(device);
+
+    await signInWithEmail(device, OWNER_EMAIL);
+    await pressButton(/BR2/);
+    await screen.findByRole('tab', {name: 'Home'});
+
+    expect((await openDeviceSession(device)).session.branchId).toBe(branch.id);
+  });
+});
+
+describe('Create business', () => {
+  test.each([
+    ['BIN', '12345', 'A BIN has 13 digits'],
+    ['TIN', '12345678901A', 'A TIN has 12 digits'],
+    ['Shop handle', 'nodi-gadgets', 'Another shop has this handle'],
+  ])('refuses %s %s and keeps the form', async (label, text, expectedMessage) => {
+    const {server} = await setUpShop();
+    const device = createFakeDevice(server);
+    await renderApp(device);
+    await signInWithEmail(device, 'new@example.com');
+
+    await fillBusinessForm({'Shop handle': 'padma-mobile', [label]: text});
+    await pressButton('Create shop');
+
+    expect(await screen.findAllByText(expectedMessage)).not.toHaveLength(0);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+});
