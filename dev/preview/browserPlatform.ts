@@ -1,0 +1,62 @@
+import type {Platform} from '../../src/platform';
+import type {PickedFile} from '../../src/platform/files';
+import type {KeyValueStorage} from '../../src/platform/storage';
+import {createFakeCamera} from '../fakes/fakeCamera';
+import {createFakeFiles} from '../fakes/fakeFiles';
+import {createFakeNetwork} from '../fakes/fakeNetwork';
+import {createFakePrinter} from '../fakes/fakePrinter';
+import {createPickedFile} from '../fakes/pickedFile';
+import {drawSampleJpegBase64, loadSkia, readFontBase64} from './browserGraphics';
+import {browserSqliteDriver} from './browserSqliteDriver';
+import type {PreviewControls} from './previewControls';
+import {showSharedFile} from './previewOutput';
+
+function createLocalStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: async key => localStorage.removeItem(keyPrefix + key),
+  };
+}
+
+function pickFile(): Promise<PickedFile | null> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {type: 'file'});
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? createPickedFile(file.name, file) : null);
+    });
+    input.click();
+  });
+}
+
+export function createBrowserPlatform(): {platform: Platform; controls: PreviewControls} {
+  const {setConnected, ...network} = createFakeNetwork((url, init) => fetch(url, init));
+  const camera = createFakeCamera(drawSampleJpegBase64);
+  const printer = createFakePrinter();
+  const files = createFakeFiles(showSharedFile);
+
+  const platform: Platform = {
+    ...network,
+    ...files.capabilities,
+    apiBaseUrl: `${window.location.origin}/api`,
+    clock: {getCurrentTime: () => new Date()},
+    getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    sqlite: browserSqliteDriver,
+    secureStorage: createLocalStorage('secure.'),
+    preferences: createLocalStorage('preference.'),
+    subscribeToForeground(listener) {
+      const handleChange = (): void => listener(!document.hidden);
+      document.addEventListener('visibilitychange', handleChange);
+      return () => document.removeEventListener('visibilitychange', handleChange);
+    },
+    openAppSettings: async () => undefined,
+    camera,
+    printer,
+    loadSkia,
+    readFontBase64,
+    pickFile,
+  };
+  return {platform, controls: {setConnected, camera, printer, sharedFiles: files.sharedFiles}};
+}
