@@ -9,6 +9,7 @@ import {EMI_SCREENS} from './routes/emiRoutes';
 import {HISTORY_SCREENS} from './routes/historyRoutes';
 import {INVENTORY_SCREENS} from './routes/inventoryRoutes';
 import {RECEIPT_SCREENS} from './routes/receiptRoutes';
+import {RECONCILIATION_SCREENS} from './routes/reconciliationRoutes';
 import {REPORT_SCREENS} from './routes/reportRoutes';
 import {SERVICE_SCREENS} from './routes/serviceRoutes';
 import {SETTINGS_SCREENS} from './routes/settingsRoutes';
@@ -22,6 +23,7 @@ const SCREENS = {
   ...HISTORY_SCREENS,
   ...INVENTORY_SCREENS,
   ...RECEIPT_SCREENS,
+  ...RECONCILIATION_SCREENS,
   ...REPORT_SCREENS,
   ...SERVICE_SCREENS,
   ...SETTINGS_SCREENS,

@@ -6,6 +6,7 @@ import type {EmiParamList} from './routes/emiRoutes';
 import type {HistoryParamList} from './routes/historyRoutes';
 import type {InventoryParamList} from './routes/inventoryRoutes';
 import type {ReceiptParamList} from './routes/receiptRoutes';
+import type {ReconciliationParamList} from './routes/reconciliationRoutes';
 import type {ReportParamList} from './routes/reportRoutes';
 import type {ServiceParamList} from './routes/serviceRoutes';
 import type {SettingsParamList} from './routes/settingsRoutes';
@@ -32,6 +33,7 @@ export type RootStackParamList = {
   HistoryParamList &
   InventoryParamList &
   ReceiptParamList &
+  ReconciliationParamList &
   ReportParamList &
   ServiceParamList &
   SettingsParamList;
