@@ -1,0 +1,25 @@
+import {FORMATTERS_BY_LANGUAGE} from './formatters';
+
+const {bn, en} = FORMATTERS_BY_LANGUAGE;
+
+test.each([
+  [en, 'Thu, 7 Jan 2027'],
+  [bn, 'বৃহ, ৭ জানু ২০২৭'],
+])('formats a date with its weekday (%#)', (formatters, expectedText) => {
+  expect(formatters.formatDateWithWeekday('2027-01-07')).toBe(expectedText);
+});
+
+test.each([
+  [en, '1 Jul 2026, 12:05 AM'],
+  [bn, '১ জুলাই ২০২৬, ১২:০৫ AM'],
+])('formats a timestamp in Dhaka time (%#)', (formatters, expectedText) => {
+  expect(formatters.formatDateTime('2026-06-30T18:05:00.000Z')).toBe(expectedText);
+});
+
+test('formats a month in Bengali', () => {
+  expect(bn.formatMonth('2026-12')).toBe('ডিসেম্বর ২০২৬');
+});
+
+test('formats a BIN with its dash in Bengali digits', () => {
+  expect(bn.formatBin('0001234560101')).toBe('০০০১২৩৪৫৬-০১০১');
+});
