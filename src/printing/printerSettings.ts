@@ -1,0 +1,31 @@
+import {z} from 'zod';
+import type {Platform} from '../platform';
+
+const STORAGE_KEY = 'printerSettings';
+
+export const PAPER_WIDTHS = ['58mm', '80mm'] as const;
+export type PaperWidth = (typeof PAPER_WIDTHS)[number];
+
+const printerSettingsSchema = z.object({
+  printer: z.object({address: z.string(), name: z.string()}).nullable().catch(null),
+  paperWidth: z.enum(PAPER_WIDTHS).catch('58mm'),
+  /** Has no effect until `printer` is set. */
+  isAutoPrintEnabled: z.boolean().catch(true),
+  isSlowModeEnabled: z.boolean().catch(false),
+});
+
+export type PrinterSettings = z.output<typeof printerSettingsSchema>;
+
+export async function loadPrinterSettings({
+  preferences,
+}: Pick<Platform, 'preferences'>): Promise<PrinterSettings> {
+  return printerSettingsSchema.parse(JSON.parse((await preferences.getItem(STORAGE_KEY)) ?? '{}'));
+}
+
+export async function updatePrinterSettings(
+  platform: Pick<Platform, 'preferences'>,
+  changes: Partial<PrinterSettings>,
+): Promise<void> {
+  const settings = {...(await loadPrinterSettings(platform)), ...changes};
+  await platform.preferences.setItem(STORAGE_KEY, JSON.stringify(settings));
+}
