@@ -1,0 +1,3 @@
+export * from './FormPhotoField';
+export * from './PhotoGallery';
+export * from './StoredPhoto';
