@@ -1,8 +1,64 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {RefreshControl} from 'react-native';
+import {IconButton, QueryView, Screen} from '../../components';
+import {useShopProfile} from '../../context/ShopProfileContext';
+import {useGetSyncSummaryQuery, useSyncNowMutation} from '../../features/syncApi';
+import {useDhakaDate} from '../../hooks/useDhakaDate';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {useTheme} from '../../theme';
+import {ClockWarning} from './components/ClockWarning';
+import {DaySummary} from './components/DaySummary';
+import {DownloadProgressCard} from './components/DownloadProgressCard';
 
 export function HomeScreen(): ReactNode {
   const {t} = useTranslation();
-  return <Screen title={t('common.tabs.Home')} />;
+  const {colors} = useTheme();
+  const {formatDateWithWeekday} = useFormatters();
+  const navigation = useRootNavigation();
+  const {business, branch} = useShopProfile();
+  const date = useDhakaDate();
+  const syncSummaryQuery = useGetSyncSummaryQuery();
+  const [syncNow, {isLoading: isRefreshing}] = useSyncNowMutation();
+
+  // The sync badge reports a failure.
+  function startSync(): void {
+    void syncNow();
+  }
+
+  return (
+    <Screen
+      title={business.name}
+      subtitle={`${branch.name} · ${formatDateWithWeekday(date)}`}
+      headerActions={
+        <IconButton
+          icon="settings-outline"
+          label={t('home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={startSync}
+          tintColor={colors.accentText}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.surface}
+        />
+      }>
+      <QueryView query={syncSummaryQuery}>
+        {({clockOffsetMs, lastSyncedAt}) => (
+          <>
+            <ClockWarning clockOffsetMs={clockOffsetMs} />
+            {lastSyncedAt === null ? (
+              <DownloadProgressCard onRetry={startSync} />
+            ) : (
+              <DaySummary date={date} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,25 @@
+import type {DailyTotals} from '../reports/salesTotals';
+import {
+  getHomeTotals,
+  listDailyTotals,
+  type HomeTotals,
+  type TotalsFilter,
+} from '../services/dailyTotals.service';
+import {api, createQueryFn} from './api';
+
+const TOTALS_TABLE_NAMES = ['sales', 'payments', 'creditNotes', 'tradeIns'] as const;
+
+export const {useGetHomeTotalsQuery, useListDailyTotalsQuery} = api.injectEndpoints({
+  endpoints: builder => ({
+    getHomeTotals: builder.query<HomeTotals, {branchId: string; date: string}>({
+      queryFn: createQueryFn(({database}, {branchId, date}) =>
+        getHomeTotals(database.orm, branchId, date),
+      ),
+      providesTags: [...TOTALS_TABLE_NAMES, 'rmaClaims'],
+    }),
+    listDailyTotals: builder.query<DailyTotals[], TotalsFilter>({
+      queryFn: createQueryFn(({database}, filter) => listDailyTotals(database.orm, filter)),
+      providesTags: TOTALS_TABLE_NAMES,
+    }),
+  }),
+});

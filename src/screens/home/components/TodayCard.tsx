@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components';
+import {useHasRole} from '../../../context/ShopProfileContext';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import type {HomeTotals} from '../../../services/dailyTotals.service';
+import {Statistic, StatisticRow} from './Statistic';
+
+export function TodayCard({totals}: {totals: HomeTotals}): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney, formatNumber} = useFormatters();
+  const navigation = useRootNavigation();
+  const canOpenClaims = useHasRole('service_desk');
+  const openClaims = (): void => navigation.navigate('Tabs', {screen: 'Service'});
+  return (
+    <Card
+      footer={
+        <StatisticRow>
+          <Statistic label={t('home.saleCount')} value={formatNumber(totals.saleCount)} />
+          <Statistic label={t('home.vat')} value={formatMoney(totals.vatMinor)} />
+          <Statistic
+            label={t('home.openClaims')}
+            value={formatNumber(totals.openClaimCount)}
+            onPress={canOpenClaims ? openClaims : undefined}
+          />
+        </StatisticRow>
+      }>
+      <Statistic
+        label={t('home.todaysSales')}
+        value={formatMoney(totals.grossMinor)}
+        valueSize="display"
+      />
+    </Card>
+  );
+}
