@@ -1,3 +1,77 @@
 import {defineMessages} from '../defineMessages';
 
-export const sync = defineMessages({en: {}, bn: {}});
+export const sync = defineMessages({
+  en: {
+    title: 'Sync status',
+    toSync: '{{pendingCount, number}} to sync',
+    phase: {
+      offline: 'Offline',
+      failed: 'Not synced',
+      downloading: 'Downloading',
+      pending: 'Syncing',
+      synced: 'Synced',
+    },
+    phaseHint: {
+      offline:
+        'Keep working. Everything is saved on this phone and syncs when the connection is back.',
+      failed: 'Everything is saved on this phone. Torit keeps trying.',
+      downloading: 'The shop’s products and sales are coming to this phone. Keep the app open.',
+      pending: 'This phone’s work is going to the server.',
+      synced: 'Nothing is waiting to sync.',
+    },
+    downloaded: 'Downloaded',
+    lastSynced: 'Last synced',
+    serverUnreachable: 'The server could not be reached. Check that the internet works',
+    pendingSales_one: '{{count, number}} sale waiting to sync',
+    pendingSales_other: '{{count, number}} sales waiting to sync',
+    pendingChanges_one: '{{count, number}} change waiting to sync',
+    pendingChanges_other: '{{count, number}} changes waiting to sync',
+    pendingChangesHint: 'Stock, products, returns and the like',
+    pendingPhotos_one: '{{count, number}} photo waiting to sync',
+    pendingPhotos_other: '{{count, number}} photos waiting to sync',
+    syncNow: 'Sync now',
+    issues: 'Sync issues',
+    issueCount_one: '{{count, number}} issue',
+    issueCount_other: '{{count, number}} issues',
+    noIssues: 'Nothing to review',
+    showOwner_one:
+      'The server did not accept {{count, number}} change. Show this phone to the owner.',
+    showOwner_other:
+      'The server did not accept {{count, number}} changes. Show this phone to the owner.',
+  },
+  bn: {
+    title: 'সিঙ্কের অবস্থা',
+    toSync: '{{pendingCount, number}}টি সিঙ্ক বাকি',
+    phase: {
+      offline: 'অফলাইন',
+      failed: 'সিঙ্ক হয়নি',
+      downloading: 'ডাউনলোড হচ্ছে',
+      pending: 'সিঙ্ক হচ্ছে',
+      synced: 'সিঙ্ক হয়েছে',
+    },
+    phaseHint: {
+      offline: 'কাজ চালিয়ে যান। সব এই ফোনে জমা থাকছে, ইন্টারনেট এলেই সিঙ্ক হবে।',
+      failed: 'সব এই ফোনে জমা আছে। তড়িৎ নিজেই আবার চেষ্টা করবে।',
+      downloading: 'দোকানের পণ্য আর বিক্রির হিসাব এই ফোনে আসছে। অ্যাপ খোলা রাখুন।',
+      pending: 'এই ফোনের কাজ সার্ভারে যাচ্ছে।',
+      synced: 'সিঙ্ক করার মতো কিছু বাকি নেই।',
+    },
+    downloaded: 'ডাউনলোড হয়েছে',
+    lastSynced: 'শেষ সিঙ্ক',
+    serverUnreachable: 'সার্ভার পাওয়া যাচ্ছে না। ইন্টারনেট চলছে কি না দেখুন',
+    pendingSales_one: '{{count, number}}টি বিক্রি সিঙ্ক বাকি',
+    pendingSales_other: '{{count, number}}টি বিক্রি সিঙ্ক বাকি',
+    pendingChanges_one: '{{count, number}}টি পরিবর্তন সিঙ্ক বাকি',
+    pendingChanges_other: '{{count, number}}টি পরিবর্তন সিঙ্ক বাকি',
+    pendingChangesHint: 'স্টক, পণ্য, ফেরত ইত্যাদি',
+    pendingPhotos_one: '{{count, number}}টি ছবি সিঙ্ক বাকি',
+    pendingPhotos_other: '{{count, number}}টি ছবি সিঙ্ক বাকি',
+    syncNow: 'এখনই সিঙ্ক করুন',
+    issues: 'সিঙ্কের সমস্যা',
+    issueCount_one: '{{count, number}}টি সমস্যা',
+    issueCount_other: '{{count, number}}টি সমস্যা',
+    noIssues: 'যাচাই করার কিছু নেই',
+    showOwner_one: 'সার্ভার {{count, number}}টি পরিবর্তন নেয়নি। ফোনটি মালিককে দেখান।',
+    showOwner_other: 'সার্ভার {{count, number}}টি পরিবর্তন নেয়নি। ফোনটি মালিককে দেখান।',
+  },
+});

@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, ListRow} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import type {SaleDetail} from '../../../services/saleHistory.service';
+
+/** The money that a sale took in, with links to its EMI plan and credit notes. */
+export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  const navigation = useRootNavigation();
+  const {payments, emiPlan, creditNotes} = detail;
+  if (payments.length === 0 && creditNotes.length === 0) {
+    return null;
+  }
+  return (
+    <Card isList title={t('history.payments')}>
+      {payments.map(payment => (
+        <ListRow
+          key={payment.id}
+          title={t(`labels.paymentMethod.${payment.method}`)}
+          subtitle={payment.trxId}
+          icon={payment.method === 'cash' ? 'cash-outline' : 'wallet-outline'}
+          trailing={<AppText isBold>{formatMoney(payment.amountMinor)}</AppText>}
+        />
+      ))}
+      {emiPlan && (
+        <ListRow
+          icon="calendar-outline"
+          title={t('history.emiPlan')}
+          subtitle={
+            emiPlan.isCancelled
+              ? t('history.cancelled')
+              : t('common.monthCount', {count: emiPlan.months})
+          }
+          onPress={() => navigation.navigate('EmiPlanDetail', {emiPlanId: emiPlan.id})}
+        />
+      )}
+      {creditNotes.map(creditNote => (
+        <ListRow
+          key={creditNote.id}
+          icon="arrow-undo-outline"
+          iconTone="warning"
+          title={t('history.creditNote', {amount: formatMoney(creditNote.refundMinor)})}
+          subtitle={creditNote.creditNoteNo ?? creditNote.provisionalNo}
+          onPress={() => navigation.navigate('CreditNote', {creditNoteId: creditNote.id})}
+        />
+      ))}
+    </Card>
+  );
+}

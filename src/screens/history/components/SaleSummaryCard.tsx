@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, Column, DetailRow, Row} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {SaleSummary} from '../../../services/saleHistory.service';
+import {SaleBadges} from './SaleBadges';
+
+export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime, formatMoney, formatPhone} = useFormatters();
+  return (
+    <Card>
+      <Column>
+        <AppText selectable isBold color="textSecondary">
+          {sale.receiptNo ?? sale.provisionalNo}
+        </AppText>
+        <AppText size="display" isBold>
+          {formatMoney(sale.totalMinor)}
+        </AppText>
+        <Row gap="xs" isWrapping>
+          <SaleBadges sale={sale} />
+        </Row>
+      </Column>
+      <Column gap="xs">
+        {sale.voidReason !== null && (
+          <DetailRow
+            label={t('history.voidReason')}
+            value={sale.voidReason}
+            valueColor="errorText"
+          />
+        )}
+        <DetailRow label={t('history.time')} value={formatDateTime(sale.createdAt)} />
+        <DetailRow label={t('history.branch')} value={sale.seller.branchName} />
+        <DetailRow label={t('history.soldBy')} value={sale.seller.staffName} />
+        <DetailRow
+          label={t('history.customer')}
+          value={sale.customerName ?? t('common.walkInCustomer')}
+        />
+        {sale.customerPhone !== null && (
+          <DetailRow label={t('history.phone')} value={formatPhone(sale.customerPhone)} />
+        )}
+        {sale.receiptNo !== null && (
+          <DetailRow label={t('history.provisionalNo')} value={sale.provisionalNo} />
+        )}
+      </Column>
+    </Card>
+  );
+}

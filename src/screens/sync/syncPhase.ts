@@ -1,0 +1,31 @@
+import type {IconName} from '../../components';
+import type {SyncStatus} from '../../features/syncStatusSlice';
+import type {SyncSummary} from '../../services/syncSummary.service';
+import type {Tone} from '../../theme';
+
+type SyncPhase = 'offline' | 'failed' | 'downloading' | 'pending' | 'synced';
+
+export const SYNC_PHASE_APPEARANCES: Record<SyncPhase, {icon: IconName; tone: Tone}> = {
+  offline: {icon: 'cloud-offline-outline', tone: 'warning'},
+  failed: {icon: 'warning-outline', tone: 'warning'},
+  downloading: {icon: 'cloud-download-outline', tone: 'accent'},
+  pending: {icon: 'cloud-upload-outline', tone: 'warning'},
+  synced: {icon: 'cloud-done-outline', tone: 'success'},
+};
+
+export function countPendingUploads(summary: SyncSummary): number {
+  return summary.pendingOperationCount + summary.pendingPhotoCount;
+}
+
+export function getSyncPhase(status: SyncStatus, summary: SyncSummary): SyncPhase {
+  if (!status.isConnected) {
+    return 'offline';
+  }
+  if (status.lastError) {
+    return 'failed';
+  }
+  if (summary.lastSyncedAt === null) {
+    return 'downloading';
+  }
+  return countPendingUploads(summary) > 0 ? 'pending' : 'synced';
+}
