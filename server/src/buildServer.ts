@@ -4,6 +4,7 @@ import {validatorCompiler} from 'fastify-type-provider-zod';
 import {authRoutes} from './auth/authRoutes';
 import {requireSessions} from './auth/sessions';
 import {catalogRoutes} from './catalog/catalogRoutes';
+import {closeConnectionsOnShutdown} from './http/closeConnectionsOnShutdown';
 import {sendError} from './http/errorHandler';
 import {serializeError} from './http/serializeError';
 import type {Mailer} from './messaging/mailer';
@@ -78,6 +79,7 @@ export async function buildServer({
     onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
   });
+  closeConnectionsOnShutdown(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async request => {

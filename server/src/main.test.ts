@@ -1,5 +1,4 @@
 import {spawn} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
@@ -25,7 +24,7 @@ function spawnServer(overrides) {
       ...process.env,
       DATABASE_URL: database.url,
       SMTP_URL: smtpServer.url,
-      DATA_ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+      DATA_ENCRYPTION_KEY: Buffer.alloc(32, 1).toString('base64'),
       HOST: '127.0.0.1',
       PORT: '0',
       ...overrides,

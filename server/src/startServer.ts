@@ -28,5 +28,11 @@ export async function startServer({
   const store = createPostgresStore(databaseUrl, databasePoolSize);
   const app = await buildServer({...serverOptions, store});
   app.addHook('onClose', () => store.close());
-  return {baseUrl: await app.listen({host, port}), close: () => app.close()};
+  try {
+    await store.assertEncryptionKey(serverOptions.encryptionKey);
+    return {baseUrl: await app.listen({host, port}), close: () => app.close()};
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
 }

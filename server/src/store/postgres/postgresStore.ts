@@ -2,6 +2,7 @@ import {DrizzleQueryError, eq, sql} from 'drizzle-orm';
 import type {PgTransactionConfig} from 'drizzle-orm/pg-core';
 import {DatabaseError, Pool} from 'pg';
 import type {Store, TransactionCallback} from '../store';
+import {assertEncryptionKey} from './assertEncryptionKey';
 import {createDatabase} from './connection';
 import {createPostgresBusinessStore} from './postgresBusinessStore';
 import {createPostgresRowStore} from './postgresRowStore';
@@ -11,7 +12,7 @@ import {staff} from './schema/shopTables';
 import {BUSINESS_ID_SETTING, STAFF_EMAIL_SETTING} from './schema/tenantPolicy';
 import {runAsTenantRole, runInSavepoint} from './transactions';
 
-export const DEFAULT_POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
 
 const READ_WRITE: PgTransactionConfig = {isolationLevel: 'read committed'};
 const SNAPSHOT: PgTransactionConfig = {isolationLevel: 'repeatable read', accessMode: 'read only'};
@@ -20,6 +21,7 @@ const SNAPSHOT: PgTransactionConfig = {isolationLevel: 'repeatable read', access
 const PERMANENT_SQLSTATE_PATTERN = /^(22|23|54)/;
 
 export interface PostgresStore extends Store {
+  assertEncryptionKey(encryptionKey: Buffer): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -93,6 +95,7 @@ export function createPostgresStore(
     async checkConnection() {
       await database.execute(sql`select 1`);
     },
+    assertEncryptionKey: encryptionKey => assertEncryptionKey(database, encryptionKey),
     close: () => pool.end(),
   };
 }
