@@ -1,0 +1,55 @@
+import {OperationRejectedError} from '@torit/domain';
+import {NoCandidateError, type Action, type ActionContext} from './action';
+import * as saleActions from './saleActions';
+import * as serviceActions from './serviceActions';
+import * as shopActions from './shopActions';
+import * as stockActions from './stockActions';
+
+const ACTIONS = {
+  ...saleActions,
+  ...serviceActions,
+  ...shopActions,
+  ...stockActions,
+} satisfies Record<string, Action>;
+
+type ActionName = keyof typeof ACTIONS;
+
+const ACTION_WEIGHTS: Record<ActionName, number> = {
+  createSale: 12,
+  createEmiSale: 2,
+  voidSale: 3,
+  returnSale: 3,
+  resolveSale: 4,
+  collectInstalment: 2,
+  receiveUnits: 4,
+  receiveBulk: 1,
+  adjustBulk: 1,
+  writeOffUnit: 1,
+  restockUnit: 2,
+  createClaim: 2,
+  transitionClaim: 4,
+  createTradeIn: 2,
+  createProduct: 1,
+  updateProduct: 2,
+  createCustomer: 1,
+  updateCustomer: 1,
+  retryOperation: 3,
+};
+
+const WEIGHTED_ACTION_NAMES = Object.entries(ACTION_WEIGHTS).flatMap(([actionName, weight]) =>
+  Array<ActionName>(weight).fill(actionName as ActionName),
+);
+
+/** Like a user's attempt, an action may find nothing to act on or be refused by the device. */
+export async function performRandomAction(context: ActionContext): Promise<void> {
+  const actionName = context.random.pickItem(WEIGHTED_ACTION_NAMES);
+  try {
+    await ACTIONS[actionName](context);
+    context.events.push(`action: ${actionName}`);
+  } catch (error) {
+    if (!(error instanceof NoCandidateError || error instanceof OperationRejectedError)) {
+      throw error;
+    }
+    context.events.push('action not possible on the device');
+  }
+}

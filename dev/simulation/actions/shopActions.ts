@@ -1,0 +1,36 @@
+import {rejectedOperations} from '../../../src/database/schema';
+import {retryRejectedOperation} from '../../../src/sync/rejectedOperations';
+import {buildBulkProduct, buildCustomer} from '../../fixtures';
+import {pickCandidate, pickRow, type Action} from './action';
+
+export const createProduct: Action = ({device, random}) =>
+  device.commitOperation('product.create', buildBulkProduct({id: random.generateId()}));
+
+export const updateProduct: Action = async context => {
+  const {device, random} = context;
+  await device.commitOperation('product.update', {
+    id: (await pickRow(context, 'products')).id,
+    changes: random.pickItem([
+      {priceMinor: random.generateInteger(1_00, 50_000_00)},
+      {nameBn: `পণ্য ${random.generateInteger(1, 99)}`},
+      {vatRatePct: random.pickItem([0, 7.5, 15])},
+    ]),
+  });
+};
+
+export const createCustomer: Action = ({device, random}) =>
+  device.commitOperation('customer.create', buildCustomer({id: random.generateId()}));
+
+export const updateCustomer: Action = async context => {
+  await context.device.commitOperation('customer.update', {
+    id: (await pickRow(context, 'customers')).id,
+    changes: {name: `Customer ${context.random.generateInteger(1, 99)}`},
+  });
+};
+
+export const retryOperation: Action = async context => {
+  const {database} = context.device.session;
+  const operations = await database.orm.select().from(rejectedOperations);
+  const operation = pickCandidate(context, operations, ({queueIndex}) => String(queueIndex));
+  await retryRejectedOperation(database, operation.id);
+};

@@ -1,0 +1,53 @@
+import {generateSerial, pickProduct, pickUnit, type Action} from './action';
+
+export const receiveUnits: Action = async context => {
+  const {device} = context;
+  const product = await pickProduct(context, 'serialized');
+  await device.commitOperation('stock.receiveUnits', {
+    productId: product.id,
+    branchId: device.session.branchId,
+    units: Array.from({length: 2}, () => ({
+      serial: generateSerial(context),
+      secondarySerial: null,
+    })),
+    supplier: null,
+    unitCostMinor: product.costMinor,
+  });
+};
+
+export const receiveBulk: Action = async context => {
+  const {device, random} = context;
+  await device.commitOperation('stock.receiveBulk', {
+    productId: (await pickProduct(context, 'bulk')).id,
+    branchId: device.session.branchId,
+    pieceCount: random.generateInteger(1, 10),
+    supplier: null,
+    totalCostMinor: 0,
+  });
+};
+
+export const adjustBulk: Action = async context => {
+  const {device, random} = context;
+  await device.commitOperation('stock.adjustBulk', {
+    productId: (await pickProduct(context, 'bulk')).id,
+    branchId: device.session.branchId,
+    pieceDelta: random.pickItem([-2, -1, 1, 2]),
+    reason: 'Stock count',
+  });
+};
+
+export const writeOffUnit: Action = async context => {
+  const unit = await pickUnit(context, ['in_stock', 'returned']);
+  await context.device.commitOperation('stock.writeOffUnit', {
+    stockUnitId: unit.id,
+    reason: 'Damaged',
+  });
+};
+
+export const restockUnit: Action = async context => {
+  const unit = await pickUnit(context, ['returned', 'written_off']);
+  await context.device.commitOperation('stock.restockUnit', {
+    stockUnitId: unit.id,
+    reason: 'Repaired',
+  });
+};

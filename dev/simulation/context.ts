@@ -1,0 +1,15 @@
+import type {OperationResult} from '@torit/domain';
+import type {RandomGenerator} from '../fixtures';
+import type {ServerCluster} from './servers';
+
+/** The state of one seed's run. */
+export interface SimulationContext {
+  cluster: ServerCluster;
+  random: RandomGenerator;
+  /** What happened, in order. An event holds no id, because operation ids are not seeded. */
+  events: string[];
+  /** The total of each sale that a device confirmed to its cashier, by sale id. */
+  confirmedSaleTotals: Map<string, number>;
+  /** Every result that a server produced, whether or not a device received it. */
+  serverResults: (OperationResult & {operationType: string})[];
+}

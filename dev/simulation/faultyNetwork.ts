@@ -1,0 +1,110 @@
+import type {OutboxOp, PushResponse} from '@torit/domain';
+import type {ApiEndpoint} from '../devices';
+import type {FakeServer} from '../fakeServer';
+import type {SimulationContext} from './context';
+
+const FAULT_PROBABILITY = 0.25;
+
+const NETWORK_FAULTS = [
+  'dropped request',
+  'lost response',
+  'duplicated request',
+  'delayed request',
+  'proxy 502',
+  'proxy 413',
+  'write during request',
+  'crash before commit',
+] as const;
+
+/** What the device does between a server's commit and the arrival of its response. */
+interface DeviceFaults {
+  performWrite(): Promise<void>;
+  failCommits(): void;
+}
+
+export interface FaultyNetwork extends ApiEndpoint {
+  setFaultsEnabled(areFaultsEnabled: boolean): void;
+  /** Lets a server process the requests that timed out on the device. */
+  deliverDelayedRequests(): Promise<void>;
+}
+
+/** Returns one device's route to the cluster. Faults affect only the sync routes. */
+export function createFaultyNetwork(
+  {cluster, random, events, serverResults}: SimulationContext,
+  deviceFaults: DeviceFaults,
+): FaultyNetwork {
+  const delayedRequests: [url: string, init: RequestInit][] = [];
+  let areFaultsEnabled = false;
+
+  function readOperations({body}: RequestInit): OutboxOp[] {
+    return body ? (JSON.parse(String(body)).operations ?? []) : [];
+  }
+
+  async function deliverRequest(
+    url: string,
+    init: RequestInit,
+    instance: FakeServer = random.pickItem(cluster.instances),
+  ): Promise<Response> {
+    const response = await instance.sendHttpRequest(url, init);
+    const operations = readOperations(init);
+    if (response.ok && operations.length > 0) {
+      const {results}: PushResponse = await response.clone().json();
+      serverResults.push(
+        ...results.map((result, index) => ({
+          ...result,
+          operationType: operations[index].operationType,
+        })),
+      );
+    }
+    return response;
+  }
+
+  async function sendWithFault(url: string, init: RequestInit): Promise<Response> {
+    // The simulated proxy's body limit is above the size of any one operation.
+    const fault = random.pickItem(
+      NETWORK_FAULTS.filter(name => name !== 'proxy 413' || readOperations(init).length > 1),
+    );
+    events.push(`fault: ${fault} (${init.method === 'POST' ? 'push' : 'pull'})`);
+    switch (fault) {
+      case 'proxy 413':
+        return new Response('Request Entity Too Large', {status: 413});
+      case 'proxy 502':
+        await deliverRequest(url, init);
+        return new Response('Bad Gateway', {status: 502});
+      case 'write during request':
+        return deliverRequest(url, init).finally(deviceFaults.performWrite);
+      case 'crash before commit':
+        return deliverRequest(url, init).finally(deviceFaults.failCommits);
+      case 'dropped request':
+        break;
+      case 'lost response':
+        await deliverRequest(url, init);
+        break;
+      case 'duplicated request':
+        // Both responses are lost, because the order in which the instances lock is not seeded.
+        await Promise.all(cluster.instances.map(instance => deliverRequest(url, init, instance)));
+        break;
+      case 'delayed request':
+        delayedRequests.push([url, init]);
+        break;
+    }
+    throw new TypeError('Network request failed');
+  }
+
+  return {
+    baseUrl: cluster.instances[0].baseUrl,
+    getSignInCode: cluster.mailer.getSignInCode,
+    sendHttpRequest: (url, init) =>
+      areFaultsEnabled && url.includes('/sync/') && random.generateBoolean(FAULT_PROBABILITY)
+        ? sendWithFault(url, init)
+        : deliverRequest(url, init),
+    setFaultsEnabled(isEnabled) {
+      areFaultsEnabled = isEnabled;
+    },
+    async deliverDelayedRequests() {
+      for (const [url, init] of delayedRequests.splice(0)) {
+        await deliverRequest(url, init);
+      }
+    },
+  };
+}

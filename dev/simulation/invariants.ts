@@ -1,0 +1,156 @@
+// Each check yields one message per violation.
+import {getFiscalYear, sumBy, TABLE_NAMES, type RejectionReason} from '@torit/domain';
+import {isDeepStrictEqual} from 'node:util';
+import type {SimulationContext} from './context';
+import type {Tables} from './tables';
+
+type Violations = Generator<string>;
+
+/** No concurrent change explains these reasons for an operation that a device accepted. */
+const DEFECT_REASONS: RejectionReason[] = [
+  'already_exists',
+  'invalid_operation',
+  'processing_failed',
+  'role_required',
+  'unknown_author',
+];
+
+export function* checkResults({serverResults}: SimulationContext): Violations {
+  const committedResults = new Map<string, object>();
+  for (const result of serverResults) {
+    const {operationId, operationType} = result;
+    if (result.status === 'rejected') {
+      if (operationType === 'sale.create' || DEFECT_REASONS.includes(result.reason)) {
+        yield `${operationType} ${operationId} was rejected as ${result.reason}`;
+      }
+    } else if (!committedResults.has(operationId)) {
+      committedResults.set(operationId, result);
+    } else if (!isDeepStrictEqual(committedResults.get(operationId), result)) {
+      yield `${operationType} ${operationId} was committed with two different results`;
+    }
+  }
+}
+
+export function* checkSales(
+  {sales, saleLines, payments}: Tables,
+  confirmedSaleTotals: Map<string, number>,
+): Violations {
+  const provisionalNumberCount = new Set(sales.map(sale => sale.provisionalNo)).size;
+  if (sales.length !== confirmedSaleTotals.size || provisionalNumberCount !== sales.length) {
+    yield `${confirmedSaleTotals.size} confirmed sales gave ${sales.length} rows with ${provisionalNumberCount} provisional numbers`;
+  }
+  for (const sale of sales) {
+    const totalsMinor = [
+      confirmedSaleTotals.get(sale.id),
+      sale.totalMinor,
+      sumBy(
+        saleLines.filter(line => line.saleId === sale.id),
+        line => line.totalMinor,
+      ),
+      sumBy(
+        payments.filter(payment => payment.saleId === sale.id),
+        payment => payment.amountMinor,
+      ),
+    ];
+    if (new Set(totalsMinor).size > 1) {
+      yield `sale ${sale.id} has confirmed, stored, line and payment totals ${totalsMinor}`;
+    }
+    if (sale.syncState !== (sale.receiptNo === null ? 'conflict' : 'synced')) {
+      yield `sale ${sale.id} has syncState ${sale.syncState} and receiptNo ${sale.receiptNo}`;
+    }
+    if (sale.receiptNo && !sale.receiptNo.includes(getFiscalYear(new Date(sale.createdAt)))) {
+      yield `sale ${sale.id} has createdAt ${sale.createdAt} and receiptNo ${sale.receiptNo}`;
+    }
+  }
+}
+
+export function* checkSeries({sales, creditNotes}: Tables): Violations {
+  const documentNumbers = [
+    ...sales.flatMap(sale => sale.receiptNo ?? []),
+    ...creditNotes.map(creditNote => String(creditNote.creditNoteNo)),
+  ];
+  const lastSeqByPrefix = new Map<string, number>();
+  for (const documentNo of documentNumbers.sort()) {
+    const seriesPrefix = documentNo.slice(0, -6);
+    const seq = Number(documentNo.slice(-6));
+    const lastSeq = lastSeqByPrefix.get(seriesPrefix) ?? 0;
+    if (seq !== lastSeq + 1) {
+      yield `documentNo ${documentNo} follows seq ${lastSeq}`;
+    }
+    lastSeqByPrefix.set(seriesPrefix, seq);
+  }
+}
+
+/** A unit may be in a later valid sale only after a trade-in or a replacement brought it back. */
+export function* checkUnits({stockUnits, unitEvents, sales, saleLines}: Tables): Violations {
+  const validSaleIds = new Set(sales.filter(sale => !sale.voided).map(sale => sale.id));
+  const validLines = saleLines.filter(
+    line => validSaleIds.has(line.saleId) && !line.hasConflict && line.returnedQty === 0,
+  );
+  for (const unit of stockUnits) {
+    const saleCount = validLines.filter(line => line.stockUnitId === unit.id).length;
+    const reacquisitionCount = unitEvents.filter(
+      event =>
+        event.stockUnitId === unit.id &&
+        ['traded_in', 'replaced'].includes(event.eventType) &&
+        event.eventIndex > 0,
+    ).length;
+    const isWithCustomer = unit.status === 'sold' || unit.status === 'rma';
+    if (saleCount > reacquisitionCount + (isWithCustomer ? 1 : 0)) {
+      yield `unit ${unit.serial} has status ${unit.status} and is in ${saleCount} valid sales`;
+    }
+    if (isWithCustomer !== validLines.some(line => line.id === unit.currentSaleLineId)) {
+      yield `unit ${unit.serial} has status ${unit.status} and currentSaleId ${unit.currentSaleId}`;
+    }
+  }
+}
+
+export function* checkBulkStock({
+  bulkStocks,
+  stockMovements,
+  sales,
+  saleLines,
+}: Tables): Violations {
+  for (const {productId, branchId, qty} of bulkStocks) {
+    const movements = stockMovements.filter(
+      movement => movement.productId === productId && movement.branchId === branchId,
+    );
+    const movementSum = sumBy(movements, movement => movement.pieceDelta);
+    if (qty !== movementSum) {
+      yield `product ${productId} has qty ${qty}, but its movements sum to ${movementSum}`;
+    }
+  }
+  for (const sale of sales) {
+    const bulkLines = saleLines.filter(
+      line => line.saleId === sale.id && line.stockUnitId === null,
+    );
+    const movements = stockMovements.filter(movement => movement.referenceId === sale.id);
+    const soldCount = sale.voided ? 0 : sumBy(bulkLines, line => line.qty * line.piecesPerUnit);
+    const movementSum = sumBy(movements, movement => movement.pieceDelta);
+    if (soldCount + movementSum !== 0) {
+      yield `sale ${sale.id} has ${soldCount} pieces, but its movements sum to ${movementSum}`;
+    }
+  }
+}
+
+export function* checkReturns({saleLines, creditNoteLines}: Tables): Violations {
+  for (const {id, qty, returnedQty} of saleLines) {
+    const creditedQty = sumBy(
+      creditNoteLines.filter(line => line.saleLineId === id),
+      line => line.qty,
+    );
+    if (creditedQty !== returnedQty || returnedQty > qty) {
+      yield `line ${id} has qty ${qty}, returnedQty ${returnedQty} and creditedQty ${creditedQty}`;
+    }
+  }
+}
+
+export function* checkConvergence(serverTables: Tables, deviceTables: Tables[]): Violations {
+  for (const [deviceIndex, tables] of deviceTables.entries()) {
+    for (const tableName of TABLE_NAMES) {
+      if (!isDeepStrictEqual(tables[tableName], serverTables[tableName])) {
+        yield `table ${tableName} of device ${deviceIndex} differs from the server's`;
+      }
+    }
+  }
+}

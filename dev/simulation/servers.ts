@@ -1,0 +1,40 @@
+import {createPostgresStore} from '../../server/src/store/postgres/postgresStore';
+import type {Store} from '../../server/src/store/store';
+import {createFakeServer, type FakeServer} from '../fakeServer';
+import {createMemoryMailer, type MemoryMailer} from '../mail/memoryMailer';
+import {createTestDatabase} from '../postgres';
+
+const INSTANCE_COUNT = 2;
+const POOL_SIZE = 4;
+/** Small, so that most pulls have several pages and a fault can fall between them. */
+const PAGE_SIZE = 40;
+
+/** Instances of the real API that share nothing but a new PostgreSQL database. */
+export interface ServerCluster {
+  instances: FakeServer[];
+  mailer: MemoryMailer;
+  close(): Promise<void>;
+}
+
+/** `wrapStore` lets a test introduce a defect that the simulation must detect. */
+export async function startServerCluster(
+  wrapStore: (store: Store) => Store = store => store,
+): Promise<ServerCluster> {
+  const database = await createTestDatabase();
+  const mailer = createMemoryMailer();
+  const stores = Array.from({length: INSTANCE_COUNT}, () =>
+    createPostgresStore(database.url, POOL_SIZE),
+  );
+  const instances = await Promise.all(
+    stores.map(store => createFakeServer({store: wrapStore(store), mailer, pageSize: PAGE_SIZE})),
+  );
+  return {
+    instances,
+    mailer,
+    async close() {
+      await Promise.all(instances.map(instance => instance.close()));
+      await Promise.all(stores.map(store => store.close()));
+      await database.drop();
+    },
+  };
+}

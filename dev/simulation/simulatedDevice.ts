@@ -1,0 +1,126 @@
+import {ApiError} from '@torit/domain';
+import assert from 'node:assert/strict';
+import {ConnectionError} from '../../src/sync/apiClient';
+import {createFakeDevice, openDeviceSession, signInDevice, type SignedInDevice} from '../devices';
+import {performRandomAction} from './actions';
+import type {SimulationContext} from './context';
+import {createFaultyNetwork} from './faultyNetwork';
+
+/** 22:00 in Dhaka on 30 June, so that a run crosses midnight and the end of the fiscal year. */
+const START_TIME = '2027-06-30T16:00:00.000Z';
+const STEP_DURATION_MS = 3 * 60_000;
+const MAX_CLOCK_SKEW_MS = 6 * 60 * 60_000;
+const WRITE_PROBABILITY = 0.7;
+/** Of the steps that are not writes. The rest are device faults. */
+const SYNC_PROBABILITY = 0.75;
+
+export interface SimulatedDevice {
+  /** Performs one action, sync or fault. */
+  runStep(): Promise<void>;
+  /** Ends the faults, delivers the delayed requests, syncs, and returns the device. */
+  syncWithoutFaults(): Promise<SignedInDevice>;
+}
+
+function isInjectedNetworkError(error: unknown): boolean {
+  return (
+    (error instanceof ConnectionError && error.message.endsWith('Network request failed')) ||
+    (error instanceof ApiError && error.message === 'HTTP status 502')
+  );
+}
+
+/** Rethrows any error other than the one that `failStatements` injects. */
+function assertCommitFailure(error: unknown): void {
+  if (!(error instanceof Error && error.message === 'database or disk is full')) {
+    throw error;
+  }
+}
+
+export async function createSimulatedDevice(
+  context: SimulationContext,
+  login: {email: string; branchId: string},
+): Promise<SimulatedDevice> {
+  const {random, events} = context;
+  const network = createFaultyNetwork(context, {performWrite, failCommits});
+  let device = await signInDevice(createFakeDevice(network), login);
+  device.clock.setTime(START_TIME);
+  network.setFaultsEnabled(true);
+
+  function performWrite(): Promise<void> {
+    return performRandomAction({...context, device});
+  }
+
+  /** A transaction that never commits is what SQLite keeps of a killed process. */
+  function failCommits(): void {
+    device.sqlite.failStatements(/^COMMIT/);
+  }
+
+  async function restartApp(): Promise<void> {
+    events.push('fault: restart');
+    device.sqlite.failStatements(null);
+    await device.session.closeSession();
+    device = await openDeviceSession(device);
+  }
+
+  async function crashDuringWrite(): Promise<void> {
+    failCommits();
+    await performWrite().catch(error => {
+      assertCommitFailure(error);
+      events.push('fault: crash before commit (write)');
+    });
+    await restartApp();
+  }
+
+  async function syncWithFaults(): Promise<void> {
+    try {
+      await device.syncNow();
+      events.push('sync completed');
+    } catch (error) {
+      events.push('sync interrupted');
+      if (!isInjectedNetworkError(error)) {
+        assertCommitFailure(error);
+        await restartApp();
+      }
+    }
+  }
+
+  async function revokeTokenAndSignIn(): Promise<void> {
+    events.push('fault: 401');
+    network.setFaultsEnabled(false);
+    await device.session.apiClient.sendRequest('POST', '/auth/sign-out');
+    await assert.rejects(device.syncNow(), {code: 'unauthorized'});
+    await device.session.closeSession();
+    device = await signInDevice(device, login);
+    network.setFaultsEnabled(true);
+  }
+
+  async function skewClock(): Promise<void> {
+    events.push('fault: clock skew');
+    device.clock.advanceTime(random.generateInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS));
+  }
+
+  const faultSteps = [
+    restartApp,
+    crashDuringWrite,
+    revokeTokenAndSignIn,
+    skewClock,
+    network.deliverDelayedRequests,
+  ];
+
+  return {
+    runStep() {
+      device.clock.advanceTime(STEP_DURATION_MS);
+      if (random.generateBoolean(WRITE_PROBABILITY)) {
+        return performWrite();
+      }
+      return random.generateBoolean(SYNC_PROBABILITY)
+        ? syncWithFaults()
+        : random.pickItem(faultSteps)();
+    },
+    async syncWithoutFaults() {
+      network.setFaultsEnabled(false);
+      await network.deliverDelayedRequests();
+      await device.syncNow();
+      return device;
+    },
+  };
+}
