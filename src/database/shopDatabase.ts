@@ -72,7 +72,10 @@ export class ShopDatabase {
       this.writtenTables.clear();
       const result = await task();
       if (this.writtenTables.size > 0) {
-        this.changeListeners.forEach(listener => listener([...this.writtenTables]));
+        // A listener's error must not reach the caller, who would repeat a committed write.
+        await Promise.allSettled(
+          [...this.changeListeners].map(async listener => listener([...this.writtenTables])),
+        );
       }
       return result;
     });

@@ -1,10 +1,9 @@
 import type {Store} from '@reduxjs/toolkit';
-import type {ApiError} from '@torit/domain';
 import {Mutex} from 'async-mutex';
 import {deleteShopData} from '../database/databaseFiles';
 import type {Platform, Unsubscribe} from '../platform';
 import {deleteCredentials} from '../session/credentials';
-import {openStoredSession, type ShopSession} from '../session/shopSession';
+import {hasSessionRows, openStoredSession, type ShopSession} from '../session/shopSession';
 import {registerDevice, requestTokenRevocation, type ShopSelection} from '../session/signIn';
 import {reportError} from './api';
 import {createSessionStore, type RootState} from './store';
@@ -37,45 +36,23 @@ export class SessionController {
 
   /** Opens the stored session. A storage error deletes nothing and gives the `failed` state. */
   restoreSession(): Promise<void> {
-    return this.runTransition(async () => {
-      await this.closeCurrentSession();
-      const session = await openStoredSession(this.platform, error => this.handleApiError(error));
-      if (!session) {
-        return {status: 'signedOut', reason: null};
-      }
-      try {
-        const store = await createSessionStore(session);
-        session.syncEngine.startAutomaticSync();
-        return {status: 'signedIn', session, store};
-      } catch (error) {
-        await session.closeSession();
-        throw error;
-      }
-    });
+    return this.runTransition(() => this.reopenSession());
   }
 
-  async signIn(selection: ShopSelection): Promise<void> {
-    await this.mutex.runExclusive(() => registerDevice(this.platform, selection));
-    await this.restoreSession();
+  /** Throws if the registration fails, and then leaves the state unchanged. */
+  signIn(selection: ShopSelection): Promise<void> {
+    // One lock covers both steps, so that no sign-out deletes the new credentials between them.
+    return this.mutex.runExclusive(async () => {
+      await registerDevice(this.platform, selection);
+      await this.applyTransition(() => this.reopenSession());
+    });
   }
 
   /** Keeps the database with its outbox, unless `reason` is `business_deleted`. */
   signOut(reason: SignOutReason): Promise<void> {
-    return this.runTransition(async () => {
-      if (this.state.status !== 'signedIn') {
-        return this.state;
-      }
-      const {session} = this.state;
-      await this.closeCurrentSession();
-      if (reason === 'business_deleted') {
-        await deleteShopData(this.platform, session);
-      } else if (reason === 'user_request') {
-        await requestTokenRevocation(this.platform);
-      }
-      await deleteCredentials(this.platform);
-      await this.platform.temporaryFiles.deleteAllDirectories();
-      return {status: 'signedOut', reason};
-    });
+    return this.runTransition(async () =>
+      this.state.status === 'signedIn' ? this.endSession(this.state.session, reason) : this.state,
+    );
   }
 
   /** Closes the session and leaves the user signed in. */
@@ -83,10 +60,61 @@ export class SessionController {
     return this.mutex.runExclusive(() => this.closeCurrentSession());
   }
 
-  private handleApiError({code}: ApiError): void {
-    if (code === 'unauthorized' || code === 'business_deleted') {
-      void this.signOut(code);
+  private async reopenSession(): Promise<SessionState> {
+    await this.closeCurrentSession();
+    const session = await openStoredSession(this.platform, ({code}) => {
+      if (code === 'unauthorized' || code === 'business_deleted') {
+        void this.signOutIfCurrent(session, code);
+      }
+    });
+    if (!session) {
+      return {status: 'signedOut', reason: null};
     }
+    try {
+      return await this.startSession(session);
+    } catch (error) {
+      await session.closeSession();
+      throw error;
+    }
+  }
+
+  private async startSession(session: ShopSession): Promise<SessionState> {
+    const store = await createSessionStore(session);
+    session.database.subscribeToChanges(tableNames => {
+      if (tableNames.includes('branches') || tableNames.includes('staff')) {
+        this.signOutIfRowsAreMissing(session).catch(reportError);
+      }
+    });
+    this.signOutIfRowsAreMissing(session).catch(reportError);
+    session.syncEngine.startAutomaticSync();
+    return {status: 'signedIn', session, store};
+  }
+
+  private async signOutIfRowsAreMissing(session: ShopSession): Promise<void> {
+    if (!(await hasSessionRows(session))) {
+      await this.signOutIfCurrent(session, 'unauthorized');
+    }
+  }
+
+  /** A transition queued earlier may replace `session`, whose errors must not end its successor. */
+  private signOutIfCurrent(session: ShopSession | null, reason: SignOutReason): Promise<void> {
+    return this.runTransition(async () =>
+      this.state.status === 'signedIn' && this.state.session === session
+        ? this.endSession(session, reason)
+        : this.state,
+    );
+  }
+
+  private async endSession(session: ShopSession, reason: SignOutReason): Promise<SessionState> {
+    await this.closeCurrentSession();
+    if (reason === 'business_deleted') {
+      await deleteShopData(this.platform, session);
+    } else if (reason === 'user_request') {
+      await requestTokenRevocation(this.platform);
+    }
+    await deleteCredentials(this.platform);
+    await this.platform.temporaryFiles.deleteAllDirectories();
+    return {status: 'signedOut', reason};
   }
 
   private async closeCurrentSession(): Promise<void> {
@@ -98,14 +126,16 @@ export class SessionController {
   }
 
   private runTransition(computeNextState: () => Promise<SessionState>): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      try {
-        this.setState(await computeNextState());
-      } catch (error) {
-        reportError(error);
-        this.setState({status: 'failed'});
-      }
-    });
+    return this.mutex.runExclusive(() => this.applyTransition(computeNextState));
+  }
+
+  private async applyTransition(computeNextState: () => Promise<SessionState>): Promise<void> {
+    try {
+      this.setState(await computeNextState());
+    } catch (error) {
+      reportError(error);
+      this.setState({status: 'failed'});
+    }
   }
 
   private setState(state: SessionState): void {

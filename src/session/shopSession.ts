@@ -2,6 +2,7 @@ import type {ApiError} from '@torit/domain';
 import {openShopDatabase} from '../database/databaseFiles';
 import {getDeviceState} from '../database/deviceState';
 import type {ShopDatabase} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {Platform} from '../platform';
 import {createApiClient, type ApiClient} from '../sync/apiClient';
 import {SyncEngine} from '../sync/syncEngine';
@@ -29,7 +30,10 @@ export async function openStoredSession(
   }
   const {token, ...identity} = credentials;
   const database = await openShopDatabase(platform, identity);
-  const {deviceNumber} = await getDeviceState(database.orm);
+  const {deviceNumber} = await getDeviceState(database.orm).catch(async error => {
+    await database.closeDatabase();
+    throw error;
+  });
   if (deviceNumber === null) {
     // The iOS Keychain outlives an uninstall, so credentials can exist without their database.
     await database.closeDatabase();
@@ -57,4 +61,12 @@ export async function openStoredSession(
       await database.closeDatabase();
     },
   };
+}
+
+/** Returns false if a pull has deleted the session's branch or staff member. A sale needs both. */
+export function hasSessionRows({database, branchId, staffId}: ShopSession): Promise<boolean> {
+  return database.runTransaction(async orm => {
+    const store = createSqliteTenantStore(orm);
+    return (await store.hasRow('branches', 'id', branchId)) && store.hasRow('staff', 'id', staffId);
+  });
 }

@@ -9,9 +9,12 @@ import {
 import type {TenantKey} from '../database/databaseFiles';
 import type {Platform} from '../platform';
 
-const BASE_TIMEOUT_MS = 30_000;
+export const BASE_TIMEOUT_MS = 30_000;
 /** A slow 2G uplink. The timeout grows with the body, so that a large one can still finish. */
 const MIN_UPLOAD_CHARACTERS_PER_MS = 4;
+
+/** A status without a code comes from a proxy. 410 is absent, because it would wipe the device. */
+const CODES_INFERRED_FROM_STATUS = ['unauthorized', 'payload_too_large', 'rate_limited'] as const;
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -29,6 +32,7 @@ export interface ApiClient {
     method: HttpMethod,
     path: string,
     body?: object,
+    baseTimeoutMs?: number,
   ): Promise<ResponseBody>;
 }
 
@@ -68,11 +72,10 @@ function createApiError({status, body}: HttpResponse): ApiError {
   if (isApiErrorCode(code)) {
     return new ApiError(code, message);
   }
-  // A bare status comes from a proxy. Its 410 must not wipe the device, so only 401 is trusted.
-  return new ApiError(
-    status === API_ERROR_STATUSES.unauthorized ? 'unauthorized' : 'internal_error',
-    message,
+  const inferredCode = CODES_INFERRED_FROM_STATUS.find(
+    candidateCode => API_ERROR_STATUSES[candidateCode] === status,
   );
+  return new ApiError(inferredCode ?? 'internal_error', message);
 }
 
 export function createApiClient(platform: HttpPlatform, options: ApiClientOptions = {}): ApiClient {
@@ -80,12 +83,13 @@ export function createApiClient(platform: HttpPlatform, options: ApiClientOption
     method: HttpMethod,
     path: string,
     bodyText: string | undefined,
+    baseTimeoutMs: number,
   ): Promise<HttpResponse> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timeoutId = setTimeout(
       abortRequest,
-      BASE_TIMEOUT_MS + (bodyText?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
+      baseTimeoutMs + (bodyText?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
     );
     options.signal?.addEventListener('abort', abortRequest);
     try {
@@ -106,11 +110,21 @@ export function createApiClient(platform: HttpPlatform, options: ApiClientOption
   }
 
   return {
-    async sendRequest<ResponseBody>(method: HttpMethod, path: string, body?: object) {
+    async sendRequest<ResponseBody>(
+      method: HttpMethod,
+      path: string,
+      body?: object,
+      baseTimeoutMs = BASE_TIMEOUT_MS,
+    ) {
       if (options.signal?.aborted) {
         throw new ConnectionError(`${method} ${path} was not sent, because signal is aborted`);
       }
-      const response = await fetchResponse(method, path, body && JSON.stringify(body));
+      const response = await fetchResponse(
+        method,
+        path,
+        body && JSON.stringify(body),
+        baseTimeoutMs,
+      );
       if (response.status >= 400) {
         const error = createApiError(response);
         options.onApiError?.(error);

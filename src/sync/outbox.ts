@@ -1,4 +1,5 @@
-import {LIMITS, type OutboxOp} from '@torit/domain';
+import {LIMITS, OperationRejectedError, outboxOpSchema, type OutboxOp} from '@torit/domain';
+import {z} from 'zod';
 import {outbox} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 
@@ -7,7 +8,15 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export type QueuedOperation = typeof outbox.$inferSelect;
 
+/**
+ * Throws `OperationRejectedError` if the server would refuse the fields around the payload. With
+ * too many `changedKeys`, for example, no pull would correct the device's rows.
+ */
 export async function appendToOutbox(orm: Orm, outboxOp: OutboxOp): Promise<void> {
+  const {error} = outboxOpSchema.safeParse(outboxOp);
+  if (error) {
+    throw new OperationRejectedError('invalid_operation', z.prettifyError(error));
+  }
   await orm.insert(outbox).values(outboxOp);
 }
 
@@ -17,12 +26,15 @@ export async function isOutboxEmpty(orm: Orm): Promise<boolean> {
 }
 
 /** Returns the oldest operations that fit in one request. An oversized one is returned alone. */
-export async function readNextBatch(orm: Orm): Promise<QueuedOperation[]> {
+export async function readNextBatch(
+  orm: Orm,
+  maxOperationCount: number,
+): Promise<QueuedOperation[]> {
   const candidates = await orm
     .select()
     .from(outbox)
     .orderBy(outbox.queueIndex)
-    .limit(LIMITS.pushOperationCount);
+    .limit(maxOperationCount);
   const batch: QueuedOperation[] = [];
   let byteCount = 0;
   for (const operation of candidates) {

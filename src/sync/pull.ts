@@ -29,11 +29,14 @@ export async function pullNextPage(
   database: ShopDatabase,
   apiClient: ApiClient,
   clock: Clock,
+  timeoutMs: number,
 ): Promise<PullProgress> {
   const {pullCursor, lastSyncedAt} = await getDeviceState(database.orm);
   const page = await apiClient.sendRequest<ChangesPage>(
     'GET',
     `/sync/changes?cursor=${pullCursor}`,
+    undefined,
+    timeoutMs,
   );
   const receivedAt = clock.getCurrentTime();
 

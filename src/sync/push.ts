@@ -1,4 +1,10 @@
-import type {OperationResult, PushResponse, SalePayload} from '@torit/domain';
+import {
+  ApiError,
+  LIMITS,
+  type OperationResult,
+  type PushResponse,
+  type SalePayload,
+} from '@torit/domain';
 import {eq, inArray, sql} from 'drizzle-orm';
 import {outbox, rejectedOperations, sales} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
@@ -33,6 +39,37 @@ async function saveResult(
   }
 }
 
+function isTooLargeError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'payload_too_large';
+}
+
+async function sendOperations(
+  apiClient: ApiClient,
+  operations: QueuedOperation[],
+): Promise<OperationResult[]> {
+  const {results} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
+    operations: operations.map(({queueIndex, attemptCount, ...outboxOp}) => outboxOp),
+  });
+  return results;
+}
+
+/** An operation that gets 413 on its own counts as rejected, so that it does not block the outbox. */
+async function requestResults(
+  apiClient: ApiClient,
+  batch: QueuedOperation[],
+): Promise<OperationResult[]> {
+  try {
+    return await sendOperations(apiClient, batch);
+  } catch (error) {
+    if (!isTooLargeError(error) || batch.length > 1) {
+      throw error;
+    }
+    // Without the payload, the server still returns a stored result and corrects `changedKeys`.
+    const [result] = await sendOperations(apiClient, [{...batch[0], payload: null}]);
+    return [result.status === 'rejected' ? {...result, reason: 'payload_too_large'} : result];
+  }
+}
+
 async function pushBatch(
   database: ShopDatabase,
   apiClient: ApiClient,
@@ -47,9 +84,7 @@ async function pushBatch(
     .update(outbox)
     .set({attemptCount: sql`${outbox.attemptCount} + 1`})
     .where(isInBatch);
-  const {results} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
-    operations: batch.map(({queueIndex, attemptCount, ...outboxOp}) => outboxOp),
-  });
+  const results = await requestResults(apiClient, batch);
   await database.runTransaction(async orm => {
     for (const operation of batch) {
       await saveResult(orm, operation, results);
@@ -58,11 +93,22 @@ async function pushBatch(
   });
 }
 
-/** Sends the outbox in order until it is empty. A failed request leaves its operations queued. */
+/**
+ * Sends the outbox in order until it is empty. A failed request leaves its operations queued. A
+ * proxy's body limit can be lower than the server's, so a 413 halves the batch.
+ */
 export async function pushOutbox(database: ShopDatabase, apiClient: ApiClient): Promise<void> {
-  let batch = await readNextBatch(database.orm);
+  let maxOperationCount: number = LIMITS.pushOperationCount;
+  let batch = await readNextBatch(database.orm, maxOperationCount);
   while (batch.length > 0) {
-    await pushBatch(database, apiClient, batch);
-    batch = await readNextBatch(database.orm);
+    try {
+      await pushBatch(database, apiClient, batch);
+    } catch (error) {
+      if (!isTooLargeError(error) || batch.length === 1) {
+        throw error;
+      }
+      maxOperationCount = Math.ceil(batch.length / 2);
+    }
+    batch = await readNextBatch(database.orm, maxOperationCount);
   }
 }

@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import type {ShopDatabase} from '../database/shopDatabase';
 import type {Platform, Unsubscribe} from '../platform';
 import type {ApiClient} from './apiClient';
-import {calculateRetryDelay} from './backoff';
+import {calculatePullTimeout, calculateRetryDelay} from './backoff';
 import {pullNextPage, type PullProgress} from './pull';
 import {pushOutbox} from './push';
 
@@ -94,7 +94,12 @@ export class SyncEngine {
       let progress: PullProgress;
       do {
         await pushOutbox(this.database, this.apiClient);
-        progress = await pullNextPage(this.database, this.apiClient, this.platform.clock);
+        progress = await pullNextPage(
+          this.database,
+          this.apiClient,
+          this.platform.clock,
+          calculatePullTimeout(this.failureCount),
+        );
         this.emitEvent({type: 'progressed', completedFraction: progress.completedFraction});
       } while (!progress.isComplete);
       this.failureCount = 0;

@@ -14,6 +14,7 @@ export const REJECTION_REASONS = [
   ...CONFLICT_REASONS,
   'invalid_operation',
   'processing_failed',
+  'payload_too_large',
   'unknown_author',
   'role_required',
   'already_exists',
