@@ -5,6 +5,7 @@ import type {ShopDatabase} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {Platform} from '../platform';
 import {createApiClient, type ApiClient} from '../sync/apiClient';
+import {PhotoUploader} from '../sync/photoUpload';
 import {SyncEngine} from '../sync/syncEngine';
 import {loadCredentials, type SessionCredentials} from './credentials';
 
@@ -15,6 +16,7 @@ export interface ShopSession extends Omit<SessionCredentials, 'token'> {
   database: ShopDatabase;
   apiClient: ApiClient;
   syncEngine: SyncEngine;
+  photoUploader: PhotoUploader;
   /** Aborts requests, stops syncing and closes the database. The outbox stays in the file. */
   closeSession(): Promise<void>;
 }
@@ -48,6 +50,12 @@ export async function openStoredSession(
     onApiError,
   });
   const syncEngine = new SyncEngine(platform, database, apiClient);
+  const photoUploader = new PhotoUploader(platform.clock, database, apiClient);
+  syncEngine.subscribeToEvents(event => {
+    if (event.type === 'succeeded') {
+      photoUploader.requestUpload();
+    }
+  });
   return {
     ...identity,
     deviceNumber,
@@ -55,9 +63,11 @@ export async function openStoredSession(
     database,
     apiClient,
     syncEngine,
+    photoUploader,
     async closeSession() {
       abortController.abort();
       await syncEngine.stopAutomaticSync();
+      await photoUploader.waitUntilIdle();
       await database.closeDatabase();
     },
   };
