@@ -7,6 +7,8 @@ import {
   type CartDiscount,
   type CartLine,
 } from '../cart/cart';
+import {findExceededLimit, type CartLimit} from '../cart/cartLimits';
+import type {AppThunk} from './store';
 
 /** The active cart. The store saves each change to the database. */
 export const cartSlice = createSlice({
@@ -41,3 +43,14 @@ export const {replaceCart, upsertLines, removeLine, setCustomer, setDiscount} = 
 
 export const selectCart = cartSlice.selectSlice;
 export const selectCartTotals = createSelector(selectCart, calculateCartTotals);
+
+/** Sets the cart's lines. If they exceed a limit, this changes nothing and returns that limit. */
+export function setLinesWithinLimits(lines: CartLine[]): AppThunk<CartLimit | null> {
+  return (dispatch, getState) => {
+    const exceededLimit = findExceededLimit(lines);
+    if (exceededLimit === null) {
+      dispatch(replaceCart({...selectCart(getState()), lines}));
+    }
+    return exceededLimit;
+  };
+}

@@ -40,3 +40,12 @@ export const catalogItems = sqliteTable('catalog_items', {
   id: defineIdColumn(),
   item: defineJsonColumn<CatalogItem>(),
 });
+
+/**
+ * The latest change to each product or its stock, for the search index. Triggers on `products`,
+ * `bulk_stocks` and `stock_units` write it, so a migration that recreates one must restore them.
+ */
+export const productChanges = sqliteTable('product_changes', {
+  version: integer().primaryKey({autoIncrement: true}),
+  productId: text().notNull().unique(),
+});

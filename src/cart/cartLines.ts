@@ -1,0 +1,108 @@
+import {
+  generateId,
+  getListPrice,
+  getPiecesPerUnit,
+  sumBy,
+  type Product,
+  type SellUnit,
+  type StockUnit,
+} from '@torit/domain';
+import type {CartLine} from './cart';
+
+/** Returns a new line of `qty` sell units at the list price. */
+export function createBulkCartLine(product: Product, sellUnit: SellUnit, qty: number): CartLine {
+  const listPriceMinor = getListPrice(product, sellUnit);
+  return {
+    id: generateId(),
+    productId: product.id,
+    nameBn: product.nameBn,
+    nameEn: product.nameEn,
+    brand: product.brand,
+    variant: product.variant,
+    stockUnitId: null,
+    serial: null,
+    secondarySerial: null,
+    isUsed: false,
+    sellUnit,
+    piecesPerUnit: getPiecesPerUnit(product, sellUnit),
+    qty,
+    listPriceMinor,
+    unitPriceMinor: listPriceMinor,
+    vatRatePct: product.vatRatePct,
+    warrantyMonths: product.warrantyMonths,
+    warrantyTermsText: product.warrantyTermsText,
+  };
+}
+
+/** Returns a new line for `unit`. A used unit has its own price and warranty. */
+export function createUnitCartLine(product: Product, unit: StockUnit): CartLine {
+  const listPriceMinor = unit.resalePriceMinor ?? product.priceMinor;
+  return {
+    ...createBulkCartLine(product, 'piece', 1),
+    stockUnitId: unit.id,
+    serial: unit.serial,
+    secondarySerial: unit.secondarySerial,
+    isUsed: unit.source === 'trade_in',
+    listPriceMinor,
+    unitPriceMinor: listPriceMinor,
+    warrantyMonths: unit.resaleWarrantyMonths ?? product.warrantyMonths,
+  };
+}
+
+export function listProductLines(lines: CartLine[], productId: string): CartLine[] {
+  return lines.filter(line => line.productId === productId);
+}
+
+export function findLatestLine(lines: CartLine[], productId: string): CartLine | undefined {
+  return listProductLines(lines, productId).pop();
+}
+
+export function calculateSubtotal(lines: CartLine[]): number {
+  return sumBy(lines, line => line.unitPriceMinor * line.qty);
+}
+
+function canMergeLines(line: CartLine, addedLine: CartLine): boolean {
+  return (
+    line.stockUnitId === null &&
+    line.productId === addedLine.productId &&
+    line.piecesPerUnit === addedLine.piecesPerUnit &&
+    line.unitPriceMinor === addedLine.unitPriceMinor
+  );
+}
+
+/**
+ * Returns `lines` with `addedLine`, which joins a bulk line of the same unit and price. Either way
+ * it is the product's latest line, so the next tap on the tile sells the same unit.
+ */
+export function addLine(lines: CartLine[], addedLine: CartLine): CartLine[] {
+  const matchingLine = lines.filter(line => canMergeLines(line, addedLine)).pop();
+  if (!matchingLine) {
+    return [...lines, addedLine];
+  }
+  const mergedLine = {...matchingLine, qty: matchingLine.qty + addedLine.qty};
+  return matchingLine === findLatestLine(lines, addedLine.productId)
+    ? replaceLine(lines, mergedLine)
+    : [...lines.filter(line => line !== matchingLine), mergedLine];
+}
+
+/** Returns `lines` with `changedLine` in place of the line that has its id. */
+export function replaceLine(lines: CartLine[], changedLine: CartLine): CartLine[] {
+  return lines.map(line => (line.id === changedLine.id ? changedLine : line));
+}
+
+/** Returns the unit that a tap sells when the product has no cart line. */
+export function getDefaultSellUnit(product: Product, stockCount: number): SellUnit {
+  return stockCount > 0 && stockCount < product.packSize ? 'piece' : product.sellUnit;
+}
+
+/** Returns the line that a tap or a barcode adds: more of `latestLine`, or else the default unit. */
+export function createTapLine(
+  product: Product,
+  stockCount: number,
+  latestLine: CartLine | undefined,
+  qty: number,
+): CartLine {
+  return latestLine
+    ? {...latestLine, id: generateId(), qty}
+    : createBulkCartLine(product, getDefaultSellUnit(product, stockCount), qty);
+}

@@ -1,0 +1,17 @@
+import {sumBy} from '@torit/domain';
+import type {CartLine} from './cart';
+import {listProductLines} from './cartLines';
+
+/**
+ * Returns the largest `qty` of the bulk `line` that `stockCount` pieces allow, after the product's
+ * other lines in `cartLines`. `line` need not be in the cart yet.
+ */
+export function calculateStockCap(
+  line: CartLine,
+  cartLines: CartLine[],
+  stockCount: number,
+): number {
+  const otherLines = listProductLines(cartLines, line.productId).filter(({id}) => id !== line.id);
+  const reservedPieceCount = sumBy(otherLines, ({qty, piecesPerUnit}) => qty * piecesPerUnit);
+  return Math.max(Math.floor((stockCount - reservedPieceCount) / line.piecesPerUnit), 0);
+}

@@ -1,0 +1,43 @@
+import type {ProductCategory} from '@torit/domain';
+import type {PageRange} from '../services/pagination';
+import {
+  getStockedProduct,
+  listBestSellerIds,
+  listUsedCategories,
+  searchProducts,
+  type ProductSearch,
+  type ProductSearchResult,
+  type StockedProduct,
+} from '../services/productSearch.service';
+import {api, createQueryFn, OFFSET_PAGINATION} from './api';
+
+export const {
+  useSearchProductsInfiniteQuery,
+  useGetStockedProductQuery,
+  useListBestSellerIdsQuery,
+  useListUsedCategoriesQuery,
+} = api.injectEndpoints({
+  endpoints: builder => ({
+    searchProducts: builder.infiniteQuery<ProductSearchResult[], ProductSearch, PageRange>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
+        searchProducts(database, queryArg, pageParam),
+      ),
+      providesTags: ['products', 'bulkStocks', 'stockUnits'],
+    }),
+    getStockedProduct: builder.query<StockedProduct | null, string>({
+      queryFn: createQueryFn(({database, branchId}, productId) =>
+        getStockedProduct(database, productId, branchId),
+      ),
+      providesTags: ['products', 'bulkStocks', 'stockUnits'],
+    }),
+    listBestSellerIds: builder.query<string[], void>({
+      queryFn: createQueryFn(({database, branchId}) => listBestSellerIds(database.orm, branchId)),
+      providesTags: ['sales', 'saleLines'],
+    }),
+    listUsedCategories: builder.query<ProductCategory[], void>({
+      queryFn: createQueryFn(({database}) => listUsedCategories(database.orm)),
+      providesTags: ['products'],
+    }),
+  }),
+});

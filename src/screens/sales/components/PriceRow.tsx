@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
+import {SPACING} from '../../../theme';
+import type {PriceInput} from '../usePriceInput';
+
+export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
+  const {t} = useTranslation();
+  const {text, errorMessage, setText} = priceInput;
+  return (
+    <Column gap="xs">
+      <Row gap="md">
+        <Column isFlexible>
+          <AppText isBold>{t('sell.sheet.price')}</AppText>
+        </Column>
+        <Column style={styles.field}>
+          <InputBox
+            {...INPUT_PRESETS.money}
+            aria-label={t('sell.sheet.price')}
+            returnKeyType="done"
+            value={text}
+            onChangeText={setText}
+            hasError={errorMessage !== undefined}
+            leading={<AppText color="textSecondary">৳</AppText>}
+            trailing={
+              <Column style={styles.icon}>
+                <Icon name="pencil" size={16} />
+              </Column>
+            }
+          />
+        </Column>
+      </Row>
+      {errorMessage !== undefined && (
+        <AppText role="alert" size="small" color="errorText" align="right">
+          {errorMessage}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As wide as the stepper above it.
+  field: {width: 166},
+  icon: {paddingRight: SPACING.md},
+});
