@@ -41,6 +41,9 @@ export const sales = sqliteTable(
     index('sales_branch_date').on(table.branchId, table.saleDate, table.createdAt),
     index('sales_date').on(table.saleDate, table.createdAt),
     index('sales_receipt_no').on(table.receiptNo),
+    index('sales_seq').on(table.seq),
+    index('sales_provisional_no').on(table.provisionalNo),
+    index('sales_customer_search').on(table.customerName, table.customerPhone, table.createdAt),
     index('sales_sync_state').on(table.syncState),
   ],
 );
