@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider, type Metrics} from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import {ToastProvider} from './context/ToastContext';
 import {SessionController} from './features/sessionController';
 import {SessionGate} from './navigation/SessionGate';
 import type {Platform} from './platform';
+import {startTemporaryFileCleanup} from './printing/fileSharing';
 import {CrashScreen} from './screens/startup/FailureScreens';
 import {useTheme} from './theme';
 
@@ -24,6 +25,8 @@ function ThemedStatusBar(): ReactNode {
 
 export function App({platform, initialMetrics = initialWindowMetrics}: AppProps): ReactNode {
   const [sessionController] = useState(() => new SessionController(platform));
+  useEffect(() => startTemporaryFileCleanup(platform), [platform]);
+
   return (
     <PlatformContext value={platform}>
       <SessionControllerContext value={sessionController}>
