@@ -5,44 +5,50 @@ import {
   type SaleDetail,
   type SaleSummary,
 } from '../services/saleHistory.service';
+import {returnSale, type ReturnRequest} from '../services/saleReturn.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
-export const {useListSalesInfiniteQuery, useListLatestSalesQuery, useGetSaleDetailQuery} =
-  api.injectEndpoints({
-    endpoints: builder => ({
-      listSales: builder.infiniteQuery<SaleSummary[], string, PageRange>({
-        infiniteQueryOptions: OFFSET_PAGINATION,
-        queryFn: createQueryFn(({database, branchId}, {queryArg, pageParam}) =>
-          listSales(database.orm, {branchId, searchText: queryArg}, pageParam),
-        ),
-        providesTags: [
-          'sales',
-          'creditNotes',
-          'saleLines',
-          'payments',
-          'stockUnits',
-          'rmaClaims',
-          'emiPlans',
-          'instalments',
-        ],
-      }),
-      listLatestSales: builder.query<SaleSummary[], number>({
-        queryFn: createQueryFn(({database, branchId}, saleCount) =>
-          listSales(database.orm, {branchId}, {offset: 0, limit: saleCount}),
-        ),
-        providesTags: ['sales', 'creditNotes'],
-      }),
-      getSaleDetail: builder.query<SaleDetail, string>({
-        queryFn: createQueryFn(({database}, saleId) => getSaleDetail(database.orm, saleId)),
-        providesTags: [
-          'sales',
-          'saleLines',
-          'payments',
-          'emiPlans',
-          'instalments',
-          'creditNotes',
-          'stockUnits',
-        ],
-      }),
+export const {
+  useListSalesInfiniteQuery,
+  useListLatestSalesQuery,
+  useGetSaleDetailQuery,
+  useReturnSaleMutation,
+} = api.injectEndpoints({
+  endpoints: builder => ({
+    listSales: builder.infiniteQuery<SaleSummary[], string, PageRange>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({database, branchId}, {queryArg, pageParam}) =>
+        listSales(database.orm, {branchId, searchText: queryArg}, pageParam),
+      ),
+      providesTags: [
+        'sales',
+        'creditNotes',
+        'saleLines',
+        'payments',
+        'stockUnits',
+        'rmaClaims',
+        'emiPlans',
+        'instalments',
+      ],
     }),
-  });
+    listLatestSales: builder.query<SaleSummary[], number>({
+      queryFn: createQueryFn(({database, branchId}, saleCount) =>
+        listSales(database.orm, {branchId}, {offset: 0, limit: saleCount}),
+      ),
+      providesTags: ['sales', 'creditNotes'],
+    }),
+    getSaleDetail: builder.query<SaleDetail, string>({
+      queryFn: createQueryFn(({database}, saleId) => getSaleDetail(database.orm, saleId)),
+      providesTags: [
+        'sales',
+        'saleLines',
+        'payments',
+        'emiPlans',
+        'instalments',
+        'creditNotes',
+        'stockUnits',
+      ],
+    }),
+    returnSale: builder.mutation<string, ReturnRequest>({queryFn: createQueryFn(returnSale)}),
+  }),
+});

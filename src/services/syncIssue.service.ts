@@ -1,6 +1,17 @@
-import {eq, lt} from 'drizzle-orm';
+import type {BulkStock, Product} from '@torit/domain';
+import {desc, eq, lt} from 'drizzle-orm';
 import {bulkStocks, flaggedOperations, rejectedOperations, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+import {describeFlag, type FlagReview} from './flaggedOperation.service';
+import type {PageRange} from './pagination';
+import {describeRejection, type Rejection} from './rejectedOperation.service';
+import {describeSaleConflict, type SaleConflict} from './saleConflict.service';
+import {listSaleSummaries} from './saleHistory.service';
+
+const IS_SALE_IN_CONFLICT = eq(sales.syncState, 'conflict');
+const IS_FLAG_UNREVIEWED = eq(flaggedOperations.isReviewed, false);
+const IS_STOCK_NEGATIVE = lt(bulkStocks.qty, 0);
 
 export interface SyncIssueCounts {
   /** All issues, rejected operations included. */
@@ -8,13 +19,77 @@ export interface SyncIssueCounts {
   rejectedOperationCount: number;
 }
 
+export interface NegativeStock {
+  stock: BulkStock;
+  product: Product | null;
+  branchName: string | null;
+}
+
+export type SyncIssue = {id: string} & (
+  | ({issueType: 'conflict'} & SaleConflict)
+  | ({issueType: 'rejection'} & Rejection)
+  | ({issueType: 'flag'} & FlagReview)
+  | ({issueType: 'negativeStock'} & NegativeStock)
+);
+
 export async function countSyncIssues(orm: Orm): Promise<SyncIssueCounts> {
   const rejectedOperationCount = await orm.$count(rejectedOperations);
-  const conflictCount = await orm.$count(sales, eq(sales.syncState, 'conflict'));
-  const flagCount = await orm.$count(flaggedOperations, eq(flaggedOperations.isReviewed, false));
-  const negativeStockCount = await orm.$count(bulkStocks, lt(bulkStocks.qty, 0));
+  const conflictCount = await orm.$count(sales, IS_SALE_IN_CONFLICT);
+  const flagCount = await orm.$count(flaggedOperations, IS_FLAG_UNREVIEWED);
+  const negativeStockCount = await orm.$count(bulkStocks, IS_STOCK_NEGATIVE);
   return {
     issueCount: rejectedOperationCount + conflictCount + flagCount + negativeStockCount,
     rejectedOperationCount,
   };
+}
+
+async function describeNegativeStock(orm: Orm, stock: BulkStock): Promise<NegativeStock> {
+  const store = createSqliteTenantStore(orm);
+  const product = await store.getRow('products', stock.productId);
+  const branch = await store.getRow('branches', stock.branchId);
+  return {stock, product, branchName: branch?.name ?? null};
+}
+
+/** Lists the issues by type, most urgent first. Related rows are read only for `pageRange`. */
+export async function listSyncIssues(orm: Orm, pageRange: PageRange): Promise<SyncIssue[]> {
+  const conflictingSales = await listSaleSummaries(orm, IS_SALE_IN_CONFLICT);
+  const operations = await orm
+    .select()
+    .from(rejectedOperations)
+    .orderBy(rejectedOperations.queueIndex);
+  const flags = await orm
+    .select()
+    .from(flaggedOperations)
+    .where(IS_FLAG_UNREVIEWED)
+    .orderBy(desc(flaggedOperations.createdAt), flaggedOperations.id);
+  const stocks = await orm
+    .select()
+    .from(bulkStocks)
+    .where(IS_STOCK_NEGATIVE)
+    .orderBy(bulkStocks.qty, bulkStocks.id);
+
+  const issueLoaders = [
+    ...conflictingSales.map(sale => async (): Promise<SyncIssue> => ({
+      issueType: 'conflict',
+      id: sale.id,
+      ...(await describeSaleConflict(orm, sale)),
+    })),
+    ...operations.map(operation => async (): Promise<SyncIssue> => ({
+      issueType: 'rejection',
+      id: operation.id,
+      ...(await describeRejection(orm, operation)),
+    })),
+    ...flags.map(flag => async (): Promise<SyncIssue> => ({
+      issueType: 'flag',
+      id: flag.id,
+      ...(await describeFlag(orm, flag)),
+    })),
+    ...stocks.map(stock => async (): Promise<SyncIssue> => ({
+      issueType: 'negativeStock',
+      id: stock.id,
+      ...(await describeNegativeStock(orm, stock)),
+    })),
+  ];
+  const {offset, limit} = pageRange;
+  return Promise.all(issueLoaders.slice(offset, offset + limit).map(loadIssue => loadIssue()));
 }

@@ -25,6 +25,7 @@ export * from './operations/outcome';
 export * from './operations/registry';
 export * from './operations/sales/emiPlans';
 export * from './operations/sales/paymentRules';
+export {resolutionSchema} from './operations/sales/resolveSale';
 export * from './operations/sales/returnSale';
 export * from './operations/sales/salePayload';
 export * from './operations/sales/saleRows';

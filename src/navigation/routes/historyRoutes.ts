@@ -1,17 +1,25 @@
 import {HistoryScreen} from '../../screens/history/HistoryScreen';
 import {SaleDetailScreen} from '../../screens/history/SaleDetailScreen';
+import {SaleReturnScreen} from '../../screens/history/SaleReturnScreen';
+import {ResolveConflictScreen} from '../../screens/sync/ResolveConflictScreen';
+import {SyncIssuesScreen} from '../../screens/sync/SyncIssuesScreen';
 import {SyncStatusScreen} from '../../screens/sync/SyncStatusScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type HistoryParamList = {
   History: undefined;
   SaleDetail: {saleId: string};
+  SaleReturn: {saleId: string};
   SyncStatus: undefined;
   SyncIssues: undefined;
+  ResolveConflict: {saleId: string};
 };
 
-export const HISTORY_SCREENS: Partial<ScreenDefinitions<HistoryParamList>> = {
+export const HISTORY_SCREENS: ScreenDefinitions<HistoryParamList> = {
   History: {component: HistoryScreen, allowedRoles: ['cashier']},
   SaleDetail: {component: SaleDetailScreen, allowedRoles: ['cashier']},
+  SaleReturn: {component: SaleReturnScreen, allowedRoles: ['owner']},
   SyncStatus: {component: SyncStatusScreen},
+  SyncIssues: {component: SyncIssuesScreen, allowedRoles: ['owner']},
+  ResolveConflict: {component: ResolveConflictScreen, allowedRoles: ['owner']},
 };

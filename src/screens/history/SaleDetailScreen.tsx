@@ -1,31 +1,36 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, QueryView, Screen} from '../../components';
+import {Notice, QueryView, Screen} from '../../components';
+import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import type {RootScreenProps} from '../../navigation/types';
+import {SaleActions} from './components/SaleActions';
 import {SaleLinesCard} from './components/SaleLinesCard';
 import {SalePaymentsCard} from './components/SalePaymentsCard';
 import {SaleSummaryCard} from './components/SaleSummaryCard';
 
 export function SaleDetailScreen({navigation, route}: RootScreenProps<'SaleDetail'>): ReactNode {
-  const {saleId} = route.params;
   const {t} = useTranslation();
-  const query = useGetSaleDetailQuery(saleId);
+  const isOwner = useHasRole('owner');
+  const query = useGetSaleDetailQuery(route.params.saleId);
+  const reviewAction = {
+    label: t('history.review'),
+    onPress: () => navigation.navigate('SyncIssues', undefined, {pop: true}),
+  };
   return (
     <Screen
       title={t('history.saleTitle')}
-      footer={
-        query.data && (
-          <Button
-            icon="print-outline"
-            label={t('history.reprint')}
-            onPress={() => navigation.navigate('Receipt', {saleId})}
-          />
-        )
-      }>
+      footer={query.data && <SaleActions detail={query.data} />}>
       <QueryView query={query}>
         {detail => (
           <>
+            {detail.sale.syncState === 'conflict' && (
+              <Notice
+                tone="warning"
+                message={t('history.conflictHint')}
+                action={isOwner ? reviewAction : undefined}
+              />
+            )}
             <SaleSummaryCard sale={{...detail.sale, hasReturn: detail.creditNotes.length > 0}} />
             <SaleLinesCard detail={detail} />
             <SalePaymentsCard detail={detail} />

@@ -9,7 +9,7 @@ import {requireRow, type TenantStore} from '../tenantStore';
 import {isTrxIdUsed} from './paymentRules';
 import {listSaleLines, listSalePayments} from './saleRows';
 
-const resolutionSchema = z.object({
+export const resolutionSchema = z.object({
   saleId: idSchema,
   unitReplacements: z
     .array(z.object({saleLineId: idSchema, stockUnitId: idSchema}))

@@ -1,0 +1,56 @@
+import type {SaleLine, StockUnit} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, Column, Row, Stepper, SwitchRow} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {getReturnableQty, type LineReturn} from '../refunds';
+import {SaleLineSummary} from './SaleLineSummary';
+
+interface ReturnLineCardProps {
+  line: SaleLine;
+  heldUnits: StockUnit[];
+  isQtyEditable: boolean;
+  value: LineReturn;
+  onChange(value: LineReturn): void;
+}
+
+export function ReturnLineCard({
+  line,
+  heldUnits,
+  isQtyEditable,
+  value,
+  onChange,
+}: ReturnLineCardProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatProductName} = useFormatters();
+  const returnableQty = getReturnableQty(line);
+  return (
+    <Card>
+      <SaleLineSummary line={line} heldUnits={heldUnits} />
+      {isQtyEditable && (
+        <Row gap="sm">
+          <Column isFlexible>
+            <AppText>{t('history.return.qty')}</AppText>
+            <AppText size="small" color="textSecondary">
+              {t('history.return.maxQty', {qty: returnableQty})}
+            </AppText>
+          </Column>
+          <Stepper
+            label={line.serial ?? formatProductName(line)}
+            minimum={0}
+            value={value.qty}
+            onChange={qty => onChange({...value, qty: Math.min(qty, returnableQty)})}
+          />
+        </Row>
+      )}
+      {value.qty > 0 && (
+        <SwitchRow
+          label={t('history.return.faulty')}
+          hint={t('history.return.faultyHint')}
+          value={value.isFaulty}
+          onChange={isFaulty => onChange({...value, isFaulty})}
+        />
+      )}
+    </Card>
+  );
+}

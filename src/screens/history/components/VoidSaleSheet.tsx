@@ -1,0 +1,90 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {noteSchema} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {
+  AppText,
+  DiscardSheet,
+  FormTextField,
+  Notice,
+  QueryView,
+  Sheet,
+  SubmitButton,
+} from '../../../components';
+import {useShowToast} from '../../../context/ToastContext';
+import {useGetSaleDetailQuery} from '../../../features/historyApi';
+import {useCommitOperationMutation} from '../../../features/operationApi';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {SaleDetail} from '../../../services/saleHistory.service';
+import {listReceivedAmounts} from '../refunds';
+
+const voidFormSchema = z.object({reason: noteSchema});
+
+function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  return (
+    <>
+      {listReceivedAmounts(detail).map(({method, amountMinor}) => (
+        <Notice
+          key={method}
+          tone="warning"
+          icon="cash-outline"
+          message={t('history.void.refund', {
+            amount: formatMoney(amountMinor),
+            method: t(`labels.paymentMethod.${method}`),
+          })}
+        />
+      ))}
+      {detail.emiPlan && (
+        <Notice tone="warning" icon="calendar-outline" message={t('history.void.emiCancelled')} />
+      )}
+      {detail.lines.some(line => line.hasConflict) && (
+        <Notice tone="neutral" message={t('history.void.unitNotRestocked')} />
+      )}
+      <AppText size="small" color="textSecondary">
+        {t('history.void.effect')}
+      </AppText>
+    </>
+  );
+}
+
+export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): void}): ReactNode {
+  const {t} = useTranslation();
+  const showToast = useShowToast();
+  const query = useGetSaleDetailQuery(saleId);
+  const [commitOperation] = useCommitOperationMutation();
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const form = useForm({resolver: zodResolver(voidFormSchema), defaultValues: {reason: ''}});
+  const voidAction = useAsyncAction(
+    form.handleSubmit(async ({reason}) => {
+      await commitOperation({operationType: 'sale.void', payload: {saleId, reason}}).unwrap();
+      showToast(t('history.void.done'));
+      onClose();
+    }),
+  );
+
+  return (
+    <Sheet
+      title={t('history.void.title')}
+      subtitle={query.data?.sale.receiptNo ?? query.data?.sale.provisionalNo}
+      onClose={form.formState.isDirty ? () => setIsDiscardOpen(true) : onClose}
+      footer={
+        <SubmitButton action={voidAction} variant="danger" label={t('history.void.confirm')} />
+      }>
+      <QueryView query={query}>{detail => <VoidEffects detail={detail} />}</QueryView>
+      <FormTextField
+        form={form}
+        name="reason"
+        label={t('history.reason')}
+        autoCapitalize="sentences"
+      />
+      {isDiscardOpen && (
+        <DiscardSheet onDiscard={onClose} onCancel={() => setIsDiscardOpen(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {resolutionSchema} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {DiscardGuard, FormTextField, Screen, SubmitButton} from '../../components';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {RootScreenProps} from '../../navigation/types';
+import type {SaleDetail} from '../../services/saleHistory.service';
+import {SaleDetailLoader} from '../history/components/SaleDetailLoader';
+import {ReplacementUnitPicker} from './components/ReplacementUnitPicker';
+import {useResolveSale} from './useResolveSale';
+
+const correctionsSchema = resolutionSchema.omit({saleId: true});
+
+function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
+  // The form's arrays are indexed by these rows, so a pull must not change them.
+  const [{sale, lines, payments}] = useState(detail);
+  const conflictingLines = lines.filter(line => line.hasConflict);
+  const conflictingPayments = payments.filter(payment => payment.hasConflict);
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  const navigation = useRootNavigation();
+  const resolveSale = useResolveSale(sale.id);
+  const form = useForm({
+    resolver: zodResolver(correctionsSchema),
+    defaultValues: {
+      unitReplacements: conflictingLines.map(line => ({saleLineId: line.id, stockUnitId: ''})),
+      trxIdCorrections: conflictingPayments.map(({id, trxId}) => ({
+        paymentId: id,
+        trxId: trxId ?? '',
+      })),
+    },
+  });
+  const unitReplacements = useWatch({control: form.control, name: 'unitReplacements'});
+  const resolveAction = useAsyncAction(
+    form.handleSubmit(async corrections => {
+      await resolveSale(corrections);
+      navigation.replace('SaleDetail', {saleId: sale.id});
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('sync.conflict.formTitle')}
+      subtitle={sale.provisionalNo}
+      footer={
+        <SubmitButton
+          action={resolveAction}
+          label={t('common.save')}
+          isDisabled={unitReplacements.some(({stockUnitId}) => stockUnitId === '')}
+        />
+      }>
+      {conflictingPayments.map((payment, index) => (
+        <FormTextField
+          key={payment.id}
+          form={form}
+          name={`trxIdCorrections.${index}.trxId`}
+          inputType="code"
+          label={t('sync.conflict.trxIdLabel', {
+            method: t(`labels.paymentMethod.${payment.method}`),
+          })}
+          hint={t('sync.conflict.trxIdHint', {amount: formatMoney(payment.amountMinor)})}
+        />
+      ))}
+      {conflictingLines.map((line, index) => (
+        <ReplacementUnitPicker
+          key={line.id}
+          line={line}
+          branchId={sale.branchId}
+          selectedUnitId={unitReplacements[index].stockUnitId}
+          onSelect={stockUnitId =>
+            form.setValue(`unitReplacements.${index}.stockUnitId`, stockUnitId, {shouldDirty: true})
+          }
+        />
+      ))}
+      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !resolveAction.isPending} />
+    </Screen>
+  );
+}
+
+export function ResolveConflictScreen({route}: RootScreenProps<'ResolveConflict'>): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <SaleDetailLoader saleId={route.params.saleId} title={t('sync.conflict.formTitle')}>
+      {detail => <ResolutionForm detail={detail} />}
+    </SaleDetailLoader>
+  );
+}

@@ -1,0 +1,102 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Card, Column, ListRow, Notice, SubmitButton} from '../../../components';
+import {useCommitOperationMutation} from '../../../features/operationApi';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import type {FlagReview} from '../../../services/flaggedOperation.service';
+import {OperationHeader} from './OperationHeader';
+
+/** Opens the record that the flagged operation made, if it has a screen. */
+function RecordLink({review: {flag, emiPlanId}}: {review: FlagReview}): ReactNode {
+  const {t} = useTranslation();
+  const {navigate} = useRootNavigation();
+  const {operationType, referenceId} = flag;
+  const renderLink = (label: string, onPress: () => void): ReactNode => (
+    <Button variant="text" label={label} onPress={onPress} />
+  );
+
+  if (emiPlanId !== null) {
+    return renderLink(t('sync.flag.openPlan'), () => navigate('EmiPlanDetail', {emiPlanId}));
+  }
+  if (referenceId === null) {
+    return null;
+  }
+  switch (operationType) {
+    case 'sale.create':
+      return renderLink(t('sync.flag.openSale'), () =>
+        navigate('SaleDetail', {saleId: referenceId}),
+      );
+    case 'sale.return':
+      return renderLink(t('sync.flag.openCreditNote'), () =>
+        navigate('CreditNote', {creditNoteId: referenceId}),
+      );
+    case 'product.create':
+    case 'product.update':
+      return renderLink(t('sync.flag.openProduct'), () =>
+        navigate('ProductDetail', {productId: referenceId}),
+      );
+    case 'rma.create':
+    case 'rma.transition':
+      return renderLink(t('sync.flag.openClaim'), () =>
+        navigate('ClaimDetail', {claimId: referenceId}),
+      );
+    case 'tradeIn.create':
+      return renderLink(t('sync.flag.openTradeIn'), () =>
+        navigate('TradeInDetail', {tradeInId: referenceId}),
+      );
+    default:
+      return null;
+  }
+}
+
+export function FlagCard({review}: {review: FlagReview}): ReactNode {
+  const {flag, payments} = review;
+  const {t} = useTranslation();
+  const {formatDateTime, formatMoney} = useFormatters();
+  const [commitOperation] = useCommitOperationMutation();
+  const reviewAction = useAsyncAction(() =>
+    commitOperation({operationType: 'flag.review', payload: {id: flag.id}}).unwrap(),
+  );
+  const isEmiRefundMismatch =
+    flag.operationType === 'sale.return' && flag.reason === 'emi_plan_cancelled';
+
+  return (
+    <Card>
+      <OperationHeader
+        operationType={flag.operationType}
+        subjectText={flag.detail}
+        authorId={flag.staffId}
+        createdAt={flag.createdAt}
+      />
+      <Notice
+        tone="warning"
+        message={
+          isEmiRefundMismatch
+            ? t('sync.flag.emiRefundMismatch')
+            : t(`sync.flag.reason.${flag.reason}`)
+        }
+      />
+      <Column>
+        {payments.map(payment => (
+          <ListRow
+            key={payment.id}
+            title={[t(`labels.paymentMethod.${payment.method}`), payment.trxId]
+              .filter(Boolean)
+              .join(' · ')}
+            subtitle={formatDateTime(payment.createdAt)}
+            trailing={<AppText isBold>{formatMoney(payment.amountMinor)}</AppText>}
+          />
+        ))}
+        <RecordLink review={review} />
+        <SubmitButton
+          action={reviewAction}
+          variant="secondary"
+          icon="checkmark"
+          label={t('sync.flag.markReviewed')}
+        />
+      </Column>
+    </Card>
+  );
+}

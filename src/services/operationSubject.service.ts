@@ -1,0 +1,102 @@
+import {sumBy, type Operation, type ProductNames, type TenantStore} from '@torit/domain';
+import {findInstalmentPlan} from './instalmentPlan.service';
+
+/** What an operation concerned, in terms that the owner can recognize. */
+export interface OperationSubject {
+  documentNo?: string;
+  /** Of a customer, seller or branch. */
+  name?: string | null;
+  products?: ProductNames[];
+  serials?: string[];
+  pieceCount?: number;
+  monthCount?: number;
+  amountMinor?: number;
+}
+
+async function describeSale(store: TenantStore, saleId: string): Promise<OperationSubject> {
+  const sale = await store.getRow('sales', saleId);
+  return {documentNo: sale?.receiptNo ?? sale?.provisionalNo, name: sale?.customerName};
+}
+
+async function describeProduct(store: TenantStore, productId: string): Promise<OperationSubject> {
+  const product = await store.getRow('products', productId);
+  return {products: product ? [product] : []};
+}
+
+async function describeUnit(store: TenantStore, stockUnitId: string): Promise<OperationSubject> {
+  const unit = await store.getRow('stockUnits', stockUnitId);
+  return unit ? {...(await describeProduct(store, unit.productId)), serials: [unit.serial]} : {};
+}
+
+async function describeInstalment(
+  store: TenantStore,
+  instalmentId: string,
+): Promise<OperationSubject> {
+  const instalment = await store.getRow('instalments', instalmentId);
+  const emiPlan = await findInstalmentPlan(store, instalmentId);
+  return {
+    ...(emiPlan && (await describeSale(store, emiPlan.saleId))),
+    amountMinor: instalment?.amountMinor,
+  };
+}
+
+/** The rows that a rejected operation created no longer exist, so they are read from `payload`. */
+export async function getOperationSubject(
+  store: TenantStore,
+  {operationType, payload}: Operation,
+): Promise<OperationSubject> {
+  switch (operationType) {
+    case 'sale.create':
+      return {
+        documentNo: payload.provisionalNo,
+        name: payload.customer?.name,
+        products: payload.lines,
+        serials: payload.lines.flatMap(line => line.serial ?? []),
+        amountMinor: sumBy(payload.payments, payment => payment.amountMinor),
+      };
+    case 'sale.void':
+    case 'sale.resolve':
+    case 'sale.return':
+      return describeSale(store, payload.saleId);
+    case 'instalment.collect':
+      return describeInstalment(store, payload.instalmentId);
+    case 'product.create':
+      return {products: [payload]};
+    case 'product.update':
+      return describeProduct(store, payload.id);
+    case 'stock.receiveUnits':
+      return {
+        ...(await describeProduct(store, payload.productId)),
+        serials: payload.units.map(unit => unit.serial),
+      };
+    case 'stock.receiveBulk':
+      return {...(await describeProduct(store, payload.productId)), pieceCount: payload.pieceCount};
+    case 'stock.adjustBulk':
+      return {...(await describeProduct(store, payload.productId)), pieceCount: payload.pieceDelta};
+    case 'stock.writeOffUnit':
+    case 'stock.restockUnit':
+    case 'rma.create':
+      return describeUnit(store, payload.stockUnitId);
+    case 'rma.transition': {
+      const claim = await store.getRow('rmaClaims', payload.id);
+      return claim ? describeUnit(store, claim.stockUnitId) : {};
+    }
+    case 'tradeIn.create':
+      return {name: payload.sellerName, serials: [payload.serial], amountMinor: payload.priceMinor};
+    case 'branch.create':
+    case 'customer.create':
+      return {name: payload.name};
+    case 'branch.update':
+      return {name: (await store.getRow('branches', payload.id))?.name};
+    case 'customer.update':
+      return {name: (await store.getRow('customers', payload.id))?.name};
+    case 'emiTenure.save':
+      return {monthCount: payload.months};
+    case 'emiTenure.archive':
+      return {monthCount: (await store.getRow('emiTenures', payload.id))?.months};
+    case 'business.update':
+    case 'flag.review':
+    case 'payment.reconcile':
+      return {};
+  }
+}
