@@ -6,7 +6,9 @@ import {
   type Customer,
   type SaleLineInput,
   type SaleTotals,
+  type Tender,
 } from '@torit/domain';
+import {calculateSubtotal} from './cartLines';
 
 /** A snapshot of the product when it was added, so that a pull never changes the total. */
 export interface CartLine extends SaleLineInput {
@@ -16,25 +18,45 @@ export interface CartLine extends SaleLineInput {
 export type CartDiscount =
   {type: 'amount'; amountMinor: number} | {type: 'percent'; ratePct: number};
 
+/** One part of a split payment or of an EMI down payment. */
+export interface PartialPayment {
+  id: string;
+  tender: Tender;
+  amountMinor: number;
+  /** Cash received beyond `amountMinor`. Zero for the other methods. */
+  changeMinor: number;
+}
+
 export interface Cart {
   /** Becomes the id of the sale. */
   id: string;
   lines: CartLine[];
   customer: Customer | null;
   discount: CartDiscount | null;
+  /** Money already taken, so it is stored and held with the cart. */
+  partialPayments?: PartialPayment[];
 }
 
 export interface CartTotals extends SaleTotals {
   discountMinor: number;
   itemCount: number;
+  /** The sum of the partial payments. */
+  paidMinor: number;
+  /** Negative when the total has fallen below `paidMinor`. */
+  remainderMinor: number;
 }
 
 export function createEmptyCart(): Cart {
-  return {id: generateId(), lines: [], customer: null, discount: null};
+  return {id: generateId(), lines: [], customer: null, discount: null, partialPayments: []};
+}
+
+/** Returns whether `cart` holds anything that discarding it would lose. */
+export function hasCartContent({lines, customer, discount, partialPayments = []}: Cart): boolean {
+  return lines.length > 0 || partialPayments.length > 0 || customer !== null || discount !== null;
 }
 
 /** An amount is capped at `subtotalMinor`, which can fall below it when a line is removed. */
-export function calculateDiscount(discount: CartDiscount | null, subtotalMinor: number): number {
+function calculateDiscount(discount: CartDiscount | null, subtotalMinor: number): number {
   if (discount === null) {
     return 0;
   }
@@ -43,14 +65,15 @@ export function calculateDiscount(discount: CartDiscount | null, subtotalMinor: 
     : Math.min(discount.amountMinor, subtotalMinor);
 }
 
-export function calculateCartTotals({lines, discount}: Cart): CartTotals {
-  const discountMinor = calculateDiscount(
-    discount,
-    sumBy(lines, line => line.unitPriceMinor * line.qty),
-  );
+export function calculateCartTotals({lines, discount, partialPayments = []}: Cart): CartTotals {
+  const discountMinor = calculateDiscount(discount, calculateSubtotal(lines));
+  const saleTotals = calculateSaleTotals(lines, discountMinor);
+  const paidMinor = sumBy(partialPayments, payment => payment.amountMinor);
   return {
-    ...calculateSaleTotals(lines, discountMinor),
+    ...saleTotals,
     discountMinor,
     itemCount: sumBy(lines, line => line.qty),
+    paidMinor,
+    remainderMinor: saleTotals.totalMinor - paidMinor,
   };
 }

@@ -1,7 +1,14 @@
-import {and, eq, isNull, type SQL} from 'drizzle-orm';
-import {createEmptyCart, type Cart} from '../cart/cart';
-import {carts, sales} from '../database/schema';
+import {and, desc, eq, inArray, isNotNull, isNull, sql, type SQL} from 'drizzle-orm';
+import {createEmptyCart, hasCartContent, type Cart} from '../cart/cart';
+import type {CartStock, CartStockKeys} from '../checkout/stockShortages';
+import {bulkStocks, carts, sales, stockUnits} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
 import type {ShopSession} from '../session/shopSession';
+
+export interface HeldCart {
+  cart: Cart;
+  heldAt: string;
+}
 
 function matchActiveCart(branchId: string): SQL | undefined {
   return and(eq(carts.branchId, branchId), isNull(carts.heldAt));
@@ -18,12 +25,68 @@ export async function loadActiveCart({database, branchId}: ShopSession): Promise
   return row?.cart ?? createEmptyCart();
 }
 
+async function writeActiveCart(orm: Orm, branchId: string, cart: Cart): Promise<void> {
+  await orm.delete(carts).where(matchActiveCart(branchId));
+  // An edit that was queued behind a hold updates the held cart and leaves it held.
+  await orm
+    .insert(carts)
+    .values({id: cart.id, branchId, cart, heldAt: null})
+    .onConflictDoUpdate({target: carts.id, set: {cart}});
+}
+
 export function saveActiveCart({database, branchId}: ShopSession, cart: Cart): Promise<void> {
+  return database.runTransaction(orm => writeActiveCart(orm, branchId, cart));
+}
+
+/** Holds `activeCart`, unless it has no content, and activates `nextCart`, in one transaction. */
+export function swapActiveCart(
+  {database, branchId, platform}: ShopSession,
+  activeCart: Cart,
+  nextCart: Cart,
+): Promise<void> {
   return database.runTransaction(async orm => {
-    await orm.delete(carts).where(matchActiveCart(branchId));
-    await orm
-      .insert(carts)
-      .values({id: cart.id, branchId, cart, heldAt: null})
-      .onConflictDoUpdate({target: carts.id, set: {cart, heldAt: null}});
+    await orm.delete(carts).where(inArray(carts.id, [activeCart.id, nextCart.id]));
+    await writeActiveCart(orm, branchId, nextCart);
+    if (activeCart.id !== nextCart.id && hasCartContent(activeCart)) {
+      const heldAt = platform.clock.getCurrentTime().toISOString();
+      await orm.insert(carts).values({id: activeCart.id, branchId, cart: activeCart, heldAt});
+    }
   });
+}
+
+/** Returns the branch's held carts, newest first. */
+export function listHeldCarts({database, branchId}: ShopSession): Promise<HeldCart[]> {
+  return database.orm
+    .select({cart: carts.cart, heldAt: sql<string>`${carts.heldAt}`})
+    .from(carts)
+    .where(and(eq(carts.branchId, branchId), isNotNull(carts.heldAt)))
+    .orderBy(desc(carts.heldAt));
+}
+
+export async function deleteHeldCart({database}: ShopSession, cartId: string): Promise<void> {
+  await database.orm.delete(carts).where(and(eq(carts.id, cartId), isNotNull(carts.heldAt)));
+}
+
+export async function getCartStock(
+  {database, branchId}: ShopSession,
+  {bulkProductIds, stockUnitIds}: CartStockKeys,
+): Promise<CartStock> {
+  const bulkRows = await database.orm
+    .select()
+    .from(bulkStocks)
+    .where(and(inArray(bulkStocks.productId, bulkProductIds), eq(bulkStocks.branchId, branchId)));
+  const unitRows = await database.orm
+    .select({id: stockUnits.id})
+    .from(stockUnits)
+    .where(
+      and(
+        inArray(stockUnits.id, stockUnitIds),
+        eq(stockUnits.branchId, branchId),
+        eq(stockUnits.status, 'in_stock'),
+      ),
+    );
+  return {
+    pieceCountByProductId: Object.fromEntries(bulkRows.map(row => [row.productId, row.qty])),
+    inStockUnitIds: unitRows.map(row => row.id),
+  };
 }

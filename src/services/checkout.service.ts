@@ -1,7 +1,8 @@
-import type {SalePayload} from '@torit/domain';
+import {isTrxIdUsed, type SalePayload, type Tender} from '@torit/domain';
 import {eq} from 'drizzle-orm';
 import {calculateCartTotals, type Cart} from '../cart/cart';
 import {carts} from '../database/schema';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import {issueDocumentHeader} from './document.service';
 import {commitPreparedOperation} from './operation.service';
@@ -30,4 +31,8 @@ export function confirmSale(
       },
     };
   });
+}
+
+export function isTenderUsed({database}: ShopSession, tender: Tender): Promise<boolean> {
+  return isTrxIdUsed(createSqliteTenantStore(database.orm), tender);
 }

@@ -1,3 +1,42 @@
 import {defineMessages} from '../defineMessages';
 
-export const customers = defineMessages({en: {}, bn: {}});
+export const customers = defineMessages({
+  en: {
+    title: 'Customer',
+    add: 'Add customer',
+    new: 'New customer',
+    edit: 'Edit customer',
+    detach: 'Remove customer from this sale',
+    attached: 'On this sale',
+    searchPlaceholder: 'Name or phone',
+    empty: 'No customers yet',
+    noMatch: 'No customer matches',
+    emptyMessage: 'Add a new customer to put their name on the receipt.',
+    name: 'Name',
+    phone: 'Phone',
+    phoneHint: 'Needed for EMI',
+    address: 'Address',
+    bin: 'BIN',
+    phoneTaken: '{{name}} already has this phone',
+    useExisting: 'Use this customer',
+  },
+  bn: {
+    title: 'ক্রেতা',
+    add: 'ক্রেতা যোগ করুন',
+    new: 'নতুন ক্রেতা',
+    edit: 'ক্রেতার তথ্য বদলান',
+    detach: 'এই বিক্রি থেকে ক্রেতা বাদ দিন',
+    attached: 'এই বিক্রির ক্রেতা',
+    searchPlaceholder: 'নাম বা মোবাইল নম্বর',
+    empty: 'এখনো কোনো ক্রেতা নেই',
+    noMatch: 'এমন কোনো ক্রেতা নেই',
+    emptyMessage: 'রসিদে নাম দিতে নতুন ক্রেতা যোগ করুন।',
+    name: 'নাম',
+    phone: 'মোবাইল নম্বর',
+    phoneHint: 'কিস্তির জন্য লাগবে',
+    address: 'ঠিকানা',
+    bin: 'বিআইএন',
+    phoneTaken: 'এই নম্বরে আগেই আছেন {{name}}',
+    useExisting: 'এই ক্রেতা নিন',
+  },
+});

@@ -1,3 +1,5 @@
+import {CartScreen} from '../../screens/cart/CartScreen';
+import {CheckoutScreen} from '../../screens/checkout/CheckoutScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type CheckoutParamList = {
@@ -5,4 +7,7 @@ export type CheckoutParamList = {
   Checkout: undefined;
 };
 
-export const CHECKOUT_SCREENS: Partial<ScreenDefinitions<CheckoutParamList>> = {};
+export const CHECKOUT_SCREENS: ScreenDefinitions<CheckoutParamList> = {
+  Cart: {component: CartScreen, allowedRoles: ['cashier']},
+  Checkout: {component: CheckoutScreen, allowedRoles: ['cashier']},
+};

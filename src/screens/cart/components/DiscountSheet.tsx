@@ -1,0 +1,94 @@
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {calculateCartTotals, type CartDiscount} from '../../../cart/cart';
+import {
+  createDiscountSchema,
+  DISCOUNT_EXCEEDS_SUBTOTAL,
+  type DiscountInput,
+} from '../../../checkout/discountInput';
+import {Button, DetailRow, Row, SegmentedControl, Sheet, TextField} from '../../../components';
+import {selectCart, selectCartTotals, setDiscount} from '../../../features/cartSlice';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
+import {useErrorMessages} from '../../../hooks/useErrorMessages';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {Formatters} from '../../../i18n/formatters';
+
+const DISCOUNT_TYPES = ['amount', 'percent'] as const;
+
+function convertToInput(discount: CartDiscount | null, formatters: Formatters): DiscountInput {
+  if (discount?.type === 'percent') {
+    return {type: 'percent', value: formatters.formatDigits(discount.ratePct)};
+  }
+  return {type: 'amount', value: discount ? formatters.formatMoneyInput(discount.amountMinor) : ''};
+}
+
+export function DiscountSheet({onClose}: {onClose(): void}): ReactNode {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const {getValidationMessage} = useErrorMessages();
+  const dispatch = useAppDispatch();
+  const cart = useAppSelector(selectCart);
+  const {subtotalMinor} = useAppSelector(selectCartTotals);
+  const schema = useMemo(() => createDiscountSchema(subtotalMinor), [subtotalMinor]);
+  const [input, setInput] = useState(() => convertToInput(cart.discount, formatters));
+  const result = schema.safeParse(input);
+  const issue = result.error?.issues[0];
+  const {totalMinor} = calculateCartTotals({...cart, discount: result.data ?? null});
+  const subtotal = formatters.formatMoney(subtotalMinor);
+
+  function applyDiscount(discount: CartDiscount | null): void {
+    dispatch(setDiscount(discount));
+    onClose();
+  }
+
+  function submitInput(): void {
+    if (result.success) {
+      applyDiscount(result.data);
+    }
+  }
+
+  return (
+    <Sheet
+      icon="pricetag-outline"
+      title={t('cart.discount.title')}
+      subtitle={t('cart.discount.subtotal', {subtotal})}
+      onClose={onClose}
+      footer={
+        <Row gap="sm">
+          {cart.discount && (
+            <Button variant="text" label={t('common.remove')} onPress={() => applyDiscount(null)} />
+          )}
+          <Button
+            isFlexible
+            label={t('cart.discount.apply')}
+            isDisabled={!result.success}
+            onPress={submitInput}
+          />
+        </Row>
+      }>
+      <SegmentedControl
+        label={t('cart.discount.type')}
+        options={DISCOUNT_TYPES.map(type => ({
+          value: type,
+          label: t(`cart.discount.types.${type}`),
+        }))}
+        value={input.type}
+        onChange={type => setInput({...input, type})}
+      />
+      <TextField
+        autoFocus
+        inputType={input.type === 'amount' ? 'money' : 'decimal'}
+        label={t(`cart.discount.fields.${input.type}`)}
+        errorMessage={
+          issue?.message === DISCOUNT_EXCEEDS_SUBTOTAL
+            ? t('cart.discount.exceedsSubtotal', {subtotal})
+            : getValidationMessage(issue)
+        }
+        value={input.value}
+        onChangeText={value => setInput({...input, value})}
+        onSubmitEditing={submitInput}
+      />
+      <DetailRow label={t('cart.discount.newTotal')} value={formatters.formatMoney(totalMinor)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../../components';
+import {useListHeldCartsQuery} from '../../../features/cartApi';
+import {HeldCartsSheet} from './HeldCartsSheet';
+
+/** Opens the held carts. It renders nothing while none is held. */
+export function HeldCartsChip(): ReactNode {
+  const {t} = useTranslation();
+  const {data: heldCarts = []} = useListHeldCartsQuery();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      {heldCarts.length > 0 && (
+        <Chip
+          label={t('cart.held.chip', {cartCount: heldCarts.length})}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && <HeldCartsSheet heldCarts={heldCarts} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

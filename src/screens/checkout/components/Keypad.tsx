@@ -1,0 +1,94 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KEYPAD_ROWS, type KeypadKey} from '../../../checkout/cashEntry';
+import {AppText, Column, Icon, Row, Touchable, type ChoiceProps} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII} from '../../../theme';
+
+interface KeypadProps {
+  /** Shown as a fourth column, which saves the height of a row of chips. */
+  presets?: ChoiceProps<number>;
+  onKeyPress(key: KeypadKey): void;
+}
+
+function EntryKey({value, onPress}: {value: KeypadKey; onPress(): void}): ReactNode {
+  const {t} = useTranslation();
+  const {formatDigits} = useFormatters();
+  const styles = useStyles();
+  const labels: Partial<Record<KeypadKey, string>> = {
+    '.': t('checkout.decimalPoint'),
+    backspace: t('checkout.deleteDigit'),
+  };
+  return (
+    <Touchable aria-label={labels[value]} onPress={onPress} style={styles.key}>
+      {value === 'backspace' ? (
+        <Icon name="backspace-outline" size={24} color="textPrimary" />
+      ) : (
+        <AppText size="title" isBold>
+          {formatDigits(value)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+function PresetKey({presets, index}: {presets: ChoiceProps<number>; index: number}): ReactNode {
+  const styles = useStyles();
+  const option = presets.options.at(index);
+  if (!option) {
+    return <Column style={[styles.key, styles.emptyKey]} />;
+  }
+  const isSelected = option.value === presets.value;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => presets.onChange(option.value)}
+      style={[styles.key, isSelected ? styles.selectedPresetKey : styles.presetKey]}>
+      <AppText
+        size="small"
+        isBold={isSelected}
+        color={isSelected ? 'textOnFill' : 'textPrimary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {option.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The cash keypad. Its rows grow to fill the height that is left. */
+export function Keypad({presets, onKeyPress}: KeypadProps): ReactNode {
+  const styles = useStyles();
+  const gap = presets ? 'xs' : 'sm';
+  return (
+    <Column gap={gap} style={styles.keypad}>
+      {KEYPAD_ROWS.map((keys, rowIndex) => (
+        <Row key={rowIndex} gap={gap} style={styles.row}>
+          {keys.map(key => (
+            <EntryKey key={key} value={key} onPress={() => onKeyPress(key)} />
+          ))}
+          {presets && <PresetKey presets={presets} index={rowIndex} />}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  keypad: {flexGrow: 1, maxHeight: 360},
+  row: {flexGrow: 1, alignItems: 'stretch'},
+  key: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surface,
+  },
+  presetKey: {backgroundColor: colors.surfaceVariant},
+  selectedPresetKey: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
+  emptyKey: {opacity: 0},
+}));

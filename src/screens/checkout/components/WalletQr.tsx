@@ -1,0 +1,41 @@
+import type {WalletMethod} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {Notice} from '../../../components';
+import {useShopProfile} from '../../../context/ShopProfileContext';
+import {createStylesHook, RADII} from '../../../theme';
+
+const QR_SIZE = 168;
+// Scanners need a margin of 4 modules. The smallest symbol, of 21 modules, has the widest ones.
+const QUIET_ZONE_SIZE = (QR_SIZE / 21) * 4;
+
+/** The branch's merchant QR. It is black on white in both themes, as scanners expect. */
+export function WalletQr({method}: {method: WalletMethod}): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {walletQrPayload, walletBQrPayload} = useShopProfile().branch;
+  const payload = method === 'walletB' ? (walletBQrPayload ?? walletQrPayload) : walletQrPayload;
+  const wallet = t(`labels.paymentMethod.${method}`);
+
+  if (payload === null) {
+    return <Notice tone="neutral" icon="qr-code-outline" message={t('checkout.noQr', {wallet})} />;
+  }
+  return (
+    <View accessible role="img" aria-label={t('checkout.qrLabel', {wallet})} style={styles.frame}>
+      <QRCode value={payload} size={QR_SIZE} color="black" backgroundColor="white" />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  frame: {
+    alignSelf: 'center',
+    padding: QUIET_ZONE_SIZE,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADII.card,
+    backgroundColor: 'white',
+  },
+}));

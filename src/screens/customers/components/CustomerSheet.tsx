@@ -1,0 +1,118 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Customer} from '@torit/domain';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListCard,
+  PagedList,
+  Row,
+  SearchBar,
+  Sheet,
+} from '../../../components';
+import {selectCart, setCustomer} from '../../../features/cartSlice';
+import {useSearchCustomersInfiniteQuery} from '../../../features/customerApi';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {SPACING} from '../../../theme';
+import {CustomerFormSheet} from './CustomerFormSheet';
+
+/** Finds, adds, edits or detaches the customer of the active cart. */
+export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
+  const {t} = useTranslation();
+  const {formatPhone} = useFormatters();
+  const dispatch = useAppDispatch();
+  const attachedCustomer = useAppSelector(state => selectCart(state).customer);
+  const [searchText, setSearchText] = useState('');
+  const [formMode, setFormMode] = useState<'add' | 'edit' | null>(null);
+  const query = useSearchCustomersInfiniteQuery(searchText);
+  const isSearching = searchText.trim() !== '';
+
+  function selectCustomer(customer: Customer | null): void {
+    dispatch(setCustomer(customer));
+    onClose();
+  }
+
+  function formatContact({phone, address}: Customer): string {
+    return [phone && formatPhone(phone), address].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Sheet
+      title={t('customers.title')}
+      isScrollable={false}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          icon="person-add-outline"
+          label={t('customers.new')}
+          onPress={() => setFormMode('add')}
+        />
+      }>
+      <SearchBar
+        placeholder={t('customers.searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {attachedCustomer && !isSearching && (
+        <ListCard
+          icon="checkmark-circle"
+          iconTone="success"
+          title={attachedCustomer.name}
+          subtitle={t('customers.attached')}
+          trailing={
+            <Row>
+              <IconButton
+                icon="create-outline"
+                label={t('customers.edit')}
+                onPress={() => setFormMode('edit')}
+              />
+              <IconButton
+                icon="person-remove-outline"
+                label={t('customers.detach')}
+                onPress={() => selectCustomer(null)}
+              />
+            </Row>
+          }
+        />
+      )}
+      <View style={styles.list}>
+        <PagedList
+          query={query}
+          getKey={customer => customer.id}
+          renderItem={customer => (
+            <ListCard
+              icon="person-outline"
+              title={customer.name}
+              subtitle={formatContact(customer)}
+              onPress={() => selectCustomer(customer)}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon="people-outline"
+              title={t(isSearching ? 'customers.noMatch' : 'customers.empty')}
+              message={t('customers.emptyMessage')}
+            />
+          }
+        />
+      </View>
+      {formMode && (
+        <CustomerFormSheet
+          customer={formMode === 'edit' ? attachedCustomer : null}
+          searchText={searchText}
+          onSelect={selectCustomer}
+          onClose={() => setFormMode(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A set height keeps the search bar still while the number of results changes.
+  list: {height: 360, flexShrink: 1, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm},
+});
