@@ -1,3 +1,5 @@
+import type {DateRange, RegisteredDevice, Sale} from '@torit/domain';
+import {fetchOtherDevices} from '../reports/nbr/unsyncedDevices';
 import type {DailyTotals} from '../reports/salesTotals';
 import {
   getHomeTotals,
@@ -5,11 +7,17 @@ import {
   type HomeTotals,
   type TotalsFilter,
 } from '../services/dailyTotals.service';
+import {listConflictedSales} from '../services/taxDocument.service';
 import {api, createQueryFn} from './api';
 
 const TOTALS_TABLE_NAMES = ['sales', 'payments', 'creditNotes', 'tradeIns'] as const;
 
-export const {useGetHomeTotalsQuery, useListDailyTotalsQuery} = api.injectEndpoints({
+export const {
+  useGetHomeTotalsQuery,
+  useListDailyTotalsQuery,
+  useListMonthConflictsQuery,
+  useListOtherDevicesQuery,
+} = api.injectEndpoints({
   endpoints: builder => ({
     getHomeTotals: builder.query<HomeTotals, {branchId: string; date: string}>({
       queryFn: createQueryFn(({database}, {branchId, date}) =>
@@ -20,6 +28,13 @@ export const {useGetHomeTotalsQuery, useListDailyTotalsQuery} = api.injectEndpoi
     listDailyTotals: builder.query<DailyTotals[], TotalsFilter>({
       queryFn: createQueryFn(({database}, filter) => listDailyTotals(database.orm, filter)),
       providesTags: TOTALS_TABLE_NAMES,
+    }),
+    listMonthConflicts: builder.query<Sale[], DateRange>({
+      queryFn: createQueryFn(({database}, range) => listConflictedSales(database.orm, range)),
+      providesTags: ['sales'],
+    }),
+    listOtherDevices: builder.query<RegisteredDevice[], void>({
+      queryFn: createQueryFn(fetchOtherDevices),
     }),
   }),
 });

@@ -8,6 +8,7 @@ import {useDhakaDate} from '../../hooks/useDhakaDate';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useTheme} from '../../theme';
+import {SyncBadge} from '../sync/components/SyncBadge';
 import {ClockWarning} from './components/ClockWarning';
 import {DaySummary} from './components/DaySummary';
 import {DownloadProgressCard} from './components/DownloadProgressCard';
@@ -32,11 +33,14 @@ export function HomeScreen(): ReactNode {
       title={business.name}
       subtitle={`${branch.name} · ${formatDateWithWeekday(date)}`}
       headerActions={
-        <IconButton
-          icon="settings-outline"
-          label={t('home.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <SyncBadge />
+          <IconButton
+            icon="settings-outline"
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
       refreshControl={
         <RefreshControl

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {QueryView} from '../../../components';
 import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
+import {LatestSalesCard} from './LatestSalesCard';
 import {NetCashCard} from './NetCashCard';
 import {NoSalesCard} from './NoSalesCard';
 import {PaymentSplitCard} from './PaymentSplitCard';
@@ -23,6 +24,7 @@ export function DaySummary({date}: {date: string}): ReactNode {
             <>
               <Shortcuts />
               <NetCashCard totals={totals} />
+              <LatestSalesCard currentDate={date} />
             </>
           )}
         </>

@@ -1,0 +1,67 @@
+import {getMonthRange} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, QueryView, Row, Screen} from '../../components';
+import {useShopProfile} from '../../context/ShopProfileContext';
+import {useListDailyTotalsQuery} from '../../features/reportApi';
+import {useDhakaMonth} from '../../hooks/useDhakaMonth';
+import type {RootScreenProps} from '../../navigation/types';
+import {sumSalesTotals} from '../../reports/salesTotals';
+import {BranchSelector} from './components/BranchSelector';
+import {DayCard} from './components/DayCard';
+import {MonthSelector} from './components/MonthSelector';
+import {MonthTotalsCard} from './components/MonthTotalsCard';
+import {SalesChartCard} from './components/SalesChartCard';
+
+export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNode {
+  const {t} = useTranslation();
+  const {branch} = useShopProfile();
+  const currentMonth = useDhakaMonth();
+  const [month, setMonth] = useState(currentMonth);
+  const [branchId, setBranchId] = useState<string | null>(branch.id);
+  const daysQuery = useListDailyTotalsQuery({branchId, ...getMonthRange(month)});
+
+  return (
+    <Screen
+      title={t('reports.title')}
+      toolbar={<MonthSelector month={month} onChange={setMonth} />}
+      footer={
+        <Row gap="sm">
+          <Button
+            variant="secondary"
+            label={t('reports.nbr.title')}
+            isFlexible
+            onPress={() => navigation.navigate('NbrExport', {month})}
+          />
+          <Button
+            variant="secondary"
+            label={t('reports.reconciliation')}
+            isFlexible
+            onPress={() => navigation.navigate('Reconciliation')}
+          />
+        </Row>
+      }>
+      <BranchSelector branchId={branchId} onChange={setBranchId} />
+      {/* `data` would show the previous selection's figures while the next ones load. */}
+      <QueryView query={{...daysQuery, data: daysQuery.currentData}}>
+        {days =>
+          days.length === 0 ? (
+            <EmptyState
+              icon="bar-chart-outline"
+              title={t('reports.noSales')}
+              message={t('reports.noSalesMessage')}
+            />
+          ) : (
+            <>
+              <MonthTotalsCard totals={sumSalesTotals(days)} />
+              <SalesChartCard month={month} days={days} />
+              {days.map(day => (
+                <DayCard key={day.date} day={day} />
+              ))}
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
