@@ -15,3 +15,13 @@ export function calculateStockCap(
   const reservedPieceCount = sumBy(otherLines, ({qty, piecesPerUnit}) => qty * piecesPerUnit);
   return Math.max(Math.floor((stockCount - reservedPieceCount) / line.piecesPerUnit), 0);
 }
+
+/** Returns whether pieces remain for `line`, but too few for one of its packs. */
+export function hasOnlyLoosePieces(
+  line: CartLine,
+  cartLines: CartLine[],
+  stockCount: number,
+): boolean {
+  const pieceCount = calculateStockCap({...line, piecesPerUnit: 1}, cartLines, stockCount);
+  return pieceCount > 0 && pieceCount < line.piecesPerUnit;
+}

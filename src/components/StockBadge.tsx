@@ -1,4 +1,5 @@
 import type {SellUnit} from '@torit/domain';
+import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from './Badge';
@@ -12,13 +13,20 @@ interface StockBadgeProps {
   serialized: boolean;
 }
 
-export function StockBadge({count, sellUnit, serialized}: StockBadgeProps): ReactNode {
-  const {t} = useTranslation();
+export function getStockLabel(
+  t: TFunction,
+  {count, sellUnit, serialized}: StockBadgeProps,
+): string {
   if (count <= 0) {
-    return <Badge tone="error" label={t('common.outOfStock')} />;
+    return t('common.outOfStock');
   }
-  const label = serialized
+  return serialized
     ? t('common.unitsInStock', {unitCount: count})
     : t(`common.${sellUnit}Count`, {count});
-  return <Badge tone={count <= LOW_STOCK_COUNT ? 'warning' : 'success'} label={label} />;
+}
+
+export function StockBadge(stock: StockBadgeProps): ReactNode {
+  const {t} = useTranslation();
+  const inStockTone = stock.count <= LOW_STOCK_COUNT ? 'warning' : 'success';
+  return <Badge tone={stock.count > 0 ? inStockTone : 'error'} label={getStockLabel(t, stock)} />;
 }

@@ -2,7 +2,7 @@ import {LIMITS} from '@torit/domain';
 import {useTranslation} from 'react-i18next';
 import type {CartLine} from '../../cart/cart';
 import type {CartLimit} from '../../cart/cartLimits';
-import {calculateStockCap} from '../../cart/stockCap';
+import {calculateStockCap, hasOnlyLoosePieces} from '../../cart/stockCap';
 import {useFormatters} from '../../hooks/useFormatters';
 
 interface CartMessages {
@@ -25,8 +25,7 @@ export function useCartMessages(): CartMessages {
       if (stockCount <= 0) {
         return t('sell.receiveStockFirst');
       }
-      const hasLoosePieces =
-        calculateStockCap({...line, piecesPerUnit: 1}, cartLines, stockCount) > 0;
+      const hasLoosePieces = hasOnlyLoosePieces(line, cartLines, stockCount);
       return t(hasLoosePieces ? 'sell.stockCap.noFullPack' : 'sell.stockCap.allInCart');
     },
   };

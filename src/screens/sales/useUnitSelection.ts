@@ -5,9 +5,9 @@ import {createUnitCartLine} from '../../cart/cartLines';
 import type {QueryState} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {selectCart} from '../../features/cartSlice';
+import type {QuantitySheetTarget} from '../../features/counterOutcome';
 import {useListInStockUnitsQuery} from '../../features/stockUnitApi';
 import {useAppSelector} from '../../hooks/useAppStore';
-import type {QuantitySheetTarget} from './components/QuantitySheet';
 
 interface UnitSelection {
   query: QueryState<StockUnit[]>;

@@ -1,18 +1,8 @@
-import type {StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
-import type {CartLine} from '../../../cart/cart';
-import type {StockedProduct} from '../../../services/productSearch.service';
+import type {QuantitySheetTarget} from '../../../features/counterOutcome';
 import {BulkSheet} from './BulkSheet';
 import type {LinesSavedHandler} from './SaveLinesButton';
 import {SerialSheet} from './SerialSheet';
-
-export interface QuantitySheetTarget extends StockedProduct {
-  prefillQuantity?: number | null;
-  /** The units that the search found by serial. */
-  matchedUnits?: StockUnit[];
-  /** The cart line to change. Without it the sheet adds to the cart. */
-  editedLine?: CartLine;
-}
 
 export interface QuantitySheetProps extends QuantitySheetTarget {
   /** Called after the cart has changed. The parent then unmounts the sheet. */

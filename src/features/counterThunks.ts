@@ -1,0 +1,141 @@
+import {parseSearchInput, type StockUnit} from '@torit/domain';
+import type {Cart, CartLine} from '../cart/cart';
+import {addLine, createTapLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
+import {calculateStockCap, hasOnlyLoosePieces} from '../cart/stockCap';
+import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
+import {
+  searchProducts,
+  type ProductSearchResult,
+  type StockedProduct,
+} from '../services/productSearch.service';
+import {selectCart, setLinesWithinLimits} from './cartSlice';
+import type {CartChange, CounterOutcome} from './counterOutcome';
+import type {AppThunk} from './store';
+
+/** One word with a digit. Other text is a name, which stays in the field to be corrected. */
+const CODE_PATTERN = /^\S*[\d০-৯]\S*$/;
+
+/** Describes the change from `previousCart` to the active cart. */
+export function describeCartChange(lines: CartLine[], previousCart: Cart): AppThunk<CartChange> {
+  return (_dispatch, getState) => ({
+    type: 'changed',
+    lines,
+    previousCart,
+    cart: selectCart(getState()),
+  });
+}
+
+function addLineToCart(line: CartLine): AppThunk<CounterOutcome> {
+  return (dispatch, getState) => {
+    const previousCart = selectCart(getState());
+    const limit = dispatch(setLinesWithinLimits(addLine(previousCart.lines, line)));
+    return limit
+      ? {type: 'refused', reason: 'limit', limit}
+      : dispatch(describeCartChange([line], previousCart));
+  };
+}
+
+function addBulkProduct(
+  {product, stockCount}: StockedProduct,
+  qty: number,
+): AppThunk<CounterOutcome> {
+  return (dispatch, getState) => {
+    const cartLines = selectCart(getState()).lines;
+    const line = createTapLine(product, stockCount, findLatestLine(cartLines, product.id), qty);
+    return qty > calculateStockCap(line, cartLines, stockCount)
+      ? {type: 'refused', reason: 'stockCap', line, cartLines, stockCount}
+      : dispatch(addLineToCart(line));
+  };
+}
+
+function findUnitRefusalReason(
+  unit: StockUnit,
+  cartLines: CartLine[],
+  branchId: string,
+): 'unitUnavailable' | 'unitInCart' | null {
+  if (unit.status !== 'in_stock' || unit.branchId !== branchId) {
+    return 'unitUnavailable';
+  }
+  return cartLines.some(line => line.stockUnitId === unit.id) ? 'unitInCart' : null;
+}
+
+function addUnit(match: UnitMatch): AppThunk<CounterOutcome> {
+  return (dispatch, getState, {branchId}) => {
+    const {product, unit} = match;
+    const reason = findUnitRefusalReason(unit, selectCart(getState()).lines, branchId);
+    if (reason) {
+      return {type: 'refused', reason, match};
+    }
+    return product.isArchived
+      ? {type: 'refused', reason: 'archived', product}
+      : dispatch(addLineToCart(createUnitCartLine(product, unit)));
+  };
+}
+
+/** Adds the unit or bulk product that `code` identifies. A serialized product needs its sheet. */
+export function addByCode(code: string, quantity = 1): AppThunk<Promise<CounterOutcome>> {
+  return async (dispatch, _getState, session) => {
+    const match = await findCodeMatch(session, code);
+    if (match === null || match.type === 'ambiguous') {
+      return {type: 'refused', reason: match ? 'ambiguousCode' : 'unknownCode', code};
+    }
+    if (match.type === 'unit') {
+      return dispatch(addUnit(match));
+    }
+    const {product, stockCount} = match;
+    if (product.isArchived || stockCount <= 0) {
+      return {type: 'refused', reason: product.isArchived ? 'archived' : 'outOfStock', product};
+    }
+    return product.serialized
+      ? {type: 'needsSheet', target: {product, stockCount, prefillQuantity: quantity}}
+      : dispatch(addBulkProduct(match, quantity));
+  };
+}
+
+/** Handles Enter in the search field. Returns null if `text` is a search and not a code. */
+export function submitSearchText(text: string): AppThunk<Promise<CounterOutcome | null>> {
+  return async (dispatch, _getState, {database, branchId}) => {
+    const {quantity, query} = parseSearchInput(text);
+    const outcome = await dispatch(addByCode(query, quantity ?? 1));
+    if (outcome.type !== 'refused' || outcome.reason !== 'unknownCode') {
+      return outcome;
+    }
+    const results = await searchProducts(database, {query, branchId}, {offset: 0, limit: 1});
+    return results.length === 0 && CODE_PATTERN.test(query) ? outcome : null;
+  };
+}
+
+export type TileGesture = 'press' | 'longPress';
+
+/** A press adds one more of a bulk product that is in the cart. Anything else needs the sheet. */
+export function activateTile(
+  result: ProductSearchResult,
+  gesture: TileGesture,
+): AppThunk<Promise<CounterOutcome>> {
+  return async (dispatch, getState, {branchId}) => {
+    const {product, stockCount, prefillQuantity, matchedUnits} = result;
+    const cartLines = selectCart(getState()).lines;
+    const hasAvailableMatch = matchedUnits.some(
+      unit => findUnitRefusalReason(unit, cartLines, branchId) === null,
+    );
+    if (matchedUnits.length > 0 && !hasAvailableMatch) {
+      // The lookup's refusal says where the unit is.
+      return dispatch(addByCode(matchedUnits[0].serial));
+    }
+    if (stockCount <= 0) {
+      return {type: 'refused', reason: 'outOfStock', product};
+    }
+    const latestLine = product.serialized ? undefined : findLatestLine(cartLines, product.id);
+    if (latestLine && gesture === 'longPress') {
+      const editedLine = {...latestLine, qty: prefillQuantity ?? latestLine.qty};
+      return {type: 'needsSheet', target: {...result, editedLine}};
+    }
+    const tapLine = createTapLine(product, stockCount, latestLine, 1);
+    // With less than a pack left, the sheet offers the remaining pieces.
+    return latestLine &&
+      prefillQuantity === null &&
+      !hasOnlyLoosePieces(tapLine, cartLines, stockCount)
+      ? dispatch(addBulkProduct(result, 1))
+      : {type: 'needsSheet', target: result};
+  };
+}

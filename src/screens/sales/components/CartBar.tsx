@@ -1,0 +1,87 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Column, Icon, IconBox, Row, Touchable} from '../../../components';
+import {selectCartTotals} from '../../../features/cartSlice';
+import {useAppSelector} from '../../../hooks/useAppStore';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
+
+/** The space that the bar covers at a font scale of 1, with its margin. */
+export const CART_BAR_INSET = 88;
+
+/** Floats over the tiles while the cart has lines. */
+export function CartBar(): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const {itemCount, totalMinor} = useAppSelector(selectCartTotals);
+  if (itemCount === 0) {
+    return null;
+  }
+  const items = t('sell.itemCount', {count: itemCount});
+  const total = formatMoney(totalMinor);
+  return (
+    <Row style={styles.bar}>
+      <Touchable
+        aria-label={t('sell.openCart', {items, total})}
+        onPress={() => navigation.navigate('Cart')}
+        style={styles.summary}>
+        <IconBox icon="cart-outline" />
+        <Column isFlexible>
+          <AppText size="small" color="textSecondary">
+            {items}
+          </AppText>
+          <AppText size="title" isBold numberOfLines={1} adjustsFontSizeToFit>
+            {total}
+          </AppText>
+        </Column>
+      </Touchable>
+      <Touchable
+        aria-label={t('sell.pay')}
+        onPress={() => navigation.navigate('Checkout')}
+        style={styles.payButton}>
+        <AppText size="heading" isBold color="textOnFill">
+          {t('sell.pay')}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textOnFill" />
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.sm,
+    paddingRight: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 18px -6px ${colors.scrim}`,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  payButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minWidth: 92,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.button,
+    backgroundColor: colors.accentFill,
+  },
+}));

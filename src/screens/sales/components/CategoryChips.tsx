@@ -1,0 +1,30 @@
+import type {ProductCategory} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChipGroup} from '../../../components';
+import {useListUsedCategoriesQuery} from '../../../features/productSearchApi';
+import {HeldCartsChip} from '../../cart/components/HeldCartsChip';
+
+interface CategoryChipsProps {
+  /** Null selects every category. */
+  category: ProductCategory | null;
+  onChange(category: ProductCategory | null): void;
+}
+
+export function CategoryChips({category, onChange}: CategoryChipsProps): ReactNode {
+  const {t} = useTranslation();
+  const {data: categories = []} = useListUsedCategoriesQuery();
+  return (
+    <ChipGroup
+      isScrollable
+      label={t('sell.categories')}
+      options={[
+        {value: null, label: t('common.all')},
+        ...categories.map(value => ({value, label: t(`labels.category.${value}`)})),
+      ]}
+      value={category}
+      onChange={onChange}>
+      <HeldCartsChip />
+    </ChipGroup>
+  );
+}

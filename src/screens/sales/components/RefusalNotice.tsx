@@ -1,0 +1,96 @@
+import {barcodeSchema, hasImeiFormat, LIMITS} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice, type ButtonAction} from '../../../components';
+import {useHasRole} from '../../../context/ShopProfileContext';
+import type {Refusal} from '../../../features/counterOutcome';
+import {useErrorMessages} from '../../../hooks/useErrorMessages';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import type {UnitMatch} from '../../../services/codeLookup.service';
+import {useCartMessages} from '../useCartMessages';
+
+interface RefusalNoticeProps {
+  refusal: Refusal;
+  /** Called before the notice's shortcut opens another screen. */
+  onNavigate(): void;
+}
+
+/** An IMEI identifies one unit, so it must not become the barcode of a whole product. */
+function convertToBarcode(code: string): string | undefined {
+  const barcode = barcodeSchema.safeParse(code).data;
+  return barcode && !hasImeiFormat(barcode) ? barcode : undefined;
+}
+
+/** Says why nothing was added, with a shortcut to the remedy if the role allows it. */
+export function RefusalNotice({refusal, onNavigate}: RefusalNoticeProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime, formatProductName} = useFormatters();
+  const {getLimitMessage, getStockCapMessage} = useCartMessages();
+  const {getErrorMessage} = useErrorMessages();
+  const navigation = useRootNavigation();
+  const canManageStock = useHasRole('stock_clerk');
+
+  function getUnitMessage({unit: {serial, status}, soldAt, branchName}: UnitMatch): string {
+    if (status === 'sold' && soldAt) {
+      return t('sell.code.soldAt', {serial, date: formatDateTime(soldAt)});
+    }
+    return status === 'in_stock' && branchName
+      ? t('sell.code.inBranch', {serial, branch: branchName})
+      : t(`sell.code.status.${status}`, {serial});
+  }
+
+  function getMessage(): string {
+    switch (refusal.reason) {
+      case 'outOfStock':
+        return t('sell.receiveStockFirst');
+      case 'archived':
+      case 'needsSerial':
+        return t(`sell.code.${refusal.reason}`, {name: formatProductName(refusal.product)});
+      case 'stockCap':
+        return getStockCapMessage(refusal.line, refusal.cartLines, refusal.stockCount);
+      case 'limit':
+        return getLimitMessage(refusal.limit);
+      case 'unitInCart':
+        return t('sell.code.inCart', {serial: refusal.match.unit.serial});
+      case 'unitUnavailable':
+        return getUnitMessage(refusal.match);
+      case 'unknownCode':
+        return t('sell.code.unknown', {code: refusal.code.slice(0, LIMITS.serialLength)});
+      case 'ambiguousCode':
+        return t('sell.code.ambiguous');
+      case 'failed':
+        return getErrorMessage(refusal.error);
+    }
+  }
+
+  function getShortcut(): ButtonAction | undefined {
+    if (refusal.reason === 'outOfStock') {
+      return {
+        label: t('common.receiveStock'),
+        onPress() {
+          onNavigate();
+          navigation.navigate('ReceiveStock', {productId: refusal.product.id});
+        },
+      };
+    }
+    if (refusal.reason === 'unknownCode') {
+      return {
+        label: t('sell.addProduct'),
+        onPress() {
+          onNavigate();
+          navigation.navigate('ProductForm', {initialBarcode: convertToBarcode(refusal.code)});
+        },
+      };
+    }
+    return undefined;
+  }
+
+  return (
+    <Notice
+      tone="error"
+      message={getMessage()}
+      action={canManageStock ? getShortcut() : undefined}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import {useCallback, useEffect, useState} from 'react';
+import {reportError} from '../../features/api';
+import type {
+  CartChange,
+  CounterOutcome,
+  QuantitySheetTarget,
+  Refusal,
+} from '../../features/counterOutcome';
+import {
+  activateTile,
+  addByCode,
+  describeCartChange,
+  submitSearchText,
+} from '../../features/counterThunks';
+import {useAppDispatch} from '../../hooks/useAppStore';
+import type {TileHandler} from './components/ProductTile';
+import type {LinesSavedHandler} from './components/SaveLinesButton';
+
+/** A refusal takes longer to read than a confirmation. */
+const FEEDBACK_DURATIONS_MS = {changed: 5_000, refused: 8_000};
+
+interface Counter {
+  searchText: string;
+  feedback: CartChange | Refusal | null;
+  sheetTarget: QuantitySheetTarget | null;
+  isScanning: boolean;
+  setSearchText(text: string): void;
+  clearFeedback(): void;
+  closeSheet(): void;
+  openScanner(): void;
+  closeScanner(): void;
+  /** Keeps its identity, so that it never re-renders a tile. */
+  handleTileGesture: TileHandler;
+  handleLinesSaved: LinesSavedHandler;
+  handleSubmit(text: string): Promise<void>;
+  handleScan(code: string): Promise<void>;
+}
+
+function convertToRefusal(error: unknown): Refusal {
+  return {type: 'refused', reason: 'failed', error: reportError(error)};
+}
+
+/** The state of the Sell screen, and its response to taps, Enter and scans. */
+export function useCounter(): Counter {
+  const dispatch = useAppDispatch();
+  const [searchText, setSearchText] = useState('');
+  const [feedback, setFeedback] = useState<Counter['feedback']>(null);
+  const [sheetTarget, setSheetTarget] = useState<QuantitySheetTarget | null>(null);
+  const [isScanning, setIsScanning] = useState(false);
+
+  useEffect(() => {
+    if (!feedback || isScanning) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setFeedback(null), FEEDBACK_DURATIONS_MS[feedback.type]);
+    return () => clearTimeout(timeoutId);
+  }, [feedback, isScanning]);
+
+  const showOutcome = useCallback((outcome: CounterOutcome) => {
+    if (outcome.type === 'needsSheet') {
+      setSheetTarget(outcome.target);
+      return;
+    }
+    setFeedback(outcome);
+    if (outcome.type === 'refused' && outcome.reason === 'ambiguousCode') {
+      setSearchText(outcome.code);
+    }
+  }, []);
+
+  const handleTileGesture = useCallback<TileHandler>(
+    (result, gesture) =>
+      dispatch(activateTile(result, gesture)).catch(convertToRefusal).then(showOutcome),
+    [dispatch, showOutcome],
+  );
+
+  return {
+    searchText,
+    feedback,
+    sheetTarget,
+    isScanning,
+    setSearchText,
+    clearFeedback: () => setFeedback(null),
+    closeSheet: () => setSheetTarget(null),
+    openScanner() {
+      setFeedback(null);
+      setIsScanning(true);
+    },
+    closeScanner() {
+      setFeedback(null);
+      setIsScanning(false);
+    },
+    handleTileGesture,
+    handleLinesSaved(lines, previousCart) {
+      setSheetTarget(null);
+      setSearchText('');
+      setFeedback(dispatch(describeCartChange(lines, previousCart)));
+    },
+    async handleSubmit(text) {
+      // Cleared before the lookup, because a keyboard scanner can already be typing the next code.
+      setSearchText('');
+      const outcome = await dispatch(submitSearchText(text)).catch(convertToRefusal);
+      if (outcome) {
+        showOutcome(outcome);
+      } else {
+        setSearchText(currentText => currentText || text);
+      }
+    },
+    async handleScan(code) {
+      const outcome = await dispatch(addByCode(code)).catch(convertToRefusal);
+      if (outcome.type === 'needsSheet') {
+        // A phone's box has its IMEI beside the product barcode, so the camera stays open.
+        setSearchText(code);
+        setFeedback({type: 'refused', reason: 'needsSerial', product: outcome.target.product});
+        return;
+      }
+      if (outcome.type === 'changed') {
+        setSearchText('');
+        setIsScanning(false);
+      }
+      showOutcome(outcome);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {normalizeSerial, type Product, type StockUnit} from '@torit/domain';
+import {eq, inArray, or} from 'drizzle-orm';
+import {branches, products, sales, stockUnits} from '../database/schema';
+import type {ShopSession} from '../session/shopSession';
+import {getStockedProduct, type StockedProduct} from './productSearch.service';
+
+export interface UnitMatch {
+  type: 'unit';
+  product: Product;
+  unit: StockUnit;
+  branchName: string | null;
+  soldAt: string | null;
+}
+
+export type CodeMatch = UnitMatch | ({type: 'product'} & StockedProduct) | {type: 'ambiguous'};
+
+/** A scanner reports a UPC-A either as its 12 digits or as an EAN-13 with a leading zero. */
+function listEquivalentBarcodes(code: string): string[] {
+  const upcDigits = /^0?(\d{12})$/.exec(code)?.[1];
+  return upcDigits ? [upcDigits, `0${upcDigits}`] : [code];
+}
+
+/** Returns the unit whose full serial is `input`, or else the product with that barcode, or null. */
+export async function findCodeMatch(
+  {database, branchId}: ShopSession,
+  input: string,
+): Promise<CodeMatch | null> {
+  const code = normalizeSerial(input);
+  const [unitRow] = await database.orm
+    .select({
+      unit: stockUnits,
+      product: products,
+      branchName: branches.name,
+      soldAt: sales.createdAt,
+    })
+    .from(stockUnits)
+    .innerJoin(products, eq(products.id, stockUnits.productId))
+    .leftJoin(branches, eq(branches.id, stockUnits.branchId))
+    .leftJoin(sales, eq(sales.id, stockUnits.currentSaleId))
+    .where(or(eq(stockUnits.serial, code), eq(stockUnits.secondarySerial, code)));
+  if (unitRow) {
+    return {type: 'unit', ...unitRow};
+  }
+
+  const [firstRow, secondRow] = await database.orm
+    .select({id: products.id, isArchived: products.isArchived})
+    .from(products)
+    .where(inArray(products.barcode, listEquivalentBarcodes(code)))
+    .orderBy(products.isArchived);
+  if (secondRow && !secondRow.isArchived) {
+    return {type: 'ambiguous'};
+  }
+  const stockedProduct = firstRow && (await getStockedProduct(database, firstRow.id, branchId));
+  return stockedProduct ? {type: 'product', ...stockedProduct} : null;
+}
