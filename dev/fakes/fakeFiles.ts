@@ -16,6 +16,8 @@ export interface FakeFiles {
   /** Everything that was passed to the share sheet, oldest first. */
   sharedFiles: FakeSharedFile[];
   listFilePaths(): string[];
+  /** Makes the user dismiss each share sheet. */
+  setShareDismissed(isDismissed: boolean): void;
 }
 
 /** Keeps temporary files in memory. `onShare` stands in for the share sheet. */
@@ -24,6 +26,7 @@ export function createFakeFiles(onShare?: (file: FakeSharedFile) => void): FakeF
   const pdfRequestsByPath = new Map<string, PdfRequest>();
   const sharedFiles: FakeSharedFile[] = [];
   let directoryCount = 0;
+  let isShareDismissed = false;
 
   function listEntries(directoryPath: string): [string, Blob][] {
     return [...contentsByPath].filter(([filePath]) => filePath.startsWith(`${directoryPath}/`));
@@ -75,8 +78,16 @@ export function createFakeFiles(onShare?: (file: FakeSharedFile) => void): FakeF
         sharedFiles.push(sharedFile);
         onShare?.(sharedFile);
       }
+      return !isShareDismissed;
     },
   };
 
-  return {capabilities, sharedFiles, listFilePaths: () => [...contentsByPath.keys()]};
+  return {
+    capabilities,
+    sharedFiles,
+    listFilePaths: () => [...contentsByPath.keys()],
+    setShareDismissed(isDismissed) {
+      isShareDismissed = isDismissed;
+    },
+  };
 }

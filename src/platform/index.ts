@@ -41,8 +41,8 @@ export interface Platform {
   /** Concurrent calls run one after another. */
   renderPdf(request: PdfRequest): Promise<void>;
   zipDirectory(sourceDirectory: string, outputPath: string): Promise<void>;
-  /** Resolves when the share sheet closes. The receiving app may read the files after that. */
-  shareFiles(files: SharedFile[]): Promise<void>;
+  /** Resolves to false if the user dismisses the sheet. The receiving app may read the files later. */
+  shareFiles(files: SharedFile[]): Promise<boolean>;
   /** Returns null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -20,20 +20,22 @@ function ignoreDeletionError(): void {}
 /**
  * Lets `writeFiles` fill a new directory, and opens the share sheet with the files that it returns.
  * The directory is deleted at once after a failure, and otherwise by `startTemporaryFileCleanup`.
+ * Resolves to false if the user dismisses the sheet.
  */
 export async function shareTemporaryFiles(
   {clock, shareFiles, temporaryFiles}: SharingPlatform,
   writeFiles: (directoryPath: string) => Promise<SharedFile[]>,
-): Promise<void> {
+): Promise<boolean> {
   const directoryPath = await temporaryFiles.createDirectory();
   try {
-    await shareFiles(await writeFiles(directoryPath));
+    const isShared = await shareFiles(await writeFiles(directoryPath));
+    const expiryTimeMs = clock.getCurrentTime().getTime() + SHARED_FILE_LIFETIME_MS;
+    sharedDirectories.add({temporaryFiles, directoryPath, expiryTimeMs});
+    return isShared;
   } catch (error) {
     await temporaryFiles.deleteDirectory(directoryPath).catch(ignoreDeletionError);
     throw error;
   }
-  const expiryTimeMs = clock.getCurrentTime().getTime() + SHARED_FILE_LIFETIME_MS;
-  sharedDirectories.add({temporaryFiles, directoryPath, expiryTimeMs});
 }
 
 function deleteExpiredDirectories(currentTime: Date): void {
