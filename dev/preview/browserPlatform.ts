@@ -9,7 +9,7 @@ import {createPickedFile} from '../fakes/pickedFile';
 import {drawSampleJpegBase64, loadSkia, readFontBase64} from './browserGraphics';
 import {browserSqliteDriver} from './browserSqliteDriver';
 import type {PreviewControls} from './previewControls';
-import {showSharedFile} from './previewOutput';
+import {showPrintedSlip, showSharedFile} from './previewOutput';
 
 function createLocalStorage(keyPrefix: string): KeyValueStorage {
   return {
@@ -34,7 +34,7 @@ function pickFile(): Promise<PickedFile | null> {
 export function createBrowserPlatform(): {platform: Platform; controls: PreviewControls} {
   const {setConnected, ...network} = createFakeNetwork((url, init) => fetch(url, init));
   const camera = createFakeCamera(drawSampleJpegBase64);
-  const printer = createFakePrinter();
+  const printer = createFakePrinter(showPrintedSlip);
   const files = createFakeFiles(showSharedFile);
 
   const platform: Platform = {

@@ -1,3 +1,5 @@
+import type {PrinterErrorCode} from '../../src/platform/printer';
+
 function getElement<ElementType extends HTMLElement>(selector: string): ElementType {
   const element = document.querySelector<ElementType>(selector);
   if (!element) {
@@ -15,6 +17,8 @@ function applySwitches(): void {
   const controls = appFrame.contentWindow?.previewControls;
   controls?.setConnected(!getElement<HTMLInputElement>('#offline').checked);
   controls?.camera.setPermissionGranted(!getElement<HTMLInputElement>('#camera-denied').checked);
+  const printerFault = getElement<HTMLSelectElement>('#printer-fault').value;
+  controls?.printer.setFault(printerFault ? (printerFault as PrinterErrorCode) : null);
 }
 
 getElement('aside').addEventListener('change', applySwitches);

@@ -63,6 +63,17 @@
       </label>
       <label><input id="offline" type="checkbox" /> Offline</label>
       <label><input id="camera-denied" type="checkbox" /> Camera denied</label>
+      <label
+        >Printer
+        <select id="printer-fault">
+          <option value="">Working</option>
+          <option value="bluetooth_off">Bluetooth off</option>
+          <option value="permission_denied">Permission denied</option>
+          <option value="no_printer">Not paired</option>
+          <option value="unreachable">Unreachable</option>
+          <option value="disconnected">Disconnects in mid-print</option>
+        </select>
+      </label>
       <form id="scan-form">
         <input id="scanned-code" aria-label="Code to scan" placeholder="IMEI or barcode" required />
         <button>Scan</button>

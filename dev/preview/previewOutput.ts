@@ -1,7 +1,9 @@
+import type {Raster} from '../../src/printing/slip/slipRaster';
 import type {FakeSharedFile} from '../fakes/fakeFiles';
+import {convertRasterToRgba} from '../fakes/rasterPixels';
 
 /** Adds `element` to the control panel, if the app is framed by it. */
-export function showOutput(element: HTMLElement): void {
+function showOutput(element: HTMLElement): void {
   window.parent.document.querySelector('#output')?.prepend(element);
 }
 
@@ -17,4 +19,11 @@ export function showSharedFile({fileName, content, pdfRequest}: FakeSharedFile):
     link.download = fileName;
   }
   showOutput(link);
+}
+
+export function showPrintedSlip(slip: Raster): void {
+  const {widthDots: width, heightDots: height} = slip;
+  const canvas = Object.assign(document.createElement('canvas'), {width, height});
+  canvas.getContext('2d')?.putImageData(new ImageData(convertRasterToRgba(slip), width), 0, 0);
+  showOutput(Object.assign(new Image(), {src: canvas.toDataURL(), alt: 'Printed slip'}));
 }

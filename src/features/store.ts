@@ -11,9 +11,10 @@ import {loadActiveCart, saveActiveCart} from '../services/cart.service';
 import type {ShopSession} from '../session/shopSession';
 import {api, reportError} from './api';
 import {cartSlice} from './cartSlice';
+import {printQueueSlice} from './printQueueSlice';
 import {convertToStatusChanges, syncStatusSlice, updateSyncStatus} from './syncStatusSlice';
 
-const rootReducer = combineSlices(api, cartSlice, syncStatusSlice);
+const rootReducer = combineSlices(api, cartSlice, printQueueSlice, syncStatusSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ShopSession, UnknownAction>;

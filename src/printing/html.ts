@@ -1,15 +1,9 @@
 import type {FontWeight, Platform} from '../platform';
 
+export {default as escapeHtml} from 'escape-html';
+
 const FONT_FAMILY = 'DocumentFont';
 const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {regular: 400, bold: 700};
-
-const HTML_ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
 
 export const A4_PAGE = {pageWidthPoints: 595, pageHeightPoints: 842, marginPoints: 28};
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -19,10 +13,6 @@ export interface HtmlContent {
   css: string;
   /** All text in it has passed through `escapeHtml`: the PDF renderer runs scripts. */
   bodyHtml: string;
-}
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character]);
 }
 
 async function buildFontFaceRule(

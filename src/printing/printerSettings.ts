@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import {z} from 'zod';
 import type {Platform} from '../platform';
 
@@ -16,16 +17,23 @@ const printerSettingsSchema = z.object({
 
 export type PrinterSettings = z.output<typeof printerSettingsSchema>;
 
+export const DEFAULT_PRINTER_SETTINGS: PrinterSettings = printerSettingsSchema.parse({});
+
 export async function loadPrinterSettings({
   preferences,
 }: Pick<Platform, 'preferences'>): Promise<PrinterSettings> {
   return printerSettingsSchema.parse(JSON.parse((await preferences.getItem(STORAGE_KEY)) ?? '{}'));
 }
 
-export async function updatePrinterSettings(
+/** Keeps two quick changes from overwriting each other. */
+const updateMutex = new Mutex();
+
+export function updatePrinterSettings(
   platform: Pick<Platform, 'preferences'>,
   changes: Partial<PrinterSettings>,
 ): Promise<void> {
-  const settings = {...(await loadPrinterSettings(platform)), ...changes};
-  await platform.preferences.setItem(STORAGE_KEY, JSON.stringify(settings));
+  return updateMutex.runExclusive(async () => {
+    const settings = {...(await loadPrinterSettings(platform)), ...changes};
+    await platform.preferences.setItem(STORAGE_KEY, JSON.stringify(settings));
+  });
 }

@@ -5,6 +5,7 @@ export * from './catalog';
 export * from './checkout';
 export * from './common';
 export * from './customers';
+export * from './documents';
 export * from './emi';
 export * from './errors';
 export * from './history';

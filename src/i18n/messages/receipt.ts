@@ -1,3 +1,42 @@
 import {defineMessages} from '../defineMessages';
 
-export const receipt = defineMessages({en: {}, bn: {}});
+export const receipt = defineMessages({
+  en: {
+    titles: {receipt: 'Receipt', creditNote: 'Credit note', claimSlip: 'Claim slip'},
+    giveChange: 'Give {{amount}} change',
+    saleSaved: 'Sale saved',
+    newSale: 'New sale',
+    format: 'Paper size',
+    formats: {'58mm': '58 mm', '80mm': '80 mm', a4: 'A4'},
+    language: 'Print language',
+    languages: {bn: 'বাংলা', en: 'EN'},
+    print: 'Print',
+    sharePdf: 'Share PDF',
+    printOrSharePdf: 'Print or share PDF',
+    jobStatus: {printing: 'Printing', printed: 'Printed', failed: 'Not printed'},
+    notPrinted: '{{identifier}} was not printed',
+    choosePrinter: 'Choose printer',
+    paperTooNarrow: 'The printer is set to 58 mm paper. An 80 mm slip will not fit on it.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  bn: {
+    titles: {receipt: 'রসিদ', creditNote: 'ক্রেডিট নোট', claimSlip: 'ক্লেইম স্লিপ'},
+    giveChange: '{{amount}} ফেরত দিন',
+    saleSaved: 'বিক্রি সেভ হয়েছে',
+    newSale: 'নতুন বিক্রি',
+    format: 'কাগজের মাপ',
+    formats: {'58mm': '৫৮ মিমি', '80mm': '৮০ মিমি', a4: 'A4'},
+    language: 'প্রিন্টের ভাষা',
+    languages: {bn: 'বাংলা', en: 'EN'},
+    print: 'প্রিন্ট',
+    sharePdf: 'PDF পাঠান',
+    printOrSharePdf: 'PDF প্রিন্ট করুন বা পাঠান',
+    jobStatus: {printing: 'প্রিন্ট হচ্ছে', printed: 'প্রিন্ট হয়েছে', failed: 'প্রিন্ট হয়নি'},
+    notPrinted: '{{identifier}} প্রিন্ট হয়নি',
+    choosePrinter: 'প্রিন্টার বাছুন',
+    paperTooNarrow: 'প্রিন্টারে ৫৮ মিমি কাগজ সেট করা আছে। এতে ৮০ মিমির স্লিপ আঁটবে না।',
+    zoomIn: 'বড় করুন',
+    zoomOut: 'ছোট করুন',
+  },
+});

@@ -1,3 +1,7 @@
+import {PrinterSettingsScreen} from '../../screens/printer/PrinterSettingsScreen';
+import {ClaimSlipScreen} from '../../screens/receipt/ClaimSlipScreen';
+import {CreditNoteScreen} from '../../screens/receipt/CreditNoteScreen';
+import {ReceiptScreen} from '../../screens/receipt/ReceiptScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type ReceiptParamList = {
@@ -11,4 +15,9 @@ export type ReceiptParamList = {
   PrinterSettings: undefined;
 };
 
-export const RECEIPT_SCREENS: Partial<ScreenDefinitions<ReceiptParamList>> = {};
+export const RECEIPT_SCREENS: ScreenDefinitions<ReceiptParamList> = {
+  Receipt: {component: ReceiptScreen, allowedRoles: ['cashier']},
+  CreditNote: {component: CreditNoteScreen, allowedRoles: ['cashier']},
+  ClaimSlip: {component: ClaimSlipScreen, allowedRoles: ['service_desk']},
+  PrinterSettings: {component: PrinterSettingsScreen},
+};

@@ -1,0 +1,43 @@
+import type {DocumentCopy} from '../printing/documents/documentLayout';
+import type {DocumentReference} from '../printing/documents/documentRecord';
+import type {Slip} from '../printing/slip/slip';
+import {renderSlipPreview, type PreviewStrip} from '../printing/slip/slipRaster';
+import {getNextCopy} from '../services/documentCopy.service';
+import {shareDocumentPdf, type OutputRequest} from '../services/documentOutput.service';
+import {api, createQueryFn} from './api';
+
+export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentPdfMutation} =
+  api.injectEndpoints({
+    endpoints: builder => ({
+      getNextCopy: builder.query<DocumentCopy, DocumentReference>({
+        queryFn: createQueryFn((session, reference) =>
+          getNextCopy(session.database.orm, session, reference),
+        ),
+        providesTags: [
+          'businesses',
+          'branches',
+          'products',
+          'stockUnits',
+          'sales',
+          'saleLines',
+          'payments',
+          'emiPlans',
+          'instalments',
+          'creditNotes',
+          'creditNoteLines',
+          'rmaClaims',
+          'printedDocuments',
+        ],
+      }),
+      // The result includes its slip, because a hook keeps the previous result during a render.
+      renderSlipPreview: builder.query<{slip: Slip; strips: PreviewStrip[]}, Slip>({
+        queryFn: createQueryFn(async ({platform}, slip) => ({
+          slip,
+          strips: await renderSlipPreview(platform, slip),
+        })),
+      }),
+      shareDocumentPdf: builder.mutation<boolean, OutputRequest>({
+        queryFn: createQueryFn(shareDocumentPdf),
+      }),
+    }),
+  });

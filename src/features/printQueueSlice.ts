@@ -1,0 +1,82 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Language} from '@torit/domain';
+import {DEFAULT_PRINTER_SETTINGS, loadPrinterSettings} from '../printing/printerSettings';
+import type {AppError} from '../services/appError';
+import {
+  printDocument,
+  waitForFinalNumber,
+  type PrintRequest,
+} from '../services/documentOutput.service';
+import {reportError} from './api';
+import type {AppThunk} from './store';
+import {selectIsConnected} from './syncStatusSlice';
+
+export interface PrintJob {
+  request: PrintRequest;
+  status: 'printing' | 'printed' | 'failed';
+  error?: AppError;
+}
+
+/** The latest job of each document, by document id. A job outlives the screen that started it. */
+export const printQueueSlice = createSlice({
+  name: 'printQueue',
+  initialState: {} as Record<string, PrintJob>,
+  reducers: {
+    setPrintJob(jobs, {payload: job}: PayloadAction<PrintJob>) {
+      jobs[job.request.reference.documentId] = job;
+    },
+    dismissPrintFailure(jobs, {payload: documentId}: PayloadAction<string>) {
+      if (jobs[documentId]?.status === 'failed') {
+        delete jobs[documentId];
+      }
+    },
+  },
+  selectors: {
+    selectPrintJob: (jobs, documentId: string): PrintJob | undefined => jobs[documentId],
+    selectLastFailedJob: (jobs): PrintJob | undefined =>
+      Object.values(jobs)
+        .filter(job => job.status === 'failed')
+        .pop(),
+  },
+});
+
+const {setPrintJob} = printQueueSlice.actions;
+export const {dismissPrintFailure} = printQueueSlice.actions;
+export const {selectPrintJob, selectLastFailedJob} = printQueueSlice.selectors;
+
+/** Does nothing while the same document is printing. Never rejects: the job records a failure. */
+export function enqueuePrint(
+  request: PrintRequest,
+  {shouldAwaitFinalNumber = false} = {},
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, session) => {
+    const {documentId} = request.reference;
+    if (selectPrintJob(getState(), documentId)?.status === 'printing') {
+      return;
+    }
+    dispatch(setPrintJob({request, status: 'printing'}));
+    try {
+      if (shouldAwaitFinalNumber) {
+        await waitForFinalNumber(session, documentId);
+      }
+      await printDocument(session, request);
+      dispatch(setPrintJob({request, status: 'printed'}));
+    } catch (error) {
+      dispatch(setPrintJob({request, status: 'failed', error: reportError(error)}));
+    }
+  };
+}
+
+/** Prints a sale that was just confirmed, on the paper width of the printer settings. */
+export function enqueueAutoPrint(saleId: string, language: Language): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {platform}) => {
+    // The job reads the settings again, and reports the failure if they are unreadable.
+    const {paperWidth} = await loadPrinterSettings(platform).catch(() => DEFAULT_PRINTER_SETTINGS);
+    await dispatch(
+      enqueuePrint(
+        {reference: {documentType: 'receipt', documentId: saleId}, format: paperWidth, language},
+        {shouldAwaitFinalNumber: selectIsConnected(getState())},
+      ),
+    );
+  };
+}

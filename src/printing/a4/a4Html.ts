@@ -1,0 +1,50 @@
+import {escapeHtml, type HtmlContent} from '../html';
+import {
+  A4_CELL_PADDING_POINTS,
+  A4_LINE_HEIGHT,
+  A4_SECTION_GAP_POINTS,
+  type A4Cell,
+  type A4Page,
+  type A4Row,
+  type A4Section,
+} from './a4Page';
+
+// The body's padding keeps the outer half of a collapsed border inside the printable area.
+const A4_CSS = `body {padding: 0 1px}
+section {margin-bottom: ${A4_SECTION_GAP_POINTS}pt}
+table {table-layout: fixed}
+td {padding: 0 ${A4_CELL_PADDING_POINTS}pt; line-height: ${A4_LINE_HEIGHT}; vertical-align: top; white-space: pre-line}
+.unbroken {page-break-inside: avoid}
+.bold {font-weight: bold}
+.bordered {padding: ${A4_CELL_PADDING_POINTS}pt; border: 0.5pt solid #000}`;
+
+function renderCell({
+  text,
+  widthPct,
+  alignment,
+  fontSizePoints,
+  isBold,
+  hasBorder,
+}: A4Cell): string {
+  const classNames = [isBold && 'bold', hasBorder && 'bordered'].filter(Boolean).join(' ');
+  const style = `width: ${widthPct}%; text-align: ${alignment}; font-size: ${fontSizePoints}pt`;
+  return `<td class="${classNames}" style="${style}">${escapeHtml(text)}</td>`;
+}
+
+function renderRow(row: A4Row): string {
+  return `<tr>${row.map(renderCell).join('')}</tr>`;
+}
+
+function renderSection({headerRows, rows}: A4Section): string {
+  if (headerRows) {
+    const headerHtml = `<thead>${headerRows.map(renderRow).join('')}</thead>`;
+    return `<section><table>${headerHtml}<tbody>${rows.map(renderRow).join('')}</tbody></table></section>`;
+  }
+  // These rows share no columns, so each is a table of its own.
+  const tablesHtml = rows.map(row => `<table>${renderRow(row)}</table>`).join('');
+  return `<section class="unbroken">${tablesHtml}</section>`;
+}
+
+export function renderA4Html(page: A4Page): HtmlContent {
+  return {css: A4_CSS, bodyHtml: page.map(renderSection).join('')};
+}

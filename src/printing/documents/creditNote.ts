@@ -1,0 +1,49 @@
+import {getDocumentNumbers, type CreditNoteRecord} from './documentRecord';
+import {buildBuyerFields, type DocumentLocale} from './documentText';
+import {
+  buildIssueFields,
+  buildMarks,
+  buildVatRows,
+  describeLine,
+  formatQuantity,
+  type TaxDocument,
+} from './taxDocument';
+
+/** Builds the Mushak 6.7 credit note. */
+export function buildCreditNote(
+  record: CreditNoteRecord,
+  isDuplicate: boolean,
+  locale: DocumentLocale,
+): TaxDocument {
+  const {t, formatAmount, formatNumericDate} = locale;
+  const {creditNote, sale, lines} = record;
+  const numbers = getDocumentNumbers(record);
+  const refundRow = {
+    label: t(`labels.paymentMethod.${creditNote.refundMethod}`),
+    value: formatAmount(creditNote.refundMinor),
+  };
+  return {
+    title: t('documents.creditNoteTitle'),
+    formName: t('documents.creditNoteForm'),
+    ruleReference: null,
+    seller: creditNote.seller,
+    marks: buildMarks(numbers, isDuplicate, locale),
+    issueFields: [
+      ...buildIssueFields(t('documents.creditNoteNo'), numbers, creditNote, locale),
+      {label: t('documents.originalInvoiceNo'), value: sale.receiptNo ?? sale.provisionalNo},
+      {label: t('documents.originalInvoiceDate'), value: formatNumericDate(sale.saleDate)},
+    ],
+    buyerFields: buildBuyerFields(sale, locale),
+    lines: lines.map(line => ({
+      ...describeLine(line, locale),
+      priceRow: {label: formatQuantity(line, locale), value: formatAmount(line.totalMinor)},
+    })),
+    summaryRows: buildVatRows(lines, locale),
+    totalMinor: creditNote.totalMinor,
+    vatMinor: creditNote.vatMinor,
+    sections: [
+      {title: t('documents.refund'), amountRows: [refundRow], paragraphs: []},
+      {title: t('documents.returnReason'), amountRows: [], paragraphs: [creditNote.reason]},
+    ],
+  };
+}

@@ -1,0 +1,84 @@
+import {
+  formatAmount,
+  hasImeiFormat,
+  type Language,
+  type Sale,
+  type SaleLine,
+  type SellerSnapshot,
+} from '@torit/domain';
+import type {TFunction} from 'i18next';
+import {getTranslator} from '../../i18n';
+import {FORMATTERS_BY_LANGUAGE, type Formatters} from '../../i18n/formatters';
+
+/** The translator and formatters of the language chosen at print time. */
+export interface DocumentLocale extends Formatters {
+  t: TFunction;
+  /** Without the currency sign. */
+  formatAmount(amountMinor: number): string;
+  /** Formats `2027-01-07` as `07/01/2027`. */
+  formatNumericDate(date: string): string;
+}
+
+export interface DocumentField {
+  label: string;
+  value: string;
+}
+
+export function createDocumentLocale(language: Language): DocumentLocale {
+  const formatters = FORMATTERS_BY_LANGUAGE[language];
+  return {
+    ...formatters,
+    t: getTranslator(language),
+    formatAmount: amountMinor => formatAmount(amountMinor, language),
+    formatNumericDate: date => formatters.formatDigits(date.split('-').reverse().join('/')),
+  };
+}
+
+export function formatField({label, value}: DocumentField): string {
+  return `${label}: ${value}`;
+}
+
+/** Returns a list to spread: one field, or none if `value` is null or empty. */
+export function buildOptionalField(label: string, value: string | null): DocumentField[] {
+  return value ? [{label, value}] : [];
+}
+
+export function formatBranchAddress(
+  seller: Pick<SellerSnapshot, 'branchName' | 'branchAddress'>,
+): string {
+  return seller.branchAddress || seller.branchName;
+}
+
+/** Adds the brand and the variant, unless the name already contains them. */
+export function describeProduct(
+  product: Pick<SaleLine, 'nameBn' | 'nameEn' | 'brand' | 'variant'>,
+  {formatProductName}: DocumentLocale,
+): string {
+  const name = formatProductName(product);
+  const omitIfInName = (part: string | null): string | null =>
+    part && ` ${name} `.toLowerCase().includes(` ${part} `.toLowerCase()) ? null : part;
+  return [omitIfInName(product.brand), name, omitIfInName(product.variant)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function describeSerials(
+  {serial, secondarySerial}: Pick<SaleLine, 'serial' | 'secondarySerial'>,
+  {t}: DocumentLocale,
+): string[] {
+  return [serial, secondarySerial]
+    .filter(value => value !== null)
+    .map(value => `${t(hasImeiFormat(value) ? 'documents.imei' : 'documents.serial')} ${value}`);
+}
+
+export function buildBuyerFields(
+  {customerName, customerPhone, customerBin, customerAddress}: Sale,
+  {t, formatPhone, formatBin}: DocumentLocale,
+): DocumentField[] {
+  return [
+    {label: t('documents.buyerName'), value: customerName ?? ''},
+    ...buildOptionalField(t('documents.buyerPhone'), customerPhone && formatPhone(customerPhone)),
+    {label: t('documents.buyerBin'), value: customerBin ? formatBin(customerBin) : ''},
+    {label: t('documents.buyerAddress'), value: customerAddress ?? ''},
+  ];
+}

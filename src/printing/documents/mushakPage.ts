@@ -1,0 +1,151 @@
+import {createCell, type A4Cell, type A4Page, type A4Row, type A4Section} from '../a4/a4Page';
+import {formatAmountInWords} from './amountInWords';
+import {
+  formatBranchAddress,
+  formatField,
+  type DocumentField,
+  type DocumentLocale,
+} from './documentText';
+import {buildMushakTable} from './mushakTable';
+import type {TaxDocument, TaxDocumentSection} from './taxDocument';
+
+function createSpacerCell(widthPct: number): A4Cell {
+  return createCell('', {widthPct});
+}
+
+function createFieldsCell(fields: DocumentField[], overrides?: Partial<A4Cell>): A4Cell {
+  return createCell(fields.map(formatField).join('\n'), overrides);
+}
+
+function buildHeading(
+  {title, formName, ruleReference}: TaxDocument,
+  {t}: DocumentLocale,
+): A4Section {
+  return {
+    rows: [
+      [
+        createSpacerCell(14),
+        createCell(t('documents.form.government'), {
+          widthPct: 72,
+          alignment: 'center',
+          fontSizePoints: 11,
+          isBold: true,
+        }),
+        createCell(formName, {widthPct: 14, alignment: 'center', isBold: true, hasBorder: true}),
+      ],
+      [createCell(t('documents.form.revenueBoard'), {alignment: 'center', fontSizePoints: 10})],
+      [createCell(title, {alignment: 'center', fontSizePoints: 15, isBold: true})],
+      [createCell(ruleReference ?? '', {alignment: 'center', fontSizePoints: 8})],
+    ],
+  };
+}
+
+function buildMarkRow(mark: string): A4Row {
+  return [
+    createSpacerCell(30),
+    createCell(mark, {
+      widthPct: 40,
+      alignment: 'center',
+      fontSizePoints: 11,
+      isBold: true,
+      hasBorder: true,
+    }),
+    createSpacerCell(30),
+  ];
+}
+
+function buildSellerSection(
+  {seller}: TaxDocument,
+  {t, formatBin, formatDigits}: DocumentLocale,
+): A4Section {
+  const fields = [
+    {label: t('documents.form.sellerBin'), value: formatBin(seller.bin)},
+    {label: t('documents.tin'), value: formatDigits(seller.tin)},
+    {label: t('documents.form.sellerAddress'), value: formatBranchAddress(seller)},
+  ];
+  const nameField = {label: t('documents.form.sellerName'), value: seller.businessName};
+  return {
+    rows: [
+      [createFieldsCell([nameField], {alignment: 'center', fontSizePoints: 10, isBold: true})],
+      [createFieldsCell(fields, {alignment: 'center'})],
+    ],
+  };
+}
+
+function buildBuyerAndIssueSection(document: TaxDocument, {t}: DocumentLocale): A4Section {
+  const buyerFields = [
+    ...document.buyerFields,
+    {label: t('documents.form.destination'), value: ''},
+    {label: t('documents.form.vehicle'), value: ''},
+  ];
+  return {
+    rows: [
+      [
+        createFieldsCell(buyerFields, {widthPct: 58}),
+        createSpacerCell(4),
+        createFieldsCell(document.issueFields, {widthPct: 38}),
+      ],
+    ],
+  };
+}
+
+function buildAmountRow({label, value}: DocumentField, isBold = false): A4Row {
+  return [
+    createCell(label, {widthPct: 33.5, isBold}),
+    createCell(value, {widthPct: 16.5, alignment: 'right', isBold}),
+    createSpacerCell(50),
+  ];
+}
+
+function buildSummarySection(
+  {summaryRows, totalMinor}: TaxDocument,
+  {t, language, formatMoney}: DocumentLocale,
+): A4Section {
+  return {
+    rows: [
+      ...summaryRows.map(row => buildAmountRow(row)),
+      buildAmountRow({label: t('documents.total'), value: formatMoney(totalMinor)}, true),
+      [createCell(t('documents.form.inWords', {words: formatAmountInWords(totalMinor, language)}))],
+    ],
+  };
+}
+
+function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection): A4Section {
+  return {
+    rows: [
+      [createCell(title, {isBold: true})],
+      ...amountRows.map(row => buildAmountRow(row)),
+      ...paragraphs.map(paragraph => [createCell(paragraph)]),
+    ],
+  };
+}
+
+function buildSignatureSection({seller}: TaxDocument, {t}: DocumentLocale): A4Section {
+  const fields = [
+    {label: t('documents.form.authorisedPerson'), value: seller.staffName},
+    {label: t('documents.form.designation'), value: ''},
+  ];
+  // The line feeds leave room for a signature and a seal.
+  const createSigningCell = (label: string): A4Cell =>
+    createCell(`\n${label}:\n\n`, {widthPct: 50});
+  return {
+    rows: [
+      [createFieldsCell(fields)],
+      [t('documents.form.signature'), t('documents.form.seal')].map(createSigningCell),
+      [createCell(t('documents.form.footnote'), {fontSizePoints: 7.5})],
+    ],
+  };
+}
+
+export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): A4Page {
+  return [
+    buildHeading(document, locale),
+    ...document.marks.map(mark => ({rows: [buildMarkRow(mark)]})),
+    buildSellerSection(document, locale),
+    buildBuyerAndIssueSection(document, locale),
+    buildMushakTable(document, locale),
+    buildSummarySection(document, locale),
+    ...document.sections.map(buildDetailSection),
+    buildSignatureSection(document, locale),
+  ];
+}

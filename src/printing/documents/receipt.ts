@@ -1,0 +1,162 @@
+import {calculateChange, sumBy, type SaleLine} from '@torit/domain';
+import {getDocumentNumbers, type ReceiptRecord} from './documentRecord';
+import {
+  buildBuyerFields,
+  buildOptionalField,
+  type DocumentField,
+  type DocumentLocale,
+} from './documentText';
+import {
+  buildIssueFields,
+  buildMarks,
+  buildVatRows,
+  describeLine,
+  formatQuantity,
+  type TaxDocument,
+  type TaxDocumentLine,
+  type TaxDocumentSection,
+} from './taxDocument';
+
+/** Maps each distinct warranty text to the reference, such as `[1]`, by which lines cite it. */
+function numberWarrantyTerms(lines: SaleLine[], locale: DocumentLocale): Map<string, string> {
+  const distinctTexts = [...new Set(lines.map(line => line.warrantyTermsText))].filter(Boolean);
+  return new Map(distinctTexts.map((text, index) => [text, `[${locale.formatDigits(index + 1)}]`]));
+}
+
+function describeWarranty(
+  {warrantyUntil}: SaleLine,
+  termsReference: string | undefined,
+  {t, formatNumericDate}: DocumentLocale,
+): string[] {
+  const expiry =
+    warrantyUntil && t('documents.warrantyUntil', {date: formatNumericDate(warrantyUntil)});
+  if (termsReference) {
+    return [`${expiry ?? t('documents.warrantyTerms')} ${termsReference}`];
+  }
+  return expiry ? [expiry] : [];
+}
+
+function buildLine(
+  line: SaleLine,
+  termsReference: string | undefined,
+  locale: DocumentLocale,
+): TaxDocumentLine {
+  const description = describeLine(line, locale);
+  return {
+    ...description,
+    details: [...description.details, ...describeWarranty(line, termsReference, locale)],
+    priceRow: {
+      label: `${formatQuantity(line, locale)} × ${locale.formatAmount(line.unitPriceMinor)}`,
+      value: locale.formatAmount(line.totalMinor + line.discountMinor),
+    },
+  };
+}
+
+function buildDiscountRows(
+  {sale}: ReceiptRecord,
+  {t, formatAmount}: DocumentLocale,
+): DocumentField[] {
+  if (sale.discountMinor === 0) {
+    return [];
+  }
+  return [
+    {label: t('documents.subtotal'), value: formatAmount(sale.subtotalMinor)},
+    {label: t('documents.discount'), value: formatAmount(-sale.discountMinor)},
+  ];
+}
+
+function buildPaymentSection(
+  {sale, payments}: ReceiptRecord,
+  {t, formatAmount}: DocumentLocale,
+): TaxDocumentSection | null {
+  if (payments.length === 0) {
+    return null;
+  }
+  const amountRows: DocumentField[] = payments.map(({method, trxId, amountMinor}) => {
+    const methodName = t(`labels.paymentMethod.${method}`);
+    return {
+      label: trxId ? `${methodName} (${trxId})` : methodName,
+      value: formatAmount(amountMinor),
+    };
+  });
+  if (sale.cashTenderedMinor !== null) {
+    const changeMinor = calculateChange(payments, sale.cashTenderedMinor);
+    amountRows.push(
+      {label: t('documents.cashTendered'), value: formatAmount(sale.cashTenderedMinor)},
+      {label: t('documents.change'), value: formatAmount(changeMinor)},
+    );
+  }
+  return {title: t('documents.payment'), amountRows, paragraphs: []};
+}
+
+function buildEmiSection(
+  {emiPlan, instalments}: ReceiptRecord,
+  locale: DocumentLocale,
+): TaxDocumentSection | null {
+  if (!emiPlan) {
+    return null;
+  }
+  const {t, formatAmount, formatDigits, formatNumericDate, formatPercent} = locale;
+  return {
+    title: t('documents.emiSchedule', {duration: t('common.monthCount', {count: emiPlan.months})}),
+    amountRows: [
+      {label: t('documents.downPayment'), value: formatAmount(emiPlan.downMinor)},
+      {label: t('documents.markup'), value: formatPercent(emiPlan.markupPct)},
+      ...instalments.map(({instalmentIndex, dueDate, amountMinor}) => ({
+        label: `${formatDigits(instalmentIndex + 1)}) ${formatNumericDate(dueDate)}`,
+        value: formatAmount(amountMinor),
+      })),
+      {
+        label: t('documents.instalmentTotal'),
+        value: formatAmount(sumBy(instalments, instalment => instalment.amountMinor)),
+      },
+    ],
+    paragraphs: emiPlan.isCancelled ? [t('documents.emiCancelled')] : [],
+  };
+}
+
+function buildWarrantySection(
+  referencesByText: Map<string, string>,
+  {t}: DocumentLocale,
+): TaxDocumentSection | null {
+  const paragraphs = [...referencesByText].map(([text, reference]) => `${reference} ${text}`);
+  return paragraphs.length > 0
+    ? {title: t('documents.warrantyTerms'), amountRows: [], paragraphs}
+    : null;
+}
+
+/** Builds the Mushak 6.3 tax invoice from the sale's own snapshot. */
+export function buildReceipt(
+  record: ReceiptRecord,
+  isDuplicate: boolean,
+  locale: DocumentLocale,
+): TaxDocument {
+  const {t} = locale;
+  const {sale, lines} = record;
+  const numbers = getDocumentNumbers(record);
+  const referencesByText = numberWarrantyTerms(lines, locale);
+  return {
+    title: t('documents.invoiceTitle'),
+    formName: t('documents.invoiceForm'),
+    ruleReference: t('documents.invoiceRule'),
+    seller: sale.seller,
+    marks: [
+      ...(sale.voided ? [t('documents.voidMark')] : []),
+      ...buildMarks(numbers, isDuplicate, locale),
+    ],
+    issueFields: [
+      ...buildIssueFields(t('documents.invoiceNo'), numbers, sale, locale),
+      ...buildOptionalField(t('documents.voidReason'), sale.voidReason),
+    ],
+    buyerFields: buildBuyerFields(sale, locale),
+    lines: lines.map(line => buildLine(line, referencesByText.get(line.warrantyTermsText), locale)),
+    summaryRows: [...buildDiscountRows(record, locale), ...buildVatRows(lines, locale)],
+    totalMinor: sale.totalMinor,
+    vatMinor: sale.vatMinor,
+    sections: [
+      buildPaymentSection(record, locale),
+      buildEmiSection(record, locale),
+      buildWarrantySection(referencesByText, locale),
+    ].filter(section => section !== null),
+  };
+}

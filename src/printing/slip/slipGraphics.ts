@@ -1,0 +1,107 @@
+import type {
+  SkPaint,
+  SkParagraph,
+  SkParagraphBuilder,
+  SkTypefaceFontProvider,
+} from '@shopify/react-native-skia';
+import type {Platform, SkiaApi} from '../../platform';
+import {FONT_FAMILIES} from '../../theme/metrics';
+import {SLIP_LINE_HEIGHT, SLIP_TEXT_STYLES, type SlipTextStyle, type TextAlignment} from './slip';
+
+export type GraphicsPlatform = Pick<Platform, 'loadSkia' | 'readFontBase64'>;
+
+// Values of Skia's enums. Importing the enums would load the native module.
+const TEXT_ALIGN_VALUES: Record<TextAlignment, number> = {left: 0, right: 1, center: 2};
+const PAINT_STYLE_STROKE = 1;
+
+export const STROKE_WIDTH_DOTS = 2;
+const DASH_PATTERN_DOTS = [6, 4];
+
+/** A dot is black above this coverage, out of 255. Less than half keeps thin strokes unbroken. */
+const COVERAGE_THRESHOLD = 104;
+
+/** Skia objects that last for the life of the process. */
+export interface SlipGraphics {
+  skia: SkiaApi;
+  framePaint: SkPaint;
+  dividerPaint: SkPaint;
+  /** Makes each pixel of a layer either opaque black or transparent. */
+  thresholdPaint: SkPaint;
+  /** The caller lays the paragraph out and disposes of it. */
+  createParagraph(text: string, style: SlipTextStyle, alignment: TextAlignment): SkParagraph;
+}
+
+/** Each weight is a family of its own, so that no platform has to match or synthesize a weight. */
+async function loadFonts(
+  skia: SkiaApi,
+  platform: GraphicsPlatform,
+): Promise<SkTypefaceFontProvider> {
+  const fontProvider = skia.TypefaceFontProvider.Make();
+  for (const fontWeight of ['regular', 'bold'] as const) {
+    const fontData = skia.Data.fromBase64(await platform.readFontBase64(fontWeight));
+    const typeface = skia.Typeface.MakeFreeTypeFaceFromData(fontData);
+    if (!typeface) {
+      throw new Error(`Skia cannot decode the font of fontWeight ${fontWeight}`);
+    }
+    fontProvider.registerFont(typeface, FONT_FAMILIES[fontWeight]);
+  }
+  return fontProvider;
+}
+
+function createStrokePaint(skia: SkiaApi): SkPaint {
+  const paint = skia.Paint();
+  paint.setStyle(PAINT_STYLE_STROKE);
+  paint.setStrokeWidth(STROKE_WIDTH_DOTS);
+  return paint;
+}
+
+function createThresholdPaint(skia: SkiaApi): SkPaint {
+  // Alpha becomes 2 × (coverage - threshold) - 1, which Skia clamps to exactly 0 or 1.
+  const colorRows = new Array<number>(15).fill(0);
+  const alphaRow = [0, 0, 0, 2 * 255, -2 * COVERAGE_THRESHOLD - 1];
+  const paint = skia.Paint();
+  paint.setColorFilter(skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow]));
+  return paint;
+}
+
+function createSlipGraphics(skia: SkiaApi, fontProvider: SkTypefaceFontProvider): SlipGraphics {
+  const dividerPaint = createStrokePaint(skia);
+  dividerPaint.setPathEffect(skia.PathEffect.MakeDash(DASH_PATTERN_DOTS, 0));
+  // Builders are reused, because the native ParagraphBuilder has no dispose method.
+  const builders: Record<string, SkParagraphBuilder> = {};
+
+  function createBuilder(style: SlipTextStyle, alignment: TextAlignment): SkParagraphBuilder {
+    const {fontSizeDots, fontWeight} = SLIP_TEXT_STYLES[style];
+    const textStyle = {
+      // The native default is white.
+      color: skia.Color('black'),
+      fontFamilies: [FONT_FAMILIES[fontWeight]],
+      fontSize: fontSizeDots,
+      heightMultiplier: SLIP_LINE_HEIGHT,
+    };
+    return skia.ParagraphBuilder.Make(
+      {textAlign: TEXT_ALIGN_VALUES[alignment], textStyle},
+      fontProvider,
+    );
+  }
+
+  return {
+    skia,
+    framePaint: createStrokePaint(skia),
+    dividerPaint,
+    thresholdPaint: createThresholdPaint(skia),
+    createParagraph(text, style, alignment) {
+      const builder = (builders[`${style} ${alignment}`] ??= createBuilder(style, alignment));
+      builder.reset();
+      return builder.addText(text).build();
+    },
+  };
+}
+
+let cachedGraphics: SlipGraphics | undefined;
+
+export async function loadSlipGraphics(platform: GraphicsPlatform): Promise<SlipGraphics> {
+  const skia = await platform.loadSkia();
+  cachedGraphics ??= createSlipGraphics(skia, await loadFonts(skia, platform));
+  return cachedGraphics;
+}

@@ -1,0 +1,71 @@
+import {sumBy} from '@torit/domain';
+import type {Platform} from '../../platform';
+import {buildHtmlDocument, escapeHtml} from '../html';
+import {COLUMN_GAP_DOTS, DIVIDER_HEIGHT_DOTS, MARK_SPACING_DOTS} from './blockLayout';
+import {renderStrips} from './renderStrips';
+import {
+  SLIP_LINE_HEIGHT,
+  SLIP_TEXT_STYLES,
+  SLIP_WIDTH_DOTS,
+  type Slip,
+  type SlipBlock,
+} from './slip';
+import type {GraphicsPlatform} from './slipGraphics';
+
+const POINTS_PER_DOT = 72 / 203;
+const MARGIN_POINTS = 12;
+/** A WebView wraps lines slightly differently from Skia, so the page is taller than the raster. */
+const PAGE_HEIGHT_FACTOR = 1.1;
+/** PDF viewers accept pages of up to 200 inches. A longer slip continues on another page. */
+const MAX_PAGE_HEIGHT_POINTS = 14_400;
+
+function formatLength(dots: number): string {
+  return `${(dots * POINTS_PER_DOT).toFixed(2)}pt`;
+}
+
+const TEXT_STYLE_RULES = Object.entries(SLIP_TEXT_STYLES).map(
+  ([style, {fontSizeDots, fontWeight}]) =>
+    `.${style} {font-size: ${formatLength(fontSizeDots)}; font-weight: ${fontWeight === 'bold' ? 'bold' : 'normal'}}`,
+);
+
+const SLIP_CSS = `${TEXT_STYLE_RULES.join('\n')}
+div {line-height: ${SLIP_LINE_HEIGHT}; white-space: pre-line}
+hr {margin: ${formatLength(DIVIDER_HEIGHT_DOTS / 2 - 1)} 0; border: 0; border-top: 1px dashed #000}
+.row {display: flex; justify-content: space-between; align-items: flex-end; gap: ${formatLength(COLUMN_GAP_DOTS)}}
+.label {min-width: 0}
+.mark {margin: ${formatLength(MARK_SPACING_DOTS)} 0; padding: 1px; border: 1px solid; text-align: center}`;
+
+function renderBlock(block: SlipBlock): string {
+  switch (block.type) {
+    case 'text':
+      return `<div class="${block.style}" style="text-align: ${block.alignment}">${escapeHtml(block.text)}</div>`;
+    case 'row':
+      return `<div class="row ${block.style}"><span class="label">${escapeHtml(block.label)}</span><span>${escapeHtml(block.value)}</span></div>`;
+    case 'mark':
+      return `<div class="mark strong">${escapeHtml(block.text)}</div>`;
+    case 'divider':
+      return '<hr>';
+  }
+}
+
+/** Writes `slip` as selectable text on one page of the paper's width. */
+export async function renderSlipPdf(
+  platform: GraphicsPlatform & Pick<Platform, 'renderPdf'>,
+  slip: Slip,
+  outputPath: string,
+): Promise<void> {
+  const stripSizes = await renderStrips(platform, slip, (_surface, size) => size);
+  const heightPoints = sumBy(stripSizes, size => size.heightDots) * POINTS_PER_DOT;
+  const bodyHtml = slip.blocks.map(renderBlock).join('');
+  await platform.renderPdf({
+    html: await buildHtmlDocument(platform, {css: SLIP_CSS, bodyHtml}),
+    outputPath,
+    pageWidthPoints:
+      Math.ceil(SLIP_WIDTH_DOTS[slip.paperWidth] * POINTS_PER_DOT) + 2 * MARGIN_POINTS,
+    pageHeightPoints: Math.min(
+      Math.ceil(heightPoints * PAGE_HEIGHT_FACTOR) + 2 * MARGIN_POINTS,
+      MAX_PAGE_HEIGHT_POINTS,
+    ),
+    marginPoints: MARGIN_POINTS,
+  });
+}

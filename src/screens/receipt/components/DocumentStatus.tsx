@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, Row} from '../../../components';
+import type {PrintJob} from '../../../features/printQueueSlice';
+import {
+  getDocumentIdentifier,
+  getDocumentNumbers,
+  type DocumentRecord,
+} from '../../../printing/documents/documentRecord';
+import type {Tone} from '../../../theme';
+
+const JOB_TONES: Record<PrintJob['status'], Tone> = {
+  printing: 'accent',
+  printed: 'success',
+  failed: 'error',
+};
+
+/** The document's number, whether it is provisional, and how its printing went. */
+export function DocumentStatus({
+  record,
+  job,
+}: {
+  record: DocumentRecord;
+  job: PrintJob | undefined;
+}): ReactNode {
+  const {t} = useTranslation();
+  const isProvisional =
+    record.documentType !== 'claimSlip' && getDocumentNumbers(record).finalNo === null;
+  return (
+    <Row gap="sm" isWrapping aria-live="polite">
+      <AppText color="textSecondary" selectable>
+        {getDocumentIdentifier(record)}
+      </AppText>
+      {isProvisional && <Badge tone="warning" label={t('labels.provisional')} />}
+      {job && <Badge tone={JOB_TONES[job.status]} label={t(`receipt.jobStatus.${job.status}`)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Column, ErrorNotice, Icon, IconButton, Row} from '../../../components';
+import {useGetNextCopyQuery} from '../../../features/documentApi';
+import {
+  dismissPrintFailure,
+  enqueuePrint,
+  selectLastFailedJob,
+  type PrintJob,
+} from '../../../features/printQueueSlice';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
+import {useErrorMessages} from '../../../hooks/useErrorMessages';
+import {getDocumentIdentifier} from '../../../printing/documents/documentRecord';
+import {createStylesHook, RADII, SPACING} from '../../../theme';
+import {usePrinterErrorAction} from '../../printer/usePrinterErrorAction';
+import {useSharePdfAction} from '../useSharePdfAction';
+
+function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const {getErrorMessage} = useErrorMessages();
+  const {data: copy} = useGetNextCopyQuery(request.reference);
+  const errorAction = usePrinterErrorAction(error);
+  const sharePdf = useSharePdfAction(request);
+  return (
+    <Column style={styles.notice}>
+      <Row gap="sm" style={styles.heading}>
+        <Icon name="print-outline" size={20} color="errorText" />
+        <Column isFlexible accessible role="alert" aria-live="polite">
+          <AppText size="small" isBold color="errorText">
+            {copy
+              ? t('receipt.notPrinted', {identifier: getDocumentIdentifier(copy.record)})
+              : t('receipt.jobStatus.failed')}
+          </AppText>
+          <AppText size="small" color="errorText">
+            {getErrorMessage(error)}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={() => dispatch(dismissPrintFailure(request.reference.documentId))}
+        />
+      </Row>
+      <Row isWrapping style={styles.actions}>
+        {errorAction && <Button variant="text" {...errorAction} />}
+        <Button
+          variant="text"
+          label={t('receipt.sharePdf')}
+          isBusy={sharePdf.isPending}
+          onPress={sharePdf.runAction}
+        />
+        <Button
+          variant="text"
+          label={t('common.retry')}
+          onPress={() => dispatch(enqueuePrint(request))}
+        />
+      </Row>
+      <ErrorNotice error={sharePdf.error} />
+    </Column>
+  );
+}
+
+/** Shows failed print jobs outside their own screens, one at a time, and nothing if there is none. */
+export function PrintFailureNotice(): ReactNode {
+  const job = useAppSelector(selectLastFailedJob);
+  return job && <FailedJobNotice key={job.request.reference.documentId} job={job} />;
+}
+
+const useStyles = createStylesHook(colors => ({
+  notice: {borderRadius: RADII.field, backgroundColor: colors.errorTint},
+  heading: {paddingLeft: SPACING.md, paddingTop: SPACING.xs},
+  actions: {justifyContent: 'flex-end'},
+}));

@@ -1,0 +1,63 @@
+import {useMemo, type ReactNode} from 'react';
+import {FlatList, Image, StyleSheet, View} from 'react-native';
+import {QueryView} from '../../../components';
+import {useRenderSlipPreviewQuery} from '../../../features/documentApi';
+import {getSlipText, SLIP_WIDTH_DOTS, type Slip} from '../../../printing/slip/slip';
+import type {PreviewStrip} from '../../../printing/slip/slipRaster';
+import {SPACING} from '../../../theme';
+import {PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
+
+/** Gives the slip's body text about the size of the app's. */
+const MAX_DP_PER_DOT = 0.625;
+const PAPER_MARGIN = SPACING.md;
+
+interface StripListProps {
+  slip: Slip;
+  strips: PreviewStrip[];
+  maxWidth: number;
+}
+
+function StripList({slip, strips, maxWidth}: StripListProps): ReactNode {
+  const slipText = useMemo(() => getSlipText(slip.blocks), [slip]);
+  const widthDots = SLIP_WIDTH_DOTS[slip.paperWidth];
+  const dpPerDot = Math.min(MAX_DP_PER_DOT, (maxWidth - 2 * PAPER_MARGIN) / widthDots);
+  return (
+    <FlatList
+      data={strips}
+      initialNumToRender={4}
+      windowSize={5}
+      contentContainerStyle={styles.paper}
+      renderItem={({item: strip, index}) => (
+        // The first strip carries the text of the whole slip for screen readers.
+        <View {...(index === 0 && {accessible: true, role: 'img', 'aria-label': slipText})}>
+          <Image
+            source={{uri: strip.pngDataUri}}
+            fadeDuration={0}
+            resizeMode="stretch"
+            style={{width: widthDots * dpPerDot, height: strip.heightDots * dpPerDot}}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+/** Shows the dots that the printer receives. */
+export function SlipPreview({slip, maxWidth}: Omit<StripListProps, 'strips'>): ReactNode {
+  const previewQuery = useRenderSlipPreviewQuery(slip);
+  return (
+    <QueryView query={previewQuery}>
+      {preview => <StripList {...preview} maxWidth={maxWidth} />}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    alignSelf: 'center',
+    padding: PAPER_MARGIN - 1,
+    borderWidth: 1,
+    borderColor: PAPER_EDGE_COLOR,
+    backgroundColor: PAPER_COLOR,
+  },
+});

@@ -1,0 +1,130 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton, renderApp, runInApp, selectOption} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {choosePrinter} from '../../../__tests__/support/printing';
+import {
+  findPreviewText,
+  openReprint,
+  printSlip,
+  sharePdf,
+} from '../../../__tests__/support/receiptDriver';
+import {sellLines, stockBulkProduct} from '../../../dev/devices';
+import {buildBulkLine} from '../../../dev/fixtures';
+
+async function setUpSale({isSynced = true} = {}) {
+  const {device} = await setUpShop();
+  await sellLines(device, [buildBulkLine(await stockBulkProduct(device, 10))]);
+  if (isSynced) {
+    await device.syncNow();
+  }
+  device.setConnected(isSynced);
+  return device;
+}
+
+test('replaces the provisional number when the sale syncs', async () => {
+  const device = await setUpSale({isSynced: false});
+  await renderApp(device);
+  await openReprint();
+  await findPreviewText(/Invoice no\. BR1-2026-27-P1-1/);
+
+  await runInApp(() => device.setConnected(true));
+
+  expect(await findPreviewText(/000001/)).toContain('Provisional no. BR1-2026-27-P1-1');
+  expect(screen.getByText('BR1-2026-27-000001')).toBeOnTheScreen();
+  expect(screen.queryByText('Provisional')).toBeNull();
+});
+
+test('switches the language of the receipt and not of the app', async () => {
+  await renderApp(await setUpSale());
+  await openReprint();
+
+  await selectOption('বাংলা');
+
+  expect(await findPreviewText(/কর চালানপত্র/)).toContain('সর্বমোট ৳৫০.০০');
+  expect(screen.getByRole('button', {name: 'Print'})).toBeOnTheScreen();
+});
+
+test('keeps previewing the original after printing it', async () => {
+  const device = await setUpSale();
+  await choosePrinter(device);
+  await renderApp(device);
+  await openReprint();
+
+  await printSlip(device);
+
+  expect(await findPreviewText()).not.toContain('Duplicate');
+});
+
+test('previews the second copy as a duplicate', async () => {
+  const device = await setUpSale();
+  await renderApp(device);
+  await openReprint();
+  await sharePdf(device);
+
+  await sharePdf(device);
+
+  expect(await findPreviewText(/Duplicate/)).toContain('BR1-2026-27-000001');
+});
+
+test.each([
+  ['58 mm', 161],
+  ['80 mm', 229],
+  ['A4', 595],
+])('shares %s as a PDF that is %i points wide', async (format, pageWidthPoints) => {
+  const device = await setUpSale();
+  await renderApp(device);
+  await openReprint();
+
+  await selectOption(format);
+
+  expect(await sharePdf(device)).toMatchObject({
+    fileName: 'BR1-2026-27-000001.pdf',
+    pageWidthPoints,
+  });
+});
+
+test.each([
+  ['bluetooth_off', 'Bluetooth is off. Turn it on and try again'],
+  ['permission_denied', 'Torit may not use Bluetooth. Allow it in the phone’s settings'],
+  ['no_printer', 'No printer is chosen'],
+  ['unreachable', 'The printer does not answer. Check that it is on and nearby'],
+  ['disconnected', 'The printer disconnected while printing'],
+] as const)('explains %s and offers Retry and a PDF', async (fault, expectedMessage) => {
+  const device = await setUpSale();
+  await choosePrinter(device);
+  device.printer.setFault(fault);
+  await renderApp(device);
+  await openReprint();
+
+  await pressButton('Print');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();
+  expect(screen.getByRole('button', {name: 'Share PDF'})).toBeEnabled();
+});
+
+test('leads from a missing printer through its settings to a printed slip', async () => {
+  const device = await setUpSale();
+  await renderApp(device);
+  await openReprint();
+  await pressButton('Print');
+
+  await pressButton('Choose printer');
+  await selectOption('RPP02N');
+  await selectOption('80 mm');
+  await pressButton('Back');
+
+  expect((await printSlip(device, 'Retry')).widthDots).toBe(576);
+});
+
+test('defaults to an A4 PDF on a device without generic printers', async () => {
+  const device = await setUpSale();
+  device.printer.supportsGenericPrinters = false;
+  await renderApp(device);
+  await openReprint();
+
+  const pdf = await sharePdf(device);
+
+  expect(pdf.pageWidthPoints).toBe(595);
+  expect(screen.queryByRole('button', {name: 'Print'})).toBeNull();
+});
