@@ -7,7 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
 import type {PhotoDraft} from '../../services/photo.service';
 import {AppText} from '../AppText';
@@ -61,7 +61,7 @@ export function FormPhotoField<Values extends FieldValues, Output>({
       {...fieldProps}
       hint={isFull && allowsSeveral ? countMessage : fieldProps.hint}
       errorMessage={getValidationMessage(fieldState.error)}>
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping style={styles.tiles}>
         {drafts.map((draft, index) => (
           <RemovablePhoto
             key={draft.id}
@@ -96,3 +96,7 @@ export function FormPhotoField<Values extends FieldValues, Output>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: {alignItems: 'flex-start'},
+});

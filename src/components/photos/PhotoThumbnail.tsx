@@ -38,7 +38,8 @@ export function PhotoThumbnail({label, jpegBase64}: PhotoThumbnailProps): ReactN
             />
             <Image
               role="img"
-              alt={label}
+              accessible
+              aria-label={label}
               source={source}
               resizeMode="contain"
               style={styles.image}

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {PhotoDraft} from '../../services/photo.service';
-import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
-import {Icon} from '../Icon';
+import {MIN_TOUCH_SIZE} from '../../theme';
+import {AppText} from '../AppText';
 import {Touchable} from '../Touchable';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {StoredPhoto} from './StoredPhoto';
@@ -14,9 +14,9 @@ interface RemovablePhotoProps {
   onRemove(): void;
 }
 
+/** The button is below the tile, because a full touch target over it would cover its centre. */
 export function RemovablePhoto({draft, label, onRemove}: RemovablePhotoProps): ReactNode {
   const {t} = useTranslation();
-  const styles = useStyles();
   return (
     <View>
       {draft.jpegBase64 === null ? (
@@ -28,27 +28,14 @@ export function RemovablePhoto({draft, label, onRemove}: RemovablePhotoProps): R
         aria-label={t('photos.removePhoto', {label})}
         onPress={onRemove}
         style={styles.touchTarget}>
-        <View style={styles.iconCircle}>
-          <Icon name="close" size={18} color="inverseText" />
-        </View>
+        <AppText size="small" isBold color="errorText" align="center">
+          {t('common.remove')}
+        </AppText>
       </Touchable>
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  touchTarget: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'flex-end',
-    padding: SPACING.xs,
-  },
-  iconCircle: {
-    padding: SPACING.xs,
-    borderRadius: RADII.button,
-    backgroundColor: colors.inverseSurface,
-  },
-}));
+const styles = StyleSheet.create({
+  touchTarget: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+});

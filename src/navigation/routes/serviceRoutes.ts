@@ -1,3 +1,7 @@
+import {TradeInDetailScreen} from '../../screens/tradeIn/TradeInDetailScreen';
+import {TradeInIntakeScreen} from '../../screens/tradeIn/TradeInIntakeScreen';
+import {ClaimDetailScreen} from '../../screens/warranty/ClaimDetailScreen';
+import {ClaimIntakeScreen} from '../../screens/warranty/ClaimIntakeScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type ServiceParamList = {
@@ -7,4 +11,9 @@ export type ServiceParamList = {
   TradeInDetail: {tradeInId: string};
 };
 
-export const SERVICE_SCREENS: Partial<ScreenDefinitions<ServiceParamList>> = {};
+export const SERVICE_SCREENS: ScreenDefinitions<ServiceParamList> = {
+  ClaimIntake: {component: ClaimIntakeScreen, allowedRoles: ['service_desk']},
+  ClaimDetail: {component: ClaimDetailScreen, allowedRoles: ['service_desk']},
+  TradeInIntake: {component: TradeInIntakeScreen, allowedRoles: ['buyer']},
+  TradeInDetail: {component: TradeInDetailScreen, allowedRoles: ['buyer']},
+};

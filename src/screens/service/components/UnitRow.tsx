@@ -1,0 +1,28 @@
+import type {Product, StockUnit} from '@torit/domain';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CATEGORY_ICONS, ListRow} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {formatModelName} from '../formatModelName';
+
+/** `unit` and `product` are null until the pull delivers them. */
+interface UnitRowProps extends PropsWithChildren {
+  unit: StockUnit | null;
+  product: Product | null;
+  onPress?(): void;
+}
+
+/** Identifies a unit by its product and serial. */
+export function UnitRow({unit, product, onPress, children}: UnitRowProps): ReactNode {
+  const {t} = useTranslation();
+  const {language} = useFormatters();
+  return (
+    <ListRow
+      icon={CATEGORY_ICONS[product?.category ?? 'other']}
+      title={product ? formatModelName(product, language) : t('common.loading')}
+      subtitle={unit?.serial}
+      onPress={onPress}>
+      {children}
+    </ListRow>
+  );
+}

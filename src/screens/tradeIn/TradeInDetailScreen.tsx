@@ -1,0 +1,84 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, Card, DetailRow, QueryView, Screen} from '../../components';
+import {PhotoGallery} from '../../components/photos';
+import {useHasRole} from '../../context/ShopProfileContext';
+import {useGetTradeInRecordQuery} from '../../features/tradeInApi';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {RootScreenProps} from '../../navigation/types';
+import type {TradeInRecord} from '../../services/tradeIn.service';
+import {UnitRow} from '../service/components/UnitRow';
+import {SellerCard} from './components/SellerCard';
+
+function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const canOpenUnit = useHasRole('stock_clerk', 'service_desk');
+  const openUnit = (): void =>
+    navigation.navigate('UnitDetail', {stockUnitId: tradeIn.stockUnitId});
+  return (
+    <Card isList>
+      <UnitRow unit={unit} product={product} onPress={canOpenUnit ? openUnit : undefined}>
+        <Badge tone="warning" label={t('labels.used')} />
+        {unit && (
+          <Badge
+            tone={unit.status === 'in_stock' ? 'success' : 'neutral'}
+            label={t(`labels.unitStatus.${unit.status}`)}
+          />
+        )}
+      </UnitRow>
+    </Card>
+  );
+}
+
+function PurchaseCard({tradeIn, unit, buyer}: TradeInRecord): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime, formatMoney} = useFormatters();
+  const resalePriceMinor = unit?.resalePriceMinor ?? null;
+  const resaleWarrantyMonths = unit?.resaleWarrantyMonths ?? 0;
+  return (
+    <Card title={t('tradeIn.detail.purchase')}>
+      <DetailRow label={t('tradeIn.price.paid')} value={formatMoney(tradeIn.priceMinor)} />
+      <DetailRow
+        label={t('tradeIn.price.payoutMethod')}
+        value={t(`labels.paymentMethod.${tradeIn.payoutMethod}`)}
+      />
+      {resalePriceMinor !== null && (
+        <DetailRow label={t('tradeIn.price.resalePrice')} value={formatMoney(resalePriceMinor)} />
+      )}
+      {resaleWarrantyMonths > 0 && (
+        <DetailRow
+          label={t('tradeIn.detail.resaleWarranty')}
+          value={t('common.monthCount', {count: resaleWarrantyMonths})}
+        />
+      )}
+      <DetailRow label={t('tradeIn.detail.boughtOn')} value={formatDateTime(tradeIn.createdAt)} />
+      {buyer && <DetailRow label={t('tradeIn.detail.boughtBy')} value={buyer.name} />}
+    </Card>
+  );
+}
+
+export function TradeInDetailScreen({route}: RootScreenProps<'TradeInDetail'>): ReactNode {
+  const {t} = useTranslation();
+  const query = useGetTradeInRecordQuery(route.params.tradeInId);
+  return (
+    <Screen title={t('tradeIn.title')}>
+      <QueryView query={query}>
+        {record => (
+          <>
+            <DeviceCard {...record} />
+            <Card title={t(`tradeIn.grades.${record.tradeIn.grade}.title`)}>
+              <AppText color="textSecondary">
+                {t(`tradeIn.grades.${record.tradeIn.grade}.description`)}
+              </AppText>
+              <PhotoGallery photoIds={record.tradeIn.photoIds} />
+            </Card>
+            <SellerCard tradeIn={record.tradeIn} />
+            <PurchaseCard {...record} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

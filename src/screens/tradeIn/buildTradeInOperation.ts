@@ -1,0 +1,61 @@
+import {generateId, type Product, type TradeIn} from '@torit/domain';
+import {listPhotoIds, type OperationWithPhotos} from '../../services/photo.service';
+import type {IntakeValues} from './intakeSchemas';
+
+/** Returns null for a model that the shop already has. A new one takes this unit's prices. */
+function buildNewProduct({device, price}: IntakeValues): Product | null {
+  if (device.modelSource === 'existing') {
+    return null;
+  }
+  return {
+    id: generateId(),
+    catalogItemId: null,
+    nameBn: '',
+    nameEn: device.modelName,
+    category: device.category,
+    brand: null,
+    model: null,
+    variant: null,
+    barcode: null,
+    serialized: true,
+    sellUnit: 'piece',
+    packSize: 1,
+    priceMinor: price.resalePriceMinor,
+    alternateUnitPriceMinor: null,
+    costMinor: price.priceMinor,
+    vatRatePct: device.vatRatePct,
+    warrantyMonths: price.resaleWarrantyMonths,
+    warrantyTermsText: '',
+    specs: {},
+    photoUrls: [],
+    photoIds: [],
+    isArchived: false,
+  };
+}
+
+export function buildTradeInOperation(
+  ids: Pick<TradeIn, 'id' | 'branchId'>,
+  values: IntakeValues,
+): OperationWithPhotos {
+  const {device, condition, price} = values;
+  const {nidPhotos, ...sellerFields} = values.seller;
+  const newProduct = buildNewProduct(values);
+  return {
+    operation: {
+      operationType: 'tradeIn.create',
+      payload: {
+        ...ids,
+        ...sellerFields,
+        ...price,
+        newProduct,
+        productId: newProduct?.id ?? device.productId,
+        serial: device.serial,
+        secondarySerial: device.secondarySerial,
+        grade: condition.grade,
+        photoIds: listPhotoIds(condition.photos),
+        nidPhotoId: nidPhotos[0].id,
+      },
+    },
+    photosByType: {trade_in: condition.photos, nid: nidPhotos},
+  };
+}

@@ -1,0 +1,96 @@
+import {hasInvalidImeiChecksum} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card, ConfirmSheet, FormTextField, Notice} from '../../../components';
+import {useCheckTradeInSerialsQuery} from '../../../features/tradeInApi';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {ScanButton} from '../../service/components/ScanButton';
+import {formatModelName} from '../../service/formatModelName';
+import type {StepForm} from '../intakeSchemas';
+import {ModelCard} from './ModelCard';
+import {StepFrame} from './StepFrame';
+
+const SERIAL_FIELD_NAMES = ['serial', 'secondarySerial'] as const;
+
+interface DeviceStepProps {
+  form: StepForm<'device'>;
+  onComplete(): void;
+}
+
+export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
+  const {t} = useTranslation();
+  const {language} = useFormatters();
+  const [serial, secondarySerial] = useWatch({control: form.control, name: SERIAL_FIELD_NAMES});
+  const {data: serialCheck, refetch} = useCheckTradeInSerialsQuery({serial, secondarySerial});
+  const [imeisToConfirm, setImeisToConfirm] = useState<string[]>([]);
+
+  const submission = useAsyncAction(
+    form.handleSubmit(async values => {
+      // The check on screen can lag behind the last keystroke.
+      const {conflicts} = await refetch().unwrap();
+      const conflictingName = SERIAL_FIELD_NAMES.find(name => conflicts[name]);
+      const invalidImeis = [values.serial, values.secondarySerial ?? ''].filter(
+        hasInvalidImeiChecksum,
+      );
+      if (conflictingName) {
+        form.setFocus(conflictingName);
+      } else if (invalidImeis.length > 0) {
+        setImeisToConfirm(invalidImeis);
+      } else {
+        onComplete();
+      }
+    }),
+  );
+
+  return (
+    <StepFrame stepName="device" form={form} submission={submission}>
+      <ModelCard form={form} />
+      <Card>
+        {SERIAL_FIELD_NAMES.map(name => {
+          const label = t(`tradeIn.device.${name}`);
+          const conflict = serialCheck?.conflicts[name];
+          return (
+            <FormTextField
+              key={name}
+              form={form}
+              name={name}
+              inputType="code"
+              label={label}
+              isOptional={name === 'secondarySerial'}
+              hint={name === 'serial' ? t('tradeIn.device.serialHint') : undefined}
+              errorMessage={conflict ? t(`tradeIn.device.conflicts.${conflict}`) : undefined}
+              trailing={
+                <ScanButton
+                  label={t('tradeIn.device.scan', {label})}
+                  onScan={code =>
+                    form.setValue(name, code, {shouldDirty: true, shouldValidate: true})
+                  }
+                />
+              }
+            />
+          );
+        })}
+        {serialCheck?.knownProduct && (
+          <Notice
+            tone="accent"
+            message={t('tradeIn.device.knownUnit', {
+              modelName: formatModelName(serialCheck.knownProduct, language),
+            })}
+          />
+        )}
+      </Card>
+      {imeisToConfirm.length > 0 && (
+        <ConfirmSheet
+          title={t('tradeIn.device.checksumTitle')}
+          message={t('tradeIn.device.checksumMessage', {serials: imeisToConfirm.join(', ')})}
+          confirmLabel={t('tradeIn.device.checksumConfirm')}
+          cancelLabel={t('tradeIn.device.checksumCancel')}
+          onConfirm={onComplete}
+          onCancel={() => setImeisToConfirm([])}
+        />
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import {useState, type ReactNode} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {CATEGORY_ICONS, Field, ListRow} from '../../../components';
+import {useGetStockedProductQuery} from '../../../features/productSearchApi';
+import {useErrorMessages} from '../../../hooks/useErrorMessages';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {formatModelName} from '../../service/formatModelName';
+import type {StepForm} from '../intakeSchemas';
+import {ProductPickerSheet} from './ProductPickerSheet';
+
+interface ProductFieldProps {
+  form: StepForm<'device'>;
+  onNewModel(modelName: string): void;
+}
+
+export function ProductField({form, onNewModel}: ProductFieldProps): ReactNode {
+  const {t} = useTranslation();
+  const {language} = useFormatters();
+  const {getValidationMessage} = useErrorMessages();
+  const {field, fieldState} = useController({control: form.control, name: 'productId'});
+  const product = useGetStockedProductQuery(field.value, {skip: field.value === ''}).data?.product;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <Field label={t('tradeIn.device.model')} errorMessage={getValidationMessage(fieldState.error)}>
+      <ListRow
+        icon={product ? CATEGORY_ICONS[product.category] : 'search-outline'}
+        title={product ? formatModelName(product, language) : t('tradeIn.device.chooseModel')}
+        subtitle={product?.brand}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <ProductPickerSheet
+          onNewModel={onNewModel}
+          onClose={() => setIsPickerOpen(false)}
+          onSelect={productId => {
+            field.onChange(productId);
+            setIsPickerOpen(false);
+          }}
+        />
+      )}
+    </Field>
+  );
+}

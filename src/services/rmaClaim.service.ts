@@ -1,0 +1,123 @@
+import {
+  normalizeSerial,
+  requireRow,
+  type ClaimStatus,
+  type Product,
+  type RmaClaim,
+  type Sale,
+  type StockUnit,
+} from '@torit/domain';
+import {and, desc, eq, ne, sql, type SQL} from 'drizzle-orm';
+import {products, rmaClaims, stockUnits} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+import type {PageRange} from './pagination';
+import {findUnitsBySerial} from './stockUnit.service';
+
+export type ClaimStatusFilter = 'open' | 'all' | ClaimStatus;
+
+export interface ClaimFilter {
+  branchId: string;
+  statusFilter: ClaimStatusFilter;
+  /** Any part of either serial. A search covers every branch. */
+  searchText: string;
+}
+
+/** A related row is null until the pull delivers it. */
+export interface ClaimSummary {
+  claim: RmaClaim;
+  unit: StockUnit | null;
+  product: Product | null;
+}
+
+export interface ClaimRecord extends ClaimSummary {
+  sale: Sale | null;
+  replacementUnit: StockUnit | null;
+}
+
+/** A unit that matches the serial entered at intake. */
+export interface ClaimCandidate {
+  unit: StockUnit;
+  product: Product | null;
+  sale: Sale | null;
+  openClaimId: string | null;
+}
+
+const IS_OPEN_CONDITION = ne(rmaClaims.status, 'returned_to_customer');
+
+function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
+  if (statusFilter === 'all') {
+    return undefined;
+  }
+  return statusFilter === 'open' ? IS_OPEN_CONDITION : eq(rmaClaims.status, statusFilter);
+}
+
+/** Matches the joined `stockUnits` row if either of its serials contains `searchText`. */
+export function matchSerialSubstring(searchText: string): SQL {
+  const substring = normalizeSerial(searchText);
+  return sql`(instr(${stockUnits.serial}, ${substring}) or instr(${stockUnits.secondarySerial}, ${substring}))`;
+}
+
+/** Returns a page of claims, newest first. */
+export function listClaims(
+  orm: Orm,
+  {branchId, statusFilter, searchText}: ClaimFilter,
+  {offset, limit}: PageRange,
+): Promise<ClaimSummary[]> {
+  const scope =
+    searchText.trim() === '' ? eq(rmaClaims.branchId, branchId) : matchSerialSubstring(searchText);
+  return orm
+    .select({claim: rmaClaims, unit: stockUnits, product: products})
+    .from(rmaClaims)
+    .leftJoin(stockUnits, eq(stockUnits.id, rmaClaims.stockUnitId))
+    .leftJoin(products, eq(products.id, stockUnits.productId))
+    .where(and(scope, matchStatus(statusFilter)))
+    .orderBy(desc(rmaClaims.createdAt), rmaClaims.id)
+    .limit(limit)
+    .offset(offset);
+}
+
+export async function getClaimRecord(orm: Orm, claimId: string): Promise<ClaimRecord> {
+  const store = createSqliteTenantStore(orm);
+  const claim = await requireRow(store, 'rmaClaims', claimId);
+  const unit = await store.getRow('stockUnits', claim.stockUnitId);
+  return {
+    claim,
+    unit,
+    product: unit && (await store.getRow('products', unit.productId)),
+    sale: await store.getRow('sales', claim.saleId),
+    replacementUnit: claim.replacementUnitId
+      ? await store.getRow('stockUnits', claim.replacementUnitId)
+      : null,
+  };
+}
+
+async function loadClaimCandidate(orm: Orm, unit: StockUnit): Promise<ClaimCandidate> {
+  const store = createSqliteTenantStore(orm);
+  const openClaims = await orm
+    .select({id: rmaClaims.id})
+    .from(rmaClaims)
+    .where(and(eq(rmaClaims.stockUnitId, unit.id), IS_OPEN_CONDITION))
+    .orderBy(desc(rmaClaims.createdAt));
+  return {
+    unit,
+    product: await store.getRow('products', unit.productId),
+    sale: unit.currentSaleId ? await store.getRow('sales', unit.currentSaleId) : null,
+    openClaimId: openClaims.at(0)?.id ?? null,
+  };
+}
+
+/** Returns the unit whose serial is `serialText`, or else those whose serial ends with it. */
+export async function findClaimCandidates(orm: Orm, serialText: string): Promise<ClaimCandidate[]> {
+  const serial = normalizeSerial(serialText);
+  const units = await findUnitsBySerial(orm, serial);
+  const exactMatch = units.find(unit => unit.serial === serial || unit.secondarySerial === serial);
+  return Promise.all(
+    (exactMatch ? [exactMatch] : units).map(unit => loadClaimCandidate(orm, unit)),
+  );
+}
+
+export async function getUnitSerial(orm: Orm, stockUnitId: string): Promise<string> {
+  const unit = await requireRow(createSqliteTenantStore(orm), 'stockUnits', stockUnitId);
+  return unit.serial;
+}
