@@ -2,10 +2,11 @@ import {hasInvalidImeiChecksum} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, ConfirmSheet, FormTextField, Notice} from '../../../components';
+import {Card, FormTextField, Notice} from '../../../components';
 import {useCheckTradeInSerialsQuery} from '../../../features/tradeInApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {ImeiChecksumSheet} from '../../service/components/ImeiChecksumSheet';
 import {ScanButton} from '../../service/components/ScanButton';
 import {formatModelName} from '../../service/formatModelName';
 import type {StepForm} from '../intakeSchemas';
@@ -82,11 +83,8 @@ export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
         )}
       </Card>
       {imeisToConfirm.length > 0 && (
-        <ConfirmSheet
-          title={t('tradeIn.device.checksumTitle')}
-          message={t('tradeIn.device.checksumMessage', {serials: imeisToConfirm.join(', ')})}
-          confirmLabel={t('tradeIn.device.checksumConfirm')}
-          cancelLabel={t('tradeIn.device.checksumCancel')}
+        <ImeiChecksumSheet
+          serials={imeisToConfirm}
           onConfirm={onComplete}
           onCancel={() => setImeisToConfirm([])}
         />
