@@ -1,10 +1,22 @@
+import {generateId} from '@torit/domain';
 import path from 'node:path';
 import {renderPdfWithChromium} from '../../browser/chromiumPdf';
+import {signIn as signInWithRole, signInOnDevice} from '../../demoShop/sessions';
 import type {ScenarioContext} from '../scenario';
+
+async function registerUnsyncedDevice(backend: ScenarioContext['backend']): Promise<void> {
+  const server = {...backend, readSignInCode: backend.getSignInCode};
+  const [{business, branches}] = (await signInWithRole(server, 'owner')).memberships;
+  await signInOnDevice(server, business, 'cashier', {
+    deviceId: generateId(),
+    branchId: branches[0].id,
+  });
+}
 
 export async function runScenario({
   app,
   t,
+  backend,
   browser,
   outputDirectory,
   signIn,
@@ -43,4 +55,9 @@ export async function runScenario({
 
   await app.setConnected(false);
   await captureScreen('nbr-export-offline');
+
+  await registerUnsyncedDevice(backend);
+  await app.setConnected(true);
+  await app.waitForText(t('reports.nbr.neverSynced'));
+  await captureScreen('nbr-export-unsynced-device');
 }

@@ -16,7 +16,7 @@ export const home = defineMessages({
     cashPayouts: 'Cash paid for trade-ins',
     latestSales: 'Latest sales',
     noSales: 'No sales today',
-    noSalesMessage: 'Each sale shows here as soon as it is made.',
+    noSalesMessage: 'Each sale will show here.',
     clockWarning:
       'This phone’s clock is more than {{minuteCount, number}} minutes off. Correct its date and time, or receipts will show the wrong time.',
     download: {

@@ -29,7 +29,7 @@ export const reports = defineMessages({
       conflicts_one: '{{count, number}} sale needs review',
       conflicts_other: '{{count, number}} sales need review',
       conflictsHint:
-        'Until then, a sale is listed under its provisional number and counts in the totals.',
+        'Until it is reviewed, a sale is listed under its provisional number and counts in the totals.',
       checkingDevices: 'Checking the shop’s other devices',
       devicesSynced: 'All other devices have synced.',
       unsyncedDevices_one: '{{count, number}} device has not synced',

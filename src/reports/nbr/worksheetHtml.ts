@@ -12,7 +12,9 @@ import {
   type WorksheetRow,
 } from './worksheet';
 
+// The body's padding keeps a table's outer border inside the printable area.
 const CSS = `
+body {padding: 0 1pt}
 h1 {margin: 0; font-size: 14pt}
 h2 {margin: 12pt 0 4pt; font-size: 10pt; page-break-after: avoid}
 p {margin: 0}

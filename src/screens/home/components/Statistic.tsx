@@ -52,7 +52,8 @@ export function StatisticRow({children}: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statistic: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  // The minimum width aligns the columns of cards that are stacked.
+  statistic: {minWidth: '28%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   value: {flexShrink: 1},
-  row: {justifyContent: 'space-between', columnGap: SPACING.md, paddingVertical: SPACING.sm},
+  row: {justifyContent: 'space-between', columnGap: SPACING.sm, paddingVertical: SPACING.sm},
 });
