@@ -52,6 +52,8 @@ export class SyncEngine {
         this.isForeground = isForeground;
         if (isForeground) {
           this.requestSync();
+        } else if (this.failureCount === 0) {
+          clearTimeout(this.timeoutId);
         }
       }),
     ];

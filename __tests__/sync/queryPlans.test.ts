@@ -1,0 +1,61 @@
+import {deriveSaleLineId} from '@torit/domain';
+import {sellLines} from '../../dev/devices';
+import {buildBulkLine, buildReturnPayload, buildSerializedLine} from '../../dev/fixtures';
+import {restartDevice, setUpStockedShop} from './support';
+
+/** The outbox is read in key order with a limit, `device_state` has one row and `json_each` reads a parameter. */
+const UNBOUNDED_SCAN_PATTERN =
+  /^SCAN (?!outbox|device_state|json_each|(\d+ )?CONSTANT ROW|\d+-ROW VALUES)/;
+
+/** Returns a device that records the query plan of each statement that it runs. */
+async function recordQueryPlans(device, planSteps) {
+  const {openDatabase} = device.sqlite;
+  device.sqlite.openDatabase = async (fileName, encryptionKey) => {
+    const connection = await openDatabase(fileName, encryptionKey);
+    return {
+      ...connection,
+      async executeStatement(sql, parameters) {
+        if (/^(select|insert|update|delete)/.test(sql)) {
+          const planRows = await connection.executeStatement(
+            `EXPLAIN QUERY PLAN ${sql}`,
+            parameters,
+          );
+          planSteps.push(...planRows.map(planRow => planRow.at(-1)));
+        }
+        return connection.executeStatement(sql, parameters);
+      },
+    };
+  };
+  return restartDevice(device);
+}
+
+test.each([
+  ['sync', device => device.syncNow()],
+  ['void', (device, saleId) => device.commitOperation('sale.void', {saleId, reason: 'Wrong item'})],
+  [
+    'return',
+    (device, saleId) =>
+      device.commitOperation(
+        'sale.return',
+        buildReturnPayload({
+          saleId,
+          branchId: device.session.branchId,
+          lines: [{saleLineId: deriveSaleLineId(saleId, 1), qty: 1, isFaulty: false}],
+        }),
+      ),
+  ],
+])('a sale and its %s scan no table that grows', async (_description, runNextStep) => {
+  const shop = await setUpStockedShop();
+  const planSteps = [];
+  const device = await recordQueryPlans(shop.device, planSteps);
+
+  const saleId = await sellLines(
+    device,
+    [buildBulkLine(shop.cable), buildSerializedLine(shop.phone, device.session.businessId, 'A1')],
+    {payments: [{method: 'walletA', trxId: 'TX00000001', amountMinor: 43_550_00}]},
+  );
+  await runNextStep(device, saleId);
+
+  expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH payments/));
+  expect(planSteps.filter(planStep => UNBOUNDED_SCAN_PATTERN.test(planStep))).toEqual([]);
+});

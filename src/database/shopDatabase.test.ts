@@ -1,0 +1,124 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
+import {buildBranch, buildCustomer} from '../../dev/fixtures';
+import {branches, customers} from './schema';
+
+let database;
+
+beforeEach(async () => {
+  database = await openMigratedDatabase();
+});
+
+async function insertCustomer(orm) {
+  await orm.insert(customers).values(buildCustomer());
+}
+
+function runFailingTransaction() {
+  return database.runTransaction(async orm => {
+    await insertCustomer(orm);
+    await yieldToEventLoop();
+    throw new Error('task failed');
+  });
+}
+
+describe('runTransaction', () => {
+  test('commits when task resolves', async () => {
+    await database.runTransaction(insertCustomer);
+
+    expect(await database.orm.$count(customers)).toBe(1);
+  });
+
+  test('rolls back when task throws', async () => {
+    await expect(runFailingTransaction()).rejects.toThrow('task failed');
+
+    expect(await database.orm.$count(customers)).toBe(0);
+  });
+
+  test('hides uncommitted rows from a concurrent read', async () => {
+    let concurrentRead;
+
+    await Promise.allSettled([
+      database.runTransaction(async orm => {
+        await insertCustomer(orm);
+        concurrentRead = database.orm.select().from(customers).all();
+        await yieldToEventLoop();
+        throw new Error('task failed');
+      }),
+    ]);
+
+    expect(await concurrentRead).toEqual([]);
+  });
+
+  test('does not roll back a concurrent write', async () => {
+    await Promise.allSettled([runFailingTransaction(), insertCustomer(database.orm)]);
+
+    expect(await database.orm.$count(customers)).toBe(1);
+  });
+
+  test('finishes before closeDatabase closes the connection', async () => {
+    const transaction = database.runTransaction(insertCustomer);
+
+    await database.closeDatabase();
+
+    await expect(transaction).resolves.toBeUndefined();
+  });
+});
+
+describe('subscribeToChanges', () => {
+  let listener;
+  let unsubscribe;
+
+  beforeEach(() => {
+    listener = jest.fn();
+    unsubscribe = database.subscribeToChanges(listener);
+  });
+
+  test('reports the tables of a transaction once', async () => {
+    await database.runTransaction(async orm => {
+      await insertCustomer(orm);
+      await insertCustomer(orm);
+      await orm.insert(branches).values(buildBranch());
+    });
+
+    expect(listener.mock.calls).toEqual([[['customers', 'branches']]]);
+  });
+
+  test.each([
+    ['insert', insertCustomer],
+    ['update', orm => orm.update(customers).set({name: 'Rafi'})],
+    ['delete', orm => orm.delete(customers)],
+  ])('reports a single %s', async (_statementType, runStatement) => {
+    await runStatement(database.orm);
+
+    expect(listener.mock.calls).toEqual([[['customers']]]);
+  });
+
+  test('does not report a read', async () => {
+    await database.orm.select().from(customers);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('does not report a rollback', async () => {
+    await expect(runFailingTransaction()).rejects.toThrow('task failed');
+    await database.orm.select().from(customers);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports nothing after unsubscribe', async () => {
+    unsubscribe();
+
+    await insertCustomer(database.orm);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('does not fail a committed transaction when listener throws', async () => {
+    listener.mockImplementation(() => {
+      throw new Error('listener failed');
+    });
+
+    await expect(database.runTransaction(insertCustomer)).resolves.toBeUndefined();
+  });
+});

@@ -1,0 +1,8 @@
+import {describeTenantStoreContract} from '../../__tests__/support/tenantStoreContract';
+import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
+import {createSqliteTenantStore} from './sqliteTenantStore';
+
+describeTenantStoreContract('SQLite', async (_businessId, callback) => {
+  const database = await openMigratedDatabase();
+  await database.runTransaction(orm => callback(createSqliteTenantStore(orm)));
+});
