@@ -1,6 +1,5 @@
 // Each check yields one message per violation.
 import {getFiscalYear, sumBy, TABLE_NAMES, type RejectionReason} from '@torit/domain';
-import {isDeepStrictEqual} from 'node:util';
 import type {SimulationContext} from './context';
 import type {Tables} from './tables';
 
@@ -15,8 +14,17 @@ const DEFECT_REASONS: RejectionReason[] = [
   'unknown_author',
 ];
 
+/** Sorts each object's keys, whose order differs between SQLite and PostgreSQL. */
+function serializeCanonically(value: unknown): string {
+  return JSON.stringify(value, (_key, field) =>
+    typeof field === 'object' && field !== null && !Array.isArray(field)
+      ? Object.fromEntries(Object.entries(field).sort(([left], [right]) => (left < right ? -1 : 1)))
+      : field,
+  );
+}
+
 export function* checkResults({serverResults}: SimulationContext): Violations {
-  const committedResults = new Map<string, object>();
+  const committedResults = new Map<string, string>();
   for (const result of serverResults) {
     const {operationId, operationType} = result;
     if (result.status === 'rejected') {
@@ -24,8 +32,8 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
         yield `${operationType} ${operationId} was rejected as ${result.reason}`;
       }
     } else if (!committedResults.has(operationId)) {
-      committedResults.set(operationId, result);
-    } else if (!isDeepStrictEqual(committedResults.get(operationId), result)) {
+      committedResults.set(operationId, serializeCanonically(result));
+    } else if (committedResults.get(operationId) !== serializeCanonically(result)) {
       yield `${operationType} ${operationId} was committed with two different results`;
     }
   }
@@ -148,7 +156,9 @@ export function* checkReturns({saleLines, creditNoteLines}: Tables): Violations 
 export function* checkConvergence(serverTables: Tables, deviceTables: Tables[]): Violations {
   for (const [deviceIndex, tables] of deviceTables.entries()) {
     for (const tableName of TABLE_NAMES) {
-      if (!isDeepStrictEqual(tables[tableName], serverTables[tableName])) {
+      if (
+        serializeCanonically(tables[tableName]) !== serializeCanonically(serverTables[tableName])
+      ) {
         yield `table ${tableName} of device ${deviceIndex} differs from the server's`;
       }
     }

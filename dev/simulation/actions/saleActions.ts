@@ -5,7 +5,7 @@ import {
   sumEmiCollections,
   type SaleLineInput,
 } from '@torit/domain';
-import {calculateCartTotals, type Cart} from '../../../src/cart/cart';
+import {calculateCartTotals, createEmptyCart, type Cart} from '../../../src/cart/cart';
 import {createSqliteTenantStore} from '../../../src/database/sqliteTenantStore';
 import {confirmSale} from '../../../src/services/checkout.service';
 import {issueDocumentHeader} from '../../../src/services/document.service';
@@ -34,6 +34,7 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
     );
   }
   return {
+    ...createEmptyCart(),
     id: random.generateId(),
     lines: lines.map(line => ({...line, id: random.generateId()})),
     customer: hasCustomer ? await pickRow(context, 'customers') : null,

@@ -1,5 +1,5 @@
 import {rejectedOperations} from '../../../src/database/schema';
-import {retryRejectedOperation} from '../../../src/sync/rejectedOperations';
+import {retryRejectedOperations} from '../../../src/services/rejectedOperation.service';
 import {buildBulkProduct, buildCustomer} from '../../fixtures';
 import {pickCandidate, pickRow, type Action} from './action';
 
@@ -29,8 +29,8 @@ export const updateCustomer: Action = async context => {
 };
 
 export const retryOperation: Action = async context => {
-  const {database} = context.device.session;
-  const operations = await database.orm.select().from(rejectedOperations);
+  const {session} = context.device;
+  const operations = await session.database.orm.select().from(rejectedOperations);
   const operation = pickCandidate(context, operations, ({queueIndex}) => String(queueIndex));
-  await retryRejectedOperation(database, operation.id);
+  await retryRejectedOperations(session, {operationId: operation.id});
 };

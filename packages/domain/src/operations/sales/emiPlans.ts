@@ -44,6 +44,7 @@ export async function listInstalments(store: TenantStore, saleId: string): Promi
   return instalments.sort((left, right) => left.instalmentIndex - right.instalmentIndex);
 }
 
+/** Returns the payments in id order, so that a void writes them in the same order on every store. */
 export async function listInstalmentPayments(
   store: TenantStore,
   emiPlanId: string,
@@ -52,5 +53,5 @@ export async function listInstalmentPayments(
   for (const instalment of await store.findRows('instalments', 'emiPlanId', emiPlanId)) {
     payments.push(...(await store.findRows('payments', 'instalmentId', instalment.id)));
   }
-  return payments;
+  return payments.sort((left, right) => (left.id < right.id ? -1 : 1));
 }
