@@ -74,7 +74,7 @@ beforeAll(async () => {
 
   device.clock.advanceTime(60_000);
   const emiSaleId = await sellLines(device, lines, {
-    customer: await addCustomer('সুমন মি\u09DFা Traders', '01898765432'),
+    customer: await addCustomer('সু\u200Cমন মি\u09DFা Traders', '01898765432'),
     payments: [{method: 'emi', trxId: null, amountMinor: 50_00}],
     emiTenure: {months: 2, markupPct: 0},
   });
@@ -115,6 +115,7 @@ test.each([
   ['name terms in any order and case', 'TRAD rafi', PHONE_SALE_NO],
   ['a name with a precomposed letter', 'মি\u09DFা', EMI_SALE_NO],
   ['a name with a decomposed letter', 'মি\u09AF\u09BCা', EMI_SALE_NO],
+  ['a name stored with a joiner', 'সুমন', EMI_SALE_NO],
   ['a phone number', '01712345678', PHONE_SALE_NO],
   ['a phone number with its country code', '+880 1712-345678', PHONE_SALE_NO],
   ['a phone number in Bengali digits', '০১৭১২-৩৪৫৬৭৮', PHONE_SALE_NO],
@@ -129,7 +130,7 @@ test.each([
   expect(await listReceiptNumbers(searchText)).toEqual([expectedReceiptNo]);
 });
 
-test.each(['%', '_', "' or ''='", '\u200B', '9'.repeat(400)])(
+test.each(['%', '_', '!', '\u0000nobody', "' or ''='", '9'.repeat(400)])(
   'finds nothing for malformed input %#',
   async searchText => {
     expect(await listReceiptNumbers(searchText)).toEqual([]);

@@ -1,5 +1,6 @@
 import {
   listInstalmentPayments,
+  normalizeSearchText,
   sumEmiCollections,
   type Payment,
   type Sale,
@@ -46,9 +47,9 @@ export async function listSales(
   {branchId, searchText = ''}: {branchId: string; searchText?: string},
   pageRange: PageRange,
 ): Promise<SaleSummary[]> {
-  const trimmedText = searchText.trim();
-  const condition = trimmedText
-    ? await buildSaleSearchCondition(orm, trimmedText, pageRange.offset + pageRange.limit)
+  const normalizedText = normalizeSearchText(searchText);
+  const condition = normalizedText
+    ? await buildSaleSearchCondition(orm, normalizedText, pageRange.offset + pageRange.limit)
     : eq(sales.branchId, branchId);
   return listSaleSummaries(orm, condition, pageRange);
 }

@@ -12,27 +12,28 @@ import {
 } from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {findUnitsBySerial} from './stockUnit.service';
+import {matchSearchTerm} from './textSearch';
 
 // Every index holds the rowid, so a subquery that selects it reads no table row.
 export const SALE_ROWID = sql<number>`${sales}.rowid`;
 
-/** ড়, ঢ় and য়, which keyboards type as one code point or two. NFC always gives two. */
-const PRECOMPOSED_NUKTA_LETTERS = ['\u09DC', '\u09DD', '\u09DF'];
+/** `48`, `2-48` or text that ends in `P2-48`. Other input skips the scan of provisional numbers. */
+const PROVISIONAL_SUFFIX_PATTERN = /(^|^\d+-|P\d+-)[1-9]\d{0,5}$/;
 
 function matchSuffix(column: SQLiteColumn, suffix: string): SQL {
   return sql`substr(${column}, ${-suffix.length}) = ${suffix}`;
 }
 
 /** The digits that end `code` are a whole sequence number, so `412` finds 000412 and not 001412. */
-function matchDocumentNumbers(orm: Orm, code: string): SQL[] {
+function matchDocumentNumbers(orm: Orm, code: string): SQL | undefined {
   const seqText = /\d+$/.exec(code)?.[0];
   if (!seqText) {
-    return [];
+    return undefined;
   }
   const matchFinalNo = (seqColumn: SQLiteColumn, numberColumn: SQLiteColumn): SQL | undefined =>
     and(eq(seqColumn, Number(seqText)), matchSuffix(numberColumn, code));
-  const matchProvisionalNo = (column: SQLiteColumn): SQL | undefined =>
-    and(matchSuffix(column, `-${seqText}`), matchSuffix(column, code));
+  const matchProvisionalNo = (column: SQLiteColumn): SQL =>
+    matchSuffix(column, code === seqText ? `-${code}` : code);
   const matchSales = (condition: SQL | undefined): SQL =>
     inArray(SALE_ROWID, orm.select({rowid: SALE_ROWID}).from(sales).where(condition));
   const creditedSaleIds = orm
@@ -44,20 +45,17 @@ function matchDocumentNumbers(orm: Orm, code: string): SQL[] {
         matchProvisionalNo(creditNotes.provisionalNo),
       ),
     );
-  return [
+  return or(
     matchSales(matchFinalNo(sales.seq, sales.receiptNo)),
-    matchSales(matchProvisionalNo(sales.provisionalNo)),
+    PROVISIONAL_SUFFIX_PATTERN.test(code)
+      ? matchSales(matchProvisionalNo(sales.provisionalNo))
+      : undefined,
     inArray(sales.id, creditedSaleIds),
-  ];
+  );
 }
 
 function matchCustomerName(searchText: string): SQL | undefined {
-  const normalizedName = PRECOMPOSED_NUKTA_LETTERS.reduce(
-    (name, letter) => sql`replace(${name}, ${letter}, ${letter.normalize('NFC')})`,
-    sql`lower(${sales.customerName})`,
-  );
-  const terms = searchText.normalize('NFC').split(/\s+/);
-  return and(...terms.map(term => sql`instr(${normalizedName}, lower(${term})) > 0`));
+  return and(...searchText.split(' ').map(term => matchSearchTerm(sales.customerName, term)));
 }
 
 /** A part of a phone number needs five digits; fewer would bury a receipt number among phones. */
@@ -77,14 +75,17 @@ function matchCustomer(orm: Orm, searchText: string, rowCount: number): SQL {
     orm
       .select({rowid: SALE_ROWID})
       .from(sales)
-      .where(and(hasCustomer, or(matchCustomerPhone(searchText), matchCustomerName(searchText))))
+      .where(and(hasCustomer, matchCustomerPhone(searchText) ?? matchCustomerName(searchText)))
       .orderBy(desc(sales.createdAt), desc(SALE_ROWID))
       .limit(rowCount),
   );
 }
 
-async function matchSerial(orm: Orm, code: string): Promise<SQL> {
+async function matchSerial(orm: Orm, code: string): Promise<SQL | undefined> {
   const unitIds = (await findUnitsBySerial(orm, code)).map(unit => unit.id);
+  if (unitIds.length === 0) {
+    return undefined;
+  }
   const saleIds = orm
     .select({saleId: saleLines.saleId})
     .from(saleLines)
@@ -110,7 +111,7 @@ function matchTrxId(orm: Orm, code: string): SQL {
 
 /**
  * Returns a condition on `sales` that holds for at least the newest `rowCount` matches of the
- * trimmed `searchText`. Each alternative reads an index, as a table scan would delay other statements.
+ * normalized `searchText`. It reads only indexes of `sales`, as a table scan would delay a sale.
  */
 export async function buildSaleSearchCondition(
   orm: Orm,
@@ -119,7 +120,7 @@ export async function buildSaleSearchCondition(
 ): Promise<SQL | undefined> {
   const code = normalizeSerial(searchText);
   return or(
-    ...matchDocumentNumbers(orm, code),
+    matchDocumentNumbers(orm, code),
     matchCustomer(orm, searchText, rowCount),
     await matchSerial(orm, code),
     matchTrxId(orm, code),

@@ -1,0 +1,31 @@
+import {normalizeSearchText} from '@torit/domain';
+import {sql, type SQL} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
+
+// SQLite has no Unicode normalization. These are the sequences in Bengali text that
+// `normalizeSearchText` rewrites: digits, nukta letters and two-part vowel signs.
+const REWRITTEN_SEQUENCES = [
+  ...'০১২৩৪৫৬৭৮৯',
+  ...'\u09DC\u09DD\u09DF',
+  '\u09C7\u09BE',
+  '\u09C7\u09D7',
+];
+const JOINERS = ['\u200C', '\u200D'];
+const BENGALI_CHARACTER_PATTERN = /[\u0980-\u09FF]/;
+
+/**
+ * Holds if `column` contains `term`, which `normalizeSearchText` has normalized. Each `replace`
+ * copies every row's text, so only the sequences that can affect `term` are rewritten.
+ */
+export function matchSearchTerm(column: SQLiteColumn, term: string): SQL {
+  const sequences = [
+    ...(BENGALI_CHARACTER_PATTERN.test(term) ? JOINERS : []),
+    ...REWRITTEN_SEQUENCES.filter(sequence => term.includes(normalizeSearchText(sequence))),
+  ];
+  const normalizedText = sequences.reduce(
+    (text, sequence) => sql`replace(${text}, ${sequence}, ${normalizeSearchText(sequence)})`,
+    sql`${column}`,
+  );
+  const pattern = `%${term.replace(/[%_!]/g, '!$&')}%`;
+  return sql`${normalizedText} like ${pattern} escape '!'`;
+}
