@@ -3,7 +3,7 @@ import type {PagedList} from '../../components';
 import {useListSalesInfiniteQuery} from '../../features/historyApi';
 import type {SaleSummary} from '../../services/saleHistory.service';
 
-const SEARCH_DEBOUNCE_MS = 150;
+export const SEARCH_DEBOUNCE_MS = 150;
 
 type SalesQuery = ComponentProps<typeof PagedList<SaleSummary>>['query'];
 

@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {resolutionSchema} from '@torit/domain';
+import {normalizeSerial, resolutionSchema} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {DiscardGuard, FormTextField, Screen, SubmitButton} from '../../components';
+import {Button, DiscardGuard, ErrorNotice, FormTextField, Screen} from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useErrorMessages} from '../../hooks/useErrorMessages';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
@@ -22,6 +23,7 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
   const conflictingPayments = payments.filter(payment => payment.hasConflict);
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
+  const {getErrorMessage} = useErrorMessages();
   const navigation = useRootNavigation();
   const resolveSale = useResolveSale(sale.id);
   const form = useForm({
@@ -34,12 +36,18 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
       })),
     },
   });
-  const unitReplacements = useWatch({control: form.control, name: 'unitReplacements'});
-  const resolveAction = useAsyncAction(
+  const [unitReplacements, trxIdCorrections] = useWatch({
+    control: form.control,
+    name: ['unitReplacements', 'trxIdCorrections'],
+  });
+  const {error, isPending, runAction} = useAsyncAction(
     form.handleSubmit(async corrections => {
       await resolveSale(corrections);
       navigation.replace('SaleDetail', {saleId: sale.id});
     }),
+  );
+  const duplicateTrxIdIndex = trxIdCorrections.findIndex(
+    ({trxId}) => error?.code === 'duplicate_trx_id' && error.detail === normalizeSerial(trxId),
   );
 
   return (
@@ -47,11 +55,15 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
       title={t('sync.conflict.formTitle')}
       subtitle={sale.provisionalNo}
       footer={
-        <SubmitButton
-          action={resolveAction}
-          label={t('common.save')}
-          isDisabled={unitReplacements.some(({stockUnitId}) => stockUnitId === '')}
-        />
+        <>
+          {error?.code !== 'duplicate_trx_id' && <ErrorNotice error={error} />}
+          <Button
+            label={t('common.save')}
+            isDisabled={unitReplacements.some(({stockUnitId}) => stockUnitId === '')}
+            isBusy={isPending}
+            onPress={runAction}
+          />
+        </>
       }>
       {conflictingPayments.map((payment, index) => (
         <FormTextField
@@ -59,6 +71,7 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
           form={form}
           name={`trxIdCorrections.${index}.trxId`}
           inputType="code"
+          errorMessage={index === duplicateTrxIdIndex ? getErrorMessage(error) : undefined}
           label={t('sync.conflict.trxIdLabel', {
             method: t(`labels.paymentMethod.${payment.method}`),
           })}
@@ -76,7 +89,7 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
           }
         />
       ))}
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !resolveAction.isPending} />
+      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !isPending} />
     </Screen>
   );
 }

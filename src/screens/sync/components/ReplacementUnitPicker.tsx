@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Column,
-  Field,
   Notice,
   OptionCard,
   QueryView,
@@ -83,22 +82,22 @@ export function ReplacementUnitPicker({
   const [searchText, setSearchText] = useState('');
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   return (
-    <Field
-      label={t('sync.conflict.unitLabel', {
-        productName: formatProductName(line),
-        serial: line.serial ?? '',
-      })}>
-      <Column gap="sm">
-        <SearchBar
-          placeholder={t('sync.conflict.searchUnits')}
-          value={searchText}
-          onChangeText={setSearchText}
-          onScanPress={() => setIsScannerOpen(true)}
-        />
-        <QueryView query={query}>
-          {units => <UnitOptions {...selection} units={units} searchText={searchText} />}
-        </QueryView>
-      </Column>
+    <Column gap="sm">
+      <AppText role="heading" isBold>
+        {t('sync.conflict.unitLabel', {
+          productName: formatProductName(line),
+          serial: line.serial ?? '',
+        })}
+      </AppText>
+      <SearchBar
+        placeholder={t('sync.conflict.searchUnits')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onScanPress={() => setIsScannerOpen(true)}
+      />
+      <QueryView query={query}>
+        {units => <UnitOptions {...selection} units={units} searchText={searchText} />}
+      </QueryView>
       {isScannerOpen && (
         <ScannerModal
           onClose={() => setIsScannerOpen(false)}
@@ -108,6 +107,6 @@ export function ReplacementUnitPicker({
           }}
         />
       )}
-    </Field>
+    </Column>
   );
 }

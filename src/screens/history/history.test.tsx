@@ -1,0 +1,161 @@
+import {setTimeout} from 'node:timers/promises';
+import {screen, waitFor} from '@testing-library/react-native';
+import {fillField, pressButton, renderApp, runInApp} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {findPreviewText} from '../../../__tests__/support/receiptDriver';
+import {openSaleOffline} from '../../../__tests__/support/syncScreens';
+import {
+  addDevice,
+  sellUnit,
+  stockSerializedProduct,
+  type SignedInDevice,
+} from '../../../dev/devices';
+import {buildCustomer} from '../../../dev/fixtures';
+import {SEARCH_DEBOUNCE_MS} from './useSaleSearch';
+
+/** Sells to Rafi Traders on 6 January and to a walk-in customer on 7 January. */
+async function setUpSales() {
+  const {device} = await setUpShop();
+  const phone = await stockSerializedProduct(device, ['SN-10001', 'SN-20002']);
+  const customer = buildCustomer();
+  await device.commitOperation('customer.create', customer);
+  device.clock.setTime('2027-01-06T09:10:00.000Z');
+  await sellUnit(device, phone, 'SN-10001', {
+    customer,
+    payments: [{method: 'walletA', trxId: 'BK7A2C9D1E', amountMinor: 43_500_00}],
+  });
+  device.clock.setTime('2027-01-07T06:00:00.000Z');
+  await sellUnit(device, phone, 'SN-20002');
+  await device.syncNow();
+  return device;
+}
+
+async function openHistory() {
+  const device = await setUpSales();
+  device.setConnected(false);
+  await renderApp(device);
+  await pressButton('History');
+  await screen.findByText('Rafi Traders');
+  return device;
+}
+
+/** Records the parameters of the app's statements, and delays those that have `blockedValue`. */
+function blockStatementsWith({platform: {sqlite}}: SignedInDevice, blockedValue: string) {
+  const parameters: unknown[] = [];
+  let releaseStatements!: () => void;
+  const release = new Promise<void>(resolve => {
+    releaseStatements = resolve;
+  });
+  const {openDatabase} = sqlite;
+  sqlite.openDatabase = async (...connectionArguments) => {
+    const connection = await openDatabase(...connectionArguments);
+    return {
+      ...connection,
+      async executeStatement(sql, values) {
+        parameters.push(...values);
+        if (values.includes(blockedValue)) {
+          await release;
+        }
+        return connection.executeStatement(sql, values);
+      },
+    };
+  };
+  return {parameters, releaseStatements};
+}
+
+describe('History', () => {
+  test('offers to start a sale in a new shop', async () => {
+    await renderApp((await setUpShop()).device);
+
+    await pressButton('History');
+    await pressButton('Start a sale');
+
+    expect(await screen.findByRole('tab', {name: 'Sell', selected: true})).toBeOnTheScreen();
+  });
+
+  test('groups sales by day, newest first', async () => {
+    await openHistory();
+
+    const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+
+    expect(headings).toEqual(['History', 'Today', 'Wed, 6 Jan 2027']);
+  });
+
+  test('narrows the list to a typed phone number', async () => {
+    await openHistory();
+
+    await fillField('Receipt, customer or IMEI', '+880 1712-345678');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', {name: /BR1/})).toHaveTextContent(/Rafi Traders/),
+    );
+  });
+
+  test('narrows the list to a scanned serial', async () => {
+    const device = await openHistory();
+
+    await pressButton('Scan');
+    await runInApp(() => device.camera.scanCode('SN-20002'));
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', {name: /BR1/})).toHaveTextContent(/000002/),
+    );
+  });
+
+  test('skips the searches typed while an earlier one waits for the database', async () => {
+    const device = await setUpSales();
+    const {parameters, releaseStatements} = blockStatementsWith(device, 'FIRST');
+    await renderApp(device);
+    await pressButton('History');
+
+    await fillField('Receipt, customer or IMEI', 'first');
+    await waitFor(() => expect(parameters).toContain('FIRST'));
+    await fillField('Receipt, customer or IMEI', 'second');
+    await runInApp(() => setTimeout(2 * SEARCH_DEBOUNCE_MS));
+    await fillField('Receipt, customer or IMEI', 'third');
+    await runInApp(releaseStatements);
+
+    await waitFor(() => expect(parameters).toContain('%third%'));
+    expect(parameters).not.toContain('SECOND');
+  });
+
+  test('says when nothing matches', async () => {
+    await openHistory();
+
+    await fillField('Receipt, customer or IMEI', 'nobody');
+
+    expect(await screen.findByText('No sale found')).toBeOnTheScreen();
+  });
+});
+
+describe('Sale detail', () => {
+  test('shows the whole sale', async () => {
+    await openSaleOffline(await setUpSales(), /Rafi Traders/);
+
+    expect(await screen.findByLabelText('Total: ৳43,500.00')).toBeOnTheScreen();
+    expect(screen.getByText('BR1-2026-27-000001')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Provisional no.: BR1-2026-27-P1-1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time: 6 Jan 2027, 3:10 PM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sold by: Nadia Rahman')).toBeOnTheScreen();
+    expect(screen.getByText('Serial SN-10001')).toBeOnTheScreen();
+    expect(screen.getByText('Warranty until 6 Jan 2028')).toBeOnTheScreen();
+    expect(screen.getByText('BK7A2C9D1E')).toBeOnTheScreen();
+  });
+
+  test('opens the receipt for a reprint', async () => {
+    await openSaleOffline(await setUpSales(), /Rafi Traders/);
+
+    await pressButton('Reprint');
+
+    expect(await findPreviewText(/BR1-2026-27-000001/)).toContain('Rafi Traders');
+  });
+
+  test('offers a cashier Reprint but neither Void nor Return', async () => {
+    const cashierDevice = await addDevice(await setUpSales(), {roles: ['cashier']});
+
+    await openSaleOffline(cashierDevice, /000002/);
+
+    expect(await screen.findByRole('button', {name: 'Reprint'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /Void|Return/})).toBeNull();
+  });
+});

@@ -1,0 +1,107 @@
+import {screen} from '@testing-library/react-native';
+import {deriveInstalmentId, generateId} from '@torit/domain';
+import {pressButton, renderApp} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {openSyncIssuesOffline, syncToNewDevice} from '../../../__tests__/support/syncScreens';
+import {
+  addDevice,
+  sellLines,
+  signInDevice,
+  stockBulkProduct,
+  stockSerializedProduct,
+} from '../../../dev/devices';
+import {buildBulkLine, buildCustomer} from '../../../dev/fixtures';
+
+async function setUpDuplicateSerial() {
+  const {device} = await setUpShop();
+  const otherDevice = await addDevice(device);
+  await stockSerializedProduct(otherDevice, ['SN-A1']);
+  await stockSerializedProduct(device, ['SN-A1']);
+  await otherDevice.syncNow();
+  await device.syncNow();
+  return device;
+}
+
+test('the badge tells the owner of an issue', async () => {
+  await renderApp(await setUpDuplicateSerial());
+
+  expect(await screen.findByRole('button', {name: 'Sync status: 1 issue'})).toBeOnTheScreen();
+});
+
+test('a reviewed flag is reviewed on another device too', async () => {
+  const device = await setUpDuplicateSerial();
+  await openSyncIssuesOffline(device);
+  await screen.findByText('SN-A1');
+
+  await pressButton('Mark as reviewed');
+  await screen.findByText('Nothing to review');
+
+  const otherDevice = await syncToNewDevice(device);
+  expect(await otherDevice.listRows('flaggedOperations')).toMatchObject([{isReviewed: true}]);
+});
+
+test('opens the sale of a cashier who was deactivated before it synced', async () => {
+  const {device} = await setUpShop();
+  const cable = await stockBulkProduct(device, 10);
+  const cashierDevice = await addDevice(device, {roles: ['cashier']});
+  await sellLines(cashierDevice, [buildBulkLine(cable)]);
+  await device.session.apiClient.sendRequest('PATCH', `/staff/${cashierDevice.session.staffId}`, {
+    active: false,
+  });
+  await openSyncIssuesOffline(await signInDevice(cashierDevice));
+  await screen.findByText(/after the staff member was deactivated/);
+
+  await pressButton('Open sale');
+
+  expect(await screen.findByLabelText('Sold by: Karim Hossain')).toBeOnTheScreen();
+});
+
+test('shows both payments of an instalment that was collected twice', async () => {
+  const {device} = await setUpShop();
+  const customer = buildCustomer();
+  await device.commitOperation('customer.create', customer);
+  const saleId = await sellLines(device, [buildBulkLine(await stockBulkProduct(device, 1))], {
+    customer,
+    payments: [{method: 'emi', trxId: null, amountMinor: 50_00}],
+    emiTenure: {months: 2, markupPct: 0},
+  });
+  const otherDevice = await addDevice(device);
+  const collection = {
+    instalmentId: deriveInstalmentId(saleId, 0),
+    branchId: device.session.branchId,
+  };
+  await otherDevice.commitOperation('instalment.collect', {
+    ...collection,
+    id: generateId(),
+    tender: {method: 'cash', trxId: null},
+  });
+  await device.commitOperation('instalment.collect', {
+    ...collection,
+    id: generateId(),
+    tender: {method: 'walletA', trxId: 'BK7A2C9D1E'},
+  });
+  await otherDevice.syncNow();
+  await device.syncNow();
+
+  await openSyncIssuesOffline(device);
+
+  expect(await screen.findByText('Cash')).toBeOnTheScreen();
+  expect(screen.getByText('bKash · BK7A2C9D1E')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Open EMI plan'})).toBeOnTheScreen();
+});
+
+test('lists a product that two devices oversold', async () => {
+  const {device} = await setUpShop();
+  const lines = [buildBulkLine(await stockBulkProduct(device, 4), {qty: 3})];
+  const otherDevice = await addDevice(device);
+  await sellLines(otherDevice, lines);
+  await sellLines(device, lines);
+  await otherDevice.syncNow();
+  await device.syncNow();
+
+  await openSyncIssuesOffline(device);
+
+  expect(await screen.findByRole('button', {name: /Type-C cable/})).toHaveTextContent(
+    /2 pcs short/,
+  );
+});
