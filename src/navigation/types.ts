@@ -23,7 +23,7 @@ export type TabParamList = {
   Home: undefined;
   Sell: undefined;
   Inventory: undefined;
-  Service: undefined;
+  Service: {section: 'warranty' | 'tradeIn'} | undefined;
 };
 
 export type RootStackParamList = {

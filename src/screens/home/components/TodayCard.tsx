@@ -12,7 +12,8 @@ export function TodayCard({totals}: {totals: HomeTotals}): ReactNode {
   const {formatMoney, formatNumber} = useFormatters();
   const navigation = useRootNavigation();
   const canOpenClaims = useHasRole('service_desk');
-  const openClaims = (): void => navigation.navigate('Tabs', {screen: 'Service'});
+  const openClaims = (): void =>
+    navigation.navigate('Tabs', {screen: 'Service', params: {section: 'warranty'}});
   return (
     <Card
       footer={
