@@ -7,12 +7,12 @@ import {
   type Sale,
   type StockUnit,
 } from '@torit/domain';
-import {and, desc, eq, ne, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, ne, type SQL} from 'drizzle-orm';
 import {products, rmaClaims, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {PageRange} from './pagination';
-import {findUnitsBySerial} from './stockUnit.service';
+import {findUnitsBySerial, matchSerialSubstring} from './stockUnit.service';
 
 export type ClaimStatusFilter = 'open' | 'all' | ClaimStatus;
 
@@ -50,12 +50,6 @@ function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
     return undefined;
   }
   return statusFilter === 'open' ? IS_OPEN_CONDITION : eq(rmaClaims.status, statusFilter);
-}
-
-/** Matches the joined `stockUnits` row if either of its serials contains `searchText`. */
-export function matchSerialSubstring(searchText: string): SQL {
-  const substring = normalizeSerial(searchText);
-  return sql`(instr(${stockUnits.serial}, ${substring}) or instr(${stockUnits.secondarySerial}, ${substring}))`;
 }
 
 /** Returns a page of claims, newest first. */

@@ -52,3 +52,17 @@ export function listInStockUnits(
     )
     .orderBy(stockUnits.receivedAt, stockUnits.serial);
 }
+
+/** Matches the joined `stockUnits` row if either of its serials contains `searchText`. */
+export function matchSerialSubstring(searchText: string): SQL {
+  const substring = normalizeSerial(searchText);
+  return sql`(instr(${stockUnits.serial}, ${substring}) or instr(${stockUnits.secondarySerial}, ${substring}))`;
+}
+
+/** Returns the `units` of which either serial contains `searchText`. */
+export function filterUnitsBySerial(units: StockUnit[], searchText: string): StockUnit[] {
+  const substring = normalizeSerial(searchText);
+  return units.filter(
+    unit => unit.serial.includes(substring) || unit.secondarySerial?.includes(substring),
+  );
+}

@@ -17,7 +17,7 @@ import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import type {PageRange} from './pagination';
-import {matchSerialSubstring} from './rmaClaim.service';
+import {matchSerialSubstring} from './stockUnit.service';
 
 export interface TradeInFilter {
   branchId: string;

@@ -1,5 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {fillField, pressButton, runInApp, selectOption} from '../../../__tests__/support/appDriver';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
+import {findPreviewText} from '../../../__tests__/support/receiptDriver';
+import {openSell, pressTile} from '../../../__tests__/support/sellDriver';
 import {
   IN_STOCK_IMEI,
   openServiceTab,
@@ -47,6 +55,18 @@ describe('a trade-in saved offline', () => {
     expect(screen.getByText('Confirmed without SMS')).toBeVisible();
     expect(await screen.findByRole('button', {name: 'Photo 1'})).toBeVisible();
     expect(await screen.findByRole('button', {name: 'Photo 2'})).toBeVisible();
+  });
+
+  test('sells on a second device as used, at its resale price', async () => {
+    await openSell(await switchToSecondDevice(await saveOfflineTradeIn(), ['cashier']));
+
+    await pressTile('Galaxy A55');
+    await pressElement('checkbox', `${USED_IMEI}, Used · ৳22,000.00`);
+    await pressButton('Add · ৳22,000.00');
+    await pressButton('Pay');
+    await pressButton('Confirm sale');
+
+    expect(await findPreviewText()).toContain('(Used)');
   });
 
   test('shows its NID from the server on request', async () => {
@@ -157,6 +177,17 @@ describe('the seller step', () => {
     const secondDevice = await switchToSecondDevice(device, ['buyer']);
 
     expect(await secondDevice.listRows('tradeIns')).toMatchObject([{phoneVerified: 'otp'}]);
+  });
+
+  test('refuses a wrong SMS code', async () => {
+    const {server} = await fillThroughSellerStep(SMS_AVAILABLE);
+    await pressButton('Send SMS code');
+    await screen.findByLabelText('SMS code');
+
+    await fillField('SMS code', server.getSmsCode(SELLER_PHONE) === '000000' ? '111111' : '000000');
+    await pressButton('Verify');
+
+    expect(await screen.findByText(/^That code is wrong/)).toBeVisible();
   });
 
   test('offers no manual confirmation before an SMS is tried', async () => {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, runInApp, selectOption} from '../../../__tests__/support/appDriver';
+import {findPreviewText} from '../../../__tests__/support/receiptDriver';
 import {
   confirmTransition,
   fillClaimForm,
@@ -141,6 +142,14 @@ describe('claim detail', () => {
       'Send to vendor',
       'Reject',
     ]);
+  });
+
+  test('opens the claim slip', async () => {
+    await saveNewClaim();
+
+    await pressButton('Claim slip');
+
+    expect(await findPreviewText()).toContain('Does not charge');
   });
 
   test('keeps the status when the confirmation is cancelled', async () => {

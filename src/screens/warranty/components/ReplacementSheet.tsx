@@ -1,23 +1,12 @@
-import {getDhakaDate, normalizeSerial} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {
-  AppText,
-  Badge,
-  Button,
-  EmptyState,
-  ErrorNotice,
-  Notice,
-  OptionCard,
-  QueryView,
-  Row,
-  Sheet,
-} from '../../../components';
+import {Button, EmptyState, ErrorNotice, Notice, QueryView, Sheet} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
+import {SerialOption} from '../../sales/components/SerialOption';
 import {SerialSearchBar} from '../../service/components/SerialSearchBar';
 
 interface ReplacementSheetProps {
@@ -37,15 +26,11 @@ export function ReplacementSheet({
   onClose,
 }: ReplacementSheetProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
   const {branch} = useShopProfile();
   const query = useListInStockUnitsQuery({productId, branchId: branch.id});
   const [searchText, setSearchText] = useState('');
   const [selectedUnitId, setSelectedUnitId] = useState<string>();
-  const substring = normalizeSerial(searchText);
-  const matchingUnits = (query.data ?? []).filter(
-    unit => unit.serial.includes(substring) || unit.secondarySerial?.includes(substring),
-  );
+  const matchingUnits = filterUnitsBySerial(query.data ?? [], searchText);
   const selectedUnit = matchingUnits.find(unit => unit.id === selectedUnitId);
 
   const unitList = (
@@ -61,21 +46,12 @@ export function ReplacementSheet({
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={<Notice tone="warning" message={t('warranty.replacement.noMatch')} />}
         renderItem={({item: unit}) => (
-          <OptionCard
+          <SerialOption
             role="radio"
-            label={unit.serial}
+            unit={unit}
             isSelected={unit === selectedUnit}
-            onPress={() => setSelectedUnitId(unit.id)}>
-            <AppText isBold>{unit.serial}</AppText>
-            <Row gap="sm" isWrapping>
-              <AppText size="small" color="textSecondary">
-                {t('warranty.replacement.receivedOn', {
-                  date: formatDate(getDhakaDate(unit.receivedAt)),
-                })}
-              </AppText>
-              {unit.source === 'trade_in' && <Badge tone="warning" label={t('labels.used')} />}
-            </Row>
-          </OptionCard>
+            onPress={() => setSelectedUnitId(unit.id)}
+          />
         )}
       />
     </>
