@@ -62,7 +62,7 @@ export const home = defineMessages({
       ReceiveStock: 'স্টক তুলুন',
       ProductForm: 'নতুন পণ্য',
       ClaimIntake: 'নতুন ক্লেইম',
-      TradeInIntake: 'পুরোনো কিনুন',
+      TradeInIntake: 'পুরোনো ডিভাইস কিনুন',
     },
   },
 });

@@ -1,12 +1,11 @@
 import type {Business} from '@torit/domain';
-import {getTranslator} from '../../i18n';
-import {FORMATTERS_BY_LANGUAGE} from '../../i18n/formatters';
+import {createDocumentLocale, type DocumentField} from '../../printing/documents/documentText';
 import {shareTemporaryFiles} from '../../printing/fileSharing';
 import {getShopProfile} from '../../services/shop.service';
 import type {ShopSession} from '../../session/shopSession';
 import {createCsvWorksheet} from './csvWorksheet';
 import {createPdfWorksheet} from './pdfWorksheet';
-import {combineWriters, type WorksheetOptions} from './worksheet';
+import {combineWriters} from './worksheet';
 import type {RowOptions} from './worksheetRows';
 import {assertNotAborted, writeSections, type SectionOptions} from './writeSections';
 
@@ -14,9 +13,8 @@ function buildHeaderFields(
   business: Business,
   createdAt: Date,
   {month, language}: RowOptions,
-): WorksheetOptions['headerFields'] {
-  const t = getTranslator(language);
-  const {formatBin, formatMonth, formatDateTime} = FORMATTERS_BY_LANGUAGE[language];
+): DocumentField[] {
+  const {t, formatBin, formatMonth, formatDateTime} = createDocumentLocale(language);
   return [
     {label: t('reports.worksheet.businessName'), value: business.name},
     {label: t('reports.worksheet.bin'), value: formatBin(business.bin)},

@@ -14,8 +14,8 @@ async function renderRegister(rows, language = 'en') {
 }
 
 test.each([
-  [2_000, {'nbr.pdf': 2_000}],
-  [2_001, {'nbr-part-01.pdf': 2_000, 'nbr-part-02.pdf': 1}],
+  [1_000, {'nbr.pdf': 1_000}],
+  [1_001, {'nbr-part-01.pdf': 1_000, 'nbr-part-02.pdf': 1}],
 ])('writes %d rows as %j', async (rowCount, expectedRowCounts) => {
   const requests = await renderRegister(Array(rowCount).fill({description: 'Cable'}));
 

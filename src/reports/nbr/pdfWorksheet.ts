@@ -4,7 +4,7 @@ import type {WorksheetOptions, WorksheetWriter} from './worksheet';
 import {buildRowsHtml, buildWorksheetHtml, type HtmlSection} from './worksheetHtml';
 
 /** A WebView lays out a whole file in memory, and Android abandons a conversion after 30 seconds. */
-const MAX_PART_ROW_COUNT = 2_000;
+const MAX_PART_ROW_COUNT = 1_000;
 
 const A4_LANDSCAPE_PAGE = {
   ...A4_PAGE,

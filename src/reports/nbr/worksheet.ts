@@ -1,9 +1,10 @@
 import type {Language} from '@torit/domain';
 import type {Platform} from '../../platform';
 import type {SharedFile} from '../../platform/files';
+import type {DocumentField} from '../../printing/documents/documentText';
 
 /** `digits` is text that a Bengali PDF shows in Bengali digits, such as a BIN. */
-export type ColumnType = 'text' | 'digits' | 'date' | 'number' | 'amount';
+type ColumnType = 'text' | 'digits' | 'date' | 'number' | 'amount';
 
 /** `pdfWidth` is relative to the section's other columns. With 0, the column is in the CSV only. */
 export const COLUMNS = {
@@ -16,8 +17,8 @@ export const COLUMNS = {
   buyerBin: {type: 'digits', pdfWidth: 66},
   buyerPhone: {type: 'digits', pdfWidth: 60},
   buyerAddress: {type: 'text', pdfWidth: 140},
-  description: {type: 'text', pdfWidth: 124},
-  serial: {type: 'text', pdfWidth: 86},
+  description: {type: 'text', pdfWidth: 120},
+  serial: {type: 'text', pdfWidth: 90},
   sellUnit: {type: 'text', pdfWidth: 27},
   qty: {type: 'number', pdfWidth: 31},
   discountMinor: {type: 'amount', pdfWidth: 0},
@@ -100,7 +101,7 @@ export interface WorksheetOptions {
   /** The output path without an extension. */
   basePath: string;
   /** Identify the business and the month, under the title. */
-  headerFields: {label: string; value: string}[];
+  headerFields: DocumentField[];
 }
 
 /** Writes one file format. Each call must finish before the next one starts. */

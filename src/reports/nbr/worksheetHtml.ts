@@ -1,5 +1,6 @@
-import {formatAmount, localizeDigits, sumBy, type Language} from '@torit/domain';
+import {sumBy, type Language} from '@torit/domain';
 import {getTranslator} from '../../i18n';
+import {createDocumentLocale} from '../../printing/documents/documentText';
 import {escapeHtml, type HtmlContent} from '../../printing/html';
 import {
   COLUMNS,
@@ -37,12 +38,13 @@ function listPdfColumns(sectionName: SectionName): ColumnName[] {
 }
 
 function createCellFormatters(language: Language): CellFormatters {
+  const {formatAmount, formatDigits, formatNumericDate} = createDocumentLocale(language);
   return {
     text: value => escapeHtml(String(value)),
-    digits: value => escapeHtml(localizeDigits(value, language)),
-    date: date => localizeDigits(String(date).split('-').reverse().join('/'), language),
-    number: value => localizeDigits(value, language),
-    amount: amountMinor => formatAmount(Number(amountMinor), language),
+    digits: value => escapeHtml(formatDigits(value)),
+    date: date => formatNumericDate(String(date)),
+    number: formatDigits,
+    amount: amountMinor => formatAmount(Number(amountMinor)),
   };
 }
 

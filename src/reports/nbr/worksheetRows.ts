@@ -1,14 +1,10 @@
-import {
-  getProductName,
-  formatBin,
-  formatPhone,
-  type Language,
-  type Sale,
-  type SaleLine,
-  hasImeiFormat,
-} from '@torit/domain';
+import {formatBin, formatPhone, type Language, type Sale} from '@torit/domain';
 import {getTranslator} from '../../i18n';
-import {FORMATTERS_BY_LANGUAGE} from '../../i18n/formatters';
+import {
+  createDocumentLocale,
+  describeProduct,
+  describeSerials,
+} from '../../printing/documents/documentText';
 import type {CreditNoteWithLines, SaleWithLines} from '../../services/taxDocument.service';
 import {getMonthOfDate} from '../months';
 import {negateAmounts, sumAmounts, type RatedAmounts, type VatAmounts} from './vatTotals';
@@ -44,23 +40,13 @@ function buildInvoiceCells(sale: Sale): WorksheetRow {
   };
 }
 
-function describeLine(line: SaleLine, language: Language): string {
-  const name = getProductName(line, language);
-  return line.variant ? `${name} (${line.variant})` : name;
-}
-
-/** The prefix also keeps a spreadsheet from reading the serial as a number. */
-function formatSerial(serial: string): string {
-  return `${hasImeiFormat(serial) ? 'IMEI' : 'S/N'} ${serial}`;
-}
-
 function buildOtherMonthEntry(
   cells: WorksheetRow,
   date: string,
   language: Language,
 ): DocumentEntry {
-  const month = FORMATTERS_BY_LANGUAGE[language].formatMonth(getMonthOfDate(date));
-  const remarks = getTranslator(language)('reports.worksheet.otherMonth', {month});
+  const {t, formatMonth} = createDocumentLocale(language);
+  const remarks = t('reports.worksheet.otherMonth', {month: formatMonth(getMonthOfDate(date))});
   return {rows: [{...cells, remarks}], countedLines: []};
 }
 
@@ -86,17 +72,18 @@ export function buildSaleEntry(
   if (getMonthOfDate(sale.saleDate) !== month) {
     return buildOtherMonthEntry(invoiceCells, sale.saleDate, language);
   }
-  const t = getTranslator(language);
+  const locale = createDocumentLocale(language);
   const status = getSaleStatus(sale);
   const rows = lines.map(line => ({
     ...invoiceCells,
-    description: describeLine(line, language),
-    serial: line.serial && formatSerial(line.serial),
-    sellUnit: t(`labels.sellUnit.${line.sellUnit}`),
+    description: describeProduct(line, locale),
+    // The label before each serial keeps a spreadsheet from reading it as a number.
+    serial: describeSerials(line, locale).join(', '),
+    sellUnit: locale.t(`labels.sellUnit.${line.sellUnit}`),
     qty: sale.voided ? 0 : line.qty,
     discountMinor: sale.voided ? 0 : line.discountMinor,
     vatRatePct: line.vatRatePct,
-    remarks: status && t(`labels.${status}`),
+    remarks: status && locale.t(`labels.${status}`),
     ...buildAmountCells(sale.voided ? {totalMinor: 0, vatMinor: 0} : line),
   }));
   return {rows, countedLines: sale.voided ? [] : lines};
@@ -118,7 +105,7 @@ export function buildCreditNoteEntry(
   }
   const countedLines = lines.map(({creditNoteLine, saleLine}) => ({
     ...creditNoteLine,
-    description: describeLine(saleLine, language),
+    description: describeProduct(saleLine, createDocumentLocale(language)),
     vatRatePct: saleLine.vatRatePct,
   }));
   const rows = countedLines.map(line => ({

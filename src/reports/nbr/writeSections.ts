@@ -1,6 +1,7 @@
 import {getMonthRange} from '@torit/domain';
 import type {Orm} from '../../database/shopDatabase';
 import {getTranslator} from '../../i18n';
+import {waitForDuration} from '../../printing/timers';
 import {
   listCreditNoteSeriesIds,
   listCreditNotesWithLines,
@@ -47,7 +48,7 @@ async function processInPages(
   processPage: (pageIds: string[]) => Promise<void>,
 ): Promise<void> {
   for (let offset = 0; offset < ids.length; offset += PAGE_DOCUMENT_COUNT) {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await waitForDuration(0);
     assertNotAborted(signal);
     const pageIds = ids.slice(offset, offset + PAGE_DOCUMENT_COUNT);
     await processPage(pageIds);

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {QueryView} from '../../../components';
 import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
+import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
 import {LatestSalesCard} from './LatestSalesCard';
 import {NetCashCard} from './NetCashCard';
@@ -9,10 +10,13 @@ import {PaymentSplitCard} from './PaymentSplitCard';
 import {Shortcuts} from './Shortcuts';
 import {TodayCard} from './TodayCard';
 
+const LATEST_SALE_COUNT = 3;
+
 export function DaySummary({date}: {date: string}): ReactNode {
   const {branch} = useShopProfile();
   const canSell = useHasRole('cashier');
   const totalsQuery = useGetHomeTotalsQuery({branchId: branch.id, date});
+  const salesQuery = useListLatestSalesQuery(LATEST_SALE_COUNT, {skip: !canSell});
   return (
     <QueryView query={totalsQuery}>
       {totals => (
@@ -24,7 +28,9 @@ export function DaySummary({date}: {date: string}): ReactNode {
             <>
               <Shortcuts />
               <NetCashCard totals={totals} />
-              <LatestSalesCard currentDate={date} />
+              <QueryView query={salesQuery}>
+                {sales => <LatestSalesCard sales={sales} currentDate={date} />}
+              </QueryView>
             </>
           )}
         </>

@@ -1,25 +1,23 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, QueryView} from '../../../components';
-import {useListLatestSalesQuery} from '../../../features/historyApi';
+import {Card} from '../../../components';
+import type {SaleSummary} from '../../../services/saleHistory.service';
 import {SaleRow} from '../../history/components/SaleRow';
 
-const SALE_COUNT = 3;
+interface LatestSalesCardProps {
+  sales: SaleSummary[];
+  currentDate: string;
+}
 
-export function LatestSalesCard({currentDate}: {currentDate: string}): ReactNode {
+export function LatestSalesCard({sales, currentDate}: LatestSalesCardProps): ReactNode {
   const {t} = useTranslation();
-  const salesQuery = useListLatestSalesQuery(SALE_COUNT);
   return (
-    <QueryView query={salesQuery}>
-      {sales =>
-        sales.length > 0 && (
-          <Card isList title={t('home.latestSales')}>
-            {sales.map(sale => (
-              <SaleRow key={sale.id} sale={sale} isDateShown={sale.saleDate !== currentDate} />
-            ))}
-          </Card>
-        )
-      }
-    </QueryView>
+    sales.length > 0 && (
+      <Card isList title={t('home.latestSales')}>
+        {sales.map(sale => (
+          <SaleRow key={sale.id} sale={sale} isDateShown={sale.saleDate !== currentDate} />
+        ))}
+      </Card>
+    )
   );
 }
