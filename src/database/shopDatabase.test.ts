@@ -2,6 +2,7 @@ import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
 import {buildBranch, buildCustomer} from '../../dev/fixtures';
 import {branches, customers} from './schema';
+import {isDatabaseClosedError} from './shopDatabase';
 
 let database;
 
@@ -62,6 +63,15 @@ describe('runTransaction', () => {
 
     await expect(transaction).resolves.toBeUndefined();
   });
+});
+
+test.each([
+  ['statement', () => insertCustomer(database.orm)],
+  ['transaction', () => database.runTransaction(insertCustomer)],
+])('refuses a %s after closeDatabase', async (_description, runWrite) => {
+  await database.closeDatabase();
+
+  expect(await runWrite().catch(isDatabaseClosedError)).toBe(true);
 });
 
 describe('subscribeToChanges', () => {

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {DrizzleQueryError} from 'drizzle-orm';
 import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
 import type {Unsubscribe} from '../platform';
 import type {SqliteConnection, SqliteValue} from '../platform/storage';
@@ -8,6 +9,13 @@ import {findWrittenTable, type DeviceTableName} from './tableNames';
 export type Orm = SqliteRemoteDatabase;
 
 type ChangeListener = (tableNames: DeviceTableName[]) => void;
+
+class DatabaseClosedError extends Error {}
+
+/** Returns whether `error` only means that the session ended while its caller was still reading. */
+export function isDatabaseClosedError(error: unknown): boolean {
+  return (error instanceof DrizzleQueryError ? error.cause : error) instanceof DatabaseClosedError;
+}
 
 function createOrm(executeStatement: SqliteConnection['executeStatement']): Orm {
   return drizzle(
@@ -27,6 +35,7 @@ export class ShopDatabase {
   private readonly mutex = new Mutex();
   private readonly changeListeners = new Set<ChangeListener>();
   private readonly writtenTables = new Set<DeviceTableName>();
+  private isClosed = false;
   private readonly transactionOrm = createOrm((sql, parameters) =>
     this.executeStatement(sql, parameters),
   );
@@ -56,7 +65,10 @@ export class ShopDatabase {
   /** Closes the connection after the statements and transactions already queued. */
   closeDatabase(): Promise<void> {
     this.changeListeners.clear();
-    return this.mutex.runExclusive(() => this.connection.closeConnection());
+    return this.mutex.runExclusive(() => {
+      this.isClosed = true;
+      return this.connection.closeConnection();
+    });
   }
 
   private executeStatement(sql: string, parameters: SqliteValue[]): Promise<SqliteValue[][]> {
@@ -69,6 +81,9 @@ export class ShopDatabase {
 
   private runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
+      if (this.isClosed) {
+        throw new DatabaseClosedError('the database is closed');
+      }
       this.writtenTables.clear();
       const result = await task();
       if (this.writtenTables.size > 0) {

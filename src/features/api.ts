@@ -1,4 +1,5 @@
 import {createApi, fakeBaseQuery, type BaseQueryApi} from '@reduxjs/toolkit/query/react';
+import {isDatabaseClosedError} from '../database/shopDatabase';
 import {DEVICE_TABLE_NAMES} from '../database/tableNames';
 import {convertToAppError, type AppError} from '../services/appError';
 import {FIRST_PAGE, type PageRange} from '../services/pagination';
@@ -32,7 +33,7 @@ export const OFFSET_PAGINATION = {
 /** Converts `error` for display. Only a debug build logs it, as it can hold SQL parameters. */
 export function reportError(error: unknown): AppError {
   const appError = convertToAppError(error);
-  if (__DEV__ && appError.code === 'unexpected') {
+  if (__DEV__ && appError.code === 'unexpected' && !isDatabaseClosedError(error)) {
     console.warn(error);
   }
   return appError;
