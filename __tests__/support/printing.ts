@@ -26,3 +26,7 @@ export async function countPrintedBlocks(raster: Raster, block: SlipBlock) {
     .replace(/^(00)+|(00)+$/g, '');
   return Buffer.from(raster.bytes).toString('hex').split(blockHex).length - 1;
 }
+
+export function buildNumberRow(receiptNo: string): SlipBlock {
+  return {type: 'row', label: 'Invoice no.', value: receiptNo, style: 'body'};
+}

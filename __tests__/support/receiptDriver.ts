@@ -2,10 +2,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import type {FakeDevice} from '../../dev/devices';
 import {pressButton} from './appDriver';
 
-/** Waits until the printer has printed `slipCount` slips and the screen says so. Returns the last. */
+/** Waits until the printer has printed `slipCount` slips and the job has ended. Returns the last. */
 export async function waitForPrintedSlip({printer}: FakeDevice, slipCount = 1) {
   await waitFor(() => expect(printer.printedSlips.length).toBe(slipCount), {timeout: 60_000});
-  await screen.findByText('Printed');
+  await waitFor(() => expect(printer.hasOpenConnection()).toBe(false));
   return printer.printedSlips[slipCount - 1];
 }
 

@@ -18,6 +18,7 @@ export interface FakePrinter extends PrinterTransport {
   printedSlips: Raster[];
   /** The bytes that a real printer would have printed as characters. */
   strayBytes: number[];
+  hasOpenConnection(): boolean;
   /** `no_printer` unpairs the printer, and `disconnected` drops each connection in mid-band. */
   setFault(fault: PrinterErrorCode | null): void;
 }
@@ -67,6 +68,7 @@ export function createFakePrinter(onPrint?: (slip: Raster) => void): FakePrinter
     printedSlips,
     strayBytes,
     supportsGenericPrinters: true,
+    hasOpenConnection: () => isConnected,
     setFault(nextFault) {
       fault = nextFault;
     },

@@ -89,11 +89,11 @@ function buildBuyerAndIssueSection(document: TaxDocument, {t}: DocumentLocale): 
   };
 }
 
-function buildAmountRow({label, value}: DocumentField, isBold = false): A4Row {
+/** Returns cells that take half of the page's width. */
+function buildAmountCells({label, value}: DocumentField, isBold = false): A4Cell[] {
   return [
     createCell(label, {widthPct: 33.5, isBold}),
     createCell(value, {widthPct: 16.5, alignment: 'right', isBold}),
-    createSpacerCell(50),
   ];
 }
 
@@ -103,8 +103,11 @@ function buildSummarySection(
 ): A4Section {
   return {
     rows: [
-      ...summaryRows.map(row => buildAmountRow(row)),
-      buildAmountRow({label: t('documents.total'), value: formatMoney(totalMinor)}, true),
+      ...summaryRows.map(row => [createSpacerCell(50), ...buildAmountCells(row)]),
+      [
+        createSpacerCell(50),
+        ...buildAmountCells({label: t('documents.total'), value: formatMoney(totalMinor)}, true),
+      ],
       [createCell(t('documents.form.inWords', {words: formatAmountInWords(totalMinor, language)}))],
     ],
   };
@@ -114,7 +117,7 @@ function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection)
   return {
     rows: [
       [createCell(title, {isBold: true})],
-      ...amountRows.map(row => buildAmountRow(row)),
+      ...amountRows.map(row => [...buildAmountCells(row), createSpacerCell(50)]),
       ...paragraphs.map(paragraph => [createCell(paragraph)]),
     ],
   };

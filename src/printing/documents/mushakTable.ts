@@ -22,15 +22,17 @@ type RowTexts = Partial<Record<ColumnName, string>>;
 
 const HEADER_STYLE: Partial<A4Cell> = {alignment: 'center', fontSizePoints: 6.5, isBold: true};
 
+/** From one crore taka, an amount needs smaller type to stay on one line. */
+const LARGE_TOTAL_MINOR = 1_00_00_000_00;
+
 function buildRow(
   getText: (columnName: ColumnName, columnIndex: number) => string | undefined,
-  style: Partial<A4Cell> = {},
+  style: Partial<A4Cell>,
 ): A4Row {
   return COLUMNS.map(({name, widthPct, alignment}, columnIndex) =>
     createCell(getText(name, columnIndex) ?? '', {
       widthPct,
       alignment,
-      fontSizePoints: 7.5,
       hasBorder: true,
       ...style,
     }),
@@ -50,8 +52,8 @@ function formatAmounts(
   };
 }
 
-function buildLineRow(line: TaxDocumentLine, lineIndex: number, locale: DocumentLocale): A4Row {
-  const texts: RowTexts = {
+function formatLine(line: TaxDocumentLine, lineIndex: number, locale: DocumentLocale): RowTexts {
+  return {
     ...formatAmounts(line, locale),
     serial: locale.formatDigits(lineIndex + 1),
     description: [line.description, ...line.details].join('\n'),
@@ -61,12 +63,12 @@ function buildLineRow(line: TaxDocumentLine, lineIndex: number, locale: Document
     dutyRate: locale.formatPercent(0),
     vatRate: locale.formatPercent(line.vatRatePct),
   };
-  return buildRow(columnName => texts[columnName]);
 }
 
 /** Builds the 11-column table of the Mushak 6.3 form. */
 export function buildMushakTable(document: TaxDocument, locale: DocumentLocale): A4Section {
   const {t, formatDigits} = locale;
+  const fontSizePoints = document.totalMinor < LARGE_TOTAL_MINOR ? 7.5 : 5.5;
   const totalTexts = {
     ...formatAmounts(document, locale),
     description: t('documents.form.grandTotal'),
@@ -77,8 +79,10 @@ export function buildMushakTable(document: TaxDocument, locale: DocumentLocale):
       buildRow((_columnName, columnIndex) => `(${formatDigits(columnIndex + 1)})`, HEADER_STYLE),
     ],
     rows: [
-      ...document.lines.map((line, lineIndex) => buildLineRow(line, lineIndex, locale)),
-      buildRow(columnName => totalTexts[columnName], {isBold: true}),
+      ...document.lines
+        .map((line, lineIndex) => formatLine(line, lineIndex, locale))
+        .map(texts => buildRow(columnName => texts[columnName], {fontSizePoints})),
+      buildRow(columnName => totalTexts[columnName], {fontSizePoints, isBold: true}),
     ],
   };
 }

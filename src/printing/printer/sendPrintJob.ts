@@ -4,7 +4,7 @@ import {runWithTimeout, waitForDuration} from '../timers';
 
 const MAX_WRITE_BYTES = 1_024;
 const NORMAL_BYTES_PER_MS = 16;
-const SLOW_BYTES_PER_MS = 6;
+const SLOW_BYTES_PER_MS = 8;
 /** React Native fires timers once per frame. */
 const TIMER_GRANULARITY_MS = 17;
 /** Closing the socket discards whatever the Bluetooth stack has not sent yet. */

@@ -6,8 +6,6 @@ export const DIVIDER_HEIGHT_DOTS = 16;
 export const COLUMN_GAP_DOTS = 12;
 /** Both outside and inside the frame of a mark. */
 export const MARK_SPACING_DOTS = 5;
-/** A row's value moves below its label if the label would get less of the width than this. */
-const MIN_LABEL_WIDTH_FRACTION = 0.25;
 
 export interface BlockLayout {
   heightDots: number;
@@ -31,10 +29,10 @@ function layOutText(paragraph: SkParagraph, widthDots: number): BlockLayout {
 }
 
 function layOutRow(label: SkParagraph, value: SkParagraph, widthDots: number): BlockLayout {
+  const labelHeight = wrapParagraph(label, widthDots);
   const valueHeight = wrapParagraph(value, widthDots);
-  const remainingWidth = widthDots - Math.ceil(value.getMaxIntrinsicWidth()) - COLUMN_GAP_DOTS;
-  const isStacked = remainingWidth < widthDots * MIN_LABEL_WIDTH_FRACTION;
-  const labelHeight = wrapParagraph(label, isStacked ? widthDots : remainingWidth);
+  const isStacked =
+    label.getMaxIntrinsicWidth() + COLUMN_GAP_DOTS + value.getMaxIntrinsicWidth() > widthDots;
   const heightDots = isStacked ? labelHeight + valueHeight : Math.max(labelHeight, valueHeight);
   return {
     heightDots,

@@ -18,7 +18,7 @@ export type TextAlignment = 'left' | 'center' | 'right';
 /** Text in every block wraps and is never truncated. */
 export type SlipBlock =
   | {type: 'text'; text: string; style: SlipTextStyle; alignment: TextAlignment}
-  /** `label` at the left edge and `value` at the right edge. */
+  /** `label` at the left edge and `value` at the right edge, on the next line if both do not fit. */
   | {type: 'row'; label: string; value: string; style: SlipTextStyle}
   /** Centred text in a frame. */
   | {type: 'mark'; text: string}

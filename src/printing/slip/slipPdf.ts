@@ -31,8 +31,9 @@ const TEXT_STYLE_RULES = Object.entries(SLIP_TEXT_STYLES).map(
 const SLIP_CSS = `${TEXT_STYLE_RULES.join('\n')}
 div {line-height: ${SLIP_LINE_HEIGHT}; white-space: pre-line}
 hr {margin: ${formatLength(DIVIDER_HEIGHT_DOTS / 2 - 1)} 0; border: 0; border-top: 1px dashed #000}
-.row {display: flex; justify-content: space-between; align-items: flex-end; gap: ${formatLength(COLUMN_GAP_DOTS)}}
-.label {min-width: 0}
+.row {display: flex; flex-wrap: wrap; column-gap: ${formatLength(COLUMN_GAP_DOTS)}}
+.row span {max-width: 100%}
+.value {margin-left: auto; text-align: right}
 .mark {margin: ${formatLength(MARK_SPACING_DOTS)} 0; padding: 1px; border: 1px solid; text-align: center}`;
 
 function renderBlock(block: SlipBlock): string {
@@ -40,7 +41,7 @@ function renderBlock(block: SlipBlock): string {
     case 'text':
       return `<div class="${block.style}" style="text-align: ${block.alignment}">${escapeHtml(block.text)}</div>`;
     case 'row':
-      return `<div class="row ${block.style}"><span class="label">${escapeHtml(block.label)}</span><span>${escapeHtml(block.value)}</span></div>`;
+      return `<div class="row ${block.style}"><span>${escapeHtml(block.label)}</span><span class="value">${escapeHtml(block.value)}</span></div>`;
     case 'mark':
       return `<div class="mark strong">${escapeHtml(block.text)}</div>`;
     case 'divider':

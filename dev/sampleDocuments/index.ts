@@ -1,0 +1,142 @@
+import {generateId} from '@torit/domain';
+import type {DocumentCopy} from '../../src/printing/documents/documentLayout';
+import type {DocumentReference} from '../../src/printing/documents/documentRecord';
+import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
+import {sellLines, type SignedInDevice} from '../devices';
+import {buildReturnPayload, generateImei} from '../fixtures';
+import {
+  addCustomer,
+  createSampleShop,
+  stockBulkLine,
+  stockDistinctLines,
+  stockPhoneLine,
+} from './sampleShop';
+
+/** Creates a document in an empty shop. */
+type CreateDocument = (device: SignedInDevice) => Promise<DocumentReference>;
+
+export async function createReceipt(
+  ...saleArguments: Parameters<typeof sellLines>
+): Promise<DocumentReference> {
+  return {documentType: 'receipt', documentId: await sellLines(...saleArguments)};
+}
+
+const sellOneLine: CreateDocument = async device =>
+  createReceipt(device, [await stockPhoneLine(device, 1, {priceMinor: 1_23_456_00})], {
+    customer: await addCustomer(device),
+    cashTenderedMinor: 1_24_000_00,
+  });
+
+const sellSixtyLines: CreateDocument = async device =>
+  createReceipt(device, await stockDistinctLines(device, 60));
+
+const sellWithLongNames: CreateDocument = async device => {
+  const line = await stockPhoneLine(device, 1, {
+    nameBn: 'গ্যালাক্সি জেড ফোল্ড বিশেষ সংস্করণ, ১৬ জিবি র\u200D্যাম, দ্রুত চার্জার ও স্বচ্ছ সুরক্ষা কভারসহ',
+    nameEn:
+      'Galaxy Z Fold Special Edition with fast charger SMF958NZKEKOO0123456789ABCDEFGHIJKLMNOP',
+    priceMinor: 99_99_99_999_99,
+  });
+  return createReceipt(device, [{...line, secondarySerial: generateImei(2), isUsed: true}], {
+    customer: await addCustomer(device, {
+      name: '<b>Rafi</b> & Sons International Electronics Import and Export Company Limited',
+      address: 'House 12, Road 5, Block C, Bashundhara Residential Area, Dhaka 1229',
+      bin: '0009876540202',
+    }),
+  });
+};
+
+const sellWithSplitPayment: CreateDocument = async device => {
+  const lines = [
+    await stockPhoneLine(device, 1, {vatRatePct: 7.5}),
+    await stockBulkLine(device, 3),
+    await stockBulkLine(device, 2, {
+      nameBn: 'AA ব্যাটারি',
+      nameEn: 'AA battery',
+      sellUnit: 'pack',
+      packSize: 4,
+      priceMinor: 120_00,
+    }),
+  ];
+  return createReceipt(device, lines, {
+    discount: {type: 'amount', amountMinor: 890_00},
+    payments: [
+      {method: 'walletA', trxId: 'BK7A2C9D1E', amountMinor: 20_000_00},
+      {method: 'card', trxId: null, amountMinor: 10_500_00},
+      {method: 'cash', trxId: null, amountMinor: 12_500_00},
+    ],
+    cashTenderedMinor: 13_000_00,
+  });
+};
+
+const sellOnEmi: CreateDocument = async device =>
+  createReceipt(device, [await stockPhoneLine(device, 1, {priceMinor: 50_000_00})], {
+    customer: await addCustomer(device),
+    payments: [
+      {method: 'cash', trxId: null, amountMinor: 10_000_00},
+      {method: 'emi', trxId: null, amountMinor: 40_000_00},
+    ],
+    emiTenure: {months: 6, markupPct: 10},
+  });
+
+const voidPrintedSale: CreateDocument = async device => {
+  const reference = await sellOneLine(device);
+  await device.syncNow();
+  await issueCopy(device.session, reference, async () => true);
+  await device.commitOperation('sale.void', {saleId: reference.documentId, reason: 'Wrong model'});
+  return reference;
+};
+
+const returnLines: CreateDocument = async device => {
+  await sellWithSplitPayment(device);
+  const [{id: saleId, branchId, seller}] = await device.listRows('sales');
+  const lines = (await device.listRows('saleLines'))
+    .filter(line => line.lineIndex < 2)
+    .map(line => ({saleLineId: line.id, qty: 1, isFaulty: false}));
+  const payload = buildReturnPayload({saleId, branchId, seller, lines});
+  await device.commitOperation('sale.return', payload);
+  return {documentType: 'creditNote', documentId: payload.id};
+};
+
+const openClaim: CreateDocument = async device => {
+  const {documentId: saleId} = await sellOneLine(device);
+  const [{id: stockUnitId, branchId}] = await device.listRows('stockUnits');
+  const id = generateId();
+  const fault = 'The display flickers after ten minutes of use';
+  await device.commitOperation('rma.create', {
+    id,
+    stockUnitId,
+    saleId,
+    branchId,
+    fault,
+    photoIds: [],
+  });
+  return {documentType: 'claimSlip', documentId: id};
+};
+
+const SAMPLES = {
+  oneLine: sellOneLine,
+  sixtyLines: sellSixtyLines,
+  longNames: sellWithLongNames,
+  splitPayment: sellWithSplitPayment,
+  emi: sellOnEmi,
+  provisional: sellOneLine,
+  void: voidPrintedSale,
+  creditNote: returnLines,
+  claimSlip: openClaim,
+};
+
+export type SampleName = keyof typeof SAMPLES;
+export const SAMPLE_NAMES = Object.keys(SAMPLES) as SampleName[];
+
+/** Creates the sample through the app's own services, and returns the copy that would print. */
+export async function createSampleCopy(sampleName: SampleName): Promise<DocumentCopy> {
+  const device = await createSampleShop();
+  const reference = await SAMPLES[sampleName](device);
+  if (sampleName !== 'provisional') {
+    await device.syncNow();
+  }
+  const copy = await getNextCopy(device.session.database.orm, device.session, reference);
+  await device.session.closeSession();
+  return copy;
+}

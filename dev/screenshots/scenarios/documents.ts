@@ -1,0 +1,61 @@
+import type {Language} from '@torit/domain';
+import {mkdir, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {PNG} from 'pngjs';
+import type {PdfRequest} from '../../../src/platform/files';
+import {buildSlipBlocks, listDocumentFormats} from '../../../src/printing/documents/documentLayout';
+import {renderDocumentPdf} from '../../../src/printing/documents/documentPdf';
+import {encodePrintJob} from '../../../src/printing/printer/escPos';
+import type {Slip} from '../../../src/printing/slip/slip';
+import {renderSlipRasters} from '../../../src/printing/slip/slipRaster';
+import {renderPdfWithChromium} from '../../browser/chromiumPdf';
+import * as nodeGraphics from '../../devices/nodeGraphics';
+import {createFakePrinter, FAKE_PAIRED_PRINTER} from '../../fakes/fakePrinter';
+import {convertRasterToRgba} from '../../fakes/rasterPixels';
+import {createSampleCopy, SAMPLE_NAMES} from '../../sampleDocuments';
+import type {ScenarioContext} from '../scenario';
+
+/** Documents depend on neither theme nor screen size, so each language is written once. */
+const writtenLanguages = new Set<Language>();
+
+/** Returns what the fake printer decodes from the slip's ESC/POS bytes. */
+async function printSlipToPng(slip: Slip): Promise<Buffer> {
+  const printer = createFakePrinter();
+  const connection = await printer.connectPrinter(FAKE_PAIRED_PRINTER.address);
+  await connection.writeBytes(
+    encodePrintJob(await renderSlipRasters(nodeGraphics, slip), slip.paperWidth),
+  );
+  const [raster] = printer.printedSlips;
+  const png = new PNG({width: raster.widthDots, height: raster.heightDots});
+  png.data.set(convertRasterToRgba(raster));
+  return PNG.sync.write(png);
+}
+
+export async function runScenario({
+  app: {language},
+  browser,
+  outputDirectory,
+}: ScenarioContext): Promise<void> {
+  if (writtenLanguages.has(language)) {
+    return;
+  }
+  writtenLanguages.add(language);
+  const documentDirectory = path.join(outputDirectory, '..', `${language}-documents`);
+  await mkdir(documentDirectory, {recursive: true});
+  const platform = {
+    ...nodeGraphics,
+    renderPdf: (request: PdfRequest) => renderPdfWithChromium(browser, request),
+  };
+
+  for (const sampleName of SAMPLE_NAMES) {
+    const copy = await createSampleCopy(sampleName);
+    for (const format of listDocumentFormats(copy.record.documentType)) {
+      const basePath = path.join(documentDirectory, `${sampleName}-${format}`);
+      await renderDocumentPdf(platform, copy, {format, language}, `${basePath}.pdf`);
+      if (format !== 'a4') {
+        const slip = {blocks: buildSlipBlocks(copy, language), paperWidth: format};
+        await writeFile(`${basePath}.png`, await printSlipToPng(slip));
+      }
+    }
+  }
+}
