@@ -34,7 +34,7 @@ export interface Cart {
   customer: Customer | null;
   discount: CartDiscount | null;
   /** Money already taken, so it is stored and held with the cart. */
-  partialPayments?: PartialPayment[];
+  partialPayments: PartialPayment[];
 }
 
 export interface CartTotals extends SaleTotals {
@@ -51,7 +51,7 @@ export function createEmptyCart(): Cart {
 }
 
 /** Returns whether `cart` holds anything that discarding it would lose. */
-export function hasCartContent({lines, customer, discount, partialPayments = []}: Cart): boolean {
+export function hasCartContent({lines, customer, discount, partialPayments}: Cart): boolean {
   return lines.length > 0 || partialPayments.length > 0 || customer !== null || discount !== null;
 }
 
@@ -65,7 +65,7 @@ function calculateDiscount(discount: CartDiscount | null, subtotalMinor: number)
     : Math.min(discount.amountMinor, subtotalMinor);
 }
 
-export function calculateCartTotals({lines, discount, partialPayments = []}: Cart): CartTotals {
+export function calculateCartTotals({lines, discount, partialPayments}: Cart): CartTotals {
   const discountMinor = calculateDiscount(discount, calculateSubtotal(lines));
   const saleTotals = calculateSaleTotals(lines, discountMinor);
   const paidMinor = sumBy(partialPayments, payment => payment.amountMinor);

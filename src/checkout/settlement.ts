@@ -31,7 +31,7 @@ export function createBlockedResult(blocker: CheckoutBlocker): SettlementResult 
 }
 
 function createSettledResult(
-  {partialPayments = []}: Cart,
+  {partialPayments}: Cart,
   {payment, changeMinor = 0, emiTenure = null}: FinalPayment,
 ): SettlementResult {
   const payments: SalePaymentInput[] = [

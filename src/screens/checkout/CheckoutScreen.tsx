@@ -36,7 +36,7 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
 
   function addPartialPayment(payment: PartialPayment): void {
     const {method} = payment.tender;
-    setPartialPayments([...(cart.partialPayments ?? []), payment]);
+    setPartialPayments([...cart.partialPayments, payment]);
     // The method's input has become this payment, so it must not also pay the remainder.
     updateInput(
       method === 'cash'
@@ -79,9 +79,9 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
       }>
       <CheckoutScrollView isDisabled={isSubmitted}>
         <TotalCard totalMinor={totalMinor} customer={cart.customer} />
-        {(cart.partialPayments ?? []).length > 0 && (
+        {cart.partialPayments.length > 0 && (
           <PartialPaymentList
-            payments={cart.partialPayments ?? []}
+            payments={cart.partialPayments}
             remainderMinor={remainderMinor}
             onChange={setPartialPayments}
           />

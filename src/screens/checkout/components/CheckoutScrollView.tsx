@@ -1,5 +1,6 @@
 import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {SPACING} from '../../../theme';
 import {useIsCompactLayout} from '../useIsCompactLayout';
 
@@ -8,15 +9,15 @@ export function CheckoutScrollView({
   children,
 }: PropsWithChildren<{isDisabled: boolean}>): ReactNode {
   const isCompact = useIsCompactLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollView = useRef<ScrollView>(null);
 
   // The only text field, the transaction ID or card reference, is the last child.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollView.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
+    if (isKeyboardVisible) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [isKeyboardVisible]);
 
   return (
     <ScrollView

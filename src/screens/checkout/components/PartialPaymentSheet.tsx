@@ -54,12 +54,12 @@ export function PartialPaymentSheet({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const isCash = values.method === 'cash';
-  const {tender, issue: tenderIssue} = useTenderValidation(values, cart.partialPayments ?? []);
+  const {tender, issue: tenderIssue} = useTenderValidation(values, cart.partialPayments);
   const amounts = createPartialAmountsSchema(remainderMinor).safeParse({
     amount: values.amount,
     cashReceived: isCash ? values.cashReceived : '',
   });
-  const isAtLimit = (cart.partialPayments ?? []).length >= MAX_PARTIAL_PAYMENT_COUNT;
+  const isAtLimit = cart.partialPayments.length >= MAX_PARTIAL_PAYMENT_COUNT;
   const hasInput = values.amount !== '' || values.trxIdText !== '';
   const remainder = formatMoney(remainderMinor);
 

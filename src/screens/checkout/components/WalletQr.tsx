@@ -6,15 +6,18 @@ import QRCode from 'react-native-qrcode-svg';
 import {Notice} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {createStylesHook, RADII} from '../../../theme';
+import {useIsCompactLayout} from '../useIsCompactLayout';
 
-const QR_SIZE = 168;
+const REGULAR_SIZE = 192;
+const COMPACT_SIZE = 140;
 // Scanners need a margin of 4 modules. The smallest symbol, of 21 modules, has the widest ones.
-const QUIET_ZONE_SIZE = (QR_SIZE / 21) * 4;
+const QUIET_ZONE_FRACTION = 4 / 21;
 
 /** The branch's merchant QR. It is black on white in both themes, as scanners expect. */
 export function WalletQr({method}: {method: WalletMethod}): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const size = useIsCompactLayout() ? COMPACT_SIZE : REGULAR_SIZE;
   const {walletQrPayload, walletBQrPayload} = useShopProfile().branch;
   const payload = method === 'walletB' ? (walletBQrPayload ?? walletQrPayload) : walletQrPayload;
   const wallet = t(`labels.paymentMethod.${method}`);
@@ -23,8 +26,12 @@ export function WalletQr({method}: {method: WalletMethod}): ReactNode {
     return <Notice tone="neutral" icon="qr-code-outline" message={t('checkout.noQr', {wallet})} />;
   }
   return (
-    <View accessible role="img" aria-label={t('checkout.qrLabel', {wallet})} style={styles.frame}>
-      <QRCode value={payload} size={QR_SIZE} color="black" backgroundColor="white" />
+    <View
+      accessible
+      role="img"
+      aria-label={t('checkout.qrLabel', {wallet})}
+      style={[styles.frame, {padding: size * QUIET_ZONE_FRACTION}]}>
+      <QRCode value={payload} size={size} color="black" backgroundColor="white" />
     </View>
   );
 }
@@ -32,7 +39,6 @@ export function WalletQr({method}: {method: WalletMethod}): ReactNode {
 const useStyles = createStylesHook(colors => ({
   frame: {
     alignSelf: 'center',
-    padding: QUIET_ZONE_SIZE,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADII.card,

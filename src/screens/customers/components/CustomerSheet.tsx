@@ -1,22 +1,14 @@
+import type {Customer} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Customer} from '@torit/domain';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  ListCard,
-  PagedList,
-  Row,
-  SearchBar,
-  Sheet,
-} from '../../../components';
+import {Button, EmptyState, ListCard, PagedList, SearchBar, Sheet} from '../../../components';
 import {selectCart, setCustomer} from '../../../features/cartSlice';
 import {useSearchCustomersInfiniteQuery} from '../../../features/customerApi';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
+import {AttachedCustomerCard} from './AttachedCustomerCard';
 import {CustomerFormSheet} from './CustomerFormSheet';
 
 /** Finds, adds, edits or detaches the customer of the active cart. */
@@ -57,28 +49,6 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
         value={searchText}
         onChangeText={setSearchText}
       />
-      {attachedCustomer && !isSearching && (
-        <ListCard
-          icon="checkmark-circle"
-          iconTone="success"
-          title={attachedCustomer.name}
-          subtitle={t('customers.attached')}
-          trailing={
-            <Row>
-              <IconButton
-                icon="create-outline"
-                label={t('customers.edit')}
-                onPress={() => setFormMode('edit')}
-              />
-              <IconButton
-                icon="person-remove-outline"
-                label={t('customers.detach')}
-                onPress={() => selectCustomer(null)}
-              />
-            </Row>
-          }
-        />
-      )}
       <View style={styles.list}>
         <PagedList
           query={query}
@@ -91,6 +61,15 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
               onPress={() => selectCustomer(customer)}
             />
           )}
+          header={
+            attachedCustomer && !isSearching ? (
+              <AttachedCustomerCard
+                name={attachedCustomer.name}
+                onEdit={() => setFormMode('edit')}
+                onDetach={() => selectCustomer(null)}
+              />
+            ) : undefined
+          }
           emptyState={
             <EmptyState
               icon="people-outline"
