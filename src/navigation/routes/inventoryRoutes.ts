@@ -1,3 +1,10 @@
+import type {CatalogItem} from '@torit/domain';
+import {CatalogAdoptScreen} from '../../screens/catalog/CatalogAdoptScreen';
+import {CatalogScreen} from '../../screens/catalog/CatalogScreen';
+import {ReceiveStockScreen} from '../../screens/inventory/ReceiveStockScreen';
+import {UnitDetailScreen} from '../../screens/inventory/UnitDetailScreen';
+import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
+import {ProductFormScreen} from '../../screens/products/ProductFormScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type InventoryParamList = {
@@ -7,6 +14,14 @@ export type InventoryParamList = {
   ReceiveStock: {productId: string} | undefined;
   UnitDetail: {stockUnitId: string};
   Catalog: undefined;
+  CatalogAdopt: {item: CatalogItem};
 };
 
-export const INVENTORY_SCREENS: Partial<ScreenDefinitions<InventoryParamList>> = {};
+export const INVENTORY_SCREENS: ScreenDefinitions<InventoryParamList> = {
+  ProductDetail: {component: ProductDetailScreen, allowedRoles: ['stock_clerk']},
+  ProductForm: {component: ProductFormScreen, allowedRoles: ['stock_clerk']},
+  ReceiveStock: {component: ReceiveStockScreen, allowedRoles: ['stock_clerk']},
+  UnitDetail: {component: UnitDetailScreen, allowedRoles: ['stock_clerk', 'service_desk']},
+  Catalog: {component: CatalogScreen, allowedRoles: ['stock_clerk']},
+  CatalogAdopt: {component: CatalogAdoptScreen, allowedRoles: ['stock_clerk']},
+};

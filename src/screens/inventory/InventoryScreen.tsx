@@ -1,8 +1,95 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {Button, Column, ErrorNotice, PagedList, Row, Screen, SearchBar} from '../../components';
+import {useShopProfile} from '../../context/ShopProfileContext';
+import {useIdentifyUnitMutation} from '../../features/inventoryApi';
+import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
+import {useFindUnitsBySerialQuery} from '../../features/stockUnitApi';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {ScanButton} from '../service/components/ScanButton';
+import {AddProductButtons} from './components/AddProductButtons';
+import {NoProducts} from './components/NoProducts';
+import {ProductCard} from './components/ProductCard';
+import {ProductFilterChips, type ProductFilter} from './components/ProductFilterChips';
+import {UnitCard} from './components/UnitCard';
 
 export function InventoryScreen(): ReactNode {
   const {t} = useTranslation();
-  return <Screen title={t('common.tabs.Inventory')} />;
+  const navigation = useRootNavigation();
+  const {branch} = useShopProfile();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<ProductFilter>(null);
+  const query = useSearchProductsInfiniteQuery({
+    query: searchText,
+    branchId: branch.id,
+    category: filter === 'archived' ? null : filter,
+    isArchived: filter === 'archived',
+  });
+  // Apart from the product search, so that a serial is found whatever the filter.
+  const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText);
+  const [identifyUnit] = useIdentifyUnitMutation();
+
+  const codeLookup = useAsyncAction(async (code: string) => {
+    const unit = await identifyUnit(code).unwrap();
+    setSearchText(unit ? '' : code);
+    if (unit) {
+      navigation.navigate('UnitDetail', {stockUnitId: unit.id});
+    }
+  });
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('common.tabs.Inventory')}
+      toolbar={
+        <>
+          <Row gap="sm">
+            <Column isFlexible>
+              <SearchBar
+                placeholder={t('inventory.searchPlaceholder')}
+                value={searchText}
+                onChangeText={setSearchText}
+                onSubmitEditing={event => codeLookup.runAction(event.nativeEvent.text)}
+              />
+            </Column>
+            <ScanButton
+              variant="filled"
+              label={t('common.camera.scan')}
+              onScan={codeLookup.runAction}
+            />
+          </Row>
+          <ErrorNotice error={codeLookup.error} />
+        </>
+      }
+      footer={
+        <Button
+          icon="download-outline"
+          label={t('common.receiveStock')}
+          onPress={() => navigation.navigate('ReceiveStock')}
+        />
+      }>
+      <PagedList
+        query={query}
+        header={
+          <Column gap="sm">
+            <ProductFilterChips value={filter} onChange={setFilter} />
+            {matchedUnits.length === 0 && <AddProductButtons searchText={searchText} />}
+            {matchedUnits.map(unit => (
+              <UnitCard key={unit.id} unit={unit} />
+            ))}
+          </Column>
+        }
+        getKey={({product}) => product.id}
+        renderItem={({product, stockCount}) => (
+          <ProductCard
+            product={product}
+            stockCount={stockCount}
+            onPress={() => navigation.navigate('ProductDetail', {productId: product.id})}
+          />
+        )}
+        emptyState={<NoProducts isFiltered={searchText !== '' || filter !== null} />}
+      />
+    </Screen>
+  );
 }

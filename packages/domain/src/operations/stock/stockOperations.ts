@@ -15,6 +15,9 @@ import {requireRow, type TenantStore} from '../tenantStore';
 import {recordMovements} from './bulkStock';
 import {findUnitBySerials, insertUnit, updateUnit} from './stockUnits';
 
+export const WRITE_OFF_SOURCE_STATUSES: UnitStatus[] = ['in_stock', 'returned'];
+export const RESTOCK_SOURCE_STATUSES: UnitStatus[] = ['returned', 'written_off'];
+
 const stockKeySchema = z.object({productId: idSchema, branchId: idSchema});
 const unitCorrectionSchema = z.object({stockUnitId: idSchema, reason: noteSchema});
 
@@ -132,7 +135,7 @@ export const writeOffUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: unitCorrectionSchema,
   async applyPayload(context, {stockUnitId, reason}) {
-    await assertUnitStatus(context.store, stockUnitId, ['in_stock', 'returned']);
+    await assertUnitStatus(context.store, stockUnitId, WRITE_OFF_SOURCE_STATUSES);
     await updateUnit(
       context,
       stockUnitId,
@@ -148,7 +151,7 @@ export const restockUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: unitCorrectionSchema,
   async applyPayload(context, {stockUnitId, reason}) {
-    await assertUnitStatus(context.store, stockUnitId, ['returned', 'written_off']);
+    await assertUnitStatus(context.store, stockUnitId, RESTOCK_SOURCE_STATUSES);
     await updateUnit(
       context,
       stockUnitId,

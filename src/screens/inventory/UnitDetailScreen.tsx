@@ -1,0 +1,95 @@
+import {RESTOCK_SOURCE_STATUSES, WRITE_OFF_SOURCE_STATUSES} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Row, Screen} from '../../components';
+import {useHasRole} from '../../context/ShopProfileContext';
+import {useGetUnitDetailQuery} from '../../features/inventoryApi';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {RootScreenProps} from '../../navigation/types';
+import type {UnitDetail} from '../../services/unitDetail.service';
+import {QueryScreen} from './components/QueryScreen';
+import {UnitCorrectionSheet, type UnitCorrection} from './components/UnitCorrectionSheet';
+import {
+  UnitClaimCard,
+  UnitReturnCard,
+  UnitSaleCard,
+  UnitTradeInCard,
+} from './components/UnitRecordCards';
+import {UnitSummaryCard} from './components/UnitSummaryCard';
+import {UnitTimeline} from './components/UnitTimeline';
+
+function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
+  const {unit} = detail;
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const isStockClerk = useHasRole('stock_clerk');
+  const isServiceDesk = useHasRole('service_desk');
+  const [correction, setCorrection] = useState<UnitCorrection | null>(null);
+  const canWriteOff = isStockClerk && WRITE_OFF_SOURCE_STATUSES.includes(unit.status);
+  const canRestock = isStockClerk && RESTOCK_SOURCE_STATUSES.includes(unit.status);
+  const canOpenClaim = isServiceDesk && unit.status === 'sold';
+
+  const actions = (canWriteOff || canRestock || canOpenClaim) && (
+    <Row gap="sm">
+      {canWriteOff && (
+        <Button
+          isFlexible
+          variant="secondaryDanger"
+          label={t('inventory.writeOffUnit.title')}
+          onPress={() => setCorrection('writeOffUnit')}
+        />
+      )}
+      {canRestock && (
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('inventory.restockUnit.title')}
+          onPress={() => setCorrection('restockUnit')}
+        />
+      )}
+      {canOpenClaim && (
+        <Button
+          isFlexible
+          label={t('warranty.newClaim')}
+          onPress={() => navigation.navigate('ClaimIntake', {stockUnitId: unit.id})}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen title={t('inventory.unit.title')} footer={actions}>
+      <UnitSummaryCard detail={detail} />
+      {detail.sales.map(sale => (
+        <UnitSaleCard key={sale.id} sale={sale} />
+      ))}
+      {detail.claims.map(claim => (
+        <UnitClaimCard key={claim.id} claim={claim} />
+      ))}
+      {detail.creditNotes.map(creditNote => (
+        <UnitReturnCard key={creditNote.id} creditNote={creditNote} />
+      ))}
+      {detail.tradeIns.map(tradeIn => (
+        <UnitTradeInCard key={tradeIn.id} tradeIn={tradeIn} />
+      ))}
+      <UnitTimeline events={detail.events} />
+      {correction && (
+        <UnitCorrectionSheet
+          unit={unit}
+          correction={correction}
+          onClose={() => setCorrection(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function UnitDetailScreen({route}: RootScreenProps<'UnitDetail'>): ReactNode {
+  const {t} = useTranslation();
+  const query = useGetUnitDetailQuery(route.params.stockUnitId);
+  return (
+    <QueryScreen query={query} title={t('inventory.unit.title')}>
+      {detail => <UnitDetailView detail={detail} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, CATEGORY_ICONS, Column, ListCard, StockBadge} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import type {StockedProduct} from '../../../services/productSearch.service';
+import {joinDetails} from '../joinDetails';
+
+interface ProductCardProps extends StockedProduct {
+  onPress(): void;
+}
+
+export function ProductCard({product, stockCount, onPress}: ProductCardProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney, formatProductName} = useFormatters();
+  return (
+    <ListCard
+      icon={CATEGORY_ICONS[product.category]}
+      iconTone={product.isArchived ? 'neutral' : 'accent'}
+      title={formatProductName(product)}
+      subtitle={joinDetails(product.brand, product.variant)}
+      onPress={onPress}
+      trailing={
+        <Column>
+          <AppText isBold align="right">
+            {formatMoney(product.priceMinor)}
+          </AppText>
+          {product.sellUnit === 'pack' && (
+            <AppText size="caption" color="textSecondary" align="right">
+              {t('common.packOf', {packSize: product.packSize})}
+            </AppText>
+          )}
+        </Column>
+      }>
+      {stockCount < 0 ? (
+        <Badge tone="error" label={t('common.pieceCount', {count: stockCount})} />
+      ) : (
+        <StockBadge count={stockCount} sellUnit="piece" serialized={product.serialized} />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,43 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PagedList, Screen} from '../../../components';
+import {useShopProfile} from '../../../context/ShopProfileContext';
+import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi';
+import {SerialSearchBar} from '../../service/components/SerialSearchBar';
+import {AddProductButtons} from './AddProductButtons';
+import {NoProducts} from './NoProducts';
+import {ProductCard} from './ProductCard';
+
+export function ProductChooser({onSelect}: {onSelect(productId: string): void}): ReactNode {
+  const {t} = useTranslation();
+  const {branch} = useShopProfile();
+  const [searchText, setSearchText] = useState('');
+  const query = useSearchProductsInfiniteQuery({query: searchText, branchId: branch.id});
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('common.receiveStock')}
+      subtitle={t('inventory.receive.chooseProduct')}
+      toolbar={
+        <SerialSearchBar
+          placeholder={t('inventory.receive.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+      footer={<AddProductButtons searchText={searchText} />}>
+      <PagedList
+        query={query}
+        getKey={({product}) => product.id}
+        renderItem={({product, stockCount}) => (
+          <ProductCard
+            product={product}
+            stockCount={stockCount}
+            onPress={() => onSelect(product.id)}
+          />
+        )}
+        emptyState={<NoProducts isFiltered={searchText !== ''} />}
+      />
+    </Screen>
+  );
+}

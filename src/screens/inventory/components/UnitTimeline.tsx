@@ -1,0 +1,41 @@
+import type {UnitEvent, UnitEventType} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, Column, ListRow, type IconName} from '../../../components';
+import type {Tone} from '../../../theme';
+import {joinDetails} from '../joinDetails';
+import {useAuthorshipFormatter} from '../useAuthorshipFormatter';
+
+const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {
+  received: {icon: 'download-outline', tone: 'success'},
+  traded_in: {icon: 'repeat-outline', tone: 'success'},
+  sold: {icon: 'cart-outline', tone: 'accent'},
+  sale_voided: {icon: 'close-circle-outline', tone: 'error'},
+  returned: {icon: 'arrow-undo-outline', tone: 'warning'},
+  claim_opened: {icon: 'construct-outline', tone: 'warning'},
+  claim_closed: {icon: 'checkmark-done-outline', tone: 'neutral'},
+  replaced: {icon: 'swap-horizontal-outline', tone: 'warning'},
+  issued_as_replacement: {icon: 'swap-horizontal-outline', tone: 'accent'},
+  written_off: {icon: 'trash-outline', tone: 'error'},
+  restocked: {icon: 'refresh-outline', tone: 'success'},
+};
+
+/** Screen readers get each event as `event · note: time · staff`. */
+export function UnitTimeline({events}: {events: UnitEvent[]}): ReactNode {
+  const {t} = useTranslation();
+  const formatAuthorship = useAuthorshipFormatter();
+  return (
+    <Card isList title={t('inventory.unit.timeline')}>
+      {events.map(event => {
+        const {icon, tone} = EVENT_APPEARANCES[event.eventType];
+        const title = joinDetails(t(`inventory.events.${event.eventType}`), event.note);
+        const subtitle = formatAuthorship(event);
+        return (
+          <Column key={event.id} accessible aria-label={`${title}: ${subtitle}`}>
+            <ListRow icon={icon} iconTone={tone} title={title} subtitle={subtitle} />
+          </Column>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import {LIMITS, type StockUnit} from '@torit/domain';
+
+export type UnitSerials = Pick<StockUnit, 'serial' | 'secondarySerial'>;
+
+/** The unsaved units of a delivery. */
+export interface SerialList {
+  /** Newest first. */
+  units: UnitSerials[];
+  /** The serial of the unit that takes the next entry as its IMEI 2. */
+  incompleteSerial: string | null;
+  /** Whether each new unit asks for its IMEI 2. */
+  isDualImei: boolean;
+}
+
+export const EMPTY_SERIAL_LIST: SerialList = {units: [], incompleteSerial: null, isDualImei: false};
+
+export function containsSerial({units}: SerialList, serial: string): boolean {
+  return units.some(unit => unit.serial === serial || unit.secondarySerial === serial);
+}
+
+export function isListFull({units, incompleteSerial}: SerialList): boolean {
+  return incompleteSerial === null && units.length >= LIMITS.receivedUnitCount;
+}
+
+/** Adds `serial` as the awaited IMEI 2, or else as a new unit. */
+export function addSerial(list: SerialList, serial: string): SerialList {
+  if (list.incompleteSerial !== null) {
+    const units = list.units.map(unit =>
+      unit.serial === list.incompleteSerial ? {...unit, secondarySerial: serial} : unit,
+    );
+    return {...list, units, incompleteSerial: null};
+  }
+  return {
+    ...list,
+    units: [{serial, secondarySerial: null}, ...list.units],
+    incompleteSerial: list.isDualImei ? serial : null,
+  };
+}
+
+export function removeUnit(list: SerialList, serial: string): SerialList {
+  return {
+    ...list,
+    units: list.units.filter(unit => unit.serial !== serial),
+    incompleteSerial: list.incompleteSerial === serial ? null : list.incompleteSerial,
+  };
+}
+
+export function skipSecondarySerial(list: SerialList): SerialList {
+  return {...list, incompleteSerial: null};
+}
+
+/** Enabling it also asks for the IMEI 2 of the newest unit, if that has none. */
+export function setDualImei(list: SerialList, isDualImei: boolean): SerialList {
+  const newestUnit = list.units.at(0);
+  const isIncomplete = isDualImei && newestUnit?.secondarySerial === null;
+  return {...list, isDualImei, incompleteSerial: isIncomplete ? newestUnit.serial : null};
+}

@@ -1,0 +1,82 @@
+import {PRODUCT_CATEGORIES, type ProductCategory} from '@torit/domain';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card, ChipGroup, Field, FormTextField, SegmentedControl} from '../../../components';
+import type {ProductForm} from '../productForm';
+import type {EditorMode} from '../useProductEditor';
+
+const SERIALIZED_CATEGORIES: ProductCategory[] = ['phone', 'laptop', 'tablet', 'wearable'];
+
+export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: EditorMode}): ReactNode {
+  const {t} = useTranslation();
+  const {field: category} = useController({control: form.control, name: 'category'});
+  const {field: serialized} = useController({control: form.control, name: 'serialized'});
+  const nameBn = useWatch({control: form.control, name: 'nameBn'});
+  const {isSubmitted} = form.formState;
+  // Until the user chooses it, the tracking of a new product follows its category.
+  const [isTrackingChosen, setIsTrackingChosen] = useState(mode === 'update');
+
+  // The error for two empty names belongs to `nameEn`, which typing `nameBn` does not revalidate.
+  useEffect(() => {
+    if (isSubmitted) {
+      void form.trigger('nameEn');
+    }
+  }, [form, isSubmitted, nameBn]);
+
+  function setSerialized(isSerialized: boolean): void {
+    serialized.onChange(isSerialized);
+    if (isSerialized) {
+      form.setValue('hasPacks', false);
+    }
+  }
+
+  function selectCategory(value: ProductCategory): void {
+    category.onChange(value);
+    if (!isTrackingChosen) {
+      setSerialized(SERIALIZED_CATEGORIES.includes(value));
+    }
+  }
+
+  return (
+    <Card>
+      <FormTextField
+        form={form}
+        name="nameEn"
+        nextName="nameBn"
+        label={t('inventory.form.nameEn')}
+      />
+      <FormTextField
+        form={form}
+        name="nameBn"
+
+        label={t('inventory.form.nameBn')}
+        hint={t('inventory.form.nameHint')}
+      />
+      <Field label={t('inventory.product.category')}>
+        <ChipGroup
+          label={t('inventory.product.category')}
+          options={PRODUCT_CATEGORIES.map(value => ({value, label: t(`labels.category.${value}`)}))}
+          value={category.value}
+          onChange={selectCategory}
+        />
+      </Field>
+      {mode === 'create' && (
+        <Field label={t('inventory.form.tracking')} hint={t('inventory.form.trackingHint')}>
+          <SegmentedControl
+            label={t('inventory.form.tracking')}
+            options={[
+              {value: true, label: t('inventory.form.bySerial')},
+              {value: false, label: t('inventory.form.byCount')},
+            ]}
+            value={serialized.value}
+            onChange={isSerialized => {
+              setIsTrackingChosen(true);
+              setSerialized(isSerialized);
+            }}
+          />
+        </Field>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import {formatMoneyInput, getListPrice, type Language, type SellUnit} from '@torit/domain';
+import type {z} from 'zod';
+import {calculateUnitCost} from '../inventory/deliveryForms';
+import {formatCostInput, packedFieldsSchema} from './productForm';
+
+const pricingSchema = packedFieldsSchema.pick({
+  sellUnit: true,
+  packSize: true,
+  priceMinor: true,
+  alternateUnitPriceMinor: true,
+  costMinor: true,
+});
+
+type PricingInput = z.input<typeof pricingSchema>;
+
+/**
+ * Restates the amounts for the other sell unit, `sellUnit`, so that a piece and a pack each keep
+ * their price. The amounts stay as typed while one of the fields is invalid.
+ */
+export function convertPricing(
+  input: PricingInput,
+  sellUnit: SellUnit,
+  language: Language,
+): PricingInput {
+  const pricing = pricingSchema.safeParse(input).data;
+  if (!pricing) {
+    return {...input, sellUnit};
+  }
+  return {
+    sellUnit,
+    packSize: input.packSize,
+    priceMinor: formatMoneyInput(getListPrice(pricing, sellUnit), language),
+    alternateUnitPriceMinor: input.priceMinor,
+    costMinor: formatCostInput(calculateUnitCost(pricing, sellUnit), language),
+  };
+}

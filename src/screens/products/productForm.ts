@@ -1,0 +1,154 @@
+import {
+  amountSchema,
+  barcodeSchema,
+  createMoneyInputSchema,
+  createNumberInputSchema,
+  createOptionalInputSchema,
+  formatMoneyInput,
+  hasProductName,
+  isRetailBarcode,
+  localizeDigits,
+  nameSchema,
+  normalizeSerial,
+  productFieldsSchema,
+  productSchema,
+  reportAs,
+  type Language,
+  type Product,
+} from '@torit/domain';
+import type {UseFormReturn} from 'react-hook-form';
+import {z} from 'zod';
+import {convertToPhotoDrafts, listPhotoIds, photoDraftsSchema} from '../../services/photo.service';
+
+const STANDARD_VAT_RATE_PCT = 15;
+const BENGALI_LETTER_PATTERN = /[অ-হ]/;
+const NO_PACKS = {sellUnit: 'piece', packSize: 1, alternateUnitPriceMinor: null} as const;
+
+interface ProductPrefill {
+  initialName?: string;
+  initialBarcode?: string;
+}
+
+const fields = productFieldsSchema.shape;
+const optionalNameSchema = createOptionalInputSchema(nameSchema);
+const optionalAmountSchema = createOptionalInputSchema(createMoneyInputSchema(amountSchema));
+
+/** A blank cost is stored as 0. */
+export const costInputSchema = optionalAmountSchema.transform(costMinor => costMinor ?? 0);
+
+const commonFieldsSchema = z.object({
+  nameEn: fields.nameEn,
+  nameBn: fields.nameBn,
+  category: fields.category,
+  serialized: z.boolean(),
+  priceMinor: createMoneyInputSchema(fields.priceMinor),
+  vatRatePct: createNumberInputSchema(fields.vatRatePct),
+  sellUnit: fields.sellUnit,
+  costMinor: costInputSchema,
+  warrantyMonths: createOptionalInputSchema(
+    createNumberInputSchema(fields.warrantyMonths),
+  ).transform(warrantyMonths => warrantyMonths ?? 0),
+  warrantyTermsText: fields.warrantyTermsText,
+  brand: optionalNameSchema,
+  model: optionalNameSchema,
+  variant: optionalNameSchema,
+  barcode: createOptionalInputSchema(barcodeSchema),
+  photos: photoDraftsSchema,
+});
+
+export const packedFieldsSchema = commonFieldsSchema.extend({
+  hasPacks: z.literal(true),
+  packSize: createNumberInputSchema(fields.packSize.min(2, reportAs('invalid_pack_size'))),
+  alternateUnitPriceMinor: optionalAmountSchema,
+});
+
+/** Without `hasPacks`, the hidden pack fields keep their text and are not validated. */
+export const productFormSchema = z
+  .discriminatedUnion('hasPacks', [
+    commonFieldsSchema.extend({
+      hasPacks: z.literal(false),
+      packSize: z.string(),
+      alternateUnitPriceMinor: z.string(),
+    }),
+    packedFieldsSchema,
+  ])
+  // `when` reports a missing name together with the errors of other fields.
+  .refine(hasProductName, {...reportAs('required'), path: ['nameEn'], when: () => true});
+
+type ProductFormInput = z.input<typeof productFormSchema>;
+type ProductFormValues = z.output<typeof productFormSchema>;
+export type ProductForm = UseFormReturn<ProductFormInput, unknown, ProductFormValues>;
+
+export function formatCostInput(costMinor: number, language: Language): string {
+  return costMinor === 0 ? '' : formatMoneyInput(costMinor, language);
+}
+
+export function convertSearchToPrefill(searchText: string): ProductPrefill {
+  const code = normalizeSerial(searchText);
+  return isRetailBarcode(code) ? {initialBarcode: code} : {initialName: searchText.trim()};
+}
+
+/** Returns the starting values of a new product. `initialName` goes to the name in its script. */
+export function createDraftProduct(
+  id: string,
+  {initialName = '', initialBarcode}: ProductPrefill = {},
+): Product {
+  const isBengaliName = BENGALI_LETTER_PATTERN.test(initialName);
+  return {
+    ...NO_PACKS,
+    id,
+    catalogItemId: null,
+    nameEn: isBengaliName ? '' : initialName,
+    nameBn: isBengaliName ? initialName : '',
+    category: 'phone',
+    brand: null,
+    model: null,
+    variant: null,
+    barcode: initialBarcode ?? null,
+    serialized: true,
+    priceMinor: 0,
+    costMinor: 0,
+    vatRatePct: STANDARD_VAT_RATE_PCT,
+    warrantyMonths: 0,
+    warrantyTermsText: '',
+    specs: {},
+    photoUrls: [],
+    photoIds: [],
+    isArchived: false,
+  };
+}
+
+export function convertToFormInput(product: Product, language: Language): ProductFormInput {
+  const {packSize, alternateUnitPriceMinor, warrantyMonths} = product;
+  return {
+    nameEn: product.nameEn,
+    nameBn: product.nameBn,
+    category: product.category,
+    serialized: product.serialized,
+    priceMinor: formatMoneyInput(product.priceMinor, language),
+    vatRatePct: localizeDigits(product.vatRatePct, language),
+    hasPacks: packSize > 1,
+    packSize: packSize > 1 ? localizeDigits(packSize, language) : '',
+    sellUnit: product.sellUnit,
+    alternateUnitPriceMinor:
+      alternateUnitPriceMinor === null ? '' : formatMoneyInput(alternateUnitPriceMinor, language),
+    costMinor: formatCostInput(product.costMinor, language),
+    warrantyMonths: warrantyMonths === 0 ? '' : localizeDigits(warrantyMonths, language),
+    warrantyTermsText: product.warrantyTermsText,
+    brand: product.brand ?? '',
+    model: product.model ?? '',
+    variant: product.variant ?? '',
+    barcode: product.barcode ?? '',
+    photos: convertToPhotoDrafts(product.photoIds),
+  };
+}
+
+export function applyFormValues(product: Product, values: ProductFormValues): Product {
+  // Parsing drops `hasPacks` and `photos`, which exist only in the form.
+  return productSchema.parse({
+    ...product,
+    ...values,
+    ...(!values.hasPacks && NO_PACKS),
+    photoIds: listPhotoIds(values.photos),
+  });
+}

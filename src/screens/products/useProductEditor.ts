@@ -1,0 +1,103 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {hasFieldChanges, pickChangedFields, type Operation, type Product} from '@torit/domain';
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useShowToast} from '../../context/ToastContext';
+import {useListProductsByBarcodeMutation} from '../../features/inventoryApi';
+import {useCommitOperationWithPhotosMutation} from '../../features/photoApi';
+import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {formatModelName} from '../service/formatModelName';
+import {
+  applyFormValues,
+  convertToFormInput,
+  productFormSchema,
+  type ProductForm,
+} from './productForm';
+
+export type EditorMode = 'create' | 'update';
+
+/** Where a successful save leads. */
+type SaveDestination = 'back' | 'receiveStock';
+
+export interface ProductEditor {
+  form: ProductForm;
+  saveAction: AsyncAction<[SaveDestination]>;
+  hasUnsavedInput: boolean;
+  /** Set from a refused save until the barcode is edited. */
+  barcodeErrorMessage: string | undefined;
+}
+
+/** Returns null when nothing has changed. */
+function buildUpdateOperation(originalProduct: Product, product: Product): Operation | null {
+  const changes = pickChangedFields(originalProduct, product);
+  return hasFieldChanges(changes)
+    ? {operationType: 'product.update', payload: {id: product.id, changes}}
+    : null;
+}
+
+export function useProductEditor(initialProduct: Product, mode: EditorMode): ProductEditor {
+  const {t} = useTranslation();
+  const {language} = useFormatters();
+  const navigation = useRootNavigation();
+  const showToast = useShowToast();
+  const [commitOperation] = useCommitOperationWithPhotosMutation();
+  const [listProductsByBarcode] = useListProductsByBarcodeMutation();
+  // Comparing with a later version would send back the old values of fields that a pull changed.
+  const [originalProduct] = useState(initialProduct);
+  const [barcodeRefusal, setBarcodeRefusal] = useState<{text: string; message: string}>();
+  const form = useForm({
+    resolver: zodResolver(productFormSchema),
+    defaultValues: {
+      ...convertToFormInput(originalProduct, language),
+      ...(mode === 'create' && {priceMinor: ''}),
+    },
+  });
+  const barcodeText = useWatch({control: form.control, name: 'barcode'});
+
+  async function findBarcodeOwner({id, barcode}: Product): Promise<Product | undefined> {
+    const owners = barcode === null ? [] : await listProductsByBarcode(barcode).unwrap();
+    return owners.find(owner => owner.id !== id);
+  }
+
+  const saveAction = useAsyncAction((destination: SaveDestination) =>
+    form.handleSubmit(async values => {
+      const product = applyFormValues(originalProduct, values);
+      const barcodeOwner = await findBarcodeOwner(product);
+      if (barcodeOwner) {
+        const message = t(
+          barcodeOwner.isArchived
+            ? 'inventory.form.barcodeArchived'
+            : 'inventory.form.barcodeTaken',
+          {productName: formatModelName(barcodeOwner, language)},
+        );
+        setBarcodeRefusal({text: barcodeText, message});
+        form.setFocus('barcode');
+        return;
+      }
+      const operation: Operation | null =
+        mode === 'create'
+          ? {operationType: 'product.create', payload: product}
+          : buildUpdateOperation(originalProduct, product);
+      if (operation) {
+        await commitOperation({operation, photosByType: {product: values.photos}}).unwrap();
+        showToast(t('inventory.form.saved'));
+      }
+      if (destination === 'receiveStock') {
+        // Replaces this screen if ReceiveStock is not in the stack.
+        navigation.popTo('ReceiveStock', {productId: product.id});
+      } else {
+        navigation.goBack();
+      }
+    })(),
+  );
+
+  return {
+    form,
+    saveAction,
+    hasUnsavedInput: form.formState.isDirty && !saveAction.isPending,
+    barcodeErrorMessage: barcodeRefusal?.text === barcodeText ? barcodeRefusal.message : undefined,
+  };
+}
