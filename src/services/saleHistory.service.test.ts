@@ -74,7 +74,7 @@ beforeAll(async () => {
 
   device.clock.advanceTime(60_000);
   const emiSaleId = await sellLines(device, lines, {
-    customer: await addCustomer('সু\u200Cমন মি\u09DFা Traders', '01898765432'),
+    customer: await addCustomer('সু\u200Cমন মি\u09DFা Traders ৭১', '01898765432'),
     payments: [{method: 'emi', trxId: null, amountMinor: 50_00}],
     emiTenure: {months: 2, markupPct: 0},
   });
@@ -116,6 +116,7 @@ test.each([
   ['a name with a precomposed letter', 'মি\u09DFা', EMI_SALE_NO],
   ['a name with a decomposed letter', 'মি\u09AF\u09BCা', EMI_SALE_NO],
   ['a name stored with a joiner', 'সুমন', EMI_SALE_NO],
+  ['a name stored with Bengali digits', 'traders 71', EMI_SALE_NO],
   ['a phone number', '01712345678', PHONE_SALE_NO],
   ['a phone number with its country code', '+880 1712-345678', PHONE_SALE_NO],
   ['a phone number in Bengali digits', '০১৭১২-৩৪৫৬৭৮', PHONE_SALE_NO],

@@ -1,15 +1,10 @@
-import {normalizeSearchText} from '@torit/domain';
-import {sql, type SQL} from 'drizzle-orm';
+import {localizeDigits, normalizeSearchText} from '@torit/domain';
+import {or, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 
 // SQLite has no Unicode normalization. These are the sequences in Bengali text that
-// `normalizeSearchText` rewrites: digits, nukta letters and two-part vowel signs.
-const REWRITTEN_SEQUENCES = [
-  ...'০১২৩৪৫৬৭৮৯',
-  ...'\u09DC\u09DD\u09DF',
-  '\u09C7\u09BE',
-  '\u09C7\u09D7',
-];
+// `normalizeSearchText` rewrites: nukta letters and two-part vowel signs.
+const REWRITTEN_SEQUENCES = [...'\u09DC\u09DD\u09DF', '\u09C7\u09BE', '\u09C7\u09D7'];
 const JOINERS = ['\u200C', '\u200D'];
 const BENGALI_CHARACTER_PATTERN = /[\u0980-\u09FF]/;
 
@@ -17,7 +12,7 @@ const BENGALI_CHARACTER_PATTERN = /[\u0980-\u09FF]/;
  * Holds if `column` contains `term`, which `normalizeSearchText` has normalized. Each `replace`
  * copies every row's text, so only the sequences that can affect `term` are rewritten.
  */
-export function matchSearchTerm(column: SQLiteColumn, term: string): SQL {
+export function matchSearchTerm(column: SQLiteColumn, term: string): SQL | undefined {
   const sequences = [
     ...(BENGALI_CHARACTER_PATTERN.test(term) ? JOINERS : []),
     ...REWRITTEN_SEQUENCES.filter(sequence => term.includes(normalizeSearchText(sequence))),
@@ -27,5 +22,8 @@ export function matchSearchTerm(column: SQLiteColumn, term: string): SQL {
     sql`${column}`,
   );
   const pattern = `%${term.replace(/[%_!]/g, '!$&')}%`;
-  return sql`${normalizedText} like ${pattern} escape '!'`;
+  const digitSetPatterns = [...new Set([pattern, localizeDigits(pattern, 'bn')])];
+  return or(
+    ...digitSetPatterns.map(likePattern => sql`${normalizedText} like ${likePattern} escape '!'`),
+  );
 }

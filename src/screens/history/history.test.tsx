@@ -1,16 +1,19 @@
 import {setTimeout} from 'node:timers/promises';
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {fillField, pressButton, renderApp, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {findPreviewText} from '../../../__tests__/support/receiptDriver';
 import {openSaleOffline} from '../../../__tests__/support/syncScreens';
 import {
   addDevice,
+  sellLines,
   sellUnit,
+  stockBulkProduct,
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../../dev/devices';
-import {buildCustomer} from '../../../dev/fixtures';
+import {buildBulkLine, buildCustomer} from '../../../dev/fixtures';
 import {SEARCH_DEBOUNCE_MS} from './useSaleSearch';
 
 /** Sells to Rafi Traders on 6 January and to a walk-in customer on 7 January. */
@@ -79,6 +82,23 @@ describe('History', () => {
     const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
 
     expect(headings).toEqual(['History', 'Today', 'Wed, 6 Jan 2027']);
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    const {device} = await setUpShop();
+    const lines = [buildBulkLine(await stockBulkProduct(device, 41))];
+    for (let saleIndex = 0; saleIndex < 41; saleIndex += 1) {
+      await sellLines(device, lines);
+    }
+    device.setConnected(false);
+    await renderApp(device);
+    await pressButton('History');
+    const list = screen.UNSAFE_getByType(FlatList);
+    await waitFor(() => expect(list.props.data).toHaveLength(40));
+
+    await runInApp(() => fireEvent(list, 'endReached'));
+
+    await waitFor(() => expect(list.props.data).toHaveLength(41));
   });
 
   test('narrows the list to a typed phone number', async () => {

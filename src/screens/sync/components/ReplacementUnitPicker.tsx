@@ -1,4 +1,4 @@
-import {normalizeSerial, type SaleLine, type StockUnit} from '@torit/domain';
+import type {SaleLine, StockUnit} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 
 const MAX_LISTED_UNIT_COUNT = 8;
 
@@ -27,10 +28,7 @@ interface UnitOptionsProps extends UnitSelection {
 
 function UnitOptions({units, searchText, selectedUnitId, onSelect}: UnitOptionsProps): ReactNode {
   const {t} = useTranslation();
-  const code = normalizeSerial(searchText);
-  const matchingUnits = units.filter(
-    unit => unit.serial.includes(code) || unit.secondarySerial?.includes(code),
-  );
+  const matchingUnits = filterUnitsBySerial(units, searchText);
   const firstMatches = matchingUnits.slice(0, MAX_LISTED_UNIT_COUNT);
   // The selected unit stays listed, so that a search cannot hide what will be saved.
   const listedUnits = units.filter(
