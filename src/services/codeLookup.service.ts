@@ -15,7 +15,7 @@ export interface UnitMatch {
 export type CodeMatch = UnitMatch | ({type: 'product'} & StockedProduct) | {type: 'ambiguous'};
 
 /** A scanner reports a UPC-A either as its 12 digits or as an EAN-13 with a leading zero. */
-function listEquivalentBarcodes(code: string): string[] {
+export function listEquivalentBarcodes(code: string): string[] {
   const upcDigits = /^0?(\d{12})$/.exec(code)?.[1];
   return upcDigits ? [upcDigits, `0${upcDigits}`] : [code];
 }

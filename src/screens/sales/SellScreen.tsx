@@ -14,6 +14,7 @@ import {
 import {createStylesHook, SPACING, TABLET_MIN_WIDTH} from '../../theme';
 import {CartPanel} from '../cart/components/CartPanel';
 import {HoldCartButton} from '../cart/components/HoldCartButton';
+import {PrintFailureNotice} from '../receipt/components/PrintFailureNotice';
 import {CartBar} from './components/CartBar';
 import {CategoryChips} from './components/CategoryChips';
 import {EditLineSheet} from './components/EditLineSheet';
@@ -41,6 +42,7 @@ export function SellScreen(): ReactNode {
         <Column isFlexible>
           <Column gap="sm" style={styles.toolbar}>
             <OfflineNotice message={t('sell.offline')} />
+            <PrintFailureNotice />
             <SearchBar
               placeholder={t('sell.searchPlaceholder')}
               value={searchText}

@@ -92,12 +92,7 @@ export function BulkSheet({
           onChange={setSellUnit}
         />
       )}
-      <Row gap="md">
-        <Column isFlexible>
-          <AppText isBold>{t('common.quantity')}</AppText>
-        </Column>
-        <Stepper label={t('common.quantity')} value={qty} minimum={1} onChange={setRequestedQty} />
-      </Row>
+      {/* The sheet grows upward, so a notice here does not move the stepper. */}
       {requestedQty > qty && (
         <Notice
           tone="warning"
@@ -108,6 +103,12 @@ export function BulkSheet({
           }
         />
       )}
+      <Row gap="md">
+        <Column isFlexible>
+          <AppText isBold>{t('common.quantity')}</AppText>
+        </Column>
+        <Stepper label={t('common.quantity')} value={qty} minimum={1} onChange={setRequestedQty} />
+      </Row>
       <PriceRow priceInput={priceInput} />
     </Sheet>
   );

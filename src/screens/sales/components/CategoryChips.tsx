@@ -1,7 +1,7 @@
 import type {ProductCategory} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup} from '../../../components';
+import {ChipGroup, Column, Row} from '../../../components';
 import {useListUsedCategoriesQuery} from '../../../features/productSearchApi';
 import {HeldCartsChip} from '../../cart/components/HeldCartsChip';
 
@@ -14,17 +14,22 @@ interface CategoryChipsProps {
 export function CategoryChips({category, onChange}: CategoryChipsProps): ReactNode {
   const {t} = useTranslation();
   const {data: categories = []} = useListUsedCategoriesQuery();
+  // The held carts stay in view while the categories scroll.
   return (
-    <ChipGroup
-      isScrollable
-      label={t('sell.categories')}
-      options={[
-        {value: null, label: t('common.all')},
-        ...categories.map(value => ({value, label: t(`labels.category.${value}`)})),
-      ]}
-      value={category}
-      onChange={onChange}>
+    <Row gap="xl">
+      <Column isFlexible>
+        <ChipGroup
+          isScrollable
+          label={t('sell.categories')}
+          options={[
+            {value: null, label: t('common.all')},
+            ...categories.map(value => ({value, label: t(`labels.category.${value}`)})),
+          ]}
+          value={category}
+          onChange={onChange}
+        />
+      </Column>
       <HeldCartsChip />
-    </ChipGroup>
+    </Row>
   );
 }

@@ -1,4 +1,4 @@
-import {normalizeSerial, type StockUnit} from '@torit/domain';
+import {normalizeSerial} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
@@ -11,6 +11,7 @@ import {
   Sheet,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
 import {usePriceInput} from '../usePriceInput';
 import {useUnitSelection} from '../useUnitSelection';
@@ -18,11 +19,6 @@ import {PriceRow} from './PriceRow';
 import type {QuantitySheetProps} from './QuantitySheet';
 import {SaveLinesButton} from './SaveLinesButton';
 import {SerialOption} from './SerialOption';
-
-function filterUnits(units: StockUnit[], text: string): StockUnit[] {
-  const part = normalizeSerial(text);
-  return units.filter(unit => unit.serial.includes(part) || unit.secondarySerial?.includes(part));
-}
 
 export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): ReactNode {
   const {product, stockCount, editedLine} = target;
@@ -69,7 +65,7 @@ export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): 
   }
 
   function submitFilter(text: string): void {
-    const matches = filterUnits(availableUnits, text);
+    const matches = filterUnitsBySerial(availableUnits, text);
     const isFullSerial = matches.some(unit => unit.serial === normalizeSerial(text));
     if (text.trim() === '' || (matches.length > 1 && !isFullSerial)) {
       Keyboard.dismiss();
@@ -108,7 +104,7 @@ export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): 
         <Notice tone="accent" message={t('sell.sheet.chooseSerials', {quantity})} />
       )}
       <FlatList
-        data={filterUnits(availableUnits, filterText)}
+        data={filterUnitsBySerial(availableUnits, filterText)}
         keyExtractor={unit => unit.id}
         renderItem={({item: unit}) => (
           <SerialOption

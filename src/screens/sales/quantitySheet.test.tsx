@@ -1,0 +1,218 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {
+  loadCartLines,
+  openSell,
+  pressTile,
+  scanWithCamera,
+  SEARCH_LABEL,
+  submitSearch,
+  typeSearch,
+} from '../../../__tests__/support/sellDriver';
+import {stockBulkProduct, stockSerializedProduct, type SignedInDevice} from '../../../dev/devices';
+import {buildTradeInPayload} from '../../../dev/fixtures';
+import {createBulkCartLine} from '../../cart/cartLines';
+
+let device: SignedInDevice;
+
+beforeEach(async () => {
+  ({device} = await setUpShop());
+});
+
+describe('23 pieces in packs of 10', () => {
+  let pins;
+
+  beforeEach(async () => {
+    pins = await stockBulkProduct(device, 23, {
+      nameEn: 'Pins',
+      sellUnit: 'pack',
+      packSize: 10,
+      priceMinor: 40_00,
+    });
+  });
+
+  test('caps a quantity above the stock with a notice', async () => {
+    await openSell(device);
+    await typeSearch('৫ ');
+
+    await pressTile('Pins');
+
+    expect(await screen.findByText('Only 2 packs available')).toBeVisible();
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('2');
+  });
+
+  test('adds at most 3 pieces to 2 packs', async () => {
+    await openSell(device, [createBulkCartLine(pins, 'pack', 2)]);
+    await pressTile('Pins');
+
+    await selectOption('Piece · ৳4.00');
+    await fillField('Quantity', '9');
+    await pressButton('Add · ৳12.00');
+
+    expect(await loadCartLines(device)).toMatchObject([{qty: 2}, {sellUnit: 'piece', qty: 3}]);
+  });
+
+  test('adds a prefixed quantity to the line in the cart', async () => {
+    await openSell(device, [createBulkCartLine(pins, 'piece', 2)]);
+    await typeSearch('3 pin');
+
+    await pressTile('Pins');
+    await pressButton('Add · ৳12.00');
+
+    expect(await loadCartLines(device)).toMatchObject([{qty: 5}]);
+  });
+
+  describe('in an open sheet', () => {
+    beforeEach(async () => {
+      await openSell(device);
+      await typeSearch('2 pin');
+      await pressTile('Pins');
+    });
+
+    test('keeps the list price beside an edited price', async () => {
+      await fillField('Price each', '৩৫.৫০');
+      await pressButton('Add · ৳71.00');
+
+      expect(await loadCartLines(device)).toMatchObject([
+        {listPriceMinor: 40_00, unitPriceMinor: 35_50},
+      ]);
+    });
+
+    test('does not carry an edited price to the other unit', async () => {
+      await fillField('Price each', '35');
+
+      await selectOption('Piece · ৳4.00');
+
+      expect(screen.getByLabelText('Price each')).toHaveDisplayValue('4');
+    });
+
+    test.each([
+      ['12,50', 'Enter an amount in taka, such as 1250.50', 'Enter a price'],
+      ['999999999', 'A sale can be at most ৳99,99,99,999.99', /^Add · /],
+    ])('refuses the price %s', async (priceText, message, name) => {
+      await fillField('Price each', priceText);
+
+      expect(screen.getByText(message)).toBeVisible();
+      expect(screen.getByRole('button', {name})).toBeDisabled();
+    });
+
+    test('adds once on a double tap', async () => {
+      const addButton = await screen.findByRole('button', {name: 'Add · ৳80.00'});
+
+      await runInApp(() => [addButton, addButton].forEach(button => fireEvent.press(button)));
+
+      expect(await loadCartLines(device)).toMatchObject([{qty: 2}]);
+    });
+
+    test('clears the search after Add', async () => {
+      await pressButton('Add · ৳80.00');
+
+      expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+    });
+  });
+});
+
+describe('a phone with two units', () => {
+  const FIRST_IMEI = '490154203237518';
+  const SECOND_IMEI = '356938035643809';
+  let phone;
+
+  beforeEach(async () => {
+    phone = await stockSerializedProduct(device, [FIRST_IMEI, SECOND_IMEI]);
+  });
+
+  test('needs a serial to be chosen', async () => {
+    await openSell(device);
+
+    await pressTile('Galaxy A55');
+    await screen.findByRole('checkbox', {name: FIRST_IMEI});
+
+    expect(screen.getByRole('button', {name: 'Choose a serial'})).toBeDisabled();
+  });
+
+  test('adds one line per chosen serial', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+
+    await pressElement('checkbox', FIRST_IMEI);
+    await pressElement('checkbox', SECOND_IMEI);
+    await pressButton('Add · ৳87,000.00');
+
+    expect(await loadCartLines(device)).toMatchObject([
+      {serial: SECOND_IMEI, qty: 1},
+      {serial: FIRST_IMEI, qty: 1},
+    ]);
+  });
+
+  test('preselects the only unit that is not in the cart', async () => {
+    await openSell(device);
+    await submitSearch(FIRST_IMEI);
+
+    await pressTile('Galaxy A55');
+
+    expect(await screen.findByRole('checkbox', {name: SECOND_IMEI})).toBeChecked();
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  });
+
+  test('preselects the unit of a searched serial suffix', async () => {
+    await openSell(device);
+    await typeSearch('37518');
+    await screen.findByText(FIRST_IMEI);
+
+    await pressTile('Galaxy A55');
+
+    expect(await screen.findByRole('checkbox', {checked: true})).toHaveAccessibleName(FIRST_IMEI);
+  });
+
+  test('filters the serials', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+
+    await fillField('Last digits of the IMEI', '৮০৯');
+
+    expect(await screen.findByRole('checkbox')).toHaveAccessibleName(SECOND_IMEI);
+  });
+
+  test('selects a serial with the camera', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+    await screen.findAllByRole('checkbox');
+
+    await scanWithCamera(device, SECOND_IMEI);
+
+    expect(screen.getByRole('checkbox', {checked: true})).toHaveAccessibleName(SECOND_IMEI);
+  });
+
+  test('sells a used unit with its own price and warranty', async () => {
+    const {branchId} = device.session;
+    const payload = buildTradeInPayload({branchId, productId: phone.id, serial: 'USED1'});
+    await device.commitOperation('tradeIn.create', payload);
+    await openSell(device);
+    await pressTile('Galaxy A55');
+
+    await pressElement('checkbox', 'USED1, Used · ৳22,000.00');
+    await pressButton('Add · ৳22,000.00');
+
+    expect(await loadCartLines(device)).toMatchObject([
+      {isUsed: true, listPriceMinor: 22_000_00, warrantyMonths: 1},
+    ]);
+  });
+
+  test('replaces the serial of a line through Edit', async () => {
+    await openSell(device);
+    await submitSearch(FIRST_IMEI);
+
+    await pressButton('Edit');
+    await selectOption(SECOND_IMEI);
+    await pressButton('Update · ৳43,500.00');
+
+    expect(await loadCartLines(device)).toMatchObject([{serial: SECOND_IMEI}]);
+  });
+});
