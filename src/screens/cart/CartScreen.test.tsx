@@ -1,0 +1,131 @@
+import {screen} from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  restartApp,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
+import {buildPartialPayment} from '../../../__tests__/support/carts';
+import {
+  completeSale,
+  openCart,
+  renderCart,
+  setUpShopWithCart,
+} from '../../../__tests__/support/checkoutDriver';
+import {addDevice, sellLines} from '../../../dev/devices';
+import {buildBulkLine} from '../../../dev/fixtures';
+
+async function renderThreeCables(overrides = {}) {
+  const shop = await setUpShopWithCart({priceMinor: 50_00, qty: 3, ...overrides});
+  await renderCart(shop.device);
+  return shop;
+}
+
+describe('Cart lines', () => {
+  test('shows the VAT included in the total', async () => {
+    await renderThreeCables();
+
+    expect(screen.getByLabelText('VAT included: ৳19.57')).toBeOnTheScreen();
+  });
+
+  test('caps a quantity at the stock, with a notice', async () => {
+    await renderThreeCables();
+
+    await fillField('Type-C cable quantity', '25');
+
+    expect(screen.getByLabelText('Type-C cable quantity')).toHaveDisplayValue('10');
+    expect(screen.getByText('Only 10 pcs available')).toBeOnTheScreen();
+  });
+
+  test('keeps the list price of a line whose price is edited', async () => {
+    const {device} = await renderThreeCables();
+
+    await pressButton(/^Type-C cable/);
+    await fillField('Price each', '45');
+    await pressButton('Update · ৳135.00');
+    await pressButton('Checkout');
+    await completeSale();
+
+    expect(await device.listRows('saleLines')).toMatchObject([
+      {unitPriceMinor: 45_00, listPriceMinor: 50_00},
+    ]);
+  });
+
+  test('removes a line', async () => {
+    await renderThreeCables();
+
+    await pressButton('Remove Type-C cable');
+
+    expect(screen.getByText('The cart is empty')).toBeOnTheScreen();
+  });
+
+  test('keeps an edit after a restart', async () => {
+    const {device} = await renderThreeCables();
+
+    await pressButton('Increase Type-C cable quantity');
+    await restartApp(device);
+    await openCart();
+
+    expect(screen.getByLabelText('Total: ৳200.00')).toBeOnTheScreen();
+  });
+
+  test('marks a line whose stock a pull has reduced', async () => {
+    const {device, product} = await setUpShopWithCart({qty: 3});
+    const otherDevice = await addDevice(device);
+    await renderCart(device);
+
+    await runInApp(async () => {
+      await sellLines(otherDevice, [buildBulkLine(product, {qty: 8})]);
+      await otherDevice.syncNow();
+      device.setForeground(true);
+    });
+
+    expect(
+      await screen.findByText('Only 2 pcs left in stock. Lower the quantity.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('names the money already taken before the cart is discarded', async () => {
+    await renderThreeCables({partialPayments: [buildPartialPayment(100_00)]});
+
+    await pressButton('Discard cart');
+
+    expect(screen.getByText(/^৳100.00 has already been paid/)).toBeOnTheScreen();
+  });
+});
+
+describe('Cart discount', () => {
+  test.each([
+    ['Amount', 'Discount in taka', '১০', 'Total: ৳140.00'],
+    ['Percent', 'Discount in percent', '10', 'Total: ৳135.00'],
+  ])('applies a discount of type %s', async (type, label, text, expectedLabel) => {
+    await renderThreeCables();
+
+    await pressButton('Add discount');
+    await selectOption(type);
+    await fillField(label, text);
+    await pressButton('Apply discount');
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('refuses a discount above the subtotal', async () => {
+    await renderThreeCables();
+
+    await pressButton('Add discount');
+    await fillField('Discount in taka', '150.01');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The discount can be at most ৳150.00');
+    expect(screen.getByRole('button', {name: 'Apply discount'})).toBeDisabled();
+  });
+
+  test('removes the discount', async () => {
+    await renderThreeCables({discount: {type: 'percent', ratePct: 10}});
+
+    await pressButton(/^Discount/);
+    await pressButton('Remove');
+
+    expect(screen.getByLabelText('Total: ৳150.00')).toBeOnTheScreen();
+  });
+});

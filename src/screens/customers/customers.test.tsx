@@ -1,0 +1,89 @@
+import {screen} from '@testing-library/react-native';
+import {fillField, pressButton} from '../../../__tests__/support/appDriver';
+import {
+  completeSale,
+  renderCheckout,
+  setUpShopWithCart,
+} from '../../../__tests__/support/checkoutDriver';
+import {buildCustomer} from '../../../dev/fixtures';
+
+async function openCustomerSheet() {
+  const {device} = await setUpShopWithCart();
+  await device.commitOperation('customer.create', buildCustomer());
+  await renderCheckout(device);
+  await pressButton('Add customer');
+  return device;
+}
+
+async function openAttachedCustomer() {
+  const {device} = await setUpShopWithCart({customer: buildCustomer()});
+  await renderCheckout(device);
+  await pressButton('Rafi Traders');
+  return device;
+}
+
+describe('Customers', () => {
+  test('attaches a customer found by phone', async () => {
+    const device = await openCustomerSheet();
+
+    await fillField('Name or phone', '৫৬৭৮');
+    await pressButton(/^Rafi Traders/);
+    await completeSale();
+
+    expect(await device.listRows('sales')).toMatchObject([{customerName: 'Rafi Traders'}]);
+  });
+
+  test.each([
+    ['নুসরাত জাহান', 'Name'],
+    ['01811-000000', 'Phone'],
+  ])('starts a new customer with %j in the field %s', async (searchText, label) => {
+    await openCustomerSheet();
+
+    await fillField('Name or phone', searchText);
+    await pressButton('New customer');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(searchText);
+  });
+
+  test('refuses an invalid phone beside its field', async () => {
+    await openCustomerSheet();
+
+    await pressButton('New customer');
+    await fillField('Name', 'Karim');
+    await fillField('Phone', '0171');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Enter a mobile number/);
+  });
+
+  test('offers the customer who already has the typed phone', async () => {
+    const device = await openCustomerSheet();
+
+    await pressButton('New customer');
+    await fillField('Phone', '+880 1712-345678');
+    await pressButton('Use this customer');
+    await completeSale();
+
+    expect(await device.listRows('sales')).toMatchObject([{customerName: 'Rafi Traders'}]);
+  });
+
+  test('saves an edit to both the customer and the sale', async () => {
+    const device = await openAttachedCustomer();
+
+    await pressButton('Edit customer');
+    await fillField('BIN', '000987654-0202');
+    await pressButton('Save');
+    await completeSale();
+
+    expect(await device.listRows('customers')).toMatchObject([{bin: '0009876540202'}]);
+    expect(await device.listRows('sales')).toMatchObject([{customerBin: '0009876540202'}]);
+  });
+
+  test('detaches the customer', async () => {
+    await openAttachedCustomer();
+
+    await pressButton('Remove customer from this sale');
+
+    expect(screen.getByRole('button', {name: 'Add customer'})).toBeOnTheScreen();
+  });
+});
