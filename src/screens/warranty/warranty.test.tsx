@@ -119,6 +119,18 @@ describe('claim intake', () => {
     },
   );
 
+  test('starts with the serial when it is opened from the unit detail', async () => {
+    await saveNewClaim();
+    await confirmTransition('Reject');
+    await confirmTransition('Return to customer');
+    await pressButton(SOLD_IMEI);
+
+    await pressButton('New claim');
+    await screen.findByLabelText('Fault');
+
+    expect(screen.getByLabelText('Serial or IMEI')).toHaveDisplayValue(SOLD_IMEI);
+  });
+
   test('asks before discarding a typed fault', async () => {
     await openClaimList();
     await fillClaimForm();
