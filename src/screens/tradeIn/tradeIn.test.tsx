@@ -118,7 +118,7 @@ describe('the device step', () => {
     await fillField('Name, brand or model', 'ThinkPad T480');
     await pressButton('Add it as a new model');
     await selectOption('Laptops');
-    await fillField('VAT rate (%)', '7.5');
+    await selectOption('7.5%');
     await fillField('Serial or IMEI', 'pf1abc23');
     await pressButton('Next');
     await submitConditionStep();

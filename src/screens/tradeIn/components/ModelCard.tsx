@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, ChipGroup, Field, FormTextField, SegmentedControl} from '../../../components';
+import {VatRateField} from '../../products/components/VatRateField';
 import type {StepForm} from '../intakeSchemas';
 import {ProductField} from './ProductField';
 
@@ -41,7 +42,6 @@ export function ModelCard({form}: {form: StepForm<'device'>}): ReactNode {
           <FormTextField
             form={form}
             name="modelName"
-            nextName="vatRatePct"
             label={t('tradeIn.device.modelName')}
             hint={t('tradeIn.device.modelNameHint')}
           />
@@ -57,14 +57,7 @@ export function ModelCard({form}: {form: StepForm<'device'>}): ReactNode {
               onChange={category.onChange}
             />
           </Field>
-          <FormTextField
-            form={form}
-            name="vatRatePct"
-            nextName="serial"
-            inputType="decimal"
-            label={t('tradeIn.device.vatRate')}
-            hint={t('tradeIn.device.vatRateHint')}
-          />
+          <VatRateField form={form} name="vatRatePct" />
         </>
       )}
     </Card>
