@@ -1,4 +1,10 @@
-import {deriveId, deriveStockUnitId, generateId} from '@torit/domain';
+import {
+  deriveChildId,
+  deriveInstalmentId,
+  deriveSaleLineId,
+  deriveStockUnitId,
+  generateId,
+} from '@torit/domain';
 import {
   buildBranch,
   buildBulkProduct,
@@ -93,15 +99,15 @@ export async function populateShop(owner: StaffClient) {
     'sale.return': buildReturnPayload({
       saleId: saleToReturn.id,
       branchId,
-      lines: [{saleLineId: deriveId(saleToReturn.id, 'saleLine/0'), qty: 1, isFaulty: false}],
+      lines: [{saleLineId: deriveSaleLineId(saleToReturn.id, 0), qty: 1, isFaulty: false}],
     }),
     'instalment.collect': {
       id: generateId(),
-      instalmentId: deriveId(emiSale.id, 'instalment/0'),
+      instalmentId: deriveInstalmentId(emiSale.id, 0),
       branchId,
       tender: {method: 'cash', trxId: null},
     },
-    'payment.reconcile': {paymentIds: [deriveId(saleToReturn.id, 'payment/0')]},
+    'payment.reconcile': {paymentIds: [deriveChildId(saleToReturn.id, 'payment/0')]},
     'rma.create': {
       id: claimId,
       stockUnitId: deriveStockUnitId(business.id, 'A1'),

@@ -1,4 +1,4 @@
-import {deriveId, deriveStockUnitId, generateId} from '@torit/domain';
+import {deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
 import {
   buildOp,
   createShop,
@@ -135,7 +135,7 @@ test('gives one number when two devices resolve one conflict at once', async () 
       saleId: sale.id,
       unitReplacements: [
         {
-          saleLineId: deriveId(sale.id, 'saleLine/0'),
+          saleLineId: deriveSaleLineId(sale.id, 0),
           stockUnitId: deriveStockUnitId(owner.business.id, serial),
         },
       ],
@@ -153,7 +153,7 @@ test('gives one number when two devices resolve one conflict at once', async () 
 test('numbers a credit note in its own series', async () => {
   const sale = stock.buildCableSale();
   await pushOp(owner, 'sale.create', sale);
-  const lines = [{saleLineId: deriveId(sale.id, 'saleLine/0'), qty: 1, isFaulty: false}];
+  const lines = [{saleLineId: deriveSaleLineId(sale.id, 0), qty: 1, isFaulty: false}];
 
   const result = await pushOp(
     owner,

@@ -1,12 +1,22 @@
-import {v4 as createRandomUuid, v5 as createNamedUuid} from 'uuid';
+import {v5 as createNamedUuid, v7 as createTimeOrderedUuid} from 'uuid';
 
+/** The digits before this index of a UUID v7 are its timestamp. */
+const VERSION_DIGIT_INDEX = 14;
+
+/** Ids ascend with time, so that an insert writes the last page of an index and not a random one. */
 export function generateId(): string {
-  return createRandomUuid();
+  return createTimeOrderedUuid();
 }
 
 /** Returns the same id for the same `parentId` and `name` on every device and on the server. */
 export function deriveId(parentId: string, name: string): string {
   return createNamedUuid(name, parentId);
+}
+
+/** Like `deriveId`, but returns a UUID v8 that keeps the timestamp of `parentId` and sorts beside it. */
+export function deriveChildId(parentId: string, name: string): string {
+  const hashDigits = deriveId(parentId, name).slice(VERSION_DIGIT_INDEX + 1);
+  return `${parentId.slice(0, VERSION_DIGIT_INDEX)}8${hashDigits}`;
 }
 
 /** Two devices that receive the same normalized `serial` offline refer to one unit. */
@@ -19,9 +29,9 @@ export function deriveBulkStockId(productId: string, branchId: string): string {
 }
 
 export function deriveSaleLineId(saleId: string, lineIndex: number): string {
-  return deriveId(saleId, `saleLine/${lineIndex}`);
+  return deriveChildId(saleId, `saleLine/${lineIndex}`);
 }
 
 export function deriveInstalmentId(saleId: string, instalmentIndex: number): string {
-  return deriveId(saleId, `instalment/${instalmentIndex}`);
+  return deriveChildId(saleId, `instalment/${instalmentIndex}`);
 }

@@ -1,5 +1,5 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
-import {deriveId, deriveSaleLineId} from '../../entities/ids';
+import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
 import {isWalletMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
 import {sumPaymentsByMethod} from '../../sales/payments';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
@@ -47,7 +47,7 @@ async function buildPayments(
       payments.some(({method, trxId}) => method === payment.method && trxId === payment.trxId);
     payments.push({
       ...payment,
-      id: deriveId(payload.id, `payment/${paymentIndex}`),
+      id: deriveChildId(payload.id, `payment/${paymentIndex}`),
       saleId: payload.id,
       instalmentId: null,
       paymentIndex,

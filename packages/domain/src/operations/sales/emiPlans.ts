@@ -1,5 +1,5 @@
 import type {EmiPlan, EmiTenure, Instalment} from '../../entities/emi';
-import {deriveId, deriveInstalmentId} from '../../entities/ids';
+import {deriveChildId, deriveInstalmentId} from '../../entities/ids';
 import type {Payment, Sale} from '../../entities/sales';
 import {buildEmiSchedule} from '../../sales/emiSchedule';
 import type {TenantStore} from '../tenantStore';
@@ -10,7 +10,7 @@ export async function insertEmiPlan(
   tenure: Pick<EmiTenure, 'months' | 'markupPct'>,
   downMinor: number,
 ): Promise<void> {
-  const emiPlanId = deriveId(sale.id, 'emiPlan');
+  const emiPlanId = deriveChildId(sale.id, 'emiPlan');
   const schedule = buildEmiSchedule({
     ...tenure,
     totalMinor: sale.totalMinor,

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
 import type {EmiPlan} from '../../entities/emi';
-import {deriveId} from '../../entities/ids';
+import {deriveChildId} from '../../entities/ids';
 import {TENDER_METHODS, type SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import {calculateLineRefund} from '../../sales/saleTotals';
@@ -94,7 +94,7 @@ async function insertCreditNote(
 ): Promise<void> {
   const creditNoteLines = returnedLines.map(({saleLine, qty, isFaulty}) => ({
     ...calculateLineRefund(saleLine, qty),
-    id: deriveId(payload.id, saleLine.id),
+    id: deriveChildId(payload.id, saleLine.id),
     creditNoteId: payload.id,
     saleLineId: saleLine.id,
     qty,

@@ -1,4 +1,4 @@
-import {deriveBulkStockId, deriveId} from '../../entities/ids';
+import {deriveBulkStockId, deriveChildId} from '../../entities/ids';
 import type {StockMovement} from '../../entities/inventory';
 import type {OperationContext} from '../definition';
 
@@ -16,7 +16,7 @@ export async function recordMovements(
   await store.insertRows(
     'stockMovements',
     movements.map((movement, index) => ({
-      id: deriveId(operationId, `stockMovement/${index}`),
+      id: deriveChildId(operationId, `stockMovement/${index}`),
       referenceId: null,
       note: null,
       totalCostMinor: null,

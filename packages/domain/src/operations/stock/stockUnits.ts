@@ -1,5 +1,5 @@
 // Every write to a unit goes through this module, so that its timeline is complete.
-import {deriveId, deriveStockUnitId} from '../../entities/ids';
+import {deriveChildId, deriveStockUnitId} from '../../entities/ids';
 import type {StockUnit, UnitEventType} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
 import type {OperationContext} from '../definition';
@@ -70,7 +70,7 @@ async function insertUnitEvent(
 ): Promise<void> {
   await store.insertRows('unitEvents', [
     {
-      id: deriveId(operationId, `unitEvent/${stockUnitId}`),
+      id: deriveChildId(operationId, `unitEvent/${stockUnitId}`),
       stockUnitId,
       eventIndex,
       eventType,
