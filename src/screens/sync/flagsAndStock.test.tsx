@@ -90,7 +90,7 @@ test('shows both payments of an instalment that was collected twice', async () =
   expect(screen.getByRole('button', {name: 'Open EMI plan'})).toBeOnTheScreen();
 });
 
-test('lists a product that two devices oversold', async () => {
+test('opens a product that two devices oversold', async () => {
   const {device} = await setUpShop();
   const lines = [buildBulkLine(await stockBulkProduct(device, 4), {qty: 3})];
   const otherDevice = await addDevice(device);
@@ -98,10 +98,9 @@ test('lists a product that two devices oversold', async () => {
   await sellLines(device, lines);
   await otherDevice.syncNow();
   await device.syncNow();
-
   await openSyncIssuesOffline(device);
 
-  expect(await screen.findByRole('button', {name: /Type-C cable/})).toHaveTextContent(
-    /2 pcs short/,
-  );
+  await pressButton(/2 pcs short/);
+
+  expect(await screen.findByRole('heading', {name: 'Type-C cable'})).toBeOnTheScreen();
 });
