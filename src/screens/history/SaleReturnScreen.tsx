@@ -14,14 +14,14 @@ import {
   Screen,
   SubmitButton,
 } from '../../components';
-import {useReturnSaleMutation} from '../../features/historyApi';
+import {useGetSaleDetailQuery, useReturnSaleMutation} from '../../features/historyApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
 import {ReturnLineCard} from './components/ReturnLineCard';
-import {SaleDetailLoader} from './components/SaleDetailLoader';
+import {QueryScreen} from '../inventory/components/QueryScreen';
 import {calculateRefund, getReturnableQty, listReceivedAmounts, type LineReturn} from './refunds';
 
 const returnFormSchema = z.object({reason: noteSchema, refundMethod: z.enum(TENDER_METHODS)});
@@ -115,9 +115,10 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
 
 export function SaleReturnScreen({route}: RootScreenProps<'SaleReturn'>): ReactNode {
   const {t} = useTranslation();
+  const query = useGetSaleDetailQuery(route.params.saleId);
   return (
-    <SaleDetailLoader saleId={route.params.saleId} title={t('history.return.title')}>
+    <QueryScreen query={query} title={t('history.return.title')}>
       {detail => <ReturnForm detail={detail} />}
-    </SaleDetailLoader>
+    </QueryScreen>
   );
 }

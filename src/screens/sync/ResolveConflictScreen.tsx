@@ -4,13 +4,14 @@ import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, DiscardGuard, ErrorNotice, FormTextField, Screen} from '../../components';
+import {useGetSaleDetailQuery} from '../../features/historyApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
-import {SaleDetailLoader} from '../history/components/SaleDetailLoader';
+import {QueryScreen} from '../inventory/components/QueryScreen';
 import {ReplacementUnitPicker} from './components/ReplacementUnitPicker';
 import {useResolveSale} from './useResolveSale';
 
@@ -96,9 +97,10 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
 
 export function ResolveConflictScreen({route}: RootScreenProps<'ResolveConflict'>): ReactNode {
   const {t} = useTranslation();
+  const query = useGetSaleDetailQuery(route.params.saleId);
   return (
-    <SaleDetailLoader saleId={route.params.saleId} title={t('sync.conflict.formTitle')}>
+    <QueryScreen query={query} title={t('sync.conflict.formTitle')}>
       {detail => <ResolutionForm detail={detail} />}
-    </SaleDetailLoader>
+    </QueryScreen>
   );
 }
