@@ -6,10 +6,11 @@ import {
   type StockUnit,
   type UnitStatus,
 } from '@torit/domain';
-import {and, count, desc, eq, isNull, ne, sql} from 'drizzle-orm';
+import {and, count, desc, eq, inArray, isNull, ne, sql} from 'drizzle-orm';
 import {bulkStocks, products, stockMovements, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+import {listEquivalentBarcodes} from './codeLookup.service';
 import type {PageRange} from './pagination';
 
 interface BranchStock {
@@ -81,7 +82,10 @@ export async function getProductDetail(orm: Orm, productId: string): Promise<Pro
 
 /** Includes archived products, because restoring one must not make a barcode ambiguous. */
 export function listProductsByBarcode(orm: Orm, barcode: string): Promise<Product[]> {
-  return orm.select().from(products).where(eq(products.barcode, barcode));
+  return orm
+    .select()
+    .from(products)
+    .where(inArray(products.barcode, listEquivalentBarcodes(barcode)));
 }
 
 /** Counts the product's units in all branches, for every status in display order. */

@@ -88,7 +88,13 @@ export function InventoryScreen(): ReactNode {
             onPress={() => navigation.navigate('ProductDetail', {productId: product.id})}
           />
         )}
-        emptyState={<NoProducts isFiltered={searchText !== '' || filter !== null} />}
+        emptyState={
+          matchedUnits.length > 0 ? (
+            <></>
+          ) : (
+            <NoProducts isFiltered={searchText !== '' || filter !== null} />
+          )
+        }
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {Product} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
@@ -55,6 +55,7 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
   const {branch} = useShopProfile();
   const [commitOperation] = useCommitOperationMutation();
   const entry = useSerialEntry(product);
+  const flatListRef = useRef<FlatList<UnitSerials>>(null);
   const form = useForm({
     resolver: zodResolver(deliverySchema),
     defaultValues: {supplier: '', unitCostMinor: formatCostInput(product.costMinor, language)},
@@ -68,6 +69,8 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
     form.handleSubmit(async delivery => {
       const list = await entry.submitText(entry.text);
       if (list === null || list.units.length === 0) {
+        // The reason is shown beside the serial field.
+        flatListRef.current?.scrollToOffset({offset: 0});
         return;
       }
       await commitOperation({
@@ -91,6 +94,7 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
         />
       }>
       <FlatList
+        ref={flatListRef}
         data={entry.list.units}
         keyExtractor={unit => unit.serial}
         renderItem={({item}) => (

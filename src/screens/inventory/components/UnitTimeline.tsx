@@ -1,7 +1,7 @@
 import type {UnitEvent, UnitEventType} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, ListRow, type IconName} from '../../../components';
+import {AppText, Card, Column, ListRow, type IconName} from '../../../components';
 import type {Tone} from '../../../theme';
 import {joinDetails} from '../joinDetails';
 import {useAuthorshipFormatter} from '../useAuthorshipFormatter';
@@ -28,11 +28,16 @@ export function UnitTimeline({events}: {events: UnitEvent[]}): ReactNode {
     <Card isList title={t('inventory.unit.timeline')}>
       {events.map(event => {
         const {icon, tone} = EVENT_APPEARANCES[event.eventType];
-        const title = joinDetails(t(`inventory.events.${event.eventType}`), event.note);
+        const title = t(`inventory.events.${event.eventType}`);
         const subtitle = formatAuthorship(event);
         return (
-          <Column key={event.id} accessible aria-label={`${title}: ${subtitle}`}>
-            <ListRow icon={icon} iconTone={tone} title={title} subtitle={subtitle} />
+          <Column
+            key={event.id}
+            accessible
+            aria-label={`${joinDetails(title, event.note)}: ${subtitle}`}>
+            <ListRow icon={icon} iconTone={tone} title={title} subtitle={subtitle}>
+              {event.note !== null && <AppText size="small">{event.note}</AppText>}
+            </ListRow>
           </Column>
         );
       })}

@@ -5,7 +5,6 @@ import {AppText, Button, Column, EmptyState, ListCard, PagedList} from '../../..
 import {useListStockMovementsInfiniteQuery} from '../../../features/inventoryApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ProductDetail} from '../../../services/product.service';
-import {joinDetails} from '../../inventory/joinDetails';
 import {useAuthorshipFormatter} from '../../inventory/useAuthorshipFormatter';
 import {AdjustCountSheet} from './AdjustCountSheet';
 import {ProductSummaryCard} from './ProductSummaryCard';
@@ -17,7 +16,7 @@ function MovementCard({movement}: {movement: StockMovement}): ReactNode {
   const formatAuthorship = useAuthorshipFormatter();
   return (
     <ListCard
-      title={joinDetails(t(`inventory.events.${movementType}`), note)}
+      title={t(`inventory.events.${movementType}`)}
       subtitle={formatAuthorship(movement)}
       trailing={
         <Column>
@@ -30,8 +29,9 @@ function MovementCard({movement}: {movement: StockMovement}): ReactNode {
             </AppText>
           )}
         </Column>
-      }
-    />
+      }>
+      {note !== null && <AppText size="small">{note}</AppText>}
+    </ListCard>
   );
 }
 
