@@ -1,0 +1,188 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressElement,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {
+  enterSerial,
+  openInventoryOffline,
+  openInventoryOnSecondDevice,
+  openReceiveStock,
+  openUnit,
+  saveDelivery,
+} from '../../../__tests__/support/inventoryDriver';
+import {stockBulkProduct, stockSerializedProduct} from '../../../dev/devices';
+
+const INVALID_IMEI = '352099001761482';
+
+async function openSerialForm(storedSerials: string[] = []) {
+  const {device} = await setUpShop();
+  await stockSerializedProduct(device, storedSerials, {barcode: 'SM-A556E'});
+  await openInventoryOffline(device);
+  await openReceiveStock('Galaxy A55');
+  return device;
+}
+
+describe('serialized stock', () => {
+  test('received offline appears on a second device', async () => {
+    const device = await openSerialForm();
+    await pressElement('switch', 'Two IMEIs per unit');
+    await enterSerial('490154203237518');
+    await enterSerial('356938035643809', 'IMEI 2');
+    await fillField('Supplier', 'Excel Telecom');
+    await fillField('Cost per unit', '39,500');
+    await saveDelivery();
+
+    await openInventoryOnSecondDevice(device);
+    await openUnit('490154203237518');
+
+    expect(screen.getByLabelText('IMEI 2: 356938035643809')).toBeVisible();
+    expect(screen.getByLabelText('Supplier: Excel Telecom')).toBeVisible();
+    expect(screen.getByLabelText('Cost: ৳39,500.00')).toBeVisible();
+  });
+
+  test.each([
+    [' sn-a1 ', /^Serial already exists/],
+    ['4006381333931', /^This is the product’s barcode/],
+    ['SM-A556E', /^This is the product’s barcode/],
+    ['X'.repeat(41), /^Use at most 40 characters/],
+  ])('refuses the serial "%s"', async (serial, expectedMessage) => {
+    await openSerialForm(['SN-A1']);
+
+    await enterSerial(serial);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(screen.queryByRole('button', {name: /^Remove /})).toBeNull();
+  });
+
+  test('saves a serial that is typed but not added', async () => {
+    await openSerialForm();
+    await enterSerial('A1');
+    await fillField('Serial or IMEI', 'A2');
+
+    await saveDelivery();
+
+    expect(await screen.findByText('2 in stock')).toBeVisible();
+  });
+
+  test('saves nothing when the typed serial is refused', async () => {
+    const device = await openSerialForm();
+    await enterSerial('A1');
+    await fillField('Serial or IMEI', 'A1');
+
+    await pressButton(/^Save/);
+
+    expect(await screen.findByText(/^Serial already exists/)).toBeVisible();
+    expect(await device.listRows('stockUnits')).toEqual([]);
+  });
+
+  test('requires a serial', async () => {
+    await openSerialForm();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Add at least one serial')).toBeVisible();
+  });
+
+  test('does not save a removed serial', async () => {
+    const device = await openSerialForm();
+    await enterSerial('A1');
+    await enterSerial('A2');
+
+    await pressButton('Remove A1');
+    await saveDelivery();
+
+    expect(await device.listRows('stockUnits')).toMatchObject([{serial: 'A2'}]);
+  });
+
+  test('checks codes that arrive before the previous lookup ends', async () => {
+    await openSerialForm();
+    const field = await screen.findByLabelText('Serial or IMEI');
+
+    await runInApp(() =>
+      ['A1', 'A2', 'A1'].forEach(text => fireEvent(field, 'submitEditing', {nativeEvent: {text}})),
+    );
+
+    expect(await screen.findByText(/^Serial already exists/)).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Save · 2 units'})).toBeVisible();
+  });
+
+  test('keeps the camera open between scans', async () => {
+    const device = await openSerialForm();
+    await screen.findByLabelText('Serial or IMEI');
+    await pressButton('Scan');
+
+    await runInApp(() => device.camera.scanCode('A1'));
+    await runInApp(() => device.camera.scanCode('A2'));
+
+    expect(await screen.findByRole('button', {name: 'Done · 2 units'})).toBeVisible();
+  });
+
+  test('adds an IMEI with a wrong checksum after confirmation', async () => {
+    await openSerialForm();
+    await enterSerial(INVALID_IMEI);
+
+    await pressButton('It is correct');
+
+    expect(screen.getByRole('button', {name: `Remove ${INVALID_IMEI}`})).toBeVisible();
+  });
+
+  test('returns an IMEI with a wrong checksum to the field for correction', async () => {
+    await openSerialForm();
+    await enterSerial(INVALID_IMEI);
+
+    await pressButton('Edit the IMEI');
+
+    expect(screen.getByLabelText('Serial or IMEI')).toHaveDisplayValue(INVALID_IMEI);
+  });
+
+  test('asks before leaving with unsaved serials', async () => {
+    await openSerialForm();
+    await enterSerial('A1');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard what you entered?')).toBeVisible();
+  });
+});
+
+describe('bulk stock', () => {
+  test('received offline in packs appears on a second device in pieces', async () => {
+    const {device} = await setUpShop();
+    await stockBulkProduct(device, 0, {packSize: 5});
+    await openInventoryOffline(device);
+    await openReceiveStock('Type-C cable');
+    await selectOption('Pack of 5');
+    await fillField('Quantity', '4');
+    await saveDelivery();
+
+    await openInventoryOnSecondDevice(device);
+    await pressButton('Type-C cable');
+
+    expect(await screen.findByLabelText('Mirpur: 20 pcs')).toBeVisible();
+    expect(await screen.findByText('৳600.00')).toBeVisible();
+  });
+
+  test('received from Sell returns there with the cart', async () => {
+    const {device} = await setUpShop();
+    await stockBulkProduct(device, 10);
+    await stockBulkProduct(device, 0, {nameEn: 'HDMI cable'});
+    await openInventoryOffline(device);
+    await openTab('Sell');
+    await pressButton(/^Type-C cable, /);
+    await pressButton(/^Add · /);
+    await pressButton(/^HDMI cable, /);
+
+    await pressButton('Receive stock');
+    await fillField('Quantity', '3');
+    await saveDelivery();
+
+    expect(await screen.findByRole('button', {name: 'HDMI cable, ৳50.00, 3 pcs'})).toBeVisible();
+    expect(screen.getByRole('button', {name: /^Cart, 1 item/})).toBeVisible();
+  });
+});
