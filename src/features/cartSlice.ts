@@ -16,17 +16,6 @@ export const cartSlice = createSlice({
   initialState: createEmptyCart,
   reducers: {
     replaceCart: (_cart, action: PayloadAction<Cart>) => action.payload,
-    /** Replaces each line that has the same id, and appends the others. */
-    upsertLines(cart, action: PayloadAction<CartLine[]>) {
-      for (const line of action.payload) {
-        const lineIndex = cart.lines.findIndex(({id}) => id === line.id);
-        if (lineIndex === -1) {
-          cart.lines.push(line);
-        } else {
-          cart.lines[lineIndex] = line;
-        }
-      }
-    },
     removeLine(cart, action: PayloadAction<string>) {
       cart.lines = cart.lines.filter(line => line.id !== action.payload);
     },
@@ -39,7 +28,7 @@ export const cartSlice = createSlice({
   },
 });
 
-export const {replaceCart, upsertLines, removeLine, setCustomer, setDiscount} = cartSlice.actions;
+export const {replaceCart, removeLine, setCustomer, setDiscount} = cartSlice.actions;
 
 export const selectCart = cartSlice.selectSlice;
 export const selectCartTotals = createSelector(selectCart, calculateCartTotals);

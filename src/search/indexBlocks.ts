@@ -1,10 +1,12 @@
 import type {IndexEntry} from './indexEntries';
 
-const BLOCK_SIZE = 32;
+const BLOCK_SIZE = 16;
 
 /** Consecutive entries. One native substring search of `text` rules all of them out. */
 export interface IndexBlock {
+  /** The distinct words of the entries. A space precedes only the words of a name. */
   text: string;
+  barcodeText: string;
   entries: IndexEntry[];
 }
 
@@ -14,14 +16,29 @@ function compareEntries(left: IndexEntry, right: IndexEntry): number {
   return isLeftFirst ? -1 : 1;
 }
 
+function joinDistinct(texts: string[], separator: string): string {
+  return [...new Set(texts)].join(separator);
+}
+
+function buildBlock(entries: IndexEntry[]): IndexBlock {
+  const nameWords = entries
+    .map(entry => entry.names)
+    .join('')
+    .split(' ');
+  const details = entries.map(entry => entry.text.slice(entry.names.length));
+  return {
+    text: joinDistinct(nameWords, ' ') + joinDistinct(details.join('').split(/\s/), '\n'),
+    barcodeText: entries.map(entry => entry.barcodeText).join(''),
+    entries,
+  };
+}
+
 /** Returns `entries` in name order, in blocks. */
 export function buildIndexBlocks(entries: IndexEntry[]): IndexBlock[] {
   const sortedEntries = [...entries].sort(compareEntries);
   const blocks: IndexBlock[] = [];
   for (let offset = 0; offset < sortedEntries.length; offset += BLOCK_SIZE) {
-    const blockEntries = sortedEntries.slice(offset, offset + BLOCK_SIZE);
-    const text = blockEntries.map(entry => `${entry.text}\n${entry.barcode}`).join('\n');
-    blocks.push({text, entries: blockEntries});
+    blocks.push(buildBlock(sortedEntries.slice(offset, offset + BLOCK_SIZE)));
   }
   return blocks;
 }

@@ -9,7 +9,8 @@ export interface IndexEntry extends Pick<Product, 'category' | 'serialized' | 'i
   names: string;
   /** The names, brand, model and variant. Also the sort key. */
   text: string;
-  barcode: string;
+  /** The barcode between a space and a line feed, so that a substring search can match it whole. */
+  barcodeText: string;
   /** In-stock units or pieces, by branch id. */
   stockCounts: Partial<Record<string, number>>;
 }
@@ -48,7 +49,7 @@ function convertToEntry(row: ChangeRow): IndexEntry | null {
     isArchived: isArchived === 1,
     names,
     text: `${names}\n${normalizeSearchText(details)}`,
-    barcode: barcode?.toLowerCase() ?? '',
+    barcodeText: barcode ? ` ${barcode.toLowerCase()}\n` : '',
     stockCounts: JSON.parse(stockCountsJson),
   };
 }

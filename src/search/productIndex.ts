@@ -1,10 +1,9 @@
 import type {Product} from '@torit/domain';
 import {Mutex} from 'async-mutex';
-import {inArray, sql} from 'drizzle-orm';
-import {products} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import {buildIndexBlocks, type IndexBlock} from './indexBlocks';
 import {listProductChanges, type IndexEntry, type ProductChange} from './indexEntries';
+import {selectProducts} from './selectProducts';
 
 /** The JavaScript thread is free for input between batches. */
 const CHANGE_BATCH_SIZE = 500;
@@ -47,12 +46,7 @@ export class ProductIndex {
   async loadProducts(productIds: string[]): Promise<Product[]> {
     const missingIds = productIds.filter(productId => !this.loadedProductsById.has(productId));
     if (missingIds.length > 0) {
-      const rows = await this.orm
-        .select()
-        .from(products)
-        .where(
-          inArray(products.id, sql`(select value from json_each(${JSON.stringify(missingIds)}))`),
-        );
+      const rows = await selectProducts(this.orm, missingIds);
       rows.forEach(product => this.loadedProductsById.set(product.id, product));
     }
     return productIds.flatMap(productId => this.loadedProductsById.get(productId) ?? []);
@@ -62,7 +56,11 @@ export class ProductIndex {
     this.version = version;
     this.loadedProductsById.delete(productId);
     const currentEntry = this.entriesById.get(productId);
-    if (entry && entry.text === currentEntry?.text && entry.barcode === currentEntry.barcode) {
+    if (
+      entry &&
+      entry.text === currentEntry?.text &&
+      entry.barcodeText === currentEntry.barcodeText
+    ) {
       // A sale changes no text, so the blocks stay valid.
       Object.assign(currentEntry, entry);
       return;

@@ -16,33 +16,35 @@ export interface RankingRequest {
   isInStock(entry: IndexEntry): boolean;
 }
 
+type Predicate<Value> = (value: Value) => boolean;
+
 interface Matches {
   inStock: IndexEntry[];
   outOfStock: IndexEntry[];
 }
 
-function includesAllTerms(text: string, terms: string[]): boolean {
-  return terms.every(term => text.includes(term));
-}
-
-function matchesBarcode({barcode}: IndexEntry, terms: string[]): boolean {
-  if (terms.length !== 1) {
-    return false;
+/** Returns a predicate that rejects most blocks and entries with one substring search. */
+function createTermMatcher(terms: string[]): Predicate<Pick<IndexEntry, 'text' | 'barcodeText'>> {
+  // The longest term is usually the most selective.
+  const [firstTerm, ...otherTerms] = [...terms].sort((left, right) => right.length - left.length);
+  if (otherTerms.length > 0) {
+    return ({text}) => text.includes(firstTerm) && otherTerms.every(term => text.includes(term));
   }
-  const term = terms[0];
-  return term.length < MIN_PARTIAL_BARCODE_LENGTH ? barcode === term : barcode.includes(term);
+  const barcodeTerm = firstTerm.length < MIN_PARTIAL_BARCODE_LENGTH ? ` ${firstTerm}\n` : firstTerm;
+  return ({text, barcodeText}) => text.includes(firstTerm) || barcodeText.includes(barcodeTerm);
 }
 
-/** Returns whether `phrase` starts a word sequence in either name of `entry`. */
-export function matchesPhrase(entry: IndexEntry, phrase: string): boolean {
-  return entry.names.includes(` ${phrase}`);
+/** Returns a predicate for whether `phrase` starts a word sequence in either name of an entry. */
+export function createPhraseMatcher(phrase: string): Predicate<IndexEntry> {
+  const wordSequence = ` ${phrase}`;
+  return entry => entry.names.includes(wordSequence);
 }
 
 /** Stops at `entryCount` in-stock matches, because no later entry can outrank them. */
 function collectMatches(
   blocks: IndexBlock[],
-  blockTerms: string[],
-  isMatch: (entry: IndexEntry) => boolean,
+  isCandidateBlock: Predicate<IndexBlock>,
+  isMatch: Predicate<IndexEntry>,
   {entryCount, isIncluded, isInStock}: RankingRequest,
 ): Matches {
   const matches: Matches = {inStock: [], outOfStock: []};
@@ -50,7 +52,7 @@ function collectMatches(
     if (matches.inStock.length >= entryCount) {
       break;
     }
-    if (includesAllTerms(block.text, blockTerms)) {
+    if (isCandidateBlock(block)) {
       for (const entry of block.entries.filter(isMatch).filter(isIncluded)) {
         (isInStock(entry) ? matches.inStock : matches.outOfStock).push(entry);
       }
@@ -65,13 +67,12 @@ function collectMatches(
  */
 export function rankEntries(blocks: IndexBlock[], request: RankingRequest): IndexEntry[] {
   const {terms, phrase, hasQuantityPrefix, entryCount} = request;
-  const byTerms = collectMatches(
-    blocks,
-    terms,
-    entry => includesAllTerms(entry.text, terms) || matchesBarcode(entry, terms),
-    request,
-  );
-  const isPhraseMatch = (entry: IndexEntry): boolean => matchesPhrase(entry, phrase);
+  const isTermMatch = createTermMatcher(terms);
+  const byTerms = collectMatches(blocks, isTermMatch, isTermMatch, request);
+  const wordStarts = phrase.split(' ').map(word => ` ${word}`);
+  const hasWordStarts = ({text}: IndexBlock): boolean =>
+    wordStarts.every(word => text.includes(word));
+  const isPhraseMatch = createPhraseMatcher(phrase);
   // A phrase match is also a term match, so a scan that reached the end has found them all.
   const byPhrase =
     byTerms.inStock.length < entryCount
@@ -79,7 +80,7 @@ export function rankEntries(blocks: IndexBlock[], request: RankingRequest): Inde
           inStock: byTerms.inStock.filter(isPhraseMatch),
           outOfStock: byTerms.outOfStock.filter(isPhraseMatch),
         }
-      : collectMatches(blocks, [` ${phrase}`], isPhraseMatch, request);
+      : collectMatches(blocks, hasWordStarts, isPhraseMatch, request);
   const tiers = hasQuantityPrefix
     ? [byPhrase.inStock, byPhrase.outOfStock, byTerms.inStock, byTerms.outOfStock]
     : [byPhrase.inStock, byTerms.inStock, byPhrase.outOfStock, byTerms.outOfStock];

@@ -82,6 +82,12 @@ describe('matching', () => {
     expect(await searchNames('a', options)).toEqual(expectedNames);
   });
 
+  test('finds a short barcode that is typed in full', async () => {
+    await stockBulkProduct(device, 1, {nameEn: 'Mouse', barcode: 'M42'});
+
+    expect(await searchNames('m42')).toEqual(['Mouse']);
+  });
+
   test('returns the unit that a serial suffix matches', async () => {
     expect(await runSearch('37518')).toMatchObject([{matchedUnits: [{serial: IMEI}]}]);
   });

@@ -11,8 +11,8 @@ import {products, saleLines, sales} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import {getProductIndex} from '../search/productIndex';
 import {
+  createPhraseMatcher,
   listEntriesByName,
-  matchesPhrase,
   rankEntries,
   type RankingRequest,
 } from '../search/rankEntries';
@@ -72,6 +72,7 @@ export async function searchProducts(
       (!isSerializedOnly || entry.serialized),
     isInStock: entry => (entry.stockCounts[branchId] ?? 0) > 0,
   };
+  const isPhraseMatch = createPhraseMatcher(request.phrase);
   const units =
     query.length >= MIN_SERIAL_SUFFIX_LENGTH ? await findUnitsBySerial(database.orm, query) : [];
 
@@ -84,7 +85,7 @@ export async function searchProducts(
     const pageIds = entries.slice(offset, offset + limit).map(entry => entry.productId);
     return (await index.loadProducts(pageIds)).map(product => {
       const entry = index.getEntry(product.id);
-      const isNumberInName = hasTerms && entry && matchesPhrase(entry, request.phrase);
+      const isNumberInName = hasTerms && entry && isPhraseMatch(entry);
       return {
         product,
         stockCount: entry?.stockCounts[branchId] ?? 0,
