@@ -8,12 +8,14 @@ import {
   type PrintRequest,
 } from '../services/documentOutput.service';
 import {reportError} from './api';
+import {printerApi} from './printerApi';
 import type {AppThunk} from './store';
 import {selectIsConnected} from './syncStatusSlice';
 
 export interface PrintJob {
   request: PrintRequest;
   status: 'printing' | 'printed' | 'failed';
+  /** Why the job failed. Choosing a printer makes it obsolete and clears it. */
   error?: AppError;
 }
 
@@ -31,6 +33,15 @@ export const printQueueSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      printerApi.endpoints.updatePrinterSettings.matchFulfilled,
+      (jobs, action) => {
+        if (action.meta.arg.originalArgs.printer) {
+          Object.values(jobs).forEach(job => delete job.error);
+        }
+      },
+    ),
   selectors: {
     selectPrintJob: (jobs, documentId: string): PrintJob | undefined => jobs[documentId],
     selectLastFailedJob: (jobs): PrintJob | undefined =>

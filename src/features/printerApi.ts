@@ -9,12 +9,7 @@ import type {Slip} from '../printing/slip/slip';
 import {api, createQueryFn} from './api';
 
 // The settings are a device preference and not a table, so they have a tag of their own.
-export const {
-  useGetPrinterSettingsQuery,
-  useUpdatePrinterSettingsMutation,
-  useListPairedPrintersQuery,
-  usePrintSlipMutation,
-} = api.enhanceEndpoints({addTagTypes: ['printerSettings']}).injectEndpoints({
+export const printerApi = api.enhanceEndpoints({addTagTypes: ['printerSettings']}).injectEndpoints({
   endpoints: builder => ({
     getPrinterSettings: builder.query<PrinterSettings, void>({
       queryFn: createQueryFn(({platform}) => loadPrinterSettings(platform)),
@@ -32,3 +27,10 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetPrinterSettingsQuery,
+  useUpdatePrinterSettingsMutation,
+  useListPairedPrintersQuery,
+  usePrintSlipMutation,
+} = printerApi;

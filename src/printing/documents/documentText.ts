@@ -49,17 +49,19 @@ export function formatBranchAddress(
   return seller.branchAddress || seller.branchName;
 }
 
+function omitIfContained(words: string | null, text: string): string | null {
+  return words && ` ${text} `.toLowerCase().includes(` ${words} `.toLowerCase()) ? null : words;
+}
+
 /** Adds the brand and the variant, unless the name already contains them. */
 export function describeProduct(
   product: Pick<SaleLine, 'nameBn' | 'nameEn' | 'brand' | 'variant'>,
   {formatProductName}: DocumentLocale,
 ): string {
   const name = formatProductName(product);
-  const omitIfInName = (part: string | null): string | null =>
-    part && ` ${name} `.toLowerCase().includes(` ${part} `.toLowerCase()) ? null : part;
-  return [omitIfInName(product.brand), name, omitIfInName(product.variant)]
-    .filter(Boolean)
-    .join(' ');
+  // A Bengali name transliterates its brand, so the English name tells whether it has one.
+  const brand = omitIfContained(product.brand, `${name} ${product.nameEn}`);
+  return [brand, name, omitIfContained(product.variant, name)].filter(Boolean).join(' ');
 }
 
 export function describeSerials(

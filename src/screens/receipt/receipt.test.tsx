@@ -114,6 +114,7 @@ test('leads from a missing printer through its settings to a printed slip', asyn
   await selectOption('80 mm');
   await pressButton('Back');
 
+  expect(screen.queryByText('No printer is chosen')).toBeNull();
   expect((await printSlip(device, 'Retry')).widthDots).toBe(576);
 });
 

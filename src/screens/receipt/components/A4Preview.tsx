@@ -14,8 +14,8 @@ import {A4_PAGE} from '../../../printing/html';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
 import {INK_COLOR, PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
 
-/** Makes the table's text 12 dp. */
-const ZOOMED_DP_PER_POINT = 1.6;
+/** Makes the table's text legible. */
+const ZOOMED_DP_PER_POINT = 1.4;
 
 function PreviewCell({cell, dpPerPoint}: {cell: A4Cell; dpPerPoint: number}): ReactNode {
   const fontSize = cell.fontSizePoints * dpPerPoint;
@@ -24,7 +24,9 @@ function PreviewCell({cell, dpPerPoint}: {cell: A4Cell; dpPerPoint: number}): Re
     <View
       style={[
         {width: `${cell.widthPct}%`},
-        cell.hasBorder ? [styles.borderedCell, {padding}] : {paddingHorizontal: padding},
+        cell.hasBorder
+          ? [styles.borderedCell, {padding: padding - StyleSheet.hairlineWidth}]
+          : {paddingHorizontal: padding},
       ]}>
       <Text
         allowFontScaling={false}
@@ -103,5 +105,5 @@ const styles = StyleSheet.create({
   paper: {borderWidth: 1, borderColor: PAPER_EDGE_COLOR, backgroundColor: PAPER_COLOR},
   row: {flexDirection: 'row'},
   borderedCell: {borderWidth: StyleSheet.hairlineWidth, borderColor: PAPER_EDGE_COLOR},
-  zoomButton: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm},
+  zoomButton: {position: 'absolute', top: SPACING.sm, left: SPACING.sm},
 });

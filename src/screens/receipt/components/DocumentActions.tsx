@@ -32,7 +32,7 @@ export function DocumentActions({request, job, onOutputStart}: DocumentActionsPr
             isFlexible
             variant="secondary"
             icon="print-outline"
-            label={t(job?.status === 'failed' ? 'common.retry' : 'receipt.print')}
+            label={t(job?.status === 'failed' ? 'receipt.retryPrint' : 'receipt.print')}
             isBusy={job?.status === 'printing'}
             onPress={() => {
               onOutputStart();

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Column, ErrorNotice, Icon, IconButton, Row} from '../../../components';
+import {AppText, Button, Column, ErrorNotice, Icon, Row} from '../../../components';
 import {useGetNextCopyQuery} from '../../../features/documentApi';
 import {
   dismissPrintFailure,
@@ -33,17 +33,19 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
               ? t('receipt.notPrinted', {identifier: getDocumentIdentifier(copy.record)})
               : t('receipt.jobStatus.failed')}
           </AppText>
-          <AppText size="small" color="errorText">
-            {getErrorMessage(error)}
-          </AppText>
+          {error && (
+            <AppText size="small" color="errorText">
+              {getErrorMessage(error)}
+            </AppText>
+          )}
         </Column>
-        <IconButton
-          icon="close"
+      </Row>
+      <Row isWrapping style={styles.actions}>
+        <Button
+          variant="text"
           label={t('common.close')}
           onPress={() => dispatch(dismissPrintFailure(request.reference.documentId))}
         />
-      </Row>
-      <Row isWrapping style={styles.actions}>
         {errorAction && <Button variant="text" {...errorAction} />}
         <Button
           variant="text"
@@ -53,7 +55,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
         />
         <Button
           variant="text"
-          label={t('common.retry')}
+          label={t('receipt.retryPrint')}
           onPress={() => dispatch(enqueuePrint(request))}
         />
       </Row>
@@ -70,6 +72,6 @@ export function PrintFailureNotice(): ReactNode {
 
 const useStyles = createStylesHook(colors => ({
   notice: {borderRadius: RADII.field, backgroundColor: colors.errorTint},
-  heading: {paddingLeft: SPACING.md, paddingTop: SPACING.xs},
+  heading: {paddingHorizontal: SPACING.md, paddingTop: SPACING.sm},
   actions: {justifyContent: 'flex-end'},
 }));

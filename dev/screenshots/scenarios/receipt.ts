@@ -1,0 +1,64 @@
+import {localizeDigits} from '@torit/domain';
+import type {PrinterErrorCode} from '../../../src/platform/printer';
+import {FAKE_PAIRED_PRINTER} from '../../fakes/fakePrinter';
+import {fillDemoCart, openCart, pressButtonContaining} from '../cartSteps';
+import type {ScenarioContext} from '../scenario';
+
+export async function runScenario({app, t, signIn, captureScreen}: ScenarioContext): Promise<void> {
+  const setPrinterFault = (fault: PrinterErrorCode | null): Promise<void> =>
+    app.page.evaluate(value => window.previewControls.printer.setFault(value), fault);
+
+  await signIn();
+  await fillDemoCart(app);
+  await openCart(app);
+  await app.pressButton(t('cart.checkout'));
+  await app.selectOption(localizeDigits('৳45,000', app.language));
+  await app.setConnected(false);
+  await app.pressButton(t('checkout.confirm'));
+  await app.waitForText(t('labels.provisional'));
+  await captureScreen('provisional');
+
+  await app.pressButton(t('receipt.print'));
+  await app.waitForText(t('errors.printer_no_printer'));
+  await captureScreen('no-printer');
+
+  await setPrinterFault('permission_denied');
+  await app.pressButton(t('receipt.choosePrinter'));
+  await captureScreen('printer-permission-denied');
+  await setPrinterFault(null);
+  await app.pressButton(t('printer.refresh'));
+  await app.selectOption(FAKE_PAIRED_PRINTER.name);
+  await captureScreen('printer-settings');
+
+  await app.setConnected(true);
+  await app.navigateBack();
+  await app.pressButton(t('receipt.retryPrint'));
+  await app.waitForText(new RegExp(`^${t('receipt.jobStatus.printed')}$`));
+  await captureScreen('printed');
+
+  await app.selectOption(t('receipt.formats.80mm'));
+  await captureScreen('80-mm');
+  await app.selectOption(t('receipt.formats.a4'));
+  await captureScreen('a4');
+  await app.pressButton(t('receipt.zoomIn'));
+  await captureScreen('a4-zoomed');
+
+  await setPrinterFault('disconnected');
+  await app.selectOption(t('receipt.formats.58mm'));
+  await app.pressButton(t('receipt.print'));
+  await app.pressButton(t('receipt.newSale'));
+  await app.waitForText(t('errors.printer_disconnected'));
+  await captureScreen('failure-on-sell');
+
+  await app.openTab('Home');
+  await app.pressButton(t('history.title'));
+  await pressButtonContaining(app, localizeDigits('৳43,650.00', app.language));
+  await app.pressButton(t('history.reprint'));
+  await captureScreen('reprint');
+
+  await app.page.evaluate(() => {
+    window.previewControls.printer.supportsGenericPrinters = false;
+  });
+  await app.pressButton(t('printer.settings'));
+  await captureScreen('printer-settings-ios');
+}

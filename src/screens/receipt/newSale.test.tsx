@@ -1,0 +1,84 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../__tests__/support/appDriver';
+import {
+  completeSale,
+  pressDigitKeys,
+  renderCheckout,
+  setUpShopWithCart,
+} from '../../../__tests__/support/checkoutDriver';
+import {
+  buildNumberRow,
+  choosePrinter,
+  countPrintedBlocks,
+} from '../../../__tests__/support/printing';
+import {
+  findPreviewText,
+  sharePdf,
+  waitForPrintedSlip,
+} from '../../../__tests__/support/receiptDriver';
+import type {PrinterErrorCode} from '../../platform/printer';
+
+async function renderCheckoutWithPrinter(fault: PrinterErrorCode | null = null) {
+  const {device} = await setUpShopWithCart();
+  await choosePrinter(device);
+  device.printer.setFault(fault);
+  await renderCheckout(device);
+  return device;
+}
+
+/** Returns to Sell at once, and waits until the print has failed. */
+async function sellWithDisconnectingPrinter() {
+  const device = await renderCheckoutWithPrinter('disconnected');
+  await completeSale();
+  await pressButton('New sale');
+  await screen.findByText('BR1-2026-27-000001 was not printed');
+  return device;
+}
+
+test('shows the change to give', async () => {
+  await renderCheckout((await setUpShopWithCart({priceMinor: 850_00})).device);
+  await pressDigitKeys('1000');
+
+  await completeSale();
+
+  await findPreviewText(/000001/);
+  expect(screen.getByRole('heading', {name: 'Give ৳150.00 change'})).toBeOnTheScreen();
+});
+
+test('prints the final number although the cashier starts a new sale at once', async () => {
+  const device = await renderCheckoutWithPrinter();
+  await completeSale();
+
+  await pressButton('New sale');
+
+  const slip = await waitForPrintedSlip(device);
+  expect(await countPrintedBlocks(slip, buildNumberRow('BR1-2026-27-000001'))).toBe(1);
+});
+
+test('prints the provisional number when the phone is online and the server is unreachable', async () => {
+  const device = await renderCheckoutWithPrinter();
+  device.server.sendHttpRequest = () => Promise.reject(new TypeError('Network request failed'));
+
+  await completeSale();
+
+  const slip = await waitForPrintedSlip(device);
+  expect(await countPrintedBlocks(slip, buildNumberRow('BR1-2026-27-P1-1'))).toBe(1);
+});
+
+test('retries from Sell after a disconnect, without stray characters', async () => {
+  const device = await sellWithDisconnectingPrinter();
+  device.printer.setFault(null);
+
+  await pressButton('Retry');
+
+  await waitForPrintedSlip(device);
+  expect(device.printer.strayBytes).toEqual([]);
+});
+
+test('clears the failure on Sell once a PDF is shared instead', async () => {
+  const device = await sellWithDisconnectingPrinter();
+
+  await sharePdf(device);
+
+  await waitFor(() => expect(screen.queryByText(/was not printed/)).toBeNull());
+});
