@@ -6,6 +6,7 @@ const BLOCK_SIZE = 16;
 export interface IndexBlock {
   /** The distinct words of the entries. A space precedes only the words of a name. */
   text: string;
+  names: string;
   barcodeText: string;
   entries: IndexEntry[];
 }
@@ -21,13 +22,11 @@ function joinDistinct(texts: string[], separator: string): string {
 }
 
 function buildBlock(entries: IndexEntry[]): IndexBlock {
-  const nameWords = entries
-    .map(entry => entry.names)
-    .join('')
-    .split(' ');
+  const names = entries.map(entry => entry.names).join('');
   const details = entries.map(entry => entry.text.slice(entry.names.length));
   return {
-    text: joinDistinct(nameWords, ' ') + joinDistinct(details.join('').split(/\s/), '\n'),
+    names,
+    text: joinDistinct(names.split(' '), ' ') + joinDistinct(details.join('').split(/\s/), '\n'),
     barcodeText: entries.map(entry => entry.barcodeText).join(''),
     entries,
   };

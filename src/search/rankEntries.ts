@@ -69,9 +69,9 @@ export function rankEntries(blocks: IndexBlock[], request: RankingRequest): Inde
   const {terms, phrase, hasQuantityPrefix, entryCount} = request;
   const isTermMatch = createTermMatcher(terms);
   const byTerms = collectMatches(blocks, isTermMatch, isTermMatch, request);
-  const wordStarts = phrase.split(' ').map(word => ` ${word}`);
-  const hasWordStarts = ({text}: IndexBlock): boolean =>
-    wordStarts.every(word => text.includes(word));
+  const isPhraseCandidate: Predicate<IndexBlock> = phrase.includes(' ')
+    ? block => isTermMatch(block) && block.names.includes(phrase)
+    : block => isTermMatch(block) && block.text.includes(` ${phrase}`);
   const isPhraseMatch = createPhraseMatcher(phrase);
   // A phrase match is also a term match, so a scan that reached the end has found them all.
   const byPhrase =
@@ -80,7 +80,7 @@ export function rankEntries(blocks: IndexBlock[], request: RankingRequest): Inde
           inStock: byTerms.inStock.filter(isPhraseMatch),
           outOfStock: byTerms.outOfStock.filter(isPhraseMatch),
         }
-      : collectMatches(blocks, hasWordStarts, isPhraseMatch, request);
+      : collectMatches(blocks, isPhraseCandidate, isPhraseMatch, request);
   const tiers = hasQuantityPrefix
     ? [byPhrase.inStock, byPhrase.outOfStock, byTerms.inStock, byTerms.outOfStock]
     : [byPhrase.inStock, byTerms.inStock, byPhrase.outOfStock, byTerms.outOfStock];
