@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from './AppText';
 import {Column, Row} from './Layout';
 
@@ -24,7 +25,7 @@ export function Field({
   return (
     <Column gap="xs">
       <Row gap="sm" isWrapping>
-        <AppText size="small" isBold>
+        <AppText size="small" isBold style={styles.label}>
           {label}
         </AppText>
         {isOptional && (
@@ -46,3 +47,7 @@ export function Field({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  label: {flexShrink: 1},
+});

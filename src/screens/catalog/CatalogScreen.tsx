@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, QueryView, Screen, Skeleton} from '../../components';
+import {EmptyState, QueryScreen, QueryView, Screen, Skeleton} from '../../components';
 import {useListCatalogEntriesQuery, useRefreshCatalogQuery} from '../../features/catalogApi';
 import {useIsConnected} from '../../hooks/useIsConnected';
-import {QueryScreen} from '../inventory/components/QueryScreen';
 import {CatalogBrowser} from './components/CatalogBrowser';
 
 /** Shows the cached catalog at once. The state of the refresh matters only while there is none. */

@@ -11,6 +11,7 @@ import {
   Field,
   FormTextField,
   Notice,
+  QueryScreen,
   Screen,
   SubmitButton,
 } from '../../components';
@@ -21,7 +22,6 @@ import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
 import {ReturnLineCard} from './components/ReturnLineCard';
-import {QueryScreen} from '../inventory/components/QueryScreen';
 import {calculateRefund, getReturnableQty, listReceivedAmounts, type LineReturn} from './refunds';
 
 const returnFormSchema = z.object({reason: noteSchema, refundMethod: z.enum(TENDER_METHODS)});

@@ -1,13 +1,21 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, ErrorNotice, PagedList, Row, Screen, SearchBar} from '../../components';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  PagedList,
+  Row,
+  ScanButton,
+  Screen,
+  SearchBar,
+} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useIdentifyUnitMutation} from '../../features/inventoryApi';
 import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
 import {useFindUnitsBySerialQuery} from '../../features/stockUnitApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {ScanButton} from '../service/components/ScanButton';
 import {AddProductButtons} from './components/AddProductButtons';
 import {NoProducts} from './components/NoProducts';
 import {ProductCard} from './components/ProductCard';

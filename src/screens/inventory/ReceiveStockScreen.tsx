@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useGetProductDetailQuery} from '../../features/inventoryApi';
 import type {RootScreenProps} from '../../navigation/types';
 import {ProductChooser} from './components/ProductChooser';
-import {QueryScreen} from './components/QueryScreen';
+import {QueryScreen} from '../../components';
 import {ReceiveBulkForm} from './components/ReceiveBulkForm';
 import {ReceiveUnitsForm} from './components/ReceiveUnitsForm';
 

@@ -1,13 +1,12 @@
 import {RESTOCK_SOURCE_STATUSES, WRITE_OFF_SOURCE_STATUSES} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Row, Screen} from '../../components';
+import {Button, QueryScreen, Row, Screen} from '../../components';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetUnitDetailQuery} from '../../features/inventoryApi';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {UnitDetail} from '../../services/unitDetail.service';
-import {QueryScreen} from './components/QueryScreen';
 import {UnitCorrectionSheet, type UnitCorrection} from './components/UnitCorrectionSheet';
 import {
   UnitClaimCard,

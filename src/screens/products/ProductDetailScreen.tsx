@@ -4,6 +4,7 @@ import {
   Button,
   ConfirmSheet,
   ErrorNotice,
+  QueryScreen,
   Screen,
   SegmentedControl,
   SubmitButton,
@@ -16,7 +17,6 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ProductDetail} from '../../services/product.service';
-import {QueryScreen} from '../inventory/components/QueryScreen';
 import {joinDetails} from '../inventory/joinDetails';
 import {ProductInformation} from './components/ProductInformation';
 import {ProductMovementList} from './components/ProductMovementList';

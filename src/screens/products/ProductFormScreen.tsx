@@ -1,12 +1,10 @@
 import {generateId, type Product} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, DiscardGuard, FormTextField, Screen} from '../../components';
+import {Card, DiscardGuard, FormTextField, QueryScreen, ScanButton, Screen} from '../../components';
 import {FormPhotoField} from '../../components/photos';
 import {useGetProductDetailQuery} from '../../features/inventoryApi';
 import type {RootScreenProps} from '../../navigation/types';
-import {QueryScreen} from '../inventory/components/QueryScreen';
-import {ScanButton} from '../service/components/ScanButton';
 import {PricingFields} from './components/PricingFields';
 import {ProductBasicsCard} from './components/ProductBasicsCard';
 import {SaveProductButtons} from './components/SaveProductButtons';

@@ -3,7 +3,14 @@ import {normalizeSerial, resolutionSchema} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, DiscardGuard, ErrorNotice, FormTextField, Screen} from '../../components';
+import {
+  Button,
+  DiscardGuard,
+  ErrorNotice,
+  FormTextField,
+  QueryScreen,
+  Screen,
+} from '../../components';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
@@ -11,7 +18,6 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
-import {QueryScreen} from '../inventory/components/QueryScreen';
 import {ReplacementUnitPicker} from './components/ReplacementUnitPicker';
 import {useResolveSale} from './useResolveSale';
 

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components';
+import {Card, Statistic, StatisticRow} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {HomeTotals} from '../../../services/dailyTotals.service';
-import {Statistic, StatisticRow} from './Statistic';
 
 export function TodayCard({totals}: {totals: HomeTotals}): ReactNode {
   const {t} = useTranslation();

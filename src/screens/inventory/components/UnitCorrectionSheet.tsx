@@ -4,11 +4,10 @@ import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormTextField, SubmitButton} from '../../../components';
+import {FormSheet, FormTextField, SubmitButton} from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {FormSheet} from './FormSheet';
 
 export type UnitCorrection = 'writeOffUnit' | 'restockUnit';
 

@@ -4,13 +4,12 @@ import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormTextField, SubmitButton} from '../../../components';
+import {FormSheet, FormTextField, SubmitButton} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import type {ProductDetail} from '../../../services/product.service';
-import {FormSheet} from '../../inventory/components/FormSheet';
 
 const adjustmentSchema = z.object({
   countedPieceCount: createNumberInputSchema(createIntegerSchema(0, LIMITS.movementPieceCount)),

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Column} from '../../../components';
+import {AppText, Card, Column, Statistic} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {SalesTotals} from '../../../reports/salesTotals';
-import {Statistic} from '../../home/components/Statistic';
 import {TotalsStatistics} from './TotalsStatistics';
 
 export function MonthTotalsCard({totals}: {totals: SalesTotals}): ReactNode {

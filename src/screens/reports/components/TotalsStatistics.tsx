@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {calculateNetCash, type SalesTotals} from '../../../reports/salesTotals';
-import {Statistic, StatisticRow} from '../../home/components/Statistic';
+import {Statistic, StatisticRow} from '../../../components';
 
 export function TotalsStatistics({totals}: {totals: SalesTotals}): ReactNode {
   const {t} = useTranslation();

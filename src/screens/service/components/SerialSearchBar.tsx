@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, Row, SearchBar} from '../../../components';
-import {ScanButton} from './ScanButton';
+import {Column, Row, ScanButton, SearchBar} from '../../../components';
 
 interface SerialSearchBarProps {
   placeholder: string;

@@ -9,6 +9,7 @@ import {
   DiscardGuard,
   FormTextField,
   QueryView,
+  ScanButton,
   Screen,
   SubmitButton,
   TextField,
@@ -21,7 +22,6 @@ import {useFindClaimCandidatesQuery} from '../../../features/warrantyApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {listPhotoIds, photoDraftsSchema} from '../../../services/photo.service';
-import {ScanButton} from '../../service/components/ScanButton';
 import {ClaimCandidates} from './ClaimCandidates';
 
 const formSchema = z.object({fault: noteSchema, photos: photoDraftsSchema});

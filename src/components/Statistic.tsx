@@ -1,7 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, Icon, Row, Touchable} from '../../../components';
-import {MIN_TOUCH_SIZE, SPACING, type TextSize} from '../../../theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Column, Row} from './Layout';
+import {Touchable} from './Touchable';
+import {MIN_TOUCH_SIZE, SPACING, type TextSize} from '../theme';
 
 interface StatisticProps {
   label: string;

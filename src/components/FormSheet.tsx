@@ -1,5 +1,6 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
-import {DiscardSheet, Sheet} from '../../../components';
+import {DiscardSheet} from './DiscardGuard';
+import {Sheet} from './Sheet';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   hasUnsavedInput: boolean;

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
-import {IconButton, ScannerModal} from '../../../components';
+import {IconButton} from './IconButton';
+import {ScannerModal} from './ScannerModal';
 
 interface ScanButtonProps {
   label: string;

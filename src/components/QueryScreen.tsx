@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {QueryView, Screen, type QueryState} from '../../../components';
+import {QueryView, type QueryState} from './QueryView';
+import {Screen} from './Screen';
 
 interface QueryScreenProps<Data> {
   query: QueryState<Data>;
