@@ -12,6 +12,8 @@ export interface ScenarioContext {
   outputDirectory: string;
   /** Signs in to the demo shop's first branch, by default as the owner, and waits for the download. */
   signIn(email?: string): Promise<void>;
+  /** Signs in as the owner of a shop that has no products or sales. */
+  signInToNewShop(): Promise<void>;
   /** Waits for loading to end, then writes `<scenario>-<number>-<name>.png`. */
   captureScreen(name: string): Promise<void>;
 }

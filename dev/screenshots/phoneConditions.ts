@@ -1,0 +1,31 @@
+// Imitations of two phone conditions that a browser lacks.
+import type {Page} from 'playwright-core';
+
+/** A small phone's keyboard with its suggestion strip. */
+const KEYBOARD_HEIGHT = 260;
+
+/** Enlarges the text that is on the page now, as the system's font size setting does. */
+export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
+  await page
+    .locator(':is([dir="auto"], input, textarea):not([aria-hidden], [data-scaled])')
+    .evaluateAll((elements, scale) => {
+      for (const element of elements) {
+        const {fontSize, lineHeight} = getComputedStyle(element);
+        element.style.fontSize = `calc(${fontSize} * ${scale})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+        element.dataset.scaled = '';
+      }
+    }, fontScale);
+}
+
+/** If a text field has the focus, captures the part of the screen that a keyboard leaves. */
+export async function captureAboveKeyboard(page: Page, outputPath: string): Promise<void> {
+  const focusedField = page.locator('input:focus, textarea:focus').filter({visible: true});
+  const viewport = page.viewportSize();
+  if (viewport && (await focusedField.count()) > 0) {
+    await page.setViewportSize({...viewport, height: viewport.height - KEYBOARD_HEIGHT});
+    await focusedField.scrollIntoViewIfNeeded();
+    await page.screenshot({path: outputPath});
+    await page.setViewportSize(viewport);
+  }
+}
