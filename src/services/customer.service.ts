@@ -1,16 +1,28 @@
 import {normalizeDigitString, normalizeSearchText, parsePhone, type Customer} from '@torit/domain';
 import {and, eq, or, sql, type SQL} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {customers} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {PageRange} from './pagination';
 import {matchSearchTerm} from './textSearch';
 
-function matchNameOrPhone(term: string): SQL | undefined {
+interface CustomerColumns {
+  name: SQLiteColumn;
+  phone: SQLiteColumn;
+}
+
+function matchNameOrPhone({name, phone}: CustomerColumns, term: string): SQL | undefined {
   const digitString = normalizeDigitString(term).replace(/^\+88/, '');
   return or(
-    /^\d+$/.test(digitString) ? sql`instr(${customers.phone}, ${digitString}) > 0` : undefined,
-    matchSearchTerm(customers.name, term),
+    /^\d+$/.test(digitString) ? sql`instr(${phone}, ${digitString}) > 0` : undefined,
+    matchSearchTerm(name, term),
   );
+}
+
+/** Holds if every term of `searchText` is in the name or the phone. */
+export function matchCustomerSearch(columns: CustomerColumns, searchText: string): SQL | undefined {
+  const terms = (parsePhone(searchText) ?? normalizeSearchText(searchText)).split(' ');
+  return and(...terms.filter(term => term !== '').map(term => matchNameOrPhone(columns, term)));
 }
 
 /** Returns, by name, the customers whose name or phone contains every term of `searchText`. */
@@ -19,11 +31,10 @@ export function searchCustomers(
   searchText: string,
   {offset, limit}: PageRange,
 ): Promise<Customer[]> {
-  const terms = (parsePhone(searchText) ?? normalizeSearchText(searchText)).split(' ');
   return orm
     .select()
     .from(customers)
-    .where(and(...terms.filter(term => term !== '').map(matchNameOrPhone)))
+    .where(matchCustomerSearch(customers, searchText))
     .orderBy(customers.name, customers.id)
     .limit(limit)
     .offset(offset);

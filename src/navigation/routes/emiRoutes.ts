@@ -1,3 +1,5 @@
+import {EmiPlanDetailScreen} from '../../screens/emi/EmiPlanDetailScreen';
+import {EmiPlansScreen} from '../../screens/emi/EmiPlansScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type EmiParamList = {
@@ -5,4 +7,7 @@ export type EmiParamList = {
   EmiPlanDetail: {emiPlanId: string};
 };
 
-export const EMI_SCREENS: Partial<ScreenDefinitions<EmiParamList>> = {};
+export const EMI_SCREENS: ScreenDefinitions<EmiParamList> = {
+  EmiPlans: {component: EmiPlansScreen, allowedRoles: ['cashier']},
+  EmiPlanDetail: {component: EmiPlanDetailScreen, allowedRoles: ['cashier']},
+};
