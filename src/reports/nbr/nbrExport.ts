@@ -1,13 +1,14 @@
 import type {Business} from '@torit/domain';
 import {createDocumentLocale, type DocumentField} from '../../printing/documents/documentText';
 import {shareTemporaryFiles} from '../../printing/fileSharing';
+import {assertNotAborted} from '../../services/abortSignal';
 import {getShopProfile} from '../../services/shop.service';
 import type {ShopSession} from '../../session/shopSession';
 import {createCsvWorksheet} from './csvWorksheet';
 import {createPdfWorksheet} from './pdfWorksheet';
 import {combineWriters} from './worksheet';
 import type {RowOptions} from './worksheetRows';
-import {assertNotAborted, writeSections, type SectionOptions} from './writeSections';
+import {writeSections, type SectionOptions} from './writeSections';
 
 function buildHeaderFields(
   business: Business,

@@ -2,6 +2,7 @@ import {getMonthRange} from '@torit/domain';
 import type {Orm} from '../../database/shopDatabase';
 import {getTranslator} from '../../i18n';
 import {waitForDuration} from '../../printing/timers';
+import {assertNotAborted} from '../../services/abortSignal';
 import {
   listCreditNoteSeriesIds,
   listCreditNotesWithLines,
@@ -33,12 +34,6 @@ export interface SectionOptions extends RowOptions {
 interface RegisterSummary {
   saleTotals: RatedAmounts[];
   largeInvoiceRows: WorksheetRow[];
-}
-
-export function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) {
-    throw new Error('the export stopped, because signal is aborted');
-  }
 }
 
 /** Yields to the event loop before each page, so that touches and renders are handled. */

@@ -1,7 +1,8 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {usePreferences} from '../../context/PreferencesContext';
 import {useSession} from '../../context/SessionContext';
-import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
+import {useAbortableAction} from '../../hooks/useAbortableAction';
+import type {AsyncAction} from '../../hooks/useAsyncAction';
 import {shareNbrExport} from '../../reports/nbr/nbrExport';
 
 interface NbrExport {
@@ -15,26 +16,10 @@ export function useNbrExport(month: string): NbrExport {
   const session = useSession();
   const {language} = usePreferences();
   const [completedFraction, setCompletedFraction] = useState<number | null>(null);
-  const abortControllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => abortControllerRef.current?.abort(), [month]);
-
-  const exportAction = useAsyncAction(async () => {
-    abortControllerRef.current = new AbortController();
-    const {signal} = abortControllerRef.current;
+  const exportAction = useAbortableAction(signal => {
     setCompletedFraction(null);
-    try {
-      await shareNbrExport(session, {
-        month,
-        language,
-        signal,
-        onProgress: setCompletedFraction,
-      });
-    } catch (error) {
-      if (!signal.aborted) {
-        throw error;
-      }
-    }
-  });
+    return shareNbrExport(session, {month, language, signal, onProgress: setCompletedFraction});
+  }, month);
   return {exportAction, completedFraction};
 }
