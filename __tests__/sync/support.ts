@@ -9,9 +9,10 @@ import {
 } from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {outbox, rejectedOperations} from '../../src/database/schema';
+import type {HttpMethod} from '../../src/sync/apiClient';
 import {setUpShop} from '../support/fakeShop';
 
-type Route = 'POST /sync/outbox' | 'GET /sync/changes';
+type Route = `${HttpMethod} /${string}`;
 type RequestHandler = (sendRequest: () => Promise<Response>, body: string) => Promise<Response>;
 
 /** Returns a synced shop with 200 cables and the phones A1, A2 and A3. */

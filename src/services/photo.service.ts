@@ -87,3 +87,11 @@ export async function loadPhoto(
   }
   return jpegBase64;
 }
+
+export async function listPendingPhotoIds({database}: ShopSession): Promise<string[]> {
+  const rows = await database.orm
+    .select({id: photos.id})
+    .from(photos)
+    .where(eq(photos.isUploaded, false));
+  return rows.map(row => row.id);
+}
