@@ -1,4 +1,12 @@
-import {requireRow, type Branch, type Business, type EmiTenure, type Staff} from '@torit/domain';
+import {
+  hasBranchDocuments,
+  requireRow,
+  suggestBranchCode,
+  type Branch,
+  type Business,
+  type EmiTenure,
+  type Staff,
+} from '@torit/domain';
 import {desc, eq} from 'drizzle-orm';
 import {branches, emiTenures, staff} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -38,4 +46,31 @@ export function listEmiTenures(orm: Orm): Promise<EmiTenure[]> {
     .from(emiTenures)
     .where(eq(emiTenures.isArchived, false))
     .orderBy(emiTenures.months);
+}
+
+/** What the branch form starts from. */
+export interface BranchDraft {
+  fields: Omit<Branch, 'id'>;
+  isCodeLocked: boolean;
+}
+
+/** Returns the fields of `branchId` or, for null, those of a new branch with an unused code. */
+export async function getBranchDraft(orm: Orm, branchId: string | null): Promise<BranchDraft> {
+  if (branchId === null) {
+    const code = suggestBranchCode((await listBranches(orm)).map(branch => branch.code));
+    return {
+      fields: {name: '', code, address: '', walletQrPayload: null, walletBQrPayload: null},
+      isCodeLocked: false,
+    };
+  }
+  const store = createSqliteTenantStore(orm);
+  return {
+    fields: await requireRow(store, 'branches', branchId),
+    isCodeLocked: await hasBranchDocuments(store, branchId),
+  };
+}
+
+/** Deletes the business on the server. */
+export function deleteAccount({apiClient}: ShopSession): Promise<void> {
+  return apiClient.sendRequest('DELETE', '/account');
 }

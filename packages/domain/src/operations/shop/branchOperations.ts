@@ -40,11 +40,16 @@ async function assertCodeUnused(store: TenantStore, code: string): Promise<void>
   }
 }
 
-async function assertNoDocuments(store: TenantStore, branchId: string): Promise<void> {
-  if (
+/** Returns whether the branch has issued a numbered document, which fixes its code. */
+export async function hasBranchDocuments(store: TenantStore, branchId: string): Promise<boolean> {
+  return (
     (await store.hasRow('sales', 'branchId', branchId)) ||
-    (await store.hasRow('creditNotes', 'branchId', branchId))
-  ) {
+    store.hasRow('creditNotes', 'branchId', branchId)
+  );
+}
+
+async function assertNoDocuments(store: TenantStore, branchId: string): Promise<void> {
+  if (await hasBranchDocuments(store, branchId)) {
     throw new OperationRejectedError(
       'branch_code_locked',
       `branch ${branchId} has issued a document`,

@@ -1,0 +1,18 @@
+import {branchFieldsSchema, createOptionalInputSchema, qrPayloadSchema} from '@torit/domain';
+import type {z} from 'zod';
+
+export const branchFormSchema = branchFieldsSchema.extend({
+  walletQrPayload: createOptionalInputSchema(qrPayloadSchema),
+  walletBQrPayload: createOptionalInputSchema(qrPayloadSchema),
+});
+
+export type BranchFormValues = z.input<typeof branchFormSchema>;
+export type BranchFields = z.output<typeof branchFormSchema>;
+
+export function convertToFormValues(fields: BranchFields): BranchFormValues {
+  return {
+    ...fields,
+    walletQrPayload: fields.walletQrPayload ?? '',
+    walletBQrPayload: fields.walletBQrPayload ?? '',
+  };
+}

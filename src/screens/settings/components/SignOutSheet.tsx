@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet, Notice, OfflineNotice, QueryView} from '../../../components';
+import {useSessionController} from '../../../context/SessionContext';
+import {useGetSyncSummaryQuery} from '../../../features/syncApi';
+import type {SyncSummary} from '../../../services/syncSummary.service';
+
+function UnsyncedWorkNotice({summary}: {summary: SyncSummary}): ReactNode {
+  const {t} = useTranslation();
+  const {pendingSaleCount, pendingOperationCount, pendingPhotoCount} = summary;
+  const pendingCounts = [
+    {messageKey: 'sync.pendingSales', count: pendingSaleCount},
+    {messageKey: 'sync.pendingChanges', count: pendingOperationCount - pendingSaleCount},
+    {messageKey: 'sync.pendingPhotos', count: pendingPhotoCount},
+  ] as const;
+  const lines = pendingCounts
+    .filter(({count}) => count > 0)
+    .map(({messageKey, count}) => t(messageKey, {count}));
+
+  if (lines.length === 0) {
+    return <Notice tone="success" message={t('settings.signOut.everythingSynced')} />;
+  }
+  return <Notice tone="warning" message={[...lines, t('settings.signOut.workStays')].join('\n')} />;
+}
+
+export function SignOutSheet({onClose}: {onClose(): void}): ReactNode {
+  const {t} = useTranslation();
+  const sessionController = useSessionController();
+  const summaryQuery = useGetSyncSummaryQuery();
+  return (
+    <ConfirmSheet
+      title={t('settings.signOut.title')}
+      message={t('settings.signOut.message')}
+      confirmLabel={t('settings.signOut.confirm')}
+      onConfirm={() => sessionController.signOut('user_request')}
+      onCancel={onClose}>
+      <QueryView query={summaryQuery}>
+        {summary => <UnsyncedWorkNotice summary={summary} />}
+      </QueryView>
+      <OfflineNotice message={t('settings.signOut.offline')} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import {qrPayloadSchema, type WalletMethod} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useWatch, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card, FormTextField, ScanButton} from '../../../components';
+import {WalletQrImage} from '../../checkout/components/WalletQr';
+import type {BranchFields, BranchFormValues} from '../branchForm';
+
+const FIELD_NAMES = {walletA: 'walletQrPayload', walletB: 'walletBQrPayload'} as const;
+
+interface WalletQrCardProps {
+  form: UseFormReturn<BranchFormValues, unknown, BranchFields>;
+  method: WalletMethod;
+}
+
+/** A scanned or pasted QR payload, with the image that Checkout will show. */
+export function WalletQrCard({form, method}: WalletQrCardProps): ReactNode {
+  const {t} = useTranslation();
+  const name = FIELD_NAMES[method];
+  const wallet = t(`labels.paymentMethod.${method}`);
+  const parsedPayload = qrPayloadSchema.safeParse(useWatch({control: form.control, name}));
+
+  return (
+    <Card>
+      <FormTextField
+        isOptional
+        form={form}
+        name={name}
+        inputType="literal"
+        label={t('settings.branches.qr', {wallet})}
+        hint={t(`settings.branches.qrHints.${method}`)}
+        trailing={
+          <ScanButton
+            scanMode="qr"
+            label={t('settings.branches.scanQr', {wallet})}
+            onScan={code => form.setValue(name, code, {shouldDirty: true, shouldValidate: true})}
+          />
+        }
+      />
+      {parsedPayload.success && <WalletQrImage method={method} payload={parsedPayload.data} />}
+    </Card>
+  );
+}
