@@ -21,6 +21,7 @@ export interface PreviewBrowser {
   browser: Browser;
   /** Opens the app with empty storage, as a new phone. */
   openDevice(backend: TestBackend, options?: DeviceOptions): Promise<AppPage>;
+  closeDevices(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -57,6 +58,9 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
       await page.route(`${backend.baseUrl}/**`, routeRequest);
       await page.goto(`${backend.baseUrl}/app.html`);
       return new AppPage(page, language, backend.getSignInCode);
+    },
+    async closeDevices() {
+      await Promise.all(browser.contexts().map(context => context.close()));
     },
     async close() {
       await browser.close();
