@@ -55,8 +55,8 @@ function convertToEntry(row: ChangeRow): IndexEntry | null {
 }
 
 /**
- * Returns up to `limit` changes above `version`, oldest first. It is raw SQL because it runs on
- * every keystroke, where Drizzle's query builder and row mapping cost more than the search.
+ * Returns up to `limit` changes above `version`, oldest first. It is raw SQL because the first
+ * search reads every product, and Drizzle's row mapping is slow without a JIT.
  */
 export async function listProductChanges(
   orm: Orm,

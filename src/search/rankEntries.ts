@@ -69,9 +69,10 @@ export function rankEntries(blocks: IndexBlock[], request: RankingRequest): Inde
   const {terms, phrase, hasQuantityPrefix, entryCount} = request;
   const isTermMatch = createTermMatcher(terms);
   const byTerms = collectMatches(blocks, isTermMatch, isTermMatch, request);
+  const wordSequence = ` ${phrase}`;
   const isPhraseCandidate: Predicate<IndexBlock> = phrase.includes(' ')
     ? block => isTermMatch(block) && block.names.includes(phrase)
-    : block => isTermMatch(block) && block.text.includes(` ${phrase}`);
+    : block => block.text.includes(wordSequence);
   const isPhraseMatch = createPhraseMatcher(phrase);
   // A phrase match is also a term match, so a scan that reached the end has found them all.
   const byPhrase =

@@ -218,6 +218,16 @@ describe('an index that has been loaded', () => {
     expect(await runSearch('cord')).toMatchObject([{product: {priceMinor: 60_00}, stockCount: 9}]);
   });
 
+  test('applies a change after a failed attempt to read it', async () => {
+    await device.commitOperation('product.update', {id: cable.id, changes: {nameEn: 'Cord'}});
+    device.sqlite.failStatements(/product_changes/);
+    await expect(runSearch('cord')).rejects.toThrow();
+
+    device.sqlite.failStatements(null);
+
+    expect(await searchNames('cord')).toEqual(['Cord']);
+  });
+
   test('follows a pulled deletion', async () => {
     await deleteRows(device.session.database.orm, 'products', [cable.id]);
 

@@ -17,7 +17,6 @@ import {
   type RankingRequest,
 } from '../search/rankEntries';
 import {FIRST_PAGE, type PageRange} from './pagination';
-import {findUnitsBySerial} from './stockUnit.service';
 
 const MIN_SERIAL_SUFFIX_LENGTH = 5;
 const RECENT_SALE_COUNT = 500;
@@ -73,10 +72,10 @@ export async function searchProducts(
     isInStock: entry => (entry.stockCounts[branchId] ?? 0) > 0,
   };
   const isPhraseMatch = createPhraseMatcher(request.phrase);
-  const units =
-    query.length >= MIN_SERIAL_SUFFIX_LENGTH ? await findUnitsBySerial(database.orm, query) : [];
 
   return getProductIndex(database).readIndex(async index => {
+    const units =
+      query.length >= MIN_SERIAL_SUFFIX_LENGTH ? await index.findUnitsBySerial(query) : [];
     const leadingEntries = (hasTerms ? units.map(unit => unit.productId) : leadingProductIds)
       .flatMap(productId => index.getEntry(productId) ?? [])
       .filter(request.isIncluded);

@@ -1,24 +1,23 @@
 import {normalizeSerial, type StockUnit} from '@torit/domain';
-import {and, eq, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 
 const MAX_SERIAL_MATCH_COUNT = 50;
 
+export type SerialLookup = (input: string) => Promise<StockUnit[]>;
+
 // The first condition uses the index on a serial's last five characters. A shorter `suffix`
 // therefore matches only a whole serial.
-function matchSerialSuffix(column: SQLiteColumn, suffix: string): SQL {
-  return sql`(substr(${column}, -5) = ${suffix.slice(-5)} and substr(${column}, ${-suffix.length}) = ${suffix})`;
+function matchSerialSuffix(column: SQLiteColumn, suffix: Placeholder): SQL {
+  return sql`(substr(${column}, -5) = substr(${suffix}, -5) and substr(${column}, -length(${suffix})) = ${suffix})`;
 }
 
-/**
- * Returns the units, of any branch and status, with a serial that equals `input` or ends with it.
- * A suffix needs at least five characters. An exact match comes first.
- */
-export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]> {
-  const suffix = normalizeSerial(input);
-  return orm
+/** Builds the query of `findUnitsBySerial` once, for a caller that runs it on every keystroke. */
+export function prepareSerialLookup(orm: Orm): SerialLookup {
+  const suffix = sql.placeholder('suffix');
+  const query = orm
     .select()
     .from(stockUnits)
     .where(
@@ -31,7 +30,17 @@ export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]>
       sql`(${suffix} in (${stockUnits.serial}, ${stockUnits.secondarySerial})) is not true`,
       stockUnits.serial,
     )
-    .limit(MAX_SERIAL_MATCH_COUNT);
+    .limit(MAX_SERIAL_MATCH_COUNT)
+    .prepare();
+  return input => query.all({suffix: normalizeSerial(input)});
+}
+
+/**
+ * Returns the units, of any branch and status, with a serial that equals `input` or ends with it.
+ * A suffix needs at least five characters. An exact match comes first.
+ */
+export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]> {
+  return prepareSerialLookup(orm)(input);
 }
 
 /** Returns the in-stock units of a product in a branch, oldest first. */

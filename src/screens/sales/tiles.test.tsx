@@ -11,6 +11,7 @@ import {
 import {addDevice, sellLines, stockBulkProduct, type SignedInDevice} from '../../../dev/devices';
 import {buildBulkLine} from '../../../dev/fixtures';
 import {createBulkCartLine} from '../../cart/cartLines';
+import {ProductIndex} from '../../search/productIndex';
 
 const PINS = {nameEn: 'Pins', sellUnit: 'pack', packSize: 10, priceMinor: 40_00} as const;
 
@@ -25,6 +26,17 @@ function expectTiles(expectedNames: string[]) {
     const tiles = screen.getAllByRole('button', {name: /^(Adapter|Cable|Mouse), /});
     expect(tiles.map(tile => tile.props.accessibilityLabel.split(',')[0])).toEqual(expectedNames);
   });
+}
+
+/** Withholds the result of the next search until the returned function is called. */
+function deferNextSearch() {
+  const {readIndex} = ProductIndex.prototype;
+  let resolveSearch;
+  jest.spyOn(ProductIndex.prototype, 'readIndex').mockImplementationOnce(async function (task) {
+    const result = await readIndex.call(this, task);
+    return new Promise(resolve => (resolveSearch = () => resolve(result)));
+  });
+  return () => resolveSearch();
 }
 
 describe('a shop with three products', () => {
@@ -59,12 +71,17 @@ describe('a shop with three products', () => {
     await expectTiles(['Adapter', 'Cable', 'Mouse']);
   });
 
-  test('shows the results of the latest text', async () => {
+  test('keeps the results of the latest text when an earlier search finishes later', async () => {
     await openSell(device);
-
-    await typeSearch('a');
+    await findTile('Mouse');
+    const resolveEarlierSearch = deferNextSearch();
+    await typeSearch('adapter');
     await typeSearch('mou');
+    await expectTiles(['Mouse']);
 
+    await runInApp(resolveEarlierSearch);
+
+    await expect(screen.findByText('Adapter', {}, {timeout: 300})).rejects.toThrow();
     await expectTiles(['Mouse']);
   });
 
