@@ -100,6 +100,23 @@ describe('rma.transition', () => {
     expect(await shop.getUnit('A1')).toMatchObject({status: expectedStatus});
   });
 
+  test('keeps the unit in rma while its other claim is open', async () => {
+    const duplicateClaim = await shop.openClaim('A1', saleId);
+
+    await moveClaim(duplicateClaim.claimId, ['rejected', 'returned_to_customer']);
+
+    expect(await shop.getUnit('A1')).toMatchObject({status: 'rma'});
+  });
+
+  test('releases the unit when the last of its claims closes', async () => {
+    const duplicateClaim = await shop.openClaim('A1', saleId);
+    await moveClaim(duplicateClaim.claimId, ['rejected', 'returned_to_customer']);
+
+    await moveClaim(claimId, ['rejected', 'returned_to_customer']);
+
+    expect(await shop.getUnit('A1')).toMatchObject({status: 'sold'});
+  });
+
   test('gives the replacement the sale and the original expiry', async () => {
     await moveClaim(claimId, ['diagnosing', 'replaced']);
 

@@ -78,6 +78,15 @@ async function issueReplacement(
   );
 }
 
+/** Two offline devices can each open a claim for one unit of one sale. */
+async function hasOtherOpenClaim({store}: OperationContext, claim: RmaClaim): Promise<boolean> {
+  const unitClaims = await store.findRows('rmaClaims', 'stockUnitId', claim.stockUnitId);
+  return unitClaims.some(
+    ({id, saleId, status}) =>
+      id !== claim.id && saleId === claim.saleId && status !== 'returned_to_customer',
+  );
+}
+
 export const transitionClaimOperation = defineOperation({
   requiredRole: 'service_desk',
   payloadSchema: z
@@ -102,7 +111,8 @@ export const transitionClaimOperation = defineOperation({
     if (
       status === 'returned_to_customer' &&
       unit.status === 'rma' &&
-      unit.currentSaleId === claim.saleId
+      unit.currentSaleId === claim.saleId &&
+      !(await hasOtherOpenClaim(context, claim))
     ) {
       await updateUnit(
         context,
