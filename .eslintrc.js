@@ -17,18 +17,39 @@ const DEVICE_LIBRARIES = {
     'react-native-vision-camera',
     'react-native-zip-archive',
     '**/platform/native',
+    './native',
   ],
   allowTypeImports: true,
   message: 'Only src/platform/native imports a device library. Use the injected Platform.',
 };
 
-/** Returns an override that forbids `files` to import from `directoryNames`. */
-function restrictImports(files, directoryNames, otherPatterns = [DEVICE_LIBRARIES]) {
+const NODE_LIBRARIES = {
+  group: ['node:*', 'better-sqlite3', 'fastify', 'pg'],
+  message: 'This code runs on a phone, which has no Node libraries.',
+};
+
+const UI_LIBRARIES = {
+  group: ['react', 'react-native'],
+  message: 'This code runs on the server, which does not install React.',
+};
+
+const WORKSPACE_INTERNALS = {
+  group: ['@torit/server', '@torit/domain/*', '../**/packages'],
+  message: 'The only entry point of another workspace is @torit/domain.',
+};
+
+/** Returns an override that forbids `files` to import `libraryPatterns` or from `directoryNames`. */
+function restrictImports(
+  files,
+  directoryNames,
+  libraryPatterns = [DEVICE_LIBRARIES, NODE_LIBRARIES],
+) {
   const directoryPattern = {
     group: directoryNames.flatMap(directoryName => [
-      `../**/${directoryName}/**`,
+      `../**/${directoryName}`,
       `./${directoryName}/**`,
     ]),
+    caseSensitive: true,
     message: 'This import runs against the dependency direction in docs/architecture.md.',
   };
   return {
@@ -37,21 +58,24 @@ function restrictImports(files, directoryNames, otherPatterns = [DEVICE_LIBRARIE
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        {patterns: [directoryPattern, ...otherPatterns]},
+        {patterns: [directoryPattern, WORKSPACE_INTERNALS, ...libraryPatterns]},
       ],
     },
   };
 }
 
-const OUTSIDE_APP = ['server', 'dev', 'bench', '__tests__'];
-const ABOVE_SERVICES = [
-  ...OUTSIDE_APP,
-  'screens',
-  'navigation',
-  'components',
-  'hooks',
-  'context',
-  'features',
+const DEVELOPMENT_ONLY = ['dev', 'bench', '__tests__'];
+const OUTSIDE_APP = [...DEVELOPMENT_ONLY, 'server'];
+const ABOVE_FEATURES = [...OUTSIDE_APP, 'screens', 'navigation', 'components', 'hooks', 'context'];
+const ABOVE_SERVICES = [...ABOVE_FEATURES, 'features'];
+const ABOVE_DATABASE = [
+  ...ABOVE_SERVICES,
+  'services',
+  'session',
+  'sync',
+  'search',
+  'printing',
+  'reports',
 ];
 
 const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
@@ -92,13 +116,22 @@ module.exports = {
         ],
       },
     },
-    restrictImports(['src/**'], OUTSIDE_APP),
-    restrictImports(['src/{components,context,features,hooks}/**'], [...OUTSIDE_APP, 'screens']),
-    restrictImports(['src/{services,sync,printing}/**'], ABOVE_SERVICES),
-    restrictImports(['src/database/**'], [...ABOVE_SERVICES, 'services', 'sync', 'printing']),
-    restrictImports(['src/screens/**'], [...OUTSIDE_APP, 'database']),
-    restrictImports(['index.js', 'src/platform/native/**'], OUTSIDE_APP, []),
-    restrictImports(['server/**', 'packages/**'], ['src', 'dev', 'bench', '__tests__']),
+    // The last matching override wins, so a new directory of src/ starts at the level of services.
+    restrictImports(['src/**'], ABOVE_SERVICES),
+    restrictImports(['src/App.tsx', 'src/{navigation,screens}/**'], [...OUTSIDE_APP, 'database']),
+    restrictImports(
+      ['src/{components,context,hooks,theme}/**'],
+      [...OUTSIDE_APP, 'screens', 'database'],
+    ),
+    restrictImports(['src/features/**'], ABOVE_FEATURES),
+    restrictImports(['src/database/**'], ABOVE_DATABASE),
+    restrictImports(['index.js', 'src/platform/native/**'], ABOVE_SERVICES, [NODE_LIBRARIES]),
+    restrictImports(['server/**'], [...DEVELOPMENT_ONLY, 'src'], [DEVICE_LIBRARIES, UI_LIBRARIES]),
+    restrictImports(
+      ['packages/**'],
+      [...OUTSIDE_APP, 'src'],
+      [DEVICE_LIBRARIES, NODE_LIBRARIES, UI_LIBRARIES],
+    ),
     {
       files: ['src/**', 'packages/**'],
       excludedFiles: TEST_FILES,
