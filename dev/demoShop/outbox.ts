@@ -50,7 +50,7 @@ export function buildOutbox(
 }
 
 /** Throws unless the server gives every operation `expectedStatus`. */
-export async function pushOutbox(
+export async function uploadOutbox(
   client: ApiClient,
   outbox: OutboxOp[],
   expectedStatus: OperationResult['status'],

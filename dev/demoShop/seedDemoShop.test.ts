@@ -1,7 +1,7 @@
 import {generateId, ROLES} from '@torit/domain';
 import {createFakeServer} from '../fakeServer';
 import {seedDemoShop} from './seedDemoShop';
-import {signIn, signInOnDevice} from './sessions';
+import {signInAsRole, registerDemoDevice} from './sessions';
 
 const CURRENT_TIME = new Date('2027-01-07T15:30+06:00');
 const fakeServers = [];
@@ -14,9 +14,9 @@ async function startServer() {
 }
 
 async function downloadTables(server) {
-  const [{business, branches}] = (await signIn(server, 'owner')).memberships;
+  const [{business, branches}] = (await signInAsRole(server, 'owner')).memberships;
   const registration = {deviceId: generateId(), branchId: branches[0].id};
-  const {client} = await signInOnDevice(server, business, 'owner', registration);
+  const {client} = await registerDemoDevice(server, business, 'owner', registration);
   const tables = {};
   let page = {cursor: 0};
   do {
@@ -49,7 +49,7 @@ describe('the demo shop', () => {
   });
 
   test.each(ROLES)('has a login for the %s role', async role => {
-    const {memberships} = await signIn(server, role);
+    const {memberships} = await signInAsRole(server, role);
 
     expect(memberships).toMatchObject([{business: {name: 'Nodi Gadgets'}, staff: {roles: [role]}}]);
   });
@@ -108,6 +108,21 @@ describe('the demo shop', () => {
     await seedDemoShop({...server, currentTime: new Date('2027-01-08T12:00+06:00')});
 
     expect(await downloadTables(server)).toEqual(tables);
+  });
+
+  test('is complete after an interrupted call and a second one', async () => {
+    const otherServer = await startServer();
+    const sendHttpRequest = (url, init) =>
+      url.includes('/photos/')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : otherServer.sendHttpRequest(url, init);
+    await expect(
+      seedDemoShop({...otherServer, sendHttpRequest, currentTime: CURRENT_TIME}),
+    ).rejects.toThrow('/photos/');
+
+    await seedDemoShop({...otherServer, currentTime: CURRENT_TIME});
+
+    expect((await downloadTables(otherServer)).sales).toHaveLength(tables.sales.length);
   });
 
   test('has the same sales on another server', async () => {

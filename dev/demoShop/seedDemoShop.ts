@@ -1,16 +1,26 @@
-import type {CatalogItem, DeviceRegistration, Membership, Role, Staff} from '@torit/domain';
+import {
+  generateId,
+  type CatalogItem,
+  type DeviceRegistration,
+  type Membership,
+  type Role,
+  type Staff,
+} from '@torit/domain';
 import type {ApiClient} from '../../src/sync/apiClient';
 import {buildNewBusiness, createRandomGenerator} from '../fixtures';
 import {DEMO_LOGINS} from './logins';
-import {buildOutbox, pushOutbox} from './outbox';
+import {buildOutbox, uploadOutbox} from './outbox';
 import type {DeviceName, PlanContext} from './plan';
 import {planOperations} from './planOperations';
-import {createClient, signIn, signInOnDevice, type DemoServer} from './sessions';
+import {createClient, signInAsRole, registerDemoDevice, type DemoServer} from './sessions';
 import {createPlanContext} from './shopSetup';
 import {uploadPhotos} from './uploadPhotos';
 
 /** The first creates the branch and stock that the others need. The last holds only the conflict. */
 const DEVICE_SYNC_ORDER: DeviceName[] = ['mirpurCounter', 'uttaraCounter', 'ownerPhone'];
+
+/** The owner has this name until the last request of the seed, so it marks an interrupted one. */
+const INCOMPLETE_SEED_OWNER_NAME = 'Incomplete demo shop';
 
 interface DemoShopOptions extends DemoServer {
   /** The end of the shop's history. */
@@ -28,7 +38,7 @@ async function createStaff(
   async function createMember(role: Role): Promise<string> {
     const newStaff = {...DEMO_LOGINS[role], roles: [role]};
     const staff = await ownerClient.sendRequest<Staff>('POST', '/staff', newStaff);
-    await signInOnDevice(server, owner.business, role, registration);
+    await registerDemoDevice(server, owner.business, role, registration);
     return staff.id;
   }
 
@@ -41,17 +51,19 @@ async function createStaff(
   };
 }
 
+/** Returns the owner's client of each device. */
 async function uploadHistory(
   server: DemoServer,
   owner: Membership,
   context: PlanContext,
-): Promise<void> {
+): Promise<ApiClient[]> {
   const {branchesByDevice, random} = context;
   const plannedOperations = planOperations(context);
+  const clients: ApiClient[] = [];
   let staffIds: Record<Role, string> | undefined;
   for (const deviceName of DEVICE_SYNC_ORDER) {
     const registration = {deviceId: random.generateId(), branchId: branchesByDevice[deviceName].id};
-    const {client, deviceNumber} = await signInOnDevice(
+    const {client, deviceNumber} = await registerDemoDevice(
       server,
       owner.business,
       'owner',
@@ -60,30 +72,46 @@ async function uploadHistory(
     staffIds ??= await createStaff(server, owner, client, registration);
     const operations = plannedOperations.filter(operation => operation.deviceName === deviceName);
     const outbox = buildOutbox(operations, deviceNumber, staffIds, random);
-    await pushOutbox(client, outbox, deviceName === 'ownerPhone' ? 'conflict' : 'applied');
+    await uploadOutbox(client, outbox, deviceName === 'ownerPhone' ? 'conflict' : 'applied');
     await uploadPhotos(client, operations);
     // Only a pull marks the device as synced, which the monthly export checks.
     await client.sendRequest('GET', '/sync/changes?cursor=0');
+    clients.push(client);
   }
+  return clients;
+}
+
+async function deleteShop(server: DemoServer, {business, branches}: Membership): Promise<void> {
+  const registration = {deviceId: generateId(), branchId: branches[0].id};
+  const {client} = await registerDemoDevice(server, business, 'owner', registration);
+  await client.sendRequest('DELETE', '/account');
 }
 
 /**
- * Creates "Nodi Gadgets" through the API, unless its owner already has it. The same `seed` and
- * `currentTime` give the same shop, apart from the ids that the server generates.
+ * Creates "Nodi Gadgets" through the API, unless its owner already has it. A shop that an
+ * interrupted call left incomplete is replaced. The same `seed` and `currentTime` give the same
+ * shop, apart from the ids that the server generates.
  */
 export async function seedDemoShop({
   currentTime,
   seed = 1,
   ...server
 }: DemoShopOptions): Promise<void> {
-  const newBusiness = buildNewBusiness({ownerName: DEMO_LOGINS.owner.name});
-  const {token, memberships} = await signIn(server, 'owner');
-  if (memberships.some(({business}) => business.slug === newBusiness.slug)) {
+  const newBusiness = buildNewBusiness({ownerName: INCOMPLETE_SEED_OWNER_NAME});
+  const {memberships} = await signInAsRole(server, 'owner');
+  const membership = memberships.find(({business}) => business.slug === newBusiness.slug);
+  if (membership?.staff.name === INCOMPLETE_SEED_OWNER_NAME) {
+    await deleteShop(server, membership);
+  } else if (membership) {
     return;
   }
-  const client = createClient(server, token);
+  // Deleting a shop revokes the tokens of its staff, so this needs a new one.
+  const client = createClient(server, (await signInAsRole(server, 'owner')).token);
   const {items} = await client.sendRequest<{items: CatalogItem[]}>('GET', '/catalog');
   const owner = await client.sendRequest<Membership>('POST', '/businesses', newBusiness);
   const context = createPlanContext(owner, items, createRandomGenerator(seed), currentTime);
-  await uploadHistory(server, owner, context);
+  const [ownerClient] = await uploadHistory(server, owner, context);
+  await ownerClient.sendRequest('PATCH', `/staff/${owner.staff.id}`, {
+    name: DEMO_LOGINS.owner.name,
+  });
 }

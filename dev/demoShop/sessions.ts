@@ -29,7 +29,7 @@ export function createClient(
   return createApiClient({apiBaseUrl: baseUrl, sendHttpRequest}, {token, tenantKey});
 }
 
-export async function signIn(server: DemoServer, role: Role): Promise<SignInResult> {
+export async function signInAsRole(server: DemoServer, role: Role): Promise<SignInResult> {
   const {email} = DEMO_LOGINS[role];
   const client = createClient(server);
   await client.sendRequest('POST', '/auth/otp/request', {email});
@@ -37,13 +37,13 @@ export async function signIn(server: DemoServer, role: Role): Promise<SignInResu
   return client.sendRequest('POST', '/auth/otp/verify', {email, code});
 }
 
-export async function signInOnDevice(
+export async function registerDemoDevice(
   server: DemoServer,
   business: Business,
   role: Role,
   registration: DeviceRegistration,
 ): Promise<DeviceSession> {
-  const {token} = await signIn(server, role);
+  const {token} = await signInAsRole(server, role);
   const client = createClient(server, token, business);
   const device = await client.sendRequest<RegisteredDevice>('POST', '/devices', registration);
   return {client, deviceNumber: device.deviceNumber};

@@ -1,13 +1,13 @@
 import {generateId} from '@torit/domain';
 import path from 'node:path';
 import {renderPdfWithChromium} from '../../browser/chromiumPdf';
-import {signIn as signInWithRole, signInOnDevice} from '../../demoShop/sessions';
+import {registerDemoDevice, signInAsRole} from '../../demoShop/sessions';
 import type {ScenarioContext} from '../scenario';
 
 async function registerUnsyncedDevice(backend: ScenarioContext['backend']): Promise<void> {
   const server = {...backend, readSignInCode: backend.getSignInCode};
-  const [{business, branches}] = (await signInWithRole(server, 'owner')).memberships;
-  await signInOnDevice(server, business, 'cashier', {
+  const [{business, branches}] = (await signInAsRole(server, 'owner')).memberships;
+  await registerDemoDevice(server, business, 'cashier', {
     deviceId: generateId(),
     branchId: branches[0].id,
   });
