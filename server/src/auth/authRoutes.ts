@@ -1,5 +1,4 @@
 import {randomBytes} from 'node:crypto';
-import {normalizeIP} from '@fastify/rate-limit';
 import {
   ApiError,
   BUSINESS_ID_HEADER,
@@ -9,6 +8,7 @@ import {
   type SignInResult,
 } from '@torit/domain';
 import {buildSignInMail} from '../messaging/codeMessages';
+import {getClientNetwork} from '../security/clientNetwork';
 import {consumeCode, issueCode} from '../security/oneTimeCodes';
 import {enforceRateLimit} from '../security/rateLimits';
 import {getTimestamp, type RoutePlugin, type ServerContext} from '../serverContext';
@@ -38,7 +38,7 @@ export const authRoutes: RoutePlugin = async (app, context) => {
 
   app.post('/auth/otp/request', {schema: {body: codeRequestSchema}}, async (request, reply) => {
     const {email, language} = request.body;
-    await enforceRateLimit(context, 'codeRequestsPerIp', normalizeIP(request.ip));
+    await enforceRateLimit(context, 'codeRequestsPerIp', getClientNetwork(request.ip));
     await enforceRateLimit(context, 'codeRequestsPerEmail', email);
     const code = await issueCode(context, email);
     try {
@@ -55,7 +55,7 @@ export const authRoutes: RoutePlugin = async (app, context) => {
     {schema: {body: codeVerificationSchema}},
     async (request): Promise<SignInResult> => {
       const {email, code} = request.body;
-      await enforceRateLimit(context, 'codeVerificationsPerIp', normalizeIP(request.ip));
+      await enforceRateLimit(context, 'codeVerificationsPerIp', getClientNetwork(request.ip));
       await consumeCode(context, email, code);
       return {
         token: await issueSignInToken(context, email),
