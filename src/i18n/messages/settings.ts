@@ -47,11 +47,11 @@ export const settings = defineMessages({
       name: 'Name',
       emailHint: 'They sign in with a code sent to this email',
       emailLocked: 'For a different email, add a new staff member',
-      roles: 'Roles',
+      roles: 'Roles (one or more)',
       rolesRequired: 'Choose at least one role',
       roleDescriptions: {
         owner: 'Everything, including returns, reports and deleting the shop',
-        cashier: 'Sells, reprints and collects EMI. Sees no costs',
+        cashier: 'Sells and collects EMI. Sees no costs',
         stock_clerk: 'Adds products, receives and adjusts stock',
         service_desk: 'Takes in and updates warranty claims',
         buyer: 'Buys used devices and sees sellers’ NID',
@@ -146,7 +146,7 @@ export const settings = defineMessages({
       scanQr: '{{wallet}} QR স্ক্যান করুন',
       qrHints: {
         walletA: 'কাউন্টারের QR স্টিকার স্ক্যান করুন, অথবা এর লেখা পেস্ট করুন',
-        walletB: 'খালি রাখলে নগদের ক্রেতাকে বিকাশের QR দেখানো হবে',
+        walletB: 'খালি রাখলে নগদ অ্যাপের ক্রেতাকেও বিকাশের QR দেখানো হবে',
       },
     },
     staff: {
@@ -157,11 +157,11 @@ export const settings = defineMessages({
       name: 'নাম',
       emailHint: 'এই ইমেইলে পাঠানো কোড দিয়ে তিনি সাইন ইন করবেন',
       emailLocked: 'অন্য ইমেইলের জন্য নতুন কর্মী যোগ করুন',
-      roles: 'দায়িত্ব',
+      roles: 'দায়িত্ব (এক বা একাধিক)',
       rolesRequired: 'অন্তত একটি দায়িত্ব বেছে নিন',
       roleDescriptions: {
         owner: 'ফেরত, রিপোর্ট ও দোকান মোছাসহ সব কাজ',
-        cashier: 'বিক্রি, রসিদ প্রিন্ট ও কিস্তি আদায়। কেনা দাম দেখেন না',
+        cashier: 'বিক্রি ও কিস্তি আদায়। কেনা দাম দেখেন না',
         stock_clerk: 'পণ্য যোগ, স্টক তোলা ও স্টক ঠিক করা',
         service_desk: 'ওয়ারেন্টি ক্লেইম নেওয়া ও আপডেট করা',
         buyer: 'পুরোনো ডিভাইস কেনা ও বিক্রেতার এনআইডি দেখা',

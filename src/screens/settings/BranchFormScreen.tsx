@@ -21,7 +21,8 @@ interface BranchFormProps {
 
 function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
   const {t} = useTranslation();
-  const [commitOperation] = useCommitOperationMutation();
+  const [commitOperation, {error}] = useCommitOperationMutation();
+  const isCodeTaken = error?.code === 'branch_code_taken';
   const [initialFields] = useState(draft.fields);
   const form = useForm({
     resolver: zodResolver(branchFormSchema),
@@ -59,6 +60,7 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
           name="code"
           inputType="code"
           readOnly={draft.isCodeLocked}
+          errorMessage={isCodeTaken ? t('errors.branch_code_taken') : undefined}
           label={t('settings.branches.code')}
           hint={t(
             draft.isCodeLocked ? 'settings.branches.codeLocked' : 'settings.branches.codeHint',

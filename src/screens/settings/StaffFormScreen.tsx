@@ -27,8 +27,9 @@ interface StaffFormProps {
 
 function StaffForm({title, staff}: StaffFormProps): ReactNode {
   const {t} = useTranslation();
-  const [addStaff] = useAddStaffMutation();
+  const [addStaff, {error}] = useAddStaffMutation();
   const [updateStaff] = useUpdateStaffMutation();
+  const isEmailTaken = error?.code === 'staff_email_taken';
   const [initialFields] = useState<NewStaff>(staff ?? EMPTY_FIELDS);
   const form = useForm({resolver: zodResolver(newStaffSchema), defaultValues: initialFields});
 
@@ -56,6 +57,7 @@ function StaffForm({title, staff}: StaffFormProps): ReactNode {
           inputType="email"
           autoComplete="off"
           readOnly={staff !== undefined}
+          errorMessage={isEmailTaken ? t('errors.staff_email_taken') : undefined}
           label={t('auth.email')}
           hint={t(staff ? 'settings.staff.emailLocked' : 'settings.staff.emailHint')}
         />

@@ -31,7 +31,7 @@ test("refuses another branch's code", async () => {
   await fillField('Branch code', 'br1');
   await pressButton('Save');
 
-  expect(await screen.findByText('Another branch has this code: BR1')).toBeVisible();
+  expect(await screen.findByText('Another branch has this code')).toBeVisible();
 });
 
 test('asks before discarding a new branch', async () => {

@@ -3,6 +3,7 @@ import {fillField, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
 import {addDevice} from '../../../dev/devices';
+import {updateStaff} from '../../services/staff.service';
 
 let device;
 
@@ -23,6 +24,17 @@ test.each([
   await openSettings(device, ...buttonNames);
 
   expect(await screen.findByRole('button', {name: actionName})).toBeDisabled();
+  expect(screen.getByText('Needs connection')).toBeVisible();
+});
+
+test('Reactivate needs a connection', async () => {
+  const {staffId} = (await addDevice(device, {roles: ['cashier']})).session;
+  await updateStaff(device.session, {staffId, changes: {active: false}});
+  device.setConnected(false);
+
+  await openSettings(device, 'Staff and roles', /^Karim Hossain/);
+
+  expect(await screen.findByRole('button', {name: 'Reactivate'})).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, pressElement} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
-import {interceptRequests} from '../../../__tests__/sync/support';
+import {interceptRequests, listRejectedOperations} from '../../../__tests__/sync/support';
 import {addDevice} from '../../../dev/devices';
 import {updateStaff} from '../../services/staff.service';
 
@@ -34,10 +34,10 @@ test('lists a new staff member without waiting for a pull', async () => {
   );
 });
 
-test("refuses another staff member's email", async () => {
+test("reports another staff member's email at the field and above Save", async () => {
   await addCashier('owner@example.com');
 
-  expect(await screen.findByText('A staff member already has this email')).toBeVisible();
+  expect(await screen.findAllByText('A staff member already has this email')).toHaveLength(2);
 });
 
 test('requires a role', async () => {
@@ -102,4 +102,17 @@ test("one of two owners who gives up the role loses the owner's screens", async 
 
   await screen.findByRole('heading', {name: 'Settings'});
   expect(screen.queryByRole('button', {name: 'Staff and roles'})).toBeNull();
+});
+
+test("an owner's queued operations are pushed before they give up the role", async () => {
+  await addDevice(device, {roles: ['owner']});
+  await device.commitOperation('emiTenure.save', {months: 6, markupPct: 0});
+
+  await updateStaff(device.session, {
+    staffId: device.session.staffId,
+    changes: {roles: ['cashier']},
+  });
+  await device.syncNow();
+
+  expect(await listRejectedOperations(device)).toEqual([]);
 });

@@ -38,7 +38,8 @@ export function DeleteAccountSheet({onClose}: {onClose(): void}): ReactNode {
           />
         </>
       }>
-      <AppText>{t('account.deletion.confirmMessage', {slug: business.slug})}</AppText>
+      <AppText>{t('account.deletion.confirmMessage')}</AppText>
+      <AppText isBold>{business.slug}</AppText>
       <TextField
         inputType="literal"
         label={t('auth.slug')}
