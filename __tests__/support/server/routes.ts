@@ -10,6 +10,7 @@ export const OWNER_ROUTES = [
   'POST /reconciliation/statements',
   'GET /reconciliation/statements',
   `GET /reconciliation/statements/${UNKNOWN_ID}`,
+  `DELETE /reconciliation/statements/${UNKNOWN_ID}`,
   'POST /export',
   'DELETE /account',
 ];

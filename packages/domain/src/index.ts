@@ -44,6 +44,16 @@ export * from './sales/emiSchedule';
 export * from './sales/payments';
 export * from './sales/saleTotals';
 export * from './service/warranty';
+export * from './statements/matchStatements';
+export * from './statements/parseStatementCsv';
+export * from './statements/statementErrors';
+export {
+  isCompleteMapping,
+  readStatementColumns,
+  type ColumnMapping,
+  type StatementColumns,
+} from './statements/statementHeader';
+export * from './statements/summarizeStatementRows';
 export * from './stock/products';
 export * from './text/digits';
 export * from './text/identifiers';

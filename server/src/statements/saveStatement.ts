@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {
   ApiError,
   deriveId,
-  sumBy,
+  summarizeStatementRows,
   type StatementSummary,
   type StatementUpload,
 } from '@torit/domain';
@@ -15,8 +15,7 @@ function summarizeUpload(
   uploadedAt: string,
 ): StatementSummary {
   const contentHash = createHash('sha256').update(JSON.stringify(rows)).digest('hex');
-  const dates = rows.map(row => row.date).sort();
-  const totalMinor = sumBy(rows, row => row.amountMinor);
+  const {firstDate, lastDate, rowCount, totalMinor} = summarizeStatementRows(rows);
   if (!Number.isSafeInteger(totalMinor)) {
     throw new ApiError('invalid_request', `rows sum to ${totalMinor}, which is not a safe integer`);
   }
@@ -24,9 +23,9 @@ function summarizeUpload(
     id: deriveId(businessId, `statement/${provider}/${contentHash}`),
     provider,
     fileName,
-    firstDate: dates[0],
-    lastDate: dates[dates.length - 1],
-    rowCount: rows.length,
+    firstDate,
+    lastDate,
+    rowCount,
     totalMinor,
     uploadedAt,
   };

@@ -50,6 +50,39 @@ test('lists the newest statement first', async () => {
   expect(statements.map(statement => statement.provider)).toEqual(['walletB', 'card', 'walletA']);
 });
 
+test('deletes only the named statement', async () => {
+  const {id} = await uploadStatement({provider: 'walletA'});
+  await uploadStatement({provider: 'card'});
+
+  await callApi(owner, `DELETE /reconciliation/statements/${id}`);
+
+  expect(await callApi(owner, 'GET /reconciliation/statements')).toMatchObject({
+    statements: [{provider: 'card'}],
+  });
+});
+
+test('accepts a repeated deletion', async () => {
+  const route = `DELETE /reconciliation/statements/${(await uploadStatement()).id}`;
+  await callApi(owner, route);
+
+  await expect(callApi(owner, route)).resolves.toBeFalsy();
+});
+
+test('accepts the rows of a deleted statement again', async () => {
+  const {id} = await uploadStatement();
+  await callApi(owner, `DELETE /reconciliation/statements/${id}`);
+
+  expect(await uploadStatement({fileName: 'copy.csv'})).toMatchObject({id, fileName: 'copy.csv'});
+});
+
+test("keeps a statement that another shop's owner asks to delete", async () => {
+  const {id} = await uploadStatement();
+
+  await callApi(await createShop(getServer()), `DELETE /reconciliation/statements/${id}`);
+
+  expect(await callApi(owner, `GET /reconciliation/statements/${id}`)).toMatchObject({rowCount: 2});
+});
+
 test('accepts the largest row count', async () => {
   const summary = await uploadStatement({
     rows: Array(MAX_STATEMENT_ROW_COUNT).fill(STATEMENT_UPLOAD.rows[0]),

@@ -8,6 +8,7 @@ import {
 } from '@torit/domain';
 import {z} from 'zod';
 import type {RoutePlugin} from '../serverContext';
+import {runWithBusinessLock} from '../shop/businessLock';
 import {saveStatement} from './saveStatement';
 
 /** JSON repeats the field names in each row, which the CSV file does not. */
@@ -18,6 +19,7 @@ const BODY_LIMIT_BYTES =
 export const statementRoutes: RoutePlugin = async (app, context) => {
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
+  const params = z.object({statementId: idSchema});
 
   app.post(
     '/reconciliation/statements',
@@ -35,7 +37,7 @@ export const statementRoutes: RoutePlugin = async (app, context) => {
 
   app.get(
     '/reconciliation/statements/:statementId',
-    {config, schema: {params: z.object({statementId: idSchema})}},
+    {config, schema: {params}},
     ({session, params: {statementId}}) =>
       store.readSnapshot(session.businessId, async (transaction): Promise<Statement> => {
         const summary = await transaction.getRow('statements', statementId);
@@ -45,5 +47,17 @@ export const statementRoutes: RoutePlugin = async (app, context) => {
         }
         return {...summary, rows: content.rows};
       }),
+  );
+
+  app.delete(
+    '/reconciliation/statements/:statementId',
+    {config, schema: {params}},
+    async ({session, params: {statementId}}, reply) => {
+      await runWithBusinessLock(store, session.businessId, async transaction => {
+        await transaction.deleteRow('statementContents', statementId);
+        await transaction.deleteRow('statements', statementId);
+      });
+      return reply.status(204).send();
+    },
   );
 };

@@ -94,6 +94,16 @@ describe('payment.reconcile', () => {
     ]);
   });
 
+  test('clears the flag when reconciled is false', async () => {
+    const {saleId} = await shop.sellPhoneByWallet('A1', '9A7B6C5D');
+    const [payment] = await listSalePayments(shop.store, saleId);
+    await shop.runOperation('payment.reconcile', {paymentIds: [payment.id]});
+
+    await shop.runOperation('payment.reconcile', {paymentIds: [payment.id], reconciled: false});
+
+    expect(await listSalePayments(shop.store, saleId)).toMatchObject([{reconciled: false}]);
+  });
+
   test('skips an unknown id', async () => {
     const {saleId} = await shop.sellPhoneByWallet('A1', '9A7B6C5D');
     const [payment] = await listSalePayments(shop.store, saleId);

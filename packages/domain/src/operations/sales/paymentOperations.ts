@@ -52,10 +52,12 @@ export const reconcilePaymentsOperation = defineOperation({
   requiredRole: 'owner',
   payloadSchema: z.object({
     paymentIds: z.array(idSchema).min(1).max(LIMITS.reconciledPaymentCount),
+    /** False clears the flag of payments that no longer match a statement. Defaults to true. */
+    reconciled: z.boolean().optional(),
   }),
-  async applyPayload({store}, {paymentIds}) {
+  async applyPayload({store}, {paymentIds, reconciled = true}) {
     for (const paymentId of paymentIds) {
-      await store.updateRow('payments', paymentId, {reconciled: true});
+      await store.updateRow('payments', paymentId, {reconciled});
     }
     return APPLIED;
   },

@@ -1,0 +1,143 @@
+import type {PaymentProvider} from '../api/administration';
+import type {StatementRow} from '../api/statements';
+import {addCalendarDays, getMonthRange, type DateRange} from '../dates/calendarDates';
+import type {Payment} from '../entities/sales';
+import {
+  createAmountRule,
+  createIdRule,
+  createTransaction,
+  MAX_SETTLEMENT_DAY_COUNT,
+  sortByDate,
+  type PairingRule,
+  type Transaction,
+} from './paymentPairing';
+
+export const MATCH_GROUPS = [
+  'matched',
+  'amountDiffers',
+  'onlyRecorded',
+  'onlyInStatement',
+] as const;
+export type MatchGroup = (typeof MATCH_GROUPS)[number];
+
+export type MatchablePayment = Pick<Payment, 'trxId' | 'amountMinor' | 'paymentDate'>;
+
+export type MatchEntry<RecordedPayment> =
+  {payment: RecordedPayment; row: StatementRow | null} | {payment: null; row: StatementRow};
+
+/** Each group is in date order. */
+export type MatchResult<RecordedPayment> = Record<MatchGroup, MatchEntry<RecordedPayment>[]>;
+
+interface MatchInput<RecordedPayment> {
+  provider: PaymentProvider;
+  /** `yyyy-MM` */
+  month: string;
+  /** The provider's payments in `getMatchingRange(month)`, without the voided ones. */
+  payments: RecordedPayment[];
+  /** The rows of each statement. Statements can overlap. */
+  statements: StatementRow[][];
+}
+
+/** Strictest first, because a card reference can repeat. A refund never pairs with a payment. */
+const ID_RULES = [
+  createIdRule(({trxId, amountMinor, date}) => `${trxId} ${amountMinor} ${date}`),
+  createIdRule(({trxId, amountMinor}) => `${trxId} ${amountMinor}`),
+  createIdRule(({trxId, amountMinor}) => `${trxId} ${Math.sign(amountMinor)}`),
+];
+const CARD_RULES = [...ID_RULES, createAmountRule([0]), createAmountRule([0, 1, 2, 3])];
+
+/** Returns `month` with margins for its transactions' counterparts and for their other candidates. */
+export function getMatchingRange(month: string): DateRange {
+  const {firstDate, lastDate} = getMonthRange(month);
+  const marginDayCount = 2 * MAX_SETTLEMENT_DAY_COUNT;
+  return {
+    firstDate: addCalendarDays(firstDate, -marginDayCount),
+    lastDate: addCalendarDays(lastDate, marginDayCount),
+  };
+}
+
+/** Keeps each row in `range` as many times as the statement that repeats it most. */
+function mergeStatements(
+  statements: StatementRow[][],
+  provider: PaymentProvider,
+  {firstDate, lastDate}: DateRange,
+): Transaction[] {
+  const mergedRows: Transaction[] = [];
+  const mergedCounts = new Map<string, number>();
+  for (const rows of statements) {
+    const counts = new Map<string, number>();
+    for (const {trxId, amountMinor, date} of rows.filter(
+      row => row.date >= firstDate && row.date <= lastDate,
+    )) {
+      // A wallet's ID identifies the transaction even if two statements date it differently.
+      const key = `${trxId} ${amountMinor} ${provider === 'card' || trxId === '' ? date : ''}`;
+      const count = (counts.get(key) ?? 0) + 1;
+      counts.set(key, count);
+      if (count > (mergedCounts.get(key) ?? 0)) {
+        mergedCounts.set(key, count);
+        mergedRows.push(createTransaction(trxId, amountMinor, date));
+      }
+    }
+  }
+  return mergedRows;
+}
+
+/** Applies each rule to the transactions that the earlier rules left unpaired. */
+function applyRules(
+  rules: PairingRule[],
+  payments: Transaction[],
+  rows: Transaction[],
+): {rowsByPayment: Map<Transaction, Transaction>; unpairedRows: Transaction[]} {
+  const rowsByPayment = new Map<Transaction, Transaction>();
+  const unpairedRows = new Set(rows);
+  let unpairedPayments = payments;
+  for (const findPairs of rules) {
+    for (const [payment, row] of findPairs(unpairedPayments, [...unpairedRows])) {
+      rowsByPayment.set(payment, row);
+      unpairedRows.delete(row);
+    }
+    unpairedPayments = unpairedPayments.filter(payment => !rowsByPayment.has(payment));
+  }
+  return {rowsByPayment, unpairedRows: [...unpairedRows]};
+}
+
+function selectGroup(payment: MatchablePayment, row: StatementRow | null): MatchGroup {
+  if (row === null) {
+    return 'onlyRecorded';
+  }
+  return row.amountMinor === payment.amountMinor ? 'matched' : 'amountDiffers';
+}
+
+/** Matches in linear time. A pair belongs to its payment's month, and an unpaired row to its own. */
+export function matchStatements<RecordedPayment extends MatchablePayment>({
+  provider,
+  month,
+  payments,
+  statements,
+}: MatchInput<RecordedPayment>): MatchResult<RecordedPayment> {
+  const paymentTransactions = sortByDate(
+    payments.map(payment => ({
+      ...createTransaction(payment.trxId, payment.amountMinor, payment.paymentDate),
+      payment,
+    })),
+  );
+  const {rowsByPayment, unpairedRows} = applyRules(
+    provider === 'card' ? CARD_RULES : ID_RULES,
+    paymentTransactions,
+    sortByDate(mergeStatements(statements, provider, getMatchingRange(month))),
+  );
+
+  const isInMonth = ({date}: Transaction): boolean => date.startsWith(month);
+  const result: MatchResult<RecordedPayment> = {
+    matched: [],
+    amountDiffers: [],
+    onlyRecorded: [],
+    onlyInStatement: unpairedRows.filter(isInMonth).map(row => ({payment: null, row})),
+  };
+  for (const transaction of paymentTransactions.filter(isInMonth)) {
+    const {payment} = transaction;
+    const row = rowsByPayment.get(transaction) ?? null;
+    result[selectGroup(payment, row)].push({payment, row});
+  }
+  return result;
+}
