@@ -37,7 +37,7 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
             variant="secondary"
             label={t('reports.reconciliation')}
             isFlexible
-            onPress={() => navigation.navigate('Reconciliation')}
+            onPress={() => navigation.navigate('Reconciliation', {month})}
           />
         </Row>
       }>

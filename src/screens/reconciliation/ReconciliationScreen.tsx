@@ -1,0 +1,88 @@
+import {
+  getMonthRange,
+  PAYMENT_PROVIDERS,
+  type PaymentProvider,
+  type StatementSummary,
+} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, Screen, SubmitButton} from '../../components';
+import {useSession} from '../../context/SessionContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsConnected} from '../../hooks/useIsConnected';
+import type {RootScreenProps} from '../../navigation/types';
+import {getMonthOfDate} from '../../reports/months';
+import {hasOverlap} from '../../services/reconciliation.service';
+import {
+  pickStatementFile,
+  type StatementFile,
+  type UnreadableFile,
+} from '../../services/statementFile.service';
+import {MethodSelector} from '../checkout/components/MethodSelector';
+import {MonthSelector} from '../reports/components/MonthSelector';
+import {MonthResult} from './components/MonthResult';
+import {UnreadableFileSheet} from './components/UnreadableFileSheet';
+import {UploadSheet} from './components/UploadSheet';
+
+export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>): ReactNode {
+  const {t} = useTranslation();
+  const session = useSession();
+  const isConnected = useIsConnected();
+  const [month, setMonth] = useState(route.params.month);
+  const [provider, setProvider] = useState<PaymentProvider>('walletA');
+  const [file, setFile] = useState<StatementFile | UnreadableFile | null>(null);
+  const pickAction = useAsyncAction(async () =>
+    setFile(await pickStatementFile(session, provider)),
+  );
+  const closeSheet = (): void => setFile(null);
+
+  function showUploadedStatement(statement: StatementSummary): void {
+    closeSheet();
+    if (!hasOverlap(statement, getMonthRange(month))) {
+      setMonth(getMonthOfDate(statement.firstDate));
+    }
+  }
+
+  return (
+    <Screen
+      title={t('reports.reconciliation')}
+      isScrollable={!isConnected}
+      toolbar={
+        <>
+          <MonthSelector month={month} onChange={setMonth} />
+          <MethodSelector<PaymentProvider>
+            methods={PAYMENT_PROVIDERS}
+            value={provider}
+            onChange={setProvider}
+          />
+        </>
+      }
+      footer={
+        <SubmitButton
+          label={t('reconciliation.chooseFile')}
+          isDisabled={!isConnected}
+          action={pickAction}
+        />
+      }>
+      {isConnected ? (
+        <MonthResult scope={{provider, month}} />
+      ) : (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('common.needsConnection')}
+          message={t('reconciliation.offlineHint')}
+        />
+      )}
+      {file && 'error' in file && <UnreadableFileSheet file={file} onClose={closeSheet} />}
+      {file && 'csvText' in file && (
+        <UploadSheet
+          file={file}
+          provider={provider}
+          onUploaded={showUploadedStatement}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type {StatementRow} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, ListCard} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import type {ReconciliationEntry, RecordedPayment} from '../../../services/reconciliation.service';
+import {AmountComparison} from './AmountComparison';
+
+function PaymentCard({
+  payment,
+  row,
+}: {
+  payment: RecordedPayment;
+  row: StatementRow | null;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {formatDate, formatMoney} = useFormatters();
+  const navigation = useRootNavigation();
+  const {saleId, emiPlanId, amountMinor, receiptNo} = payment;
+  const isAmountDifferent = row !== null && row.amountMinor !== amountMinor;
+  const dateText = formatDate(payment.paymentDate);
+
+  function openRecord(): void {
+    if (emiPlanId !== null) {
+      navigation.navigate('EmiPlanDetail', {emiPlanId});
+    } else if (saleId !== null) {
+      navigation.navigate('SaleDetail', {saleId});
+    }
+  }
+
+  return (
+    <ListCard
+      title={payment.trxId ?? t('reconciliation.noReference')}
+      subtitle={receiptNo ? `${dateText} · ${receiptNo}` : dateText}
+      onPress={openRecord}>
+      {isAmountDifferent ? (
+        <AmountComparison recordedMinor={amountMinor} statementMinor={row.amountMinor} />
+      ) : (
+        <AppText isBold>{formatMoney(amountMinor)}</AppText>
+      )}
+      {emiPlanId !== null && <Badge tone="accent" label={t('reconciliation.instalment')} />}
+    </ListCard>
+  );
+}
+
+export function EntryCard({entry}: {entry: ReconciliationEntry}): ReactNode {
+  const {t} = useTranslation();
+  const {formatDate, formatMoney} = useFormatters();
+  if (entry.payment !== null) {
+    return <PaymentCard payment={entry.payment} row={entry.row} />;
+  }
+  const {trxId, date, amountMinor} = entry.row;
+  return (
+    <ListCard
+      title={trxId || t('reconciliation.noReference')}
+      subtitle={formatDate(date)}
+      trailing={<AppText isBold>{formatMoney(amountMinor)}</AppText>}
+    />
+  );
+}

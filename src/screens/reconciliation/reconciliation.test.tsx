@@ -1,0 +1,145 @@
+import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {pressButton, renderApp, runInApp, selectOption} from '../../../__tests__/support/appDriver';
+import {collectInstalment, sellOnEmi} from '../../../__tests__/support/emiPlans';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {syncToNewDevice} from '../../../__tests__/support/syncScreens';
+import {sellLines, stockBulkProduct} from '../../../dev/devices';
+import {buildBulkLine} from '../../../dev/fixtures';
+
+const STATEMENT_CSV = `Date,TrxID,Amount
+07/01/2027,MATCHED1,50.00
+07/01/2027,INSTALMENT,2200.00
+07/01/2027,DIFFERS1,45.00
+06/01/2027,UNKNOWN1,900.00`;
+const MATCHED_SUMMARY = '2 transactions · ৳2,250.00';
+
+let device;
+
+beforeEach(async () => {
+  ({device} = await setUpShop());
+  const cable = await stockBulkProduct(device, 10);
+  for (const trxId of ['MATCHED1', 'DIFFERS1', 'MISSING1']) {
+    await sellLines(device, [buildBulkLine(cable)], {
+      payments: [{method: 'walletA', trxId, amountMinor: 50_00}],
+    });
+  }
+  await collectInstalment(device, await sellOnEmi(device), 0, {
+    method: 'walletA',
+    trxId: 'INSTALMENT',
+  });
+  await renderApp(device);
+  await pressButton('Reports');
+  await pressButton('Reconciliation');
+  await screen.findByText(/^No bKash statement/);
+});
+
+async function chooseFile(csvText = STATEMENT_CSV, fileName = 'january.csv') {
+  device.setPickedFile(fileName, new Blob([csvText]));
+  await pressButton('Choose statement file');
+}
+
+async function confirmUpload() {
+  await pressButton(/^Upload \d/);
+  await waitFor(() => expect(screen.queryByText(/^Columns/)).not.toBeOnTheScreen());
+  await screen.findByText('Uploaded statements');
+}
+
+async function uploadFile(csvText = STATEMENT_CSV) {
+  await chooseFile(csvText);
+  await confirmUpload();
+}
+
+async function selectColumn(fieldLabel, columnName) {
+  const options = within(await screen.findByLabelText(fieldLabel));
+  await runInApp(() => fireEvent.press(options.getByRole('radio', {name: columnName})));
+}
+
+test('shows the four groups with counts and totals', async () => {
+  await uploadFile();
+
+  const getGroup = name => screen.getByRole('button', {name});
+  expect(getGroup(/^Matched/)).toHaveTextContent(/2 transactions · ৳2,250.00/);
+  expect(getGroup(/^Amount differs/)).toHaveTextContent(/Torit ৳50.00.*Statement ৳45.00/);
+  expect(getGroup(/^Only in Torit/)).toHaveTextContent(/1 transaction · ৳50.00/);
+  expect(getGroup(/^Only in the statement/)).toHaveTextContent(/1 transaction · ৳900.00/);
+});
+
+test('matched payments are reconciled on a second device', async () => {
+  await uploadFile();
+
+  const payments = await (await syncToNewDevice(device)).listRows('payments');
+
+  const trxIds = payments.filter(payment => payment.reconciled).map(payment => payment.trxId);
+  expect(trxIds.sort()).toEqual(['INSTALMENT', 'MATCHED1']);
+});
+
+test.each([
+  ['sale', /MATCHED1/, /^Sold by/],
+  ['plan', /INSTALMENT/, 'Remaining: ৳2,200.00'],
+])('a matched payment links to its %s', async (_description, entryName, expectedLabel) => {
+  await uploadFile();
+  await pressButton(/^Matched/);
+
+  await pressButton(entryName);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('uploading a file twice changes nothing', async () => {
+  await uploadFile();
+
+  await uploadFile();
+
+  expect(screen.getAllByText('january.csv')).toHaveLength(1);
+  expect(screen.getByText(MATCHED_SUMMARY)).toBeOnTheScreen();
+});
+
+test('shows the month of an uploaded statement', async () => {
+  await uploadFile('Date,TrxID,Amount\n20/11/2026,UNKNOWN1,900');
+
+  expect(screen.getByText('November 2026')).toBeOnTheScreen();
+});
+
+test('shows a row error before the upload', async () => {
+  await chooseFile(`${STATEMENT_CSV}\n07/01/2027,3.56938E+14,10`);
+
+  expect(await screen.findByText('Line 6: 3.56938E+14')).toBeOnTheScreen();
+  expect(screen.getByText(/^A spreadsheet rounded/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Upload 4 transactions'})).toBeEnabled();
+});
+
+test('asks for CSV in place of an XLSX file', async () => {
+  await chooseFile('', 'january.xlsx');
+
+  expect(await screen.findByText(/save it as CSV/)).toBeOnTheScreen();
+});
+
+test('asks for unrecognized columns only once', async () => {
+  const csvText = STATEMENT_CSV.replace('TrxID,Amount', 'Slip,Value');
+  await chooseFile(csvText);
+  await selectColumn('Transaction ID', 'Slip');
+  await selectColumn('Amount before charges', 'Value');
+  await pressButton('Use these columns');
+  await confirmUpload();
+
+  await chooseFile(csvText);
+
+  expect(await screen.findByText('Columns: Slip, Value, Date')).toBeOnTheScreen();
+});
+
+test('deletes a statement that was uploaded for the wrong provider', async () => {
+  await selectOption('Nagad');
+  await uploadFile();
+
+  await pressButton('Delete january.csv');
+  await pressButton('Delete statement');
+
+  expect(await screen.findByText(/^No Nagad statement/)).toBeOnTheScreen();
+});
+
+test('needs a connection', async () => {
+  await runInApp(() => device.setConnected(false));
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Choose statement file'})).toBeDisabled();
+});

@@ -1,0 +1,98 @@
+import {setUpShop} from '../../__tests__/support/fakeShop';
+import {addDevice, sellLines, stockBulkProduct} from '../../dev/devices';
+import {buildBulkLine} from '../../dev/fixtures';
+import {outbox} from '../database/schema';
+import {reconcileMonth} from './reconciliation.service';
+import {deleteStatement, uploadStatement} from './statement.service';
+
+const SCOPE = {provider: 'walletA', month: '2027-01'};
+let device;
+let cable;
+
+beforeEach(async () => {
+  ({device} = await setUpShop());
+  cable = await stockBulkProduct(device, 1_000);
+});
+
+/** Makes one sale with a bKash payment of ৳50 for each of `trxIds`. */
+function sellByWallet(trxIds, sellingDevice = device) {
+  return sellLines(sellingDevice, [buildBulkLine(cable, {qty: trxIds.length})], {
+    payments: trxIds.map(trxId => ({method: 'walletA', trxId, amountMinor: 50_00})),
+  });
+}
+
+function uploadRows(trxIds, {provider = 'walletA', date = '2027-01-07'} = {}) {
+  const rows = trxIds.map(trxId => ({trxId, amountMinor: 50_00, date}));
+  return uploadStatement(device.session, {provider, fileName: 'bkash.csv', rows});
+}
+
+function listOutbox() {
+  return device.session.database.orm.select().from(outbox);
+}
+
+test('downloads the payments of other devices first', async () => {
+  const cashierDevice = await addDevice(device, {roles: ['cashier']});
+  await sellByWallet(['BK000001'], cashierDevice);
+  await cashierDevice.syncNow();
+  await uploadRows(['BK000001']);
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups.matched).toHaveLength(1);
+});
+
+test('ignores a voided payment', async () => {
+  const saleId = await sellByWallet(['BK000001']);
+  await device.commitOperation('sale.void', {saleId, reason: 'Wrong item'});
+  await uploadRows(['BK000001']);
+
+  const {groups} = await reconcileMonth(device.session, SCOPE);
+
+  expect(groups).toMatchObject({matched: [], onlyInStatement: [{row: {trxId: 'BK000001'}}]});
+});
+
+test("ignores another provider's statement", async () => {
+  await sellByWallet(['BK000001']);
+  await uploadRows(['BK000001'], {provider: 'walletB'});
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups.onlyRecorded).toHaveLength(1);
+});
+
+test("finds a payment in the next month's statement", async () => {
+  device.clock.setTime('2027-01-31T17:50:00.000Z');
+  await sellByWallet(['BK000001']);
+  await uploadRows(['BK000001'], {date: '2027-02-01'});
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups.matched).toHaveLength(1);
+});
+
+test('marks payments in operations of at most 500', async () => {
+  const trxIds = Array.from({length: 510}, (_, index) => `BK${100_000 + index}`);
+  for (let offset = 0; offset < trxIds.length; offset += 10) {
+    await sellByWallet(trxIds.slice(offset, offset + 10));
+  }
+  await uploadRows(trxIds);
+
+  await reconcileMonth(device.session, SCOPE);
+
+  expect((await listOutbox()).map(({payload}) => payload.paymentIds.length)).toEqual([500, 10]);
+});
+
+test('writes nothing for payments that are already reconciled', async () => {
+  await sellByWallet(['BK000001']);
+  await uploadRows(['BK000001']);
+  await reconcileMonth(device.session, SCOPE);
+
+  await reconcileMonth(device.session, SCOPE);
+
+  expect(await listOutbox()).toEqual([]);
+});
+
+test('clears the flag of a payment whose statement was deleted', async () => {
+  await sellByWallet(['BK000001']);
+  const {id} = await uploadRows(['BK000001']);
+  await reconcileMonth(device.session, SCOPE);
+  await deleteStatement(device.session, id);
+
+  await reconcileMonth(device.session, SCOPE);
+
+  expect(await device.listRows('payments')).toMatchObject([{reconciled: false}]);
+});

@@ -1,0 +1,136 @@
+import {
+  getMatchingRange,
+  getMonthRange,
+  LIMITS,
+  matchStatements,
+  sumBy,
+  type DateRange,
+  type MatchablePayment,
+  type MatchEntry,
+  type MatchResult,
+  type Payment,
+  type PaymentProvider,
+  type StatementRow,
+  type StatementSummary,
+} from '@torit/domain';
+import {and, between, eq, sql} from 'drizzle-orm';
+import {emiPlans, instalments, payments, sales} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+import type {ShopSession} from '../session/shopSession';
+import {commitOperation} from './operation.service';
+import {fetchStatement, fetchStatementSummaries} from './statement.service';
+
+export interface ReconciliationScope {
+  provider: PaymentProvider;
+  /** `yyyy-MM` */
+  month: string;
+}
+
+export interface RecordedPayment
+  extends MatchablePayment, Pick<Payment, 'id' | 'saleId' | 'reconciled'> {
+  /** Set for the payment of an instalment. */
+  emiPlanId: string | null;
+  /** The final or provisional number of the sale; null until the sale has been downloaded. */
+  receiptNo: string | null;
+}
+
+export type ReconciliationEntry = MatchEntry<RecordedPayment>;
+
+export interface Reconciliation {
+  /** The provider's statements of all months, so that one with wrong dates can be deleted too. */
+  statements: StatementSummary[];
+  /** Whether any statement's dates overlap the month. */
+  hasMonthStatement: boolean;
+  groups: MatchResult<RecordedPayment>;
+}
+
+export function hasOverlap(left: DateRange, right: DateRange): boolean {
+  return left.firstDate <= right.lastDate && right.firstDate <= left.lastDate;
+}
+
+export function sumEntries(entries: ReconciliationEntry[]): {
+  recordedMinor: number;
+  statementMinor: number;
+} {
+  return {
+    recordedMinor: sumBy(entries, entry => entry.payment?.amountMinor ?? 0),
+    statementMinor: sumBy(entries, entry => entry.row?.amountMinor ?? 0),
+  };
+}
+
+function listProviderPayments(
+  orm: Orm,
+  provider: PaymentProvider,
+  {firstDate, lastDate}: DateRange,
+): Promise<RecordedPayment[]> {
+  return orm
+    .select({
+      id: payments.id,
+      trxId: payments.trxId,
+      amountMinor: payments.amountMinor,
+      paymentDate: payments.paymentDate,
+      reconciled: payments.reconciled,
+      saleId: payments.saleId,
+      emiPlanId: instalments.emiPlanId,
+      receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
+    })
+    .from(payments)
+    .leftJoin(instalments, eq(instalments.id, payments.instalmentId))
+    .leftJoin(emiPlans, eq(emiPlans.id, instalments.emiPlanId))
+    .leftJoin(sales, eq(sales.id, sql`coalesce(${payments.saleId}, ${emiPlans.saleId})`))
+    .where(
+      and(
+        between(payments.paymentDate, firstDate, lastDate),
+        eq(payments.method, provider),
+        eq(payments.voided, false),
+      ),
+    )
+    .orderBy(payments.paymentDate, payments.createdAt, payments.id);
+}
+
+/** Sets `reconciled` on those payments of `entries` that have the other value. */
+async function updateReconciledFlags(
+  session: ShopSession,
+  entries: ReconciliationEntry[],
+  reconciled: boolean,
+): Promise<void> {
+  const changedIds = entries.flatMap(({payment}) =>
+    payment && payment.reconciled !== reconciled ? [payment.id] : [],
+  );
+  for (let offset = 0; offset < changedIds.length; offset += LIMITS.reconciledPaymentCount) {
+    const paymentIds = changedIds.slice(offset, offset + LIMITS.reconciledPaymentCount);
+    await commitOperation(session, {
+      operationType: 'payment.reconcile',
+      payload: {paymentIds, reconciled},
+    });
+  }
+}
+
+/** Syncs, matches the month's payments in all branches, and marks exactly the matched ones. */
+export async function reconcileMonth(
+  session: ShopSession,
+  {provider, month}: ReconciliationScope,
+): Promise<Reconciliation> {
+  await session.syncEngine.syncNow();
+  const range = getMatchingRange(month);
+  const summaries = await fetchStatementSummaries(session, provider);
+  const statements: StatementRow[][] = [];
+  for (const summary of summaries.filter(candidate => hasOverlap(candidate, range))) {
+    statements.push((await fetchStatement(session, summary)).rows);
+  }
+  const groups = matchStatements({
+    provider,
+    month,
+    statements,
+    payments: await listProviderPayments(session.database.orm, provider, range),
+  });
+  await updateReconciledFlags(session, groups.matched, true);
+  await updateReconciledFlags(session, [...groups.amountDiffers, ...groups.onlyRecorded], false);
+
+  const monthRange = getMonthRange(month);
+  return {
+    statements: summaries,
+    hasMonthStatement: summaries.some(summary => hasOverlap(summary, monthRange)),
+    groups,
+  };
+}
