@@ -7,6 +7,7 @@ interface AppTextProps extends TextProps {
   isBold?: boolean;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -22,6 +23,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // Unlike View, Text does not pass `aria-live` to the system.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[TEXT_SIZES[size], {fontFamily, color: colors[color], textAlign: align}, style]}
     />
   );

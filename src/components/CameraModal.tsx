@@ -1,13 +1,11 @@
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../context/PlatformContext';
 import {useCameraPermission} from '../hooks/useCameraPermission';
-import {createStylesHook, DARK_COLORS, SPACING} from '../theme';
+import {DARK_COLORS, SPACING} from '../theme';
 import {EmptyState} from './EmptyState';
-import {IconButton} from './IconButton';
-import {ScreenHeader} from './ScreenHeader';
+import {FullScreenModal} from './FullScreenModal';
 
 interface CameraModalProps {
   title: string;
@@ -28,55 +26,42 @@ export function CameraModal({
   onClose,
 }: CameraModalProps): ReactNode {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const platform = usePlatform();
   const permission = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}>
-      <View style={[styles.container, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-        <ScreenHeader
-          title={title}
-          actions={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+    <FullScreenModal title={title} onClose={onClose}>
+      {permission === 'denied' && (
+        <EmptyState
+          icon="camera-outline"
+          tone="warning"
+          title={t('common.camera.deniedTitle')}
+          message={deniedMessage}
+          action={{label: t('common.camera.openSettings'), onPress: platform.openAppSettings}}
         />
-        {permission === 'denied' && (
-          <EmptyState
-            icon="camera-outline"
-            tone="warning"
-            title={t('common.camera.deniedTitle')}
-            message={deniedMessage}
-            action={{label: t('common.camera.openSettings'), onPress: platform.openAppSettings}}
-          />
-        )}
-        {permission === 'granted' && hasFailed && (
-          <EmptyState
-            icon="camera-outline"
-            tone="error"
-            title={t('common.camera.failedTitle')}
-            message={t('common.camera.failedMessage')}
-            action={{label: t('common.retry'), onPress: () => setHasFailed(false)}}
-          />
-        )}
-        {permission === 'granted' && !hasFailed && (
-          <>
-            <View style={styles.viewfinder}>{renderCamera(handleError)}</View>
-            <View style={styles.controls}>{controls}</View>
-          </>
-        )}
-      </View>
-    </Modal>
+      )}
+      {permission === 'granted' && hasFailed && (
+        <EmptyState
+          icon="camera-outline"
+          tone="error"
+          title={t('common.camera.failedTitle')}
+          message={t('common.camera.failedMessage')}
+          action={{label: t('common.retry'), onPress: () => setHasFailed(false)}}
+        />
+      )}
+      {permission === 'granted' && !hasFailed && (
+        <>
+          <View style={styles.viewfinder}>{renderCamera(handleError)}</View>
+          <View style={styles.controls}>{controls}</View>
+        </>
+      )}
+    </FullScreenModal>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  container: {flex: 1, backgroundColor: colors.surface},
+const styles = StyleSheet.create({
   viewfinder: {flex: 1, overflow: 'hidden', backgroundColor: DARK_COLORS.surfaceVariant},
   controls: {gap: SPACING.sm, padding: SPACING.lg},
-}));
+});

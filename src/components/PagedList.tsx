@@ -37,6 +37,8 @@ export function PagedList<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       onEndReached={hasNextPage && !isFetching ? () => fetchNextPage() : undefined}
+      // Android would close a sheet or blur a field in a row that the opening keyboard clips.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

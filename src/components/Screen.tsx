@@ -1,9 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import {useContext, type PropsWithChildren, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View, type ScrollViewProps} from 'react-native';
+import {View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from '../hooks/useBottomInset';
 import {createStylesHook, MAX_CONTENT_WIDTH, SPACING} from '../theme';
+import {FormScrollView} from './FormScrollView';
 import {ScreenHeader} from './ScreenHeader';
 
 interface ScreenProps extends PropsWithChildren {
@@ -37,15 +39,14 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  // The tab bar covers the bottom inset itself.
-  const bottomInset = {paddingBottom: isTab ? 0 : insets.bottom};
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
+  // The tab bar is below the screen, and stays behind the keyboard.
+  const bottomInset = {paddingBottom: Math.max(useBottomInset() - (tabBarHeight ?? 0), 0)};
   const widthLimit = !isFullWidth && styles.widthLimit;
 
   return (
-    // Android is edge to edge, so its window does not resize for the keyboard either.
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         styles.screen,
         {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right},
@@ -61,12 +62,11 @@ export function Screen({
         )}
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={styles.scrollContent}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}
@@ -76,7 +76,7 @@ export function Screen({
           <View style={[styles.footerContent, widthLimit]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

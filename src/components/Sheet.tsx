@@ -1,9 +1,12 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from '../hooks/useBottomInset';
 import {createStylesHook, RADII, SPACING} from '../theme';
+import {AppModal} from './AppModal';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import type {IconName} from './Icon';
 import {IconBox} from './IconBox';
 import {IconButton} from './IconButton';
@@ -37,23 +40,17 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, {paddingTop: insets.top + SPACING.lg}]}>
+    <AppModal onClose={onClose}>
+      <View style={[styles.backdrop, {paddingTop: insets.top + SPACING.lg}]}>
         <Pressable
           aria-hidden
           focusable={false}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+        <View style={[styles.sheet, {paddingBottom: bottomInset}]}>
           <Row gap="md" style={styles.header}>
             {icon && <IconBox icon={icon} />}
             <Column isFlexible>
@@ -69,16 +66,14 @@ export function Sheet({
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.section}>{children}</FormScrollView>
           ) : (
             <View style={[styles.section, styles.listSection]}>{children}</View>
           )}
           {footer && <View style={styles.section}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 

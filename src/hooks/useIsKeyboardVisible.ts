@@ -1,16 +1,5 @@
-import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
+  return useKeyboardHeight() > 0;
 }

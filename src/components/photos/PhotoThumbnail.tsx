@@ -1,10 +1,7 @@
 import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Image, Modal, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Image, StyleSheet} from 'react-native';
 import {createStylesHook} from '../../theme';
-import {IconButton} from '../IconButton';
-import {ScreenHeader} from '../ScreenHeader';
+import {FullScreenModal} from '../FullScreenModal';
 import {PhotoTile} from './PhotoTile';
 
 interface PhotoThumbnailProps {
@@ -14,11 +11,8 @@ interface PhotoThumbnailProps {
 
 /** A tile that opens its photo in full screen. */
 export function PhotoThumbnail({label, jpegBase64}: PhotoThumbnailProps): ReactNode {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
-  const closeViewer = (): void => setIsOpen(false);
   const source = {uri: `data:image/jpeg;base64,${jpegBase64}`};
   return (
     <>
@@ -26,32 +20,21 @@ export function PhotoThumbnail({label, jpegBase64}: PhotoThumbnailProps): ReactN
         <Image source={source} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       </PhotoTile>
       {isOpen && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          onRequestClose={closeViewer}>
-          <View style={[styles.viewer, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-            <ScreenHeader
-              title={label}
-              actions={<IconButton icon="close" label={t('common.close')} onPress={closeViewer} />}
-            />
-            <Image
-              role="img"
-              accessible
-              aria-label={label}
-              source={source}
-              resizeMode="contain"
-              style={styles.image}
-            />
-          </View>
-        </Modal>
+        <FullScreenModal title={label} onClose={() => setIsOpen(false)}>
+          <Image
+            role="img"
+            accessible
+            aria-label={label}
+            source={source}
+            resizeMode="contain"
+            style={styles.image}
+          />
+        </FullScreenModal>
       )}
     </>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  viewer: {flex: 1, backgroundColor: colors.surface},
   image: {flex: 1, backgroundColor: colors.inverseSurface},
 }));

@@ -1,5 +1,8 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../components';
@@ -11,8 +14,12 @@ const TAB_ICONS = {Home: 'home', Sell: 'cart', Inventory: 'cube', Service: 'cons
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const tabName = route.name as keyof TabParamList;
         const isSelected = index === state.index;
