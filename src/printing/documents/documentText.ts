@@ -10,6 +10,8 @@ import type {TFunction} from 'i18next';
 import {getTranslator} from '../../i18n';
 import {FORMATTERS_BY_LANGUAGE, type Formatters} from '../../i18n/formatters';
 
+const BENGALI_SCRIPT_PATTERN = /[\u0980-\u09ff]/;
+
 /** The translator and formatters of the language chosen at print time. */
 export interface DocumentLocale extends Formatters {
   t: TFunction;
@@ -61,7 +63,11 @@ export function describeProduct(
   const name = formatProductName(product);
   // A Bengali name transliterates its brand, so the English name tells whether it has one.
   const brand = omitIfContained(product.brand, `${name} ${product.nameEn}`);
-  return [brand, name, omitIfContained(product.variant, name)].filter(Boolean).join(' ');
+  // The English name can be empty, and a brand before its transliteration would read as a mistake.
+  const brandedName = BENGALI_SCRIPT_PATTERN.test(name)
+    ? [name, brand && `(${brand})`]
+    : [brand, name];
+  return [...brandedName, omitIfContained(product.variant, name)].filter(Boolean).join(' ');
 }
 
 export function describeSerials(
