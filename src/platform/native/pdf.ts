@@ -12,13 +12,13 @@ export function renderPdf({marginPoints, ...request}: PdfRequest): Promise<void>
   const cssMarginPoints = Platform.OS === 'android' ? marginPoints : 0;
 
   return conversionMutex.runExclusive(async () => {
+    // `shouldPrintBackgrounds` is omitted, because iOS would use its web view off the main thread.
     const {filePath} = await generatePDF({
       html: `${request.html}<style>@page {margin: ${cssMarginPoints}pt}</style>`,
       width: Math.round(request.pageWidthPoints),
       height: Math.ceil(request.pageHeightPoints),
       padding: marginPoints,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     });
     await moveFile(filePath, request.outputPath);
   });

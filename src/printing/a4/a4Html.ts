@@ -11,10 +11,10 @@ import {
 
 // The body's padding keeps the outer half of a collapsed border inside the printable area.
 const A4_CSS = `body {padding: 0 1px}
-section {margin-bottom: ${A4_SECTION_GAP_POINTS}pt}
+body > * {margin-bottom: ${A4_SECTION_GAP_POINTS}pt}
 table {table-layout: fixed}
 td {padding: 0 ${A4_CELL_PADDING_POINTS}pt; line-height: ${A4_LINE_HEIGHT}; vertical-align: top; white-space: pre-line}
-.unbroken {page-break-inside: avoid}
+section {page-break-inside: avoid}
 .bold {font-weight: bold}
 .bordered {padding: ${A4_CELL_PADDING_POINTS}pt; border: 0.5pt solid #000}`;
 
@@ -38,13 +38,13 @@ function renderRow(row: A4Row): string {
 function renderSection({headerRows, rows}: A4Section): string {
   if (headerRows) {
     const headerHtml = `<thead>${headerRows.map(renderRow).join('')}</thead>`;
-    return `<section><table>${headerHtml}<tbody>${rows.map(renderRow).join('')}</tbody></table></section>`;
+    return `<table>${headerHtml}<tbody>${rows.map(renderRow).join('')}</tbody></table>`;
   }
   // These rows share no columns, so each is a table of its own.
   const tablesHtml = rows.map(row => `<table>${renderRow(row)}</table>`).join('');
-  return `<section class="unbroken">${tablesHtml}</section>`;
+  return `<section>${tablesHtml}</section>`;
 }
 
 export function renderA4Html(page: A4Page): HtmlContent {
-  return {css: A4_CSS, bodyHtml: page.map(renderSection).join('')};
+  return {css: A4_CSS, bodyHtml: page.map(renderSection).join(''), isPaginated: true};
 }

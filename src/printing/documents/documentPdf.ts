@@ -1,7 +1,7 @@
 import type {Language} from '@torit/domain';
 import type {Platform} from '../../platform';
 import {renderA4Html} from '../a4/a4Html';
-import {renderA4Pdf} from '../html';
+import {A4_PAGE, renderHtmlPdf} from '../html';
 import {renderSlipPdf} from '../slip/slipPdf';
 import {
   buildA4Page,
@@ -17,7 +17,7 @@ export function renderDocumentPdf(
   outputPath: string,
 ): Promise<void> {
   return format === 'a4'
-    ? renderA4Pdf(platform, renderA4Html(buildA4Page(copy, language)), outputPath)
+    ? renderHtmlPdf(platform, renderA4Html(buildA4Page(copy, language)), A4_PAGE, outputPath)
     : renderSlipPdf(
         platform,
         {blocks: buildSlipBlocks(copy, language), paperWidth: format},

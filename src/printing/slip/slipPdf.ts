@@ -1,6 +1,6 @@
 import {sumBy} from '@torit/domain';
 import type {Platform} from '../../platform';
-import {buildHtmlDocument, escapeHtml} from '../html';
+import {escapeHtml, renderHtmlPdf} from '../html';
 import {COLUMN_GAP_DOTS, DIVIDER_HEIGHT_DOTS, MARK_SPACING_DOTS} from './blockLayout';
 import {renderStrips} from './renderStrips';
 import {
@@ -58,9 +58,7 @@ export async function renderSlipPdf(
   const stripSizes = await renderStrips(platform, slip, (_surface, size) => size);
   const heightPoints = sumBy(stripSizes, size => size.heightDots) * POINTS_PER_DOT;
   const bodyHtml = slip.blocks.map(renderBlock).join('');
-  await platform.renderPdf({
-    html: await buildHtmlDocument(platform, {css: SLIP_CSS, bodyHtml}),
-    outputPath,
+  const pageSize = {
     pageWidthPoints:
       Math.ceil(SLIP_WIDTH_DOTS[slip.paperWidth] * POINTS_PER_DOT) + 2 * MARGIN_POINTS,
     pageHeightPoints: Math.min(
@@ -68,5 +66,7 @@ export async function renderSlipPdf(
       MAX_PAGE_HEIGHT_POINTS,
     ),
     marginPoints: MARGIN_POINTS,
-  });
+  };
+  const content = {css: SLIP_CSS, bodyHtml, isPaginated: false};
+  await renderHtmlPdf(platform, content, pageSize, outputPath);
 }

@@ -1,5 +1,5 @@
 import type {SharedFile} from '../../platform/files';
-import {A4_PAGE, buildHtmlDocument, PDF_MIME_TYPE} from '../../printing/html';
+import {A4_PAGE, PDF_MIME_TYPE, renderHtmlPdf} from '../../printing/html';
 import type {WorksheetOptions, WorksheetWriter} from './worksheet';
 import {buildRowsHtml, buildWorksheetHtml, type HtmlSection} from './worksheetHtml';
 
@@ -23,8 +23,7 @@ export function createPdfWorksheet(options: WorksheetOptions): WorksheetWriter {
     const suffix = partNumber === null ? '' : `-part-${String(partNumber).padStart(2, '0')}`;
     const outputPath = `${basePath}${suffix}.pdf`;
     const content = buildWorksheetHtml(options, pendingSections, partNumber);
-    const html = await buildHtmlDocument(platform, content);
-    await platform.renderPdf({...A4_LANDSCAPE_PAGE, html, outputPath});
+    await renderHtmlPdf(platform, content, A4_LANDSCAPE_PAGE, outputPath);
     files.push({filePath: outputPath, mimeType: PDF_MIME_TYPE});
   }
 

@@ -17,7 +17,7 @@ import {
 const CSS = `
 body {padding: 0 1pt}
 h1 {margin: 0; font-size: 14pt}
-h2 {margin: 12pt 0 4pt; font-size: 10pt; page-break-after: avoid}
+h2 {margin: 12pt 0 4pt; font-size: 10pt; text-align: left}
 p {margin: 0}
 .field {display: inline-block; margin-right: 18pt}
 table {font-size: 7pt}
@@ -67,7 +67,7 @@ function buildSectionHtml({sectionName, rowsHtml}: HtmlSection, language: Langua
   const t = getTranslator(language);
   const heading = `<h2>${escapeHtml(t(`reports.worksheet.sections.${sectionName}`))}</h2>`;
   if (rowsHtml.length === 0) {
-    return `${heading}<p>${escapeHtml(t('reports.worksheet.noRows'))}</p>`;
+    return `<section>${heading}<p>${escapeHtml(t('reports.worksheet.noRows'))}</p></section>`;
   }
   const columnNames = listPdfColumns(sectionName);
   const totalWidth = sumBy(columnNames, name => COLUMNS[name].pdfWidth);
@@ -76,7 +76,7 @@ function buildSectionHtml({sectionName, rowsHtml}: HtmlSection, language: Langua
     const label = escapeHtml(t(`reports.worksheet.columns.${name}`));
     return `<th class="${type}" style="width: ${(100 * pdfWidth) / totalWidth}%">${label}</th>`;
   });
-  return `${heading}<table><thead><tr>${headerCells.join('')}</tr></thead><tbody>${rowsHtml.join('')}</tbody></table>`;
+  return `<table><caption>${heading}</caption><thead><tr>${headerCells.join('')}</tr></thead><tbody>${rowsHtml.join('')}</tbody></table>`;
 }
 
 /** `partNumber` is null when the whole worksheet is one file. */
@@ -95,5 +95,5 @@ export function buildWorksheetHtml(
     ),
     ...sections.map(section => buildSectionHtml(section, language)),
   ].join('');
-  return {css: CSS, bodyHtml};
+  return {css: CSS, bodyHtml, isPaginated: true};
 }
