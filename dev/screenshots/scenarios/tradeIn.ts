@@ -19,7 +19,7 @@ async function captureDeviceStep({app, t, captureScreen}: ScenarioContext): Prom
   await app.fillField(t('tradeIn.device.serial'), '352099001761482');
   await app.pressButton(t('tradeIn.intake.next'));
   await captureScreen('checksum');
-  await app.pressButton(t('tradeIn.device.checksumConfirm'));
+  await app.pressButton(t('inventory.confirmSerial.confirm'));
 }
 
 async function captureConditionStep({app, t, captureScreen}: ScenarioContext): Promise<void> {

@@ -38,6 +38,14 @@ export const inventory = defineMessages({
       totalCost: 'Total cost',
       done: '{{receivedCount, number}} added to stock',
     },
+    confirmSerial: {
+      title: 'Check the number',
+      invalidChecksum: 'A digit may be wrong in {{serial}}. Compare it with the device.',
+      retailBarcode:
+        '{{serial}} looks like the product’s barcode. Check that it is this unit’s own serial number.',
+      confirm: 'It is correct',
+      cancel: 'Edit the number',
+    },
     unit: {
       title: 'Unit',
       receivedOn: 'Received {{date}}',
@@ -111,6 +119,14 @@ export const inventory = defineMessages({
       addedStock: 'স্টকে যোগ হবে',
       totalCost: 'মোট কেনা দাম',
       done: '{{receivedCount, number}}টি স্টকে উঠেছে',
+    },
+    confirmSerial: {
+      title: 'নম্বরটি মিলিয়ে দেখুন',
+      invalidChecksum: '{{serial}} নম্বরে একটি সংখ্যা ভুল থাকতে পারে। ডিভাইসের সঙ্গে মিলিয়ে দেখুন।',
+      retailBarcode:
+        '{{serial}} পণ্যের বারকোড বলে মনে হচ্ছে। এটি এই ইউনিটের সিরিয়াল নম্বর কি না দেখে নিন।',
+      confirm: 'ঠিকই আছে',
+      cancel: 'আবার লিখুন',
     },
     unit: {
       title: 'ইউনিট',

@@ -38,10 +38,6 @@ export const tradeIn = defineMessages({
         otherUnit: 'This IMEI belongs to a different unit',
       },
       knownUnit: 'The shop has had this {{modelName}} before. Its history will continue',
-      checksumTitle: 'Check the IMEI',
-      checksumMessage: 'A digit may be wrong in {{serials}}. Compare it with the device.',
-      checksumConfirm: 'It is correct',
-      checksumCancel: 'Edit the IMEI',
     },
     condition: {
       title: 'Condition',
@@ -131,7 +127,7 @@ export const tradeIn = defineMessages({
       category: 'ধরন',
       serial: 'সিরিয়াল বা IMEI',
       serialHint: 'ফোনে *#06# ডায়াল করলে দেখা যায়',
-      secondarySerial: 'দ্বিতীয় IMEI',
+      secondarySerial: 'IMEI ২',
       scan: '{{label}} স্ক্যান করুন',
       conflicts: {
         inStock: 'এই সিরিয়াল আগেই স্টকে আছে',
@@ -139,10 +135,6 @@ export const tradeIn = defineMessages({
         otherUnit: 'এই IMEI অন্য একটি ইউনিটের',
       },
       knownUnit: 'এই {{modelName}} আগেও দোকানে ছিল। আগের হিসাবের সঙ্গেই যোগ হবে',
-      checksumTitle: 'IMEI মিলিয়ে দেখুন',
-      checksumMessage: '{{serials}} নম্বরে একটি সংখ্যা ভুল থাকতে পারে। ডিভাইসের সঙ্গে মিলিয়ে দেখুন।',
-      checksumConfirm: 'ঠিকই আছে',
-      checksumCancel: 'আবার লিখুন',
     },
     condition: {
       title: 'কন্ডিশন',

@@ -19,13 +19,22 @@ import {
 import {stockBulkProduct, stockSerializedProduct} from '../../../dev/devices';
 
 const INVALID_IMEI = '352099001761482';
+const UPC_A = '194253401179';
 
-async function openSerialForm(storedSerials: string[] = []) {
+async function openSerialForm(storedSerials: string[] = [], barcode = 'SM-A556E') {
   const {device} = await setUpShop();
-  await stockSerializedProduct(device, storedSerials, {barcode: 'SM-A556E'});
+  await stockSerializedProduct(device, storedSerials, {barcode});
   await openInventoryOffline(device);
   await openReceiveStock('Galaxy A55');
   return device;
+}
+
+/** Submits every code before the first has been looked up, as a keyboard scanner can. */
+async function submitCodesAtOnce(codes: string[]) {
+  const field = await screen.findByLabelText('Serial or IMEI');
+  await runInApp(() =>
+    codes.forEach(text => fireEvent(field, 'submitEditing', {nativeEvent: {text}})),
+  );
 }
 
 describe('serialized stock', () => {
@@ -102,11 +111,8 @@ describe('serialized stock', () => {
 
   test('checks codes that arrive before the previous lookup ends', async () => {
     await openSerialForm();
-    const field = await screen.findByLabelText('Serial or IMEI');
 
-    await runInApp(() =>
-      ['A1', 'A2', 'A1'].forEach(text => fireEvent(field, 'submitEditing', {nativeEvent: {text}})),
-    );
+    await submitCodesAtOnce(['A1', 'A2', 'A1']);
 
     expect(await screen.findByText(/^Serial already exists/)).toBeVisible();
     expect(screen.getByRole('button', {name: 'Save · 2 units'})).toBeVisible();
@@ -123,20 +129,52 @@ describe('serialized stock', () => {
     expect(await screen.findByRole('button', {name: 'Done · 2 units'})).toBeVisible();
   });
 
-  test('adds an IMEI with a wrong checksum after confirmation', async () => {
+  test.each([
+    [INVALID_IMEI, /^A digit may be wrong/],
+    [UPC_A, /looks like the product’s barcode/],
+  ])('says why %s needs confirmation', async (serial, expectedMessage) => {
     await openSerialForm();
-    await enterSerial(INVALID_IMEI);
+
+    await enterSerial(serial);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  });
+
+  test.each([INVALID_IMEI, UPC_A])('saves %s after confirmation', async serial => {
+    const device = await openSerialForm();
+    await enterSerial(serial);
+
+    await pressButton('It is correct');
+    await saveDelivery();
+
+    expect(await device.listRows('stockUnits')).toMatchObject([{serial}]);
+  });
+
+  test('keeps an unconfirmed serial when another code follows it at once', async () => {
+    await openSerialForm();
+    await submitCodesAtOnce([INVALID_IMEI, UPC_A]);
 
     await pressButton('It is correct');
 
     expect(screen.getByRole('button', {name: `Remove ${INVALID_IMEI}`})).toBeVisible();
   });
 
+  test.each([UPC_A, `0${UPC_A}`])(
+    'refuses the UPC-A of a product with barcode %s',
+    async barcode => {
+      await openSerialForm([], barcode);
+
+      await enterSerial(UPC_A);
+
+      expect(await screen.findByRole('alert')).toHaveTextContent(/^This is the product’s barcode/);
+    },
+  );
+
   test('returns an IMEI with a wrong checksum to the field for correction', async () => {
     await openSerialForm();
     await enterSerial(INVALID_IMEI);
 
-    await pressButton('Edit the IMEI');
+    await pressButton('Edit the number');
 
     expect(screen.getByLabelText('Serial or IMEI')).toHaveDisplayValue(INVALID_IMEI);
   });

@@ -1,5 +1,6 @@
 import {
   addSerial,
+  confirmSerial,
   containsSerial,
   EMPTY_SERIAL_LIST,
   isListFull,
@@ -33,6 +34,12 @@ test('starts a new unit after the incomplete unit is removed', () => {
   const list = addSerial(removeUnit(addSerial(DUAL_IMEI_LIST, 'A1'), 'A1'), 'B1');
 
   expect(list.units).toEqual([{serial: 'B1', secondarySerial: null}]);
+});
+
+test('adds a serial once when it is confirmed twice', () => {
+  const list = confirmSerial(confirmSerial({...EMPTY_SERIAL_LIST, unconfirmedSerial: 'A1'}));
+
+  expect(list.units).toEqual([{serial: 'A1', secondarySerial: null}]);
 });
 
 test('contains a serial that is listed as an IMEI 2', () => {

@@ -10,9 +10,16 @@ export interface SerialList {
   incompleteSerial: string | null;
   /** Whether each new unit asks for its IMEI 2. */
   isDualImei: boolean;
+  /** No other serial is accepted until this one is confirmed or edited. */
+  unconfirmedSerial: string | null;
 }
 
-export const EMPTY_SERIAL_LIST: SerialList = {units: [], incompleteSerial: null, isDualImei: false};
+export const EMPTY_SERIAL_LIST: SerialList = {
+  units: [],
+  incompleteSerial: null,
+  isDualImei: false,
+  unconfirmedSerial: null,
+};
 
 export function containsSerial({units}: SerialList, serial: string): boolean {
   return units.some(unit => unit.serial === serial || unit.secondarySerial === serial);
@@ -35,6 +42,12 @@ export function addSerial(list: SerialList, serial: string): SerialList {
     units: [{serial, secondarySerial: null}, ...list.units],
     incompleteSerial: list.isDualImei ? serial : null,
   };
+}
+
+export function confirmSerial(list: SerialList): SerialList {
+  return list.unconfirmedSerial === null
+    ? list
+    : addSerial({...list, unconfirmedSerial: null}, list.unconfirmedSerial);
 }
 
 export function removeUnit(list: SerialList, serial: string): SerialList {

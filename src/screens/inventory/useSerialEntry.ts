@@ -1,7 +1,7 @@
 import {
-  hasInvalidImeiChecksum,
   LIMITS,
   normalizeSerial,
+  requiresSerialConfirmation,
   serialSchema,
   type Product,
 } from '@torit/domain';
@@ -10,6 +10,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsSerialStoredMutation} from '../../features/inventoryApi';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
+import {listEquivalentBarcodes} from '../../services/codeLookup.service';
 import {
   addSerial,
   containsSerial,
@@ -29,15 +30,12 @@ export interface SerialEntry {
   text: string;
   /** Why the latest entry was not added. */
   refusal: SerialRefusal | null;
-  /** An IMEI with a wrong check digit. Nothing is added until it is confirmed or edited. */
-  unconfirmedSerial: string | null;
   setText(text: string): void;
   updateList(update: (list: SerialList) => SerialList): void;
   /** Returns the list with `code` added, or null if it was not added. Blank text adds nothing. */
   submitCode(code: string): Promise<SerialList | null>;
   /** Like `submitCode`, and empties the field at once for a keyboard scanner's next code. */
   submitText(text: string): Promise<SerialList | null>;
-  confirmSerial(serial: string): void;
   /** Puts a refused or unconfirmed `serial` back in the field. */
   editSerial(serial: string): void;
 }
@@ -48,7 +46,6 @@ export function useSerialEntry(product: Product): SerialEntry {
   const [isSerialStored] = useIsSerialStoredMutation();
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState<SerialRefusal | null>(null);
-  const [unconfirmedSerial, setUnconfirmedSerial] = useState<string | null>(null);
   const [list, setList] = useState(EMPTY_SERIAL_LIST);
   // A code can arrive while an earlier one is being looked up. The mutex keeps their order, and
   // the ref gives each the list that the earlier ones produced.
@@ -66,7 +63,7 @@ export function useSerialEntry(product: Product): SerialEntry {
     if (issue) {
       return getValidationMessage(issue);
     }
-    if (serial === product.barcode) {
+    if (product.barcode !== null && listEquivalentBarcodes(product.barcode).includes(serial)) {
       return t('validation.serial_is_retail_barcode');
     }
     if (isListFull(listRef.current)) {
@@ -78,7 +75,7 @@ export function useSerialEntry(product: Product): SerialEntry {
   }
 
   async function processSerial(serial: string): Promise<SerialList | null> {
-    if (unconfirmedSerial !== null) {
+    if (listRef.current.unconfirmedSerial !== null) {
       return null;
     }
     if (serial === '') {
@@ -89,8 +86,8 @@ export function useSerialEntry(product: Product): SerialEntry {
       setRefusal({serial, message});
       return null;
     }
-    if (hasInvalidImeiChecksum(serial)) {
-      setUnconfirmedSerial(serial);
+    if (requiresSerialConfirmation(serial)) {
+      updateList(currentList => ({...currentList, unconfirmedSerial: serial}));
       return null;
     }
     updateList(currentList => addSerial(currentList, serial));
@@ -105,7 +102,6 @@ export function useSerialEntry(product: Product): SerialEntry {
     list,
     text,
     refusal,
-    unconfirmedSerial,
     setText,
     updateList,
     submitCode,
@@ -113,13 +109,8 @@ export function useSerialEntry(product: Product): SerialEntry {
       setText('');
       return submitCode(submittedText);
     },
-    confirmSerial(serial) {
-      setUnconfirmedSerial(null);
-      updateList(currentList => addSerial(currentList, serial));
-    },
     editSerial(serial) {
-      setUnconfirmedSerial(null);
-      setRefusal(null);
+      updateList(currentList => ({...currentList, unconfirmedSerial: null}));
       setText(serial);
     },
   };

@@ -94,10 +94,13 @@ describe('the device step', () => {
     expect(screen.getByRole('heading', {name: 'Device'})).toBeVisible();
   });
 
-  test('accepts an IMEI with a wrong checksum after confirmation', async () => {
+  test.each([
+    ['an IMEI with a wrong checksum', '352099001761482'],
+    ['a serial that is a valid UPC-A', '194253401179'],
+  ])('accepts %s after confirmation', async (_description, serial) => {
     await openTradeInIntake();
 
-    await submitDeviceStep('352099001761482');
+    await submitDeviceStep(serial);
     await pressButton('It is correct');
 
     expect(await screen.findByRole('heading', {name: 'Condition'})).toBeVisible();

@@ -6,6 +6,7 @@ import {
   isRetailBarcode,
   normalizeSerial,
   parsePhone,
+  requiresSerialConfirmation,
 } from './identifiers';
 
 test.each([
@@ -56,6 +57,15 @@ test.each([
   ['490154203237518', false],
 ])('isRetailBarcode(%j) is %p', (code, expectedResult) => {
   expect(isRetailBarcode(code)).toBe(expectedResult);
+});
+
+test.each([
+  ['490154203237519', true],
+  ['194253401179', true],
+  ['490154203237518', false],
+  ['194253401178', false],
+])('requiresSerialConfirmation(%j) is %p', (serial, expectedResult) => {
+  expect(requiresSerialConfirmation(serial)).toBe(expectedResult);
 });
 
 test.each([

@@ -49,16 +49,33 @@ export function hasInvalidImeiChecksum(serial: string): boolean {
   return hasImeiFormat(serial) && !passesLuhnCheck(serial);
 }
 
-/** Returns whether `code` is a valid EAN-13 or UPC-A, which identifies a model and not a unit. */
-export function isRetailBarcode(code: string): boolean {
-  if (!/^\d{12,13}$/.test(code)) {
-    return false;
-  }
-  const checksum = listDigitsFromRight(code).reduce(
+function passesGtinCheck(digitString: string): boolean {
+  const checksum = listDigitsFromRight(digitString).reduce(
     (sum, digit, index) => sum + digit * (index % 2 === 0 ? 1 : 3),
     0,
   );
   return checksum % 10 === 0;
+}
+
+export function isEan13(code: string): boolean {
+  return /^\d{13}$/.test(code) && passesGtinCheck(code);
+}
+
+function isUpcA(code: string): boolean {
+  return /^\d{12}$/.test(code) && passesGtinCheck(code);
+}
+
+/** Returns whether `code` is a valid EAN-13 or UPC-A, which identifies a model and not a unit. */
+export function isRetailBarcode(code: string): boolean {
+  return isEan13(code) || isUpcA(code);
+}
+
+/**
+ * Returns whether a valid `serial` is probably a mistyped IMEI or a product's barcode. A UPC-A
+ * cannot be refused, because one in ten 12-digit serials has its check digit by chance.
+ */
+export function requiresSerialConfirmation(serial: string): boolean {
+  return hasInvalidImeiChecksum(serial) || isUpcA(serial);
 }
 
 /** Ignores text around the digits, such as the name of the card network. */

@@ -22,6 +22,7 @@ const ACCEPTED_INPUTS = [
   ['cardReferenceSchema', 'rrn-701512', 'RRN-701512'],
   ['barcodeSchema', '4006381333931', '4006381333931'],
   ['serialSchema', ' a1 ', 'A1'],
+  ['serialSchema', '194253401179', '194253401179'],
 ];
 
 test.each(ACCEPTED_INPUTS)('%s reads %j as %j', (schemaName, input, expectedOutput) => {

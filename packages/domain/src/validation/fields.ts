@@ -3,7 +3,7 @@
 import {z} from 'zod';
 import {
   isCardNumber,
-  isRetailBarcode,
+  isEan13,
   normalizeDigitString,
   normalizeSerial,
   parsePhone,
@@ -95,7 +95,7 @@ export const barcodeSchema = codeSchema
   .min(1, reportAs('required'))
   .max(LIMITS.serialLength, reportAs('serial_too_long'));
 export const serialSchema = barcodeSchema.refine(
-  serial => !isRetailBarcode(serial),
+  serial => !isEan13(serial),
   reportAs('serial_is_retail_barcode'),
 );
 

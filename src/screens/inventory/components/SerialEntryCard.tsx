@@ -14,9 +14,9 @@ import {
   ScannerModal,
   SwitchRow,
 } from '../../../components';
-import {ImeiChecksumSheet} from '../../service/components/ImeiChecksumSheet';
-import {setDualImei, skipSecondarySerial} from '../serialList';
+import {confirmSerial, setDualImei, skipSecondarySerial} from '../serialList';
 import type {SerialEntry} from '../useSerialEntry';
+import {SerialConfirmationSheet} from './SerialConfirmationSheet';
 
 function EntryNotices({
   entry,
@@ -26,7 +26,8 @@ function EntryNotices({
   onEdit(serial: string): void;
 }): ReactNode {
   const {t} = useTranslation();
-  const {list, refusal, unconfirmedSerial} = entry;
+  const {list, refusal} = entry;
+  const {unconfirmedSerial} = list;
   return (
     <>
       {refusal && (
@@ -47,9 +48,9 @@ function EntryNotices({
         />
       )}
       {unconfirmedSerial !== null && (
-        <ImeiChecksumSheet
+        <SerialConfirmationSheet
           serials={[unconfirmedSerial]}
-          onConfirm={() => entry.confirmSerial(unconfirmedSerial)}
+          onConfirm={() => entry.updateList(confirmSerial)}
           onCancel={() => onEdit(unconfirmedSerial)}
         />
       )}

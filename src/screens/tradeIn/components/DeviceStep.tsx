@@ -1,4 +1,4 @@
-import {hasInvalidImeiChecksum} from '@torit/domain';
+import {requiresSerialConfirmation} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +6,7 @@ import {Card, FormTextField, Notice, ScanButton} from '../../../components';
 import {useCheckTradeInSerialsQuery} from '../../../features/tradeInApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {ImeiChecksumSheet} from '../../service/components/ImeiChecksumSheet';
+import {SerialConfirmationSheet} from '../../inventory/components/SerialConfirmationSheet';
 import {formatModelName} from '../../service/formatModelName';
 import type {StepForm} from '../intakeSchemas';
 import {ModelCard} from './ModelCard';
@@ -24,20 +24,20 @@ export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
   const {language} = useFormatters();
   const [serial, secondarySerial] = useWatch({control: form.control, name: SERIAL_FIELD_NAMES});
   const {data: serialCheck, refetch} = useCheckTradeInSerialsQuery({serial, secondarySerial});
-  const [imeisToConfirm, setImeisToConfirm] = useState<string[]>([]);
+  const [serialsToConfirm, setSerialsToConfirm] = useState<string[]>([]);
 
   const submission = useAsyncAction(
     form.handleSubmit(async values => {
       // The check on screen can lag behind the last keystroke.
       const {conflicts} = await refetch().unwrap();
       const conflictingName = SERIAL_FIELD_NAMES.find(name => conflicts[name]);
-      const invalidImeis = [values.serial, values.secondarySerial ?? ''].filter(
-        hasInvalidImeiChecksum,
+      const unconfirmedSerials = [values.serial, values.secondarySerial ?? ''].filter(
+        requiresSerialConfirmation,
       );
       if (conflictingName) {
         form.setFocus(conflictingName);
-      } else if (invalidImeis.length > 0) {
-        setImeisToConfirm(invalidImeis);
+      } else if (unconfirmedSerials.length > 0) {
+        setSerialsToConfirm(unconfirmedSerials);
       } else {
         onComplete();
       }
@@ -81,11 +81,11 @@ export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
           />
         )}
       </Card>
-      {imeisToConfirm.length > 0 && (
-        <ImeiChecksumSheet
-          serials={imeisToConfirm}
+      {serialsToConfirm.length > 0 && (
+        <SerialConfirmationSheet
+          serials={serialsToConfirm}
           onConfirm={onComplete}
-          onCancel={() => setImeisToConfirm([])}
+          onCancel={() => setSerialsToConfirm([])}
         />
       )}
     </StepFrame>
