@@ -10,12 +10,8 @@ import {
   type UnitFilter,
   type UnitStatusCount,
 } from '../services/product.service';
-import {
-  getUnitDetail,
-  identifyUnit,
-  isSerialStored,
-  type UnitDetail,
-} from '../services/unitDetail.service';
+import {identifyUnits} from '../services/stockUnit.service';
+import {getUnitDetail, isSerialStored, type UnitDetail} from '../services/unitDetail.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
 export const {
@@ -26,7 +22,7 @@ export const {
   useGetUnitDetailQuery,
   useListProductsByBarcodeMutation,
   useIsSerialStoredMutation,
-  useIdentifyUnitMutation,
+  useIdentifyUnitsMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
     getProductDetail: builder.query<ProductDetail, string>({
@@ -73,8 +69,8 @@ export const {
     isSerialStored: builder.mutation<boolean, string>({
       queryFn: createQueryFn(({database}, serial) => isSerialStored(database.orm, serial)),
     }),
-    identifyUnit: builder.mutation<StockUnit | null, string>({
-      queryFn: createQueryFn(({database}, input) => identifyUnit(database.orm, input)),
+    identifyUnits: builder.mutation<StockUnit[], string>({
+      queryFn: createQueryFn(({database}, input) => identifyUnits(database.orm, input)),
     }),
   }),
 });

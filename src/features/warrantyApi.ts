@@ -2,7 +2,6 @@ import type {PageRange} from '../services/pagination';
 import {
   findClaimCandidates,
   getClaimRecord,
-  getUnitSerial,
   listClaims,
   type ClaimCandidate,
   type ClaimFilter,
@@ -11,33 +10,25 @@ import {
 } from '../services/rmaClaim.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
-export const {
-  useListClaimsInfiniteQuery,
-  useGetClaimRecordQuery,
-  useFindClaimCandidatesQuery,
-  useGetUnitSerialQuery,
-} = api.injectEndpoints({
-  endpoints: builder => ({
-    listClaims: builder.infiniteQuery<ClaimSummary[], ClaimFilter, PageRange>({
-      infiniteQueryOptions: OFFSET_PAGINATION,
-      queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
-        listClaims(database.orm, queryArg, pageParam),
-      ),
-      providesTags: ['rmaClaims', 'stockUnits', 'products'],
+export const {useListClaimsInfiniteQuery, useGetClaimRecordQuery, useFindClaimCandidatesQuery} =
+  api.injectEndpoints({
+    endpoints: builder => ({
+      listClaims: builder.infiniteQuery<ClaimSummary[], ClaimFilter, PageRange>({
+        infiniteQueryOptions: OFFSET_PAGINATION,
+        queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
+          listClaims(database.orm, queryArg, pageParam),
+        ),
+        providesTags: ['rmaClaims', 'stockUnits', 'products'],
+      }),
+      getClaimRecord: builder.query<ClaimRecord, string>({
+        queryFn: createQueryFn(({database}, claimId) => getClaimRecord(database.orm, claimId)),
+        providesTags: ['rmaClaims', 'stockUnits', 'products', 'sales'],
+      }),
+      findClaimCandidates: builder.query<ClaimCandidate[], string>({
+        queryFn: createQueryFn(({database}, serialText) =>
+          findClaimCandidates(database.orm, serialText),
+        ),
+        providesTags: ['rmaClaims', 'stockUnits', 'products', 'sales'],
+      }),
     }),
-    getClaimRecord: builder.query<ClaimRecord, string>({
-      queryFn: createQueryFn(({database}, claimId) => getClaimRecord(database.orm, claimId)),
-      providesTags: ['rmaClaims', 'stockUnits', 'products', 'sales'],
-    }),
-    findClaimCandidates: builder.query<ClaimCandidate[], string>({
-      queryFn: createQueryFn(({database}, serialText) =>
-        findClaimCandidates(database.orm, serialText),
-      ),
-      providesTags: ['rmaClaims', 'stockUnits', 'products', 'sales'],
-    }),
-    getUnitSerial: builder.query<string, string>({
-      queryFn: createQueryFn(({database}, stockUnitId) => getUnitSerial(database.orm, stockUnitId)),
-      providesTags: ['stockUnits'],
-    }),
-  }),
-});
+  });

@@ -40,6 +40,8 @@ export interface Formatters {
   /** `7 Jan 2027, 3:10 PM` */
   formatDateTime(timestamp: string): string;
   formatProductName(product: ProductNames): string;
+  /** The name with the variant: `Galaxy A55 8/256 GB` */
+  formatModelName(product: ProductNames & {variant: string | null}): string;
 }
 
 function createFormatters(language: Language): Formatters {
@@ -65,6 +67,8 @@ function createFormatters(language: Language): Formatters {
     formatTime,
     formatDateTime: timestamp => `${formatDate(getDhakaDate(timestamp))}, ${formatTime(timestamp)}`,
     formatProductName: product => getProductName(product, language),
+    formatModelName: product =>
+      [getProductName(product, language), product.variant].filter(Boolean).join(' '),
   };
 }
 

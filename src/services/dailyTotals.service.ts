@@ -1,7 +1,7 @@
 import type {DateRange, PaymentMethod} from '@torit/domain';
-import {and, between, count, eq, isNotNull, ne, sql, type SQL} from 'drizzle-orm';
+import {and, between, count, eq, isNotNull, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
-import {creditNotes, payments, rmaClaims, sales, tradeIns} from '../database/schema';
+import {creditNotes, payments, sales, tradeIns} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {
   sumSalesTotals,
@@ -9,6 +9,7 @@ import {
   type DailyTotals,
   type SalesTotals,
 } from '../reports/salesTotals';
+import {countOpenClaims} from './rmaClaim.service';
 
 export interface TotalsFilter extends DateRange {
   /** Null for all branches. */
@@ -119,10 +120,7 @@ export async function getHomeTotals(orm: Orm, branchId: string, date: string): P
       .from(payments)
       .where(and(buildPaymentCondition(filter), isNotNull(payments.saleId)))
       .groupBy(payments.method),
-    orm.$count(
-      rmaClaims,
-      and(eq(rmaClaims.branchId, branchId), ne(rmaClaims.status, 'returned_to_customer')),
-    ),
+    countOpenClaims(orm, branchId),
   ]);
   return {
     ...sumSalesTotals(days),

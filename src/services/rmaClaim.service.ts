@@ -1,5 +1,4 @@
 import {
-  normalizeSerial,
   requireRow,
   type ClaimStatus,
   type Product,
@@ -12,7 +11,7 @@ import {products, rmaClaims, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {PageRange} from './pagination';
-import {findUnitsBySerial, matchSerialSubstring} from './stockUnit.service';
+import {identifyUnits, matchSerialSubstring} from './stockUnit.service';
 
 export type ClaimStatusFilter = 'open' | 'all' | ClaimStatus;
 
@@ -101,17 +100,11 @@ async function loadClaimCandidate(orm: Orm, unit: StockUnit): Promise<ClaimCandi
   };
 }
 
-/** Returns the unit whose serial is `serialText`, or else those whose serial ends with it. */
 export async function findClaimCandidates(orm: Orm, serialText: string): Promise<ClaimCandidate[]> {
-  const serial = normalizeSerial(serialText);
-  const units = await findUnitsBySerial(orm, serial);
-  const exactMatch = units.find(unit => unit.serial === serial || unit.secondarySerial === serial);
-  return Promise.all(
-    (exactMatch ? [exactMatch] : units).map(unit => loadClaimCandidate(orm, unit)),
-  );
+  const units = await identifyUnits(orm, serialText);
+  return Promise.all(units.map(unit => loadClaimCandidate(orm, unit)));
 }
 
-export async function getUnitSerial(orm: Orm, stockUnitId: string): Promise<string> {
-  const unit = await requireRow(createSqliteTenantStore(orm), 'stockUnits', stockUnitId);
-  return unit.serial;
+export function countOpenClaims(orm: Orm, branchId: string): Promise<number> {
+  return orm.$count(rmaClaims, and(eq(rmaClaims.branchId, branchId), IS_OPEN_CONDITION));
 }

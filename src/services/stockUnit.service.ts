@@ -43,6 +43,14 @@ export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]>
   return prepareSerialLookup(orm)(input);
 }
 
+/** Returns the unit with the serial `input`, or else the units with a serial that ends with it. */
+export async function identifyUnits(orm: Orm, input: string): Promise<StockUnit[]> {
+  const serial = normalizeSerial(input);
+  const units = await findUnitsBySerial(orm, serial);
+  const exactMatch = units.find(unit => unit.serial === serial || unit.secondarySerial === serial);
+  return exactMatch ? [exactMatch] : units;
+}
+
 /** Returns the in-stock units of a product in a branch, oldest first. */
 export function listInStockUnits(
   orm: Orm,

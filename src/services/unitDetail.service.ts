@@ -1,6 +1,5 @@
 import {
   findUnitBySerials,
-  normalizeSerial,
   requireRow,
   type Branch,
   type CreditNote,
@@ -15,7 +14,6 @@ import {desc, eq, inArray} from 'drizzle-orm';
 import {creditNotes, rmaClaims, sales, tradeIns, unitEvents} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-import {findUnitsBySerial} from './stockUnit.service';
 
 /** `events` are oldest first, and the other lists are newest first. */
 export interface UnitDetail {
@@ -74,14 +72,4 @@ export async function getUnitDetail(orm: Orm, stockUnitId: string): Promise<Unit
 export async function isSerialStored(orm: Orm, serial: string): Promise<boolean> {
   const store = createSqliteTenantStore(orm);
   return (await findUnitBySerials(store, {serial, secondarySerial: null})) !== null;
-}
-
-/** Returns the unit whose serial is `input`, or else the only unit whose serial ends with it. */
-export async function identifyUnit(orm: Orm, input: string): Promise<StockUnit | null> {
-  const units = await findUnitsBySerial(orm, input);
-  if (units.length === 1) {
-    return units[0];
-  }
-  const serial = normalizeSerial(input);
-  return units.find(unit => unit.serial === serial || unit.secondarySerial === serial) ?? null;
 }

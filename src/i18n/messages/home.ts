@@ -41,7 +41,7 @@ export const home = defineMessages({
     openClaims: 'চলমান ক্লেইম',
     byPaymentMethod: 'কোন মাধ্যমে কত',
     netCash: 'নিট ক্যাশ',
-    netCashHint: 'এর সাথে দিনের শুরুর ক্যাশ যোগ করলে ড্রয়ারের হিসাব মিলবে।',
+    netCashHint: 'এর সঙ্গে দিনের শুরুর ক্যাশ যোগ করলে ড্রয়ারের হিসাব মিলবে।',
     cashSales: 'ক্যাশে বিক্রি',
     cashInstalments: 'ক্যাশে কিস্তি আদায়',
     cashRefunds: 'ক্যাশে টাকা ফেরত',

@@ -5,7 +5,7 @@ import {ClaimIntakeScreen} from '../../screens/warranty/ClaimIntakeScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type ServiceParamList = {
-  ClaimIntake: {stockUnitId: string} | undefined;
+  ClaimIntake: {serial: string} | undefined;
   ClaimDetail: {claimId: string};
   TradeInIntake: undefined;
   TradeInDetail: {tradeInId: string};

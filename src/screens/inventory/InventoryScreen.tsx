@@ -1,17 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Column,
-  ErrorNotice,
-  PagedList,
-  Row,
-  ScanButton,
-  Screen,
-  SearchBar,
-} from '../../components';
+import {Button, Column, ErrorNotice, PagedList, Screen} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
-import {useIdentifyUnitMutation} from '../../features/inventoryApi';
+import {useIdentifyUnitsMutation} from '../../features/inventoryApi';
 import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
 import {useFindUnitsBySerialQuery} from '../../features/stockUnitApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -20,6 +11,7 @@ import {AddProductButtons} from './components/AddProductButtons';
 import {NoProducts} from './components/NoProducts';
 import {ProductCard} from './components/ProductCard';
 import {ProductFilterChips, type ProductFilter} from './components/ProductFilterChips';
+import {ScanSearchBar} from './components/ScanSearchBar';
 import {UnitCard} from './components/UnitCard';
 
 export function InventoryScreen(): ReactNode {
@@ -36,13 +28,15 @@ export function InventoryScreen(): ReactNode {
   });
   // Apart from the product search, so that a serial is found whatever the filter.
   const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText);
-  const [identifyUnit] = useIdentifyUnitMutation();
+  const [identifyUnits] = useIdentifyUnitsMutation();
 
   const codeLookup = useAsyncAction(async (code: string) => {
-    const unit = await identifyUnit(code).unwrap();
-    setSearchText(unit ? '' : code);
-    if (unit) {
-      navigation.navigate('UnitDetail', {stockUnitId: unit.id});
+    const units = await identifyUnits(code).unwrap();
+    if (units.length === 1) {
+      setSearchText('');
+      navigation.navigate('UnitDetail', {stockUnitId: units[0].id});
+    } else {
+      setSearchText(code);
     }
   });
 
@@ -52,21 +46,12 @@ export function InventoryScreen(): ReactNode {
       title={t('common.tabs.Inventory')}
       toolbar={
         <>
-          <Row gap="sm">
-            <Column isFlexible>
-              <SearchBar
-                placeholder={t('inventory.searchPlaceholder')}
-                value={searchText}
-                onChangeText={setSearchText}
-                onSubmitEditing={event => codeLookup.runAction(event.nativeEvent.text)}
-              />
-            </Column>
-            <ScanButton
-              variant="filled"
-              label={t('common.camera.scan')}
-              onScan={codeLookup.runAction}
-            />
-          </Row>
+          <ScanSearchBar
+            placeholder={t('inventory.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+            onSubmit={codeLookup.runAction}
+          />
           <ErrorNotice error={codeLookup.error} />
         </>
       }

@@ -50,7 +50,7 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
         <Button
           isFlexible
           label={t('warranty.newClaim')}
-          onPress={() => navigation.navigate('ClaimIntake', {stockUnitId: unit.id})}
+          onPress={() => navigation.navigate('ClaimIntake', {serial: unit.serial})}
         />
       )}
     </Row>

@@ -1,6 +1,6 @@
 import {useListStaffQuery} from '../../features/shopApi';
 import {useFormatters} from '../../hooks/useFormatters';
-import {joinDetails} from './joinDetails';
+import {joinDetails} from '../../i18n/joinDetails';
 
 /** Returns a function that gives a row's time and staff member: `7 Jan 2027, 3:10 PM · Sumon Mia`. */
 export function useAuthorshipFormatter(): (row: {createdAt: string; staffId: string}) => string {

@@ -20,7 +20,7 @@ import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import {convertToPhotoDrafts, listPhotoIds, photoDraftsSchema} from '../../services/photo.service';
 
-const STANDARD_VAT_RATE_PCT = 15;
+export const STANDARD_VAT_RATE_PCT = 15;
 const BENGALI_LETTER_PATTERN = /[অ-হ]/;
 const NO_PACKS = {sellUnit: 'piece', packSize: 1, alternateUnitPriceMinor: null} as const;
 

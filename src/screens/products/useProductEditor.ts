@@ -9,7 +9,6 @@ import {useCommitOperationWithPhotosMutation} from '../../features/photoApi';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {formatModelName} from '../service/formatModelName';
 import {
   applyFormValues,
   convertToFormInput,
@@ -40,7 +39,7 @@ function buildUpdateOperation(originalProduct: Product, product: Product): Opera
 
 export function useProductEditor(initialProduct: Product, mode: EditorMode): ProductEditor {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {language, formatModelName} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationWithPhotosMutation();
@@ -71,7 +70,7 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
           barcodeOwner.isArchived
             ? 'inventory.form.barcodeArchived'
             : 'inventory.form.barcodeTaken',
-          {productName: formatModelName(barcodeOwner, language)},
+          {productName: formatModelName(barcodeOwner)},
         );
         setBarcodeRefusal({text: barcodeText, message});
         form.setFocus('barcode');

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, Card, DetailRow, QueryView, Screen} from '../../components';
+import {AppText, Card, DetailRow, QueryView, Screen} from '../../components';
 import {PhotoGallery} from '../../components/photos';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetTradeInRecordQuery} from '../../features/tradeInApi';
@@ -8,11 +8,11 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {TradeInRecord} from '../../services/tradeIn.service';
-import {UnitRow} from '../service/components/UnitRow';
+import {UnitBadges} from '../inventory/components/UnitBadges';
+import {UnitRow} from '../inventory/components/UnitRow';
 import {SellerCard} from './components/SellerCard';
 
 function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {
-  const {t} = useTranslation();
   const navigation = useRootNavigation();
   const canOpenUnit = useHasRole('stock_clerk', 'service_desk');
   const openUnit = (): void =>
@@ -20,13 +20,7 @@ function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {
   return (
     <Card isList>
       <UnitRow unit={unit} product={product} onPress={canOpenUnit ? openUnit : undefined}>
-        <Badge tone="warning" label={t('labels.used')} />
-        {unit && (
-          <Badge
-            tone={unit.status === 'in_stock' ? 'success' : 'neutral'}
-            label={t(`labels.unitStatus.${unit.status}`)}
-          />
-        )}
+        {unit && <UnitBadges unit={unit} />}
       </UnitRow>
     </Card>
   );

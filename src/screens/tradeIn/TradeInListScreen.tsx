@@ -6,8 +6,8 @@ import {useListTradeInsInfiniteQuery} from '../../features/tradeInApi';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {TradeInSummary} from '../../services/tradeIn.service';
+import {UnitRow} from '../inventory/components/UnitRow';
 import {ServiceListFrame, type ServiceListProps} from '../service/components/ServiceListFrame';
-import {UnitRow} from '../service/components/UnitRow';
 
 function TradeInCard({tradeIn, unit, product}: TradeInSummary): ReactNode {
   const {t} = useTranslation();

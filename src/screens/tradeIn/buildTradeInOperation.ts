@@ -1,5 +1,6 @@
 import {generateId, type Product, type TradeIn} from '@torit/domain';
 import {listPhotoIds, type OperationWithPhotos} from '../../services/photo.service';
+import {createDraftProduct} from '../products/productForm';
 import type {IntakeValues} from './intakeSchemas';
 
 /** Returns null for a model that the shop already has. A new one takes this unit's prices. */
@@ -8,28 +9,13 @@ function buildNewProduct({device, price}: IntakeValues): Product | null {
     return null;
   }
   return {
-    id: generateId(),
-    catalogItemId: null,
-    nameBn: '',
-    nameEn: device.modelName,
+    ...createDraftProduct(generateId(), {initialName: device.modelName}),
     category: device.category,
-    brand: null,
-    model: null,
-    variant: null,
-    barcode: null,
     serialized: true,
-    sellUnit: 'piece',
-    packSize: 1,
     priceMinor: price.resalePriceMinor,
-    alternateUnitPriceMinor: null,
     costMinor: price.priceMinor,
     vatRatePct: device.vatRatePct,
     warrantyMonths: price.resaleWarrantyMonths,
-    warrantyTermsText: '',
-    specs: {},
-    photoUrls: [],
-    photoIds: [],
-    isArchived: false,
   };
 }
 

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useFormatters} from '../../hooks/useFormatters';
+import {STANDARD_VAT_RATE_PCT} from '../products/productForm';
 import {
   conditionSchema,
   deviceSchema,
@@ -21,7 +22,7 @@ export function useIntakeForms(): {[Name in StepName]: StepForm<Name>} {
         productId: '',
         modelName: '',
         category: 'phone',
-        vatRatePct: '',
+        vatRatePct: formatDigits(STANDARD_VAT_RATE_PCT),
         serial: '',
         secondarySerial: '',
       },

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, CATEGORY_ICONS, Column, ListCard, StockBadge} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {StockedProduct} from '../../../services/productSearch.service';
-import {joinDetails} from '../joinDetails';
 
 interface ProductCardProps extends StockedProduct {
   onPress(): void;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {PagedList, Screen} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi';
-import {SerialSearchBar} from '../../service/components/SerialSearchBar';
 import {AddProductButtons} from './AddProductButtons';
 import {NoProducts} from './NoProducts';
 import {ProductCard} from './ProductCard';
+import {ScanSearchBar} from './ScanSearchBar';
 
 export function ProductChooser({onSelect}: {onSelect(productId: string): void}): ReactNode {
   const {t} = useTranslation();
@@ -19,7 +19,7 @@ export function ProductChooser({onSelect}: {onSelect(productId: string): void}):
       title={t('common.receiveStock')}
       subtitle={t('inventory.receive.chooseProduct')}
       toolbar={
-        <SerialSearchBar
+        <ScanSearchBar
           placeholder={t('inventory.receive.searchPlaceholder')}
           value={searchText}
           onChangeText={setSearchText}

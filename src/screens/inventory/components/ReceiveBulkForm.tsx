@@ -19,12 +19,11 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {formatCostInput} from '../../products/productForm';
-import {formatModelName} from '../../service/formatModelName';
 import {calculateUnitCost, createBulkDeliverySchema} from '../deliveryForms';
 
 export function ReceiveBulkForm({product}: {product: Product}): ReactNode {
   const {t} = useTranslation();
-  const {language, formatMoney} = useFormatters();
+  const {language, formatModelName, formatMoney} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const {branch} = useShopProfile();
@@ -66,7 +65,7 @@ export function ReceiveBulkForm({product}: {product: Product}): ReactNode {
   return (
     <Screen
       title={t('common.receiveStock')}
-      subtitle={formatModelName(product, language)}
+      subtitle={formatModelName(product)}
       footer={<SubmitButton action={saveAction} label={t('common.save')} />}>
       <Card>
         {product.packSize > 1 && (

@@ -21,7 +21,6 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {SPACING} from '../../../theme';
 import {formatCostInput} from '../../products/productForm';
-import {formatModelName} from '../../service/formatModelName';
 import {deliverySchema} from '../deliveryForms';
 import {removeUnit, type UnitSerials} from '../serialList';
 import {useSerialEntry} from '../useSerialEntry';
@@ -49,7 +48,7 @@ function ListedUnitCard({unit, onRemove}: {unit: UnitSerials; onRemove(): void})
 
 export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {language, formatModelName} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const {branch} = useShopProfile();
@@ -86,7 +85,7 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
     <Screen
       isScrollable={false}
       title={t('common.receiveStock')}
-      subtitle={formatModelName(product, language)}
+      subtitle={formatModelName(product)}
       footer={
         <SubmitButton
           action={saveAction}

@@ -6,7 +6,7 @@ import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListBranchesQuery} from '../../../features/shopApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {joinDetails} from '../joinDetails';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {UnitBadges} from './UnitBadges';
 
 /** Opens the unit. It names the unit's branch unless that is the device's own. */

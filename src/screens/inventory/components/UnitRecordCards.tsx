@@ -6,9 +6,9 @@ import {Badge, Card, Divider, ListRow} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {ClaimHistory} from '../../warranty/components/ClaimHistory';
 import {CoverageBadge} from '../../warranty/components/CoverageBadge';
-import {joinDetails} from '../joinDetails';
 
 export function UnitSaleCard({sale}: {sale: Sale}): ReactNode {
   const {t} = useTranslation();

@@ -7,8 +7,8 @@ import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {UnitDetail} from '../../../services/unitDetail.service';
-import {UnitRow} from '../../service/components/UnitRow';
 import {UnitBadges} from './UnitBadges';
+import {UnitRow} from './UnitRow';
 
 function WarrantyNotice({warrantyUntil}: {warrantyUntil: string | null}): ReactNode {
   const {t} = useTranslation();

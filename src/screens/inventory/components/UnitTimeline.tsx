@@ -2,8 +2,8 @@ import type {UnitEvent, UnitEventType} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ListRow, type IconName} from '../../../components';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {Tone} from '../../../theme';
-import {joinDetails} from '../joinDetails';
 import {useAuthorshipFormatter} from '../useAuthorshipFormatter';
 
 const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {

@@ -49,7 +49,6 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
       <FormTextField
         form={form}
         name="nameBn"
-
         label={t('inventory.form.nameBn')}
         hint={t('inventory.form.nameHint')}
       />

@@ -6,6 +6,7 @@ import {useListBranchesQuery} from '../../../features/shopApi';
 import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {findUnsyncedDevices} from '../../../reports/nbr/unsyncedDevices';
 import {HintedListCard} from './HintedListCard';
 
@@ -42,12 +43,10 @@ export function DeviceCheck({month}: {month: string}): ReactNode {
           key={id}
           icon="phone-portrait-outline"
           iconTone="warning"
-          title={[
+          title={joinDetails(
             t('reports.nbr.device', {deviceNumber}),
             branches?.find(branch => branch.id === branchId)?.name,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           subtitle={
             lastSyncedAt === null
               ? t('reports.nbr.neverSynced')

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Statistic, StatisticRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {calculateNetCash, type SalesTotals} from '../../../reports/salesTotals';
-import {Statistic, StatisticRow} from '../../../components';
 
 export function TotalsStatistics({totals}: {totals: SalesTotals}): ReactNode {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Button, Screen, type ButtonAction} from '../../../components';
-import {SerialSearchBar} from './SerialSearchBar';
+import {ScanSearchBar} from '../../inventory/components/ScanSearchBar';
 
 export interface ServiceListProps {
   /** Replaces the title for a staff member who can open both sections. */
@@ -34,7 +34,7 @@ export function ServiceListFrame({
       toolbar={
         <>
           {sectionSwitch}
-          <SerialSearchBar
+          <ScanSearchBar
             placeholder={searchPlaceholder}
             value={searchText}
             onChangeText={onSearchTextChange}

@@ -7,7 +7,6 @@ import {useCheckTradeInSerialsQuery} from '../../../features/tradeInApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SerialConfirmationSheet} from '../../inventory/components/SerialConfirmationSheet';
-import {formatModelName} from '../../service/formatModelName';
 import type {StepForm} from '../intakeSchemas';
 import {ModelCard} from './ModelCard';
 import {StepFrame} from './StepFrame';
@@ -21,7 +20,7 @@ interface DeviceStepProps {
 
 export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {formatModelName} = useFormatters();
   const [serial, secondarySerial] = useWatch({control: form.control, name: SERIAL_FIELD_NAMES});
   const {data: serialCheck, refetch} = useCheckTradeInSerialsQuery({serial, secondarySerial});
   const [serialsToConfirm, setSerialsToConfirm] = useState<string[]>([]);
@@ -76,7 +75,7 @@ export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
           <Notice
             tone="accent"
             message={t('tradeIn.device.knownUnit', {
-              modelName: formatModelName(serialCheck.knownProduct, language),
+              modelName: formatModelName(serialCheck.knownProduct),
             })}
           />
         )}

@@ -5,7 +5,6 @@ import {CATEGORY_ICONS, Field, ListRow} from '../../../components';
 import {useGetStockedProductQuery} from '../../../features/productSearchApi';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {formatModelName} from '../../service/formatModelName';
 import type {StepForm} from '../intakeSchemas';
 import {ProductPickerSheet} from './ProductPickerSheet';
 
@@ -16,7 +15,7 @@ interface ProductFieldProps {
 
 export function ProductField({form, onNewModel}: ProductFieldProps): ReactNode {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {formatModelName} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
   const {field, fieldState} = useController({control: form.control, name: 'productId'});
   const product = useGetStockedProductQuery(field.value, {skip: field.value === ''}).data?.product;
@@ -25,7 +24,7 @@ export function ProductField({form, onNewModel}: ProductFieldProps): ReactNode {
     <Field label={t('tradeIn.device.model')} errorMessage={getValidationMessage(fieldState.error)}>
       <ListRow
         icon={product ? CATEGORY_ICONS[product.category] : 'search-outline'}
-        title={product ? formatModelName(product, language) : t('tradeIn.device.chooseModel')}
+        title={product ? formatModelName(product) : t('tradeIn.device.chooseModel')}
         subtitle={product?.brand}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -13,7 +13,6 @@ import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
-import {formatModelName} from '../../service/formatModelName';
 
 interface ProductPickerSheetProps {
   onSelect(productId: string): void;
@@ -27,7 +26,7 @@ export function ProductPickerSheet({
   onClose,
 }: ProductPickerSheetProps): ReactNode {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {formatModelName} = useFormatters();
   const {branch} = useShopProfile();
   const [searchText, setSearchText] = useState('');
   const query = useSearchProductsInfiniteQuery({
@@ -49,7 +48,7 @@ export function ProductPickerSheet({
           renderItem={({product}) => (
             <ListCard
               icon={CATEGORY_ICONS[product.category]}
-              title={formatModelName(product, language)}
+              title={formatModelName(product)}
               subtitle={product.brand}
               onPress={() => onSelect(product.id)}
             />

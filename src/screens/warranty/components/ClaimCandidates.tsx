@@ -2,13 +2,14 @@ import {isWarrantyValid} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Notice} from '../../../components';
+import {Card, Notice} from '../../../components';
 import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {ClaimCandidate} from '../../../services/rmaClaim.service';
 import {SPACING} from '../../../theme';
-import {UnitRow} from '../../service/components/UnitRow';
+import {UnitBadges} from '../../inventory/components/UnitBadges';
+import {UnitRow} from '../../inventory/components/UnitRow';
 import {SaleRows} from './SaleRows';
 
 /** Says whether the unit can have a claim, and who pays for the repair. */
@@ -61,7 +62,7 @@ export function ClaimCandidates({candidates, onSelect}: ClaimCandidatesProps): R
     return candidates.map(({unit, product}) => (
       <Card key={unit.id} isList>
         <UnitRow unit={unit} product={product} onPress={() => onSelect(unit.serial)}>
-          <Badge tone="neutral" label={t(`labels.unitStatus.${unit.status}`)} />
+          <UnitBadges unit={unit} />
         </UnitRow>
       </Card>
     ));

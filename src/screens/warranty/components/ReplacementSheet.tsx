@@ -6,8 +6,8 @@ import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
+import {ScanSearchBar} from '../../inventory/components/ScanSearchBar';
 import {SerialOption} from '../../sales/components/SerialOption';
-import {SerialSearchBar} from '../../service/components/SerialSearchBar';
 
 interface ReplacementSheetProps {
   productId: string;
@@ -35,7 +35,7 @@ export function ReplacementSheet({
 
   const unitList = (
     <>
-      <SerialSearchBar
+      <ScanSearchBar
         placeholder={t('warranty.replacement.search')}
         value={searchText}
         onChangeText={setSearchText}

@@ -3,7 +3,6 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CATEGORY_ICONS, ListRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {formatModelName} from '../formatModelName';
 
 /** `unit` and `product` are null until the pull delivers them. */
 interface UnitRowProps extends PropsWithChildren {
@@ -15,11 +14,11 @@ interface UnitRowProps extends PropsWithChildren {
 /** Identifies a unit by its product and serial. */
 export function UnitRow({unit, product, onPress, children}: UnitRowProps): ReactNode {
   const {t} = useTranslation();
-  const {language} = useFormatters();
+  const {formatModelName} = useFormatters();
   return (
     <ListRow
       icon={CATEGORY_ICONS[product?.category ?? 'other']}
-      title={product ? formatModelName(product, language) : t('common.loading')}
+      title={product ? formatModelName(product) : t('common.loading')}
       subtitle={unit?.serial}
       onPress={onPress}>
       {children}
