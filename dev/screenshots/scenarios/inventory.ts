@@ -30,6 +30,9 @@ async function captureSerializedProduct(context: ScenarioContext): Promise<void>
   await app.selectOption(t('inventory.product.details'));
   await captureScreen('product-details');
   await captureScrolled(context, 'product-specs');
+  await app.pressButton(t('inventory.archive.action'));
+  await captureScreen('archive');
+  await app.pressButton(t('common.cancel'));
 }
 
 async function captureSerialEntry({app, t, captureScreen}: ScenarioContext): Promise<void> {

@@ -13,7 +13,6 @@ async function captureDeviceStep({app, t, captureScreen}: ScenarioContext): Prom
 
   await app.fillField(t('tradeIn.device.searchModel'), 'Pixel 6a 6/128 GB');
   await app.pressButton(t('tradeIn.device.addNewModel'));
-  await app.selectOption(/%$/);
   await captureScreen('new-model');
 
   await app.fillField(t('tradeIn.device.serial'), '352099001761482');

@@ -89,7 +89,7 @@ export const inventory = defineMessages({
     searchPlaceholder: 'নাম, বারকোড বা IMEI',
     addProduct: 'নতুন পণ্য',
     editProduct: 'পণ্যের তথ্য বদলান',
-    fromCatalog: 'ক্যাটালগ থেকে',
+    fromCatalog: 'ক্যাটালগ',
     archived: 'আর্কাইভ করা',
     emptyTitle: 'এখনো কোনো পণ্য নেই',
     emptyMessage: 'প্রথম পণ্যটি যোগ করুন, অথবা ক্যাটালগ থেকে বেছে নিন।',
