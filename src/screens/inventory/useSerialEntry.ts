@@ -36,6 +36,8 @@ export interface SerialEntry {
   submitCode(code: string): Promise<SerialList | null>;
   /** Like `submitCode`, and empties the field at once for a keyboard scanner's next code. */
   submitText(text: string): Promise<SerialList | null>;
+  /** Returns the list once every submitted code has been processed. */
+  waitForLookups(): Promise<SerialList>;
   /** Puts a refused or unconfirmed `serial` back in the field. */
   editSerial(serial: string): void;
 }
@@ -109,6 +111,7 @@ export function useSerialEntry(product: Product): SerialEntry {
       setText('');
       return submitCode(submittedText);
     },
+    waitForLookups: () => mutex.runExclusive(() => listRef.current),
     editSerial(serial) {
       updateList(currentList => ({...currentList, unconfirmedSerial: null}));
       setText(serial);

@@ -76,6 +76,14 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
     entry.editSerial(serial);
   }
 
+  // iOS would drop a confirmation sheet that opens while the scanner is closing.
+  async function closeScanner(): Promise<void> {
+    const {unconfirmedSerial} = await entry.waitForLookups();
+    if (unconfirmedSerial === null) {
+      setIsScanning(false);
+    }
+  }
+
   const notices = <EntryNotices entry={entry} onEdit={editSerial} />;
 
   return (
@@ -123,7 +131,7 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
         </Row>
       </Field>
       {isScanning ? (
-        <ScannerModal onScan={entry.submitCode} onClose={() => setIsScanning(false)}>
+        <ScannerModal onScan={entry.submitCode} onClose={closeScanner}>
           {notices}
           {newestUnit && entry.refusal === null && incompleteSerial === null && (
             <Notice
@@ -133,7 +141,7 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
           )}
           <Button
             label={t('inventory.receive.finishScanning', {count: units.length})}
-            onPress={() => setIsScanning(false)}
+            onPress={closeScanner}
           />
         </ScannerModal>
       ) : (
