@@ -15,7 +15,9 @@ import {
   saveDelivery,
   saveProduct,
 } from '../../../__tests__/support/inventoryDriver';
+import {openSell, typeSearch} from '../../../__tests__/support/sellDriver';
 import {addDevice, stockBulkProduct} from '../../../dev/devices';
+import {createBulkCartLine} from '../../cart/cartLines';
 import {outbox} from '../../database/schema';
 
 async function openNewProductForm() {
@@ -27,6 +29,14 @@ async function openNewProductForm() {
 
 async function fillRequiredFields() {
   await fillField('Name in English', 'Pixel 9');
+  await fillField('Price', '85,000');
+}
+
+async function fillNewProductFromSell() {
+  const {device} = await setUpShop();
+  await openSell(device, [createBulkCartLine(await stockBulkProduct(device, 10), 'piece', 2)]);
+  await typeSearch('Pixel 9');
+  await pressButton('Add product');
   await fillField('Price', '85,000');
 }
 
@@ -162,6 +172,25 @@ describe('adding a product', () => {
     },
   );
 
+  test('from Sell, with its stock, returns to Sell with the cart', async () => {
+    await fillNewProductFromSell();
+
+    await pressButton('Save and receive');
+    await enterSerial('A1');
+    await saveDelivery();
+
+    expect(await screen.findByRole('button', {name: /^Pixel 9, .*1 in stock$/})).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Cart, 2 items, ৳100.00'})).toBeVisible();
+  });
+
+  test('from Sell, without stock, returns to Sell with the cart', async () => {
+    await fillNewProductFromSell();
+
+    await saveProduct();
+
+    expect(await screen.findByRole('button', {name: 'Cart, 2 items, ৳100.00'})).toBeVisible();
+  });
+
   test('asks before leaving a half-filled form', async () => {
     await openNewProductForm();
     await fillField('Name in English', 'Pixel 9');
@@ -173,6 +202,29 @@ describe('adding a product', () => {
 });
 
 describe('editing a product', () => {
+  test('offline shows the changes on a second device', async () => {
+    const {device} = await openEditForm();
+    await fillField('Name in English', 'Braided cable');
+    await fillField('Price', '60');
+    await saveProduct();
+
+    await openInventoryOnSecondDevice(device);
+    await pressButton('Braided cable');
+    await selectOption('Details');
+
+    expect(screen.getByLabelText('Price: ৳60.00')).toBeVisible();
+  });
+
+  test('saves when an archived product shares its unchanged barcode', async () => {
+    const {device} = await openEditForm({barcode: 'CABLE-1'});
+    await runInApp(() => stockBulkProduct(device, 0, {barcode: 'CABLE-1', isArchived: true}));
+    await fillField('Price', '60');
+
+    await saveProduct();
+
+    expect(await screen.findByText('৳60.00')).toBeVisible();
+  });
+
   test('keeps a field that another device changes while the form is open', async () => {
     const {device, otherDevice, product} = await openEditForm();
     await otherDevice.commitOperation('product.update', {

@@ -57,7 +57,11 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
   const barcodeText = useWatch({control: form.control, name: 'barcode'});
 
   async function findBarcodeOwner({id, barcode}: Product): Promise<Product | undefined> {
-    const owners = barcode === null ? [] : await listProductsByBarcode(barcode).unwrap();
+    // Two offline devices can give one barcode to two products, which must stay editable.
+    if (barcode === null || (mode === 'update' && barcode === originalProduct.barcode)) {
+      return undefined;
+    }
+    const owners = await listProductsByBarcode(barcode).unwrap();
     return owners.find(owner => owner.id !== id);
   }
 
