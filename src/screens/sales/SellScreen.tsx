@@ -23,6 +23,7 @@ import {ProductGrid} from './components/ProductGrid';
 import {QuantitySheet} from './components/QuantitySheet';
 import {RefusalNotice} from './components/RefusalNotice';
 import {useCounter} from './useCounter';
+import {useScannerFocus} from './useScannerFocus';
 
 const CART_PANEL_WIDTH = 360;
 
@@ -32,9 +33,10 @@ export function SellScreen(): ReactNode {
   const {width} = useWindowDimensions();
   const isTablet = width >= TABLET_MIN_WIDTH;
   const counter = useCounter();
-  const {searchText, feedback, sheetTarget, isScanning} = counter;
+  const {searchText, feedback, sheetTarget, isScanning, hasKeyboardScanner} = counter;
   const [category, setCategory] = useState<ProductCategory | null>(null);
   const [editedLine, setEditedLine] = useState<CartLine | null>(null);
+  const searchInputRef = useScannerFocus(hasKeyboardScanner && !sheetTarget && !editedLine);
 
   return (
     <Screen isScrollable={false} isFullWidth>
@@ -44,6 +46,7 @@ export function SellScreen(): ReactNode {
             <OfflineNotice message={t('sell.offline')} />
             <PrintFailureNotice />
             <SearchBar
+              ref={searchInputRef}
               placeholder={t('sell.searchPlaceholder')}
               value={searchText}
               submitBehavior="submit"
@@ -62,6 +65,7 @@ export function SellScreen(): ReactNode {
             searchText={searchText}
             category={category}
             width={isTablet ? width - CART_PANEL_WIDTH : width}
+            dismissesKeyboardOnDrag={!hasKeyboardScanner}
             onTileGesture={counter.handleTileGesture}
             onClearCategory={() => setCategory(null)}
           />
@@ -78,6 +82,7 @@ export function SellScreen(): ReactNode {
         <QuantitySheet
           key={sheetTarget.product.id}
           {...sheetTarget}
+          hasKeyboardScanner={hasKeyboardScanner}
           onSaved={counter.handleLinesSaved}
           onClose={counter.closeSheet}
         />

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {reportError} from '../../features/api';
 import type {
   CartChange,
@@ -24,6 +25,8 @@ interface Counter {
   feedback: CartChange | Refusal | null;
   sheetTarget: QuantitySheetTarget | null;
   isScanning: boolean;
+  /** True from a code that arrives without the on-screen keyboard until the camera is opened. */
+  hasKeyboardScanner: boolean;
   setSearchText(text: string): void;
   clearFeedback(): void;
   closeSheet(): void;
@@ -47,6 +50,7 @@ export function useCounter(): Counter {
   const [feedback, setFeedback] = useState<Counter['feedback']>(null);
   const [sheetTarget, setSheetTarget] = useState<QuantitySheetTarget | null>(null);
   const [isScanning, setIsScanning] = useState(false);
+  const [hasKeyboardScanner, setHasKeyboardScanner] = useState(false);
 
   useEffect(() => {
     if (!feedback || isScanning) {
@@ -78,12 +82,14 @@ export function useCounter(): Counter {
     feedback,
     sheetTarget,
     isScanning,
+    hasKeyboardScanner,
     setSearchText,
     clearFeedback: () => setFeedback(null),
     closeSheet: () => setSheetTarget(null),
     openScanner() {
       setFeedback(null);
       setIsScanning(true);
+      setHasKeyboardScanner(false);
     },
     closeScanner() {
       setFeedback(null);
@@ -99,11 +105,14 @@ export function useCounter(): Counter {
       // Cleared before the lookup, because a keyboard scanner can already be typing the next code.
       setSearchText('');
       const outcome = await dispatch(submitSearchText(text)).catch(convertToRefusal);
-      if (outcome) {
-        showOutcome(outcome);
-      } else {
+      if (!outcome) {
         setSearchText(currentText => currentText || text);
+        return;
       }
+      if (!Keyboard.isVisible()) {
+        setHasKeyboardScanner(true);
+      }
+      showOutcome(outcome);
     },
     async handleScan(code) {
       const outcome = await dispatch(addByCode(code)).catch(convertToRefusal);

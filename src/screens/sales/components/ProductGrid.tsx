@@ -19,6 +19,8 @@ interface ProductGridProps {
   searchText: string;
   category: ProductCategory | null;
   width: number;
+  /** Dismissing the keyboard also blurs the search field. */
+  dismissesKeyboardOnDrag: boolean;
   onTileGesture: TileHandler;
   onClearCategory(): void;
 }
@@ -28,6 +30,7 @@ export function ProductGrid({
   searchText,
   category,
   width,
+  dismissesKeyboardOnDrag,
   onTileGesture,
   onClearCategory,
 }: ProductGridProps): ReactNode {
@@ -78,7 +81,7 @@ export function ProductGrid({
       initialNumToRender={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={dismissesKeyboardOnDrag ? 'on-drag' : 'none'}
       contentContainerStyle={[styles.content, {paddingBottom: CART_BAR_INSET * fontScale}]}
     />
   );

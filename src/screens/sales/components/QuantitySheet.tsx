@@ -5,6 +5,8 @@ import type {LinesSavedHandler} from './SaveLinesButton';
 import {SerialSheet} from './SerialSheet';
 
 export interface QuantitySheetProps extends QuantitySheetTarget {
+  /** Focuses the serial filter, so that the next scanned code selects a unit. */
+  hasKeyboardScanner?: boolean;
   /** Called after the cart has changed. The parent then unmounts the sheet. */
   onSaved: LinesSavedHandler;
   onClose(): void;

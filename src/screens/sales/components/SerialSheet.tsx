@@ -11,6 +11,7 @@ import {
   Sheet,
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
 import {usePriceInput} from '../usePriceInput';
@@ -20,13 +21,19 @@ import type {QuantitySheetProps} from './QuantitySheet';
 import {SaveLinesButton} from './SaveLinesButton';
 import {SerialOption} from './SerialOption';
 
-export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): ReactNode {
+export function SerialSheet({
+  hasKeyboardScanner,
+  onSaved,
+  onClose,
+  ...target
+}: QuantitySheetProps): ReactNode {
   const {product, stockCount, editedLine} = target;
   const {t} = useTranslation();
   const {formatProductName} = useFormatters();
   const {query, availableUnits, selectedLines, isSelected, setSelected} = useUnitSelection(target);
   const [filterText, setFilterText] = useState('');
   const [isFilterFocused, setIsFilterFocused] = useState(false);
+  const isTypingFilter = useIsKeyboardVisible() && isFilterFocused;
   const [isScanning, setIsScanning] = useState(false);
   const [unlistedSerial, setUnlistedSerial] = useState<string | null>(null);
   const priceInput = usePriceInput(selectedLines[0]?.unitPriceMinor ?? product.priceMinor);
@@ -90,6 +97,7 @@ export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): 
         />
       }>
       <SearchBar
+        autoFocus={hasKeyboardScanner}
         placeholder={t('sell.sheet.serialFilter')}
         value={filterText}
         submitBehavior="submit"
@@ -100,7 +108,7 @@ export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): 
         onScanPress={() => setIsScanning(true)}
       />
       {!isScanning && unlistedNotice}
-      {quantity > 1 && !isFilterFocused && (
+      {quantity > 1 && !isTypingFilter && (
         <Notice tone="accent" message={t('sell.sheet.chooseSerials', {quantity})} />
       )}
       <FlatList
@@ -132,7 +140,7 @@ export function SerialSheet({onSaved, onClose, ...target}: QuantitySheetProps): 
       />
       {hasMixedPrices && <Notice tone="neutral" message={t('sell.sheet.mixedPrices')} />}
       {/* Above a small phone's keyboard there is room for the list or the price, not both. */}
-      {!hasMixedPrices && !isFilterFocused && <PriceRow priceInput={priceInput} />}
+      {!hasMixedPrices && !isTypingFilter && <PriceRow priceInput={priceInput} />}
       {isScanning && (
         <ScannerModal onScan={selectSerial} onClose={() => setIsScanning(false)}>
           {unlistedNotice}
