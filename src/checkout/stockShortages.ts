@@ -1,3 +1,4 @@
+import type {StockUnit} from '@torit/domain';
 import type {CartLine} from '../cart/cart';
 
 export interface CartStockKeys {
@@ -8,7 +9,7 @@ export interface CartStockKeys {
 /** The branch's current stock of the products and units in a cart. */
 export interface CartStock {
   pieceCountByProductId: Partial<Record<string, number>>;
-  inStockUnitIds: string[];
+  inStockUnits: StockUnit[];
 }
 
 export function collectStockKeys(lines: readonly CartLine[]): CartStockKeys {
@@ -16,6 +17,23 @@ export function collectStockKeys(lines: readonly CartLine[]): CartStockKeys {
     bulkProductIds: lines.filter(line => line.stockUnitId === null).map(line => line.productId),
     stockUnitIds: lines.flatMap(line => line.stockUnitId ?? []),
   };
+}
+
+/** Returns whether the unit of `line` has been sold and traded in since the line was added. */
+export function isUnitLineOutdated(line: CartLine, {inStockUnits}: CartStock): boolean {
+  const unit = inStockUnits.find(({id}) => id === line.stockUnitId);
+  return (
+    unit?.source === 'trade_in' &&
+    (!line.isUsed ||
+      line.listPriceMinor !== (unit.resalePriceMinor ?? line.listPriceMinor) ||
+      line.warrantyMonths !== (unit.resaleWarrantyMonths ?? line.warrantyMonths))
+  );
+}
+
+function isUnitAvailable(line: CartLine, stock: CartStock): boolean {
+  return (
+    stock.inStockUnits.some(({id}) => id === line.stockUnitId) && !isUnitLineOutdated(line, stock)
+  );
 }
 
 /**
@@ -28,7 +46,8 @@ export function findStockShortages(
 ): Map<string, number> {
   const remainingPieceCounts = {...stock.pieceCountByProductId};
   const availableQtyByLineId = new Map<string, number>();
-  for (const {id, productId, stockUnitId, qty, piecesPerUnit} of lines) {
+  for (const line of lines) {
+    const {id, productId, stockUnitId, qty, piecesPerUnit} = line;
     if (stockUnitId === null) {
       const pieceCount = Math.max(remainingPieceCounts[productId] ?? 0, 0);
       const availableQty = Math.min(Math.floor(pieceCount / piecesPerUnit), qty);
@@ -36,7 +55,7 @@ export function findStockShortages(
       if (availableQty < qty) {
         availableQtyByLineId.set(id, availableQty);
       }
-    } else if (!stock.inStockUnitIds.includes(stockUnitId)) {
+    } else if (!isUnitAvailable(line, stock)) {
       availableQtyByLineId.set(id, 0);
     }
   }

@@ -75,8 +75,8 @@ export async function getCartStock(
     .select()
     .from(bulkStocks)
     .where(and(inArray(bulkStocks.productId, bulkProductIds), eq(bulkStocks.branchId, branchId)));
-  const unitRows = await database.orm
-    .select({id: stockUnits.id})
+  const inStockUnits = await database.orm
+    .select()
     .from(stockUnits)
     .where(
       and(
@@ -87,6 +87,6 @@ export async function getCartStock(
     );
   return {
     pieceCountByProductId: Object.fromEntries(bulkRows.map(row => [row.productId, row.qty])),
-    inStockUnitIds: unitRows.map(row => row.id),
+    inStockUnits,
   };
 }

@@ -8,8 +8,6 @@ export const cart = defineMessages({
     empty: 'The cart is empty',
     emptyMessage: 'Tap or scan a product to add it.',
     addProducts: 'Add products',
-    itemCount_one: '{{count, number}} item',
-    itemCount_other: '{{count, number}} items',
     subtotal: 'Subtotal',
     vatIncluded: 'VAT included',
     total: 'Total',
@@ -24,6 +22,7 @@ export const cart = defineMessages({
       packPrice: '{{price}} per pack of {{packSize, number}}',
       listPrice: 'List price {{price}}',
       outOfStock: 'No longer in stock. Remove it to continue.',
+      tradedIn: 'This unit was sold and has come back used. Remove it and add it again.',
       shortage: 'Only {{stock}} left in stock. Lower the quantity.',
     },
     discount: {
@@ -61,8 +60,6 @@ export const cart = defineMessages({
     empty: 'কার্ট খালি',
     emptyMessage: 'পণ্য যোগ করতে ট্যাপ বা স্ক্যান করুন।',
     addProducts: 'পণ্য যোগ করুন',
-    itemCount_one: '{{count, number}}টি পণ্য',
-    itemCount_other: '{{count, number}}টি পণ্য',
     subtotal: 'মোট দাম',
     vatIncluded: 'ভ্যাট (দামের মধ্যে)',
     total: 'সর্বমোট',
@@ -77,6 +74,7 @@ export const cart = defineMessages({
       packPrice: '{{packSize, number}}টির প্যাক {{price}}',
       listPrice: 'তালিকার দাম {{price}}',
       outOfStock: 'এটি আর স্টকে নেই। বাদ দিয়ে এগিয়ে যান।',
+      tradedIn: 'এটি বিক্রি হয়ে ব্যবহৃত হিসেবে আবার স্টকে এসেছে। বাদ দিয়ে আবার যোগ করুন।',
       shortage: 'স্টকে আছে মাত্র {{stock}}। পরিমাণ কমান।',
     },
     discount: {

@@ -1,6 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, pressButton, restartApp} from '../../../__tests__/support/appDriver';
-import {renderCart, setUpShopWithCart} from '../../../__tests__/support/checkoutDriver';
+import {openTab, pressButton, renderApp, restartApp} from '../../../__tests__/support/appDriver';
+import {buildCart} from '../../../__tests__/support/carts';
+import {openCart, renderCart, setUpShopWithCart} from '../../../__tests__/support/checkoutDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {sellUnit, stockSerializedProduct} from '../../../dev/devices';
+import {buildSerializedLine, buildTradeInPayload} from '../../../dev/fixtures';
+import {createEmptyCart} from '../../cart/cart';
+import {swapActiveCart} from '../../services/cart.service';
 
 async function holdThreeCables() {
   const {device} = await setUpShopWithCart({priceMinor: 50_00, qty: 3});
@@ -38,6 +44,25 @@ describe('Held carts', () => {
     await pressButton('Held (1)');
 
     expect(await screen.findByText(/^1 item · /)).toBeOnTheScreen();
+  });
+
+  test('marks a held unit that has been sold and traded in', async () => {
+    const {device} = await setUpShop();
+    const {businessId, branchId} = device.session;
+    const phone = await stockSerializedProduct(device, ['A1']);
+    const cart = buildCart([buildSerializedLine(phone, businessId, 'A1')]);
+    await swapActiveCart(device.session, cart, createEmptyCart());
+    await sellUnit(device, phone, 'A1');
+    const tradeIn = buildTradeInPayload({branchId, productId: phone.id, serial: 'A1'});
+    await device.commitOperation('tradeIn.create', tradeIn);
+    await renderApp(device);
+
+    await openTab('Sell');
+    await pressButton('Held (1)');
+    await pressButton('Resume');
+    await openCart();
+
+    expect(await screen.findByText(/^This unit was sold and has come back used/)).toBeOnTheScreen();
   });
 
   test('hides the chip once the last held cart is discarded', async () => {

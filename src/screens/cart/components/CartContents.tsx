@@ -29,11 +29,7 @@ export function CartContents(): ReactNode {
             index === lastIndex && styles.lastLine,
           ]}>
           {index > 0 && <Divider />}
-          <CartLineRow
-            line={line}
-            pieceCount={stock && (stock.pieceCountByProductId[line.productId] ?? 0)}
-            availableQty={shortages.get(line.id)}
-          />
+          <CartLineRow line={line} stock={stock} availableQty={shortages.get(line.id)} />
         </View>
       )}
       ListEmptyComponent={

@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
+import {isUnitLineOutdated, type CartStock} from '../../../checkout/stockShortages';
 import {Badge, Column, IconButton, Notice, Row, Stepper} from '../../../components';
 import {removeLine} from '../../../features/cartSlice';
 import {useAppDispatch} from '../../../hooks/useAppStore';
@@ -13,23 +14,36 @@ import {CartLineHeader} from './CartLineHeader';
 
 interface CartLineRowProps {
   line: CartLine;
-  /** The pieces of a bulk product in stock. Undefined until the stock has been read. */
-  pieceCount: number | undefined;
+  /** Undefined until the stock has been read. */
+  stock: CartStock | undefined;
   /** Set when the line exceeds the stock. */
   availableQty: number | undefined;
 }
 
-function ShortageNotice({line, availableQty}: {line: CartLine; availableQty: number}): ReactNode {
+function ShortageNotice({
+  line,
+  stock,
+  availableQty,
+}: CartLineRowProps & {availableQty: number}): ReactNode {
   const {t} = useTranslation();
-  const stock = t(`common.${line.sellUnit}Count`, {count: availableQty});
-  const message = availableQty === 0 ? t('cart.line.outOfStock') : t('cart.line.shortage', {stock});
-  return <Notice tone="error" message={message} />;
+
+  function getMessage(): string {
+    if (stock && isUnitLineOutdated(line, stock)) {
+      return t('cart.line.tradedIn');
+    }
+    return availableQty === 0
+      ? t('cart.line.outOfStock')
+      : t('cart.line.shortage', {stock: t(`common.${line.sellUnit}Count`, {count: availableQty})});
+  }
+
+  return <Notice tone="error" message={getMessage()} />;
 }
 
-export function CartLineRow({line, pieceCount, availableQty}: CartLineRowProps): ReactNode {
+export function CartLineRow({line, stock, availableQty}: CartLineRowProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const name = useFormatters().formatProductName(line);
+  const pieceCount = stock && (stock.pieceCountByProductId[line.productId] ?? 0);
   const {changeQuantity, capMessage} = useLineQuantity(line, pieceCount);
   const [isEditing, setIsEditing] = useState(false);
   const isBulk = line.stockUnitId === null;
@@ -61,7 +75,9 @@ export function CartLineRow({line, pieceCount, availableQty}: CartLineRowProps):
             onPress={() => dispatch(removeLine(line.id))}
           />
         </Row>
-        {availableQty !== undefined && <ShortageNotice line={line} availableQty={availableQty} />}
+        {availableQty !== undefined && (
+          <ShortageNotice line={line} stock={stock} availableQty={availableQty} />
+        )}
         {availableQty === undefined && capMessage !== null && (
           <Notice tone="warning" message={capMessage} />
         )}

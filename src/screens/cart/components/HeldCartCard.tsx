@@ -27,7 +27,7 @@ export function HeldCartCard({cart, heldAt, onResume, onDiscard}: HeldCartCardPr
           {cart.lines.map(formatProductName).join(', ')}
         </AppText>
         <AppText size="small" color="textSecondary">
-          {t('cart.itemCount', {count: itemCount})} · {formatDateTime(heldAt)}
+          {t('sell.itemCount', {count: itemCount})} · {formatDateTime(heldAt)}
         </AppText>
       </Column>
       <Row gap="sm">
