@@ -39,8 +39,12 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   });
   const {field: refundMethodField} = useController({control: form.control, name: 'refundMethod'});
 
-  const getLineReturn = (line: SaleLine): LineReturn =>
-    returnsByLineId[line.id] ?? {qty: emiPlan ? line.qty : 0, isFaulty: false};
+  // Capped on every render, because a pulled return can lower what is returnable.
+  function getLineReturn(line: SaleLine): LineReturn {
+    const lineReturn = returnsByLineId[line.id] ?? {qty: emiPlan ? line.qty : 0, isFaulty: false};
+    return {...lineReturn, qty: Math.min(lineReturn.qty, getReturnableQty(line))};
+  }
+
   const returnableLines = detail.lines.filter(line => getReturnableQty(line) > 0);
   const returnedLines = returnableLines
     .map(line => ({saleLineId: line.id, ...getLineReturn(line)}))

@@ -4,6 +4,7 @@ import {
   fillField,
   pressButton,
   pressElement,
+  runInApp,
   selectOption,
 } from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
@@ -17,7 +18,7 @@ import {
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../../dev/devices';
-import {buildBulkLine, buildCustomer} from '../../../dev/fixtures';
+import {buildBulkLine, buildCustomer, buildReturnPayload} from '../../../dev/fixtures';
 
 async function setUpPhoneSale() {
   const {device} = await setUpShop();
@@ -133,6 +134,22 @@ describe('Return', () => {
     await fillField('Type-C cable', qtyText);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('lowers the refund when a return from another device is pulled', async () => {
+    const device = await setUpDiscountedSale();
+    const otherDevice = await addDevice(device);
+    const [{id: saleLineId, saleId}] = await otherDevice.listRows('saleLines');
+    const {branchId} = otherDevice.session;
+    const lines = [{saleLineId, qty: 2, isFaulty: false}];
+    await openReturn(device);
+    await fillField('Type-C cable', '3');
+
+    await otherDevice.commitOperation('sale.return', buildReturnPayload({saleId, branchId, lines}));
+    await otherDevice.syncNow();
+    await runInApp(() => device.setConnected(true));
+
+    expect(await screen.findByLabelText('Refund: ৳1,500.00')).toBeOnTheScreen();
   });
 
   test('gives another device a numbered credit note', async () => {

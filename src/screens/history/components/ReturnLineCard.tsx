@@ -39,7 +39,7 @@ export function ReturnLineCard({
             label={line.serial ?? formatProductName(line)}
             minimum={0}
             value={value.qty}
-            onChange={qty => onChange({...value, qty: Math.min(qty, returnableQty)})}
+            onChange={qty => onChange({...value, qty})}
           />
         </Row>
       )}
