@@ -60,6 +60,15 @@ describe('Cart lines', () => {
     expect(screen.getByText('The cart is empty')).toBeOnTheScreen();
   });
 
+  test('stays reachable from Sell while it has a payment but no line', async () => {
+    await renderThreeCables({partialPayments: [buildPartialPayment(100_00)]});
+    await pressButton('Remove Type-C cable');
+
+    await pressButton('Add products');
+
+    expect(screen.getByRole('button', {name: 'Cart, 0 items, ৳0.00'})).toBeOnTheScreen();
+  });
+
   test('keeps an edit after a restart', async () => {
     const {device} = await renderThreeCables();
 

@@ -90,7 +90,18 @@ describe('23 pieces in packs of 10', () => {
 
       await selectOption('Piece · ৳4.00');
 
-      expect(screen.getByLabelText('Price each')).toHaveDisplayValue('4');
+      expect(screen.getByLabelText('Price each')).toHaveDisplayValue('৳4.00');
+    });
+
+    test.each([
+      ['14500', '৳14,500.00'],
+      ['12,50', '12,50'],
+    ])('shows the price %s as %s once the field is blurred', async (priceText, expectedText) => {
+      await fillField('Price each', priceText);
+
+      await runInApp(() => fireEvent(screen.getByLabelText('Price each'), 'blur'));
+
+      expect(screen.getByLabelText('Price each')).toHaveDisplayValue(expectedText);
     });
 
     test.each([

@@ -11,20 +11,27 @@ export interface PriceInput {
   priceMinor: number | undefined;
   errorMessage: string | undefined;
   setText(text: string): void;
+  /** Rewrites a valid `text` with its currency sign, digit groups and decimals. */
+  formatText(): void;
 }
 
 /** A typed price belongs to its `defaultPriceMinor`, so a piece's price never carries to a pack. */
 export function usePriceInput(defaultPriceMinor: number): PriceInput {
-  const {formatMoneyInput} = useFormatters();
+  const {formatMoney} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
   const [textByDefaultPrice, setTextByDefaultPrice] = useState<Record<number, string>>({});
-  const text = textByDefaultPrice[defaultPriceMinor] ?? formatMoneyInput(defaultPriceMinor);
-  const {data, error} = priceInputSchema.safeParse(text);
+  const text = textByDefaultPrice[defaultPriceMinor] ?? formatMoney(defaultPriceMinor);
+  const {data: priceMinor, error} = priceInputSchema.safeParse(text);
+
+  function setText(nextText: string): void {
+    setTextByDefaultPrice({...textByDefaultPrice, [defaultPriceMinor]: nextText});
+  }
+
   return {
     text,
-    priceMinor: data,
+    priceMinor,
     errorMessage: getValidationMessage(error?.issues[0]),
-    setText: nextText =>
-      setTextByDefaultPrice({...textByDefaultPrice, [defaultPriceMinor]: nextText}),
+    setText,
+    formatText: () => setText(priceMinor === undefined ? text : formatMoney(priceMinor)),
   };
 }

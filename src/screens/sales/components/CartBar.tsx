@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {hasCartContent} from '../../../cart/cart';
 import {AppText, Column, Icon, IconBox, Row, Touchable} from '../../../components';
-import {selectCartTotals} from '../../../features/cartSlice';
+import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
@@ -10,43 +12,58 @@ import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 /** The space that the bar covers at a font scale of 1, with its margin. */
 export const CART_BAR_INSET = 88;
 
-/** Floats over the tiles while the cart has lines. */
+/** The characters of a total that fit beside the icon on a small phone, at a font scale of 1. */
+const MAX_REGULAR_TOTAL_LENGTH = 11;
+
+/**
+ * Floats over the tiles. It also shows a cart without lines, whose discount, customer or partial
+ * payments would otherwise pass unseen to the next sale.
+ */
 export function CartBar(): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const {itemCount, totalMinor} = useAppSelector(selectCartTotals);
-  if (itemCount === 0) {
+  const hasContent = useAppSelector(state => hasCartContent(selectCart(state)));
+  const {fontScale} = useWindowDimensions();
+  if (!hasContent) {
     return null;
   }
   const items = t('sell.itemCount', {count: itemCount});
   const total = formatMoney(totalMinor);
+  const isTotalLong = total.length * fontScale > MAX_REGULAR_TOTAL_LENGTH;
   return (
     <Row style={styles.bar}>
       <Touchable
         aria-label={t('sell.openCart', {items, total})}
         onPress={() => navigation.navigate('Cart')}
         style={styles.summary}>
-        <IconBox icon="cart-outline" />
+        {!isTotalLong && <IconBox icon="cart-outline" />}
         <Column isFlexible>
           <AppText size="small" color="textSecondary">
             {items}
           </AppText>
-          <AppText size="title" isBold numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            size={isTotalLong ? 'heading' : 'title'}
+            isBold
+            numberOfLines={1}
+            adjustsFontSizeToFit>
             {total}
           </AppText>
         </Column>
       </Touchable>
-      <Touchable
-        aria-label={t('sell.pay')}
-        onPress={() => navigation.navigate('Checkout')}
-        style={styles.payButton}>
-        <AppText size="heading" isBold color="textOnFill">
-          {t('sell.pay')}
-        </AppText>
-        <Icon name="chevron-forward" size={18} color="textOnFill" />
-      </Touchable>
+      {itemCount > 0 && (
+        <Touchable
+          aria-label={t('sell.pay')}
+          onPress={() => navigation.navigate('Checkout')}
+          style={styles.payButton}>
+          <AppText size="heading" isBold color="textOnFill">
+            {t('sell.pay')}
+          </AppText>
+          <Icon name="chevron-forward" size={18} color="textOnFill" />
+        </Touchable>
+      )}
     </Row>
   );
 }
@@ -69,7 +86,7 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.lg,
     paddingVertical: 10,
   },
   payButton: {

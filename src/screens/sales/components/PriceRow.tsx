@@ -1,20 +1,24 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
-import {SPACING} from '../../../theme';
+import {FONT_FAMILIES, SPACING} from '../../../theme';
 import type {PriceInput} from '../usePriceInput';
+
+/** As wide as the stepper above it, at a font scale of 1. */
+const FIELD_WIDTH = 166;
 
 export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
   const {t} = useTranslation();
-  const {text, errorMessage, setText} = priceInput;
+  const {fontScale} = useWindowDimensions();
+  const {text, errorMessage, setText, formatText} = priceInput;
   return (
     <Column gap="xs">
       <Row gap="md">
         <Column isFlexible>
           <AppText isBold>{t('sell.sheet.price')}</AppText>
         </Column>
-        <Column style={styles.field}>
+        <Column style={[styles.field, {width: FIELD_WIDTH * fontScale}]}>
           <InputBox
             {...INPUT_PRESETS.money}
             aria-label={t('sell.sheet.price')}
@@ -22,7 +26,8 @@ export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
             value={text}
             onChangeText={setText}
             hasError={errorMessage !== undefined}
-            leading={<AppText color="textSecondary">৳</AppText>}
+            onBlur={formatText}
+            style={styles.input}
             trailing={
               <Column style={styles.icon}>
                 <Icon name="pencil" size={16} />
@@ -41,7 +46,7 @@ export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // As wide as the stepper above it.
-  field: {width: 166},
+  field: {maxWidth: '70%'},
+  input: {fontFamily: FONT_FAMILIES.bold},
   icon: {paddingRight: SPACING.md},
 });
