@@ -26,6 +26,8 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await app.pressButton(t('common.close'));
 
   await app.pressButton(t('cart.hold'));
+  await app.waitForText(t('cart.held.chip', {cartCount: 1}));
+  await captureScreen('held-chip');
   await app.pressButton(t('cart.held.chip', {cartCount: 1}));
   await captureScreen('held-carts');
   await app.pressButton(t('cart.held.resume'));

@@ -1,15 +1,12 @@
-import {createFakeDevice, createShopOnDevice} from '../../devices';
 import type {ScenarioContext} from '../scenario';
 
 export async function runScenario({
   app,
   t,
-  backend,
+  signInToNewShop,
   captureScreen,
 }: ScenarioContext): Promise<void> {
-  const email = 'new@example.com';
-  await createShopOnDevice(createFakeDevice(backend), {email, slug: 'padma-mobile'});
-  await app.signInWithEmail(email);
+  await signInToNewShop();
   await app.pressButton(t('history.title'));
   await captureScreen('list');
 

@@ -1,11 +1,11 @@
-import {createFakeDevice, createShopOnDevice} from '../../devices';
 import type {ScenarioContext} from '../scenario';
 
-const EMAIL = 'new@example.com';
-
-export async function runScenario({app, backend, captureScreen}: ScenarioContext): Promise<void> {
-  await createShopOnDevice(createFakeDevice(backend), {email: EMAIL, slug: 'padma-mobile'});
-  await app.signInWithEmail(EMAIL);
+export async function runScenario({
+  app,
+  signInToNewShop,
+  captureScreen,
+}: ScenarioContext): Promise<void> {
+  await signInToNewShop();
   await app.openTab('Sell');
   await captureScreen('no-products');
 }

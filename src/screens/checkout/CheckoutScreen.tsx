@@ -25,7 +25,8 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
   const [isSplitting, setIsSplitting] = useState(false);
   const state = submittedState ?? liveState;
   const isSubmitted = submittedState !== null;
-  const {cart, input, trxIdText, result} = state;
+  const {cart, input, result} = state;
+  const hasTrxIdText = Object.values(input.trxIdTextByMethod).some(text => text !== '');
   const totals = calculateCartTotals(cart);
   const {totalMinor, remainderMinor} = totals;
   const openSplitSheet = (): void => setIsSplitting(true);
@@ -118,7 +119,7 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
           onClose={() => setIsSplitting(false)}
         />
       )}
-      <DiscardGuard hasUnsavedInput={trxIdText !== '' && !isSubmitted} />
+      <DiscardGuard hasUnsavedInput={hasTrxIdText && !isSubmitted} />
     </Screen>
   );
 }

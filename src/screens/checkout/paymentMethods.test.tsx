@@ -85,11 +85,12 @@ describe('Wallets and card', () => {
     expect(screen.getByLabelText('Transaction ID')).toHaveDisplayValue('ABCD1234');
   });
 
-  test('asks before Back discards a transaction ID', async () => {
+  test.each(['bKash', 'Cash'])('asks before Back from %s discards a bKash ID', async method => {
     const {device} = await setUpShopWithCart();
     await renderCheckout(device);
     await selectOption('bKash');
     await fillField('Transaction ID', 'ABCD1234');
+    await selectOption(method);
 
     await pressButton('Back');
 

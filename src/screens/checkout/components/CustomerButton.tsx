@@ -32,7 +32,7 @@ export function CustomerButton({totalMinor, customer, isCompact}: CustomerButton
           />
         )}
         <Column isFlexible>
-          <AppText size={isCompact ? 'small' : 'body'} isBold numberOfLines={1}>
+          <AppText size={isCompact ? 'small' : 'body'} isBold numberOfLines={2}>
             {customer?.name ?? t('customers.add')}
           </AppText>
           {missingDetail && (
@@ -41,7 +41,7 @@ export function CustomerButton({totalMinor, customer, isCompact}: CustomerButton
             </AppText>
           )}
         </Column>
-        <Icon name="chevron-forward" size={isCompact ? 16 : 20} />
+        {!isCompact && <Icon name="chevron-forward" size={20} />}
       </Touchable>
       {isSheetOpen && <CustomerSheet onClose={() => setIsSheetOpen(false)} />}
     </>

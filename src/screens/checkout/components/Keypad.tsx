@@ -36,7 +36,7 @@ function PresetKey({presets, index}: {presets: ChoiceProps<number>; index: numbe
   const styles = useStyles();
   const option = presets.options.at(index);
   if (!option) {
-    return <Column style={[styles.key, styles.emptyKey]} />;
+    return <Column style={[styles.key, styles.wideKey, styles.emptyKey]} />;
   }
   const isSelected = option.value === presets.value;
   return (
@@ -44,7 +44,11 @@ function PresetKey({presets, index}: {presets: ChoiceProps<number>; index: numbe
       role="radio"
       aria-checked={isSelected}
       onPress={() => presets.onChange(option.value)}
-      style={[styles.key, isSelected ? styles.selectedPresetKey : styles.presetKey]}>
+      style={[
+        styles.key,
+        styles.wideKey,
+        isSelected ? styles.selectedPresetKey : styles.presetKey,
+      ]}>
       <AppText
         size="small"
         isBold={isSelected}
@@ -88,6 +92,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
+  wideKey: {flex: 1.4},
   presetKey: {backgroundColor: colors.surfaceVariant},
   selectedPresetKey: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
   emptyKey: {opacity: 0},

@@ -9,7 +9,7 @@ import {
   MAX_PARTIAL_PAYMENT_COUNT,
 } from '../../../checkout/partialAmounts';
 import {getCashText} from '../../../checkout/cashEntry';
-import {Button, DetailRow, DiscardSheet, Notice, Sheet, TextField} from '../../../components';
+import {Button, DetailRow, FormSheet, Notice, TextField} from '../../../components';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {CheckoutState} from '../useCheckoutState';
@@ -52,7 +52,6 @@ export function PartialPaymentSheet({
     trxIdText,
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const isCash = values.method === 'cash';
   const {tender, issue: tenderIssue} = useTenderValidation(values, cart.partialPayments);
   const amounts = createPartialAmountsSchema(remainderMinor).safeParse({
@@ -84,10 +83,11 @@ export function PartialPaymentSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(input.method === 'emi' ? 'checkout.emi.downPayment' : 'checkout.split.title')}
       subtitle={t('checkout.split.remainderOf', {amount: remainder})}
-      onClose={hasInput ? () => setIsDiscarding(true) : onClose}
+      hasUnsavedInput={hasInput}
+      onClose={onClose}
       footer={
         <>
           {isAtLimit && (
@@ -132,7 +132,6 @@ export function PartialPaymentSheet({
         isSubmitted={isSubmitted}
         onChangeTrxIdText={text => setValues({...values, trxIdText: text})}
       />
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onCancel={() => setIsDiscarding(false)} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import {
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {DiscardSheet, FormTextField, Notice, Sheet, SubmitButton} from '../../../components';
+import {FormSheet, FormTextField, Notice, SubmitButton} from '../../../components';
 import {useFindCustomerByPhoneQuery} from '../../../features/customerApi';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
@@ -35,14 +35,12 @@ export function CustomerFormSheet({
   const {t} = useTranslation();
   const formatters = useFormatters();
   const [commitOperation] = useCommitOperationMutation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useForm({
     resolver: zodResolver(customerFormSchema),
     defaultValues: customer
       ? convertToFormValues(customer, formatters)
       : buildNewCustomerValues(searchText),
   });
-  const {isDirty} = form.formState;
   const [id] = useState(() => customer?.id ?? generateId());
 
   const phone = parsePhone(useWatch({control: form.control, name: 'phone'}));
@@ -72,9 +70,10 @@ export function CustomerFormSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t(customer ? 'customers.edit' : 'customers.new')}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <>
           {existingCustomer && (
@@ -125,7 +124,6 @@ export function CustomerFormSheet({
         isOptional
         label={t('customers.bin')}
       />
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onCancel={() => setIsDiscarding(false)} />}
-    </Sheet>
+    </FormSheet>
   );
 }

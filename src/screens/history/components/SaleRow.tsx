@@ -44,6 +44,6 @@ export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: SPACING.sm},
-  subtitle: {flexGrow: 1},
+  subtitle: {flexGrow: 1, flexShrink: 1},
   voidedAmount: {textDecorationLine: 'line-through'},
 });

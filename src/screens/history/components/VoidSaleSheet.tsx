@@ -1,16 +1,15 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {noteSchema} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
   AppText,
-  DiscardSheet,
+  FormSheet,
   FormTextField,
   Notice,
   QueryView,
-  Sheet,
   SubmitButton,
 } from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
@@ -57,7 +56,6 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
   const showToast = useShowToast();
   const query = useGetSaleDetailQuery(saleId);
   const [commitOperation] = useCommitOperationMutation();
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const form = useForm({resolver: zodResolver(voidFormSchema), defaultValues: {reason: ''}});
   const voidAction = useAsyncAction(
     form.handleSubmit(async ({reason}) => {
@@ -68,10 +66,11 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('history.void.title')}
       subtitle={query.data?.sale.receiptNo ?? query.data?.sale.provisionalNo}
-      onClose={form.formState.isDirty ? () => setIsDiscardOpen(true) : onClose}
+      hasUnsavedInput={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <SubmitButton action={voidAction} variant="danger" label={t('history.void.confirm')} />
       }>
@@ -82,9 +81,6 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
         label={t('history.reason')}
         autoCapitalize="sentences"
       />
-      {isDiscardOpen && (
-        <DiscardSheet onDiscard={onClose} onCancel={() => setIsDiscardOpen(false)} />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Column, ErrorNotice, Icon, Row} from '../../../components';
+import {AppText, Button, Column, ErrorNotice, Icon, IconButton, Row} from '../../../components';
 import {useGetNextCopyQuery} from '../../../features/documentApi';
 import {
   dismissPrintFailure,
@@ -39,13 +39,13 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
             </AppText>
           )}
         </Column>
-      </Row>
-      <Row isWrapping style={styles.actions}>
-        <Button
-          variant="text"
+        <IconButton
+          icon="close"
           label={t('common.close')}
           onPress={() => dispatch(dismissPrintFailure(request.reference.documentId))}
         />
+      </Row>
+      <Row isWrapping style={styles.actions}>
         {errorAction && <Button variant="text" {...errorAction} />}
         <Button
           variant="text"
@@ -72,6 +72,6 @@ export function PrintFailureNotice(): ReactNode {
 
 const useStyles = createStylesHook(colors => ({
   notice: {borderRadius: RADII.field, backgroundColor: colors.errorTint},
-  heading: {paddingHorizontal: SPACING.md, paddingTop: SPACING.sm},
+  heading: {paddingLeft: SPACING.md, paddingTop: SPACING.sm},
   actions: {justifyContent: 'flex-end'},
 }));
