@@ -43,6 +43,12 @@ describe('a wallet payment', () => {
     expect(countGroups('walletA', [buildPayment('A')], statements)).toEqual(expected);
   });
 
+  test('matches a row whose numeric ID has lost its leading zeros', () => {
+    expect(countGroups('walletA', [buildPayment('0012345678')], [[buildRow('12345678')]])).toEqual({
+      matched: 1,
+    });
+  });
+
   test('does not share its row with another payment of the same ID', () => {
     expect(
       countGroups('walletA', [buildPayment('A'), buildPayment('A')], [[buildRow('A')]]),

@@ -38,11 +38,16 @@ interface MatchInput<RecordedPayment> {
   statements: StatementRow[][];
 }
 
+/** A spreadsheet removes them from a numeric ID when it saves a file again. */
+function removeLeadingZeros(trxId: string): string {
+  return /^0\d+$/.test(trxId) ? trxId.replace(/^0+(?=\d)/, '') : trxId;
+}
+
 /** Strictest first, because a card reference can repeat. A refund never pairs with a payment. */
 const ID_RULES = [
   createIdRule(({trxId, amountMinor, date}) => `${trxId} ${amountMinor} ${date}`),
-  createIdRule(({trxId, amountMinor}) => `${trxId} ${amountMinor}`),
-  createIdRule(({trxId, amountMinor}) => `${trxId} ${Math.sign(amountMinor)}`),
+  createIdRule(({trxId, amountMinor}) => `${removeLeadingZeros(trxId)} ${amountMinor}`),
+  createIdRule(({trxId, amountMinor}) => `${removeLeadingZeros(trxId)} ${Math.sign(amountMinor)}`),
 ];
 const CARD_RULES = [...ID_RULES, createAmountRule([0]), createAmountRule([0, 1, 2, 3])];
 
@@ -70,7 +75,8 @@ function mergeStatements(
       row => row.date >= firstDate && row.date <= lastDate,
     )) {
       // A wallet's ID identifies the transaction even if two statements date it differently.
-      const key = `${trxId} ${amountMinor} ${provider === 'card' || trxId === '' ? date : ''}`;
+      const dateKey = provider === 'card' || trxId === '' ? date : '';
+      const key = `${removeLeadingZeros(trxId)} ${amountMinor} ${dateKey}`;
       const count = (counts.get(key) ?? 0) + 1;
       counts.set(key, count);
       if (count > (mergedCounts.get(key) ?? 0)) {
