@@ -1,3 +1,4 @@
+import {PAYMENT_PROVIDERS, type PaymentProvider} from '@torit/domain';
 import type {Platform} from '../platform';
 import {migrateDatabase} from './migrate';
 import {ShopDatabase} from './shopDatabase';
@@ -43,13 +44,20 @@ async function loadEncryptionKey(
   return newKey;
 }
 
-/** Deletes a closed database with its key and all cached files. */
+export function getColumnMappingEntryName(businessId: string, provider: PaymentProvider): string {
+  return `columnMapping.${businessId}.${provider}`;
+}
+
+/** Deletes a closed database with its key, its preferences and all cached files. */
 export async function deleteShopData(
   platform: Platform,
   {businessId, slug}: TenantKey,
 ): Promise<void> {
   await platform.sqlite.deleteDatabase(getFileName(businessId));
   await platform.temporaryFiles.deleteAllDirectories();
+  for (const provider of PAYMENT_PROVIDERS) {
+    await platform.preferences.removeItem(getColumnMappingEntryName(businessId, provider));
+  }
   await platform.preferences.removeItem(getSlugEntryName(slug));
   await platform.secureStorage.removeItem(getEncryptionKeyName(businessId));
 }

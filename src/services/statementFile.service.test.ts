@@ -1,4 +1,5 @@
 import {setUpShop} from '../../__tests__/support/fakeShop';
+import {deleteShopData} from '../database/databaseFiles';
 import {pickStatementFile, saveColumnMapping} from './statementFile.service';
 
 const MAPPING = {trxId: 'Slip', amount: 'Value', date: 'Day'};
@@ -44,4 +45,14 @@ test.each([
     fileName: 'bkash.csv',
     csvText: '',
   });
+});
+
+test("deletes a saved mapping with the shop's data", async () => {
+  const session = await createSession();
+  await saveColumnMapping(session, 'walletA', MAPPING);
+  await session.closeSession();
+
+  await deleteShopData(session.platform, session);
+
+  expect(await pickStatementFile(session, 'walletA')).toEqual({fileName: 'bkash.csv', csvText: ''});
 });

@@ -5,6 +5,7 @@ import {
   type PaymentProvider,
   type StatementError,
 } from '@torit/domain';
+import {getColumnMappingEntryName} from '../database/databaseFiles';
 import type {PickedFile} from '../platform/files';
 import type {ShopSession} from '../session/shopSession';
 
@@ -23,17 +24,13 @@ export interface UnreadableFile {
   error: StatementError;
 }
 
-function getMappingKey({businessId}: ShopSession, provider: PaymentProvider): string {
-  return `columnMapping.${businessId}.${provider}`;
-}
-
 export function saveColumnMapping(
   session: ShopSession,
   provider: PaymentProvider,
   mapping: ColumnMapping,
 ): Promise<void> {
   return session.platform.preferences.setItem(
-    getMappingKey(session, provider),
+    getColumnMappingEntryName(session.businessId, provider),
     JSON.stringify(mapping),
   );
 }
@@ -62,7 +59,9 @@ export async function pickStatementFile(
   if (typeof content !== 'string') {
     return {fileName, error: content};
   }
-  const mappingJson = await session.platform.preferences.getItem(getMappingKey(session, provider));
+  const mappingJson = await session.platform.preferences.getItem(
+    getColumnMappingEntryName(session.businessId, provider),
+  );
   return {
     fileName,
     csvText: content,
