@@ -1,26 +1,26 @@
 import {ApiError, type Clock} from '@torit/domain';
 import {fastify, type FastifyInstance} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
-import {authRoutes} from './auth/authRoutes';
+import {registerAuthRoutes} from './auth/authRoutes';
 import {requireSessions} from './auth/sessions';
-import {catalogRoutes} from './catalog/catalogRoutes';
+import {registerCatalogRoutes} from './catalog/catalogRoutes';
 import {closeConnectionsOnShutdown} from './http/closeConnectionsOnShutdown';
 import {sendError} from './http/errorHandler';
 import {serializeError} from './http/serializeError';
 import type {Mailer} from './messaging/mailer';
 import type {SmsGateway} from './messaging/smsGateway';
-import {photoRoutes} from './photos/photoRoutes';
+import {registerPhotoRoutes} from './photos/photoRoutes';
 import {createDataCipher} from './security/dataCipher';
 import {DEFAULT_RATE_LIMITS, type RateLimits} from './security/rateLimits';
-import type {RoutePlugin, ServerContext} from './serverContext';
-import {accountRoutes} from './shop/accountRoutes';
-import {credentialRoutes} from './shop/credentialRoutes';
-import {registrationRoutes} from './shop/registrationRoutes';
-import {staffRoutes} from './shop/staffRoutes';
-import {statementRoutes} from './statements/statementRoutes';
+import type {RouteScope, ServerContext} from './serverContext';
+import {registerAccountRoutes} from './shop/accountRoutes';
+import {registerCredentialRoutes} from './shop/credentialRoutes';
+import {registerRegistrationRoutes} from './shop/registrationRoutes';
+import {registerStaffRoutes} from './shop/staffRoutes';
+import {registerStatementRoutes} from './statements/statementRoutes';
 import type {Store} from './store/store';
-import {syncRoutes} from './sync/syncRoutes';
-import {sellerRoutes} from './tradeIns/sellerRoutes';
+import {registerSyncRoutes} from './sync/syncRoutes';
+import {registerSellerRoutes} from './tradeIns/sellerRoutes';
 
 const DEFAULT_PAGE_SIZE = 1_000;
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -40,20 +40,16 @@ export interface ServerOptions {
   logStream?: {write(line: string): void};
 }
 
-const sessionRoutes: RoutePlugin = async (app, context) => {
-  requireSessions(app, context);
-  for (const routes of [
-    syncRoutes,
-    staffRoutes,
-    credentialRoutes,
-    sellerRoutes,
-    photoRoutes,
-    statementRoutes,
-    accountRoutes,
-  ]) {
-    await app.register(routes, context);
-  }
-};
+function registerSessionRoutes(scope: RouteScope, context: ServerContext): void {
+  requireSessions(scope, context);
+  registerSyncRoutes(scope, context);
+  registerStaffRoutes(scope, context);
+  registerCredentialRoutes(scope, context);
+  registerSellerRoutes(scope, context);
+  registerPhotoRoutes(scope, context);
+  registerStatementRoutes(scope, context);
+  registerAccountRoutes(scope, context);
+}
 
 export async function buildServer({
   encryptionKey,
@@ -94,9 +90,10 @@ export async function buildServer({
     await context.store.checkConnection();
     return {status: 'ok'};
   });
-  await app.register(catalogRoutes);
-  await app.register(authRoutes, context);
-  await app.register(registrationRoutes, context);
-  await app.register(sessionRoutes, context);
+  await registerCatalogRoutes(app);
+  registerAuthRoutes(app, context);
+  registerRegistrationRoutes(app, context);
+  // A plugin has its own scope, so the session check does not apply to the routes above.
+  await app.register(async scope => registerSessionRoutes(scope, context));
   return app;
 }

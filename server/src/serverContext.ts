@@ -18,7 +18,8 @@ export interface ServerContext {
   pageSize: number;
 }
 
-export type RoutePlugin = FastifyPluginAsyncZod<ServerContext>;
+/** A Fastify instance whose routes take zod schemas. */
+export type RouteScope = Parameters<FastifyPluginAsyncZod>[0];
 
 /** Returns the current time plus `offsetMs` in ISO 8601, whose text order is time order. */
 export function getTimestamp(clock: Clock, offsetMs = 0): string {

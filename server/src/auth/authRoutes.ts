@@ -11,7 +11,7 @@ import {buildSignInMail} from '../messaging/codeMessages';
 import {getClientNetwork} from '../security/clientNetwork';
 import {consumeCode, issueCode} from '../security/oneTimeCodes';
 import {enforceRateLimit} from '../security/rateLimits';
-import {getTimestamp, type RoutePlugin, type ServerContext} from '../serverContext';
+import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {listMemberships} from './memberships';
 import {getTokenHash} from './requestCredentials';
 import {authenticateRequest} from './sessions';
@@ -33,7 +33,7 @@ async function issueSignInToken(
   return token;
 }
 
-export const authRoutes: RoutePlugin = async (app, context) => {
+export function registerAuthRoutes(app: RouteScope, context: ServerContext): void {
   const {store, mailer} = context;
 
   app.post('/auth/otp/request', {schema: {body: codeRequestSchema}}, async (request, reply) => {
@@ -74,4 +74,4 @@ export const authRoutes: RoutePlugin = async (app, context) => {
     }
     return reply.status(204).send();
   });
-};
+}

@@ -1,9 +1,9 @@
 import {PRODUCT_CATEGORIES} from '@torit/domain';
 import Fastify from 'fastify';
 import {PNG} from 'pngjs';
-import {catalogRoutes} from './catalogRoutes';
+import {registerCatalogRoutes} from './catalogRoutes';
 
-const server = Fastify().register(catalogRoutes);
+const server = Fastify().register(registerCatalogRoutes);
 
 function fetchPath(urlPath) {
   return fetch(server.listeningOrigin + urlPath);

@@ -12,7 +12,7 @@ const CATALOG_CACHE_CONTROL = 'public, max-age=3600';
 const IMAGE_CACHE_CONTROL = 'public, max-age=2592000';
 
 /** Serves the catalog and its pictures. They hold no shop's data, so they need no token. */
-export async function catalogRoutes(server: FastifyInstance): Promise<void> {
+export async function registerCatalogRoutes(server: FastifyInstance): Promise<void> {
   const imageFileNames = (await readdir(IMAGE_DIRECTORY)).filter(
     fileName => path.extname(fileName) in IMAGE_CONTENT_TYPES,
   );

@@ -8,13 +8,13 @@ import {
 } from '@torit/domain';
 import {z} from 'zod';
 import {assertRole} from '../auth/sessions';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 
 const JSON_OVERHEAD_BYTES = 1024;
 const BUYER_ONLY_PHOTO_TYPES: PhotoType[] = ['nid', 'trade_in'];
 
-export const photoRoutes: RoutePlugin = async (app, {store, cipher}) => {
+export function registerPhotoRoutes(app: RouteScope, {store, cipher}: ServerContext): void {
   const params = z.object({photoId: idSchema});
 
   // No role is required, because a device also uploads the photos that its earlier users took.
@@ -54,4 +54,4 @@ export const photoRoutes: RoutePlugin = async (app, {store, cipher}) => {
       return {photoType: photo.photoType, jpegBase64: jpeg.toString('base64')};
     },
   );
-};
+}

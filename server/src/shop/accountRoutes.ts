@@ -1,9 +1,9 @@
 import {exportRequestSchema} from '@torit/domain';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {deleteAccount} from './deleteAccount';
 import {readExportPage} from './readExportPage';
 
-export const accountRoutes: RoutePlugin = async (app, context) => {
+export function registerAccountRoutes(app: RouteScope, context: ServerContext): void {
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
 
@@ -24,4 +24,4 @@ export const accountRoutes: RoutePlugin = async (app, context) => {
     await deleteAccount(context, session.businessId);
     return reply.status(204).send();
   });
-};
+}

@@ -1,10 +1,10 @@
 import {gatewayCredentialsSchema, GATEWAYS, type CredentialStatus} from '@torit/domain';
 import {z} from 'zod';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {runWithBusinessLock} from './businessLock';
 import {deleteCredentials, saveCredentials} from './gatewayCredentials';
 
-export const credentialRoutes: RoutePlugin = async (app, context) => {
+export function registerCredentialRoutes(app: RouteScope, context: ServerContext): void {
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
   const params = z.object({gateway: z.enum(GATEWAYS)});
@@ -37,4 +37,4 @@ export const credentialRoutes: RoutePlugin = async (app, context) => {
     );
     return reply.status(204).send();
   });
-};
+}

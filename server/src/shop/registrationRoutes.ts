@@ -9,7 +9,7 @@ import {
 } from '../auth/requestCredentials';
 import {authenticateRequest} from '../auth/sessions';
 import {enforceRateLimit} from '../security/rateLimits';
-import {getTimestamp, type RoutePlugin, type ServerContext} from '../serverContext';
+import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {createBusiness} from './createBusiness';
 import {registerDevice} from './registerDevice';
 
@@ -20,7 +20,7 @@ async function getVerifiedEmail(context: ServerContext, request: FastifyRequest)
 }
 
 /** The routes that take a token that is not yet bound to a business. */
-export const registrationRoutes: RoutePlugin = async (app, context) => {
+export function registerRegistrationRoutes(app: RouteScope, context: ServerContext): void {
   const {store, clock} = context;
 
   app.post('/businesses', {schema: {body: newBusinessSchema}}, async request => {
@@ -56,4 +56,4 @@ export const registrationRoutes: RoutePlugin = async (app, context) => {
     await store.deleteSignInTokens('tokenHash', tokenHash);
     return registeredDevice;
   });
-};
+}

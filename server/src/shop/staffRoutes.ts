@@ -1,10 +1,10 @@
 import {idSchema, newStaffSchema, staffChangesSchema} from '@torit/domain';
 import {z} from 'zod';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {runWithBusinessLock} from './businessLock';
 import {addStaff, updateStaff} from './staffAdministration';
 
-export const staffRoutes: RoutePlugin = async (app, {store}) => {
+export function registerStaffRoutes(app: RouteScope, {store}: ServerContext): void {
   const config = {requiredRole: 'owner'} as const;
 
   app.post('/staff', {config, schema: {body: newStaffSchema}}, ({session, body}) =>
@@ -19,4 +19,4 @@ export const staffRoutes: RoutePlugin = async (app, {store}) => {
         updateStaff(transaction, params.staffId, body),
       ),
   );
-};
+}

@@ -7,7 +7,7 @@ import {
   type Statement,
 } from '@torit/domain';
 import {z} from 'zod';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 import {saveStatement} from './saveStatement';
 
@@ -16,7 +16,7 @@ const JSON_OVERHEAD_BYTES_PER_ROW = 64;
 const BODY_LIMIT_BYTES =
   LIMITS.statementBytes + MAX_STATEMENT_ROW_COUNT * JSON_OVERHEAD_BYTES_PER_ROW;
 
-export const statementRoutes: RoutePlugin = async (app, context) => {
+export function registerStatementRoutes(app: RouteScope, context: ServerContext): void {
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
   const params = z.object({statementId: idSchema});
@@ -60,4 +60,4 @@ export const statementRoutes: RoutePlugin = async (app, context) => {
       return reply.status(204).send();
     },
   );
-};
+}

@@ -1,6 +1,6 @@
 import {LIMITS, pushRequestSchema, type PushResponse} from '@torit/domain';
 import {z} from 'zod';
-import type {RoutePlugin} from '../serverContext';
+import type {RouteScope, ServerContext} from '../serverContext';
 import {pushOperations} from './pushOperations';
 import {readChangesPage} from './readChangesPage';
 
@@ -9,7 +9,7 @@ const PUSH_BODY_LIMIT_BYTES = 4 * LIMITS.pushBytes;
 
 const changesQuerySchema = z.object({cursor: z.coerce.number().int().min(0).default(0)});
 
-export const syncRoutes: RoutePlugin = async (app, context) => {
+export function registerSyncRoutes(app: RouteScope, context: ServerContext): void {
   const {store} = context;
 
   app.post(
@@ -33,4 +33,4 @@ export const syncRoutes: RoutePlugin = async (app, context) => {
       return page;
     },
   );
-};
+}

@@ -9,7 +9,7 @@ import {z} from 'zod';
 import {buildSellerCodeText} from '../messaging/codeMessages';
 import {consumeCode, issueCode} from '../security/oneTimeCodes';
 import {enforceRateLimit} from '../security/rateLimits';
-import {getTimestamp, type RoutePlugin} from '../serverContext';
+import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 import {findCredentials} from '../shop/gatewayCredentials';
 import {decryptSellerIdentity, deriveSellerVerificationId} from './sellerIdentities';
@@ -18,7 +18,7 @@ function formatCodeSubject(businessId: string, tradeInId: string, phone: string)
   return `${businessId}/${tradeInId}/${phone}`;
 }
 
-export const sellerRoutes: RoutePlugin = async (app, context) => {
+export function registerSellerRoutes(app: RouteScope, context: ServerContext): void {
   const {store, smsGateway, cipher, clock} = context;
   const config = {requiredRole: 'buyer'} as const;
 
@@ -87,4 +87,4 @@ export const sellerRoutes: RoutePlugin = async (app, context) => {
       return decryptSellerIdentity(cipher, session.businessId, row);
     },
   );
-};
+}
