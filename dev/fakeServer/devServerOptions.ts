@@ -2,7 +2,6 @@ import type {ServerOptions} from '../../server/src/buildServer';
 
 /** Tests and the demo shop sign in far more often than a real user does. */
 export const DEV_SERVER_OPTIONS = {
-  clock: {getCurrentTime: (): Date => new Date()},
   // Constant, so that the dev database and its tokens stay usable after a restart.
   encryptionKey: Buffer.alloc(32, 'torit-dev'),
   rateLimits: {

@@ -1,6 +1,7 @@
 import {API_ERROR_STATUSES, type ApiErrorBody, type ApiErrorCode} from '@torit/domain';
 import {buildServer, type ServerOptions} from '../../server/src/buildServer';
 import type {Store} from '../../server/src/store/store';
+import {createFakeClock} from '../fakes/fakeClock';
 import {createMemoryMailer} from '../mail/memoryMailer';
 import {createMemorySmsGateway} from '../sms/memorySmsGateway';
 import {DEV_SERVER_OPTIONS} from './devServerOptions';
@@ -56,11 +57,11 @@ function runAbortable(
 export async function createFakeServer({
   slowResponseDelayMs = 2_000,
   store = createMemoryStore(),
+  clock = createFakeClock(),
   ...options
 }: FakeServerOptions = {}): Promise<FakeServer> {
   const mailer = createMemoryMailer();
   const smsGateway = createMemorySmsGateway();
-  const clock = options.clock ?? DEV_SERVER_OPTIONS.clock;
   const app = await buildServer({
     ...DEV_SERVER_OPTIONS,
     mailer,

@@ -7,6 +7,7 @@ export type ApiServerOptions = Pick<StartOptions, 'databaseUrl' | 'mailer'> & Pa
 export function startApiServer(options: ApiServerOptions): Promise<RunningServer> {
   return startServer({
     ...DEV_SERVER_OPTIONS,
+    clock: {getCurrentTime: () => new Date()},
     host: '127.0.0.1',
     port: 0,
     smsGateway: null,

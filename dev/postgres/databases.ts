@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {userInfo} from 'node:os';
-import {Client, DatabaseError, escapeIdentifier, type QueryResultRow} from 'pg';
+import {Client, DatabaseError, escapeIdentifier, escapeLiteral, type QueryResultRow} from 'pg';
 import {migrateDatabase} from '../../server/src/store/postgres/migrateDatabase';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -63,15 +63,22 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
+/** `with (force)` fails during an autovacuum, unless the login may signal other users' processes. */
+async function dropDatabase(databaseUrl: string, databaseName: string): Promise<void> {
+  await runMaintenanceStatement(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${escapeLiteral(databaseName)} and backend_type = 'client backend'`,
+  );
+  await runMaintenanceStatement(databaseUrl, `drop database ${escapeIdentifier(databaseName)}`);
+}
+
 /** Creates a uniquely named database without tables on the server of the dev database. */
 export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   const databaseName = `torit_test_${randomBytes(8).toString('hex')}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
   await createDatabaseIfMissing(url);
-  return {
-    url,
-    drop: () => runMaintenanceStatement(url, `drop database ${databaseName} with (force)`),
-  };
+  return {url, drop: () => dropDatabase(url, databaseName)};
 }
 
 export async function createTestDatabase(): Promise<TestDatabase> {
