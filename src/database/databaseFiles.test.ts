@@ -83,7 +83,7 @@ test('deletes the file and the key when another business has the slug', async ()
 });
 
 test('opens an empty database after deleteShopData', async () => {
-  await deleteShopData(platform, SHOP_X);
+  await deleteShopData(platform, SHOP_X.businessId);
 
   expect(await countCustomers(SHOP_X)).toBe(0);
 });

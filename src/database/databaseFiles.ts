@@ -4,6 +4,7 @@ import {migrateDatabase} from './migrate';
 import {ShopDatabase} from './shopDatabase';
 
 const ENCRYPTION_KEY_BYTE_COUNT = 32;
+const TENANT_KEYS_PREFERENCE = 'storedTenantKeys';
 
 /** A slug can be reused after deletion, so only the pair identifies a tenant. */
 export interface TenantKey {
@@ -19,8 +20,13 @@ function getEncryptionKeyName(businessId: string): string {
   return `databaseKey.${businessId}`;
 }
 
-function getSlugEntryName(slug: string): string {
-  return `businessIdBySlug.${slug}`;
+/** Returns the tenant key of each business that has a database on this device. */
+export async function listStoredTenantKeys({preferences}: Platform): Promise<TenantKey[]> {
+  return JSON.parse((await preferences.getItem(TENANT_KEYS_PREFERENCE)) ?? '[]');
+}
+
+function saveTenantKeys({preferences}: Platform, tenantKeys: TenantKey[]): Promise<void> {
+  return preferences.setItem(TENANT_KEYS_PREFERENCE, JSON.stringify(tenantKeys));
 }
 
 async function loadEncryptionKey(
@@ -48,17 +54,18 @@ export function getColumnMappingEntryName(businessId: string, provider: PaymentP
   return `columnMapping.${businessId}.${provider}`;
 }
 
-/** Deletes a closed database with its key, its preferences and all cached files. */
-export async function deleteShopData(
-  platform: Platform,
-  {businessId, slug}: TenantKey,
-): Promise<void> {
+/** Deletes the closed database of `businessId`, if there is one, with its key and preferences. */
+export async function deleteShopData(platform: Platform, businessId: string): Promise<void> {
+  const tenantKeys = await listStoredTenantKeys(platform);
+  const otherTenantKeys = tenantKeys.filter(tenantKey => tenantKey.businessId !== businessId);
+  if (otherTenantKeys.length === tenantKeys.length) {
+    return;
+  }
   await platform.sqlite.deleteDatabase(getFileName(businessId));
-  await platform.temporaryFiles.deleteAllDirectories();
   for (const provider of PAYMENT_PROVIDERS) {
     await platform.preferences.removeItem(getColumnMappingEntryName(businessId, provider));
   }
-  await platform.preferences.removeItem(getSlugEntryName(slug));
+  await saveTenantKeys(platform, otherTenantKeys);
   await platform.secureStorage.removeItem(getEncryptionKeyName(businessId));
 }
 
@@ -67,16 +74,16 @@ export async function openShopDatabase(
   platform: Platform,
   {businessId, slug}: TenantKey,
 ): Promise<ShopDatabase> {
-  const cachedBusinessId = await platform.preferences.getItem(getSlugEntryName(slug));
-  if (cachedBusinessId !== null && cachedBusinessId !== businessId) {
-    await deleteShopData(platform, {businessId: cachedBusinessId, slug});
+  const storedTenant = (await listStoredTenantKeys(platform)).find(key => key.slug === slug);
+  const hasDatabase = storedTenant?.businessId === businessId;
+  if (storedTenant && !hasDatabase) {
+    await platform.temporaryFiles.deleteAllDirectories();
+    await deleteShopData(platform, storedTenant.businessId);
   }
-  const encryptionKey = await loadEncryptionKey(
-    platform,
-    businessId,
-    cachedBusinessId === businessId,
-  );
-  await platform.preferences.setItem(getSlugEntryName(slug), businessId);
+  const encryptionKey = await loadEncryptionKey(platform, businessId, hasDatabase);
+  if (!hasDatabase) {
+    await saveTenantKeys(platform, [...(await listStoredTenantKeys(platform)), {businessId, slug}]);
+  }
 
   const connection = await platform.sqlite.openDatabase(getFileName(businessId), encryptionKey);
   try {

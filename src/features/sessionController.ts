@@ -1,8 +1,9 @@
 import type {Store} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
-import {deleteShopData} from '../database/databaseFiles';
+import {deleteShopData, listStoredTenantKeys} from '../database/databaseFiles';
 import type {Platform, Unsubscribe} from '../platform';
 import {deleteCredentials} from '../session/credentials';
+import {isBusinessDeleted} from '../session/deletedBusinesses';
 import {hasSessionRows, openStoredSession, type ShopSession} from '../session/shopSession';
 import {registerDevice, requestTokenRevocation, type ShopSelection} from '../session/signIn';
 import {reportError} from './api';
@@ -10,7 +11,7 @@ import {createSessionStore, type RootState} from './store';
 
 export type SignOutReason = 'user_request' | 'unauthorized' | 'business_deleted';
 
-export type SessionState =
+type SessionState =
   | {status: 'loading'}
   | {status: 'failed'}
   | {status: 'signedOut'; reason: SignOutReason | null}
@@ -35,8 +36,24 @@ export class SessionController {
   };
 
   /** Opens the stored session. A storage error deletes nothing and gives the `failed` state. */
-  restoreSession(): Promise<void> {
-    return this.runTransition(() => this.reopenSession());
+  async restoreSession(): Promise<void> {
+    await this.runTransition(() => this.reopenSession());
+    this.purgeDeletedBusinesses().catch(reportError);
+  }
+
+  /** Deletes the closed databases of deleted businesses. An open session gets its own 410. */
+  async purgeDeletedBusinesses(): Promise<void> {
+    for (const tenantKey of await listStoredTenantKeys(this.platform)) {
+      const {businessId} = tenantKey;
+      if (!this.isSignedInTo(businessId) && (await isBusinessDeleted(this.platform, tenantKey))) {
+        await this.mutex.runExclusive(async () => {
+          // A sign-in can finish during the request.
+          if (!this.isSignedInTo(businessId)) {
+            await deleteShopData(this.platform, businessId);
+          }
+        });
+      }
+    }
   }
 
   /** Throws if the registration fails, and then leaves the state unchanged. */
@@ -58,6 +75,10 @@ export class SessionController {
   /** Closes the session and leaves the user signed in. */
   releaseResources(): Promise<void> {
     return this.mutex.runExclusive(() => this.closeCurrentSession());
+  }
+
+  private isSignedInTo(businessId: string): boolean {
+    return this.state.status === 'signedIn' && this.state.session.businessId === businessId;
   }
 
   private async reopenSession(): Promise<SessionState> {
@@ -108,7 +129,7 @@ export class SessionController {
   private async endSession(session: ShopSession, reason: SignOutReason): Promise<SessionState> {
     await this.closeCurrentSession();
     if (reason === 'business_deleted') {
-      await deleteShopData(this.platform, session);
+      await deleteShopData(this.platform, session.businessId);
     } else if (reason === 'user_request') {
       await requestTokenRevocation(this.platform);
     }

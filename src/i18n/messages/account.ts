@@ -30,7 +30,7 @@ export const account = defineMessages({
       deletedTitle: 'What is deleted',
       access: 'Gateway credentials and everyone’s access',
       deviceCopies:
-        'The copy on this phone, and on other signed-in phones when they next connect, with any unsynced sales',
+        'The copy on this phone, and on other phones when Torit next starts there with a connection, with any unsynced sales',
       slug: 'The shop handle, which anyone can then take',
       exportFirst: 'Export data first',
       start: 'Delete this shop',
@@ -67,7 +67,7 @@ export const account = defineMessages({
       deletedTitle: 'যা মুছে যাবে',
       access: 'গেটওয়ের গোপন তথ্য ও সবার সাইন ইন',
       deviceCopies:
-        'এই ফোনের কপি, আর ইন্টারনেট পেলেই সাইন ইন থাকা অন্য ফোনের কপি, সিঙ্ক না হওয়া বিক্রিসহ',
+        'এই ফোনের কপি, আর অন্য ফোনে ইন্টারনেটসহ তড়িৎ চালু হলেই সেই ফোনের কপি, সিঙ্ক না হওয়া বিক্রিসহ',
       slug: 'দোকানের হ্যান্ডেল, যা পরে যে কেউ নিতে পারবে',
       exportFirst: 'আগে ডেটা এক্সপোর্ট করুন',
       start: 'এই দোকান মুছুন',
