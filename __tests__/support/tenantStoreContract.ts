@@ -1,6 +1,6 @@
 import {generateId, TABLE_NAMES, type TenantStore} from '@torit/domain';
 import {createMemoryTables, createMemoryTenantStore} from '../../dev/fakeServer/memoryTenantStore';
-import {buildCustomer, buildNewBusiness, createTestShop} from '../../dev/fixtures';
+import {buildCustomer, buildNewBusiness, createShopInStore} from '../../dev/fixtures';
 
 /** Calls `callback` with a store that has no rows and belongs to `businessId`. */
 type RunWithEmptyStore = (
@@ -14,7 +14,7 @@ const INSERTION_ORDER = new Set(['businesses', 'sales', ...TABLE_NAMES] as const
 /** Returns a shop whose in-memory `tables` all have rows, most of them written by the handlers. */
 async function buildSampleShop() {
   const tables = createMemoryTables();
-  const shop = await createTestShop(createMemoryTenantStore(tables));
+  const shop = await createShopInStore(createMemoryTenantStore(tables));
   const {store, businessId, staffId, currentTime: createdAt} = shop;
   const {name, bin, tin, language} = buildNewBusiness();
   await store.insertRows('businesses', [

@@ -1,8 +1,8 @@
 import {deriveSaleLineId} from '@torit/domain';
 import {addDevice, sellUnit} from '../../dev/devices';
 import {buildReturnPayload} from '../../dev/fixtures';
-import {setUpPostgresStore} from './postgresStore';
-import {getSales, getUnit, setUpStockedShop} from './support';
+import {setUpPostgresStore} from '../support/postgresStore';
+import {getSales, getUnit, setUpStockedShop} from '../support/stockedShop';
 
 /** `device` has sold A1 and synced. `staleDevice` still has A1 in stock. */
 async function setUpSoldUnit(serverOptions = {}) {

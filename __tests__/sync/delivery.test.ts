@@ -1,16 +1,18 @@
 import {addDevice, sellLines, signInDevice} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {outbox} from '../../src/database/schema';
-import {setUpPostgresStore} from './postgresStore';
+import {setUpPostgresStore} from '../support/postgresStore';
+import {
+  interceptRequests,
+  loseNextResponse,
+  runDuringNextRequest,
+} from '../support/interceptRequests';
 import {
   countQueuedOperations,
   getSales,
-  interceptRequests,
-  loseNextResponse,
   restartDevice,
-  runDuringNextRequest,
   setUpStockedShop,
-} from './support';
+} from '../support/stockedShop';
 
 describe('on PostgreSQL', () => {
   const getStore = setUpPostgresStore();

@@ -2,7 +2,7 @@ import {LIMITS} from '@torit/domain';
 import {sellLines, stockSerializedProduct} from '../../dev/devices';
 import {buildCustomer, buildSerializedLine, generateImei} from '../../dev/fixtures';
 import {setUpShop} from '../support/fakeShop';
-import {setUpPostgresStore} from './postgresStore';
+import {setUpPostgresStore} from '../support/postgresStore';
 
 const getStore = setUpPostgresStore();
 

@@ -3,7 +3,7 @@ import {openDeviceSession} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {createEmptyCart} from '../../src/cart/cart';
 import {saveActiveCart} from '../../src/services/cart.service';
-import {getSales, setUpStockedShop} from './support';
+import {getSales, setUpStockedShop} from '../support/stockedShop';
 
 test('an abandoned cart takes no number, and a voided sale keeps its own', async () => {
   const {device, cable, sellCable} = await setUpStockedShop();

@@ -7,13 +7,11 @@ import {
 } from '../../dev/devices';
 import {readTables} from '../../dev/simulation/tables';
 import {
-  getUnit,
   interceptRequests,
   loseNextResponse,
-  restartDevice,
   runDuringNextRequest,
-  setUpStockedShop,
-} from './support';
+} from '../support/interceptRequests';
+import {getUnit, restartDevice, setUpStockedShop} from '../support/stockedShop';
 
 test('a unit sold offline is still sold after a restart and a pull', async () => {
   const {device, phone} = await setUpStockedShop();

@@ -1,7 +1,7 @@
 import {deriveSaleLineId} from '@torit/domain';
 import {sellLines} from '../../dev/devices';
 import {buildBulkLine, buildReturnPayload, buildSerializedLine} from '../../dev/fixtures';
-import {restartDevice, setUpStockedShop} from './support';
+import {restartDevice, setUpStockedShop} from '../support/stockedShop';
 
 /** The outbox is read in key order with a limit, `device_state` has one row and `json_each` reads a parameter. */
 const UNBOUNDED_SCAN_PATTERN =

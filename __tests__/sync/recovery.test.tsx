@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {OWNER_EMAIL} from '../../dev/devices';
 import {openTab, pressButton, renderApp, runInApp, signInWithEmail} from '../support/appDriver';
 import {findTile, openSell, pressTile} from '../support/sellDriver';
-import {setUpStockedShop} from './support';
+import {setUpStockedShop} from '../support/stockedShop';
 
 const SESSION_ENDED_MESSAGE =
   'Sign in again to continue. Sales waiting to sync are safe on this phone.';

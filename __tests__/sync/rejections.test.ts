@@ -1,13 +1,8 @@
 import {addDevice, sellLines, sellUnit} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
-import {
-  getUnit,
-  interceptRequests,
-  listRejectedOperations,
-  loseNextResponse,
-  setUpStockedShop,
-} from './support';
+import {interceptRequests, loseNextResponse} from '../support/interceptRequests';
+import {getUnit, listRejectedOperations, setUpStockedShop} from '../support/stockedShop';
 
 describe('a write-off of a unit that another device has sold', () => {
   let device;

@@ -3,7 +3,7 @@ import {createFakeDevice, signInDevice} from '../../dev/devices';
 import {createFakeServer} from '../../dev/fakeServer';
 import {createEmptyTestDatabase, createTestDatabase, queryDatabase} from '../../dev/postgres';
 import {createPostgresStore} from '../../server/src/store/postgres/postgresStore';
-import {getSales, setUpStockedShop} from './support';
+import {getSales, setUpStockedShop} from '../support/stockedShop';
 
 let shop;
 let lostSaleIds;

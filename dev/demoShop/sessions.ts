@@ -15,7 +15,7 @@ export interface DemoServer {
   readSignInCode(email: string): string | Promise<string>;
 }
 
-export interface DeviceSession {
+interface DeviceSession {
   client: ApiClient;
   deviceNumber: number;
 }

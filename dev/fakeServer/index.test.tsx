@@ -1,5 +1,11 @@
 // A .tsx file, so that it runs under the React Native preset as the app's tests do.
-import {callApi, createShop, pushOp, sendRequest, stockShop} from '../../__tests__/support/server';
+import {
+  callApi,
+  createShopOnServer,
+  pushOp,
+  sendRequest,
+  stockShop,
+} from '../../__tests__/support/server';
 import {createFakeServer, type FakeServer} from '.';
 
 let server: FakeServer;
@@ -10,7 +16,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 test('numbers the sale of a new shop', async () => {
-  const owner = await createShop(server);
+  const owner = await createShopOnServer(server);
   const {buildPhoneSale} = await stockShop(owner);
 
   const result = await pushOp(owner, 'sale.create', buildPhoneSale('A1'));

@@ -1,6 +1,6 @@
 import type {Raster} from '../../src/printing/slip/slipRaster';
 
-export interface DecoderListeners {
+interface DecoderListeners {
   /** Called when the paper is fed, with the bands printed since the last initialization. */
   onSlip(slip: Raster): void;
   /** Called with the size of each `GS v 0` command, header included. */

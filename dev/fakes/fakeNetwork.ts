@@ -1,6 +1,6 @@
 import type {Platform} from '../../src/platform';
 
-export interface FakeNetwork extends Pick<Platform, 'sendHttpRequest' | 'subscribeToConnectivity'> {
+interface FakeNetwork extends Pick<Platform, 'sendHttpRequest' | 'subscribeToConnectivity'> {
   /** False is airplane mode: listeners are notified and every request fails. */
   setConnected(isConnected: boolean): void;
 }

@@ -1,5 +1,5 @@
 /** The latest one-time code that each email address or phone number received. */
-export interface CodeInbox {
+interface CodeInbox {
   recordMessage(recipient: string, text: string): void;
   /** Throws if `recipient` has received no code. */
   getCode(recipient: string): string;

@@ -8,14 +8,14 @@ import {findCode} from './codeInbox';
 const HOST = '127.0.0.1';
 const CODE_TIMEOUT_MS = 30_000;
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
   code: string | null;
 }
 
-export interface LocalSmtpServer {
+interface LocalSmtpServer {
   /** The value for `SMTP_URL`. */
   url: string;
   /** Returns the latest code sent to `email` that no earlier call returned, waiting for one if needed. */

@@ -1,7 +1,7 @@
 import {startServer, type RunningServer, type StartOptions} from '../../server/src/startServer';
 import {DEV_SERVER_OPTIONS} from '../fakeServer/devServerOptions';
 
-export type ApiServerOptions = Pick<StartOptions, 'databaseUrl' | 'mailer'> & Partial<StartOptions>;
+type ApiServerOptions = Pick<StartOptions, 'databaseUrl' | 'mailer'> & Partial<StartOptions>;
 
 /** Migrates the database and starts the real API, by default on a free loopback port. */
 export function startApiServer(options: ApiServerOptions): Promise<RunningServer> {

@@ -14,7 +14,7 @@ export const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const ANIMATION_DURATION_MS = 400;
 const NEW_SHOP = {email: 'new@example.com', name: 'Padma Mobile', slug: 'padma-mobile'};
 
-export interface Variant {
+interface Variant {
   language: Language;
   themeMode: 'light' | 'dark';
   size: keyof typeof SCREEN_SIZES;

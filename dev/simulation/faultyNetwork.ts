@@ -22,7 +22,7 @@ interface DeviceFaults {
   failCommits(): void;
 }
 
-export interface FaultyNetwork extends ApiEndpoint {
+interface FaultyNetwork extends ApiEndpoint {
   setFaultsEnabled(areFaultsEnabled: boolean): void;
   /** Lets a server process the requests that timed out on the device. */
   deliverDelayedRequests(): Promise<void>;

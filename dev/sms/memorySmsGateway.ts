@@ -1,7 +1,7 @@
 import type {SmsGateway} from '../../server/src/messaging/smsGateway';
 import {createCodeInbox} from '../mail/codeInbox';
 
-export interface MemorySmsGateway extends SmsGateway {
+interface MemorySmsGateway extends SmsGateway {
   /** Returns the latest code sent to `phone` (`01XXXXXXXXX`), or throws if there is none. */
   getSmsCode(phone: string): string;
   setSmsFailing(isFailing: boolean): void;

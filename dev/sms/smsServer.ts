@@ -6,9 +6,9 @@ import {text} from 'node:stream/consumers';
 const HOST = '127.0.0.1';
 
 /** The form fields of one request: `api_key`, `to`, `msg` and `sender_id`. */
-export type ReceivedSms = Record<string, string>;
+type ReceivedSms = Record<string, string>;
 
-export interface LocalSmsServer {
+interface LocalSmsServer {
   /** The value for `SMS_GATEWAY_URL`. */
   url: string;
   close(): Promise<void>;

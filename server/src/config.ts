@@ -23,7 +23,7 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().positive().optional(),
 });
 
-export type Config = z.output<typeof environmentSchema>;
+type Config = z.output<typeof environmentSchema>;
 
 /** Throws an error that names each invalid variable, without its value. An empty variable is unset. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

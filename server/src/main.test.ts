@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import {text} from 'node:stream/consumers';
-import {createShop, pushOp, stockShop} from '../../__tests__/support/server';
+import {createShopOnServer, pushOp, stockShop} from '../../__tests__/support/server';
 import {startSmtpServer} from '../../dev/mail';
 import {createEmptyTestDatabase} from '../../dev/postgres';
 
@@ -56,7 +56,7 @@ test('migrates an empty database and serves a sign-in and a sale', async () => {
     sendHttpRequest: fetch,
     getSignInCode: smtpServer.waitForCode,
   };
-  const owner = await createShop(server);
+  const owner = await createShopOnServer(server);
   const {buildPhoneSale} = await stockShop(owner);
 
   const result = await pushOp(owner, 'sale.create', buildPhoneSale('A1'));

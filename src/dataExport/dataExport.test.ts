@@ -3,7 +3,7 @@ import {unzipSync} from 'fflate';
 import Papa from 'papaparse';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {savePhoto} from '../../__tests__/support/storedPhotos';
-import {interceptRequests, runDuringNextRequest} from '../../__tests__/sync/support';
+import {interceptRequests, runDuringNextRequest} from '../../__tests__/support/interceptRequests';
 import {seedDemoShop} from '../../dev/demoShop';
 import {createFakeDevice, signInDevice} from '../../dev/devices';
 import {createFakeServer} from '../../dev/fakeServer';

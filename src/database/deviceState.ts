@@ -2,7 +2,7 @@ import {generateId} from '@torit/domain';
 import {deviceState} from './schema';
 import type {Orm} from './shopDatabase';
 
-export type DeviceState = typeof deviceState.$inferSelect;
+type DeviceState = typeof deviceState.$inferSelect;
 
 /** Returns the device's row, which a new database creates with a new `deviceId`. */
 export async function getDeviceState(orm: Orm): Promise<DeviceState> {

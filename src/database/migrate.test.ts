@@ -3,7 +3,7 @@ import {toSnakeCase} from 'drizzle-orm/casing';
 import {readMigrationFiles} from 'drizzle-orm/migrator';
 import {getTableConfig} from 'drizzle-orm/sqlite-core';
 import path from 'node:path';
-import {openEmptyConnection} from '../../__tests__/sync/emptyDatabase';
+import {openEmptyConnection} from '../../__tests__/support/deviceDatabase';
 import {migrateDatabase} from './migrate';
 import bundledMigrations from './migrations/statements.json';
 import * as schema from './schema';

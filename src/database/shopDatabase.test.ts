@@ -1,5 +1,5 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
+import {openMigratedDatabase} from '../../__tests__/support/deviceDatabase';
 import {buildBranch, buildCustomer} from '../../dev/fixtures';
 import {branches, customers} from './schema';
 import {isDatabaseClosedError} from './shopDatabase';

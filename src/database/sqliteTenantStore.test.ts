@@ -1,5 +1,5 @@
 import {describeTenantStoreContract} from '../../__tests__/support/tenantStoreContract';
-import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
+import {openMigratedDatabase} from '../../__tests__/support/deviceDatabase';
 import {createSqliteTenantStore} from './sqliteTenantStore';
 
 describeTenantStoreContract('SQLite', async (_businessId, callback) => {

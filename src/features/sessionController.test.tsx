@@ -1,9 +1,6 @@
-import {
-  countQueuedOperations,
-  interceptRequests,
-  runDuringNextRequest,
-  setUpStockedShop,
-} from '../../__tests__/sync/support';
+import {waitFor} from '@testing-library/react-native';
+import {interceptRequests, runDuringNextRequest} from '../../__tests__/support/interceptRequests';
+import {countQueuedOperations, setUpStockedShop} from '../../__tests__/support/stockedShop';
 import {addDevice, openDeviceSession} from '../../dev/devices';
 import {buildNewBusiness} from '../../dev/fixtures';
 import {createBusiness, requestSignInCode, verifySignInCode} from '../session/signIn';
@@ -134,4 +131,33 @@ test('credentials that outlived their database lead to sign-in', async () => {
   await controller.restoreSession();
 
   expect(controller.getState()).toEqual({status: 'signedOut', reason: null});
+});
+
+describe('the database of a business without an open session', () => {
+  test.each([
+    ['signed out', () => controller.signOut('user_request')],
+    ['signed in to another shop', async () => controller.signIn(await createOtherShop())],
+  ])('is deleted at launch after the business is, while %s', async (_state, leaveShop) => {
+    const otherDevice = await addDevice(device);
+    const [fileName] = device.sqlite.listFileNames();
+    await controller.restoreSession();
+    await leaveShop();
+    await otherDevice.session.apiClient.sendRequest('DELETE', '/account');
+
+    await controller.restoreSession();
+
+    await waitFor(() => expect(device.sqlite.listFileNames()).not.toContain(fileName));
+  });
+
+  test.each([
+    ['the business exists', sendRequest => sendRequest()],
+    ['the request fails', () => Promise.reject(new TypeError('Network request failed'))],
+    ['a proxy answers 410', async () => new Response('Gone', {status: 410})],
+  ])('is kept if %s', async (_condition, handleRequest) => {
+    interceptRequests(device, 'GET /devices', handleRequest);
+
+    await controller.purgeDeletedBusinesses();
+
+    expect(device.sqlite.listFileNames()).toHaveLength(1);
+  });
 });

@@ -36,7 +36,7 @@ export interface ApiClient {
   ): Promise<ResponseBody>;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   token?: string;
   tenantKey?: TenantKey;
   /** Aborts the client's current and future requests. */

@@ -1,5 +1,5 @@
 import {generateId} from '@torit/domain';
-import {openMigratedDatabase} from '../../__tests__/sync/emptyDatabase';
+import {openMigratedDatabase} from '../../__tests__/support/deviceDatabase';
 import {appendToOutbox, readNextBatch} from './outbox';
 
 let orm;

@@ -1,8 +1,5 @@
-import {
-  interceptRequests,
-  runDuringNextRequest,
-  setUpStockedShop,
-} from '../../__tests__/sync/support';
+import {interceptRequests, runDuringNextRequest} from '../../__tests__/support/interceptRequests';
+import {setUpStockedShop} from '../../__tests__/support/stockedShop';
 
 let shop;
 let device;

@@ -21,13 +21,13 @@ export function generateEmail() {
   return `${generateId()}@example.com`;
 }
 
-export async function requestCode(server: ApiServer, email: string) {
+export async function requestCodeByApi(server: ApiServer, email: string) {
   await callApi({server}, 'POST /auth/otp/request', {email});
   return server.getSignInCode(email);
 }
 
 export async function signIn(server: ApiServer, email = generateEmail()): Promise<SignInResult> {
-  const code = await requestCode(server, email);
+  const code = await requestCodeByApi(server, email);
   return callApi({server}, 'POST /auth/otp/verify', {email, code});
 }
 
@@ -37,7 +37,7 @@ async function registerDevice(client: StaffClient) {
 }
 
 /** Returns the owner of a new business with a unique slug. */
-export async function createShop(
+export async function createShopOnServer(
   server: ApiServer,
   {email, ...overrides}: Partial<NewBusiness> & {email?: string} = {},
 ) {

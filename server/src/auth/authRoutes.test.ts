@@ -1,9 +1,9 @@
 import {
   addStaffClient,
   callApi,
-  createShop,
+  createShopOnServer,
   generateEmail,
-  requestCode,
+  requestCodeByApi,
   sendRequest,
   setUpPostgresServer,
   signIn,
@@ -31,13 +31,13 @@ function getWrongCode(code) {
 
 describe('a sign-in code', () => {
   test('is refused when wrong', async () => {
-    const code = await requestCode(getServer(), email);
+    const code = await requestCodeByApi(getServer(), email);
 
     expect(await verifyCode(getWrongCode(code))).toBe('code_invalid');
   });
 
   test('is refused for another email', async () => {
-    const code = await requestCode(getServer(), generateEmail());
+    const code = await requestCodeByApi(getServer(), generateEmail());
 
     expect(await verifyCode(code)).toBe('code_invalid');
   });
@@ -46,14 +46,14 @@ describe('a sign-in code', () => {
     [10 * MINUTE_MS - 1, 'verified'],
     [10 * MINUTE_MS, 'code_expired'],
   ])('after %i ms gives %s', async (elapsedMs, expected) => {
-    const code = await requestCode(getServer(), email);
+    const code = await requestCodeByApi(getServer(), email);
     advanceClock(elapsedMs);
 
     expect(await verifyCode(code)).toBe(expected);
   });
 
   test('works once, also when sent twice at the same time', async () => {
-    const code = await requestCode(getServer(), email);
+    const code = await requestCodeByApi(getServer(), email);
 
     const outcomes = await Promise.all([verifyCode(code), verifyCode(code)]);
 
@@ -64,7 +64,7 @@ describe('a sign-in code', () => {
     [4, 'verified'],
     [5, 'code_expired'],
   ])('after %i wrong attempts gives %s', async (attemptCount, expected) => {
-    const code = await requestCode(getServer(), email);
+    const code = await requestCodeByApi(getServer(), email);
     await Promise.all(Array.from({length: attemptCount}, () => verifyCode(getWrongCode(code))));
 
     expect(await verifyCode(code)).toBe(expected);
@@ -72,9 +72,9 @@ describe('a sign-in code', () => {
 });
 
 test('lists only the businesses in which the email is active', async () => {
-  const owner = await createShop(getServer());
+  const owner = await createShopOnServer(getServer());
   const {staff} = await addStaffClient(owner, ['cashier']);
-  await createShop(getServer(), {email: staff.email, name: 'Tania Telecom'});
+  await createShopOnServer(getServer(), {email: staff.email, name: 'Tania Telecom'});
   await callApi(owner, `PATCH /staff/${staff.id}`, {active: false});
 
   const {memberships} = await signIn(getServer(), staff.email);
@@ -84,14 +84,14 @@ test('lists only the businesses in which the email is active', async () => {
 
 describe('a session', () => {
   test('expires after 90 idle days', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
     advanceClock(90 * DAY_MS);
 
     await expect(callApi(owner, 'GET /devices')).rejects.toThrow('401 unauthorized');
   });
 
   test('outlives 90 days while it is used', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
     advanceClock(89 * DAY_MS);
     await callApi(owner, 'GET /devices');
     advanceClock(89 * DAY_MS);
@@ -100,7 +100,7 @@ describe('a session', () => {
   });
 
   test('ends at sign-out', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
 
     await callApi(owner, 'POST /auth/sign-out');
 
@@ -110,7 +110,7 @@ describe('a session', () => {
 
 describe('a token that is bound to no device', () => {
   test('cannot read the business of its email', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
     const {token} = await signIn(getServer(), owner.staff.email);
 
     await expect(callApi({...owner, token}, 'GET /sync/changes')).rejects.toThrow('401');

@@ -2,7 +2,7 @@ import {OPERATION_TYPES} from '@torit/domain';
 import {
   addStaffClient,
   BUYER_ROUTES,
-  createShop,
+  createShopOnServer,
   OWNER_ROUTES,
   populateShop,
   pushEveryType,
@@ -19,7 +19,7 @@ test.each([
   ['service_desk', [...OWNER_ROUTES, ...BUYER_ROUTES]],
   ['buyer', OWNER_ROUTES],
 ])('forbids a %s exactly the routes of other roles', async (role, expectedRoutes) => {
-  const client = await addStaffClient(await createShop(getServer()), [role]);
+  const client = await addStaffClient(await createShopOnServer(getServer()), [role]);
 
   const forbiddenRoutes = [];
   for (const route of SESSION_ROUTES) {
@@ -49,7 +49,7 @@ test.each([
   ['service_desk', ['rma.create', 'rma.transition']],
   ['buyer', ['tradeIn.create']],
 ])('applies only the operation types of role %s', async (role, allowedTypes) => {
-  const owner = await createShop(getServer());
+  const owner = await createShopOnServer(getServer());
   const {payloadsByType} = await populateShop(owner);
 
   const outcomes = await pushEveryType(await addStaffClient(owner, [role]), payloadsByType);

@@ -1,7 +1,7 @@
 import {generateId, OPERATION_TYPES} from '@torit/domain';
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   NID_PHOTO,
   populateShop,
   pullPage,
@@ -23,8 +23,8 @@ async function dumpOtherShop() {
 }
 
 beforeAll(async () => {
-  owner = await createShop(getServer());
-  otherOwner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
+  otherOwner = await createShopOnServer(getServer());
   otherShop = await populateShop(otherOwner);
   otherShopRows = await dumpOtherShop();
 });
@@ -67,7 +67,7 @@ test.each([
 });
 
 test("an upload under another shop's photo id leaves that photo unchanged", async () => {
-  const thirdOwner = await createShop(getServer());
+  const thirdOwner = await createShopOnServer(getServer());
 
   await callApi(thirdOwner, `PUT /photos/${otherShop.tradeIn.nidPhotoId}`, {
     ...NID_PHOTO,

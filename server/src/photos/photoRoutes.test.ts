@@ -2,7 +2,7 @@ import {generateId, LIMITS} from '@torit/domain';
 import {
   addStaffClient,
   callApi,
-  createShop,
+  createShopOnServer,
   NID_PHOTO,
   sendRequest,
   setUpPostgresServer,
@@ -13,7 +13,7 @@ const clients = {};
 let photoPath;
 
 beforeAll(async () => {
-  clients.owner = await createShop(getServer());
+  clients.owner = await createShopOnServer(getServer());
   clients.buyer = await addStaffClient(clients.owner, ['buyer']);
   clients.cashier = await addStaffClient(clients.owner, ['cashier']);
 });

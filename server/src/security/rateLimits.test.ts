@@ -1,7 +1,7 @@
 import {generateId} from '@torit/domain';
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   generateEmail,
   sendRequest,
   setUpPostgresServer,
@@ -80,7 +80,7 @@ test.each([
   ['a phone', ['01711111111', '01711111111'], [204, 429]],
   ['a business', ['01711111111', '01722222222', '01733333333'], [204, 204, 429]],
 ])('limits the seller codes of %s', async (_description, phones, expectedStatuses) => {
-  const owner = await createShop(getServer());
+  const owner = await createShopOnServer(getServer());
   await callApi(owner, 'PUT /credentials/sms', SMS_CREDENTIALS);
   const bodies = phones.map(phone => ({tradeInId: generateId(), phone, language: 'en'}));
 

@@ -1,6 +1,6 @@
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   NID_PHOTO,
   populateShop,
   pullPage,
@@ -16,7 +16,7 @@ let owner;
 let shop;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
   shop = await populateShop(owner);
 });
 

@@ -1,7 +1,7 @@
 import {EXPORT_ENTITY_NAMES, TABLE_NAMES} from '@torit/domain';
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   populateShop,
   pullRows,
   pushEveryType,
@@ -14,7 +14,7 @@ import {
 const {getServer, startInstance, dumpTables} = setUpPostgresServer();
 
 async function createPopulatedShop() {
-  const owner = await createShop(getServer());
+  const owner = await createShopOnServer(getServer());
   const shop = await populateShop(owner);
   await pushEveryType(owner, shop.payloadsByType);
   return {owner, ...shop};
@@ -120,10 +120,10 @@ describe('DELETE /account', () => {
   });
 
   test('frees the slug and still answers the old id with 410', async () => {
-    const deletedOwner = await createShop(getServer(), {slug: 'reused'});
+    const deletedOwner = await createShopOnServer(getServer(), {slug: 'reused'});
     await callApi(deletedOwner, 'DELETE /account');
 
-    await createShop(getServer(), {slug: 'reused', email: deletedOwner.staff.email});
+    await createShopOnServer(getServer(), {slug: 'reused', email: deletedOwner.staff.email});
 
     await expect(callApi(deletedOwner, 'GET /sync/changes')).rejects.toThrow(
       '410 business_deleted',

@@ -2,7 +2,7 @@ import {generateId} from '@torit/domain';
 import {
   addStaffClient,
   callApi,
-  createShop,
+  createShopOnServer,
   sendRequest,
   setUpPostgresServer,
   signIn,
@@ -67,7 +67,7 @@ describe('POST /businesses', () => {
 
 describe('POST /devices', () => {
   test('gives concurrent registrations distinct numbers', async () => {
-    const {staff, business, branchId} = await createShop(getServer());
+    const {staff, business, branchId} = await createShopOnServer(getServer());
     const clients = [
       await createUnboundClient(staff.email),
       await createUnboundClient(staff.email),
@@ -83,7 +83,7 @@ describe('POST /devices', () => {
   });
 
   test('keeps the number of a device on which another staff member signs in', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
 
     await addStaffClient(owner, ['cashier'], owner.deviceId);
 
@@ -91,7 +91,7 @@ describe('POST /devices', () => {
   });
 
   test('accepts a retry with the bound token', async () => {
-    const owner = await createShop(getServer());
+    const owner = await createShopOnServer(getServer());
     const {deviceId, branchId} = owner;
 
     const device = await callApi(owner, 'POST /devices', {deviceId, branchId});
@@ -100,8 +100,8 @@ describe('POST /devices', () => {
   });
 
   test('refuses to bind a bound token to a second business of the same email', async () => {
-    const owner = await createShop(getServer());
-    const {business, branchId} = await createShop(getServer(), {email: owner.staff.email});
+    const owner = await createShopOnServer(getServer());
+    const {business, branchId} = await createShopOnServer(getServer(), {email: owner.staff.email});
 
     const registration = callApi({...owner, business}, 'POST /devices', {
       deviceId: generateId(),

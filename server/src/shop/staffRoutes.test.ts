@@ -1,7 +1,7 @@
 import {
   addStaffClient,
   callApi,
-  createShop,
+  createShopOnServer,
   pullPage,
   sendRequest,
   setUpPostgresServer,
@@ -11,7 +11,7 @@ const {getServer} = setUpPostgresServer();
 let owner;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
 });
 
 test('delivers a change of a staff member in the next pull', async () => {

@@ -1,7 +1,7 @@
 import {MAX_STATEMENT_ROW_COUNT} from '@torit/domain';
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   setUpPostgresServer,
   START_TIME,
   STATEMENT_UPLOAD,
@@ -11,7 +11,7 @@ const {getServer, advanceClock} = setUpPostgresServer();
 let owner;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
 });
 
 function uploadStatement(overrides) {
@@ -78,7 +78,7 @@ test('accepts the rows of a deleted statement again', async () => {
 test("keeps a statement that another shop's owner asks to delete", async () => {
   const {id} = await uploadStatement();
 
-  await callApi(await createShop(getServer()), `DELETE /reconciliation/statements/${id}`);
+  await callApi(await createShopOnServer(getServer()), `DELETE /reconciliation/statements/${id}`);
 
   expect(await callApi(owner, `GET /reconciliation/statements/${id}`)).toMatchObject({rowCount: 2});
 });

@@ -1,4 +1,4 @@
-import {createShop, setUpPostgresServer} from '../../../__tests__/support/server';
+import {createShopOnServer, setUpPostgresServer} from '../../../__tests__/support/server';
 import {describeTenantStoreContract} from '../../../__tests__/support/tenantStoreContract';
 import {createFakeServer} from '../../../dev/fakeServer';
 import {buildCustomer} from '../../../dev/fixtures';
@@ -31,7 +31,7 @@ describe.each([
   describeTenantStoreContract(storeName, runTransaction);
 
   test('rolls back a transaction that throws', async () => {
-    const {business} = await createShop(getStoreServer());
+    const {business} = await createShopOnServer(getStoreServer());
 
     await runTransaction(business.id, transaction =>
       insertAndThrow(transaction, buildCustomer()),
@@ -43,7 +43,7 @@ describe.each([
   });
 
   test('rolls back only the writes of a savepoint that throws', async () => {
-    const {business} = await createShop(getStoreServer());
+    const {business} = await createShopOnServer(getStoreServer());
     const [keptCustomer, discardedCustomer] = [buildCustomer(), buildCustomer()];
 
     const rows = await runTransaction(business.id, async transaction => {
@@ -61,7 +61,7 @@ describe.each([
   });
 
   test('lists the page of rows that follows afterId', async () => {
-    const {business} = await createShop(getStoreServer());
+    const {business} = await createShopOnServer(getStoreServer());
     const formatId = name => `${name}0000000-0000-4000-8000-000000000000`;
     const customers = ['f', '1', 'a', '9'].map(name => buildCustomer({id: formatId(name), name}));
 

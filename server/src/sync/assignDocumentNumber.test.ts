@@ -1,7 +1,7 @@
 import {deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
 import {
   buildOp,
-  createShop,
+  createShopOnServer,
   pullRows,
   pushOp,
   pushOps,
@@ -20,7 +20,7 @@ beforeAll(async () => {
   secondInstance = await startInstance();
 });
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
   stock = await stockShop(owner);
 });
 

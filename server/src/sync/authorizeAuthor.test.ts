@@ -2,7 +2,7 @@ import {
   addStaffClient,
   buildOp,
   callApi,
-  createShop,
+  createShopOnServer,
   pullRows,
   pushOp,
   pushOps,
@@ -16,7 +16,7 @@ let owner;
 let stock;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
   stock = await stockShop(owner);
 });
 

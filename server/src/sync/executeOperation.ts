@@ -17,13 +17,13 @@ import {authorizeAuthor, type Author} from './authorizeAuthor';
 import {buildFlags} from './buildFlags';
 
 /** What the operations of one push share. */
-export interface BatchContext {
+interface BatchContext {
   transaction: TenantTransaction;
   cipher: DataCipher;
   deviceAuthors: Author[];
 }
 
-export interface ExecutedOperation {
+interface ExecutedOperation {
   result: OperationResult;
   /** The synced rows that the server wrote. */
   changedKeys: RowKey[];

@@ -1,7 +1,7 @@
 import {generateId, LIMITS, PAYLOAD_VERSION} from '@torit/domain';
 import {
   buildOp,
-  createShop,
+  createShopOnServer,
   pullPage,
   pullRows,
   pushOp,
@@ -16,7 +16,7 @@ let owner;
 let stock;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
   stock = await stockShop(owner);
 });
 

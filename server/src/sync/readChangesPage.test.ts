@@ -1,6 +1,6 @@
 import {
   callApi,
-  createShop,
+  createShopOnServer,
   pullPage,
   pushOp,
   setUpPostgresServer,
@@ -11,7 +11,7 @@ const {getServer} = setUpPostgresServer({pageSize: 2});
 let owner;
 
 beforeEach(async () => {
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
 });
 
 test.each([

@@ -2,7 +2,7 @@ import {generateId} from '@torit/domain';
 import {
   addStaffClient,
   callApi,
-  createShop,
+  createShopOnServer,
   pullRows,
   pushOp,
   setUpPostgresServer,
@@ -19,7 +19,7 @@ let seller;
 
 beforeEach(async () => {
   getServer().setSmsFailing(false);
-  owner = await createShop(getServer());
+  owner = await createShopOnServer(getServer());
   buyer = await addStaffClient(owner, ['buyer']);
   const {phone} = await stockShop(owner);
   tradeIn = buildTradeInPayload({

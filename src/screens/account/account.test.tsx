@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {fillField, pressButton, renderApp, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
-import {loseNextResponse, runDuringNextRequest} from '../../../__tests__/sync/support';
+import {loseNextResponse, runDuringNextRequest} from '../../../__tests__/support/interceptRequests';
 import {addDevice} from '../../../dev/devices';
 
 let device;

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
-import {setUpStockedShop} from '../../../__tests__/sync/support';
+import {setUpStockedShop} from '../../../__tests__/support/stockedShop';
 
 async function openBranchFormOffline(buttonName) {
   const {device} = await setUpShop();

@@ -10,7 +10,7 @@ import {
   submitConditionStep,
   submitDeviceStep,
 } from '../../../__tests__/support/tradeInDriver';
-import {interceptRequests} from '../../../__tests__/sync/support';
+import {interceptRequests} from '../../../__tests__/support/interceptRequests';
 
 async function openGateways() {
   const {device} = await setUpShop();

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, selectOption} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
-import {countQueuedOperations, setUpStockedShop} from '../../../__tests__/sync/support';
+import {countQueuedOperations, setUpStockedShop} from '../../../__tests__/support/stockedShop';
 import {addDevice} from '../../../dev/devices';
 import {loadDisplayPreferences} from '../../services/preferences.service';
 

@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, pressElement} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
-import {interceptRequests, listRejectedOperations} from '../../../__tests__/sync/support';
+import {interceptRequests} from '../../../__tests__/support/interceptRequests';
+import {listRejectedOperations} from '../../../__tests__/support/stockedShop';
 import {addDevice} from '../../../dev/devices';
 import {updateStaff} from '../../services/staff.service';
 

@@ -20,7 +20,6 @@ export const SPEC_KEYS = [
   'power',
   'waterResistance',
 ] as const;
-export type SpecKey = (typeof SPEC_KEYS)[number];
 
 export const catalogVariantSchema = z
   .object({

@@ -10,28 +10,26 @@ export const CONFLICT_REASONS = [
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 
-export const REJECTION_REASONS = [
-  ...CONFLICT_REASONS,
-  'invalid_operation',
-  'processing_failed',
-  'payload_too_large',
-  'unknown_author',
-  'role_required',
-  'already_exists',
-  'branch_code_taken',
-  'branch_code_locked',
-  'wrong_stock_type',
-  'invalid_unit_status',
-  'sale_voided',
-  'sale_has_return',
-  'void_period_ended',
-  'conflict_already_resolved',
-  'resolution_incomplete',
-  'return_exceeds_sale',
-  'emi_return_incomplete',
-  'invalid_claim_transition',
-] as const;
-export type RejectionReason = (typeof REJECTION_REASONS)[number];
+export type RejectionReason =
+  | ConflictReason
+  | 'invalid_operation'
+  | 'processing_failed'
+  | 'payload_too_large'
+  | 'unknown_author'
+  | 'role_required'
+  | 'already_exists'
+  | 'branch_code_taken'
+  | 'branch_code_locked'
+  | 'wrong_stock_type'
+  | 'invalid_unit_status'
+  | 'sale_voided'
+  | 'sale_has_return'
+  | 'void_period_ended'
+  | 'conflict_already_resolved'
+  | 'resolution_incomplete'
+  | 'return_exceeds_sale'
+  | 'emi_return_incomplete'
+  | 'invalid_claim_transition';
 
 /**
  * The operation records something that has happened but disagrees with the stored rows. The

@@ -31,7 +31,7 @@ export interface TenantStore {
   ): Promise<void>;
 }
 
-export interface ChangeTrackingStore extends TenantStore {
+interface ChangeTrackingStore extends TenantStore {
   /** Returns the key of each row written through this store, once, in order of first write. */
   getChangedKeys(): RowKey[];
 }

@@ -1,5 +1,4 @@
-export const DOCUMENT_TYPES = ['receipt', 'creditNote'] as const;
-export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+export type DocumentType = 'receipt' | 'creditNote';
 
 /** The documents that share one gapless counter. */
 export interface DocumentSeries {

@@ -1,9 +1,9 @@
 import type {SaleLine} from '../entities/sales';
 import {allocateAmount, calculateIncludedVat, scaleAmount, sumBy} from '../money/arithmetic';
 
-export type PricedLine = Pick<SaleLine, 'unitPriceMinor' | 'qty' | 'vatRatePct'>;
+type PricedLine = Pick<SaleLine, 'unitPriceMinor' | 'qty' | 'vatRatePct'>;
 export type LineTotals = Pick<SaleLine, 'discountMinor' | 'totalMinor' | 'vatMinor'>;
-export type LineRefund = Pick<SaleLine, 'totalMinor' | 'vatMinor'>;
+type LineRefund = Pick<SaleLine, 'totalMinor' | 'vatMinor'>;
 type RefundableLine = Pick<SaleLine, 'qty' | 'returnedQty' | 'totalMinor' | 'vatMinor'>;
 
 export interface SaleTotals {

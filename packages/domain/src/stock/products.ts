@@ -2,7 +2,7 @@ import type {Product, SellUnit} from '../entities/inventory';
 import type {Language} from '../entities/shop';
 
 export type ProductNames = Pick<Product, 'nameBn' | 'nameEn'>;
-export type ProductPricing = Pick<
+type ProductPricing = Pick<
   Product,
   'sellUnit' | 'packSize' | 'priceMinor' | 'alternateUnitPriceMinor'
 >;

@@ -1,7 +1,7 @@
 import {LIMITS} from '../validation/limits';
 import {convertToAsciiDigits} from './digits';
 
-export interface SearchInput {
+interface SearchInput {
   quantity: number | null;
   query: string;
 }

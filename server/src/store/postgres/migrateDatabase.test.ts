@@ -1,7 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {sql} from 'drizzle-orm';
 import {Pool} from 'pg';
-import {callApi, createShop, populateShop, signIn} from '../../../../__tests__/support/server';
+import {
+  callApi,
+  createShopOnServer,
+  populateShop,
+  signIn,
+} from '../../../../__tests__/support/server';
 import {createFakeServer} from '../../../../dev/fakeServer';
 import {createEmptyTestDatabase, queryDatabase} from '../../../../dev/postgres';
 import {migrateDatabase} from './migrateDatabase';
@@ -89,7 +94,7 @@ describe.each([
   }
 
   test('finds the business of an email at sign-in', async () => {
-    const {staff, business} = await createShop(server);
+    const {staff, business} = await createShopOnServer(server);
 
     const {memberships} = await signIn(server, staff.email);
 
@@ -97,7 +102,7 @@ describe.each([
   });
 
   test('deletes a business that has rows', async () => {
-    const owner = await createShop(server);
+    const owner = await createShopOnServer(server);
     await populateShop(owner);
 
     await callApi(owner, 'DELETE /account');
@@ -106,7 +111,7 @@ describe.each([
   });
 
   test('limits a query without a condition to the business of the transaction', async () => {
-    const [{business}] = [await createShop(server), await createShop(server)];
+    const [{business}] = [await createShopOnServer(server), await createShopOnServer(server)];
 
     const {rows} = await executeAsTenant(business.id, sql`select business_id from staff`);
 
@@ -114,7 +119,10 @@ describe.each([
   });
 
   test('refuses to insert a row of another business', async () => {
-    const [owner, otherOwner] = [await createShop(server), await createShop(server)];
+    const [owner, otherOwner] = [
+      await createShopOnServer(server),
+      await createShopOnServer(server),
+    ];
 
     const insertion = executeAsTenant(
       owner.business.id,

@@ -20,7 +20,7 @@ const SNAPSHOT: PgTransactionConfig = {isolationLevel: 'repeatable read', access
 /** SQLSTATE classes: data exception, integrity constraint violation and program limit exceeded. */
 const PERMANENT_SQLSTATE_PATTERN = /^(22|23|54)/;
 
-export interface PostgresStore extends Store {
+interface PostgresStore extends Store {
   assertEncryptionKey(encryptionKey: Buffer): Promise<void>;
   close(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import {
   buildBulkProduct,
   buildCustomer,
   buildSerializedLine,
-  createTestShop,
+  createShopInStore,
 } from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 import {findEmiPlan, listInstalments} from './emiPlans';
@@ -13,7 +13,7 @@ import {listSaleLines, listSalePayments} from './saleRows';
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 describe('a valid sale', () => {

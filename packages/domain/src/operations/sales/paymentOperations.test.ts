@@ -1,5 +1,5 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {createTestShop} from '../../../../../dev/fixtures';
+import {createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 import {listInstalments} from './emiPlans';
 import {listSalePayments} from './saleRows';
@@ -7,7 +7,7 @@ import {listSalePayments} from './saleRows';
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 describe('instalment.collect', () => {

@@ -1,11 +1,15 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildCustomer, buildSerializedProduct, createTestShop} from '../../../../../dev/fixtures';
+import {
+  buildCustomer,
+  buildSerializedProduct,
+  createShopInStore,
+} from '../../../../../dev/fixtures';
 import {listSaleLines, listSalePayments} from './saleRows';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 function resolveSale(saleId, corrections = {}) {

@@ -1,12 +1,12 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildBranch, buildBulkLine, createTestShop} from '../../../../../dev/fixtures';
+import {buildBranch, buildBulkLine, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 import {findEmiPlan} from './emiPlans';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 function listCreditNotes(saleId) {

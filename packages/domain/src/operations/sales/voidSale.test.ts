@@ -1,12 +1,12 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildBulkLine, createTestShop} from '../../../../../dev/fixtures';
+import {buildBulkLine, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 import {findEmiPlan, listInstalmentPayments} from './emiPlans';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 const LAST_MINUTE_OF_SALE_DATE = '2027-01-07T17:59:00.000Z';

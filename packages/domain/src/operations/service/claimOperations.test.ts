@@ -1,11 +1,11 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {createTestShop} from '../../../../../dev/fixtures';
+import {createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 async function moveClaim(claimId, statuses, replacementSerial = 'A2') {

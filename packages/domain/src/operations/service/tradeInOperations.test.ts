@@ -1,10 +1,10 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildSerializedProduct, createTestShop} from '../../../../../dev/fixtures';
+import {buildSerializedProduct, createShopInStore} from '../../../../../dev/fixtures';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 function listTradeIns(serial) {

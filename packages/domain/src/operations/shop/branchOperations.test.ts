@@ -1,12 +1,12 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildBranch, createTestShop} from '../../../../../dev/fixtures';
+import {buildBranch, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 import {suggestBranchCode} from './branchOperations';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 async function createBranch(code) {

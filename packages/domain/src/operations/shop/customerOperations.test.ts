@@ -1,11 +1,11 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildCustomer, createTestShop} from '../../../../../dev/fixtures';
+import {buildCustomer, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 test('customer.create stores the normalized phone', async () => {

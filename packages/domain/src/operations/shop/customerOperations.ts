@@ -5,7 +5,7 @@ import {hasFieldChanges} from '../fieldChanges';
 import {APPLIED} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
 
-export const customerFieldsSchema = z.object({
+const customerFieldsSchema = z.object({
   name: nameSchema,
   phone: phoneSchema.nullable(),
   address: addressSchema.nullable(),

@@ -57,7 +57,7 @@ export function hasProductName({nameBn, nameEn}: ProductNames): boolean {
 }
 
 /** A serialized product has no packs, and a pack holds at least two pieces. */
-export function hasValidPackSize({
+function hasValidPackSize({
   serialized,
   sellUnit,
   packSize,

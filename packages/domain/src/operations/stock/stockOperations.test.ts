@@ -1,11 +1,11 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildBranch, createTestShop} from '../../../../../dev/fixtures';
+import {buildBranch, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
 
 let shop;
 
 beforeEach(async () => {
-  shop = await createTestShop(createMemoryTenantStore());
+  shop = await createShopInStore(createMemoryTenantStore());
 });
 
 describe('stock.receiveUnits', () => {

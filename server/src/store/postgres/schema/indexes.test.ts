@@ -1,6 +1,6 @@
 import {toSnakeCase} from 'drizzle-orm/casing';
 import {
-  createShop,
+  createShopOnServer,
   populateShop,
   pushEveryType,
   setUpPostgresServer,
@@ -33,7 +33,7 @@ test('has an index for each column by which an operation looks up rows', async (
     const suffix = columnName === 'id' ? 'pkey' : `${toSnakeCase(columnName)}_idx`;
     expectedNames.add(`${toSnakeCase(tableName)}_${suffix}`);
   });
-  const owner = await createShop(await startInstance({store}));
+  const owner = await createShopOnServer(await startInstance({store}));
 
   await pushEveryType(owner, (await populateShop(owner)).payloadsByType);
 

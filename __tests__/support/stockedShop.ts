@@ -4,16 +4,11 @@ import {
   sellLines,
   stockBulkProduct,
   stockSerializedProduct,
-  type FakeDevice,
   type SignedInDevice,
 } from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {outbox, rejectedOperations} from '../../src/database/schema';
-import type {HttpMethod} from '../../src/sync/apiClient';
-import {setUpShop} from '../support/fakeShop';
-
-type Route = `${HttpMethod} /${string}`;
-type RequestHandler = (sendRequest: () => Promise<Response>, body: string) => Promise<Response>;
+import {setUpShop} from './fakeShop';
 
 /** Returns a synced shop with 200 cables and the phones A1, A2 and A3. */
 export async function setUpStockedShop(serverOptions = {}) {
@@ -38,38 +33,6 @@ export async function setUpStockedShop(serverOptions = {}) {
     listServerRows: <Name extends TableName>(tableName: Name) =>
       server.store.readSnapshot(device.session.businessId, store => store.listRows(tableName)),
   };
-}
-
-/** Passes the next `requestCount` requests of `route` to `handleRequest`. Returns the undo function. */
-export function interceptRequests(
-  {platform}: FakeDevice,
-  route: Route,
-  handleRequest: RequestHandler,
-  requestCount = Infinity,
-) {
-  const {sendHttpRequest} = platform;
-  let remainingCount = requestCount;
-  platform.sendHttpRequest = (url, init) => {
-    if (remainingCount === 0 || `${init.method} ${new URL(url).pathname}` !== route) {
-      return sendHttpRequest(url, init);
-    }
-    remainingCount -= 1;
-    return handleRequest(() => sendHttpRequest(url, init), String(init.body));
-  };
-  return () => {
-    remainingCount = 0;
-  };
-}
-
-/** Runs `action` after the server has processed the next request of `route`, before its response arrives. */
-export function runDuringNextRequest(device: FakeDevice, route: Route, action: () => unknown) {
-  interceptRequests(device, route, sendRequest => sendRequest().finally(action), 1);
-}
-
-export function loseNextResponse(device: FakeDevice, route: Route) {
-  runDuringNextRequest(device, route, () =>
-    Promise.reject(new TypeError('Network request failed')),
-  );
 }
 
 export async function restartDevice(device: SignedInDevice) {
