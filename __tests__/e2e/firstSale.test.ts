@@ -5,10 +5,10 @@ import {
   checkOutUnit,
   confirmSale,
   createShop,
-  OWNER_EMAIL,
+  NEW_OWNER_EMAIL,
   readText,
   stockPhones,
-} from './shopSteps';
+} from '../../dev/browser/shopSteps';
 
 const IMEI = '490154203237518';
 const SERIES_PREFIX = `BR1-${getFiscalYear(new Date())}`;
@@ -53,7 +53,7 @@ test('a second device sees a sale that was made offline before a restart', async
   await app.waitForText(`${SERIES_PREFIX}-000001`);
 
   const secondApp = await previewBrowser.openDevice(backend, {language: 'en'});
-  await secondApp.signInWithEmail(OWNER_EMAIL);
+  await secondApp.signInWithEmail(NEW_OWNER_EMAIL);
   await secondApp.pressButton(new RegExp(`${SERIES_PREFIX}-000001`));
 
   expect(await readText(secondApp, /^IMEI/)).toBe(`IMEI ${IMEI}`);

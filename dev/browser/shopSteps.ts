@@ -1,11 +1,11 @@
-import type {AppPage} from '../../dev/browser/appPage';
-import {pressButtonContaining} from '../../dev/screenshots/cartSteps';
+import type {AppPage} from './appPage';
+import {pressButtonContaining} from '../screenshots/cartSteps';
 
-export const OWNER_EMAIL = 'rahim@example.com';
+export const NEW_OWNER_EMAIL = 'rahim@example.com';
 
-export async function createShop(app: AppPage) {
+export async function createShop(app: AppPage): Promise<void> {
   const {t} = app;
-  await app.signInWithEmail(OWNER_EMAIL);
+  await app.signInWithEmail(NEW_OWNER_EMAIL);
   await app.fillField(t('auth.businessName'), 'রহিম টেলিকম');
   await app.fillField(t('auth.slug'), 'rahim-telecom');
   await app.fillField(t('auth.ownerName'), 'আব্দুর রহিম');
@@ -18,7 +18,7 @@ export async function createShop(app: AppPage) {
 }
 
 /** Adopts the Galaxy A55 from the catalog at 43,500.00 and receives `serials` by camera. */
-export async function stockPhones(app: AppPage, serials: string[]) {
+export async function stockPhones(app: AppPage, serials: string[]): Promise<void> {
   const {t} = app;
   await app.openTab('Inventory');
   await app.pressButton(t('inventory.fromCatalog'));
@@ -37,20 +37,25 @@ export async function stockPhones(app: AppPage, serials: string[]) {
   await app.navigateBack();
 }
 
+/** A phone has Pay on the cart bar, and a tablet has Checkout in the cart panel. */
+export function openCheckout(app: AppPage): Promise<void> {
+  return app.pressButton(new RegExp(`^(${app.t('sell.pay')}|${app.t('cart.checkout')})$`));
+}
+
 /** Scans `serial` into the cart and opens Checkout. */
-export async function checkOutUnit(app: AppPage, serial: string) {
+export async function checkOutUnit(app: AppPage, serial: string): Promise<void> {
   await app.openTab('Sell');
   await app.pressButton(app.t('common.camera.scan'));
   await app.scanCode(serial);
-  await app.pressButton(app.t('sell.pay'));
+  await openCheckout(app);
 }
 
-export async function confirmSale(app: AppPage) {
+export async function confirmSale(app: AppPage): Promise<void> {
   await app.pressButton(app.t('checkout.confirm'));
   await app.waitForText(app.t('receipt.newSale'));
 }
 
 /** Waits for a visible text that matches `pattern` and returns it. */
-export function readText(app: AppPage, pattern: RegExp) {
+export function readText(app: AppPage, pattern: RegExp): Promise<string> {
   return app.page.getByText(pattern).filter({visible: true}).first().innerText();
 }
