@@ -6,6 +6,7 @@ export const DEV_SERVER_OPTIONS = {
   encryptionKey: Buffer.alloc(32, 'torit-dev'),
   rateLimits: {
     codeRequestsPerEmail: Infinity,
+    dailyCodeRequestsPerEmail: Infinity,
     codeRequestsPerIp: Infinity,
     codeVerificationsPerIp: Infinity,
     newBusinessesPerEmail: Infinity,

@@ -16,6 +16,7 @@ import {listMemberships} from './memberships';
 import {getTokenHash} from './requestCredentials';
 import {authenticateRequest} from './sessions';
 
+const HOURS_PER_DAY = 24;
 const TOKEN_BYTE_COUNT = 32;
 const UNBOUND_TOKEN_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
@@ -40,6 +41,7 @@ export function registerAuthRoutes(app: RouteScope, context: ServerContext): voi
     const {email, language} = request.body;
     await enforceRateLimit(context, 'codeRequestsPerIp', getClientNetwork(request.ip));
     await enforceRateLimit(context, 'codeRequestsPerEmail', email);
+    await enforceRateLimit(context, 'dailyCodeRequestsPerEmail', email, HOURS_PER_DAY);
     const code = await issueCode(context, email);
     try {
       await mailer.sendMail(buildSignInMail(email, code, language));

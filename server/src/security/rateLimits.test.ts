@@ -14,6 +14,7 @@ const {getServer, startInstance, advanceClock, runSql} = setUpPostgresServer({
   rateLimits: {
     ...DEFAULT_RATE_LIMITS,
     codeRequestsPerEmail: 1,
+    dailyCodeRequestsPerEmail: 2,
     codeRequestsPerIp: 2,
     codeVerificationsPerIp: 2,
     sellerCodesPerPhone: 1,
@@ -59,13 +60,28 @@ test('starts a new count after an hour', async () => {
   expect(await requestCodes(getServer(), emails)).toEqual([204, 429]);
 });
 
+test.each([
+  [21, 429],
+  [22, 204],
+])(
+  'answers an email %i hours after its daily limit with %i',
+  async (delayHours, expectedStatus) => {
+    await requestCodes(getServer(), ['nadia@example.com']);
+    advanceClock(2 * HOUR_MS);
+    await requestCodes(getServer(), ['nadia@example.com']);
+    advanceClock(delayHours * HOUR_MS);
+
+    expect(await requestCodes(getServer(), ['nadia@example.com'])).toEqual([expectedStatus]);
+  },
+);
+
 test('deletes counters a day after they expire', async () => {
   await requestCodes(getServer(), [generateEmail()]);
-  advanceClock(26 * HOUR_MS);
+  advanceClock(49 * HOUR_MS);
 
   await requestCodes(getServer(), [generateEmail()]);
 
-  expect(await runSql('select * from request_counters')).toHaveLength(2);
+  expect(await runSql('select * from request_counters')).toHaveLength(3);
 });
 
 test('limits the verifications of an IP address', async () => {

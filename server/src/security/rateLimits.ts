@@ -1,11 +1,13 @@
 import {ApiError} from '@torit/domain';
 import {getTimestamp, type ServerContext} from '../serverContext';
 
-const WINDOW_MS = 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
 
-/** Requests per hour. The per-IP limits are high because mobile carriers share addresses. */
+/** Requests per window. The per-IP limits are high because mobile carriers share addresses. */
 export const DEFAULT_RATE_LIMITS = {
   codeRequestsPerEmail: 10,
+  // Each code allows 5 guesses, so the hourly limit alone would allow 1,200 a day.
+  dailyCodeRequestsPerEmail: 20,
   codeRequestsPerIp: 100,
   codeVerificationsPerIp: 300,
   newBusinessesPerEmail: 30,
@@ -20,16 +22,17 @@ export async function enforceRateLimit(
   {store, cipher, clock, rateLimits}: ServerContext,
   limitName: keyof RateLimits,
   subject: string,
+  windowHours = 1,
 ): Promise<void> {
   const requestCount = await store.incrementRequestCount(
     cipher.hashSecret(`${limitName}/${subject}`),
     getTimestamp(clock),
-    getTimestamp(clock, WINDOW_MS),
+    getTimestamp(clock, windowHours * HOUR_MS),
   );
   if (requestCount > rateLimits[limitName]) {
     throw new ApiError(
       'rate_limited',
-      `${limitName} is limited to ${rateLimits[limitName]} per hour`,
+      `${limitName} is limited to ${rateLimits[limitName]} in ${windowHours} h`,
     );
   }
 }
