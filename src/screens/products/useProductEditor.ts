@@ -65,6 +65,15 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
     return owners.find(owner => owner.id !== id);
   }
 
+  function leaveForm(destination: SaveDestination): void {
+    if (destination === 'receiveStock') {
+      // Replaces this screen if ReceiveStock is not in the stack.
+      navigation.popTo('ReceiveStock', {productId: originalProduct.id});
+    } else {
+      navigation.goBack();
+    }
+  }
+
   const saveAction = useAsyncAction((destination: SaveDestination) =>
     form.handleSubmit(async values => {
       const product = applyFormValues(originalProduct, values);
@@ -88,11 +97,8 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
         await commitOperation({operation, photosByType: {product: values.photos}}).unwrap();
         showToast(t('inventory.form.saved'));
       }
-      if (destination === 'receiveStock') {
-        // Replaces this screen if ReceiveStock is not in the stack.
-        navigation.popTo('ReceiveStock', {productId: product.id});
-      } else {
-        navigation.goBack();
+      if (navigation.isFocused()) {
+        leaveForm(destination);
       }
     })(),
   );

@@ -40,7 +40,9 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
         buildTradeInOperation({id: tradeInId, branchId: branch.id}, values),
       ).unwrap();
       showToast(t('tradeIn.intake.saved'));
-      navigation.replace('TradeInDetail', {tradeInId});
+      if (navigation.isFocused()) {
+        navigation.replace('TradeInDetail', {tradeInId});
+      }
     }),
   );
 

@@ -58,7 +58,9 @@ export function ClaimIntakeScreen({route, navigation}: RootScreenProps<'ClaimInt
         photosByType: {claim: photos},
       }).unwrap();
       showToast(t('warranty.intake.saved'));
-      navigation.replace('ClaimDetail', {claimId: id});
+      if (navigation.isFocused()) {
+        navigation.replace('ClaimDetail', {claimId: id});
+      }
     }),
   );
 

@@ -58,7 +58,9 @@ export function ReceiveBulkForm({product}: {product: Product}): ReactNode {
         payload: {...delivery, productId: product.id, branchId: branch.id},
       }).unwrap();
       showToast(t('inventory.receive.done', {receivedCount: delivery.pieceCount}));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }),
   );
 

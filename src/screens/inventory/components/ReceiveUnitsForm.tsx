@@ -77,7 +77,9 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
         payload: {...delivery, units: list.units, productId: product.id, branchId: branch.id},
       }).unwrap();
       showToast(t('inventory.receive.done', {receivedCount: list.units.length}));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }),
   );
 
