@@ -193,6 +193,18 @@ describe('the seller step', () => {
     expect(await screen.findByText(/^That code is wrong/)).toBeVisible();
   });
 
+  test('does not repeat that SMS is not set up after the set-up screen', async () => {
+    await fillThroughSellerStep({isConnected: true});
+    await pressButton('Send SMS code');
+    await pressButton('Set up');
+    await screen.findByText('SMS gateway');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', {name: 'Confirm without SMS'})).toBeVisible();
+    expect(screen.queryByText('SMS is not set up for this shop')).toBeNull();
+  });
+
   test('offers no manual confirmation before an SMS is tried', async () => {
     await fillThroughSellerStep(SMS_AVAILABLE);
 

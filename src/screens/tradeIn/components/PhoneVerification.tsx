@@ -31,7 +31,8 @@ export function PhoneVerification({
   const {getErrorMessage} = useErrorMessages();
   const isConnected = useIsConnected();
   const isOwner = useHasRole('owner');
-  const [requestSellerCode] = useRequestSellerCodeMutation();
+  const [requestSellerCode, {error: requestError, reset: clearRequestError}] =
+    useRequestSellerCodeMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [isConfirmingManually, setIsConfirmingManually] = useState(false);
 
@@ -41,10 +42,13 @@ export function PhoneVerification({
     showToast(t('tradeIn.verification.codeSent'));
   });
   const canConfirmManually = !isConnected || isCodeSent || codeRequest.error !== null;
-  const canSetUpSms = isOwner && codeRequest.error?.code === 'sms_not_configured';
+  const canSetUpSms = isOwner && requestError?.code === 'sms_not_configured';
   const setUpAction = {
     label: t('tradeIn.verification.setUpSms'),
-    onPress: () => navigation.navigate('GatewayCredentials'),
+    onPress(): void {
+      clearRequestError();
+      navigation.navigate('GatewayCredentials');
+    },
   };
 
   return (
@@ -59,10 +63,10 @@ export function PhoneVerification({
               onVerified={() => onVerified('otp')}
             />
           )}
-          {codeRequest.error && (
+          {requestError && (
             <Notice
               tone="warning"
-              message={getErrorMessage(codeRequest.error)}
+              message={getErrorMessage(requestError)}
               action={canSetUpSms ? setUpAction : undefined}
             />
           )}
