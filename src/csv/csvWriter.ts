@@ -10,7 +10,7 @@ export const CSV_MIME_TYPE = 'text/csv';
  */
 export type CsvCell = string | number | boolean | null;
 
-export interface CsvWriter {
+interface CsvWriter {
   appendRows(rows: CsvCell[][]): Promise<void>;
 }
 

@@ -1,14 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  ConfirmSheet,
-  ErrorNotice,
-  QueryScreen,
-  Screen,
-  SegmentedControl,
-  SubmitButton,
-} from '../../components';
+import {Button, QueryScreen, Screen, SegmentedControl, SubmitButton} from '../../components';
 import {useShowToast} from '../../context/ToastContext';
 import {useGetProductDetailQuery} from '../../features/inventoryApi';
 import {useCommitOperationMutation} from '../../features/operationApi';
@@ -18,6 +10,7 @@ import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {joinDetails} from '../../i18n/joinDetails';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ProductDetail} from '../../services/product.service';
+import {DestructiveButton} from '../settings/components/DestructiveButton';
 import {ProductInformation} from './components/ProductInformation';
 import {ProductMovementList} from './components/ProductMovementList';
 import {ProductUnitList} from './components/ProductUnitList';
@@ -33,7 +26,6 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('stock');
-  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
   const StockList = product.serialized ? ProductUnitList : ProductMovementList;
 
   async function setArchived(changes: {isArchived: boolean}): Promise<void> {
@@ -41,10 +33,8 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
       operationType: 'product.update',
       payload: {id: productId, changes},
     }).unwrap();
-    setIsConfirmingArchive(false);
     showToast(t('inventory.form.saved'));
   }
-  const archiveAction = useAsyncAction(() => setArchived({isArchived: true}));
   const restoreAction = useAsyncAction(() => setArchived({isArchived: false}));
 
   return (
@@ -84,26 +74,15 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
         <>
           <ProductInformation detail={detail} />
           {!isArchived && (
-            <Button
-              variant="secondaryDanger"
-              icon="archive-outline"
+            <DestructiveButton
               label={t('inventory.archive.action')}
-              onPress={() => setIsConfirmingArchive(true)}
+              confirmTitle={t('inventory.archive.title')}
+              confirmMessage={t('inventory.archive.message')}
+              confirmLabel={t('inventory.archive.confirm')}
+              onConfirm={() => setArchived({isArchived: true})}
             />
           )}
         </>
-      )}
-      {isConfirmingArchive && (
-        <ConfirmSheet
-          isDestructive
-          title={t('inventory.archive.title')}
-          message={t('inventory.archive.message')}
-          confirmLabel={t('inventory.archive.confirm')}
-          isBusy={archiveAction.isPending}
-          onConfirm={archiveAction.runAction}
-          onCancel={() => setIsConfirmingArchive(false)}>
-          <ErrorNotice error={archiveAction.error} />
-        </ConfirmSheet>
       )}
     </Screen>
   );

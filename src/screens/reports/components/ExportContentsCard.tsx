@@ -1,19 +1,19 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Column, Icon, Row} from '../../../components';
+import {AppText, Card} from '../../../components';
 import {SECTION_NAMES} from '../../../reports/nbr/worksheet';
+import {IconLine} from '../../account/components/IconLine';
 
 export function ExportContentsCard(): ReactNode {
   const {t} = useTranslation();
   return (
     <Card title={t('reports.nbr.contentsTitle')}>
       {SECTION_NAMES.map(sectionName => (
-        <Row key={sectionName} gap="sm">
-          <Icon name="document-text-outline" size={18} color="accentText" />
-          <Column isFlexible>
-            <AppText size="small">{t(`reports.worksheet.sections.${sectionName}`)}</AppText>
-          </Column>
-        </Row>
+        <IconLine
+          key={sectionName}
+          icon="document-text-outline"
+          text={t(`reports.worksheet.sections.${sectionName}`)}
+        />
       ))}
       <AppText size="small" color="textSecondary">
         {t('reports.nbr.contentsHint')}
