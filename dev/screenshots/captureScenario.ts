@@ -61,7 +61,7 @@ export async function captureScenario(
   async function captureScreen(name: string): Promise<void> {
     screenCount += 1;
     await app.page
-      .getByLabel(app.t('common.loading'))
+      .getByLabel(app.t('common.loading'), {exact: true})
       .filter({visible: true})
       .first()
       .waitFor({state: 'hidden'});

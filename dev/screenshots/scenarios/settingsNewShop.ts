@@ -1,16 +1,12 @@
-import {createFakeDevice, createShopOnDevice} from '../../devices';
 import type {ScenarioContext} from '../scenario';
-
-const NEW_SHOP = {email: 'new@example.com', name: 'Padma Mobile', slug: 'padma-mobile'};
 
 export async function runScenario({
   app,
   t,
-  backend,
+  signInToNewShop,
   captureScreen,
 }: ScenarioContext): Promise<void> {
-  await createShopOnDevice(createFakeDevice(backend), NEW_SHOP);
-  await app.signInWithEmail(NEW_SHOP.email);
+  await signInToNewShop();
   await app.pressButton(t('home.settings'));
   await app.pressButton(t('settings.tenures.title'));
   await captureScreen('no-tenures');
