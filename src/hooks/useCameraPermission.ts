@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {usePlatform} from '../context/PlatformContext';
 
-export type CameraPermission = 'pending' | 'granted' | 'denied';
+type CameraPermission = 'pending' | 'granted' | 'denied';
 
 /** Requests camera access on mount, and checks again when the user returns from the settings. */
 export function useCameraPermission(): CameraPermission {
@@ -9,12 +9,16 @@ export function useCameraPermission(): CameraPermission {
   const [permission, setPermission] = useState<CameraPermission>('pending');
 
   useEffect(() => {
-    const updatePermission = (isGranted: boolean): void =>
-      setPermission(isGranted ? 'granted' : 'denied');
-    platform.camera.requestPermission().then(updatePermission, () => updatePermission(false));
+    function updatePermission(request: Promise<boolean>): void {
+      request.then(
+        isGranted => setPermission(isGranted ? 'granted' : 'denied'),
+        () => setPermission('denied'),
+      );
+    }
+    updatePermission(platform.camera.requestPermission());
     return platform.subscribeToForeground(isForeground => {
       if (isForeground) {
-        void platform.camera.hasPermission().then(updatePermission);
+        updatePermission(platform.camera.hasPermission());
       }
     });
   }, [platform]);

@@ -2,7 +2,7 @@ import {StyleSheet, useColorScheme} from 'react-native';
 import {usePreferences} from '../context/PreferencesContext';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }

@@ -28,6 +28,10 @@ export function VerifyCodeScreen({navigation, route}: AuthScreenProps<'VerifyCod
   const submission = useAsyncAction(
     form.handleSubmit(async ({code}) => {
       signInResult.current ??= await verifySignInCode(platform, {email, code});
+      // After Back, `replace` would remove the email screen.
+      if (!navigation.isFocused()) {
+        return;
+      }
       const {token, memberships} = signInResult.current;
       if (memberships.length === 0) {
         navigation.replace('CreateBusiness', {token});

@@ -7,6 +7,7 @@ import {
   renderApp,
   requestCode,
   restartApp,
+  runInApp,
   selectOption,
   signInWithEmail,
 } from '../../../__tests__/support/appDriver';
@@ -37,6 +38,33 @@ describe('Sign-in', () => {
 
     await selectOption('English');
     await restartApp(device);
+
+    expect(screen.getByRole('button', {name: 'Send code'})).toBeOnTheScreen();
+  });
+
+  test('reports a language that could not be saved', async () => {
+    const {device} = await setUpSignedOutDevice();
+    await launchApp(device);
+    jest.spyOn(device.platform.preferences, 'setItem').mockRejectedValue(new Error('disk full'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await selectOption('English');
+
+    expect(await screen.findByText('That did not work. Try again')).toBeOnTheScreen();
+  });
+
+  test('stays on the email screen after Back during the code check', async () => {
+    const {device} = await setUpSignedOutDevice();
+    await renderApp(device);
+    await fillField('Code', await requestCode(device, 'new@example.com'));
+    const {sendHttpRequest} = device.platform;
+    let completeRequest;
+    device.platform.sendHttpRequest = (url, init) =>
+      new Promise(resolve => (completeRequest = () => sendHttpRequest(url, init).then(resolve)));
+
+    await pressButton('Sign in');
+    await pressButton('Back');
+    await runInApp(completeRequest);
 
     expect(screen.getByRole('button', {name: 'Send code'})).toBeOnTheScreen();
   });
