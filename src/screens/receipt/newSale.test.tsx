@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton} from '../../../__tests__/support/appDriver';
+import {pressButton, runInApp} from '../../../__tests__/support/appDriver';
 import {
   completeSale,
   pressDigitKeys,
@@ -16,6 +16,9 @@ import {
   sharePdf,
   waitForPrintedSlip,
 } from '../../../__tests__/support/receiptDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {openSell, submitSearch} from '../../../__tests__/support/sellDriver';
+import {addDevice, sellUnit, stockSerializedProduct} from '../../../dev/devices';
 import type {PrinterErrorCode} from '../../platform/printer';
 
 async function renderCheckoutWithPrinter(fault: PrinterErrorCode | null = null) {
@@ -43,6 +46,27 @@ test('shows the change to give', async () => {
 
   await findPreviewText(/000001/);
   expect(screen.getByRole('heading', {name: 'Give ৳150.00 change'})).toBeOnTheScreen();
+});
+
+test('says that the sale conflicts with a sale on another device', async () => {
+  const {device} = await setUpShop();
+  const phone = await stockSerializedProduct(device, ['A1']);
+  const otherDevice = await addDevice(device);
+  device.setConnected(false);
+  await sellUnit(otherDevice, phone, 'A1');
+  await otherDevice.syncNow();
+  await openSell(device);
+  await submitSearch('A1');
+  await pressButton('Pay');
+  await completeSale();
+
+  await runInApp(() => device.setConnected(true));
+
+  expect(
+    await screen.findByText(
+      'This unit is no longer in stock. The sale is saved, and the owner must resolve it.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('prints the final number although the cashier starts a new sale at once', async () => {

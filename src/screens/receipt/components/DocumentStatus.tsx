@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, Row} from '../../../components';
+import {AppText, Badge, Notice, Row} from '../../../components';
 import type {PrintJob} from '../../../features/printQueueSlice';
 import {
   getDocumentIdentifier,
@@ -15,7 +15,7 @@ const JOB_TONES: Record<PrintJob['status'], Tone> = {
   failed: 'error',
 };
 
-/** The document's number, whether it is provisional, and how its printing went. */
+/** The document's number, whether it is provisional or in conflict, and how its printing went. */
 export function DocumentStatus({
   record,
   job,
@@ -26,13 +26,24 @@ export function DocumentStatus({
   const {t} = useTranslation();
   const isProvisional =
     record.documentType !== 'claimSlip' && getDocumentNumbers(record).finalNo === null;
+  const {documentType, sale} = record;
+  const isInConflict = documentType === 'receipt' && sale.syncState === 'conflict';
   return (
-    <Row gap="sm" isWrapping aria-live="polite">
-      <AppText color="textSecondary" selectable>
-        {getDocumentIdentifier(record)}
-      </AppText>
-      {isProvisional && <Badge tone="warning" label={t('labels.provisional')} />}
-      {job && <Badge tone={JOB_TONES[job.status]} label={t(`receipt.jobStatus.${job.status}`)} />}
-    </Row>
+    <>
+      <Row gap="sm" isWrapping aria-live="polite">
+        <AppText color="textSecondary" selectable>
+          {getDocumentIdentifier(record)}
+        </AppText>
+        {isInConflict && <Badge tone="error" label={t('labels.conflict')} />}
+        {isProvisional && !isInConflict && <Badge tone="warning" label={t('labels.provisional')} />}
+        {job && <Badge tone={JOB_TONES[job.status]} label={t(`receipt.jobStatus.${job.status}`)} />}
+      </Row>
+      {isInConflict && sale.conflictReason && (
+        <Notice
+          tone="error"
+          message={t('receipt.conflict', {reason: t(`errors.${sale.conflictReason}`)})}
+        />
+      )}
+    </>
   );
 }
