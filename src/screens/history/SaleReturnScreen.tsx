@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {noteSchema, TENDER_METHODS, type SaleLine} from '@torit/domain';
+import {noteSchema, sumBy, TENDER_METHODS, type SaleLine} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -39,9 +39,16 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   });
   const {field: refundMethodField} = useController({control: form.control, name: 'refundMethod'});
 
+  const [isFullReturnByDefault] = useState(
+    emiPlan !== null || sumBy(detail.lines, getReturnableQty) === 1,
+  );
+
   // Capped on every render, because a pulled return can lower what is returnable.
   function getLineReturn(line: SaleLine): LineReturn {
-    const lineReturn = returnsByLineId[line.id] ?? {qty: emiPlan ? line.qty : 0, isFaulty: false};
+    const lineReturn = returnsByLineId[line.id] ?? {
+      qty: isFullReturnByDefault ? line.qty : 0,
+      isFaulty: false,
+    };
     return {...lineReturn, qty: Math.min(lineReturn.qty, getReturnableQty(line))};
   }
 
@@ -59,7 +66,10 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
         saleId: sale.id,
         lines: returnedLines,
       }).unwrap();
-      navigation.replace('CreditNote', {creditNoteId});
+      // After Back during the save, this would replace the screen below.
+      if (navigation.isFocused()) {
+        navigation.replace('CreditNote', {creditNoteId});
+      }
     }),
   );
 
@@ -76,7 +86,9 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           />
           <SubmitButton
             action={returnAction}
-            label={t('history.return.confirm')}
+            label={t(
+              returnedLines.length === 0 ? 'history.return.chooseItems' : 'history.return.confirm',
+            )}
             isDisabled={returnedLines.length === 0}
           />
         </>

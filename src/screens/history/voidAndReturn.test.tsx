@@ -122,7 +122,13 @@ describe('Return', () => {
   test('cannot be confirmed until something is chosen', async () => {
     await openReturn(await setUpDiscountedSale());
 
-    expect(await screen.findByRole('button', {name: 'Confirm return'})).toBeDisabled();
+    expect(await screen.findByRole('button', {name: 'Choose what is returned'})).toBeDisabled();
+  });
+
+  test('preselects the only returnable piece', async () => {
+    await openReturn(await setUpPhoneSale());
+
+    expect(await screen.findByLabelText('Refund: ৳43,500.00')).toBeOnTheScreen();
   });
 
   test.each([
@@ -186,7 +192,6 @@ describe('Return', () => {
     const device = await setUpPhoneSale();
     await openReturn(device);
 
-    await pressButton('Increase A1');
     await pressElement('switch', 'Faulty');
     await confirmReturn();
 

@@ -50,7 +50,10 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
   const {error, isPending, runAction} = useAsyncAction(
     form.handleSubmit(async corrections => {
       await resolveSale(corrections);
-      navigation.replace('SaleDetail', {saleId: sale.id});
+      // After Back during the save, this would replace the screen below.
+      if (navigation.isFocused()) {
+        navigation.replace('SaleDetail', {saleId: sale.id});
+      }
     }),
   );
   const duplicateTrxIdIndex = trxIdCorrections.findIndex(
