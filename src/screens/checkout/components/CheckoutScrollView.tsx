@@ -1,6 +1,6 @@
-import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {FormScrollView} from '../../../components';
 import {SPACING} from '../../../theme';
 import {useIsCompactLayout} from '../useIsCompactLayout';
 
@@ -9,27 +9,15 @@ export function CheckoutScrollView({
   children,
 }: PropsWithChildren<{isDisabled: boolean}>): ReactNode {
   const isCompact = useIsCompactLayout();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const scrollView = useRef<ScrollView>(null);
-
-  // The only text field, the transaction ID or card reference, is the last child.
-  useEffect(() => {
-    if (isKeyboardVisible) {
-      scrollView.current?.scrollToEnd();
-    }
-  }, [isKeyboardVisible]);
-
   return (
-    <ScrollView
-      ref={scrollView}
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[
         styles.content,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
       ]}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,45 +1,34 @@
 import type {Customer} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BUYER_DETAILS_THRESHOLD_TAKA, findMissingBuyerDetail} from '../../../checkout/buyerDetails';
 import {AppText, Column, Icon, Touchable} from '../../../components';
 import {createStylesHook, MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {CustomerSheet} from '../../customers/components/CustomerSheet';
 
 interface CustomerButtonProps {
-  totalMinor: number;
   customer: Customer | null;
   isCompact: boolean;
 }
 
-/** Names the sale's customer, hints at buyer details that the invoice lacks, and opens the picker. */
-export function CustomerButton({totalMinor, customer, isCompact}: CustomerButtonProps): ReactNode {
+/** Names the sale's customer and opens the picker. */
+export function CustomerButton({customer, isCompact}: CustomerButtonProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const missingDetail = findMissingBuyerDetail(totalMinor, customer);
-  const hasIcon = !isCompact || missingDetail === null;
   return (
     <>
       <Touchable
         onPress={() => setIsSheetOpen(true)}
         style={[styles.button, isCompact && styles.compactButton]}>
-        {hasIcon && (
-          <Icon
-            name={customer ? 'person-outline' : 'person-add-outline'}
-            size={20}
-            color="accentText"
-          />
-        )}
+        <Icon
+          name={customer ? 'person-outline' : 'person-add-outline'}
+          size={20}
+          color="accentText"
+        />
         <Column isFlexible>
           <AppText size={isCompact ? 'small' : 'body'} isBold numberOfLines={2}>
             {customer?.name ?? t('customers.add')}
           </AppText>
-          {missingDetail && (
-            <AppText size="caption" color="warningText">
-              {t(`checkout.buyerHints.${missingDetail}`, {threshold: BUYER_DETAILS_THRESHOLD_TAKA})}
-            </AppText>
-          )}
         </Column>
         {!isCompact && <Icon name="chevron-forward" size={20} />}
       </Touchable>

@@ -32,32 +32,31 @@ function EntryKey({value, onPress}: {value: KeypadKey; onPress(): void}): ReactN
   );
 }
 
-function PresetKey({presets, index}: {presets: ChoiceProps<number>; index: number}): ReactNode {
+function PresetKeys({label, options, value, onChange}: ChoiceProps<number>): ReactNode {
   const styles = useStyles();
-  const option = presets.options.at(index);
-  if (!option) {
-    return <Column style={[styles.key, styles.wideKey, styles.emptyKey]} />;
-  }
-  const isSelected = option.value === presets.value;
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => presets.onChange(option.value)}
-      style={[
-        styles.key,
-        styles.wideKey,
-        isSelected ? styles.selectedPresetKey : styles.presetKey,
-      ]}>
-      <AppText
-        size="small"
-        isBold={isSelected}
-        color={isSelected ? 'textOnFill' : 'textPrimary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit>
-        {option.label}
-      </AppText>
-    </Touchable>
+    <Column role="radiogroup" aria-label={label} gap="xs" style={styles.presetKeys}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.key, isSelected ? styles.selectedPresetKey : styles.presetKey]}>
+            <AppText
+              size="small"
+              isBold={isSelected}
+              color={isSelected ? 'textOnFill' : 'textPrimary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Column>
   );
 }
 
@@ -66,21 +65,23 @@ export function Keypad({presets, onKeyPress}: KeypadProps): ReactNode {
   const styles = useStyles();
   const gap = presets ? 'xs' : 'sm';
   return (
-    <Column gap={gap} style={styles.keypad}>
-      {KEYPAD_ROWS.map((keys, rowIndex) => (
-        <Row key={rowIndex} gap={gap} style={styles.row}>
-          {keys.map(key => (
-            <EntryKey key={key} value={key} onPress={() => onKeyPress(key)} />
-          ))}
-          {presets && <PresetKey presets={presets} index={rowIndex} />}
-        </Row>
-      ))}
-    </Column>
+    <Row gap={gap} style={[styles.row, styles.keypad]}>
+      <Column isFlexible gap={gap}>
+        {KEYPAD_ROWS.map((keys, rowIndex) => (
+          <Row key={rowIndex} gap={gap} style={styles.row}>
+            {keys.map(key => (
+              <EntryKey key={key} value={key} onPress={() => onKeyPress(key)} />
+            ))}
+          </Row>
+        ))}
+      </Column>
+      {presets && <PresetKeys {...presets} />}
+    </Row>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  keypad: {flexGrow: 1, maxHeight: 360},
+  keypad: {maxHeight: 360},
   row: {flexGrow: 1, alignItems: 'stretch'},
   key: {
     flex: 1,
@@ -92,8 +93,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
-  wideKey: {flex: 1.4},
+  presetKeys: {width: '31%'},
   presetKey: {backgroundColor: colors.surfaceVariant},
   selectedPresetKey: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
-  emptyKey: {opacity: 0},
 }));

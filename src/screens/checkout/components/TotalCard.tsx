@@ -2,6 +2,7 @@ import type {Customer} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {BUYER_DETAILS_THRESHOLD_TAKA, findMissingBuyerDetail} from '../../../checkout/buyerDetails';
 import {AppText, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
@@ -21,25 +22,33 @@ export function TotalCard({totalMinor, customer}: TotalCardProps): ReactNode {
   const navigation = useRootNavigation();
   const isCompact = useIsCompactLayout();
   const total = useFormatters().formatMoney(totalMinor);
+  const missingDetail = findMissingBuyerDetail(totalMinor, customer);
   return (
     <View style={[styles.card, isCompact && styles.compactCard]}>
-      <Touchable
-        aria-label={`${t('checkout.totalDue')}: ${total}`}
-        accessibilityHint={t('checkout.openCart')}
-        onPress={() => navigation.navigate('Cart')}
-        style={isCompact ? styles.compactTotal : styles.total}>
-        <AppText size={isCompact ? 'caption' : 'small'} color="textSecondary">
-          {t('checkout.totalDue')}
+      <View style={isCompact && styles.row}>
+        <Touchable
+          aria-label={`${t('checkout.totalDue')}: ${total}`}
+          accessibilityHint={t('checkout.openCart')}
+          onPress={() => navigation.navigate('Cart')}
+          style={isCompact ? styles.compactTotal : styles.total}>
+          <AppText size={isCompact ? 'caption' : 'small'} color="textSecondary">
+            {t('checkout.totalDue')}
+          </AppText>
+          <AppText
+            size={isCompact ? 'title' : 'display'}
+            isBold
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {total}
+          </AppText>
+        </Touchable>
+        <CustomerButton customer={customer} isCompact={isCompact} />
+      </View>
+      {missingDetail && (
+        <AppText size="caption" color="warningText" align="center" style={styles.buyerHint}>
+          {t(`checkout.buyerHints.${missingDetail}`, {threshold: BUYER_DETAILS_THRESHOLD_TAKA})}
         </AppText>
-        <AppText
-          size={isCompact ? 'title' : 'display'}
-          isBold
-          numberOfLines={1}
-          adjustsFontSizeToFit>
-          {total}
-        </AppText>
-      </Touchable>
-      <CustomerButton totalMinor={totalMinor} customer={customer} isCompact={isCompact} />
+      )}
     </View>
   );
 }
@@ -52,7 +61,14 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  compactCard: {flexDirection: 'row', borderRadius: RADII.button},
+  compactCard: {borderRadius: RADII.button},
+  row: {flexDirection: 'row'},
+  buyerHint: {padding: 2, backgroundColor: colors.warningTint},
   total: {alignItems: 'center', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
-  compactTotal: {justifyContent: 'center', paddingHorizontal: SPACING.md, paddingTop: SPACING.xs},
+  compactTotal: {
+    maxWidth: '65%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
 }));

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {hasCartContent} from '../../../cart/cart';
-import {AppText, Column, Icon, IconBox, Row, Touchable} from '../../../components';
+import {AppText, Column, IconBox, Row, Touchable} from '../../../components';
 import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -12,8 +11,8 @@ import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 /** The space that the bar covers at a font scale of 1, with its margin. */
 export const CART_BAR_INSET = 88;
 
-/** The characters of a total that fit beside the icon on a small phone, at a font scale of 1. */
-const MAX_REGULAR_TOTAL_LENGTH = 11;
+/** The characters of a total that fit beside the icon on a small phone, at a font scale of 1.3. */
+const MAX_REGULAR_TOTAL_LENGTH = 10;
 
 /**
  * Floats over the tiles. It also shows a cart without lines, whose discount, customer or partial
@@ -26,13 +25,12 @@ export function CartBar(): ReactNode {
   const navigation = useRootNavigation();
   const {itemCount, totalMinor} = useAppSelector(selectCartTotals);
   const hasContent = useAppSelector(state => hasCartContent(selectCart(state)));
-  const {fontScale} = useWindowDimensions();
   if (!hasContent) {
     return null;
   }
   const items = t('sell.itemCount', {count: itemCount});
   const total = formatMoney(totalMinor);
-  const isTotalLong = total.length * fontScale > MAX_REGULAR_TOTAL_LENGTH;
+  const isTotalLong = total.length > MAX_REGULAR_TOTAL_LENGTH;
   return (
     <Row style={styles.bar}>
       <Touchable
@@ -61,7 +59,6 @@ export function CartBar(): ReactNode {
           <AppText size="heading" isBold color="textOnFill">
             {t('sell.pay')}
           </AppText>
-          <Icon name="chevron-forward" size={18} color="textOnFill" />
         </Touchable>
       )}
     </Row>
@@ -85,19 +82,16 @@ const useStyles = createStylesHook(colors => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
     paddingVertical: 10,
   },
   payButton: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     minWidth: 92,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
     backgroundColor: colors.accentFill,
   },

@@ -1,16 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
 import type {PriceInput} from '../usePriceInput';
 
-/** As wide as the stepper above it, at a font scale of 1. */
-const FIELD_WIDTH = 166;
+/** The characters that fit the regular field at a font scale of 1.3. */
+const MAX_REGULAR_TEXT_LENGTH = 10;
 
 export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
   const {text, errorMessage, setText, formatText} = priceInput;
   return (
     <Column gap="xs">
@@ -18,7 +17,7 @@ export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
         <Column isFlexible>
           <AppText isBold>{t('sell.sheet.price')}</AppText>
         </Column>
-        <Column style={[styles.field, {width: FIELD_WIDTH * fontScale}]}>
+        <Column style={text.length > MAX_REGULAR_TEXT_LENGTH ? styles.wideField : styles.field}>
           <InputBox
             {...INPUT_PRESETS.money}
             aria-label={t('sell.sheet.price')}
@@ -46,7 +45,9 @@ export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: {maxWidth: '70%'},
+  // As wide as the stepper above it.
+  field: {width: 166},
+  wideField: {width: 200},
   input: {fontFamily: FONT_FAMILIES.bold},
   icon: {paddingRight: SPACING.md},
 });
