@@ -78,7 +78,8 @@ export function SellScreen(): ReactNode {
           </View>
         )}
       </View>
-      {sheetTarget && (
+      {/* iOS presents one modal per parent. */}
+      {sheetTarget && !editedLine && !isScanning && (
         <QuantitySheet
           key={sheetTarget.product.id}
           {...sheetTarget}

@@ -37,6 +37,8 @@ export function CartContents(): ReactNode {
       }
       ListFooterComponent={hasCartContent(cart) ? <CartOptions /> : null}
       ListFooterComponentStyle={styles.options}
+      // Android would detach a row under the keyboard, which closes the sheet rendered in it.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
