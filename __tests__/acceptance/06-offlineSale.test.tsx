@@ -3,7 +3,7 @@ import {openTab, pressButton, runInApp} from '../support/appDriver';
 import {completeSale} from '../support/checkoutDriver';
 import {setUpShop} from '../support/fakeShop';
 import {buildNumberRow, choosePrinter, countPrintedBlocks} from '../support/printing';
-import {openReprint, printSlip, waitForPrintedSlip} from '../support/receiptDriver';
+import {openReprint, pressPrintSlip, waitForPrintedSlip} from '../support/receiptDriver';
 import {openSell, submitSearch} from '../support/sellDriver';
 
 const IMEI = '490154203237518';
@@ -43,7 +43,7 @@ describe('Acceptance 6: Offline sale', () => {
 
     await runInApp(() => device.setConnected(true));
     await openReprint(/BR1-2026-27-000001/);
-    const slip = await printSlip(device);
+    const slip = await pressPrintSlip(device);
 
     expect(await countPrintedBlocks(slip, buildNumberRow('BR1-2026-27-000001'))).toBe(1);
     expect(await countPrintedBlocks(slip, PROVISIONAL_MARK)).toBe(0);

@@ -3,7 +3,7 @@ import {createTextBlock} from '../../src/printing/slip/slip';
 import {openTab, pressButton, selectOption} from '../support/appDriver';
 import {completeSale, renderCheckout, setUpShopWithCart} from '../support/checkoutDriver';
 import {choosePrinter, countPrintedBlocks} from '../support/printing';
-import {openReprint, printSlip, sharePdf} from '../support/receiptDriver';
+import {openReprint, pressPrintSlip, sharePdf} from '../support/receiptDriver';
 
 const NAME_LINE = 'Buyer’s name: Rafi Traders';
 
@@ -38,7 +38,7 @@ describe('Acceptance 12: Customer name on receipt', () => {
       const device = await openReceipt();
 
       await selectOption(format);
-      const slip = await printSlip(device);
+      const slip = await pressPrintSlip(device);
 
       expect(slip.widthDots).toBe(widthDots);
       expect(await countPrintedBlocks(slip, createTextBlock(NAME_LINE))).toBe(1);

@@ -9,7 +9,7 @@ export async function waitForPrintedSlip({printer}: FakeDevice, slipCount = 1) {
   return printer.printedSlips[slipCount - 1];
 }
 
-export async function printSlip(device: FakeDevice, buttonName = 'Print') {
+export async function pressPrintSlip(device: FakeDevice, buttonName = 'Print') {
   const slipCount = device.printer.printedSlips.length + 1;
   await pressButton(buttonName);
   return waitForPrintedSlip(device, slipCount);

@@ -12,7 +12,7 @@ export interface UnitMatch {
   soldAt: string | null;
 }
 
-export type CodeMatch = UnitMatch | ({type: 'product'} & StockedProduct) | {type: 'ambiguous'};
+type CodeMatch = UnitMatch | ({type: 'product'} & StockedProduct) | {type: 'ambiguous'};
 
 /** A scanner reports a UPC-A either as its 12 digits or as an EAN-13 with a leading zero. */
 export function listEquivalentBarcodes(code: string): string[] {

@@ -12,7 +12,7 @@ import type {ShopSession} from '../session/shopSession';
 import {getShopProfile} from './shop.service';
 
 /** The payload fields that a sale and a credit note share. */
-export interface DocumentHeader {
+interface DocumentHeader {
   branchId: string;
   provisionalNo: string;
   seller: SellerSnapshot;

@@ -25,7 +25,7 @@ export interface SaleRecord {
   creditNotes: CreditNote[];
 }
 
-export function listInstalments(orm: Orm, emiPlanId: string): Promise<Instalment[]> {
+function listPlanInstalments(orm: Orm, emiPlanId: string): Promise<Instalment[]> {
   return orm
     .select()
     .from(instalments)
@@ -41,7 +41,7 @@ export async function getSaleRecord(orm: Orm, saleId: string): Promise<SaleRecor
     lines: await listSaleLines(store, saleId),
     payments: await listSalePayments(store, saleId),
     emiPlan,
-    instalments: emiPlan ? await listInstalments(orm, emiPlan.id) : [],
+    instalments: emiPlan ? await listPlanInstalments(orm, emiPlan.id) : [],
     creditNotes: await orm
       .select()
       .from(creditNotes)

@@ -96,7 +96,7 @@ export const sell = defineMessages({
       chooseSerial: 'সিরিয়াল বাছুন',
       chooseSerials: 'প্রতিটির জন্য একটি করে {{quantity, number}}টি সিরিয়াল বাছুন',
       serialFilter: 'IMEI-এর শেষ কয়েক সংখ্যা',
-      received: 'স্টকে এসেছে {{date}}',
+      received: 'স্টকে উঠেছে {{date}}',
       noSerialMatch: 'এই সিরিয়ালের কোনো ইউনিট স্টকে নেই',
       serialNotListed: '{{serial}} এই পণ্যের বিক্রিযোগ্য ইউনিটের মধ্যে নেই',
       mixedPrices: 'এগুলোর দাম আলাদা। কার্টে গিয়ে প্রতিটির দাম বদলান।',

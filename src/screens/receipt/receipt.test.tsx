@@ -5,7 +5,7 @@ import {choosePrinter} from '../../../__tests__/support/printing';
 import {
   findPreviewText,
   openReprint,
-  printSlip,
+  pressPrintSlip,
   sharePdf,
 } from '../../../__tests__/support/receiptDriver';
 import {sellLines, stockBulkProduct} from '../../../dev/devices';
@@ -50,7 +50,7 @@ test('keeps previewing the original after printing it', async () => {
   await renderApp(device);
   await openReprint();
 
-  await printSlip(device);
+  await pressPrintSlip(device);
 
   expect(await findPreviewText()).not.toContain('Duplicate');
 });
@@ -115,7 +115,7 @@ test('leads from a missing printer through its settings to a printed slip', asyn
   await pressButton('Back');
 
   expect(screen.queryByText('No printer is chosen')).toBeNull();
-  expect((await printSlip(device, 'Retry')).widthDots).toBe(576);
+  expect((await pressPrintSlip(device, 'Retry')).widthDots).toBe(576);
 });
 
 test('defaults to an A4 PDF on a device without generic printers', async () => {

@@ -11,7 +11,7 @@ import {SPACING} from '../../../theme';
 /** A line's name, serial or unit price, and total before the cart's discount. */
 export function CartLineHeader({line, onPress}: {line: CartLine; onPress(): void}): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatProductName} = useFormatters();
+  const {formatMoney, formatModelName} = useFormatters();
   const {serial, sellUnit, piecesPerUnit, unitPriceMinor, listPriceMinor} = line;
   const description =
     serial === null
@@ -23,9 +23,7 @@ export function CartLineHeader({line, onPress}: {line: CartLine; onPress(): void
   return (
     <Touchable accessibilityHint={t('cart.line.editHint')} onPress={onPress} style={styles.header}>
       <Column isFlexible>
-        <AppText isBold>
-          {[formatProductName(line), line.variant].filter(Boolean).join(' ')}
-        </AppText>
+        <AppText isBold>{formatModelName(line)}</AppText>
         <AppText size="small" color="textSecondary">
           {description}
         </AppText>

@@ -7,6 +7,7 @@ import {selectCart, setCustomer} from '../../../features/cartSlice';
 import {useSearchCustomersInfiniteQuery} from '../../../features/customerApi';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {SPACING} from '../../../theme';
 import {AttachedCustomerCard} from './AttachedCustomerCard';
 import {CustomerFormSheet} from './CustomerFormSheet';
@@ -28,7 +29,7 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
   }
 
   function formatContact({phone, address}: Customer): string {
-    return [phone && formatPhone(phone), address].filter(Boolean).join(' · ');
+    return joinDetails(phone && formatPhone(phone), address);
   }
 
   return (

@@ -12,7 +12,7 @@ interface SaleLineSummaryProps {
 /** A line's product, quantity, price and serials. */
 export function SaleLineSummary({line, heldUnits}: SaleLineSummaryProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatProductName} = useFormatters();
+  const {formatMoney, formatModelName} = useFormatters();
   const {serial, secondarySerial} = line;
   const replacementUnit = heldUnits.find(
     unit => unit.currentSaleLineId === line.id && unit.id !== line.stockUnitId,
@@ -25,7 +25,7 @@ export function SaleLineSummary({line, heldUnits}: SaleLineSummaryProps): ReactN
   ];
   return (
     <Column>
-      <AppText isBold>{[formatProductName(line), line.variant].filter(Boolean).join(' ')}</AppText>
+      <AppText isBold>{formatModelName(line)}</AppText>
       {captions.filter(Boolean).map(caption => (
         <AppText key={caption} size="small" color="textSecondary">
           {caption}

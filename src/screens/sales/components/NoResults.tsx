@@ -1,9 +1,10 @@
-import {isRetailBarcode, parseSearchInput} from '@torit/domain';
+import {parseSearchInput} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {convertSearchToPrefill} from '../../products/productForm';
 
 interface NoResultsProps {
   searchText: string;
@@ -16,11 +17,10 @@ export function NoResults({searchText, hasCategory, onClearCategory}: NoResultsP
   const navigation = useRootNavigation();
   const canAddProduct = useHasRole('stock_clerk');
   const {query} = parseSearchInput(searchText);
-  const initialValues = isRetailBarcode(query) ? {initialBarcode: query} : {initialName: query};
   const addAction = canAddProduct
     ? {
         label: t('sell.addProduct'),
-        onPress: () => navigation.navigate('ProductForm', initialValues),
+        onPress: () => navigation.navigate('ProductForm', convertSearchToPrefill(query)),
       }
     : undefined;
   // The product may exist in another category, where adding it would make a duplicate.

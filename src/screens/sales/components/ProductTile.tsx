@@ -18,6 +18,7 @@ import {selectCart} from '../../../features/cartSlice';
 import type {TileGesture} from '../../../features/counterThunks';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {ProductSearchResult} from '../../../services/productSearch.service';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
 
@@ -56,7 +57,7 @@ function ProductTileView({onGesture, ...result}: ProductTileProps): ReactNode {
   const priceText = sellUnit === 'pack' ? t('sell.pricePerPack', {price}) : price;
   const name = formatProductName(product);
   const packText = sellUnit === 'pack' && t('common.packOf', {packSize: product.packSize});
-  const details = [product.brand, product.variant, packText].filter(Boolean).join(' · ');
+  const details = joinDetails(product.brand, product.variant, packText);
   const cartText = cartQuantity > 0 && t('sell.inCart', {quantity: cartQuantity});
   const stock = {count: sellUnitCount, sellUnit, serialized: product.serialized};
   const isOutOfStock = stockCount <= 0;

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
 import {usePriceInput} from '../usePriceInput';
@@ -84,7 +85,7 @@ export function SerialSheet({
   return (
     <Sheet
       title={formatProductName(product)}
-      subtitle={[product.variant, warranty].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(product.variant, warranty)}
       icon={CATEGORY_ICONS[product.category]}
       isScrollable={false}
       onClose={onClose}

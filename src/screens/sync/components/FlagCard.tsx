@@ -5,6 +5,7 @@ import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {FlagReview} from '../../../services/flaggedOperation.service';
 import {OperationHeader} from './OperationHeader';
 
@@ -82,9 +83,7 @@ export function FlagCard({review}: {review: FlagReview}): ReactNode {
         {payments.map(payment => (
           <ListRow
             key={payment.id}
-            title={[t(`labels.paymentMethod.${payment.method}`), payment.trxId]
-              .filter(Boolean)
-              .join(' · ')}
+            title={joinDetails(t(`labels.paymentMethod.${payment.method}`), payment.trxId)}
             subtitle={formatDateTime(payment.createdAt)}
             trailing={<AppText isBold>{formatMoney(payment.amountMinor)}</AppText>}
           />

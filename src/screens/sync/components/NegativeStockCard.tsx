@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, ListCard} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {NegativeStock} from '../../../services/syncIssue.service';
 
 export function NegativeStockCard({negativeStock}: {negativeStock: NegativeStock}): ReactNode {
@@ -15,7 +16,7 @@ export function NegativeStockCard({negativeStock}: {negativeStock: NegativeStock
       icon="cube-outline"
       iconTone="warning"
       title={product ? formatProductName(product) : t('sync.negativeStock.unknownProduct')}
-      subtitle={[product?.variant, branchName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(product?.variant, branchName)}
       onPress={
         product ? () => navigation.navigate('ProductDetail', {productId: product.id}) : undefined
       }>

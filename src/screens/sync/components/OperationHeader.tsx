@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Column} from '../../../components';
 import {useListStaffQuery} from '../../../features/shopApi';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 
 interface OperationHeaderProps {
   operationType: string;
@@ -31,7 +32,7 @@ export function OperationHeader({
       <AppText isBold>{t(`sync.operation.${labelKey}`)}</AppText>
       {subjectText ? <AppText>{subjectText}</AppText> : null}
       <AppText size="small" color="textSecondary">
-        {[author?.name, formatDateTime(createdAt)].filter(Boolean).join(' · ')}
+        {joinDetails(author?.name, formatDateTime(createdAt))}
       </AppText>
     </Column>
   );
