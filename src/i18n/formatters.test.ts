@@ -1,3 +1,4 @@
+import {buildSerializedProduct} from '../../dev/fixtures';
 import {FORMATTERS_BY_LANGUAGE} from './formatters';
 
 const {bn, en} = FORMATTERS_BY_LANGUAGE;
@@ -22,4 +23,11 @@ test('formats a month in Bengali', () => {
 
 test('formats a BIN with its dash in Bengali digits', () => {
   expect(bn.formatBin('0001234560101')).toBe('০০০১২৩৪৫৬-০১০১');
+});
+
+test.each([
+  ['Galaxy A55', 'Samsung · 8/256 GB'],
+  ['Samsung Galaxy A55', '8/256 GB'],
+])('formats the details of %s as %s', (nameEn, expectedText) => {
+  expect(en.formatProductDetails(buildSerializedProduct({nameEn}))).toBe(expectedText);
 });

@@ -8,13 +8,16 @@ import {
   getDhakaTime,
   getProductName,
   localizeDigits,
+  omitIfContained,
   type Language,
+  type Product,
   type ProductNames,
 } from '@torit/domain';
 import {format} from 'date-fns/format';
 import {bn} from 'date-fns/locale/bn';
 import {enUS} from 'date-fns/locale/en-US';
 import {parseISO} from 'date-fns/parseISO';
+import {joinDetails} from './joinDetails';
 
 const DATE_LOCALES = {bn, en: enUS};
 
@@ -42,6 +45,8 @@ export interface Formatters {
   formatProductName(product: ProductNames): string;
   /** The name with the variant: `Galaxy A55 8/256 GB` */
   formatModelName(product: ProductNames & {variant: string | null}): string;
+  /** The brand and the variant, unless the name contains them: `Samsung · 8/256 GB` */
+  formatProductDetails(product: Product): string;
 }
 
 function createFormatters(language: Language): Formatters {
@@ -69,6 +74,13 @@ function createFormatters(language: Language): Formatters {
     formatProductName: product => getProductName(product, language),
     formatModelName: product =>
       [getProductName(product, language), product.variant].filter(Boolean).join(' '),
+    formatProductDetails(product) {
+      const name = getProductName(product, language);
+      return joinDetails(
+        omitIfContained(product.brand, name),
+        omitIfContained(product.variant, name),
+      );
+    },
   };
 }
 

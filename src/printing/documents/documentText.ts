@@ -1,6 +1,7 @@
 import {
   formatAmount,
   hasImeiFormat,
+  omitIfContained,
   type Language,
   type Sale,
   type SaleLine,
@@ -49,10 +50,6 @@ export function formatBranchAddress(
   seller: Pick<SellerSnapshot, 'branchName' | 'branchAddress'>,
 ): string {
   return seller.branchAddress || seller.branchName;
-}
-
-function omitIfContained(words: string | null, text: string): string | null {
-  return words && ` ${text} `.toLowerCase().includes(` ${words} `.toLowerCase()) ? null : words;
 }
 
 /** Adds the brand and the variant, unless the name already contains them. */

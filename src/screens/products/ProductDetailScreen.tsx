@@ -7,7 +7,6 @@ import {useCommitOperationMutation} from '../../features/operationApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {joinDetails} from '../../i18n/joinDetails';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ProductDetail} from '../../services/product.service';
 import {DestructiveButton} from '../settings/components/DestructiveButton';
@@ -21,7 +20,7 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
   const {product} = detail;
   const {id: productId, isArchived} = product;
   const {t} = useTranslation();
-  const {formatProductName} = useFormatters();
+  const {formatProductDetails, formatProductName} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
@@ -41,7 +40,7 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
     <Screen
       isScrollable={section === 'details'}
       title={formatProductName(product)}
-      subtitle={joinDetails(product.brand, product.variant)}
+      subtitle={formatProductDetails(product)}
       headerActions={
         <Button
           variant="text"

@@ -26,3 +26,8 @@ export function parseSearchInput(input: string): SearchInput {
   }
   return {quantity, query: text.slice(prefix.length).trim()};
 }
+
+/** Returns null if `text` contains `words` as whole words in any letter case, or else `words`. */
+export function omitIfContained(words: string | null, text: string): string | null {
+  return words && ` ${text} `.toLowerCase().includes(` ${words} `.toLowerCase()) ? null : words;
+}

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, CATEGORY_ICONS, Column, ListCard, StockBadge} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {joinDetails} from '../../../i18n/joinDetails';
 import type {StockedProduct} from '../../../services/productSearch.service';
 
 interface ProductCardProps extends StockedProduct {
@@ -11,13 +10,13 @@ interface ProductCardProps extends StockedProduct {
 
 export function ProductCard({product, stockCount, onPress}: ProductCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatProductName} = useFormatters();
+  const {formatMoney, formatProductDetails, formatProductName} = useFormatters();
   return (
     <ListCard
       icon={CATEGORY_ICONS[product.category]}
       iconTone={product.isArchived ? 'neutral' : 'accent'}
       title={formatProductName(product)}
-      subtitle={joinDetails(product.brand, product.variant)}
+      subtitle={formatProductDetails(product)}
       onPress={onPress}
       trailing={
         <Column>
