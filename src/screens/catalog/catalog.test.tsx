@@ -41,6 +41,16 @@ test('a variant adopted offline appears on a second device with its spec sheet',
   expect(screen.getByLabelText('Chipset: Exynos 1480')).toBeVisible();
 });
 
+test('a phone starts with a warranty of 12 months', async () => {
+  const {device} = await setUpShop();
+  await openCachedCatalog(device);
+  await fillField('Brand or model', 'a55 samsung');
+
+  await pressButton('8/256 GB');
+
+  expect(await screen.findByLabelText('Warranty in months')).toHaveDisplayValue('12');
+});
+
 test('a variant that the shop has opens its product', async () => {
   const {device} = await setUpShop();
   await stockSerializedProduct(device, ['A1'], {catalogItemId: 'samsung-galaxy-a55-8-256'});

@@ -1,6 +1,6 @@
 import {formatVariant, normalizeSearchText, type CatalogItem, type Product} from '@torit/domain';
 import type {CatalogEntry} from '../../services/catalog.service';
-import {createDraftProduct} from '../products/productForm';
+import {createDraftProduct, getDefaultWarrantyMonths} from '../products/productForm';
 
 export interface CatalogModel {
   name: string;
@@ -50,6 +50,7 @@ export function createCatalogDraft(productId: string, item: CatalogItem): Produc
     catalogItemId: item.id,
     category: item.category,
     serialized: item.serialized,
+    warrantyMonths: getDefaultWarrantyMonths(item.serialized),
     brand: item.brand,
     model: item.model,
     variant: formatVariant(item.variant) || null,

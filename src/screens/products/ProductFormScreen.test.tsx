@@ -56,7 +56,7 @@ describe('adding a product', () => {
     const device = await openNewProductForm();
     await fillRequiredFields();
     await selectOption('7.5%');
-    await fillField('Warranty in months', '১২');
+    await fillField('Warranty in months', '২৪');
     await pressButton('Add photo: Photos');
     await pressButton('Take photo');
     await pressButton('Done');
@@ -68,7 +68,7 @@ describe('adding a product', () => {
 
     expect(screen.getByLabelText('Price: ৳85,000.00')).toBeVisible();
     expect(screen.getByLabelText('VAT rate: 7.5%')).toBeVisible();
-    expect(screen.getByLabelText('Warranty: 12 months')).toBeVisible();
+    expect(screen.getByLabelText('Warranty: 24 months')).toBeVisible();
     expect(await screen.findByRole('button', {name: 'Photo 1'})).toBeVisible();
   });
 
@@ -100,6 +100,26 @@ describe('adding a product', () => {
     await saveProduct();
 
     expect(await device.listRows('products')).toMatchObject([{vatRatePct: 2.4}]);
+  });
+
+  test.each([
+    ['Laptops', '12'],
+    ['Accessories', ''],
+  ])('in %s starts the warranty months at %j', async (category, expectedText) => {
+    await openNewProductForm();
+
+    await selectOption(category);
+
+    expect(screen.getByLabelText('Warranty in months')).toHaveDisplayValue(expectedText);
+  });
+
+  test('keeps a typed warranty when the category changes', async () => {
+    await openNewProductForm();
+    await fillField('Warranty in months', '6');
+
+    await selectOption('Accessories');
+
+    expect(screen.getByLabelText('Warranty in months')).toHaveDisplayValue('6');
   });
 
   test('saves packs with a separate piece price', async () => {

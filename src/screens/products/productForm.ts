@@ -21,6 +21,7 @@ import {z} from 'zod';
 import {convertToPhotoDrafts, listPhotoIds, photoDraftsSchema} from '../../services/photo.service';
 
 export const STANDARD_VAT_RATE_PCT = 15;
+const STANDARD_WARRANTY_MONTHS = 12;
 const BENGALI_LETTER_PATTERN = /[অ-হ]/;
 const NO_PACKS = {sellUnit: 'piece', packSize: 1, alternateUnitPriceMinor: null} as const;
 
@@ -83,6 +84,14 @@ export function formatCostInput(costMinor: number, language: Language): string {
   return costMinor === 0 ? '' : formatMoneyInput(costMinor, language);
 }
 
+export function formatWarrantyInput(warrantyMonths: number, language: Language): string {
+  return warrantyMonths === 0 ? '' : localizeDigits(warrantyMonths, language);
+}
+
+export function getDefaultWarrantyMonths(isSerialized: boolean): number {
+  return isSerialized ? STANDARD_WARRANTY_MONTHS : 0;
+}
+
 export function convertSearchToPrefill(searchText: string): ProductPrefill {
   const code = normalizeSerial(searchText);
   return isRetailBarcode(code) ? {initialBarcode: code} : {initialName: searchText.trim()};
@@ -109,7 +118,7 @@ export function createDraftProduct(
     priceMinor: 0,
     costMinor: 0,
     vatRatePct: STANDARD_VAT_RATE_PCT,
-    warrantyMonths: 0,
+    warrantyMonths: STANDARD_WARRANTY_MONTHS,
     warrantyTermsText: '',
     specs: {},
     photoUrls: [],
@@ -133,7 +142,7 @@ export function convertToFormInput(product: Product, language: Language): Produc
     alternateUnitPriceMinor:
       alternateUnitPriceMinor === null ? '' : formatMoneyInput(alternateUnitPriceMinor, language),
     costMinor: formatCostInput(product.costMinor, language),
-    warrantyMonths: warrantyMonths === 0 ? '' : localizeDigits(warrantyMonths, language),
+    warrantyMonths: formatWarrantyInput(warrantyMonths, language),
     warrantyTermsText: product.warrantyTermsText,
     brand: product.brand ?? '',
     model: product.model ?? '',

@@ -85,19 +85,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
           </>
         )}
       </Card>
-      <Card title={t('inventory.form.costAndWarranty')}>
-        <FormTextField
-          isOptional
-          form={form}
-          name="costMinor"
-          nextName="warrantyMonths"
-          inputType="money"
-          label={t(
-            hasPacks.value
-              ? `inventory.product.costPer.${sellUnit.value}`
-              : 'inventory.product.cost',
-          )}
-        />
+      <Card>
         <FormTextField
           isOptional
           form={form}
@@ -113,6 +101,17 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
           inputType="note"
           label={t('inventory.product.warrantyTerms')}
           hint={t('inventory.form.warrantyTermsHint')}
+        />
+        <FormTextField
+          isOptional
+          form={form}
+          name="costMinor"
+          inputType="money"
+          label={t(
+            hasPacks.value
+              ? `inventory.product.costPer.${sellUnit.value}`
+              : 'inventory.product.cost',
+          )}
         />
       </Card>
     </>

@@ -3,13 +3,15 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, ChipGroup, Field, FormTextField, SegmentedControl} from '../../../components';
-import type {ProductForm} from '../productForm';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {formatWarrantyInput, getDefaultWarrantyMonths, type ProductForm} from '../productForm';
 import type {EditorMode} from '../useProductEditor';
 
 const SERIALIZED_CATEGORIES: ProductCategory[] = ['phone', 'laptop', 'tablet', 'wearable'];
 
 export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: EditorMode}): ReactNode {
   const {t} = useTranslation();
+  const {language} = useFormatters();
   const {field: category} = useController({control: form.control, name: 'category'});
   const {field: serialized} = useController({control: form.control, name: 'serialized'});
   const nameBn = useWatch({control: form.control, name: 'nameBn'});
@@ -24,7 +26,14 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
     }
   }, [form, isSubmitted, nameBn]);
 
+  const formatDefaultWarranty = (isSerialized: boolean): string =>
+    formatWarrantyInput(getDefaultWarrantyMonths(isSerialized), language);
+
   function setSerialized(isSerialized: boolean): void {
+    // A warranty that the user typed stays.
+    if (form.getValues('warrantyMonths') === formatDefaultWarranty(serialized.value)) {
+      form.setValue('warrantyMonths', formatDefaultWarranty(isSerialized));
+    }
     serialized.onChange(isSerialized);
     if (isSerialized) {
       form.setValue('hasPacks', false);
