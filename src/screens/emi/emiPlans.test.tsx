@@ -140,6 +140,17 @@ describe('recording a payment', () => {
     );
   });
 
+  test('stores nothing after Cancel', async () => {
+    await sellOnEmi(device);
+    await openPlanOffline();
+    await pressButton('Record payment');
+
+    await pressButton('Cancel');
+
+    expect(screen.queryByRole('button', {name: /^Confirm/})).toBeNull();
+    expect(screen.getByLabelText('Paid: ৳0.00')).toBeVisible();
+  });
+
   test('refuses a transaction ID that has been used', async () => {
     const saleId = await sellOnEmi(device);
     await collectInstalment(device, saleId, 0, {method: 'walletA', trxId: 'BK7A2C9D1E'});

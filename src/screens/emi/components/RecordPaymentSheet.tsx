@@ -1,7 +1,7 @@
 import {generateId, TENDER_METHODS, type Instalment, type TenderMethod} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormSheet, SubmitButton} from '../../../components';
+import {Button, FormSheet, SubmitButton} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
@@ -53,11 +53,17 @@ export function RecordPaymentSheet({
       hasUnsavedInput={method !== 'cash' && trxIdText !== ''}
       onClose={onClose}
       footer={
-        <SubmitButton
-          variant="confirm"
-          label={t('emi.confirmPayment', {amount: formatMoney(instalment.amountMinor)})}
-          action={saveAction}
-        />
+        <>
+          <SubmitButton
+            variant="confirm"
+            label={t('emi.confirmPayment', {amount: formatMoney(instalment.amountMinor)})}
+            action={saveAction}
+          />
+          {/* A double tap on Record payment presses the bottom button, and a payment cannot be undone. */}
+          {method === 'cash' && (
+            <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          )}
+        </>
       }>
       <MethodSelector<TenderMethod> methods={TENDER_METHODS} value={method} onChange={setMethod} />
       <TenderFields
