@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Field, LanguageSwitch, SegmentedControl} from '../../../components';
+import {Card, ErrorNotice, Field, LanguageSwitch, SegmentedControl} from '../../../components';
 import {usePreferences} from '../../../context/PreferencesContext';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {THEME_MODES} from '../../../services/preferences.service';
 
 export function DisplayCard(): ReactNode {
   const {t} = useTranslation();
   const {themeMode, updatePreferences} = usePreferences();
+  const saveAction = useAsyncAction(updatePreferences);
   return (
     <Card>
       <Field label={t('auth.language')}>
@@ -17,8 +19,9 @@ export function DisplayCard(): ReactNode {
           label={t('settings.theme')}
           options={THEME_MODES.map(value => ({value, label: t(`settings.themeModes.${value}`)}))}
           value={themeMode}
-          onChange={value => updatePreferences({themeMode: value})}
+          onChange={value => saveAction.runAction({themeMode: value})}
         />
+        <ErrorNotice error={saveAction.error} />
       </Field>
     </Card>
   );
