@@ -1,16 +1,12 @@
-import {createFakeDevice, createShopOnDevice} from '../../devices';
 import type {ScenarioContext} from '../scenario';
-
-const EMAIL = 'meghna@example.com';
 
 export async function runScenario({
   app,
   t,
-  backend,
+  signInToNewShop,
   captureScreen,
 }: ScenarioContext): Promise<void> {
-  await createShopOnDevice(createFakeDevice(backend), {email: EMAIL, slug: 'meghna-mobile'});
-  await app.signInWithEmail(EMAIL);
+  await signInToNewShop();
   await app.pressButton(t('home.shortcuts.EmiPlans'));
   await captureScreen('no-plans');
 
