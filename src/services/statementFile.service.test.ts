@@ -52,7 +52,7 @@ test("deletes a saved mapping with the shop's data", async () => {
   await saveColumnMapping(session, 'walletA', MAPPING);
   await session.closeSession();
 
-  await deleteShopData(session.platform, session);
+  await deleteShopData(session.platform, session.businessId);
 
   expect(await pickStatementFile(session, 'walletA')).toEqual({fileName: 'bkash.csv', csvText: ''});
 });
