@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Column, Row} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {InstalmentDetail} from '../../../services/emiPlan.service';
 import {DueDateBadge} from './StatusBadges';
 
@@ -32,9 +33,7 @@ function PaymentSummary({payment}: {payment: Payment}): ReactNode {
   return (
     <Column>
       <Row gap="sm" isWrapping>
-        <AppText size="small">
-          {payment.trxId ? `${methodLabel} · ${payment.trxId}` : methodLabel}
-        </AppText>
+        <AppText size="small">{joinDetails(methodLabel, payment.trxId)}</AppText>
         {payment.paymentIndex > 0 && <Badge tone="warning" label={t('emi.duplicate')} />}
         {payment.hasConflict && <Badge tone="warning" label={t('emi.duplicateTrxId')} />}
       </Row>

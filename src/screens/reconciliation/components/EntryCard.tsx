@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Badge, ListCard} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {ReconciliationEntry, RecordedPayment} from '../../../services/reconciliation.service';
 import {AmountComparison} from './AmountComparison';
 
@@ -19,7 +20,6 @@ function PaymentCard({
   const navigation = useRootNavigation();
   const {saleId, emiPlanId, amountMinor, receiptNo} = payment;
   const isAmountDifferent = row !== null && row.amountMinor !== amountMinor;
-  const dateText = formatDate(payment.paymentDate);
 
   function openRecord(): void {
     if (emiPlanId !== null) {
@@ -32,7 +32,7 @@ function PaymentCard({
   return (
     <ListCard
       title={payment.trxId ?? t('reconciliation.noReference')}
-      subtitle={receiptNo ? `${dateText} · ${receiptNo}` : dateText}
+      subtitle={joinDetails(formatDate(payment.paymentDate), receiptNo)}
       onPress={openRecord}>
       {isAmountDifferent ? (
         <AmountComparison recordedMinor={amountMinor} statementMinor={row.amountMinor} />

@@ -1,3 +1,4 @@
+import {omitIfContained} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -25,7 +26,7 @@ export function ProductField({form, onNewModel}: ProductFieldProps): ReactNode {
       <ListRow
         icon={product ? CATEGORY_ICONS[product.category] : 'search-outline'}
         title={product ? formatModelName(product) : t('tradeIn.device.chooseModel')}
-        subtitle={product?.brand}
+        subtitle={product && omitIfContained(product.brand, formatModelName(product))}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -1,3 +1,4 @@
+import {omitIfContained} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -49,7 +50,7 @@ export function ProductPickerSheet({
             <ListCard
               icon={CATEGORY_ICONS[product.category]}
               title={formatModelName(product)}
-              subtitle={product.brand}
+              subtitle={omitIfContained(product.brand, formatModelName(product))}
               onPress={() => onSelect(product.id)}
             />
           )}
