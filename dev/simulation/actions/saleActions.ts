@@ -24,9 +24,13 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
   const {device, random} = context;
   const lines: SaleLineInput[] = [];
   if (random.generateBoolean(0.6)) {
-    const {serial} = await pickUnit(context, ['in_stock']);
+    const {serial, source} = await pickUnit(context, ['in_stock']);
     const product = await pickProduct(context, 'serialized');
-    lines.push(buildSerializedLine(product, device.session.businessId, serial));
+    lines.push(
+      buildSerializedLine(product, device.session.businessId, serial, {
+        isUsed: source === 'trade_in',
+      }),
+    );
   }
   if (lines.length === 0 || random.generateBoolean(0.4)) {
     lines.push(

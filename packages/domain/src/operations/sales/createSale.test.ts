@@ -208,3 +208,20 @@ test.each([
     conflictReason: 'missing_reference',
   });
 });
+
+test.each([
+  [false, 'conflict'],
+  [true, 'applied'],
+])(
+  'a line with isUsed %p for a unit that was bought back is %s',
+  async (isUsed, expectedStatus) => {
+    await shop.sellPhone('A1');
+    await shop.buyUsedPhone('A1');
+
+    const {outcome} = await shop.sellLines([
+      buildSerializedLine(shop.phone, shop.businessId, 'A1', {isUsed}),
+    ]);
+
+    expect(outcome.status).toBe(expectedStatus);
+  },
+);

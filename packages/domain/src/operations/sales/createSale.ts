@@ -22,6 +22,8 @@ async function buildLines(
   for (const [lineIndex, {warrantyMonths, ...line}] of payload.lines.entries()) {
     const unit =
       line.stockUnitId === null ? null : await store.getRow('stockUnits', line.stockUnitId);
+    // A unit that was sold and bought back meanwhile is not the new unit that the line describes.
+    const isAvailable = unit?.status === 'in_stock' && (line.isUsed || unit.source !== 'trade_in');
     lines.push({
       ...line,
       ...totals.lines[lineIndex],
@@ -30,7 +32,7 @@ async function buildLines(
       lineIndex,
       returnedQty: 0,
       warrantyUntil: calculateWarrantyUntil(getDhakaDate(createdAt), warrantyMonths),
-      hasConflict: line.stockUnitId !== null && unit?.status !== 'in_stock',
+      hasConflict: line.stockUnitId !== null && !isAvailable,
     });
   }
   return lines;
