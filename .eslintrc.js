@@ -133,6 +133,20 @@ module.exports = {
       [DEVICE_LIBRARIES, NODE_LIBRARIES, UI_LIBRARIES],
     ),
     {
+      files: ['src/**'],
+      excludedFiles: [...TEST_FILES, 'src/components/AppModal.tsx'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['KeyboardAvoidingView', 'Modal'],
+            message: 'Use useBottomInset or AppModal; docs/phone-build.md gives the reasons.',
+          },
+        ],
+      },
+    },
+    {
       files: ['src/**', 'packages/**'],
       excludedFiles: TEST_FILES,
       rules: {
