@@ -5,6 +5,7 @@ import {createFakeCamera} from '../fakes/fakeCamera';
 import {createFakeFiles} from '../fakes/fakeFiles';
 import {createFakeNetwork} from '../fakes/fakeNetwork';
 import {createFakePrinter} from '../fakes/fakePrinter';
+import {createFaultySqliteDriver} from '../fakes/faultySqliteDriver';
 import {createPickedFile} from '../fakes/pickedFile';
 import {drawSampleJpegBase64, loadSkia, readFontBase64} from './browserGraphics';
 import {browserSqliteDriver} from './browserSqliteDriver';
@@ -33,6 +34,7 @@ function pickFile(): Promise<PickedFile | null> {
 
 export function createBrowserPlatform(): {platform: Platform; controls: PreviewControls} {
   const {setConnected, ...network} = createFakeNetwork((url, init) => fetch(url, init));
+  const sqlite = createFaultySqliteDriver(browserSqliteDriver);
   const camera = createFakeCamera(drawSampleJpegBase64);
   const printer = createFakePrinter(showPrintedSlip);
   const files = createFakeFiles(showSharedFile);
@@ -43,7 +45,7 @@ export function createBrowserPlatform(): {platform: Platform; controls: PreviewC
     apiBaseUrl: `${window.location.origin}/api`,
     clock: {getCurrentTime: () => new Date()},
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
-    sqlite: browserSqliteDriver,
+    sqlite,
     secureStorage: createLocalStorage('secure.'),
     preferences: createLocalStorage('preference.'),
     subscribeToForeground(listener) {
@@ -58,5 +60,8 @@ export function createBrowserPlatform(): {platform: Platform; controls: PreviewC
     readFontBase64,
     pickFile,
   };
-  return {platform, controls: {setConnected, camera, printer, sharedFiles: files.sharedFiles}};
+  return {
+    platform,
+    controls: {setConnected, sqlite, camera, printer, sharedFiles: files.sharedFiles},
+  };
 }

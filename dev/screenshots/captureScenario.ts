@@ -58,13 +58,8 @@ export async function captureScenario(
   });
   let screenCount = 0;
 
-  async function captureScreen(name: string): Promise<void> {
+  async function writeScreenshot(name: string): Promise<void> {
     screenCount += 1;
-    await app.page
-      .getByLabel(app.t('common.loading'), {exact: true})
-      .filter({visible: true})
-      .first()
-      .waitFor({state: 'hidden'});
     await app.page.waitForTimeout(ANIMATION_DURATION_MS);
     await applyFontScale(app.page, fontScale);
     const fileName = `${scenarioName}-${String(screenCount).padStart(2, '0')}-${name}`;
@@ -72,6 +67,15 @@ export async function captureScenario(
     if (showsKeyboard) {
       await captureAboveKeyboard(app.page, path.join(outputDirectory, `${fileName}-keyboard.png`));
     }
+  }
+
+  async function captureScreen(name: string): Promise<void> {
+    await app.page
+      .getByLabel(app.t('common.loading'), {exact: true})
+      .filter({visible: true})
+      .first()
+      .waitFor({state: 'hidden'});
+    await writeScreenshot(name);
   }
 
   try {
@@ -82,6 +86,7 @@ export async function captureScenario(
       browser: previewBrowser.browser,
       outputDirectory,
       captureScreen,
+      captureLoadingScreen: writeScreenshot,
       signInToNewShop: () => signInToNewShop(app, backend),
       signIn: (email = DEMO_LOGINS.owner.email) => signInToDemoShop(app, email),
     });

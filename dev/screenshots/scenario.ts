@@ -16,6 +16,8 @@ export interface ScenarioContext {
   signInToNewShop(): Promise<void>;
   /** Waits for loading to end, then writes `<scenario>-<number>-<name>.png`. */
   captureScreen(name: string): Promise<void>;
+  /** Like `captureScreen`, without the wait. */
+  captureLoadingScreen(name: string): Promise<void>;
 }
 
 /** Each file in scenarios/ is such a module. */
