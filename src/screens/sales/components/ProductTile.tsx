@@ -39,7 +39,7 @@ function arePropsEqual(
 function ProductTileView({onGesture, ...result}: ProductTileProps): ReactNode {
   const {product, stockCount, matchedUnits} = result;
   const {t} = useTranslation();
-  const {formatMoney, formatNumber, formatProductName} = useFormatters();
+  const {formatMoney, formatNumber, formatProductDetails, formatProductName} = useFormatters();
   const styles = useStyles();
   const latestLine = useAppSelector(state =>
     product.serialized ? undefined : findLatestLine(selectCart(state).lines, product.id),
@@ -57,7 +57,7 @@ function ProductTileView({onGesture, ...result}: ProductTileProps): ReactNode {
   const priceText = sellUnit === 'pack' ? t('sell.pricePerPack', {price}) : price;
   const name = formatProductName(product);
   const packText = sellUnit === 'pack' && t('common.packOf', {packSize: product.packSize});
-  const details = joinDetails(product.brand, product.variant, packText);
+  const details = joinDetails(formatProductDetails(product), packText);
   const cartText = cartQuantity > 0 && t('sell.inCart', {quantity: cartQuantity});
   const stock = {count: sellUnitCount, sellUnit, serialized: product.serialized};
   const isOutOfStock = stockCount <= 0;
