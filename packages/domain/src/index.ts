@@ -51,7 +51,6 @@ export {
   isCompleteMapping,
   readStatementColumns,
   type ColumnMapping,
-  type StatementColumns,
 } from './statements/statementHeader';
 export * from './statements/summarizeStatementRows';
 export * from './stock/products';

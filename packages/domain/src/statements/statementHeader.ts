@@ -25,7 +25,7 @@ export interface StatementHeader extends HeaderCandidate {
   mapping: ColumnMapping;
 }
 
-export interface StatementColumns {
+interface StatementColumns {
   /** Empty if the file has no header row. */
   columnNames: string[];
   /** The columns that were mapped or recognized. */
