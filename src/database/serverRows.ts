@@ -5,7 +5,8 @@ import {getSyncedTable} from './syncedTables';
 
 /**
  * Stores the server's version of `rows`. They are bound as one JSON parameter that SQLite unpacks,
- * which avoids the parameter limit and per-value work in JavaScript.
+ * which avoids the parameter limit and per-value work in JavaScript. `jsonb_each` parses each row
+ * once, where `json_each` would serialize and parse it again for every column.
  */
 export async function replaceRows<Name extends TableName>(
   orm: Orm,
@@ -26,7 +27,7 @@ export async function replaceRows<Name extends TableName>(
   );
   await orm
     .insert(table)
-    .select(sql`select ${sql.join(fieldValues, sql`, `)} from json_each(${JSON.stringify(rows)})`);
+    .select(sql`select ${sql.join(fieldValues, sql`, `)} from jsonb_each(${JSON.stringify(rows)})`);
 }
 
 export async function deleteRows(orm: Orm, tableName: TableName, rowIds: string[]): Promise<void> {
