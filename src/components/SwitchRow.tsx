@@ -27,7 +27,7 @@ export function SwitchRow({label, hint, value, onChange}: SwitchRowProps): React
           <View aria-hidden style={styles.indicator}>
             <Switch
               value={value}
-              trackColor={{false: colors.textSecondary, true: colors.accentFill}}
+              trackColor={{false: colors.inactiveTrack, true: colors.accentFill}}
               thumbColor={colors.textOnFill}
             />
           </View>

@@ -20,6 +20,7 @@ export const LIGHT_COLORS = {
   warningTint: '#FEF5E3',
   errorTint: '#FDE8EC',
   disabledFill: '#E2E8F0',
+  inactiveTrack: '#64748B',
   inverseSurface: '#0F172A',
   inverseText: '#F8FAFC',
   inverseAccentText: '#A5B4FC',
