@@ -4,6 +4,7 @@ import {setUpShop} from '../../__tests__/support/fakeShop';
 import {stockBulkProduct} from '../../dev/devices';
 
 test('Retry also reloads the other queries that failed', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const {device} = await setUpShop();
   await stockBulkProduct(device, 10);
   device.setConnected(false);
