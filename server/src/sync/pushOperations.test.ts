@@ -119,9 +119,9 @@ test.each([
 test('fails the request when the connection breaks, and accepts the retry', async () => {
   const operations = [buildSaleOp()];
   await runSql(`
-    create function disconnect() returns trigger language plpgsql security definer
+    create function terminate_connection() returns trigger language plpgsql security definer
       as $$ begin perform pg_terminate_backend(pg_backend_pid()); return new; end $$;
-    create trigger disconnect before insert on payments execute function disconnect()`);
+    create trigger terminate_connection before insert on payments execute function terminate_connection()`);
 
   const failure = await pushOps(owner, operations).catch(error => error.message);
   await runSql('drop function disconnect cascade');

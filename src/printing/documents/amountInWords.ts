@@ -8,6 +8,6 @@ export function formatAmountInWords(amountMinor: number, language: Language): st
     return convertToBengaliWords(decimalAmount);
   }
   // The library uses the Indian spellings "paisa" and "paise".
-  const words = convertToEnglishWords(decimalAmount).replace(/pais[ae]$/, 'poisha');
-  return words[0].toUpperCase() + words.slice(1);
+  const amountText = convertToEnglishWords(decimalAmount).replace(/pais[ae]$/, 'poisha');
+  return amountText[0].toUpperCase() + amountText.slice(1);
 }

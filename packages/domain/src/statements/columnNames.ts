@@ -1,11 +1,11 @@
 import {normalizeSearchText} from '../text/search';
 
-const CURRENCY_WORDS = new Set(['bdt', 'tk', 'taka', 'in', 'টাকা', normalizeSearchText('টাকায়')]);
+const CURRENCY_TOKENS = new Set(['bdt', 'tk', 'taka', 'in', 'টাকা', normalizeSearchText('টাকায়')]);
 
 /** Removes letter case, punctuation and a currency unit: `Amount (Tk.)` is `amount`. */
 export function normalizeColumnName(name: string): string {
-  const words = normalizeSearchText(name).split(/[^\p{L}\p{M}\p{N}]+/u);
-  return words.filter(word => !CURRENCY_WORDS.has(word)).join('') || words.join('') || name;
+  const tokens = normalizeSearchText(name).split(/[^\p{L}\p{M}\p{N}]+/u);
+  return tokens.filter(token => !CURRENCY_TOKENS.has(token)).join('') || tokens.join('') || name;
 }
 
 function parseNames(...nameLists: string[]): string[] {
