@@ -121,10 +121,11 @@ test('fails the request when the connection breaks, and accepts the retry', asyn
   await runSql(`
     create function terminate_connection() returns trigger language plpgsql security definer
       as $$ begin perform pg_terminate_backend(pg_backend_pid()); return new; end $$;
-    create trigger terminate_connection before insert on payments execute function terminate_connection()`);
+    create trigger terminate_connection before insert on payments
+      execute function terminate_connection()`);
 
   const failure = await pushOps(owner, operations).catch(error => error.message);
-  await runSql('drop function disconnect cascade');
+  await runSql('drop function terminate_connection cascade');
 
   expect(failure).toContain('500 internal_error');
   expect(await pushOps(owner, operations)).toMatchObject([{documentNo: 'BR1-2026-27-000001'}]);
