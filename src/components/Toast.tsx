@@ -33,6 +33,7 @@ const useStyles = createStylesHook(colors => ({
   toast: {
     width: '100%',
     maxWidth: 480,
+    minHeight: 56,
     padding: SPACING.md,
     borderRadius: RADII.button,
     backgroundColor: colors.inverseSurface,

@@ -48,7 +48,7 @@ export const errors = defineMessages({
     emi_return_incomplete: 'An EMI sale can only be returned in full',
     invalid_claim_transition: 'This claim’s status has already changed',
     printer_bluetooth_off: 'Bluetooth is off. Turn it on and try again',
-    printer_permission_denied: 'Torit may not use Bluetooth. Allow it in the phone’s settings',
+    printer_permission_denied: 'Torit needs Bluetooth permission. Allow it in the phone’s settings',
     printer_no_printer: 'No printer is chosen',
     printer_unreachable: 'The printer does not answer. Check that it is on and nearby',
     printer_disconnected: 'The printer disconnected while printing',

@@ -9,6 +9,7 @@ export const tradeIn = defineMessages({
       emptyTitle: 'No trade-ins yet',
       emptyMessage: 'Record a used device that you buy, and it goes straight into stock.',
       noMatch: 'No trade-in matches',
+      noMatchHint: 'Try part of the serial or of the seller’s phone number.',
     },
     intake: {
       progress: 'New trade-in · Step {{stepNumber, number}} of {{stepCount, number}}',
@@ -106,6 +107,7 @@ export const tradeIn = defineMessages({
       emptyTitle: 'এখনো পুরোনো কিছু কেনা হয়নি',
       emptyMessage: 'পুরোনো ডিভাইস কিনে এখানে লিখলে তা সরাসরি স্টকে উঠবে।',
       noMatch: 'কিছু মেলেনি',
+      noMatchHint: 'সিরিয়াল বা বিক্রেতার মোবাইল নম্বরের কিছু অংশ লিখে দেখুন।',
     },
     intake: {
       progress: 'পুরোনো কেনা · ধাপ {{stepNumber, number}}/{{stepCount, number}}',

@@ -85,7 +85,7 @@ test.each([
 
 test.each([
   ['bluetooth_off', 'Bluetooth is off. Turn it on and try again'],
-  ['permission_denied', 'Torit may not use Bluetooth. Allow it in the phone’s settings'],
+  ['permission_denied', 'Torit needs Bluetooth permission. Allow it in the phone’s settings'],
   ['no_printer', 'No printer is chosen'],
   ['unreachable', 'The printer does not answer. Check that it is on and nearby'],
   ['disconnected', 'The printer disconnected while printing'],

@@ -43,7 +43,11 @@ export function TradeInListScreen({sectionSwitch}: ServiceListProps): ReactNode 
         message={t('tradeIn.list.emptyMessage')}
       />
     ) : (
-      <EmptyState icon="search-outline" title={t('tradeIn.list.noMatch')} />
+      <EmptyState
+        icon="search-outline"
+        title={t('tradeIn.list.noMatch')}
+        message={t('tradeIn.list.noMatchHint')}
+      />
     );
 
   return (
