@@ -1,3 +1,6 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', '__tests__/**'];
 
 const DEVICE_LIBRARIES = {
@@ -38,6 +41,13 @@ const WORKSPACE_INTERNALS = {
   message: 'The only entry point of another workspace is @torit/domain.',
 };
 
+function listDirectoryPatterns(directoryName) {
+  // navigation/types.ts holds only route parameter types and imports no screen.
+  return directoryName === 'navigation'
+    ? ['../**/navigation/*', '!../**/navigation/types']
+    : [`../**/${directoryName}`, `./${directoryName}/**`];
+}
+
 /** Returns an override that forbids `files` to import `libraryPatterns` or from `directoryNames`. */
 function restrictImports(
   files,
@@ -45,10 +55,7 @@ function restrictImports(
   libraryPatterns = [DEVICE_LIBRARIES, NODE_LIBRARIES],
 ) {
   const directoryPattern = {
-    group: directoryNames.flatMap(directoryName => [
-      `../**/${directoryName}`,
-      `./${directoryName}/**`,
-    ]),
+    group: directoryNames.flatMap(listDirectoryPatterns),
     caseSensitive: true,
     message: 'This import runs against the dependency direction in docs/architecture.md.',
   };
@@ -66,17 +73,37 @@ function restrictImports(
 
 const DEVELOPMENT_ONLY = ['dev', 'bench', '__tests__'];
 const OUTSIDE_APP = [...DEVELOPMENT_ONLY, 'server'];
-const ABOVE_FEATURES = [...OUTSIDE_APP, 'screens', 'navigation', 'components', 'hooks', 'context'];
-const ABOVE_SERVICES = [...ABOVE_FEATURES, 'features'];
-const ABOVE_DATABASE = [
-  ...ABOVE_SERVICES,
-  'services',
-  'session',
-  'sync',
-  'search',
-  'printing',
+
+const UI_LAYERS = ['context', 'theme', 'hooks', 'components', 'screens', 'navigation'];
+
+/** The directories of src/. Each may import only from those before it, so there is no cycle. */
+const SOURCE_LAYERS = [
+  'assets',
+  'platform',
+  'i18n',
+  'cart',
+  'checkout',
   'reports',
+  'database',
+  'printing',
+  'sync',
+  'session',
+  'services',
+  'export',
+  'features',
+  ...UI_LAYERS,
 ];
+
+for (const entry of fs.readdirSync(path.join(__dirname, 'src'), {withFileTypes: true})) {
+  if (entry.isDirectory() && !SOURCE_LAYERS.includes(entry.name)) {
+    throw new Error(`SOURCE_LAYERS lacks the directory src/${entry.name}`);
+  }
+}
+
+/** Returns the directories from which the directory `layerName` of src/ must not import. */
+function listForbiddenDirectories(layerName) {
+  return [...OUTSIDE_APP, ...SOURCE_LAYERS.slice(SOURCE_LAYERS.indexOf(layerName) + 1)];
+}
 
 const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
 
@@ -116,16 +143,22 @@ module.exports = {
         ],
       },
     },
-    // The last matching override wins, so a new directory of src/ starts at the level of services.
-    restrictImports(['src/**'], ABOVE_SERVICES),
-    restrictImports(['src/App.tsx', 'src/{navigation,screens}/**'], [...OUTSIDE_APP, 'database']),
-    restrictImports(
-      ['src/{components,context,hooks,theme}/**'],
-      [...OUTSIDE_APP, 'screens', 'database'],
+    // The last matching override wins.
+    restrictImports(['src/App.tsx'], [...OUTSIDE_APP, 'database']),
+    ...SOURCE_LAYERS.map(layerName =>
+      restrictImports([`src/${layerName}/**`], listForbiddenDirectories(layerName)),
     ),
-    restrictImports(['src/features/**'], ABOVE_FEATURES),
-    restrictImports(['src/database/**'], ABOVE_DATABASE),
-    restrictImports(['index.js', 'src/platform/native/**'], ABOVE_SERVICES, [NODE_LIBRARIES]),
+    ...UI_LAYERS.map(layerName =>
+      restrictImports(
+        [`src/${layerName}/**`],
+        [...listForbiddenDirectories(layerName), 'database'],
+      ),
+    ),
+    restrictImports(['src/platform/native/**'], listForbiddenDirectories('platform'), [
+      NODE_LIBRARIES,
+    ]),
+    restrictImports(['src/navigation/types.ts'], [...OUTSIDE_APP, ...UI_LAYERS, 'routes']),
+    restrictImports(['index.js'], OUTSIDE_APP, [NODE_LIBRARIES]),
     restrictImports(['server/**'], [...DEVELOPMENT_ONLY, 'src'], [DEVICE_LIBRARIES, UI_LIBRARIES]),
     restrictImports(
       ['packages/**'],

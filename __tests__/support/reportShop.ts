@@ -9,7 +9,7 @@ import {
   type SignedInDevice,
 } from '../../dev/devices';
 import {buildBranch, buildBulkLine, buildReturnPayload} from '../../dev/fixtures';
-import {shareNbrExport} from '../../src/reports/nbr/nbrExport';
+import {shareNbrExport} from '../../src/export/nbr/nbrExport';
 
 type SaleOptions = Parameters<typeof sellLines>[2] & {vatRatePct?: number; timestamp?: string};
 

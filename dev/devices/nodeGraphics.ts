@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import type {FontWeight, SkiaApi} from '../../src/platform';
-import {FONT_FAMILIES} from '../../src/theme/metrics';
+import {FONT_FAMILIES} from '../../src/assets/fontFamilies';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../src/assets/fonts');
 

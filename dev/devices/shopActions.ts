@@ -1,6 +1,7 @@
 import {generateId, type Product, type SaleLineInput} from '@torit/domain';
 import {calculateCartTotals, createEmptyCart, type Cart} from '../../src/cart/cart';
-import {confirmSale, type SaleSettlement} from '../../src/services/checkout.service';
+import type {SaleSettlement} from '../../src/checkout/settlement';
+import {confirmSale} from '../../src/services/checkout.service';
 import {buildBulkProduct, buildSerializedLine, buildSerializedProduct} from '../fixtures';
 import type {SignedInDevice} from './signedInDevice';
 

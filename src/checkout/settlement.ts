@@ -1,8 +1,9 @@
 import {sumBy, sumPaymentsByMethod, type SalePayload, type SalePaymentInput} from '@torit/domain';
 import {calculateCartTotals, type Cart} from '../cart/cart';
-import type {SaleSettlement} from '../services/checkout.service';
 import {getTenderedAmount, type CashEntry} from './cashEntry';
 import type {TenderIssue, TenderValidation} from './tenderInput';
+
+export type SaleSettlement = Pick<SalePayload, 'payments' | 'cashTenderedMinor' | 'emiTenure'>;
 
 /** How the cart's remainder is paid. It holds no amount due, so it stays right when that changes. */
 export type PaymentDraft =

@@ -1,45 +1,9 @@
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import {AccessibilityInfo} from 'react-native';
-import {Toast} from '../components/Toast';
+import {createContext} from 'react';
 import {useRequiredContext} from './useRequiredContext';
 
-const TOAST_DURATION_MS = 2_500;
+export type ShowToast = (message: string) => void;
 
-type ShowToast = (message: string) => void;
-
-const ToastContext = createContext<ShowToast | null>(null);
-
-export function ToastProvider({children}: PropsWithChildren): ReactNode {
-  // An object, so that showing the same message again restarts the timer.
-  const [toast, setToast] = useState<{message: string} | null>(null);
-
-  const showToast = useCallback<ShowToast>(message => {
-    setToast({message});
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
-
-  return (
-    <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast message={toast.message} />}
-    </ToastContext>
-  );
-}
+export const ToastContext = createContext<ShowToast | null>(null);
 
 /** Returns a function that briefly confirms a success. An error belongs in `ErrorNotice`. */
 export function useShowToast(): ShowToast {

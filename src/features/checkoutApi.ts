@@ -1,6 +1,7 @@
 import type {Tender} from '@torit/domain';
 import {createEmptyCart, type Cart} from '../cart/cart';
-import {confirmSale, isTenderUsed, type SaleSettlement} from '../services/checkout.service';
+import type {SaleSettlement} from '../checkout/settlement';
+import {confirmSale, isTenderUsed} from '../services/checkout.service';
 import {api, createQueryFn} from './api';
 import {replaceCart} from './cartSlice';
 import type {AppThunk} from './store';

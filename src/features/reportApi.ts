@@ -1,5 +1,5 @@
 import type {DateRange, RegisteredDevice, Sale} from '@torit/domain';
-import {fetchOtherDevices} from '../reports/nbr/unsyncedDevices';
+import {fetchOtherDevices} from '../export/nbr/unsyncedDevices';
 import type {DailyTotals} from '../reports/salesTotals';
 import {
   getHomeTotals,

@@ -1,4 +1,5 @@
-import {getSaleRecord, type SaleRecord} from '../services/saleRecord.service';
+import type {SaleRecord} from '@torit/domain';
+import {getSaleRecord} from '../services/saleRecord.service';
 import {api, createQueryFn} from './api';
 
 export const {useGetSaleRecordQuery} = api.injectEndpoints({

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useHasRole} from '../context/ShopProfileContext';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {InventoryScreen} from '../screens/inventory/InventoryScreen';
-import {SellScreen} from '../screens/sales/SellScreen';
+import {SellScreen} from '../screens/sell/SellScreen';
 import {ServiceScreen} from '../screens/service/ServiceScreen';
 import {TabBar} from './components/TabBar';
 import type {TabParamList} from './types';

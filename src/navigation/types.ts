@@ -1,15 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Membership, SignInResult} from '@torit/domain';
-import type {CheckoutParamList} from './routes/checkoutRoutes';
-import type {EmiParamList} from './routes/emiRoutes';
-import type {HistoryParamList} from './routes/historyRoutes';
-import type {InventoryParamList} from './routes/inventoryRoutes';
-import type {ReceiptParamList} from './routes/receiptRoutes';
-import type {ReconciliationParamList} from './routes/reconciliationRoutes';
-import type {ReportParamList} from './routes/reportRoutes';
-import type {ServiceParamList} from './routes/serviceRoutes';
-import type {SettingsParamList} from './routes/settingsRoutes';
+import type {CatalogItem, MatchGroup, Membership, SignInResult} from '@torit/domain';
+import type {ReconciliationScope} from '../services/reconciliation.service';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -24,6 +16,80 @@ export type TabParamList = {
   Sell: undefined;
   Inventory: undefined;
   Service: {section: 'warranty' | 'tradeIn'} | undefined;
+};
+
+export type CheckoutParamList = {
+  Cart: undefined;
+  Checkout: undefined;
+};
+
+export type EmiParamList = {
+  EmiPlans: undefined;
+  EmiPlanDetail: {emiPlanId: string};
+};
+
+export type HistoryParamList = {
+  History: undefined;
+  SaleDetail: {saleId: string};
+  SaleReturn: {saleId: string};
+  SyncStatus: undefined;
+  SyncIssues: undefined;
+  ResolveConflict: {saleId: string};
+};
+
+export type InventoryParamList = {
+  ProductDetail: {productId: string};
+  /** Edits `productId`, or adds a product. */
+  ProductForm: {productId?: string; initialName?: string; initialBarcode?: string} | undefined;
+  ReceiveStock: {productId: string} | undefined;
+  UnitDetail: {stockUnitId: string};
+  Catalog: undefined;
+  CatalogAdopt: {item: CatalogItem};
+};
+
+export type ReceiptParamList = {
+  Receipt: {
+    saleId: string;
+    /** Set when Checkout opens the screen; absent for a reprint. */
+    newSale?: {shouldPrint: boolean};
+  };
+  CreditNote: {creditNoteId: string};
+  ClaimSlip: {claimId: string};
+  PrinterSettings: undefined;
+};
+
+export type ReconciliationParamList = {
+  /** `month` is the `yyyy-MM` month that is selected at first. */
+  Reconciliation: {month: string};
+  MatchGroup: {scope: ReconciliationScope; group: MatchGroup};
+};
+
+export type ReportParamList = {
+  Reports: undefined;
+  /** `month` is the `yyyy-MM` month that is selected at first. */
+  NbrExport: {month: string};
+};
+
+export type ServiceParamList = {
+  ClaimIntake: {serial: string} | undefined;
+  ClaimDetail: {claimId: string};
+  TradeInIntake: undefined;
+  TradeInDetail: {tradeInId: string};
+};
+
+export type SettingsParamList = {
+  Settings: undefined;
+  ShopIdentity: undefined;
+  BranchList: undefined;
+  /** Edits `branchId`, or adds a branch. */
+  BranchForm: {branchId: string} | undefined;
+  StaffList: undefined;
+  /** Edits `staffId`, or adds a staff member. */
+  StaffForm: {staffId: string} | undefined;
+  EmiTenures: undefined;
+  GatewayCredentials: undefined;
+  DataExport: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootStackParamList = {

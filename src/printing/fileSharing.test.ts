@@ -1,6 +1,6 @@
 import {createFakeFiles} from '../../dev/fakes/fakeFiles';
 import {shareTemporaryFiles, startTemporaryFileCleanup} from './fileSharing';
-import {waitForDuration} from './timers';
+import {waitForDuration} from '../platform/timers';
 
 const MINUTE_MS = 60_000;
 

@@ -1,13 +1,12 @@
-import {isTrxIdUsed, type SalePayload, type Tender} from '@torit/domain';
+import {isTrxIdUsed, type Tender} from '@torit/domain';
 import {eq} from 'drizzle-orm';
 import {calculateCartTotals, type Cart} from '../cart/cart';
+import type {SaleSettlement} from '../checkout/settlement';
 import {carts} from '../database/schema';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import {issueDocumentHeader} from './document.service';
 import {commitPreparedOperation} from './operation.service';
-
-export type SaleSettlement = Pick<SalePayload, 'payments' | 'cashTenderedMinor' | 'emiTenure'>;
 
 /** Saves `cart` as the sale with the same id, queues it and deletes the cart, in one transaction. */
 export function confirmSale(

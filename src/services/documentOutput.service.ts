@@ -9,7 +9,7 @@ import {shareTemporaryFiles} from '../printing/fileSharing';
 import {PDF_MIME_TYPE} from '../printing/html';
 import {printSlip} from '../printing/printer/printSlip';
 import type {PaperWidth} from '../printing/printerSettings';
-import {runWithTimeout} from '../printing/timers';
+import {runWithTimeout} from '../platform/timers';
 import type {ShopSession} from '../session/shopSession';
 import {issueCopy} from './documentCopy.service';
 

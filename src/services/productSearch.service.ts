@@ -9,13 +9,13 @@ import {
 import {and, count, desc, eq, inArray} from 'drizzle-orm';
 import {products, saleLines, sales} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
-import {getProductIndex} from '../search/productIndex';
+import {getProductIndex} from './productSearch/productIndex';
 import {
   createPhraseMatcher,
   listEntriesByName,
   rankEntries,
   type RankingRequest,
-} from '../search/rankEntries';
+} from './productSearch/rankEntries';
 import {FIRST_PAGE, type PageRange} from './pagination';
 
 const MIN_SERIAL_SUFFIX_LENGTH = 5;

@@ -5,13 +5,14 @@ import {
   type Payment,
   type Sale,
   type StockUnit,
+  type SaleRecord,
 } from '@torit/domain';
 import {desc, eq, exists, getTableColumns, type SQL} from 'drizzle-orm';
 import {creditNotes, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {PageRange} from './pagination';
-import {getSaleRecord, type SaleRecord} from './saleRecord.service';
+import {getSaleRecord} from './saleRecord.service';
 import {buildSaleSearchCondition, SALE_ROWID} from './saleSearch.service';
 
 export interface SaleSummary extends Sale {

@@ -3,27 +3,13 @@ import {
   listSaleLines,
   listSalePayments,
   requireRow,
-  type CreditNote,
-  type EmiPlan,
   type Instalment,
-  type Payment,
-  type Sale,
-  type SaleLine,
+  type SaleRecord,
 } from '@torit/domain';
 import {eq} from 'drizzle-orm';
 import {creditNotes, instalments} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-
-/** A sale with all of its rows. */
-export interface SaleRecord {
-  sale: Sale;
-  lines: SaleLine[];
-  payments: Payment[];
-  emiPlan: EmiPlan | null;
-  instalments: Instalment[];
-  creditNotes: CreditNote[];
-}
 
 function listPlanInstalments(orm: Orm, emiPlanId: string): Promise<Instalment[]> {
   return orm

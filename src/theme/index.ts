@@ -1,3 +1,4 @@
+export * from '../assets/fontFamilies';
 export * from './colors';
 export * from './metrics';
 export * from './useTheme';

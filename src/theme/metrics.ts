@@ -6,11 +6,6 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
 export const TABLET_MIN_WIDTH = 768;
 
-export const FONT_FAMILIES = {
-  regular: 'NotoSansBengali-Regular',
-  bold: 'NotoSansBengali-Bold',
-} as const;
-
 // Bengali vowel signs are clipped below a line height of 1.4.
 export const TEXT_SIZES = {
   caption: {fontSize: 12, lineHeight: 18},

@@ -13,6 +13,7 @@ export * from './entities/emi';
 export * from './entities/flaggedOperation';
 export * from './entities/ids';
 export * from './entities/inventory';
+export * from './entities/saleRecord';
 export * from './entities/sales';
 export * from './entities/service';
 export * from './entities/shop';

@@ -1,11 +1,7 @@
 import {CartScreen} from '../../screens/cart/CartScreen';
 import {CheckoutScreen} from '../../screens/checkout/CheckoutScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type CheckoutParamList = {
-  Cart: undefined;
-  Checkout: undefined;
-};
+import type {CheckoutParamList} from '../types';
 
 export const CHECKOUT_SCREENS: ScreenDefinitions<CheckoutParamList> = {
   Cart: {component: CartScreen, allowedRoles: ['cashier']},

@@ -1,11 +1,7 @@
 import {EmiPlanDetailScreen} from '../../screens/emi/EmiPlanDetailScreen';
 import {EmiPlansScreen} from '../../screens/emi/EmiPlansScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type EmiParamList = {
-  EmiPlans: undefined;
-  EmiPlanDetail: {emiPlanId: string};
-};
+import type {EmiParamList} from '../types';
 
 export const EMI_SCREENS: ScreenDefinitions<EmiParamList> = {
   EmiPlans: {component: EmiPlansScreen, allowedRoles: ['cashier']},

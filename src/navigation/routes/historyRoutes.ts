@@ -5,15 +5,7 @@ import {ResolveConflictScreen} from '../../screens/sync/ResolveConflictScreen';
 import {SyncIssuesScreen} from '../../screens/sync/SyncIssuesScreen';
 import {SyncStatusScreen} from '../../screens/sync/SyncStatusScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type HistoryParamList = {
-  History: undefined;
-  SaleDetail: {saleId: string};
-  SaleReturn: {saleId: string};
-  SyncStatus: undefined;
-  SyncIssues: undefined;
-  ResolveConflict: {saleId: string};
-};
+import type {HistoryParamList} from '../types';
 
 export const HISTORY_SCREENS: ScreenDefinitions<HistoryParamList> = {
   History: {component: HistoryScreen, allowedRoles: ['cashier']},

@@ -1,4 +1,3 @@
-import type {CatalogItem} from '@torit/domain';
 import {CatalogAdoptScreen} from '../../screens/catalog/CatalogAdoptScreen';
 import {CatalogScreen} from '../../screens/catalog/CatalogScreen';
 import {ReceiveStockScreen} from '../../screens/inventory/ReceiveStockScreen';
@@ -6,16 +5,7 @@ import {UnitDetailScreen} from '../../screens/inventory/UnitDetailScreen';
 import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../../screens/products/ProductFormScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type InventoryParamList = {
-  ProductDetail: {productId: string};
-  /** Edits `productId`, or adds a product. */
-  ProductForm: {productId?: string; initialName?: string; initialBarcode?: string} | undefined;
-  ReceiveStock: {productId: string} | undefined;
-  UnitDetail: {stockUnitId: string};
-  Catalog: undefined;
-  CatalogAdopt: {item: CatalogItem};
-};
+import type {InventoryParamList} from '../types';
 
 export const INVENTORY_SCREENS: ScreenDefinitions<InventoryParamList> = {
   ProductDetail: {component: ProductDetailScreen, allowedRoles: ['stock_clerk']},

@@ -3,13 +3,7 @@ import {TradeInIntakeScreen} from '../../screens/tradeIn/TradeInIntakeScreen';
 import {ClaimDetailScreen} from '../../screens/warranty/ClaimDetailScreen';
 import {ClaimIntakeScreen} from '../../screens/warranty/ClaimIntakeScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type ServiceParamList = {
-  ClaimIntake: {serial: string} | undefined;
-  ClaimDetail: {claimId: string};
-  TradeInIntake: undefined;
-  TradeInDetail: {tradeInId: string};
-};
+import type {ServiceParamList} from '../types';
 
 export const SERVICE_SCREENS: ScreenDefinitions<ServiceParamList> = {
   ClaimIntake: {component: ClaimIntakeScreen, allowedRoles: ['service_desk']},

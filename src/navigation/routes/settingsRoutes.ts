@@ -9,21 +9,7 @@ import {ShopIdentityScreen} from '../../screens/settings/ShopIdentityScreen';
 import {StaffFormScreen} from '../../screens/settings/StaffFormScreen';
 import {StaffListScreen} from '../../screens/settings/StaffListScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
-
-export type SettingsParamList = {
-  Settings: undefined;
-  ShopIdentity: undefined;
-  BranchList: undefined;
-  /** Edits `branchId`, or adds a branch. */
-  BranchForm: {branchId: string} | undefined;
-  StaffList: undefined;
-  /** Edits `staffId`, or adds a staff member. */
-  StaffForm: {staffId: string} | undefined;
-  EmiTenures: undefined;
-  GatewayCredentials: undefined;
-  DataExport: undefined;
-  DeleteAccount: undefined;
-};
+import type {SettingsParamList} from '../types';
 
 export const SETTINGS_SCREENS: ScreenDefinitions<SettingsParamList> = {
   Settings: {component: SettingsScreen},

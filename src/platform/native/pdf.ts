@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {Platform} from 'react-native';
 import {moveFile} from 'react-native-fs';
 import {generatePDF} from 'react-native-html-to-pdf';
-import {runWithTimeout} from '../../printing/timers';
+import {runWithTimeout} from '../timers';
 import type {PdfRequest} from '../files';
 
 /** A second conversion is rejected on Android and replaces the first one's promise on iOS. */

@@ -4,10 +4,10 @@ import type {
   RmaClaim,
   Sale,
   SaleLine,
+  SaleRecord,
   SellerSnapshot,
   StockUnit,
 } from '@torit/domain';
-import type {SaleRecord} from '../../services/saleRecord.service';
 
 export interface ReceiptRecord extends Omit<SaleRecord, 'creditNotes'> {
   documentType: 'receipt';

@@ -1,5 +1,5 @@
 import {createFakePrinter} from '../../../dev/fakes/fakePrinter';
-import {waitForDuration} from '../timers';
+import {waitForDuration} from '../../platform/timers';
 import {sendPrintJob} from './sendPrintJob';
 
 const OPTIONS = {address: '00:11:22:33:44:55', isSlowModeEnabled: false};

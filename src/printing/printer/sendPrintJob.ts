@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {PrinterError, type PrinterConnection, type PrinterTransport} from '../../platform/printer';
-import {runWithTimeout, waitForDuration} from '../timers';
+import {runWithTimeout, waitForDuration} from '../../platform/timers';
 
 const MAX_WRITE_BYTES = 1_024;
 const NORMAL_BYTES_PER_MS = 16;

@@ -1,5 +1,5 @@
 import type {SkSurface} from '@shopify/react-native-skia';
-import {waitForDuration} from '../timers';
+import {waitForDuration} from '../../platform/timers';
 import {layOutBlock, type BlockLayout} from './blockLayout';
 import {SLIP_WIDTH_DOTS, type Slip} from './slip';
 import {loadSlipGraphics, type GraphicsPlatform, type SlipGraphics} from './slipGraphics';

@@ -5,7 +5,7 @@ import type {
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 import type {Platform, SkiaApi} from '../../platform';
-import {FONT_FAMILIES} from '../../theme/metrics';
+import {FONT_FAMILIES} from '../../assets/fontFamilies';
 import {SLIP_LINE_HEIGHT, SLIP_TEXT_STYLES, type SlipTextStyle, type TextAlignment} from './slip';
 
 export type GraphicsPlatform = Pick<Platform, 'loadSkia' | 'readFontBase64'>;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Card,
+  IconLine,
   Notice,
   OfflineNotice,
   ProgressBar,
@@ -10,10 +11,9 @@ import {
   SubmitButton,
 } from '../../components';
 import {useSession} from '../../context/SessionContext';
-import {shareDataExport, type ExportProgress} from '../../dataExport/dataExport';
+import {shareDataExport, type ExportProgress} from '../../export/data/dataExport';
 import {useAbortableAction} from '../../hooks/useAbortableAction';
 import {useIsConnected} from '../../hooks/useIsConnected';
-import {IconLine} from './components/IconLine';
 
 function ExportProgressBar({phase, completedFraction}: ExportProgress): ReactNode {
   const {t} = useTranslation();

@@ -1,11 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Notice, OfflineNotice, Screen} from '../../components';
+import {Button, Card, IconLine, Notice, OfflineNotice, Screen} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useIsConnected} from '../../hooks/useIsConnected';
 import type {RootScreenProps} from '../../navigation/types';
 import {DeleteAccountSheet} from './components/DeleteAccountSheet';
-import {IconLine} from './components/IconLine';
 
 const DELETED_ITEMS = [
   {icon: 'document-text-outline', messageKey: 'account.records'},

@@ -4,7 +4,7 @@ import {replaceLine} from '../../cart/cartLines';
 import {calculateStockCap} from '../../cart/stockCap';
 import {selectCart, setLinesWithinLimits} from '../../features/cartSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
-import {useCartMessages} from '../sales/useCartMessages';
+import {useCartMessages} from '../sell/useCartMessages';
 
 interface LineQuantity {
   changeQuantity(requestedQty: number): void;

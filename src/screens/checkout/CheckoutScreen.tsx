@@ -10,7 +10,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {CheckoutFooter} from './components/CheckoutFooter';
 import {CheckoutScrollView} from './components/CheckoutScrollView';
 import {MethodPanel} from './components/MethodPanel';
-import {MethodSelector} from './components/MethodSelector';
+import {MethodSelector} from '../../components/payments/MethodSelector';
 import {PartialPaymentList} from './components/PartialPaymentList';
 import {PartialPaymentSheet} from './components/PartialPaymentSheet';
 import {TotalCard} from './components/TotalCard';

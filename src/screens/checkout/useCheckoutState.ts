@@ -13,7 +13,7 @@ import {selectCart} from '../../features/cartSlice';
 import {useListEmiTenuresQuery} from '../../features/shopApi';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useCartStock} from '../cart/useCartStock';
-import {useTenderValidation} from './useTenderValidation';
+import {useTenderValidation} from '../../hooks/useTenderValidation';
 
 /** What the cashier has entered. Each method keeps its input while another is selected. */
 export interface PaymentInput {

@@ -6,6 +6,7 @@ import {
   Column,
   EmptyState,
   PagedList,
+  SaleRow,
   ScannerModal,
   Screen,
   SearchBar,
@@ -14,7 +15,6 @@ import {useShopProfile} from '../../context/ShopProfileContext';
 import {useDhakaDate} from '../../hooks/useDhakaDate';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
-import {SaleRow} from './components/SaleRow';
 import {useSaleSearch} from './useSaleSearch';
 
 export function HistoryScreen({navigation}: RootScreenProps<'History'>): ReactNode {

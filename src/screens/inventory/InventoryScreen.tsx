@@ -11,7 +11,7 @@ import {AddProductButtons} from './components/AddProductButtons';
 import {NoProducts} from './components/NoProducts';
 import {ProductCard} from './components/ProductCard';
 import {ProductFilterChips, type ProductFilter} from './components/ProductFilterChips';
-import {ScanSearchBar} from './components/ScanSearchBar';
+import {ScanSearchBar} from '../../components/stock/ScanSearchBar';
 import {UnitCard} from './components/UnitCard';
 
 export function InventoryScreen(): ReactNode {

@@ -1,6 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, QueryScreen, Screen, SegmentedControl, SubmitButton} from '../../components';
+import {
+  Button,
+  DestructiveButton,
+  QueryScreen,
+  Screen,
+  SegmentedControl,
+  SubmitButton,
+} from '../../components';
 import {useShowToast} from '../../context/ToastContext';
 import {useGetProductDetailQuery} from '../../features/inventoryApi';
 import {useCommitOperationMutation} from '../../features/operationApi';
@@ -9,7 +16,6 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ProductDetail} from '../../services/product.service';
-import {DestructiveButton} from '../settings/components/DestructiveButton';
 import {ProductInformation} from './components/ProductInformation';
 import {ProductMovementList} from './components/ProductMovementList';
 import {ProductUnitList} from './components/ProductUnitList';

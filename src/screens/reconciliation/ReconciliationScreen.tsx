@@ -6,7 +6,7 @@ import {
 } from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen, SubmitButton} from '../../components';
+import {EmptyState, MonthSelector, Screen, SubmitButton} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsConnected} from '../../hooks/useIsConnected';
@@ -18,8 +18,7 @@ import {
   type StatementFile,
   type UnreadableFile,
 } from '../../services/statementFile.service';
-import {MethodSelector} from '../checkout/components/MethodSelector';
-import {MonthSelector} from '../reports/components/MonthSelector';
+import {MethodSelector} from '../../components/payments/MethodSelector';
 import {MonthResult} from './components/MonthResult';
 import {UnreadableFileSheet} from './components/UnreadableFileSheet';
 import {UploadSheet} from './components/UploadSheet';

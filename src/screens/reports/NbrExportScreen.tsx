@@ -1,13 +1,20 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Notice, OfflineNotice, ProgressBar, Screen, SubmitButton} from '../../components';
+import {
+  AppText,
+  MonthSelector,
+  Notice,
+  OfflineNotice,
+  ProgressBar,
+  Screen,
+  SubmitButton,
+} from '../../components';
 import {useDhakaMonth} from '../../hooks/useDhakaMonth';
 import {useIsConnected} from '../../hooks/useIsConnected';
 import type {RootScreenProps} from '../../navigation/types';
 import {ConflictCheck} from './components/ConflictCheck';
 import {DeviceCheck} from './components/DeviceCheck';
 import {ExportContentsCard} from './components/ExportContentsCard';
-import {MonthSelector} from './components/MonthSelector';
 import {useNbrExport} from './useNbrExport';
 
 export function NbrExportScreen({route}: RootScreenProps<'NbrExport'>): ReactNode {

@@ -1,7 +1,7 @@
 import {getMonthRange} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, QueryView, Row, Screen} from '../../components';
+import {Button, EmptyState, MonthSelector, QueryView, Row, Screen} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useListDailyTotalsQuery} from '../../features/reportApi';
 import {useDhakaMonth} from '../../hooks/useDhakaMonth';
@@ -9,7 +9,6 @@ import type {RootScreenProps} from '../../navigation/types';
 import {sumSalesTotals} from '../../reports/salesTotals';
 import {BranchSelector} from './components/BranchSelector';
 import {DayCard} from './components/DayCard';
-import {MonthSelector} from './components/MonthSelector';
 import {MonthTotalsCard} from './components/MonthTotalsCard';
 import {SalesChartCard} from './components/SalesChartCard';
 

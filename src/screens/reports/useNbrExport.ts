@@ -3,7 +3,7 @@ import {usePreferences} from '../../context/PreferencesContext';
 import {useSession} from '../../context/SessionContext';
 import {useAbortableAction} from '../../hooks/useAbortableAction';
 import type {AsyncAction} from '../../hooks/useAsyncAction';
-import {shareNbrExport} from '../../reports/nbr/nbrExport';
+import {shareNbrExport} from '../../export/nbr/nbrExport';
 
 interface NbrExport {
   exportAction: AsyncAction<[]>;

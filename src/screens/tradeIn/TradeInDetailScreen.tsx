@@ -8,8 +8,8 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {TradeInRecord} from '../../services/tradeIn.service';
-import {UnitBadges} from '../inventory/components/UnitBadges';
-import {UnitRow} from '../inventory/components/UnitRow';
+import {UnitBadges} from '../../components/stock/UnitBadges';
+import {UnitRow} from '../../components/stock/UnitRow';
 import {SellerCard} from './components/SellerCard';
 
 function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {

@@ -6,7 +6,7 @@ import {useListTradeInsInfiniteQuery} from '../../features/tradeInApi';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {TradeInSummary} from '../../services/tradeIn.service';
-import {UnitRow} from '../inventory/components/UnitRow';
+import {UnitRow} from '../../components/stock/UnitRow';
 import {ServiceListFrame, type ServiceListProps} from '../service/components/ServiceListFrame';
 
 function TradeInCard({tradeIn, unit, product}: TradeInSummary): ReactNode {

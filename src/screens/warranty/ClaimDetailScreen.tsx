@@ -7,7 +7,7 @@ import {useGetClaimRecordQuery} from '../../features/warrantyApi';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {ClaimRecord} from '../../services/rmaClaim.service';
-import {UnitRow} from '../inventory/components/UnitRow';
+import {UnitRow} from '../../components/stock/UnitRow';
 import {ClaimActions} from './components/ClaimActions';
 import {ClaimHistory} from './components/ClaimHistory';
 import {ClaimStatusBadge} from './components/ClaimStatusBadge';

@@ -8,7 +8,7 @@ import {removeLine} from '../../../features/cartSlice';
 import {useAppDispatch} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
-import {EditLineSheet} from '../../sales/components/EditLineSheet';
+import {EditLineSheet} from '../../sell/components/EditLineSheet';
 import {useLineQuantity} from '../useLineQuantity';
 import {CartLineHeader} from './CartLineHeader';
 

@@ -12,7 +12,7 @@ import {
 import {AppText, ChipGroup, Column, Row, type ChoiceProps} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
-import {useIsCompactLayout} from '../useIsCompactLayout';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {Keypad} from './Keypad';
 
 interface CashPanelProps {

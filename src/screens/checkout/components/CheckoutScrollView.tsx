@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {FormScrollView} from '../../../components';
 import {SPACING} from '../../../theme';
-import {useIsCompactLayout} from '../useIsCompactLayout';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 
 export function CheckoutScrollView({
   isDisabled,

@@ -3,7 +3,7 @@ import type {CartTotals} from '../../../cart/cart';
 import type {CheckoutState, UpdatePaymentInput} from '../useCheckoutState';
 import {CashPanel} from './CashPanel';
 import {EmiPanel} from './EmiPanel';
-import {TenderFields} from './TenderFields';
+import {TenderFields} from '../../../components/payments/TenderFields';
 
 interface MethodPanelProps {
   state: CheckoutState;

@@ -13,9 +13,9 @@ import {Button, DetailRow, FormSheet, Notice, TextField} from '../../../componen
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {CheckoutState} from '../useCheckoutState';
-import {useTenderValidation} from '../useTenderValidation';
-import {MethodSelector} from './MethodSelector';
-import {TenderFields} from './TenderFields';
+import {useTenderValidation} from '../../../hooks/useTenderValidation';
+import {MethodSelector} from '../../../components/payments/MethodSelector';
+import {TenderFields} from '../../../components/payments/TenderFields';
 
 interface PartialPaymentSheetProps {
   /** The sheet starts from the method, transaction ID and insufficient cash entered in Checkout. */

@@ -7,7 +7,7 @@ import {AppText, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
-import {useIsCompactLayout} from '../useIsCompactLayout';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {CustomerButton} from './CustomerButton';
 
 interface TotalCardProps {

@@ -7,9 +7,9 @@ import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {MethodSelector} from '../../checkout/components/MethodSelector';
-import {TenderFields} from '../../checkout/components/TenderFields';
-import {useTenderValidation} from '../../checkout/useTenderValidation';
+import {MethodSelector} from '../../../components/payments/MethodSelector';
+import {TenderFields} from '../../../components/payments/TenderFields';
+import {useTenderValidation} from '../../../hooks/useTenderValidation';
 
 interface RecordPaymentSheetProps {
   instalment: Instalment;

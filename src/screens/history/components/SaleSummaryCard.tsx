@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Column, DetailRow, Row} from '../../../components';
+import {AppText, Card, Column, DetailRow, Row, SaleBadges} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {SaleSummary} from '../../../services/saleHistory.service';
-import {SaleBadges} from './SaleBadges';
 
 export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
   const {t} = useTranslation();

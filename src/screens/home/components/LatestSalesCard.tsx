@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components';
+import {Card, SaleRow} from '../../../components';
 import type {SaleSummary} from '../../../services/saleHistory.service';
-import {SaleRow} from '../../history/components/SaleRow';
 
 interface LatestSalesCardProps {
   sales: SaleSummary[];

@@ -6,7 +6,7 @@ import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi
 import {AddProductButtons} from './AddProductButtons';
 import {NoProducts} from './NoProducts';
 import {ProductCard} from './ProductCard';
-import {ScanSearchBar} from './ScanSearchBar';
+import {ScanSearchBar} from '../../../components/stock/ScanSearchBar';
 
 export function ProductChooser({onSelect}: {onSelect(productId: string): void}): ReactNode {
   const {t} = useTranslation();

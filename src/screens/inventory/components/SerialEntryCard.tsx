@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import {confirmSerial, setDualImei, skipSecondarySerial} from '../serialList';
 import type {SerialEntry} from '../useSerialEntry';
-import {SerialConfirmationSheet} from './SerialConfirmationSheet';
+import {SerialConfirmationSheet} from '../../../components/stock/SerialConfirmationSheet';
 
 function EntryNotices({
   entry,

@@ -7,7 +7,7 @@ import {useListBranchesQuery} from '../../../features/shopApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {UnitBadges} from './UnitBadges';
+import {UnitBadges} from '../../../components/stock/UnitBadges';
 
 /** Opens the unit. It names the unit's branch unless that is the device's own. */
 export function UnitCard({unit}: {unit: StockUnit}): ReactNode {

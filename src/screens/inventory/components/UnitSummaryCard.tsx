@@ -7,8 +7,8 @@ import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {UnitDetail} from '../../../services/unitDetail.service';
-import {UnitBadges} from './UnitBadges';
-import {UnitRow} from './UnitRow';
+import {UnitBadges} from '../../../components/stock/UnitBadges';
+import {UnitRow} from '../../../components/stock/UnitRow';
 
 function WarrantyNotice({warrantyUntil}: {warrantyUntil: string | null}): ReactNode {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ListRow, type IconName} from '../../../components';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {Tone} from '../../../theme';
-import {useAuthorshipFormatter} from '../useAuthorshipFormatter';
+import {useAuthorshipFormatter} from '../../../hooks/useAuthorshipFormatter';
 
 const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {
   received: {icon: 'download-outline', tone: 'success'},

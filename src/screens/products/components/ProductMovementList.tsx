@@ -5,7 +5,7 @@ import {AppText, Button, Column, EmptyState, ListCard, PagedList} from '../../..
 import {useListStockMovementsInfiniteQuery} from '../../../features/inventoryApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ProductDetail} from '../../../services/product.service';
-import {useAuthorshipFormatter} from '../../inventory/useAuthorshipFormatter';
+import {useAuthorshipFormatter} from '../../../hooks/useAuthorshipFormatter';
 import {AdjustCountSheet} from './AdjustCountSheet';
 import {ProductSummaryCard} from './ProductSummaryCard';
 

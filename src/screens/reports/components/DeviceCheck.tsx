@@ -7,7 +7,7 @@ import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../i18n/joinDetails';
-import {findUnsyncedDevices} from '../../../reports/nbr/unsyncedDevices';
+import {findUnsyncedDevices} from '../../../export/nbr/unsyncedDevices';
 import {HintedListCard} from './HintedListCard';
 
 /** The owner may sync another device while this screen is open. */

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card} from '../../../components';
-import {SECTION_NAMES} from '../../../reports/nbr/worksheet';
-import {IconLine} from '../../account/components/IconLine';
+import {AppText, Card, IconLine} from '../../../components';
+import {SECTION_NAMES} from '../../../export/nbr/worksheet';
 
 export function ExportContentsCard(): ReactNode {
   const {t} = useTranslation();

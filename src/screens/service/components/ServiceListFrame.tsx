@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Button, Screen, type ButtonAction} from '../../../components';
-import {ScanSearchBar} from '../../inventory/components/ScanSearchBar';
+import {ScanSearchBar} from '../../../components/stock/ScanSearchBar';
 
 export interface ServiceListProps {
   /** Replaces the title for a staff member who can open both sections. */

@@ -3,7 +3,14 @@ import {createOptionalInputSchema, gatewayCredentialsSchema, type Gateway} from 
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, FormSheet, FormTextField, OfflineNotice, SubmitButton} from '../../../components';
+import {
+  AppText,
+  DestructiveButton,
+  FormSheet,
+  FormTextField,
+  OfflineNotice,
+  SubmitButton,
+} from '../../../components';
 import {useSession} from '../../../context/SessionContext';
 import {useShowToast} from '../../../context/ToastContext';
 import {useLazyListCredentialStatusesQuery} from '../../../features/settingsApi';
@@ -13,7 +20,6 @@ import {
   deleteGatewayCredentials,
   saveGatewayCredentials,
 } from '../../../services/gatewayCredentials.service';
-import {DestructiveButton} from './DestructiveButton';
 
 const formSchema = gatewayCredentialsSchema.extend({
   apiSecret: createOptionalInputSchema(gatewayCredentialsSchema.shape.apiSecret.unwrap()),

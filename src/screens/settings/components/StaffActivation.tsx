@@ -1,13 +1,12 @@
 import type {Staff} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice, SubmitButton} from '../../../components';
+import {DestructiveButton, Notice, SubmitButton} from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
 import {useUpdateStaffMutation} from '../../../features/settingsApi';
 import {useListStaffQuery} from '../../../features/shopApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsConnected} from '../../../hooks/useIsConnected';
-import {DestructiveButton} from './DestructiveButton';
 
 function isActiveOwner({active, roles}: Staff): boolean {
   return active && roles.includes('owner');

@@ -9,12 +9,11 @@ import type {ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormSheet, FormTextField, SubmitButton} from '../../../components';
+import {DestructiveButton, FormSheet, FormTextField, SubmitButton} from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {DestructiveButton} from './DestructiveButton';
 
 const formSchema = z.object({
   months: createNumberInputSchema(emiTenureFieldsSchema.shape.months),

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, FormTextField, ScanButton} from '../../../components';
-import {WalletQrImage} from '../../checkout/components/WalletQr';
+import {WalletQrImage} from '../../../components/payments/WalletQr';
 import type {BranchFields, BranchFormValues} from '../branchForm';
 
 const FIELD_NAMES = {walletA: 'walletQrPayload', walletB: 'walletBQrPayload'} as const;

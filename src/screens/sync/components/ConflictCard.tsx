@@ -1,12 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Card, Column, Notice, SubmitButton} from '../../../components';
+import {AppText, Button, Card, Column, Notice, SaleRow, SubmitButton} from '../../../components';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleConflict} from '../../../services/saleConflict.service';
 import type {SaleSummary} from '../../../services/saleHistory.service';
-import {SaleRow} from '../../history/components/SaleRow';
 import {VoidSaleSheet} from '../../history/components/VoidSaleSheet';
 import {useResolveSale} from '../useResolveSale';
 

@@ -6,7 +6,7 @@ import {Card, FormTextField, Notice, ScanButton} from '../../../components';
 import {useCheckTradeInSerialsQuery} from '../../../features/tradeInApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {SerialConfirmationSheet} from '../../inventory/components/SerialConfirmationSheet';
+import {SerialConfirmationSheet} from '../../../components/stock/SerialConfirmationSheet';
 import type {StepForm} from '../intakeSchemas';
 import {ModelCard} from './ModelCard';
 import {StepFrame} from './StepFrame';

@@ -8,8 +8,8 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {ClaimCandidate} from '../../../services/rmaClaim.service';
 import {SPACING} from '../../../theme';
-import {UnitBadges} from '../../inventory/components/UnitBadges';
-import {UnitRow} from '../../inventory/components/UnitRow';
+import {UnitBadges} from '../../../components/stock/UnitBadges';
+import {UnitRow} from '../../../components/stock/UnitRow';
 import {SaleRows} from './SaleRows';
 
 /** Says whether the unit can have a claim, and who pays for the repair. */

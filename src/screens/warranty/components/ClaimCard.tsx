@@ -4,7 +4,7 @@ import {AppText, Card} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {ClaimSummary} from '../../../services/rmaClaim.service';
-import {UnitRow} from '../../inventory/components/UnitRow';
+import {UnitRow} from '../../../components/stock/UnitRow';
 import {ClaimStatusBadge} from './ClaimStatusBadge';
 import {CoverageBadge} from './CoverageBadge';
 

@@ -2,7 +2,7 @@ import type {ClaimHistoryEntry} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, ListRow} from '../../../components';
-import {useAuthorshipFormatter} from '../../inventory/useAuthorshipFormatter';
+import {useAuthorshipFormatter} from '../../../hooks/useAuthorshipFormatter';
 import {CLAIM_STATUS_APPEARANCES} from './ClaimStatusBadge';
 
 /** Lists a claim's statuses, oldest first. Screen readers get each as `status: time · staff`. */

@@ -6,8 +6,8 @@ import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
-import {ScanSearchBar} from '../../inventory/components/ScanSearchBar';
-import {SerialOption} from '../../sales/components/SerialOption';
+import {ScanSearchBar} from '../../../components/stock/ScanSearchBar';
+import {SerialOption} from '../../../components/stock/SerialOption';
 
 interface ReplacementSheetProps {
   productId: string;

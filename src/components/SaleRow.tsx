@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from './AppText';
+import {Column, Row} from './Layout';
+import {Touchable} from './Touchable';
+import {useFormatters} from '../hooks/useFormatters';
+import {useRootNavigation} from '../hooks/useRootNavigation';
+import type {SaleSummary} from '../services/saleHistory.service';
+import {SPACING} from '../theme';
+import {SaleBadges} from './SaleBadges';
+
+interface SaleRowProps {
+  sale: SaleSummary;
+  /** Adds the date to the time, for a list without day headers. */
+  isDateShown?: boolean;
+}
+
+/** A row for `<Card isList>` that opens the sale. */
+export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney, formatTime, formatDateTime} = useFormatters();
+  const navigation = useRootNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('SaleDetail', {saleId: sale.id})}
+      style={styles.row}>
+      <Row gap="md">
+        <Column isFlexible>
+          <AppText numberOfLines={1}>{sale.customerName ?? t('common.walkInCustomer')}</AppText>
+        </Column>
+        <AppText isBold style={sale.voided && styles.voidedAmount}>
+          {formatMoney(sale.totalMinor)}
+        </AppText>
+      </Row>
+      <Row gap="xs" isWrapping>
+        <AppText size="small" color="textSecondary" style={styles.subtitle}>
+          {sale.receiptNo ?? sale.provisionalNo} ·{' '}
+          {isDateShown ? formatDateTime(sale.createdAt) : formatTime(sale.createdAt)}
+        </AppText>
+        <SaleBadges sale={sale} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: SPACING.sm},
+  subtitle: {flexGrow: 1, flexShrink: 1},
+  voidedAmount: {textDecorationLine: 'line-through'},
+});

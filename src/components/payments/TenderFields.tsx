@@ -1,0 +1,56 @@
+import {LIMITS} from '@torit/domain';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TenderInput, TenderIssue} from '../../checkout/tenderInput';
+import {TextField} from '..';
+import {WalletQr} from './WalletQr';
+
+const MESSAGE_KEYS = {
+  missing_trx_id: 'validation.required',
+  invalid_trx_id: 'validation.invalid_trx_id',
+  duplicate_trx_id: 'errors.duplicate_trx_id',
+  invalid_card_reference: 'validation.invalid_card_reference',
+} as const satisfies Record<TenderIssue, string>;
+
+interface TenderFieldsProps extends TenderInput {
+  /** From `useTenderValidation`. */
+  issue: TenderIssue | null;
+  /** Also reports a transaction ID that is empty or still being typed. */
+  isSubmitted?: boolean;
+  onChangeTrxIdText(text: string): void;
+}
+
+/** A wallet's QR and transaction ID, or a card's optional reference. Cash has no fields. */
+export function TenderFields({
+  method,
+  trxIdText,
+  issue,
+  isSubmitted = false,
+  onChangeTrxIdText,
+}: TenderFieldsProps): ReactNode {
+  const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  if (method === 'cash') {
+    return null;
+  }
+  const isCard = method === 'card';
+  const isIncomplete = issue === 'missing_trx_id' || (issue === 'invalid_trx_id' && isFocused);
+  const isIssueShown = issue !== null && (isSubmitted || !isIncomplete);
+  return (
+    <>
+      {!isCard && <WalletQr method={method} />}
+      <TextField
+        inputType="code"
+        label={t(isCard ? 'checkout.cardReference' : 'checkout.trxId')}
+        hint={t(isCard ? 'checkout.cardReferenceHint' : 'checkout.trxIdHint')}
+        isOptional={isCard}
+        errorMessage={isIssueShown ? t(MESSAGE_KEYS[issue]) : undefined}
+        maxLength={LIMITS.serialLength}
+        value={trxIdText}
+        onChangeText={onChangeTrxIdText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+    </>
+  );
+}
