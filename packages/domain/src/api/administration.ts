@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {WALLET_METHODS} from '../entities/sales';
 import {ROLES} from '../entities/shop';
 import {hasFieldChanges} from '../operations/fieldChanges';
 import {emailSchema, nameSchema, noteSchema} from '../validation/fields';
@@ -18,7 +19,7 @@ export const staffChangesSchema = z
 export type StaffChanges = z.output<typeof staffChangesSchema>;
 
 /** The methods for which a shop has a merchant account and receives statements. */
-export const PAYMENT_PROVIDERS = ['walletA', 'walletB', 'card'] as const;
+export const PAYMENT_PROVIDERS = [...WALLET_METHODS, 'card'] as const;
 export type PaymentProvider = (typeof PAYMENT_PROVIDERS)[number];
 
 export const GATEWAYS = [...PAYMENT_PROVIDERS, 'sms'] as const;

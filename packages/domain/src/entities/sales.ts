@@ -1,17 +1,19 @@
 import type {ConflictReason} from '../operations/outcome';
 import type {SellUnit} from './inventory';
 
-/** The methods through which money changes hands. `walletA` is bKash and `walletB` is Nagad. */
-export const TENDER_METHODS = ['cash', 'walletA', 'walletB', 'card'] as const;
+/** `walletA` is bKash and `walletB` is Nagad. Each takes a transaction ID that must be unique. */
+export const WALLET_METHODS = ['walletA', 'walletB'] as const;
+export type WalletMethod = (typeof WALLET_METHODS)[number];
+
+/** The methods that transfer money. */
+export const TENDER_METHODS = ['cash', ...WALLET_METHODS, 'card'] as const;
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
 export const PAYMENT_METHODS = [...TENDER_METHODS, 'emi'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export type WalletMethod = 'walletA' | 'walletB';
-
 export function isWalletMethod(method: PaymentMethod): method is WalletMethod {
-  return method === 'walletA' || method === 'walletB';
+  return WALLET_METHODS.some(walletMethod => walletMethod === method);
 }
 
 export const SYNC_STATES = ['local', 'synced', 'conflict'] as const;

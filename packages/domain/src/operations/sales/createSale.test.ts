@@ -7,6 +7,7 @@ import {
   createShopInStore,
 } from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
+import {WALLET_METHODS} from '../../entities/sales';
 import {findEmiPlan, listInstalments} from './emiPlans';
 import {listSaleLines, listSalePayments} from './saleRows';
 
@@ -173,7 +174,11 @@ describe('a sale of a serial that is already sold', () => {
 
 describe('a repeated transaction ID', () => {
   test.each([
-    ['walletA', 'walletA', {status: 'conflict', reason: 'duplicate_trx_id', detail: '9A7B6C5D'}],
+    ...WALLET_METHODS.map(method => [
+      method,
+      method,
+      {status: 'conflict', reason: 'duplicate_trx_id', detail: '9A7B6C5D'},
+    ]),
     ['walletA', 'walletB', {status: 'applied'}],
     ['card', 'card', {status: 'applied'}],
   ])('on %s and then %s gives %j', async (firstMethod, secondMethod, expectedOutcome) => {

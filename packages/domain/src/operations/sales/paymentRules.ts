@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {isWalletMethod, type Payment} from '../../entities/sales';
+import {isWalletMethod, WALLET_METHODS, type Payment} from '../../entities/sales';
 import {cardReferenceSchema, trxIdSchema} from '../../validation/fields';
 import type {TenantStore} from '../tenantStore';
 
 /** A method with the transaction ID or reference that it takes. */
 export const tenderSchema = z.discriminatedUnion('method', [
   z.object({method: z.literal('cash'), trxId: z.null()}),
-  z.object({method: z.enum(['walletA', 'walletB']), trxId: trxIdSchema}),
+  z.object({method: z.enum(WALLET_METHODS), trxId: trxIdSchema}),
   z.object({method: z.literal('card'), trxId: cardReferenceSchema.nullable()}),
 ]);
 
