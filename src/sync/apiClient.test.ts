@@ -13,7 +13,7 @@ function waitForAbort(_url, {signal}) {
 beforeEach(() => jest.useFakeTimers({now: 0}));
 afterEach(() => jest.useRealTimers());
 
-test('sends the token and the tenant key', async () => {
+test('sends the token, the tenant key and the payload version', async () => {
   const sendHttpRequest = jest.fn(async () => Response.json({}));
   const options = {token: 'secret', tenantKey: {businessId: 'x', slug: 'nodi-gadgets'}};
 
@@ -23,6 +23,7 @@ test('sends the token and the tenant key', async () => {
     authorization: 'Bearer secret',
     'x-business-id': 'x',
     'x-business-slug': 'nodi-gadgets',
+    'x-payload-version': '2',
   });
 });
 

@@ -4,6 +4,8 @@ import {
   BUSINESS_ID_HEADER,
   BUSINESS_SLUG_HEADER,
   isApiErrorCode,
+  PAYLOAD_VERSION,
+  PAYLOAD_VERSION_HEADER,
   type ApiErrorBody,
 } from '@torit/domain';
 import type {TenantKey} from '../database/databaseFiles';
@@ -58,6 +60,7 @@ function buildHeaders(
   hasBody: boolean,
 ): Record<string, string> {
   return {
+    [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION),
     ...(hasBody && {'content-type': 'application/json'}),
     ...(token && {authorization: `Bearer ${token}`}),
     ...(tenantKey && {

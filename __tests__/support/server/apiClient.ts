@@ -1,4 +1,10 @@
-import {BUSINESS_ID_HEADER, BUSINESS_SLUG_HEADER, type Business} from '@torit/domain';
+import {
+  BUSINESS_ID_HEADER,
+  BUSINESS_SLUG_HEADER,
+  PAYLOAD_VERSION,
+  PAYLOAD_VERSION_HEADER,
+  type Business,
+} from '@torit/domain';
 import type {FakeServer} from '../../../dev/fakeServer';
 
 export type ApiServer = Pick<FakeServer, 'baseUrl' | 'sendHttpRequest'> & {
@@ -21,6 +27,7 @@ export async function sendRequest(
   const response = await server.sendHttpRequest(server.baseUrl + path, {
     method,
     headers: {
+      [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION),
       ...(body !== undefined && {'content-type': 'application/json'}),
       ...(token && {authorization: `Bearer ${token}`}),
       ...(business && {[BUSINESS_ID_HEADER]: business.id, [BUSINESS_SLUG_HEADER]: business.slug}),

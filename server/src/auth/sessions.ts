@@ -2,6 +2,7 @@ import {ApiError, hasRole, type Role, type Staff} from '@torit/domain';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SessionRow} from '../store/rows';
+import {assertCurrentPayloadVersion, getPayloadVersion} from '../sync/payloadVersion';
 import {
   assertTenantKey,
   createUnauthorizedError,
@@ -67,7 +68,7 @@ async function recordSessionUse({store, clock}: ServerContext, session: Session)
   }
 }
 
-/** Checks the session and `requiredRole` of every route of `scope`, before the body is read. */
+/** Checks the session, role and payload version on every route of `scope`, before the body is read. */
 export function requireSessions(scope: FastifyInstance, context: ServerContext): void {
   scope.decorateRequest('session');
   scope.addHook('onRequest', async request => {
@@ -77,5 +78,7 @@ export function requireSessions(scope: FastifyInstance, context: ServerContext):
       assertRole(request.session, requiredRole);
     }
     await recordSessionUse(context, request.session);
+    // Last, so that the token of a device that awaits an update does not expire.
+    assertCurrentPayloadVersion(getPayloadVersion(request));
   });
 }

@@ -131,10 +131,13 @@ test('fails the request when the connection breaks, and accepts the retry', asyn
   expect(await pushOps(owner, operations)).toMatchObject([{documentNo: 'BR1-2026-27-000001'}]);
 });
 
-test('answers a newer payload version with 503', async () => {
-  const operations = [buildSaleOp({}, {payloadVersion: PAYLOAD_VERSION + 1})];
+test.each([
+  [PAYLOAD_VERSION - 1, '426 app_outdated'],
+  [PAYLOAD_VERSION + 1, '503 server_outdated'],
+])('answers an operation of payload version %i with %s', async (payloadVersion, expected) => {
+  const operations = [buildSaleOp({}, {payloadVersion})];
 
-  await expect(pushOps(owner, operations)).rejects.toThrow('503 server_outdated');
+  await expect(pushOps(owner, operations)).rejects.toThrow(expected);
 });
 
 test('accepts the largest valid sale', async () => {

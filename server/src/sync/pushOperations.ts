@@ -1,9 +1,7 @@
 import {
-  ApiError,
   idSchema,
   OperationRejectedError,
   outboxOpSchema,
-  PAYLOAD_VERSION,
   type OperationResult,
   type pushRequestSchema,
   type RowKey,
@@ -18,16 +16,15 @@ import type {TenantTransaction} from '../store/store';
 import {assignVersions} from './assignVersions';
 import {listDeviceAuthors} from './authorizeAuthor';
 import {executeOperation} from './executeOperation';
+import {assertCurrentPayloadVersion} from './payloadVersion';
 
 type OperationInput = z.output<typeof pushRequestSchema>['operations'][number];
 
-/** A newer payload may be valid, so it must stay in the outbox until the server is upgraded. */
-function assertSupportedVersion({payloadVersion}: OperationInput): void {
-  if (typeof payloadVersion === 'number' && payloadVersion > PAYLOAD_VERSION) {
-    throw new ApiError(
-      'server_outdated',
-      `payloadVersion ${payloadVersion} is newer than the server's ${PAYLOAD_VERSION}`,
-    );
+/** A malformed `payloadVersion` passes here and is rejected with its operation. */
+function assertSupportedVersion(input: OperationInput): void {
+  const {data} = outboxOpSchema.shape.payloadVersion.safeParse(input.payloadVersion);
+  if (data !== undefined) {
+    assertCurrentPayloadVersion(data);
   }
 }
 

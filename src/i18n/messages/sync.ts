@@ -6,6 +6,7 @@ export const sync = defineMessages({
     toSync: '{{pendingCount, number}} to sync',
     phase: {
       offline: 'Offline',
+      outdated: 'Update Torit',
       failed: 'Not synced',
       downloading: 'Downloading',
       pending: 'Syncing',
@@ -14,6 +15,8 @@ export const sync = defineMessages({
     phaseHint: {
       offline:
         'Keep working. Everything is saved on this phone and syncs when the connection is back.',
+      outdated:
+        'Torit needs an update before this phone can sync. Keep selling: everything is saved here. Install the update without removing the app.',
       failed: 'Everything is saved on this phone. Torit keeps trying.',
       downloading: 'The shop’s products and sales are coming to this phone. Keep the app open.',
       pending: 'This phone’s work is going to the server.',
@@ -141,6 +144,7 @@ export const sync = defineMessages({
     toSync: '{{pendingCount, number}}টি সিঙ্ক বাকি',
     phase: {
       offline: 'অফলাইন',
+      outdated: 'আপডেট করুন',
       failed: 'সিঙ্ক হয়নি',
       downloading: 'ডাউনলোড হচ্ছে',
       pending: 'সিঙ্ক হচ্ছে',
@@ -148,6 +152,8 @@ export const sync = defineMessages({
     },
     phaseHint: {
       offline: 'কাজ চালিয়ে যান। সব এই ফোনে জমা থাকছে, ইন্টারনেট এলেই সিঙ্ক হবে।',
+      outdated:
+        'সিঙ্ক করতে হলে এই ফোনে তড়িৎ আপডেট করতে হবে। বিক্রি চালিয়ে যান, সব এখানে জমা থাকছে। অ্যাপ না মুছেই আপডেট করুন।',
       failed: 'সব এই ফোনে জমা আছে। তড়িৎ নিজেই আবার চেষ্টা করবে।',
       downloading: 'দোকানের পণ্য আর বিক্রির হিসাব এই ফোনে আসছে। অ্যাপ খোলা রাখুন।',
       pending: 'এই ফোনের কাজ সার্ভারে যাচ্ছে।',

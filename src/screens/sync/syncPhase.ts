@@ -3,10 +3,11 @@ import type {SyncStatus} from '../../features/syncStatusSlice';
 import type {SyncSummary} from '../../services/syncSummary.service';
 import type {Tone} from '../../theme';
 
-type SyncPhase = 'offline' | 'failed' | 'downloading' | 'pending' | 'synced';
+type SyncPhase = 'offline' | 'outdated' | 'failed' | 'downloading' | 'pending' | 'synced';
 
 export const SYNC_PHASE_APPEARANCES: Record<SyncPhase, {icon: IconName; tone: Tone}> = {
   offline: {icon: 'cloud-offline-outline', tone: 'warning'},
+  outdated: {icon: 'arrow-up-circle-outline', tone: 'error'},
   failed: {icon: 'warning-outline', tone: 'warning'},
   downloading: {icon: 'cloud-download-outline', tone: 'accent'},
   pending: {icon: 'cloud-upload-outline', tone: 'warning'},
@@ -22,7 +23,7 @@ export function getSyncPhase(status: SyncStatus, summary: SyncSummary): SyncPhas
     return 'offline';
   }
   if (status.lastError) {
-    return 'failed';
+    return status.lastError.code === 'app_outdated' ? 'outdated' : 'failed';
   }
   if (summary.lastSyncedAt === null) {
     return 'downloading';

@@ -12,6 +12,7 @@ export const API_ERROR_STATUSES = {
   sms_not_configured: 409,
   business_deleted: 410,
   payload_too_large: 413,
+  app_outdated: 426,
   rate_limited: 429,
   internal_error: 500,
   mail_failed: 502,

@@ -4,6 +4,9 @@ import type {ConflictReason, RejectionReason} from '../operations/outcome';
 import {idSchema, timestampSchema} from '../validation/fields';
 import {LIMITS} from '../validation/limits';
 
+/** Carries the `PAYLOAD_VERSION` of the build that sends a request. */
+export const PAYLOAD_VERSION_HEADER = 'x-payload-version';
+
 const MAX_CHANGED_KEY_COUNT = 2_000;
 
 export const outboxOpSchema = z.object({

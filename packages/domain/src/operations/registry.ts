@@ -22,8 +22,11 @@ import {
   writeOffUnitOperation,
 } from './stock/stockOperations';
 
-/** Stored with each queued operation. Increment it when a payload schema changes shape. */
-export const PAYLOAD_VERSION = 1;
+/**
+ * The app and the server sync only while theirs are equal. Increment it once in a release that
+ * changes a payload or a synced row.
+ */
+export const PAYLOAD_VERSION = 2;
 
 const OPERATION_DEFINITIONS = {
   'business.update': updateBusinessOperation,

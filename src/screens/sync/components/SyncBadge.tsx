@@ -39,6 +39,9 @@ export function SyncBadge(): ReactNode {
   const pendingCount = countPendingUploads(summary);
   // A rejected operation exists only on this device, so every role must notice it.
   const issueCount = isOwner ? issueCounts.issueCount : issueCounts.rejectedOperationCount;
+  if (phase === 'outdated') {
+    return <SyncStatusLink {...SYNC_PHASE_APPEARANCES.outdated} label={t('sync.phase.outdated')} />;
+  }
   if (pendingCount === 0 && issueCount > 0) {
     return (
       <SyncStatusLink
