@@ -3,7 +3,7 @@ import type {AppPage} from '../browser/appPage';
 
 /** Presses the first button whose name contains `text`. */
 export function pressButtonContaining(app: AppPage, text: string): Promise<void> {
-  return app.getTopLayer().getByRole('button', {name: text}).first().click();
+  return app.pressLocator(app.getTopLayer().getByRole('button', {name: text}).first());
 }
 
 /** Adds the demo shop's Galaxy A55 and three Type-C cables to the cart. */

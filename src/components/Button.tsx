@@ -50,6 +50,7 @@ export function Button({
   const backgroundColor = fill && colors[isDisabled ? 'disabledFill' : fill];
   return (
     <Touchable
+      actionKey={label}
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

@@ -30,6 +30,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable
+      actionKey={label}
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}

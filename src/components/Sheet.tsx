@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {createStylesHook, RADII, SPACING} from '../theme';
@@ -11,6 +11,7 @@ import type {IconName} from './Icon';
 import {IconBox} from './IconBox';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
+import {Touchable} from './Touchable';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -44,7 +45,8 @@ export function Sheet({
   return (
     <AppModal onClose={onClose}>
       <View style={[styles.backdrop, {paddingTop: insets.top + SPACING.lg}]}>
-        <Pressable
+        <Touchable
+          role="none"
           aria-hidden
           focusable={false}
           onPress={onClose}

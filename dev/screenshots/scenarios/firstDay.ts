@@ -148,10 +148,7 @@ async function buyUsedPhone({app, t, captureScreen}: ScenarioContext): Promise<v
   await app.selectOption(t('tradeIn.title'));
   await app.pressButton(t('tradeIn.newTradeIn'));
   await app.pressButton(t('tradeIn.device.chooseModel'));
-  await app
-    .getTopLayer()
-    .getByText(/Galaxy A55/)
-    .click();
+  await app.pressLocator(app.getTopLayer().getByText(/Galaxy A55/));
   await app.fillField(t('tradeIn.device.serial'), generateImei(7));
   await app.pressButton(t('tradeIn.intake.next'));
 

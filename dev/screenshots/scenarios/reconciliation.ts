@@ -42,7 +42,9 @@ export async function runScenario({
   }
 
   function selectColumn(fieldLabel: string, name: string): Promise<void> {
-    return app.page.getByRole('radiogroup', {name: fieldLabel}).getByRole('radio', {name}).click();
+    return app.pressLocator(
+      app.page.getByRole('radiogroup', {name: fieldLabel}).getByRole('radio', {name}),
+    );
   }
 
   await signIn();
@@ -63,7 +65,7 @@ export async function runScenario({
   await app.pressButton(t('reconciliation.mapping.confirm'));
   await captureScreen('review');
 
-  await app.getTopLayer().getByRole('button').last().click();
+  await app.pressLocator(app.getTopLayer().getByRole('button').last());
   await app.waitForText(t('reconciliation.statements'));
   await app.page.getByText(t('reconciliation.review.uploaded')).waitFor({state: 'hidden'});
   await captureScreen('result');

@@ -20,7 +20,7 @@ function EntryKey({value, onPress}: {value: KeypadKey; onPress(): void}): ReactN
     backspace: t('checkout.deleteDigit'),
   };
   return (
-    <Touchable aria-label={labels[value]} onPress={onPress} style={styles.key}>
+    <Touchable tapGroup="keypad" aria-label={labels[value]} onPress={onPress} style={styles.key}>
       {value === 'backspace' ? (
         <Icon name="backspace-outline" size={24} color="textPrimary" />
       ) : (
@@ -41,6 +41,7 @@ function PresetKeys({label, options, value, onChange}: ChoiceProps<number>): Rea
         return (
           <Touchable
             key={option.value}
+            tapGroup="keypad"
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
