@@ -11,6 +11,7 @@ const DEVICE_LIBRARIES = {
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
     '@shopify/react-native-skia',
+    'react-native-background-fetch',
     'react-native-bluetooth-classic',
     'react-native-fs',
     'react-native-html-to-pdf',

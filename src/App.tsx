@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider, type Metrics} from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import {ToastProvider} from './components/ToastProvider';
 import {PlatformContext} from './context/PlatformContext';
 import {PreferencesProvider} from './context/PreferencesContext';
 import {SessionControllerContext} from './context/SessionContext';
-import {SessionController} from './features/sessionController';
+import type {SessionController} from './features/sessionController';
 import {SessionGate} from './navigation/SessionGate';
 import type {Platform} from './platform';
 import {startTemporaryFileCleanup} from './printing/fileSharing';
@@ -15,6 +15,7 @@ import {useTheme} from './theme';
 
 interface AppProps {
   platform: Platform;
+  sessionController: SessionController;
   /** The safe area before the first layout. */
   initialMetrics?: Metrics | null;
 }
@@ -23,8 +24,11 @@ function ThemedStatusBar(): ReactNode {
   return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
 }
 
-export function App({platform, initialMetrics = initialWindowMetrics}: AppProps): ReactNode {
-  const [sessionController] = useState(() => new SessionController(platform));
+export function App({
+  platform,
+  sessionController,
+  initialMetrics = initialWindowMetrics,
+}: AppProps): ReactNode {
   useEffect(() => startTemporaryFileCleanup(platform), [platform]);
 
   return (

@@ -2,6 +2,7 @@ import type {Language} from '@torit/domain';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import type {FakeDevice} from '../../dev/devices';
 import {App} from '../../src/App';
+import {SessionController} from '../../src/features/sessionController';
 import {saveDisplayPreferences} from '../../src/services/preferences.service';
 
 const PHONE_METRICS = {
@@ -19,8 +20,17 @@ export async function runInApp(action: () => unknown) {
 }
 
 /** Launches the whole app with the device's stored preferences. Unmounting it ends the process. */
-export async function launchApp(device: FakeDevice) {
-  render(<App platform={device.platform} initialMetrics={PHONE_METRICS} />);
+export async function launchApp(
+  device: FakeDevice,
+  sessionController = new SessionController(device.platform),
+) {
+  render(
+    <App
+      platform={device.platform}
+      sessionController={sessionController}
+      initialMetrics={PHONE_METRICS}
+    />,
+  );
   await screen.findAllByRole(/^(button|tab)$/);
 }
 

@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import type {Platform} from '../../src/platform';
 import type {PickedFile} from '../../src/platform/files';
+import {createFakeBackgroundTask, type FakeBackgroundTask} from '../fakes/fakeBackgroundTask';
 import {createFakeCamera, type FakeCamera} from '../fakes/fakeCamera';
 import {createFakeClock, type FakeClock} from '../fakes/fakeClock';
 import {createFakeFiles, type FakeFiles} from '../fakes/fakeFiles';
@@ -28,6 +29,7 @@ export interface FakeDevice {
   camera: FakeCamera;
   printer: FakePrinter;
   files: FakeFiles;
+  backgroundTask: FakeBackgroundTask;
   setConnected(isConnected: boolean): void;
   setForeground(isForeground: boolean): void;
   /** Sets the file that the picker returns. */
@@ -41,6 +43,7 @@ export function createFakeDevice(server: ApiEndpoint, databaseDirectory?: string
   const camera = createFakeCamera(() => SAMPLE_JPEG_BASE64);
   const printer = createFakePrinter();
   const files = createFakeFiles();
+  const backgroundTask = createFakeBackgroundTask();
   const {setConnected, ...network} = createFakeNetwork((url, init) =>
     server.sendHttpRequest(url, init),
   );
@@ -60,6 +63,7 @@ export function createFakeDevice(server: ApiEndpoint, databaseDirectory?: string
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);
     },
+    backgroundTask,
     openAppSettings: async () => undefined,
     camera,
     printer,
@@ -76,6 +80,7 @@ export function createFakeDevice(server: ApiEndpoint, databaseDirectory?: string
     camera,
     printer,
     files,
+    backgroundTask,
     setConnected,
     setForeground: isForeground => foregroundListeners.forEach(listener => listener(isForeground)),
     setPickedFile(fileName, content) {

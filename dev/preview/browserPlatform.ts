@@ -1,6 +1,7 @@
 import type {Platform} from '../../src/platform';
 import type {PickedFile} from '../../src/platform/files';
 import type {KeyValueStorage} from '../../src/platform/storage';
+import {createFakeBackgroundTask} from '../fakes/fakeBackgroundTask';
 import {createFakeCamera} from '../fakes/fakeCamera';
 import {createFakeFiles} from '../fakes/fakeFiles';
 import {createFakeNetwork} from '../fakes/fakeNetwork';
@@ -53,6 +54,7 @@ export function createBrowserPlatform(): {platform: Platform; controls: PreviewC
       document.addEventListener('visibilitychange', handleChange);
       return () => document.removeEventListener('visibilitychange', handleChange);
     },
+    backgroundTask: createFakeBackgroundTask(),
     openAppSettings: async () => undefined,
     camera,
     printer,

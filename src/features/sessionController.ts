@@ -17,12 +17,17 @@ type SessionState =
   | {status: 'signedOut'; reason: SignOutReason | null}
   | {status: 'signedIn'; session: ShopSession; store: Store<RootState>};
 
-/** Opens and closes sessions, one transition at a time. */
+/**
+ * Opens and closes sessions, one transition at a time. The UI and the background task share the
+ * session, which stays open while either uses it.
+ */
 export class SessionController {
   private readonly platform: Platform;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<() => void>();
   private state: SessionState = {status: 'loading'};
+  private isUiMounted = false;
+  private runningTaskCount = 0;
 
   constructor(platform: Platform) {
     this.platform = platform;
@@ -35,10 +40,25 @@ export class SessionController {
     return () => this.listeners.delete(listener);
   };
 
-  /** Opens the stored session. A storage error deletes nothing and gives the `failed` state. */
+  /** Opens the stored session for the UI. A storage error deletes nothing and gives `failed`. */
   async restoreSession(): Promise<void> {
-    await this.runTransition(() => this.reopenSession());
+    this.isUiMounted = true;
+    await this.openSessionIfClosed();
     this.purgeDeletedBusinesses().catch(reportError);
+  }
+
+  /** Keeps the session open during `task`, with or without the UI. Returns null if none opens. */
+  async runWithSession<Result>(
+    task: (session: ShopSession) => Promise<Result>,
+  ): Promise<Result | null> {
+    this.runningTaskCount += 1;
+    try {
+      await this.openSessionIfClosed();
+      return this.state.status === 'signedIn' ? await task(this.state.session) : null;
+    } finally {
+      this.runningTaskCount -= 1;
+      await this.closeSessionIfUnused();
+    }
   }
 
   /** Deletes the closed databases of deleted businesses. An open session gets its own 410. */
@@ -72,9 +92,26 @@ export class SessionController {
     );
   }
 
-  /** Closes the session and leaves the user signed in. */
+  /** Ends the UI's use of the session and leaves the user signed in. */
   releaseResources(): Promise<void> {
-    return this.mutex.runExclusive(() => this.closeCurrentSession());
+    this.isUiMounted = false;
+    return this.closeSessionIfUnused();
+  }
+
+  private openSessionIfClosed(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.state.status === 'loading' || this.state.status === 'failed') {
+        await this.applyTransition(() => this.reopenSession());
+      }
+    });
+  }
+
+  private closeSessionIfUnused(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.state.status === 'signedIn' && !this.isUiMounted && this.runningTaskCount === 0) {
+        await this.closeCurrentSession();
+      }
+    });
   }
 
   private isSignedInTo(businessId: string): boolean {

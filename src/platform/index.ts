@@ -1,5 +1,6 @@
 import type {Skia} from '@shopify/react-native-skia';
 import type {Clock} from '@torit/domain';
+import type {BackgroundTask} from './backgroundTask';
 import type {Camera} from './camera';
 import type {PdfRequest, PickedFile, SharedFile, TemporaryFiles} from './files';
 import type {PrinterTransport} from './printer';
@@ -9,11 +10,20 @@ export type SkiaApi = typeof Skia;
 export type FontWeight = 'regular' | 'bold';
 export type Unsubscribe = () => void;
 
+export interface HttpRequestInit {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal?: AbortSignal;
+  /** The platform enforces it, because a JavaScript timer can be paused in the background. */
+  timeoutMs: number;
+}
+
 /** Everything that the app needs from a device. The entry point passes it to `App`. */
 export interface Platform {
   /** The API's origin and optional base path, without a trailing slash. */
   apiBaseUrl: string;
-  sendHttpRequest(url: string, init: RequestInit): Promise<Response>;
+  sendHttpRequest(url: string, init: HttpRequestInit): Promise<Response>;
   clock: Clock;
   /** Returns cryptographically secure bytes. */
   getRandomBytes(byteCount: number): Uint8Array;
@@ -28,6 +38,7 @@ export interface Platform {
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   /** Calls `listener` each time the app enters or leaves the foreground. */
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  backgroundTask: BackgroundTask;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
 

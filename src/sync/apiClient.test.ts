@@ -1,7 +1,11 @@
+import {createFakeNetwork} from '../../dev/fakes/fakeNetwork';
 import {ConnectionError, createApiClient} from './apiClient';
 
 function createClient(sendHttpRequest, options = {}) {
-  return createApiClient({apiBaseUrl: 'https://api.torit.test', sendHttpRequest}, options);
+  return createApiClient(
+    {apiBaseUrl: 'https://api.torit.test', ...createFakeNetwork(sendHttpRequest)},
+    options,
+  );
 }
 
 function waitForAbort(_url, {signal}) {

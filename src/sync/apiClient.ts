@@ -88,27 +88,18 @@ export function createApiClient(platform: HttpPlatform, options: ApiClientOption
     bodyText: string | undefined,
     baseTimeoutMs: number,
   ): Promise<HttpResponse> {
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    const timeoutId = setTimeout(
-      abortRequest,
-      baseTimeoutMs + (bodyText?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
-    );
-    options.signal?.addEventListener('abort', abortRequest);
     try {
       const response = await platform.sendHttpRequest(platform.apiBaseUrl + path, {
         method,
         headers: buildHeaders(options, bodyText !== undefined),
         body: bodyText,
-        signal: controller.signal,
+        signal: options.signal,
+        timeoutMs: baseTimeoutMs + (bodyText?.length ?? 0) / MIN_UPLOAD_CHARACTERS_PER_MS,
       });
       const isJson = response.headers.get('content-type')?.includes('application/json');
       return {status: response.status, body: isJson ? await response.json() : undefined};
     } catch (error) {
       throw new ConnectionError(`${method} ${path} failed: ${String(error)}`);
-    } finally {
-      clearTimeout(timeoutId);
-      options.signal?.removeEventListener('abort', abortRequest);
     }
   }
 

@@ -153,10 +153,11 @@ describe('backoff', () => {
   });
 
   test('extends the timeout until a page that takes 100 s arrives', async () => {
-    interceptRequests(device, 'GET /sync/changes', sendRequest => {
+    const {sendHttpRequest} = shop.server;
+    shop.server.sendHttpRequest = (url, init) => {
       jest.advanceTimersByTime(100_000);
-      return sendRequest();
-    });
+      return sendHttpRequest(url, init);
+    };
     const runSync = () => runUntilSyncEnds(() => syncEngine.requestSync());
 
     const outcomes = [await runSync(), await runSync(), await runSync()];

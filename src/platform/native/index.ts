@@ -2,16 +2,19 @@ import * as opSqlite from '@op-engineering/op-sqlite';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Skia} from '@shopify/react-native-skia';
 import {AppState, Linking, PermissionsAndroid, Platform as ReactNativePlatform} from 'react-native';
+import backgroundFetch from 'react-native-background-fetch';
 import bluetooth from 'react-native-bluetooth-classic';
 import * as fileSystem from 'react-native-fs';
 import * as keychain from 'react-native-keychain';
 import {zip} from 'react-native-zip-archive';
 import type {Platform, Unsubscribe} from '..';
 import type {PrinterTransport} from '../printer';
+import {createBackgroundTask} from './backgroundTask';
 import {camera} from './camera';
 import {pickFile} from './filePicker';
 import {readFontBase64} from './fonts';
-import {sendHttpRequest, subscribeToConnectivity} from './network';
+import {createHttpTransport} from './httpTransport';
+import {subscribeToConnectivity} from './network';
 import {renderPdf} from './pdf';
 import {createAndroidPrinterTransport, iosPrinterTransport} from './printerTransport';
 import {createSecureStorage} from './secureStorage';
@@ -49,10 +52,21 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): Unsub
 }
 
 export function createNativePlatform(apiBaseUrl: string): Platform {
+  const clock = {getCurrentTime: () => new Date()};
+  const backgroundTask = createBackgroundTask({
+    backgroundFetch,
+    clock,
+    isAndroid: ReactNativePlatform.OS === 'android',
+    isForeground: () => AppState.currentState === 'active',
+    subscribeToForeground,
+  });
   return {
     apiBaseUrl: apiBaseUrl.replace(/\/+$/, ''),
-    sendHttpRequest,
-    clock: {getCurrentTime: () => new Date()},
+    sendHttpRequest: createHttpTransport({
+      createRequest: () => new XMLHttpRequest(),
+      getMaxTimeoutMs: backgroundTask.getRemainingTimeMs,
+    }),
+    clock,
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
 
     sqlite: createSqliteDriver({opSqlite, fileSystem, databaseDirectory: getDatabaseDirectory()}),
@@ -62,6 +76,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
 
     subscribeToConnectivity,
     subscribeToForeground,
+    backgroundTask,
     openAppSettings: () => Linking.openSettings(),
 
     camera,

@@ -8,10 +8,3 @@ export function subscribeToConnectivity(listener: (isConnected: boolean) => void
   // An unknown state (null) counts as connected, so that a request is attempted.
   return NetInfo.addEventListener(state => listener(state.isConnected !== false));
 }
-
-export function sendHttpRequest(url: string, init: RequestInit): Promise<Response> {
-  const headers = new Headers(init.headers);
-  // The HTTP client's disk cache is not encrypted.
-  headers.set('Cache-Control', 'no-store');
-  return fetch(url, {...init, headers});
-}
