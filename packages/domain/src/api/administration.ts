@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {WALLET_METHODS} from '../entities/sales';
 import {ROLES} from '../entities/shop';
-import {hasFieldChanges} from '../operations/fieldChanges';
+import {createChangesSchema} from '../operations/fieldChanges';
 import {emailSchema, nameSchema, noteSchema} from '../validation/fields';
 import {reportAs} from '../validation/validationCodes';
 
@@ -12,10 +12,9 @@ export const newStaffSchema = z.object({name: nameSchema, email: emailSchema, ro
 export type NewStaff = z.output<typeof newStaffSchema>;
 
 /** The body of `PATCH /staff/:staffId`, which returns the `Staff` row. */
-export const staffChangesSchema = z
-  .object({name: nameSchema, roles: rolesSchema, active: z.boolean()})
-  .partial()
-  .refine(hasFieldChanges);
+export const staffChangesSchema = createChangesSchema(
+  z.object({name: nameSchema, roles: rolesSchema, active: z.boolean()}),
+);
 export type StaffChanges = z.output<typeof staffChangesSchema>;
 
 /** The methods for which a shop has a merchant account and receives statements. */

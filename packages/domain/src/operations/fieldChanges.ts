@@ -1,7 +1,27 @@
+import {z} from 'zod';
+
 /** Returns whether `changes` sets at least one field and no field to undefined. */
 export function hasFieldChanges(changes: object): boolean {
   const values = Object.values(changes);
   return values.length > 0 && !values.includes(undefined);
+}
+
+/**
+ * Returns the schema of an update to some of the fields of `fieldsSchema`. Use it instead of
+ * `.partial()`, which fills an omitted field with its `.default()` and so overwrites the stored value.
+ */
+export function createChangesSchema<FieldsSchema extends z.ZodObject>(
+  fieldsSchema: FieldsSchema,
+): z.ZodType<Partial<z.output<FieldsSchema>>> {
+  const optionalFields = Object.entries(fieldsSchema.shape).map(([fieldName, fieldSchema]) => [
+    fieldName,
+    // `optional` applies the default of the schema that it wraps, but not one behind a pipe.
+    z.unknown().pipe(fieldSchema).optional(),
+  ]);
+  const changesSchema: z.ZodType = z
+    .object(Object.fromEntries(optionalFields))
+    .refine(hasFieldChanges);
+  return changesSchema as z.ZodType<Partial<z.output<FieldsSchema>>>;
 }
 
 /**

@@ -7,7 +7,7 @@ import {
   qrPayloadSchema,
 } from '../../validation/fields';
 import {defineOperation} from '../definition';
-import {hasFieldChanges} from '../fieldChanges';
+import {createChangesSchema} from '../fieldChanges';
 import {APPLIED, OperationRejectedError} from '../outcome';
 import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 
@@ -71,7 +71,7 @@ export const updateBranchOperation = defineOperation({
   requiredRole: 'owner',
   payloadSchema: z.object({
     id: idSchema,
-    changes: branchFieldsSchema.partial().refine(hasFieldChanges),
+    changes: createChangesSchema(branchFieldsSchema),
   }),
   async applyPayload({store}, {id, changes}) {
     const branch = await requireRow(store, 'branches', id);

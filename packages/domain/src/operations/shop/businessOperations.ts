@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LANGUAGES} from '../../entities/shop';
 import {binSchema, idSchema, nameSchema, tinSchema} from '../../validation/fields';
 import {defineOperation} from '../definition';
-import {hasFieldChanges} from '../fieldChanges';
+import {createChangesSchema} from '../fieldChanges';
 import {APPLIED} from '../outcome';
 import {requireRow} from '../tenantStore';
 
@@ -15,7 +15,7 @@ export const businessFieldsSchema = z.object({
 
 export const updateBusinessOperation = defineOperation({
   requiredRole: 'owner',
-  payloadSchema: z.object({changes: businessFieldsSchema.partial().refine(hasFieldChanges)}),
+  payloadSchema: z.object({changes: createChangesSchema(businessFieldsSchema)}),
   async applyPayload({store, businessId}, {changes}) {
     await store.updateRow('businesses', businessId, changes);
     return APPLIED;

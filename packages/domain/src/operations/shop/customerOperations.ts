@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {addressSchema, binSchema, idSchema, nameSchema, phoneSchema} from '../../validation/fields';
 import {defineOperation} from '../definition';
-import {hasFieldChanges} from '../fieldChanges';
+import {createChangesSchema} from '../fieldChanges';
 import {APPLIED} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
 
@@ -25,7 +25,7 @@ export const updateCustomerOperation = defineOperation({
   requiredRole: 'cashier',
   payloadSchema: z.object({
     id: idSchema,
-    changes: customerFieldsSchema.partial().refine(hasFieldChanges),
+    changes: createChangesSchema(customerFieldsSchema),
   }),
   async applyPayload({store}, {id, changes}) {
     await requireRow(store, 'customers', id);

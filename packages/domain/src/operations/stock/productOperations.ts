@@ -16,7 +16,7 @@ import {
 import {LIMITS} from '../../validation/limits';
 import {reportAs} from '../../validation/validationCodes';
 import {defineOperation} from '../definition';
-import {hasFieldChanges} from '../fieldChanges';
+import {createChangesSchema} from '../fieldChanges';
 import {APPLIED, OperationRejectedError} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
 
@@ -83,7 +83,7 @@ export const updateProductOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: z.object({
     id: idSchema,
-    changes: productFieldsSchema.partial().refine(hasFieldChanges),
+    changes: createChangesSchema(productFieldsSchema),
   }),
   async applyPayload({store}, {id, changes}) {
     const editedProduct = {...(await requireRow(store, 'products', id)), ...changes};
