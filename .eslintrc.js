@@ -85,6 +85,7 @@ const SOURCE_LAYERS = [
   'cart',
   'checkout',
   'reports',
+  'import',
   'database',
   'printing',
   'sync',

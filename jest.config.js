@@ -5,6 +5,7 @@ const MAX_WORKER_COUNT = 4;
 
 const ESM_PACKAGE_PATTERNS = [
   'react-native[^/]*',
+  '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   'cookie',

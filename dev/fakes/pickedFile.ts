@@ -5,6 +5,6 @@ export function createPickedFile(fileName: string, content: Blob): PickedFile {
     fileName,
     mimeType: content.type || null,
     sizeBytes: content.size,
-    readText: () => content.text(),
+    readBytes: async () => new Uint8Array(await content.arrayBuffer()),
   };
 }

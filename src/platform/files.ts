@@ -32,6 +32,5 @@ export interface PickedFile {
   fileName: string;
   mimeType: string | null;
   sizeBytes: number | null;
-  /** Decodes the file as UTF-8. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }

@@ -1,70 +1,56 @@
 import {
-  createStatementError,
-  LIMITS,
+  listFilledCells,
+  STATEMENT_LAYOUT,
   type ColumnMapping,
+  type MappedTable,
   type PaymentProvider,
-  type StatementError,
+  type StatementField,
+  type TableRow,
 } from '@torit/domain';
 import {getColumnMappingEntryName} from '../database/databaseFiles';
-import type {PickedFile} from '../platform/files';
+import {readTableFile, type TableFile, type UnreadableFile} from '../import/readTableFile';
 import type {ShopSession} from '../session/shopSession';
 
-// The MIME type is no guide: Android reports many CSV files as `application/vnd.ms-excel`.
-const NON_CSV_EXTENSION_PATTERN = /\.(xls[xmb]?|ods|numbers|pdf|docx?|zip|jpe?g|png|heic)$/i;
-
-export interface StatementFile {
-  fileName: string;
-  csvText: string;
-  /** The columns that the owner last chose for the provider. */
-  savedMapping?: ColumnMapping;
+interface SavedMapping {
+  headerKey: string;
+  mapping: ColumnMapping<StatementField>;
 }
 
-export interface UnreadableFile {
-  fileName: string;
-  error: StatementError;
+function getHeaderKey(header: TableRow): string {
+  return JSON.stringify(listFilledCells(header).sort());
 }
 
+/** Saves the owner's choice of columns for the provider's later files with the same headings. */
 export function saveColumnMapping(
   session: ShopSession,
   provider: PaymentProvider,
-  mapping: ColumnMapping,
+  {header, mapping}: MappedTable<StatementField>,
 ): Promise<void> {
+  const savedMapping: SavedMapping = {headerKey: getHeaderKey(header), mapping};
   return session.platform.preferences.setItem(
     getColumnMappingEntryName(session.businessId, provider),
-    JSON.stringify(mapping),
+    JSON.stringify(savedMapping),
   );
-}
-
-async function readCsvText(file: PickedFile): Promise<string | StatementError> {
-  if (NON_CSV_EXTENSION_PATTERN.test(file.fileName)) {
-    return createStatementError('not_csv');
-  }
-  if (file.sizeBytes !== null && file.sizeBytes > LIMITS.statementBytes) {
-    return createStatementError('file_too_large');
-  }
-  return file.readText().catch(() => createStatementError('not_utf8'));
 }
 
 /** Opens the file picker. Returns null if the user dismisses it. */
 export async function pickStatementFile(
-  session: ShopSession,
+  {platform, businessId}: ShopSession,
   provider: PaymentProvider,
-): Promise<StatementFile | UnreadableFile | null> {
-  const file = await session.platform.pickFile();
-  if (!file) {
-    return null;
-  }
-  const {fileName} = file;
-  const content = await readCsvText(file);
-  if (typeof content !== 'string') {
-    return {fileName, error: content};
-  }
-  const mappingJson = await session.platform.preferences.getItem(
-    getColumnMappingEntryName(session.businessId, provider),
+): Promise<TableFile<StatementField> | UnreadableFile | null> {
+  const pickedFile = await platform.pickFile();
+  const file = pickedFile && (await readTableFile(pickedFile, STATEMENT_LAYOUT));
+  const savedJson = await platform.preferences.getItem(
+    getColumnMappingEntryName(businessId, provider),
   );
+  if (!file || 'error' in file || !savedJson) {
+    return file;
+  }
+  const {headerKey, mapping}: SavedMapping = JSON.parse(savedJson);
   return {
-    fileName,
-    csvText: content,
-    savedMapping: mappingJson ? JSON.parse(mappingJson) : undefined,
+    ...file,
+    sheets: file.sheets.map(sheet =>
+      getHeaderKey(sheet.header) === headerKey ? {...sheet, mapping} : sheet,
+    ),
   };
 }

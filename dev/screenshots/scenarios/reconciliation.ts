@@ -16,12 +16,15 @@ async function buildStatementCsv(backend: ScenarioContext['backend']): Promise<s
         paymentDate,
         trxId,
         formatDecimalAmount(index === 0 ? amountMinor - 10_00 : amountMinor),
+        'Completed',
       ].join(),
     );
   return [
-    'Date,Slip,Collected,Charge,Balance',
+    'Date,Slip,Collected,Trx Status,Type,Balance',
     ...lines,
-    `${month}-14,CL91XK2M7P,12500.00`,
+    `${month}-14,CL91XK2M7P,12500.00,Completed`,
+    `${month}-14,CL92AB4N8R,900.00,Completed,Refund`,
+    `${month}-15,CL93CD5P9S,450.00,On hold`,
     `${month}-15,3.56938E+14,650.00`,
     `${month}-16,CL95ZZ2M7Q,1.250`,
   ].join('\n');
@@ -53,16 +56,16 @@ export async function runScenario({
   await app.pressButton(t('reports.reconciliation'));
   await captureScreen('no-statement');
 
-  await chooseFile('bkash-statement.xlsx', '');
-  await captureScreen('not-csv');
+  await chooseFile('bkash-statement.pdf', '%PDF-1.7');
+  await captureScreen('pdf');
   await app.pressButton(t('common.close'));
 
   await chooseFile('bkash-statement.csv', await buildStatementCsv(backend));
-  await selectColumn(t('reconciliation.mapping.trxId'), 'Slip');
-  await selectColumn(t('reconciliation.mapping.amount'), 'Collected');
+  await selectColumn(t('reconciliation.fields.trxId'), 'Slip');
+  await selectColumn(t('reconciliation.fields.amount'), 'Collected');
   await captureScreen('columns');
 
-  await app.pressButton(t('reconciliation.mapping.confirm'));
+  await app.pressButton(t('tableFile.confirmColumns'));
   await captureScreen('review');
 
   await app.pressLocator(app.getTopLayer().getByRole('button').last());

@@ -46,15 +46,15 @@ export * from './sales/payments';
 export * from './sales/saleTotals';
 export * from './service/warranty';
 export * from './statements/matchStatements';
-export * from './statements/parseStatementCsv';
+export * from './statements/parseStatement';
 export * from './statements/statementErrors';
-export {
-  isCompleteMapping,
-  readStatementColumns,
-  type ColumnMapping,
-} from './statements/statementHeader';
+export * from './statements/statementLayout';
 export * from './statements/summarizeStatementRows';
 export * from './stock/products';
+export * from './tabular/amountCells';
+export * from './tabular/csvRows';
+export * from './tabular/tableHeader';
+export * from './tabular/tableRows';
 export * from './text/digits';
 export * from './text/identifiers';
 export * from './text/search';

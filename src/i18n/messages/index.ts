@@ -20,6 +20,7 @@ export * from './reports';
 export * from './sell';
 export * from './settings';
 export * from './sync';
+export * from './tableFile';
 export * from './tradeIn';
 export * from './validation';
 export * from './warranty';

@@ -5,7 +5,7 @@ export const reconciliation = defineMessages({
     offlineHint: 'Connect to the internet to compare your payments with a statement.',
     chooseFile: 'Choose statement file',
     noStatement:
-      'No {{provider}} statement for this month yet. Get it as a CSV file and choose it below.',
+      'No {{provider}} statement for this month yet. Get it as an Excel or CSV file and choose it below.',
     groups: {
       matched: 'Matched',
       amountDiffers: 'Amount differs',
@@ -38,59 +38,34 @@ export const reconciliation = defineMessages({
       title: '{{provider}} statement',
       transactions: 'Transactions',
       dates: 'Dates',
-      total: 'Total',
-      columns: 'Columns: {{columnNames}}',
-      changeColumns: 'Change',
+      moneyIn: 'Money in',
+      moneyOut: 'Money out',
+      statusColumn: 'Status column',
+      noStatusColumn: 'None; every row counts',
+      countStatus: 'Count “{{status}}” as successful',
+      countEmptyStatus: 'Count an empty status as successful',
       errorCount_one:
-        '{{count, number}} line will be left out. Correct the file, or upload the rest.',
+        '{{count, number}} row will be left out. Correct the file, or upload the rest.',
       errorCount_other:
-        '{{count, number}} lines will be left out. Correct the file, or upload the rest.',
-      line: 'Line {{lineNumber, number}}: {{value}}',
+        '{{count, number}} rows will be left out. Correct the file, or upload the rest.',
       upload_one: 'Upload {{count, number}} transaction',
       upload_other: 'Upload {{count, number}} transactions',
       uploaded: 'Statement uploaded',
     },
-    mapping: {
-      hint: 'Choose which column holds each detail. Torit remembers this for next time.',
+    fields: {
       trxId: 'Transaction ID',
       amount: 'Amount before charges',
       date: 'Date',
-      noColumn: 'Not in this file',
-      sameColumn: 'Choose a different column for each detail',
-      confirm: 'Use these columns',
-    },
-    errors: {
-      file_too_large: 'This file is larger than 10 MB. Get a statement for a shorter period.',
-      not_csv:
-        'This is not a CSV file. Download the statement as CSV, or open it in a spreadsheet and save it as CSV.',
-      not_utf8:
-        'This file could not be read as UTF-8 text. Open it in a spreadsheet and save it as “CSV UTF-8”.',
-      too_many_rows: 'This file has more than 2,00,000 rows. Get a statement for a shorter period.',
-      no_rows: 'This file has no transactions.',
-      malformed_quotes:
-        'A quotation mark (") is unclosed or misplaced. Correct it and choose the file again.',
-      columns_not_recognized:
-        'No column headings were found. Add a first row that names the columns, such as Date, Transaction ID and Amount.',
-      duplicate_column: 'Two columns have this heading. Rename the one that should not be used.',
-      ambiguous_date_order:
-        'This date may have the month or the year before the day. Write the dates like 2026-12-31 and choose the file again.',
-      extra_cells:
-        'This line has more cells than the headings. Check for a comma in an amount or a name.',
-      failed_transaction: 'The statement says that this transaction did not go through.',
-      rounded_trx_id:
-        'A spreadsheet rounded this transaction ID. Use the original file, without saving it again.',
-      invalid_trx_id: 'This transaction ID is too long or has unreadable characters.',
-      missing_amount: 'The amount is empty.',
-      invalid_amount: 'This is not an amount in taka. Write it like 1250.50.',
-      ambiguous_amount: 'This could be thousands or decimals. Write it like 1250.50.',
-      missing_date: 'The date is empty.',
-      invalid_date: 'This is not a valid date. Write it like 2026-12-31.',
+      status: 'Status',
+      direction: 'Debit, credit or refund',
+      debit: 'Money out, if in its own column',
     },
   },
   bn: {
     offlineHint: 'স্টেটমেন্টের সঙ্গে পেমেন্ট মেলাতে ইন্টারনেট চালু করুন।',
     chooseFile: 'স্টেটমেন্ট ফাইল বাছুন',
-    noStatement: 'এই মাসের {{provider}} স্টেটমেন্ট এখনো নেই। CSV ফাইল নামিয়ে নিচের বোতাম দিয়ে বাছুন।',
+    noStatement:
+      'এই মাসের {{provider}} স্টেটমেন্ট এখনো নেই। এক্সেল বা CSV ফাইল নামিয়ে নিচের বোতাম দিয়ে বাছুন।',
     groups: {
       matched: 'মিলেছে',
       amountDiffers: 'টাকায় গরমিল',
@@ -122,49 +97,26 @@ export const reconciliation = defineMessages({
       title: '{{provider}} স্টেটমেন্ট',
       transactions: 'লেনদেন',
       dates: 'তারিখ',
-      total: 'মোট',
-      columns: 'কলাম: {{columnNames}}',
-      changeColumns: 'বদলান',
-      errorCount_one: '{{count, number}}টি লাইন বাদ যাবে। ফাইলটি ঠিক করুন, অথবা বাকিগুলো আপলোড করুন।',
+      moneyIn: 'টাকা এসেছে',
+      moneyOut: 'টাকা গেছে',
+      statusColumn: 'স্ট্যাটাসের কলাম',
+      noStatusColumn: 'নেই; সব সারি ধরা হবে',
+      countStatus: '“{{status}}” সফল হিসেবে ধরুন',
+      countEmptyStatus: 'খালি স্ট্যাটাস সফল হিসেবে ধরুন',
+      errorCount_one: '{{count, number}}টি সারি বাদ যাবে। ফাইলটি ঠিক করুন, অথবা বাকিগুলো আপলোড করুন।',
       errorCount_other:
-        '{{count, number}}টি লাইন বাদ যাবে। ফাইলটি ঠিক করুন, অথবা বাকিগুলো আপলোড করুন।',
-      line: 'লাইন {{lineNumber, number}}: {{value}}',
+        '{{count, number}}টি সারি বাদ যাবে। ফাইলটি ঠিক করুন, অথবা বাকিগুলো আপলোড করুন।',
       upload_one: '{{count, number}}টি লেনদেন আপলোড করুন',
       upload_other: '{{count, number}}টি লেনদেন আপলোড করুন',
       uploaded: 'স্টেটমেন্ট আপলোড হয়েছে',
     },
-    mapping: {
-      hint: 'কোন কলামে কোন তথ্য আছে বেছে দিন। পরের বারের জন্য তড়িৎ এটি মনে রাখবে।',
+    fields: {
       trxId: 'ট্রানজেকশন আইডি',
       amount: 'চার্জ কাটার আগের টাকা',
       date: 'তারিখ',
-      noColumn: 'এই ফাইলে নেই',
-      sameColumn: 'প্রতিটি তথ্যের জন্য আলাদা কলাম বাছুন',
-      confirm: 'এই কলামগুলো নিন',
-    },
-    errors: {
-      file_too_large: 'ফাইলটি ১০ MB-র চেয়ে বড়। আরও কম দিনের স্টেটমেন্ট নিন।',
-      not_csv:
-        'এটি CSV ফাইল নয়। স্টেটমেন্টটি CSV হিসেবে নামান, অথবা স্প্রেডশিটে খুলে CSV হিসেবে সেভ করুন।',
-      not_utf8: 'ফাইলটি UTF-8 লেখা হিসেবে পড়া যায়নি। স্প্রেডশিটে খুলে “CSV UTF-8” হিসেবে সেভ করুন।',
-      too_many_rows: 'এই ফাইলে ২,০০,০০০-এর বেশি সারি আছে। আরও কম দিনের স্টেটমেন্ট নিন।',
-      no_rows: 'এই ফাইলে কোনো লেনদেন নেই।',
-      malformed_quotes: 'একটি উদ্ধৃতি চিহ্ন (") বন্ধ হয়নি বা ভুল জায়গায় আছে। ঠিক করে ফাইলটি আবার বাছুন।',
-      columns_not_recognized:
-        'কলামের নাম পাওয়া যায়নি। প্রথম সারিতে কলামের নাম লিখুন, যেমন তারিখ, ট্রানজেকশন আইডি ও পরিমাণ।',
-      duplicate_column: 'এই নামে দুটি কলাম আছে। যেটি লাগবে না তার নাম বদলে দিন।',
-      ambiguous_date_order:
-        'এই তারিখে হয়তো দিনের আগে মাস বা সাল লেখা। তারিখগুলো ২০২৬-১২-৩১ এভাবে লিখে ফাইলটি আবার বাছুন।',
-      extra_cells: 'এই লাইনে কলামের চেয়ে বেশি ঘর আছে। টাকার অঙ্কে বা নামে কমা আছে কি না দেখুন।',
-      failed_transaction: 'স্টেটমেন্ট অনুযায়ী এই লেনদেন সফল হয়নি।',
-      rounded_trx_id:
-        'স্প্রেডশিট এই ট্রানজেকশন আইডি রাউন্ড করে ফেলেছে। নতুন করে সেভ না করে মূল ফাইলটি দিন।',
-      invalid_trx_id: 'এই ট্রানজেকশন আইডি বেশি লম্বা, অথবা এর কিছু অক্ষর পড়া যাচ্ছে না।',
-      missing_amount: 'টাকার ঘর খালি।',
-      invalid_amount: 'এটি টাকার অঙ্ক নয়। ১২৫০.৫০ এভাবে লিখুন।',
-      ambiguous_amount: 'এটি হাজার না দশমিক বোঝা যাচ্ছে না। ১২৫০.৫০ এভাবে লিখুন।',
-      missing_date: 'তারিখের ঘর খালি।',
-      invalid_date: 'তারিখটি ঠিক নেই। ২০২৬-১২-৩১ এভাবে লিখুন।',
+      status: 'স্ট্যাটাস',
+      direction: 'ডেবিট, ক্রেডিট বা ফেরত',
+      debit: 'যে টাকা গেছে, আলাদা কলামে থাকলে',
     },
   },
 });

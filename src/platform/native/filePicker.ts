@@ -9,15 +9,10 @@ import type {PickedFile} from '../files';
 /** iOS keeps a picked file readable until its access is released, which the next pick does. */
 let accessedUris: string[] = [];
 
-/** `fetch` reads content: and file: URIs and, unlike react-native-fs, decodes in native code. */
-async function readUtf8Text(uri: string): Promise<string> {
+/** `fetch` reads both content: and file: URIs. */
+async function readBytes(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
-  const text: unknown = await response.text();
-  // iOS resolves with no value for invalid UTF-8.
-  if (typeof text !== 'string') {
-    throw new Error('The picked file is not valid UTF-8');
-  }
-  return text;
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 export async function pickFile(): Promise<PickedFile | null> {
@@ -30,7 +25,7 @@ export async function pickFile(): Promise<PickedFile | null> {
       fileName: name ?? '',
       mimeType: type,
       sizeBytes: size,
-      readText: () => readUtf8Text(uri),
+      readBytes: () => readBytes(uri),
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

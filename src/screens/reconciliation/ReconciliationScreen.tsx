@@ -2,25 +2,23 @@ import {
   getMonthRange,
   PAYMENT_PROVIDERS,
   type PaymentProvider,
+  type StatementField,
   type StatementSummary,
 } from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, MonthSelector, Screen, SubmitButton} from '../../components';
+import {UnreadableFileSheet} from '../../components/tableFiles';
 import {useSession} from '../../context/SessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsConnected} from '../../hooks/useIsConnected';
+import type {TableFile, UnreadableFile} from '../../import/readTableFile';
 import type {RootScreenProps} from '../../navigation/types';
 import {getMonthOfDate} from '../../reports/months';
 import {hasOverlap} from '../../services/reconciliation.service';
-import {
-  pickStatementFile,
-  type StatementFile,
-  type UnreadableFile,
-} from '../../services/statementFile.service';
+import {pickStatementFile} from '../../services/statementFile.service';
 import {MethodSelector} from '../../components/payments/MethodSelector';
 import {MonthResult} from './components/MonthResult';
-import {UnreadableFileSheet} from './components/UnreadableFileSheet';
 import {UploadSheet} from './components/UploadSheet';
 
 export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>): ReactNode {
@@ -29,7 +27,7 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
   const isConnected = useIsConnected();
   const [month, setMonth] = useState(route.params.month);
   const [provider, setProvider] = useState<PaymentProvider>('walletA');
-  const [file, setFile] = useState<StatementFile | UnreadableFile | null>(null);
+  const [file, setFile] = useState<TableFile<StatementField> | UnreadableFile | null>(null);
   const pickAction = useAsyncAction(async () =>
     setFile(await pickStatementFile(session, provider)),
   );
@@ -74,7 +72,7 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
         />
       )}
       {file && 'error' in file && <UnreadableFileSheet file={file} onClose={closeSheet} />}
-      {file && 'csvText' in file && (
+      {file && 'sheets' in file && (
         <UploadSheet
           file={file}
           provider={provider}

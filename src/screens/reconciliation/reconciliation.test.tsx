@@ -1,10 +1,17 @@
 import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {pressButton, renderApp, runInApp, selectOption} from '../../../__tests__/support/appDriver';
+import {
+  pressButton,
+  pressElement,
+  renderApp,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
 import {collectInstalment, sellOnEmi} from '../../../__tests__/support/emiPlans';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {syncToNewDevice} from '../../../__tests__/support/syncScreens';
 import {sellLines, stockBulkProduct} from '../../../dev/devices';
 import {buildBulkLine} from '../../../dev/fixtures';
+import {buildWorkbook} from '../../../dev/fixtures/workbooks';
 
 const STATEMENT_CSV = `Date,TrxID,Amount
 07/01/2027,MATCHED1,50.00
@@ -33,8 +40,8 @@ beforeEach(async () => {
   await screen.findByText(/^No bKash statement/);
 });
 
-async function chooseFile(csvText = STATEMENT_CSV, fileName = 'january.csv') {
-  device.setPickedFile(fileName, new Blob([csvText]));
+async function chooseFile(content = STATEMENT_CSV, fileName = 'january.csv') {
+  device.setPickedFile(fileName, new Blob([content]));
   await pressButton('Choose statement file');
 }
 
@@ -103,15 +110,37 @@ test('shows the month of an uploaded statement', async () => {
 test('shows a row error before the upload', async () => {
   await chooseFile(`${STATEMENT_CSV}\n07/01/2027,3.56938E+14,10`);
 
-  expect(await screen.findByText('Line 6: 3.56938E+14')).toBeOnTheScreen();
+  expect(await screen.findByText('Row 6: 3.56938E+14')).toBeOnTheScreen();
   expect(screen.getByText(/^A spreadsheet rounded/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Upload 4 transactions'})).toBeEnabled();
 });
 
-test('asks for CSV in place of an XLSX file', async () => {
-  await chooseFile('', 'january.xlsx');
+test('says how to replace a PDF', async () => {
+  await chooseFile('%PDF-1.7', 'january.pdf');
 
-  expect(await screen.findByText(/save it as CSV/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Download the list as Excel or CSV/)).toBeOnTheScreen();
+});
+
+test('reads the chosen sheet of an Excel file', async () => {
+  const header = ['Date', 'TrxID', 'Amount'];
+  const workbook = buildWorkbook({
+    December: [header, [new Date('2026-12-05'), 'UNKNOWN1', 900]],
+    January: [header, [new Date('2027-01-07'), 'MATCHED1', 50]],
+  });
+  await chooseFile(workbook, 'bkash.xlsx');
+
+  await selectOption('January');
+
+  expect(screen.getByLabelText('Money in: ৳50.00')).toBeOnTheScreen();
+});
+
+test('counts an unknown status once the owner accepts it', async () => {
+  await chooseFile('Date,TrxID,Amount,Trx Status\n07/01/2027,MATCHED1,50,Posted');
+  await screen.findByLabelText('Status column: Trx Status');
+
+  await pressElement('switch', 'Count “Posted” as successful');
+
+  expect(screen.getByRole('button', {name: 'Upload 1 transaction'})).toBeEnabled();
 });
 
 test('asks for unrecognized columns only once', async () => {
@@ -124,7 +153,7 @@ test('asks for unrecognized columns only once', async () => {
 
   await chooseFile(csvText);
 
-  expect(await screen.findByText('Columns: Slip, Value, Date')).toBeOnTheScreen();
+  expect(await screen.findByText('Columns: Date, Slip, Value')).toBeOnTheScreen();
 });
 
 test('deletes a statement that was uploaded for the wrong provider', async () => {

@@ -1,54 +1,89 @@
 import type {StatementRow} from '../api/statements';
+import {parseAmountCell, type DecimalSeparator} from '../tabular/amountCells';
+import {
+  createTableError,
+  isBlankCell,
+  isRoundedIdentifier,
+  listFilledCells,
+  removeNumberFormat,
+} from '../tabular/tableRows';
 import {normalizeSerial} from '../text/identifiers';
 import {LIMITS} from '../validation/limits';
-import {listFilledCells} from './csvRecords';
-import {parseStatementAmount, type DecimalSeparator} from './statementAmounts';
 import type {DateOrder} from './statementDates';
-import {createStatementError, type StatementError} from './statementErrors';
+import type {StatementError} from './statementErrors';
 import type {TransactionRecord} from './transactionRecords';
+import {classifyStatus} from './transactionStatus';
 
-const FAILED_STATUS_PATTERN =
-  /^(fail|declined|cancel|rejected|reversed|void|expired|unsuccessful|ব্যর্থ|বাতিল)/i;
-const NO_REFERENCE_PATTERN = /^([-–—]+|#?N\/?A|NULL|NONE)$/;
-/** Requires a decimal separator or a plus sign, because `7E123456` is a valid transaction ID. */
-const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+E\+?|E\+)\d+$/;
-const FORMATTED_INTEGER_PATTERN = /^(\d[\d,]*)(?:\.0+)?$/;
+/** `Debit` must be the whole cell, because `Debit card` is a payment to the shop. */
+const OUTGOING_PATTERN =
+  /^(d|dr|db|debit|out|void|ডেবিট)\.?$|refund|reversal|chargeback|withdraw|ফেরত|রিফান্ড/i;
 
-/** Normalizes as checkout does, and removes a spreadsheet's number format: `12,345,678.00`. */
-function normalizeTrxId(cell: string): string {
-  const trxId = normalizeSerial(cell).replace(NO_REFERENCE_PATTERN, '');
-  return FORMATTED_INTEGER_PATTERN.exec(trxId)?.[1].replace(/,/g, '') ?? trxId;
+export interface RowFormat {
+  dateOrder: DateOrder;
+  decimalSeparator: DecimalSeparator;
+  /** The unknown status values that the owner counts as success. */
+  acceptedStatuses: string[];
+}
+
+/** Returns a negative amount for money that left the shop. */
+function parseSignedAmount(
+  {amountText, debitText, directionText}: TransactionRecord,
+  decimalSeparator: DecimalSeparator,
+): ReturnType<typeof parseAmountCell> {
+  const [amountMinor, debitMinor] = [amountText, debitText].map(cell =>
+    isBlankCell(cell) ? 0 : parseAmountCell(cell, decimalSeparator),
+  );
+  if (typeof amountMinor !== 'number') {
+    return amountMinor;
+  }
+  if (typeof debitMinor !== 'number') {
+    return debitMinor;
+  }
+  // A debit beside a different amount is the provider's charge on that payment.
+  if (debitMinor !== 0 && (amountMinor === 0 || amountMinor === Math.abs(debitMinor))) {
+    return -Math.abs(debitMinor);
+  }
+  return amountMinor > 0 && OUTGOING_PATTERN.test(directionText) ? -amountMinor : amountMinor;
 }
 
 export function parseStatementRow(
   record: TransactionRecord,
-  dateOrder: DateOrder,
-  decimalSeparator: DecimalSeparator,
+  {dateOrder, decimalSeparator, acceptedStatuses}: RowFormat,
 ): StatementRow | StatementError {
-  const {lineNumber, trxIdText, amountText, dateText, statusText} = record;
-  const createError = (code: StatementError['code'], cell?: string): StatementError =>
-    createStatementError(code, lineNumber, cell ?? listFilledCells(record).join(', '));
+  const {rowNumber, trxIdText, dateText, statusText} = record;
+  const createError = (code: StatementError['code'], cell?: string | null): StatementError =>
+    createTableError(code, rowNumber, cell || listFilledCells(record).join(', '));
 
   if (record.hasExtraCells) {
     return createError('extra_cells');
   }
-  if (FAILED_STATUS_PATTERN.test(statusText)) {
+  const status =
+    statusText === null || acceptedStatuses.includes(statusText)
+      ? 'success'
+      : classifyStatus(statusText);
+  if (status === 'failure') {
     return createError('failed_transaction', statusText);
   }
-  const trxId = normalizeTrxId(trxIdText);
+  const trxId = isBlankCell(trxIdText) ? '' : removeNumberFormat(normalizeSerial(trxIdText));
   if (trxId.length > LIMITS.nameLength || trxId.includes('\uFFFD')) {
     return createError('invalid_trx_id', trxIdText);
   }
-  if (SCIENTIFIC_NOTATION_PATTERN.test(trxId)) {
+  if (isRoundedIdentifier(trxId)) {
     return createError('rounded_trx_id', trxIdText);
   }
-  const amountMinor = parseStatementAmount(amountText, decimalSeparator);
+  const amountCells = [record.amountText, record.debitText].filter(cell => !isBlankCell(cell));
+  if (amountCells.length === 0) {
+    return createError('missing_amount');
+  }
+  const amountMinor = parseSignedAmount(record, decimalSeparator);
   if (typeof amountMinor !== 'number') {
-    return amountText === '' ? createError('missing_amount') : createError(amountMinor, amountText);
+    return createError(amountMinor, amountCells.join(', '));
   }
   const date = record.dateReadings[dateOrder];
   if (date === null) {
     return dateText === '' ? createError('missing_date') : createError('invalid_date', dateText);
   }
-  return {trxId, amountMinor, date};
+  return status === 'unknown'
+    ? createError('unknown_status', statusText)
+    : {trxId, amountMinor, date};
 }

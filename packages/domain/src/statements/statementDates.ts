@@ -20,7 +20,7 @@ const MONTH_PATTERNS = [
   /^(dec|ডিসে)/,
 ];
 const TIME_PATTERN =
-  /(?:^|t| at | )(\d{1,2}):(\d{2})(?::\d{2}(?:\.\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)? ?(?:([+-])(\d{1,2}):?(\d{2})?)?(?=$|[ ,])/;
+  /(?:^|t| at | )(\d{1,2}):(\d{2})(?::\d{2}(?:[.:]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)? ?(?:([+-])(\d{1,2}):?(\d{2})?)?(?=$|[ ,])/;
 const DOTTED_TIME_PATTERN = / \d{1,2}\.\d{2}(\.\d{2})?( ?[ap]m)?$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|লা|রা|ঠা|ই|শে)/;

@@ -1,28 +1,38 @@
+import {
+  getCell,
+  hasExtraCells,
+  normalizeColumnName,
+  type MappedTable,
+} from '../tabular/tableHeader';
+import {
+  isSummaryLabel,
+  listFilledCells,
+  startsWithSummaryLabel,
+  type TableRow,
+} from '../tabular/tableRows';
 import {normalizeSearchText} from '../text/search';
-import {COLUMN_NAMES, normalizeColumnName} from './columnNames';
-import {listFilledCells, type CsvRecord} from './csvRecords';
 import {parseDateReadings, type DateReadings} from './statementDates';
-import {findColumnName, type StatementHeader} from './statementHeader';
+import type {StatementField} from './statementLayout';
 
-const SUMMARY_LABEL_PATTERN =
-  /^((grand |sub[ -]?|page |daily |net )?totals?|sum|(opening|closing) balance|(সর্ব ?|উপ)?মোট)($|[ :(])/i;
 const FOOTER_PATTERN = /^(# |(generated|printed|exported|downloaded|page|note|source|end of)\b)/;
 const SENTENCE_PATTERN = /^[^\d ]+ \D+$/;
 const RULE_PATTERN = /^[-=_*]+$/;
 
-/** A record below the header, with the cells of the mapped columns. */
-export interface TransactionRecord extends CsvRecord {
+/** A row below the header, with the cells of the mapped columns. */
+export interface TransactionRecord extends TableRow {
   trxIdText: string;
   amountText: string;
+  debitText: string;
+  directionText: string;
   dateText: string;
-  statusText: string;
+  /** Null if the statement has no status column. */
+  statusText: string | null;
   dateReadings: DateReadings;
-  /** An unquoted delimiter, as in `1,250.00`, has shifted the cells after it. */
   hasExtraCells: boolean;
 }
 
-function joinCells(record: CsvRecord): string {
-  return listFilledCells(record).map(normalizeColumnName).join();
+function joinCells(row: TableRow): string {
+  return listFilledCells(row).map(normalizeColumnName).join();
 }
 
 function hasValidDate({dateReadings}: TransactionRecord): boolean {
@@ -30,12 +40,10 @@ function hasValidDate({dateReadings}: TransactionRecord): boolean {
 }
 
 // A label in any other column can be a name, such as "Total Electronics".
-function isSummaryRecord(record: TransactionRecord): boolean {
-  const {trxIdText, dateText, cells} = record;
+function isSummaryRecord({trxIdText, dateText, cells}: TransactionRecord): boolean {
   const labelCells = trxIdText === '' && dateText === '' ? cells : [trxIdText, dateText];
   return (
-    labelCells.some(cell => SUMMARY_LABEL_PATTERN.test(cell)) ||
-    (trxIdText === '' && cells.some(cell => SUMMARY_LABEL_PATTERN.exec(cell)?.[0] === cell))
+    labelCells.some(startsWithSummaryLabel) || (trxIdText === '' && cells.some(isSummaryLabel))
   );
 }
 
@@ -53,43 +61,25 @@ function isLayoutRecord(record: TransactionRecord, headingTexts: Set<string>): b
   );
 }
 
-export function listTransactionRecords(
-  records: CsvRecord[],
-  header: StatementHeader,
-): TransactionRecord[] {
-  const {mapping, cells: columnNames} = header;
-  const [trxIdIndex, amountIndex, dateIndex, statusIndex] = [
-    mapping.trxId,
-    mapping.amount,
-    mapping.date,
-    findColumnName(header, COLUMN_NAMES.status),
-  ].map(columnName => (columnName ? columnNames.indexOf(columnName) : -1));
+export function listTransactionRecords(table: MappedTable<StatementField>): TransactionRecord[] {
+  const {rows, header, mapping} = table;
   const headingTexts = new Set(
-    records.filter(record => record.lineNumber <= header.lineNumber).map(joinCells),
+    rows.filter(row => row.rowNumber <= header.rowNumber).map(joinCells),
   );
 
-  function hasExtraCells(cells: string[]): boolean {
-    const extraCells = cells.slice(columnNames.length);
-    const isAmountSplit = /^\D*\d{1,3},(\d{2},)*\d{3}\b/.test(
-      cells.slice(amountIndex, amountIndex + extraCells.length + 1).join(),
-    );
-    return (
-      extraCells.some(cell => cell !== '') || (isAmountSplit && !cells[amountIndex].includes(','))
-    );
-  }
-
-  return records
-    .filter(record => record.lineNumber > header.lineNumber)
-    .map(({lineNumber, cells, hasMalformedQuotes}) => ({
-      lineNumber,
-      cells,
-      hasMalformedQuotes,
-      trxIdText: cells[trxIdIndex] ?? '',
-      amountText: cells[amountIndex] ?? '',
-      dateText: cells[dateIndex] ?? '',
-      statusText: cells[statusIndex] ?? '',
-      dateReadings: parseDateReadings(cells[dateIndex] ?? ''),
-      hasExtraCells: cells.length > columnNames.length && hasExtraCells(cells),
+  return rows
+    .filter(row => row.rowNumber > header.rowNumber)
+    .map(row => ({
+      rowNumber: row.rowNumber,
+      cells: row.cells,
+      trxIdText: getCell(table, row, 'trxId'),
+      amountText: getCell(table, row, 'amount'),
+      debitText: getCell(table, row, 'debit'),
+      directionText: getCell(table, row, 'direction'),
+      dateText: getCell(table, row, 'date'),
+      statusText: mapping.status ? getCell(table, row, 'status') : null,
+      dateReadings: parseDateReadings(getCell(table, row, 'date')),
+      hasExtraCells: hasExtraCells(table, row, 'amount'),
     }))
     .filter(record => !isSummaryRecord(record) && !isLayoutRecord(record, headingTexts));
 }

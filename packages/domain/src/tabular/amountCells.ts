@@ -43,7 +43,7 @@ export function detectDecimalSeparator(cells: string[]): DecimalSeparator {
 }
 
 /** Returns the signed amount in poisha, or the reason why `cell` has none. */
-export function parseStatementAmount(
+export function parseAmountCell(
   cell: string,
   decimalSeparator: DecimalSeparator,
 ): number | 'invalid_amount' | 'ambiguous_amount' {

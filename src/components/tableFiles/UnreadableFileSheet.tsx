@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {Sheet} from '../../../components';
-import type {UnreadableFile} from '../../../services/statementFile.service';
-import {StatementErrorRow} from './StatementErrorRow';
+import {Sheet} from '..';
+import type {UnreadableFile} from '../../import/readTableFile';
+import {TableErrorRow} from './TableErrorRow';
 
 interface UnreadableFileSheetProps {
   file: UnreadableFile;
@@ -11,7 +11,7 @@ interface UnreadableFileSheetProps {
 export function UnreadableFileSheet({file, onClose}: UnreadableFileSheetProps): ReactNode {
   return (
     <Sheet icon="document-text-outline" title={file.fileName} onClose={onClose}>
-      <StatementErrorRow error={file.error} />
+      <TableErrorRow error={file.error} />
     </Sheet>
   );
 }

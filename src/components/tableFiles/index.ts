@@ -1,0 +1,5 @@
+export * from './ColumnChooser';
+export * from './TableErrorRow';
+export * from './TableSource';
+export * from './UnreadableFileSheet';
+export * from './useTableChoice';
