@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import path from 'node:path';
-import type {FontWeight, SkiaApi} from '../../src/platform';
-import {FONT_FAMILIES} from '../../src/assets/fontFamilies';
+import type {SkiaApi} from '../../src/platform';
+import {FONT_FAMILIES, type FontName} from '../../src/assets/fontFamilies';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../src/assets/fonts');
 
@@ -22,6 +22,6 @@ export function loadSkia(): Promise<SkiaApi> {
   return skiaPromise;
 }
 
-export function readFontBase64(fontWeight: FontWeight): Promise<string> {
-  return readFile(path.join(FONT_DIRECTORY, `${FONT_FAMILIES[fontWeight]}.ttf`), 'base64');
+export function readFontBase64(fontName: FontName): Promise<string> {
+  return readFile(path.join(FONT_DIRECTORY, `${FONT_FAMILIES[fontName]}.ttf`), 'base64');
 }

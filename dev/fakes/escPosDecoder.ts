@@ -5,9 +5,14 @@ interface DecoderListeners {
   onSlip(slip: Raster): void;
   /** Called with the size of each `GS v 0` command, header included. */
   onBand?(byteCount: number): void;
+  /** Called for `GS r`. */
+  onCompletionRequest?(): void;
   /** Called for a byte outside every known command, which a real printer prints as a character. */
-  onStrayByte(byte: number): void;
+  onUnrecognizedByte(byte: number): void;
 }
+
+const PREFIX_NAMES: Partial<Record<number, string>> = {0x10: 'DLE', 0x1b: 'ESC', 0x1d: 'GS'};
+const EOT = '\u0004';
 
 type ByteParser<Result> = Generator<void, Result, number>;
 
@@ -16,19 +21,25 @@ function* readUint16(): ByteParser<number> {
   return lowByte + 256 * (yield);
 }
 
-function* parseCommands({onSlip, onBand, onStrayByte}: DecoderListeners): ByteParser<never> {
+function* parseCommands({
+  onSlip,
+  onBand,
+  onCompletionRequest,
+  onUnrecognizedByte,
+}: DecoderListeners): ByteParser<never> {
   let rasterBytes: number[] = [];
   let bytesPerRow = 0;
   for (;;) {
     const prefixByte = yield;
-    if (prefixByte !== 0x1b && prefixByte !== 0x1d) {
+    const prefixName = PREFIX_NAMES[prefixByte];
+    if (!prefixName) {
       if (prefixByte !== 0) {
-        onStrayByte(prefixByte);
+        onUnrecognizedByte(prefixByte);
       }
       continue;
     }
     const commandByte = yield;
-    switch (`${prefixByte === 0x1b ? 'ESC' : 'GS'} ${String.fromCharCode(commandByte)}`) {
+    switch (`${prefixName} ${String.fromCharCode(commandByte)}`) {
       case 'ESC @':
         rasterBytes = [];
         break;
@@ -52,8 +63,14 @@ function* parseCommands({onSlip, onBand, onStrayByte}: DecoderListeners): BytePa
           bytes: Uint8Array.from(rasterBytes),
         });
         break;
+      case 'GS r':
+        // The status type.
+        yield;
+        onCompletionRequest?.();
+        break;
       case 'GS V':
-        // The cut mode.
+      case `DLE ${EOT}`:
+        // The cut mode, or the type of a status that was already answered on arrival.
         yield;
         break;
       default:

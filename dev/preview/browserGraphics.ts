@@ -1,11 +1,17 @@
 import {fromByteArray} from 'base64-js';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import type {FontName} from '../../src/assets/fontFamilies';
 import boldFontUrl from '../../src/assets/fonts/NotoSansBengali-Bold.ttf?url';
 import regularFontUrl from '../../src/assets/fonts/NotoSansBengali-Regular.ttf?url';
-import type {FontWeight, SkiaApi} from '../../src/platform';
+import fallbackFontUrl from '../../src/assets/fonts/ToritFallback.ttf?url';
+import type {SkiaApi} from '../../src/platform';
 
-const FONT_URLS: Record<FontWeight, string> = {regular: regularFontUrl, bold: boldFontUrl};
+const FONT_URLS: Record<FontName, string> = {
+  regular: regularFontUrl,
+  bold: boldFontUrl,
+  fallback: fallbackFontUrl,
+};
 
 let skiaPromise: Promise<SkiaApi> | undefined;
 
@@ -21,8 +27,8 @@ export function loadSkia(): Promise<SkiaApi> {
   return skiaPromise;
 }
 
-export async function readFontBase64(fontWeight: FontWeight): Promise<string> {
-  const response = await fetch(FONT_URLS[fontWeight]);
+export async function readFontBase64(fontName: FontName): Promise<string> {
+  const response = await fetch(FONT_URLS[fontName]);
   return fromByteArray(new Uint8Array(await response.arrayBuffer()));
 }
 

@@ -1,4 +1,4 @@
-import type {PrinterErrorCode} from '../../src/platform/printer';
+import type {PrinterFault} from '../fakes/fakePrinter';
 
 function getElement<ElementType extends HTMLElement>(selector: string): ElementType {
   const element = document.querySelector<ElementType>(selector);
@@ -18,7 +18,7 @@ function applySwitches(): void {
   controls?.setConnected(!getElement<HTMLInputElement>('#offline').checked);
   controls?.camera.setPermissionGranted(!getElement<HTMLInputElement>('#camera-denied').checked);
   const printerFault = getElement<HTMLSelectElement>('#printer-fault').value;
-  controls?.printer.setFault(printerFault ? (printerFault as PrinterErrorCode) : null);
+  controls?.printer.setFault(printerFault ? (printerFault as PrinterFault) : null);
 }
 
 getElement('aside').addEventListener('change', applySwitches);

@@ -69,7 +69,8 @@
           <option value="">Working</option>
           <option value="bluetooth_off">Bluetooth off</option>
           <option value="permission_denied">Permission denied</option>
-          <option value="no_printer">Not paired</option>
+          <option value="not_paired">Not paired</option>
+          <option value="no_paper">No paper</option>
           <option value="unreachable">Unreachable</option>
           <option value="disconnected">Disconnects in mid-print</option>
         </select>

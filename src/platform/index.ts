@@ -1,13 +1,13 @@
 import type {Skia} from '@shopify/react-native-skia';
 import type {Clock} from '@torit/domain';
 import type {BackgroundTask} from './backgroundTask';
+import type {FontName} from '../assets/fontFamilies';
 import type {Camera} from './camera';
 import type {PdfRequest, PickedFile, SharedFile, TemporaryFiles} from './files';
 import type {PrinterTransport} from './printer';
 import type {KeyValueStorage, SqliteDriver} from './storage';
 
 export type SkiaApi = typeof Skia;
-export type FontWeight = 'regular' | 'bold';
 export type Unsubscribe = () => void;
 
 export interface HttpRequestInit {
@@ -45,14 +45,17 @@ export interface Platform {
   camera: Camera;
   printer: PrinterTransport;
   loadSkia(): Promise<SkiaApi>;
-  /** Returns the bundled Noto Sans Bengali file. */
-  readFontBase64(fontWeight: FontWeight): Promise<string>;
+  /** Returns a file of `src/assets/fonts`. */
+  readFontBase64(fontName: FontName): Promise<string>;
 
   temporaryFiles: TemporaryFiles;
   /** Concurrent calls run one after another. */
   renderPdf(request: PdfRequest): Promise<void>;
   zipDirectory(sourceDirectory: string, outputPath: string): Promise<void>;
-  /** Resolves to false if the user dismisses the sheet. The receiving app may read the files later. */
+  /**
+   * Resolves to false if the user is known to have dismissed the sheet, which only iOS reports.
+   * The receiving app may read the files later.
+   */
   shareFiles(files: SharedFile[]): Promise<boolean>;
   /** Returns null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -1,5 +1,12 @@
 export type PrinterErrorCode =
-  'bluetooth_off' | 'permission_denied' | 'no_printer' | 'unreachable' | 'disconnected';
+  | 'bluetooth_off'
+  | 'permission_denied'
+  | 'no_printer'
+  | 'not_paired'
+  | 'unreachable'
+  | 'no_paper'
+  | 'stalled'
+  | 'disconnected';
 
 export class PrinterError extends Error {
   readonly code: PrinterErrorCode;
@@ -19,6 +26,9 @@ export interface PairedPrinter {
 export interface PrinterConnection {
   /** Sends `bytes` in one write. The caller limits their size and rate. */
   writeBytes(bytes: Uint8Array): Promise<void>;
+  /** Returns at once with the bytes that the printer has sent since the last call, if any. */
+  readBytes(): Promise<Uint8Array>;
+  /** Discards whatever the printer has not yet received. */
   closeConnection(): Promise<void>;
 }
 

@@ -20,7 +20,7 @@ function ignoreDeletionError(): void {}
 /**
  * Lets `writeFiles` fill a new directory, and opens the share sheet with the files that it returns.
  * The directory is deleted at once after a failure, and otherwise by `startTemporaryFileCleanup`.
- * Resolves to false if the user dismisses the sheet.
+ * Resolves as `shareFiles` does.
  */
 export async function shareTemporaryFiles(
   {clock, shareFiles, temporaryFiles}: SharingPlatform,

@@ -1,11 +1,18 @@
-import type {FontWeight, Platform} from '../platform';
+import type {FontName} from '../assets/fontFamilies';
+import type {Platform} from '../platform';
 import type {PdfRequest} from '../platform/files';
 import {buildPaginationScript} from './pagination';
 
 export {default as escapeHtml} from 'escape-html';
 
-const FONT_FAMILY = 'DocumentFont';
-const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {regular: 400, bold: 700};
+const FONT_DESCRIPTORS: Record<FontName, string> = {
+  regular: 'font-family: DocumentFont; font-weight: 400',
+  bold: 'font-family: DocumentFont; font-weight: 700',
+  fallback: 'font-family: FallbackFont',
+};
+
+/** The renderer falls back to the system's fonts, in which only private-use characters are boxes. */
+const PRIVATE_USE_PATTERN = /\p{Co}/gu;
 
 export const A4_PAGE = {pageWidthPoints: 595, pageHeightPoints: 842, marginPoints: 28};
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -23,13 +30,13 @@ export interface HtmlContent {
 
 async function buildFontFaceRule(
   platform: Pick<Platform, 'readFontBase64'>,
-  fontWeight: FontWeight,
+  fontName: FontName,
 ): Promise<string> {
-  const fontUrl = `data:font/ttf;base64,${await platform.readFontBase64(fontWeight)}`;
-  return `@font-face {font-family: ${FONT_FAMILY}; font-weight: ${CSS_FONT_WEIGHTS[fontWeight]}; src: url(${fontUrl})}`;
+  const fontUrl = `data:font/ttf;base64,${await platform.readFontBase64(fontName)}`;
+  return `@font-face {${FONT_DESCRIPTORS[fontName]}; src: url(${fontUrl})}`;
 }
 
-/** Writes a PDF that is set in the bundled font. */
+/** Writes a PDF that is set in the bundled fonts. */
 export async function renderHtmlPdf(
   platform: Pick<Platform, 'readFontBase64' | 'renderPdf'>,
   {css, bodyHtml, isPaginated}: HtmlContent,
@@ -44,11 +51,12 @@ export async function renderHtmlPdf(
   const html = `<!doctype html><html><head><meta charset="utf-8"><style>
 ${await buildFontFaceRule(platform, 'regular')}
 ${await buildFontFaceRule(platform, 'bold')}
+${await buildFontFaceRule(platform, 'fallback')}
 * {box-sizing: border-box; -webkit-print-color-adjust: exact}
-body {width: ${bodyWidthPoints}pt; margin: 0; color: #000; font: 9pt/1.45 ${FONT_FAMILY}, sans-serif; overflow-wrap: break-word; -webkit-text-size-adjust: none}
+body {width: ${bodyWidthPoints}pt; margin: 0; color: #000; font: 9pt/1.45 DocumentFont, FallbackFont, sans-serif; overflow-wrap: break-word; -webkit-text-size-adjust: none}
 table {width: 100%; border-collapse: collapse}
 tr {page-break-inside: avoid}
 ${css}
-</style></head><body>${bodyHtml}${scriptHtml}</body></html>`;
+</style></head><body>${bodyHtml.replace(PRIVATE_USE_PATTERN, '?')}${scriptHtml}</body></html>`;
   await platform.renderPdf({...pageSize, html, outputPath});
 }

@@ -1,3 +1,4 @@
+import {choosePrinter} from '../../__tests__/support/printing';
 import {addDevice, type SignedInDevice} from '../../dev/devices';
 import {createReceipt} from '../../dev/sampleDocuments';
 import {createSampleShop, stockBulkLine} from '../../dev/sampleDocuments/sampleShop';
@@ -54,6 +55,16 @@ test('a failed print leaves the original available', async () => {
   const {device, reference, request} = await setUpSale();
 
   await expect(printDocument(device.session, request)).rejects.toMatchObject({code: 'no_printer'});
+
+  expect(await isNextCopyDuplicate(device, reference)).toBe(false);
+});
+
+test('a printer without paper leaves the original available', async () => {
+  const {device, reference, request} = await setUpSale();
+  await choosePrinter(device);
+  device.printer.setFault('no_paper');
+
+  await expect(printDocument(device.session, request)).rejects.toMatchObject({code: 'no_paper'});
 
   expect(await isNextCopyDuplicate(device, reference)).toBe(false);
 });

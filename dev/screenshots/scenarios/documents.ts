@@ -7,10 +7,10 @@ import {buildSlipBlocks, listDocumentFormats} from '../../../src/printing/docume
 import {renderDocumentPdf} from '../../../src/printing/documents/documentPdf';
 import {encodePrintJob} from '../../../src/printing/printer/escPos';
 import type {Slip} from '../../../src/printing/slip/slip';
-import {renderSlipRasters} from '../../../src/printing/slip/slipRaster';
+import {renderSlipRasters, type Raster} from '../../../src/printing/slip/slipRaster';
 import {renderPdfWithChromium} from '../../browser/chromiumPdf';
 import * as nodeGraphics from '../../devices/nodeGraphics';
-import {createFakePrinter, FAKE_PAIRED_PRINTER} from '../../fakes/fakePrinter';
+import {createEscPosDecoder} from '../../fakes/escPosDecoder';
 import {convertRasterToRgba} from '../../fakes/rasterPixels';
 import {createSampleCopy, SAMPLE_NAMES} from '../../sampleDocuments';
 import type {ScenarioContext} from '../scenario';
@@ -18,14 +18,17 @@ import type {ScenarioContext} from '../scenario';
 /** Documents depend on neither theme nor screen size, so each language is written once. */
 const writtenLanguages = new Set<Language>();
 
-/** Returns what the fake printer decodes from the slip's ESC/POS bytes. */
+/** Returns what the printer stand-in decodes from the slip's ESC/POS bytes. */
 async function printSlipToPng(slip: Slip): Promise<Buffer> {
-  const printer = createFakePrinter();
-  const connection = await printer.connectPrinter(FAKE_PAIRED_PRINTER.address);
-  await connection.writeBytes(
-    encodePrintJob(await renderSlipRasters(nodeGraphics, slip), slip.paperWidth),
-  );
-  const [raster] = printer.printedSlips;
+  const decodedSlips: Raster[] = [];
+  const decodeBytes = createEscPosDecoder({
+    onSlip: decodedSlip => decodedSlips.push(decodedSlip),
+    onUnrecognizedByte(byte) {
+      throw new Error(`byte ${byte} is outside every command`);
+    },
+  });
+  decodeBytes(encodePrintJob(await renderSlipRasters(nodeGraphics, slip), slip.paperWidth));
+  const [raster] = decodedSlips;
   const png = new PNG({width: raster.widthDots, height: raster.heightDots});
   png.data.set(convertRasterToRgba(raster));
   return PNG.sync.write(png);

@@ -1,11 +1,10 @@
 import {localizeDigits} from '@torit/domain';
-import type {PrinterErrorCode} from '../../../src/platform/printer';
-import {FAKE_PAIRED_PRINTER} from '../../fakes/fakePrinter';
+import {FAKE_PAIRED_PRINTER, type PrinterFault} from '../../fakes/fakePrinter';
 import {fillDemoCart, openCart, pressButtonContaining} from '../cartSteps';
 import type {ScenarioContext} from '../scenario';
 
 export async function runScenario({app, t, signIn, captureScreen}: ScenarioContext): Promise<void> {
-  const setPrinterFault = (fault: PrinterErrorCode | null): Promise<void> =>
+  const setPrinterFault = (fault: PrinterFault | null): Promise<void> =>
     app.page.evaluate(value => window.previewControls.printer.setFault(value), fault);
 
   await signIn();

@@ -9,6 +9,7 @@ export const printer = defineMessages({
     pairingHint:
       'Pair a new printer in the phone’s Bluetooth settings first. Its PIN is usually 0000 or 1234.',
     noPairedPrinters: 'No printer is paired',
+    unpaired: '{{name}} is no longer paired. Pair it again, or choose another printer.',
     noPrinter: 'No printer',
     noPrinterHint: 'Share receipts as PDF',
     paperWidth: 'Paper width',
@@ -28,6 +29,7 @@ export const printer = defineMessages({
     refresh: 'তালিকা আবার দেখুন',
     pairingHint: 'নতুন প্রিন্টার আগে ফোনের ব্লুটুথ সেটিংসে পেয়ার করুন। পিন সাধারণত ০০০০ বা ১২৩৪।',
     noPairedPrinters: 'কোনো প্রিন্টার পেয়ার করা নেই',
+    unpaired: '{{name}} আর পেয়ার করা নেই। আবার পেয়ার করুন, অথবা অন্য প্রিন্টার বাছুন।',
     noPrinter: 'প্রিন্টার ছাড়া',
     noPrinterHint: 'রসিদ PDF করে পাঠান',
     paperWidth: 'কাগজের মাপ',

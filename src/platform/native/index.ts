@@ -6,6 +6,7 @@ import backgroundFetch from 'react-native-background-fetch';
 import bluetooth from 'react-native-bluetooth-classic';
 import * as fileSystem from 'react-native-fs';
 import * as keychain from 'react-native-keychain';
+import Share from 'react-native-share';
 import {zip} from 'react-native-zip-archive';
 import type {Platform, Unsubscribe} from '..';
 import type {PrinterTransport} from '../printer';
@@ -18,7 +19,7 @@ import {subscribeToConnectivity} from './network';
 import {renderPdf} from './pdf';
 import {createAndroidPrinterTransport, iosPrinterTransport} from './printerTransport';
 import {createSecureStorage} from './secureStorage';
-import {shareFiles} from './share';
+import {createFileSharer} from './share';
 import {createSqliteDriver} from './sqliteDriver';
 import {temporaryFiles} from './temporaryFiles';
 
@@ -89,7 +90,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     async zipDirectory(sourceDirectory, outputPath) {
       await zip(sourceDirectory, outputPath);
     },
-    shareFiles,
+    shareFiles: createFileSharer(Share, ReactNativePlatform.OS),
     pickFile,
   };
 }

@@ -7,6 +7,7 @@ function setUpTransport({apiLevel = 34, permissionStatus = 'granted'} = {}) {
     isBluetoothEnabled: jest.fn().mockResolvedValue(true),
     getBondedDevices: jest.fn().mockResolvedValue([{address: ADDRESS, name: 'RPP02N'}]),
     connectToDevice: jest.fn().mockResolvedValue({}),
+    readFromDevice: jest.fn().mockResolvedValue(''),
     writeToDevice: jest.fn().mockResolvedValue(true),
     disconnectFromDevice: jest.fn().mockResolvedValue(true),
   };
@@ -50,12 +51,20 @@ describe('connectPrinter', () => {
     },
   );
 
-  test('reports no_printer for an address that is not paired', async () => {
+  test('reports not_paired for an address that is not paired', async () => {
     const {transport} = setUpTransport();
 
     await expect(transport.connectPrinter('00:11:22:33:44:55')).rejects.toMatchObject({
-      code: 'no_printer',
+      code: 'not_paired',
     });
+  });
+
+  test('opens a binary connection', async () => {
+    const {transport, bluetooth} = setUpTransport();
+
+    await transport.connectPrinter(ADDRESS);
+
+    expect(bluetooth.connectToDevice).toHaveBeenCalledWith(ADDRESS, {connectionType: 'binary'});
   });
 
   test('reports unreachable when the socket does not open', async () => {
@@ -74,6 +83,17 @@ describe('connection', () => {
     await connection.writeBytes(Uint8Array.of(0x1b, 0x40, 0xff));
 
     expect(bluetooth.writeToDevice).toHaveBeenCalledWith(ADDRESS, 'G0D/', 'base64');
+  });
+
+  test.each([
+    ['', []],
+    ['cg==\n', [0x72]],
+  ])('reads %j as the bytes %j', async (base64, expectedBytes) => {
+    const {transport, bluetooth} = setUpTransport();
+    const connection = await transport.connectPrinter(ADDRESS);
+    bluetooth.readFromDevice.mockResolvedValue(base64);
+
+    expect([...(await connection.readBytes())]).toEqual(expectedBytes);
   });
 
   test('reports disconnected when a write fails', async () => {

@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
 import type {PermissionsAndroid} from 'react-native';
 import type BluetoothClassic from 'react-native-bluetooth-classic';
 import {
@@ -15,6 +15,7 @@ type Bluetooth = Pick<
   | 'disconnectFromDevice'
   | 'getBondedDevices'
   | 'isBluetoothEnabled'
+  | 'readFromDevice'
   | 'writeToDevice'
 >;
 
@@ -52,6 +53,12 @@ function createConnection(bluetooth: Bluetooth, address: string): PrinterConnect
       const write = bluetooth.writeToDevice(address, fromByteArray(bytes), 'base64');
       await mapFailure(bluetooth, 'disconnected', write);
     },
+    // `onDeviceRead` is no alternative: subscribing after the socket has closed ends the app.
+    async readBytes() {
+      const base64 = await mapFailure(bluetooth, 'disconnected', bluetooth.readFromDevice(address));
+      // Android's encoder ends each line of its output with a line feed.
+      return toByteArray(base64.replace(/\s/g, ''));
+    },
     async closeConnection() {
       // The library rejects only when the socket is already closed.
       await bluetooth.disconnectFromDevice(address).catch(() => undefined);
@@ -85,9 +92,11 @@ export function createAndroidPrinterTransport({
   async function connectPrinter(address: string): Promise<PrinterConnection> {
     const pairedPrinters = await listPairedPrinters();
     if (!pairedPrinters.some(printer => printer.address === address)) {
-      throw new PrinterError('no_printer', `address ${address} is not paired`);
+      throw new PrinterError('not_paired', `address ${address} is not paired`);
     }
-    await mapFailure(bluetooth, 'unreachable', bluetooth.connectToDevice(address));
+    // The default connection type decodes replies as text and holds them until a line feed.
+    const connecting = bluetooth.connectToDevice(address, {connectionType: 'binary'});
+    await mapFailure(bluetooth, 'unreachable', connecting);
     return createConnection(bluetooth, address);
   }
 

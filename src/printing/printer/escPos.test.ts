@@ -14,12 +14,16 @@ function buildRaster(widthDots: number, heightDots: number): Raster {
 }
 
 function decodeJobs(...jobs: Uint8Array[]) {
-  const output = {slips: [] as Raster[], bandSizes: [] as number[], strayBytes: [] as number[]};
+  const output = {
+    slips: [] as Raster[],
+    bandSizes: [] as number[],
+    unrecognizedBytes: [] as number[],
+  };
   jobs.forEach(
     createEscPosDecoder({
       onSlip: slip => output.slips.push(slip),
       onBand: byteCount => output.bandSizes.push(byteCount),
-      onStrayByte: byte => output.strayBytes.push(byte),
+      onUnrecognizedByte: byte => output.unrecognizedBytes.push(byte),
     }),
   );
   return output;
@@ -60,7 +64,7 @@ test.each([
 
   const output = decodeJobs(bytes.subarray(0, sentByteCount), bytes);
 
-  expect(output).toMatchObject({slips: [raster], strayBytes: []});
+  expect(output).toMatchObject({slips: [raster], unrecognizedBytes: []});
 });
 
 test('prints a name that holds control bytes as an image', async () => {
@@ -69,6 +73,6 @@ test('prints a name that holds control bytes as an image', async () => {
 
   expect(decodeJobs(encodePrintJob([raster], '58mm'))).toMatchObject({
     slips: [raster],
-    strayBytes: [],
+    unrecognizedBytes: [],
   });
 });

@@ -1,19 +1,25 @@
 import {createFakePrinter} from '../../../dev/fakes/fakePrinter';
 import {waitForDuration} from '../../platform/timers';
+import {COMPLETION_REQUEST, PAPER_STATUS_REQUEST} from './printerStatus';
 import {sendPrintJob} from './sendPrintJob';
 
 const OPTIONS = {address: '00:11:22:33:44:55', isSlowModeEnabled: false};
 
+/** Answers every status request at once, and records only the writes of the job's own bytes. */
 function createRecordingTransport({connectDurationMs = 0, firstWriteDurationMs = 0} = {}) {
   const events: string[] = [];
   const writes: {timeMs: number; byteCount: number}[] = [];
   const connection = {
     async writeBytes(bytes: Uint8Array) {
+      if (bytes === PAPER_STATUS_REQUEST.bytes || bytes === COMPLETION_REQUEST.bytes) {
+        return;
+      }
       writes.push({timeMs: performance.now(), byteCount: bytes.length});
       if (writes.length === 1 && firstWriteDurationMs > 0) {
         await waitForDuration(firstWriteDurationMs);
       }
     },
+    readBytes: async () => Uint8Array.of(0x12, 0x00),
     async closeConnection() {
       events.push('close');
     },
@@ -87,7 +93,7 @@ test('runs one job at a time', async () => {
 
 test.each([
   [{connectDurationMs: 30_001}, 'unreachable'],
-  [{firstWriteDurationMs: 10_001}, 'disconnected'],
+  [{firstWriteDurationMs: 10_001}, 'stalled'],
 ])('reports %o as %s', async (durations, expectedCode) => {
   const job = sendPrintJob(createRecordingTransport(durations), new Uint8Array(1), OPTIONS);
 

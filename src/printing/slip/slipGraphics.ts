@@ -2,10 +2,12 @@ import type {
   SkPaint,
   SkParagraph,
   SkParagraphBuilder,
+  SkTypeface,
   SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 import type {Platform, SkiaApi} from '../../platform';
 import {FONT_FAMILIES} from '../../assets/fontFamilies';
+import {createGlyphFallback} from './glyphFallback';
 import {SLIP_LINE_HEIGHT, SLIP_TEXT_STYLES, type SlipTextStyle, type TextAlignment} from './slip';
 
 export type GraphicsPlatform = Pick<Platform, 'loadSkia' | 'readFontBase64'>;
@@ -27,25 +29,31 @@ export interface SlipGraphics {
   dividerPaint: SkPaint;
   /** Makes each pixel of a layer either opaque black or transparent. */
   thresholdPaint: SkPaint;
+  /** Returns `text` as `createParagraph` draws it. */
+  replaceMissingGlyphs(text: string): string;
   /** The caller lays the paragraph out and disposes of it. */
   createParagraph(text: string, style: SlipTextStyle, alignment: TextAlignment): SkParagraph;
 }
 
+interface Fonts {
+  fontProvider: SkTypefaceFontProvider;
+  typefaces: SkTypeface[];
+}
+
 /** Each weight is a family of its own, so that no platform has to match or synthesize a weight. */
-async function loadFonts(
-  skia: SkiaApi,
-  platform: GraphicsPlatform,
-): Promise<SkTypefaceFontProvider> {
+async function loadFonts(skia: SkiaApi, platform: GraphicsPlatform): Promise<Fonts> {
   const fontProvider = skia.TypefaceFontProvider.Make();
-  for (const fontWeight of ['regular', 'bold'] as const) {
-    const fontData = skia.Data.fromBase64(await platform.readFontBase64(fontWeight));
+  const typefaces: SkTypeface[] = [];
+  for (const fontName of ['regular', 'bold', 'fallback'] as const) {
+    const fontData = skia.Data.fromBase64(await platform.readFontBase64(fontName));
     const typeface = skia.Typeface.MakeFreeTypeFaceFromData(fontData);
     if (!typeface) {
-      throw new Error(`Skia cannot decode the font of fontWeight ${fontWeight}`);
+      throw new Error(`Skia cannot decode the font of fontName ${fontName}`);
     }
-    fontProvider.registerFont(typeface, FONT_FAMILIES[fontWeight]);
+    fontProvider.registerFont(typeface, FONT_FAMILIES[fontName]);
+    typefaces.push(typeface);
   }
-  return fontProvider;
+  return {fontProvider, typefaces};
 }
 
 function createStrokePaint(skia: SkiaApi): SkPaint {
@@ -64,7 +72,8 @@ function createThresholdPaint(skia: SkiaApi): SkPaint {
   return paint;
 }
 
-function createSlipGraphics(skia: SkiaApi, fontProvider: SkTypefaceFontProvider): SlipGraphics {
+function createSlipGraphics(skia: SkiaApi, {fontProvider, typefaces}: Fonts): SlipGraphics {
+  const replaceMissingGlyphs = createGlyphFallback(typefaces);
   const dividerPaint = createStrokePaint(skia);
   dividerPaint.setPathEffect(skia.PathEffect.MakeDash(DASH_PATTERN_DOTS, 0));
   // Builders are reused, because the native ParagraphBuilder has no dispose method.
@@ -75,7 +84,7 @@ function createSlipGraphics(skia: SkiaApi, fontProvider: SkTypefaceFontProvider)
     const textStyle = {
       // The native default is white.
       color: skia.Color('black'),
-      fontFamilies: [FONT_FAMILIES[fontWeight]],
+      fontFamilies: [FONT_FAMILIES[fontWeight], FONT_FAMILIES.fallback],
       fontSize: fontSizeDots,
       heightMultiplier: SLIP_LINE_HEIGHT,
     };
@@ -90,10 +99,11 @@ function createSlipGraphics(skia: SkiaApi, fontProvider: SkTypefaceFontProvider)
     framePaint: createStrokePaint(skia),
     dividerPaint,
     thresholdPaint: createThresholdPaint(skia),
+    replaceMissingGlyphs,
     createParagraph(text, style, alignment) {
       const builder = (builders[`${style} ${alignment}`] ??= createBuilder(style, alignment));
       builder.reset();
-      return builder.addText(text).build();
+      return builder.addText(replaceMissingGlyphs(text)).build();
     },
   };
 }

@@ -64,7 +64,7 @@ test('prints a test slip that equals the rendered raster', async () => {
 
 test.each([
   ['bluetooth_off', /Bluetooth is off/],
-  ['no_printer', 'No printer is paired'],
+  ['not_paired', 'No printer is paired'],
 ] as const)(
   'lists the printer after %s is fixed in the system settings',
   async (fault, message) => {
@@ -79,6 +79,16 @@ test.each([
     expect(await screen.findByRole('radio', {name: 'RPP02N'})).toBeOnTheScreen();
   },
 );
+
+test('says that the chosen printer is no longer paired', async () => {
+  const {device} = await setUpShop();
+  await choosePrinter(device);
+  device.printer.setFault('not_paired');
+
+  await openPrinterSettings(device);
+
+  expect(await screen.findByText(/^RPP02N is no longer paired/)).toBeOnTheScreen();
+});
 
 test('says why a device without generic printers uses PDF', async () => {
   const {device} = await setUpShop();

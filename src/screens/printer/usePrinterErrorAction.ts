@@ -15,7 +15,8 @@ export function usePrinterErrorAction(error: unknown): ButtonAction | undefined 
   if (code === 'printer_permission_denied') {
     return {label: t('common.camera.openSettings'), onPress: openAppSettings};
   }
-  if (code === 'printer_no_printer' && route.name !== 'PrinterSettings') {
+  const isPrinterMissing = code === 'printer_no_printer' || code === 'printer_not_paired';
+  if (isPrinterMissing && route.name !== 'PrinterSettings') {
     return {
       label: t('receipt.choosePrinter'),
       onPress: () => navigation.navigate('PrinterSettings'),

@@ -19,9 +19,9 @@ import {
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSell, submitSearch} from '../../../__tests__/support/sellDriver';
 import {addDevice, sellUnit, stockSerializedProduct} from '../../../dev/devices';
-import type {PrinterErrorCode} from '../../platform/printer';
+import type {PrinterFault} from '../../../dev/fakes/fakePrinter';
 
-async function renderCheckoutWithPrinter(fault: PrinterErrorCode | null = null) {
+async function renderCheckoutWithPrinter(fault: PrinterFault | null = null) {
   const {device} = await setUpShopWithCart();
   await choosePrinter(device);
   device.printer.setFault(fault);
@@ -96,7 +96,7 @@ test('retries from Sell after a disconnect, without stray characters', async () 
   await pressButton('Retry');
 
   await waitForPrintedSlip(device);
-  expect(device.printer.strayBytes).toEqual([]);
+  expect(device.printer.unrecognizedBytes).toEqual([]);
 });
 
 test('clears the failure on Sell once a PDF is shared instead', async () => {

@@ -86,7 +86,8 @@ test.each([
 test.each([
   ['bluetooth_off', 'Bluetooth is off. Turn it on and try again'],
   ['permission_denied', 'Torit needs Bluetooth permission. Allow it in the phone’s settings'],
-  ['no_printer', 'No printer is chosen'],
+  ['not_paired', 'The printer is not paired. Pair it again in the phone’s Bluetooth settings'],
+  ['no_paper', 'No paper. Put in a new roll and try again'],
   ['unreachable', 'The printer does not answer. Check that it is on and nearby'],
   ['disconnected', 'The printer disconnected while printing'],
 ] as const)('explains %s and offers Retry and a PDF', async (fault, expectedMessage) => {

@@ -34,6 +34,11 @@ export function PairedPrinterList({selectedPrinter, onSelect}: PairedPrinterList
     [shouldRefreshOnForeground, subscribeToForeground, refetch],
   );
 
+  const isSelectionUnpaired =
+    isSuccess &&
+    selectedPrinter !== null &&
+    !printers.some(({address}) => address === selectedPrinter.address);
+
   function renderOption(printer: PairedPrinter | null): ReactNode {
     const name = printer?.name ?? t('printer.noPrinter');
     return (
@@ -57,7 +62,10 @@ export function PairedPrinterList({selectedPrinter, onSelect}: PairedPrinterList
         <Column gap="sm" role="radiogroup" aria-label={t('printer.pairedPrinters')}>
           {isLoading && <Skeleton rowCount={1} />}
           <PrinterErrorNotice error={error} />
-          {isSuccess && printers.length === 0 && (
+          {isSelectionUnpaired && (
+            <Notice tone="warning" message={t('printer.unpaired', {name: selectedPrinter.name})} />
+          )}
+          {isSuccess && printers.length === 0 && !isSelectionUnpaired && (
             <Notice
               tone="neutral"
               icon="bluetooth-outline"
