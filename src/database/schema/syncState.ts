@@ -10,8 +10,19 @@ export const deviceState = sqliteTable('device_state', {
   pullCursor: integer().notNull().default(0),
   /** Null until the first download is complete. */
   lastSyncedAt: text(),
-  /** The device's time less the server's, at the last pull. */
+  /**
+   * `trusted`: the device's clock is not known to be wrong. `suspect`: it is, or it may be. The
+   * user's answer gives `corrected`, which subtracts `clockOffsetMs`, or `accepted`, which does not.
+   */
+  clockStatus: text({enum: ['trusted', 'suspect', 'corrected', 'accepted']})
+    .notNull()
+    .default('trusted'),
+  /** The device's time less the true time, or 0 if that is unknown. */
   clockOffsetMs: integer().notNull().default(0),
+  /** The `serverTime` of the last pull, or 0 before the first. */
+  lastServerTimeMs: integer().notNull().default(0),
+  /** The latest reading of the device's clock, or 0 before the first. */
+  lastDeviceTimeMs: integer().notNull().default(0),
 });
 
 const operationColumns = {
@@ -20,6 +31,8 @@ const operationColumns = {
   payload: defineJsonColumn<unknown>(),
   authorId: text().notNull(),
   createdAt: text().notNull(),
+  /** The last server time that the device had received when it wrote the operation. */
+  lastServerTime: text(),
   changedKeys: defineJsonColumn<RowKey[]>(),
 };
 
