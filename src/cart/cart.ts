@@ -39,7 +39,6 @@ export interface Cart {
 
 export interface CartTotals extends SaleTotals {
   discountMinor: number;
-  itemCount: number;
   /** The sum of the partial payments. */
   paidMinor: number;
   /** Negative when the total has fallen below `paidMinor`. */
@@ -72,7 +71,6 @@ export function calculateCartTotals({lines, discount, partialPayments}: Cart): C
   return {
     ...saleTotals,
     discountMinor,
-    itemCount: sumBy(lines, line => line.qty),
     paidMinor,
     remainderMinor: saleTotals.totalMinor - paidMinor,
   };

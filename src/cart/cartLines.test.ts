@@ -1,5 +1,5 @@
 import {buildBulkProduct} from '../../dev/fixtures';
-import {addLine, createBulkCartLine, getDefaultSellUnit} from './cartLines';
+import {addLine, createBulkCartLine, updateLine} from './cartLines';
 
 const PINS = buildBulkProduct({sellUnit: 'pack', packSize: 10, priceMinor: 40_01});
 
@@ -8,14 +8,6 @@ test.each([
   ['piece', {piecesPerUnit: 1, unitPriceMinor: 4_01}],
 ] as const)('prices a line by the %s', (sellUnit, expectedFields) => {
   expect(createBulkCartLine(PINS, sellUnit, 1)).toMatchObject(expectedFields);
-});
-
-test.each([
-  [10, 'pack'],
-  [9, 'piece'],
-  [0, 'pack'],
-])('sells %i pieces in packs of 10 by the %s', (stockCount, expectedUnit) => {
-  expect(getDefaultSellUnit(PINS, stockCount)).toBe(expectedUnit);
 });
 
 describe('addLine', () => {
@@ -39,5 +31,19 @@ describe('addLine', () => {
       {sellUnit: 'piece', qty: 1},
       {sellUnit: 'pack', qty: 3},
     ]);
+  });
+});
+
+describe('updateLine', () => {
+  const listPriceLine = createBulkCartLine(PINS, 'pack', 2);
+  const reducedLine = {...createBulkCartLine(PINS, 'pack', 1), unitPriceMinor: 35_00};
+
+  test.each([
+    ['merges a line that becomes equal to another', 40_01, [{qty: 3}]],
+    ['keeps a line with another price separate', 30_00, [{qty: 2}, {qty: 1}]],
+  ])('%s', (_description, unitPriceMinor, expectedLines) => {
+    const lines = updateLine([listPriceLine, reducedLine], {...reducedLine, unitPriceMinor});
+
+    expect(lines).toMatchObject(expectedLines);
   });
 });

@@ -61,6 +61,10 @@ export function calculateSubtotal(lines: CartLine[]): number {
   return sumBy(lines, line => line.unitPriceMinor * line.qty);
 }
 
+export function countPieces(lines: CartLine[]): number {
+  return sumBy(lines, line => line.qty * line.piecesPerUnit);
+}
+
 function canMergeLines(line: CartLine, addedLine: CartLine): boolean {
   return (
     line.stockUnitId === null &&
@@ -90,19 +94,10 @@ export function replaceLine(lines: CartLine[], changedLine: CartLine): CartLine[
   return lines.map(line => (line.id === changedLine.id ? changedLine : line));
 }
 
-/** Returns the unit that a tap sells when the product has no cart line. */
-export function getDefaultSellUnit(product: Product, stockCount: number): SellUnit {
-  return stockCount > 0 && stockCount < product.packSize ? 'piece' : product.sellUnit;
-}
-
-/** Returns the line that a tap or a barcode adds: more of `latestLine`, or else the default unit. */
-export function createTapLine(
-  product: Product,
-  stockCount: number,
-  latestLine: CartLine | undefined,
-  qty: number,
-): CartLine {
-  return latestLine
-    ? {...latestLine, id: generateId(), qty}
-    : createBulkCartLine(product, getDefaultSellUnit(product, stockCount), qty);
+/** Like `replaceLine`, except that `changedLine` joins another line of the same unit and price. */
+export function updateLine(lines: CartLine[], changedLine: CartLine): CartLine[] {
+  const otherLines = lines.filter(line => line.id !== changedLine.id);
+  return otherLines.some(line => canMergeLines(line, changedLine))
+    ? addLine(otherLines, changedLine)
+    : replaceLine(lines, changedLine);
 }

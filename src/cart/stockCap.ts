@@ -1,6 +1,5 @@
-import {sumBy} from '@torit/domain';
 import type {CartLine} from './cart';
-import {listProductLines} from './cartLines';
+import {countPieces, listProductLines} from './cartLines';
 
 /**
  * Returns the largest `qty` of the bulk `line` that `stockCount` pieces allow, after the product's
@@ -12,8 +11,7 @@ export function calculateStockCap(
   stockCount: number,
 ): number {
   const otherLines = listProductLines(cartLines, line.productId).filter(({id}) => id !== line.id);
-  const reservedPieceCount = sumBy(otherLines, ({qty, piecesPerUnit}) => qty * piecesPerUnit);
-  return Math.max(Math.floor((stockCount - reservedPieceCount) / line.piecesPerUnit), 0);
+  return Math.max(Math.floor((stockCount - countPieces(otherLines)) / line.piecesPerUnit), 0);
 }
 
 /** Returns whether pieces remain for `line`, but too few for one of its packs. */

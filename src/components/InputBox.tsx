@@ -1,5 +1,6 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
+import {useScanRejection} from '../hooks/useScanRejection';
 import {
   createStylesHook,
   FONT_FAMILIES,
@@ -16,6 +17,8 @@ export interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasError?: boolean;
+  /** Keeps the text unchanged when a keyboard scanner types into the field. */
+  rejectsScans?: boolean;
 }
 
 /** The bordered text input inside `TextField` and `SearchBar`. */
@@ -23,6 +26,7 @@ export function InputBox({
   leading,
   trailing,
   hasError = false,
+  rejectsScans = false,
   style,
   onFocus,
   onBlur,
@@ -31,6 +35,7 @@ export function InputBox({
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const scanRejectionHandlers = useScanRejection(inputProps);
   return (
     <Row
       gap="sm"
@@ -47,6 +52,7 @@ export function InputBox({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="off"
         {...inputProps}
+        {...(rejectsScans && scanRejectionHandlers)}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

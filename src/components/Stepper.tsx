@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {useFormatters} from '../hooks/useFormatters';
+import {useScanRejection} from '../hooks/useScanRejection';
 import {createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, TEXT_SIZES} from '../theme';
 import {Icon} from './Icon';
 import {Row} from './Layout';
@@ -31,11 +32,15 @@ export function Stepper({label, value, minimum, onChange}: StepperProps): ReactN
 
   function handleChangeText(text: string): void {
     const digitString = convertToAsciiDigits(text);
-    if (/^\d*$/.test(digitString)) {
+    // `maxLength` would cut a scanned code down to a quantity.
+    if (/^\d{0,4}$/.test(digitString)) {
       changeValue(Number(digitString));
       setIsBlank(digitString === '');
     }
   }
+
+  const fieldText = isBlank ? '' : formatDigits(value);
+  const textHandlers = useScanRejection({value: fieldText, onChangeText: handleChangeText});
 
   return (
     <Row style={styles.track}>
@@ -52,9 +57,8 @@ export function Stepper({label, value, minimum, onChange}: StepperProps): ReactN
         returnKeyType="done"
         autoComplete="off"
         selectTextOnFocus
-        maxLength={4}
-        value={isBlank ? '' : formatDigits(value)}
-        onChangeText={handleChangeText}
+        value={fieldText}
+        {...textHandlers}
         onBlur={() => setIsBlank(false)}
         style={styles.input}
       />

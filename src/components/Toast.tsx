@@ -1,17 +1,23 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from '../hooks/useBottomInset';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {createStylesHook, RADII, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 
-/** Appears at the top, clear of the keyboard and the main action, and lets touches through. */
+const FOOTER_HEIGHT = 88;
+const TAB_BAR_HEIGHT = 64;
+
+/** Appears above the main action, far from the header and search field, and lets touches through. */
 export function Toast({message}: {message: string}): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  // The tab bar stays behind the keyboard.
+  const tabBarHeight = useIsKeyboardVisible() ? 0 : TAB_BAR_HEIGHT;
+  const bottom = useBottomInset() + tabBarHeight + FOOTER_HEIGHT;
   return (
-    <View style={[styles.overlay, {top: insets.top + SPACING.sm}]}>
+    <View style={[styles.overlay, {bottom}]}>
       <Row gap="sm" style={styles.toast}>
         <Icon name="checkmark-circle" size={20} color="inverseSuccessText" />
         <AppText color="inverseText" style={styles.message}>
@@ -27,16 +33,17 @@ const useStyles = createStylesHook(colors => ({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
+    flexShrink: 1,
     maxWidth: 480,
-    minHeight: 56,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.button,
     backgroundColor: colors.inverseSurface,
   },
-  message: {flex: 1},
+  message: {flexShrink: 1},
 }));

@@ -31,3 +31,11 @@ test.each([
 ])('formats the details of %s as %s', (nameEn, expectedText) => {
   expect(en.formatProductDetails(buildSerializedProduct({nameEn}))).toBe(expectedText);
 });
+
+test.each([
+  ['৳24,999', en, 24_999_00],
+  ['৳12.50', en, 12_50],
+  ['৳১,০০০', bn, 1_000_00],
+])('formats the price %s', (expectedText, formatters, amountMinor) => {
+  expect(formatters.formatPrice(amountMinor)).toBe(expectedText);
+});

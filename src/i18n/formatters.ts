@@ -25,6 +25,8 @@ const DATE_LOCALES = {bn, en: enUS};
 export interface Formatters {
   language: Language;
   formatMoney(amountMinor: number): string;
+  /** For tiles and lists, where whole taka have no decimals: `৳250`, `৳12.50` */
+  formatPrice(amountMinor: number): string;
   formatMoneyInput(amountMinor: number): string;
   formatNumber(value: number): string;
   /** Converts digits without grouping them. */
@@ -60,6 +62,7 @@ function createFormatters(language: Language): Formatters {
   return {
     language,
     formatMoney: amountMinor => formatMoney(amountMinor, language),
+    formatPrice: amountMinor => formatMoney(amountMinor, language).replace(/\.(00|০০)$/, ''),
     formatMoneyInput: amountMinor => formatMoneyInput(amountMinor, language),
     formatNumber: value => formatNumber(value, language),
     formatDigits: value => localizeDigits(value, language),

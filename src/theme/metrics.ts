@@ -10,6 +10,7 @@ export const TABLET_MIN_WIDTH = 768;
 export const TEXT_SIZES = {
   caption: {fontSize: 12, lineHeight: 18},
   small: {fontSize: 13, lineHeight: 20},
+  label: {fontSize: 14, lineHeight: 20},
   body: {fontSize: 15, lineHeight: 22},
   heading: {fontSize: 17, lineHeight: 26},
   title: {fontSize: 20, lineHeight: 30},

@@ -6,6 +6,7 @@ import {
   createOptionalInputSchema,
   formatMoneyInput,
   hasProductName,
+  hasImeiFormat,
   isRetailBarcode,
   localizeDigits,
   nameSchema,
@@ -92,8 +93,12 @@ export function getDefaultWarrantyMonths(isSerialized: boolean): number {
   return isSerialized ? STANDARD_WARRANTY_MONTHS : 0;
 }
 
+/** An IMEI identifies one unit, so it is neither the name nor the barcode of a product. */
 export function convertSearchToPrefill(searchText: string): ProductPrefill {
   const code = normalizeSerial(searchText);
+  if (hasImeiFormat(code)) {
+    return {};
+  }
   return isRetailBarcode(code) ? {initialBarcode: code} : {initialName: searchText.trim()};
 }
 

@@ -22,7 +22,7 @@ import {FeedbackOverlay} from './components/FeedbackOverlay';
 import {ProductGrid} from './components/ProductGrid';
 import {QuantitySheet} from './components/QuantitySheet';
 import {RefusalNotice} from './components/RefusalNotice';
-import {useCounter} from './useCounter';
+import {useSellScreen} from './useSellScreen';
 import {useScannerFocus} from './useScannerFocus';
 
 const CART_PANEL_WIDTH = 360;
@@ -32,8 +32,8 @@ export function SellScreen(): ReactNode {
   const styles = useStyles();
   const {width} = useWindowDimensions();
   const isTablet = width >= TABLET_MIN_WIDTH;
-  const counter = useCounter();
-  const {searchText, feedback, sheetTarget, isScanning, hasKeyboardScanner} = counter;
+  const sell = useSellScreen();
+  const {searchText, feedback, sheetTarget, isScanning, hasKeyboardScanner} = sell;
   const [category, setCategory] = useState<ProductCategory | null>(null);
   const [editedLine, setEditedLine] = useState<CartLine | null>(null);
   const searchInputRef = useScannerFocus(hasKeyboardScanner && !sheetTarget && !editedLine);
@@ -50,14 +50,14 @@ export function SellScreen(): ReactNode {
               placeholder={t('sell.searchPlaceholder')}
               value={searchText}
               submitBehavior="submit"
-              onChangeText={counter.setSearchText}
-              onSubmitEditing={event => counter.handleSubmit(event.nativeEvent.text)}
-              onScanPress={counter.openScanner}
+              onChangeText={sell.setSearchText}
+              onSubmitEditing={event => sell.handleSubmit(event.nativeEvent.text)}
+              onScanPress={sell.openScanner}
             />
             <FeedbackOverlay
               feedback={isScanning ? null : feedback}
               onEdit={setEditedLine}
-              onNavigate={counter.clearFeedback}>
+              onNavigate={sell.clearFeedback}>
               <CategoryChips category={category} onChange={setCategory} />
             </FeedbackOverlay>
           </Column>
@@ -66,7 +66,7 @@ export function SellScreen(): ReactNode {
             category={category}
             width={isTablet ? width - CART_PANEL_WIDTH : width}
             dismissesKeyboardOnDrag={!hasKeyboardScanner}
-            onTileGesture={counter.handleTileGesture}
+            onTileGesture={sell.handleTileGesture}
             onClearCategory={() => setCategory(null)}
           />
           {!isTablet && <CartBar />}
@@ -84,15 +84,15 @@ export function SellScreen(): ReactNode {
           key={sheetTarget.product.id}
           {...sheetTarget}
           hasKeyboardScanner={hasKeyboardScanner}
-          onSaved={counter.handleLinesSaved}
-          onClose={counter.closeSheet}
+          onSaved={sell.handleLinesSaved}
+          onClose={sell.closeSheet}
         />
       )}
       {editedLine && <EditLineSheet line={editedLine} onClose={() => setEditedLine(null)} />}
       {isScanning && (
-        <ScannerModal onScan={counter.handleScan} onClose={counter.closeScanner}>
+        <ScannerModal onScan={sell.handleScan} onClose={sell.closeScanner}>
           {feedback?.type === 'refused' && (
-            <RefusalNotice refusal={feedback} onNavigate={counter.closeScanner} />
+            <RefusalNotice refusal={feedback} onNavigate={sell.closeScanner} />
           )}
         </ScannerModal>
       )}

@@ -7,6 +7,7 @@ import {
   selectOption,
 } from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {scanWithoutClearing, sendKeys} from '../../../__tests__/support/keyboardScanner';
 import {
   loadCartLines,
   openSell,
@@ -52,11 +53,45 @@ describe('23 pieces in packs of 10', () => {
     await openSell(device, [createBulkCartLine(pins, 'pack', 2)]);
     await pressTile('Pins');
 
-    await selectOption('Piece · ৳4.00');
+    await selectOption('Piece · ৳4');
     await fillField('Quantity', '9');
     await pressButton('Add · ৳12.00');
 
     expect(await loadCartLines(device)).toMatchObject([{qty: 2}, {sellUnit: 'piece', qty: 3}]);
+  });
+
+  test('opens on Piece when only loose pieces are left', async () => {
+    await openSell(device, [createBulkCartLine(pins, 'pack', 2)]);
+
+    await pressTile('Pins');
+
+    expect(await screen.findByRole('radio', {name: 'Piece · ৳4'})).toBeChecked();
+  });
+
+  test('adds pieces beside packs after a long-press', async () => {
+    await openSell(device, [createBulkCartLine(pins, 'pack', 1)]);
+    await pressTile('Pins', 'longPress');
+
+    await selectOption('Piece · ৳4');
+    await fillField('Quantity', '2');
+    await pressButton('Add · ৳8.00');
+
+    expect(await loadCartLines(device)).toMatchObject([
+      {sellUnit: 'pack', qty: 1},
+      {sellUnit: 'piece', qty: 2},
+    ]);
+  });
+
+  test('merges an edited line into an equal one', async () => {
+    const lines = [createBulkCartLine(pins, 'piece', 1), createBulkCartLine(pins, 'pack', 1)];
+    await openSell(device, lines);
+    await pressTile('Pins');
+
+    await pressButton('Edit');
+    await selectOption('Piece · ৳4');
+    await pressButton('Update · ৳8.00');
+
+    expect(await loadCartLines(device)).toMatchObject([{sellUnit: 'piece', qty: 3}]);
   });
 
   test('adds a prefixed quantity to the line in the cart', async () => {
@@ -88,7 +123,7 @@ describe('23 pieces in packs of 10', () => {
     test('does not carry an edited price to the other unit', async () => {
       await fillField('Price each', '35');
 
-      await selectOption('Piece · ৳4.00');
+      await selectOption('Piece · ৳4');
 
       expect(screen.getByLabelText('Price each')).toHaveDisplayValue('৳4.00');
     });
@@ -112,6 +147,27 @@ describe('23 pieces in packs of 10', () => {
 
       expect(screen.getByText(message)).toBeVisible();
       expect(screen.getByRole('button', {name})).toBeDisabled();
+    });
+
+    test.each([
+      ['Quantity', '2'],
+      ['Price each', '৳40.00'],
+    ])('keeps %s at %s when a scanner types into it', async (label, expectedText) => {
+      await sendKeys(label, '8806095467306', 20);
+
+      expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedText);
+    });
+
+    test.each(['Quantity', 'Price each'])('ignores a whole barcode inserted in %s', async label => {
+      await fillField(label, '8806095467306');
+
+      expect(screen.getByRole('button', {name: 'Add · ৳80.00'})).toBeEnabled();
+    });
+
+    test('accepts a price that is typed quickly', async () => {
+      await sendKeys('Price each', '12000', 120);
+
+      expect(screen.getByLabelText('Price each')).toHaveDisplayValue('12000');
     });
 
     test('adds once on a double tap', async () => {
@@ -154,7 +210,7 @@ describe('a phone with two units', () => {
 
     await pressElement('checkbox', FIRST_IMEI);
     await pressElement('checkbox', SECOND_IMEI);
-    await pressButton('Add · ৳87,000.00');
+    await pressButton('Add · 2 pcs · ৳87,000.00');
 
     expect(await loadCartLines(device)).toMatchObject([
       {serial: SECOND_IMEI, qty: 1},
@@ -214,6 +270,59 @@ describe('a phone with two units', () => {
     expect(await loadCartLines(device)).toMatchObject([
       {isUsed: true, listPriceMinor: 22_000_00, warrantyMonths: 1},
     ]);
+  });
+
+  test('moves a scanned unit to the top of the list', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+    await screen.findAllByRole('checkbox');
+
+    await scanWithCamera(device, FIRST_IMEI);
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(FIRST_IMEI);
+  });
+
+  test('names a selected unit that the filter hides', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+    await pressElement('checkbox', FIRST_IMEI);
+
+    await fillField('Last digits of the IMEI', '809');
+
+    expect(screen.getByText('Chosen: …37518')).toBeVisible();
+  });
+
+  test('selects two units from scans that concatenate', async () => {
+    await openSell(device);
+    await pressTile('Galaxy A55');
+    await screen.findAllByRole('checkbox');
+
+    await scanWithoutClearing('Last digits of the IMEI', [FIRST_IMEI, SECOND_IMEI]);
+
+    expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(2);
+  });
+
+  describe('and a used one, with a typed price', () => {
+    beforeEach(async () => {
+      const {branchId} = device.session;
+      const payload = buildTradeInPayload({branchId, productId: phone.id, serial: 'USED1'});
+      await device.commitOperation('tradeIn.create', payload);
+      await openSell(device);
+      await pressTile('Galaxy A55');
+      await fillField('Price each', '21000');
+    });
+
+    test.each([
+      ['keeps it for the used unit', [/^USED1/], 'Add · ৳21,000.00'],
+      ['keeps it beside the used price', [FIRST_IMEI, /^USED1/], 'Add · 2 pcs · ৳43,000.00'],
+      ['discards it with its unit', [/^USED1/, FIRST_IMEI, /^USED1/], 'Add · ৳43,500.00'],
+    ])('%s', async (_description, pressedUnits, expectedLabel) => {
+      for (const name of pressedUnits) {
+        await pressElement('checkbox', name);
+      }
+
+      expect(screen.getByRole('button', {name: expectedLabel})).toBeEnabled();
+    });
   });
 
   test('replaces the serial of a line through Edit', async () => {

@@ -2,6 +2,7 @@ import {amountSchema, createMoneyInputSchema} from '@torit/domain';
 import {useState} from 'react';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
 import {useFormatters} from '../../hooks/useFormatters';
+import type {CartLine} from '../../cart/cart';
 
 const priceInputSchema = createMoneyInputSchema(amountSchema);
 
@@ -11,27 +12,39 @@ export interface PriceInput {
   priceMinor: number | undefined;
   errorMessage: string | undefined;
   setText(text: string): void;
+  /** Returns to the line's own price. */
+  resetText(): void;
   /** Rewrites a valid `text` with its currency sign, digit groups and decimals. */
   formatText(): void;
 }
 
-/** A typed price belongs to its `defaultPriceMinor`, so a piece's price never carries to a pack. */
-export function usePriceInput(defaultPriceMinor: number): PriceInput {
+/** Shows `unitPriceMinor` until a price is typed. A piece's typed price never carries to a pack. */
+export function usePriceInput({
+  sellUnit,
+  unitPriceMinor,
+}: Pick<CartLine, 'sellUnit' | 'unitPriceMinor'>): PriceInput {
   const {formatMoney} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
-  const [textByDefaultPrice, setTextByDefaultPrice] = useState<Record<number, string>>({});
-  const text = textByDefaultPrice[defaultPriceMinor] ?? formatMoney(defaultPriceMinor);
+  const [typedTexts, setTypedTexts] = useState<{piece?: string; pack?: string}>({});
+  const defaultText = formatMoney(unitPriceMinor);
+  const text = typedTexts[sellUnit] ?? defaultText;
   const {data: priceMinor, error} = priceInputSchema.safeParse(text);
 
-  function setText(nextText: string): void {
-    setTextByDefaultPrice({...textByDefaultPrice, [defaultPriceMinor]: nextText});
+  function updateTypedText(update: (typedText?: string) => string | undefined): void {
+    setTypedTexts(texts => ({...texts, [sellUnit]: update(texts[sellUnit])}));
   }
 
   return {
     text,
     priceMinor,
     errorMessage: getValidationMessage(error?.issues[0]),
-    setText,
-    formatText: () => setText(priceMinor === undefined ? text : formatMoney(priceMinor)),
+    // A rejected scan restores `defaultText`, which must not count as a typed price.
+    setText: nextText => updateTypedText(() => (nextText === defaultText ? undefined : nextText)),
+    resetText: () => updateTypedText(() => undefined),
+    formatText: () =>
+      updateTypedText(typedText => {
+        const typedPriceMinor = priceInputSchema.safeParse(typedText).data;
+        return typedPriceMinor === undefined ? typedText : formatMoney(typedPriceMinor);
+      }),
   };
 }

@@ -5,17 +5,21 @@ import {createUnitCartLine} from '../../cart/cartLines';
 import type {QueryState} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {selectCart} from '../../features/cartSlice';
-import type {QuantitySheetTarget} from '../../features/counterOutcome';
+import type {QuantitySheetTarget} from '../../features/sellOutcome';
 import {useListInStockUnitsQuery} from '../../features/stockUnitApi';
 import {useAppSelector} from '../../hooks/useAppStore';
 
 interface UnitSelection {
   query: QueryState<StockUnit[]>;
-  /** The branch's in-stock units that no other cart line holds. Search matches come first. */
+  /** The branch's in-stock units that no other cart line holds. Pinned and matched ones lead. */
   availableUnits: StockUnit[];
   /** One line per selected unit. */
   selectedLines: CartLine[];
+  /** The line of the earliest selected unit. */
+  firstLine: CartLine | undefined;
   isSelected(unit: StockUnit): boolean;
+  /** Moves `unit` to the top of the list. */
+  pinUnit(unit: StockUnit): void;
   setSelected(unit: StockUnit, isSelected: boolean): void;
 }
 
@@ -41,6 +45,7 @@ export function useUnitSelection({
   const [selectedIds, setSelectedIds] = useState(
     editedLine?.stockUnitId ? [editedLine.stockUnitId] : null,
   );
+  const [pinnedIds, setPinnedIds] = useState(selectedIds ?? []);
 
   const reservedIds = new Set(
     cartLines.filter(line => line.id !== editedLine?.id).map(line => line.stockUnitId),
@@ -55,14 +60,19 @@ export function useUnitSelection({
   }
 
   const isSelected = (unit: StockUnit): boolean => selectedIds?.includes(unit.id) ?? false;
+  const pinnedUnits = pinnedIds.flatMap(id => units.find(unit => unit.id === id) ?? []);
+  const selectedLines = units
+    .filter(isSelected)
+    .map(unit => createUnitCartLine(product, unit))
+    .map(line => (editedLine ? replaceUnit(editedLine, line) : line));
   return {
     query,
-    availableUnits: [...new Set([...availableMatches, ...units])],
-    selectedLines: units
-      .filter(isSelected)
-      .map(unit => createUnitCartLine(product, unit))
-      .map(line => (editedLine ? replaceUnit(editedLine, line) : line)),
+    availableUnits: [...new Set([...pinnedUnits, ...availableMatches, ...units])],
+    selectedLines,
+    firstLine:
+      selectedLines.find(line => line.stockUnitId === selectedIds?.[0]) ?? selectedLines.at(0),
     isSelected,
+    pinUnit: unit => setPinnedIds(currentIds => [unit.id, ...currentIds]),
     setSelected: (unit, shouldSelect) =>
       setSelectedIds(currentIds => {
         if (editedLine) {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {calculateCartTotals} from '../../../cart/cart';
+import {formatItemCount} from '../../../cart/quantityText';
 import {AppText, Button, Card, Column, Row} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {HeldCart} from '../../../services/cart.service';
@@ -13,7 +14,7 @@ interface HeldCartCardProps extends HeldCart {
 export function HeldCartCard({cart, heldAt, onResume, onDiscard}: HeldCartCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime, formatMoney, formatProductName} = useFormatters();
-  const {itemCount, totalMinor} = calculateCartTotals(cart);
+  const {totalMinor} = calculateCartTotals(cart);
   return (
     <Card>
       <Column>
@@ -27,7 +28,7 @@ export function HeldCartCard({cart, heldAt, onResume, onDiscard}: HeldCartCardPr
           {cart.lines.map(formatProductName).join(', ')}
         </AppText>
         <AppText size="small" color="textSecondary">
-          {t('sell.itemCount', {count: itemCount})} · {formatDateTime(heldAt)}
+          {formatItemCount(t, cart.lines)} · {formatDateTime(heldAt)}
         </AppText>
       </Column>
       <Row gap="sm">

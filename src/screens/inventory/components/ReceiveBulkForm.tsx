@@ -85,7 +85,7 @@ export function ReceiveBulkForm({product}: {product: Product}): ReactNode {
           form={form}
           name="quantity"
           nextName="unitCostMinor"
-          inputType="digits"
+          inputType="integer"
           label={t('common.quantity')}
         />
         <FormTextField

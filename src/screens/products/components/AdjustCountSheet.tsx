@@ -59,7 +59,7 @@ export function AdjustCountSheet({detail, onClose}: AdjustCountSheetProps): Reac
         form={form}
         name="countedPieceCount"
         nextName="reason"
-        inputType="digits"
+        inputType="integer"
         label={t('inventory.adjust.countedPieces')}
       />
       <FormTextField

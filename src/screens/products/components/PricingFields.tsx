@@ -61,7 +61,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
             <FormTextField
               form={form}
               name="packSize"
-              inputType="digits"
+              inputType="integer"
               label={t('inventory.product.packSize')}
             />
             <Field
@@ -91,7 +91,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
           form={form}
           name="warrantyMonths"
           nextName="warrantyTermsText"
-          inputType="digits"
+          inputType="integer"
           label={t('inventory.form.warrantyMonths')}
         />
         <FormTextField

@@ -2,8 +2,9 @@ import {LIMITS, SELL_UNITS, type SellUnit} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CartLine} from '../../../cart/cart';
-import {createBulkCartLine, createTapLine, findLatestLine} from '../../../cart/cartLines';
+import {findLatestLine} from '../../../cart/cartLines';
 import {calculateStockCap} from '../../../cart/stockCap';
+import {createTapLine, findLatestLineInUnit, getTapUnit} from '../../../cart/tapLine';
 import {
   AppText,
   CATEGORY_ICONS,
@@ -28,42 +29,53 @@ export function BulkSheet({
   stockCount,
   prefillQuantity,
   editedLine,
+  setsQuantity,
   onSaved,
   onClose,
 }: QuantitySheetProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatProductName} = useFormatters();
+  const {formatPrice, formatProductName} = useFormatters();
   const {getLimitMessage, getStockCapMessage} = useCartMessages();
   const cartLines = useAppSelector(selectCart).lines;
-  const [initialLine] = useState(
-    () =>
-      editedLine ??
-      createTapLine(
-        product,
-        stockCount,
-        findLatestLine(cartLines, product.id),
-        prefillQuantity ?? 1,
-      ),
-  );
-  const [sellUnit, setSellUnit] = useState(initialLine.sellUnit);
-  const [requestedQty, setRequestedQty] = useState(initialLine.qty);
+  const [initialUnit] = useState(() => {
+    const initialLine = setsQuantity ? findLatestLine(cartLines, product.id) : editedLine;
+    return initialLine?.sellUnit ?? getTapUnit(product, stockCount, cartLines);
+  });
+  const [sellUnit, setSellUnit] = useState(initialUnit);
+  const [enteredQty, setEnteredQty] = useState(prefillQuantity ?? null);
 
-  // The initial unit keeps its snapshot, so reopening a line never changes its price.
+  function findLineToSet(unit: SellUnit): CartLine | undefined {
+    return setsQuantity ? findLatestLineInUnit(cartLines, product.id, unit) : undefined;
+  }
+
+  // A cart line keeps its snapshot, so reopening it never changes its price.
   function getLineInUnit(unit: SellUnit): CartLine {
-    return unit === initialLine.sellUnit
-      ? initialLine
-      : {...createBulkCartLine(product, unit, 1), id: initialLine.id};
+    const newLine = createTapLine(product, unit, cartLines);
+    if (!editedLine) {
+      return findLineToSet(unit) ?? newLine;
+    }
+    return unit === editedLine.sellUnit
+      ? editedLine
+      : {...newLine, id: editedLine.id, qty: editedLine.qty};
+  }
+
+  function changeUnit(unit: SellUnit): void {
+    setSellUnit(unit);
+    if (findLineToSet(unit)) {
+      setEnteredQty(null);
+    }
   }
 
   function getUnitLabel(unit: SellUnit): string {
     const {piecesPerUnit, listPriceMinor} = getLineInUnit(unit);
     const name =
       unit === 'pack' ? t('common.packOf', {packSize: piecesPerUnit}) : t('labels.sellUnit.piece');
-    return `${name} · ${formatMoney(listPriceMinor)}`;
+    return `${name} · ${formatPrice(listPriceMinor)}`;
   }
 
   const line = getLineInUnit(sellUnit);
-  const priceInput = usePriceInput(line.unitPriceMinor);
+  const requestedQty = enteredQty ?? line.qty;
+  const priceInput = usePriceInput(line);
   const stockCap = calculateStockCap(line, cartLines, stockCount);
   const qty = Math.min(requestedQty, stockCap, LIMITS.lineQuantity);
   const priceLabel = priceInput.priceMinor === undefined ? t('sell.sheet.enterPrice') : undefined;
@@ -79,17 +91,17 @@ export function BulkSheet({
       footer={
         <SaveLinesButton
           lines={[{...line, qty, unitPriceMinor: priceInput.priceMinor ?? 0}]}
-          isEditing={editedLine !== undefined}
+          isEditing={cartLines.some(({id}) => id === line.id)}
           disabledLabel={qty === 0 ? t('common.outOfStock') : priceLabel}
           onSaved={onSaved}
         />
       }>
-      {(product.packSize > 1 || initialLine.sellUnit === 'pack') && (
+      {(product.packSize > 1 || initialUnit === 'pack') && (
         <SegmentedControl
           label={t('sell.sheet.unit')}
           options={SELL_UNITS.map(unit => ({value: unit, label: getUnitLabel(unit)}))}
           value={sellUnit}
-          onChange={setSellUnit}
+          onChange={changeUnit}
         />
       )}
       {/* The sheet grows upward, so a notice here does not move the stepper. */}
@@ -107,7 +119,7 @@ export function BulkSheet({
         <Column isFlexible>
           <AppText isBold>{t('common.quantity')}</AppText>
         </Column>
-        <Stepper label={t('common.quantity')} value={qty} minimum={1} onChange={setRequestedQty} />
+        <Stepper label={t('common.quantity')} value={qty} minimum={1} onChange={setEnteredQty} />
       </Row>
       <PriceRow priceInput={priceInput} />
     </Sheet>

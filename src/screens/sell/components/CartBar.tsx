@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasCartContent} from '../../../cart/cart';
+import {formatItemCount} from '../../../cart/quantityText';
 import {AppText, Column, IconBox, Row, Touchable} from '../../../components';
 import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
@@ -23,12 +24,12 @@ export function CartBar(): ReactNode {
   const {formatMoney} = useFormatters();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const {itemCount, totalMinor} = useAppSelector(selectCartTotals);
-  const hasContent = useAppSelector(state => hasCartContent(selectCart(state)));
-  if (!hasContent) {
+  const {totalMinor} = useAppSelector(selectCartTotals);
+  const cart = useAppSelector(selectCart);
+  if (!hasCartContent(cart)) {
     return null;
   }
-  const items = t('sell.itemCount', {count: itemCount});
+  const items = formatItemCount(t, cart.lines);
   const total = formatMoney(totalMinor);
   const isTotalLong = total.length > MAX_REGULAR_TOTAL_LENGTH;
   return (
@@ -51,7 +52,7 @@ export function CartBar(): ReactNode {
           </AppText>
         </Column>
       </Touchable>
-      {itemCount > 0 && (
+      {cart.lines.length > 0 && (
         <Touchable
           aria-label={t('sell.pay')}
           onPress={() => navigation.navigate('Checkout')}

@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
 import {selectCart} from '../../../features/cartSlice';
-import type {CartChange, Refusal} from '../../../features/counterOutcome';
+import type {CartChange, Refusal} from '../../../features/sellOutcome';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {RefusalNotice} from './RefusalNotice';
 import {UndoBar} from './UndoBar';

@@ -3,7 +3,8 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {findLatestLine, getDefaultSellUnit, listProductLines} from '../../../cart/cartLines';
+import {findLatestLine, listProductLines} from '../../../cart/cartLines';
+import {getTapUnit} from '../../../cart/tapLine';
 import {
   AppText,
   CATEGORY_ICONS,
@@ -15,7 +16,7 @@ import {
   Touchable,
 } from '../../../components';
 import {selectCart} from '../../../features/cartSlice';
-import type {TileGesture} from '../../../features/counterThunks';
+import type {TileGesture} from '../../../features/sellThunks';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../i18n/joinDetails';
@@ -49,7 +50,7 @@ function ProductTileView({onGesture, ...result}: ProductTileProps): ReactNode {
   );
 
   const matchedUnit = matchedUnits.length === 1 ? matchedUnits[0] : undefined;
-  const sellUnit = latestLine?.sellUnit ?? getDefaultSellUnit(product, stockCount);
+  const sellUnit = latestLine?.sellUnit ?? getTapUnit(product, stockCount, []);
   const sellUnitCount = Math.floor(stockCount / getPiecesPerUnit(product, sellUnit));
   const price = formatMoney(
     latestLine?.unitPriceMinor ?? matchedUnit?.resalePriceMinor ?? getListPrice(product, sellUnit),

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {QuantitySheetTarget} from '../../../features/counterOutcome';
+import type {QuantitySheetTarget} from '../../../features/sellOutcome';
 import {BulkSheet} from './BulkSheet';
 import type {LinesSavedHandler} from './SaveLinesButton';
 import {SerialSheet} from './SerialSheet';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, type ButtonAction} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
-import type {Refusal} from '../../../features/counterOutcome';
+import type {Refusal} from '../../../features/sellOutcome';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';

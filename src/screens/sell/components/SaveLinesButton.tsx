@@ -2,11 +2,13 @@ import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Cart, CartLine} from '../../../cart/cart';
 import {findExceededLimit} from '../../../cart/cartLimits';
-import {addLine, calculateSubtotal, replaceLine} from '../../../cart/cartLines';
+import {addLine, calculateSubtotal, updateLine} from '../../../cart/cartLines';
+import {formatQuantity} from '../../../cart/quantityText';
 import {Button, Notice} from '../../../components';
 import {selectCart, setLinesWithinLimits} from '../../../features/cartSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import {useCartMessages} from '../useCartMessages';
 
 /** Receives the lines as the user entered them, and the cart as it was before. */
@@ -35,9 +37,12 @@ export function SaveLinesButton({
   const cart = useAppSelector(selectCart);
   // A second tap can arrive before the sheet unmounts.
   const isSavedRef = useRef(false);
-  const nextLines = lines.reduce(isEditing ? replaceLine : addLine, cart.lines);
+  const nextLines = lines.reduce(isEditing ? updateLine : addLine, cart.lines);
   const exceededLimit = findExceededLimit(nextLines);
-  const total = formatMoney(calculateSubtotal(lines));
+  const total = joinDetails(
+    lines.length > 1 && formatQuantity(t, lines),
+    formatMoney(calculateSubtotal(lines)),
+  );
 
   function saveLines(): void {
     if (!isSavedRef.current) {

@@ -1,5 +1,5 @@
-import {normalizeSerial} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {normalizeSerial, type StockUnit} from '@torit/domain';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {
@@ -10,8 +10,10 @@ import {
   SearchBar,
   Sheet,
 } from '../../../components';
+import {SerialOption} from '../../../components/stock/SerialOption';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import {useScannerField} from '../../../hooks/useScannerField';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
@@ -20,7 +22,7 @@ import {useUnitSelection} from '../useUnitSelection';
 import {PriceRow} from './PriceRow';
 import type {QuantitySheetProps} from './QuantitySheet';
 import {SaveLinesButton} from './SaveLinesButton';
-import {SerialOption} from '../../../components/stock/SerialOption';
+import {SelectedSerials} from './SelectedSerials';
 
 export function SerialSheet({
   hasKeyboardScanner,
@@ -31,21 +33,24 @@ export function SerialSheet({
   const {product, stockCount, editedLine} = target;
   const {t} = useTranslation();
   const {formatProductName} = useFormatters();
-  const {query, availableUnits, selectedLines, isSelected, setSelected} = useUnitSelection(target);
-  const [filterText, setFilterText] = useState('');
+  const {query, availableUnits, selectedLines, firstLine, isSelected, pinUnit, setSelected} =
+    useUnitSelection(target);
+  const [filterText, filterField] = useScannerField();
   const [isFilterFocused, setIsFilterFocused] = useState(false);
   const isTypingFilter = useIsKeyboardVisible() && isFilterFocused;
   const [isScanning, setIsScanning] = useState(false);
   const [unlistedSerial, setUnlistedSerial] = useState<string | null>(null);
-  const priceInput = usePriceInput(selectedLines[0]?.unitPriceMinor ?? product.priceMinor);
+  const listRef = useRef<FlatList<StockUnit>>(null);
 
-  const hasMixedPrices = new Set(selectedLines.map(line => line.unitPriceMinor)).size > 1;
-  const lines = hasMixedPrices
-    ? selectedLines
-    : selectedLines.map(line => ({...line, unitPriceMinor: priceInput.priceMinor ?? 0}));
-  const isPriceMissing = !hasMixedPrices && priceInput.priceMinor === undefined;
-  const priceLabel = isPriceMissing ? t('sell.sheet.enterPrice') : undefined;
-  const quantity = target.prefillQuantity ?? 1;
+  // The field prices the first selected unit and those that cost the same. Others keep their price.
+  const unitPriceMinor = firstLine?.unitPriceMinor ?? product.priceMinor;
+  const priceInput = usePriceInput({sellUnit: 'piece', unitPriceMinor});
+  const pricedLines = selectedLines.filter(line => line.unitPriceMinor === unitPriceMinor);
+  const lines = selectedLines.map(line =>
+    pricedLines.includes(line) ? {...line, unitPriceMinor: priceInput.priceMinor ?? 0} : line,
+  );
+  const hasMixedPrices = pricedLines.length < lines.length;
+  const priceLabel = priceInput.priceMinor === undefined ? t('sell.sheet.enterPrice') : undefined;
   const {warrantyMonths} = lines.length === 1 ? lines[0] : product;
   const warranty = warrantyMonths > 0 && t('common.warrantyMonths', {count: warrantyMonths});
   const noUnitsMessage = t(stockCount > 0 ? 'sell.stockCap.allInCart' : 'sell.receiveStockFirst');
@@ -53,9 +58,13 @@ export function SerialSheet({
     <Notice tone="error" message={t('sell.sheet.serialNotListed', {serial: unlistedSerial})} />
   );
 
-  function changeFilter(text: string): void {
-    setFilterText(text);
-    setUnlistedSerial(null);
+  function toggleUnit(unit: StockUnit): void {
+    Keyboard.dismiss();
+    // The price that was typed for this unit must not pass to the units that remain.
+    if (hasMixedPrices && pricedLines.every(line => line.stockUnitId === unit.id)) {
+      priceInput.resetText();
+    }
+    setSelected(unit, !isSelected(unit));
   }
 
   function selectSerial(code: string): void {
@@ -63,19 +72,22 @@ export function SerialSheet({
     const unit = availableUnits.find(candidate =>
       [candidate.serial, candidate.secondarySerial].includes(serial),
     );
-    changeFilter('');
+    filterField.setText('');
+    setUnlistedSerial(unit ? null : serial);
     if (unit) {
       setSelected(unit, true);
+      pinUnit(unit);
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
       setIsScanning(false);
-    } else {
-      setUnlistedSerial(serial);
     }
   }
 
-  function submitFilter(text: string): void {
+  function submitFilter(nativeText: string): void {
+    const text = filterField.readSubmittedCode(nativeText);
     const matches = filterUnitsBySerial(availableUnits, text);
     const isFullSerial = matches.some(unit => unit.serial === normalizeSerial(text));
     if (text.trim() === '' || (matches.length > 1 && !isFullSerial)) {
+      filterField.setText(text);
       Keyboard.dismiss();
     } else {
       selectSerial(matches.length === 1 ? matches[0].serial : text);
@@ -102,17 +114,18 @@ export function SerialSheet({
         placeholder={t('sell.sheet.serialFilter')}
         value={filterText}
         submitBehavior="submit"
-        onChangeText={changeFilter}
+        onChangeText={nativeText => {
+          filterField.handleChangeText(nativeText);
+          setUnlistedSerial(null);
+        }}
         onSubmitEditing={event => submitFilter(event.nativeEvent.text)}
         onFocus={() => setIsFilterFocused(true)}
         onBlur={() => setIsFilterFocused(false)}
         onScanPress={() => setIsScanning(true)}
       />
       {!isScanning && unlistedNotice}
-      {quantity > 1 && !isTypingFilter && (
-        <Notice tone="accent" message={t('sell.sheet.chooseSerials', {quantity})} />
-      )}
       <FlatList
+        ref={listRef}
         data={filterUnitsBySerial(availableUnits, filterText)}
         keyExtractor={unit => unit.id}
         renderItem={({item: unit}) => (
@@ -120,10 +133,7 @@ export function SerialSheet({
             unit={unit}
             role={editedLine ? 'radio' : 'checkbox'}
             isSelected={isSelected(unit)}
-            onPress={() => {
-              Keyboard.dismiss();
-              setSelected(unit, !isSelected(unit));
-            }}
+            onPress={() => toggleUnit(unit)}
           />
         )}
         ListEmptyComponent={
@@ -139,9 +149,13 @@ export function SerialSheet({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      {hasMixedPrices && <Notice tone="neutral" message={t('sell.sheet.mixedPrices')} />}
+      <SelectedSerials
+        lines={lines}
+        requestedCount={target.prefillQuantity ?? 1}
+        showsPrices={hasMixedPrices}
+      />
       {/* Above a small phone's keyboard there is room for the list or the price, not both. */}
-      {!hasMixedPrices && !isTypingFilter && <PriceRow priceInput={priceInput} />}
+      {!isTypingFilter && <PriceRow priceInput={priceInput} />}
       {isScanning && (
         <ScannerModal onScan={selectSerial} onClose={() => setIsScanning(false)}>
           {unlistedNotice}

@@ -5,7 +5,7 @@ import type {CartLine} from '../../../cart/cart';
 import {findLatestLine} from '../../../cart/cartLines';
 import {AppText, Icon, Row, Touchable, type ButtonAction} from '../../../components';
 import {replaceCart} from '../../../features/cartSlice';
-import type {CartChange} from '../../../features/counterOutcome';
+import type {CartChange} from '../../../features/sellOutcome';
 import {useAppDispatch} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';

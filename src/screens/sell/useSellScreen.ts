@@ -3,16 +3,16 @@ import {Keyboard} from 'react-native';
 import {reportError} from '../../features/api';
 import type {
   CartChange,
-  CounterOutcome,
+  SellOutcome,
   QuantitySheetTarget,
   Refusal,
-} from '../../features/counterOutcome';
+} from '../../features/sellOutcome';
 import {
   activateTile,
   addByCode,
   describeCartChange,
   submitSearchText,
-} from '../../features/counterThunks';
+} from '../../features/sellThunks';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import type {TileHandler} from './components/ProductTile';
 import type {LinesSavedHandler} from './components/SaveLinesButton';
@@ -20,7 +20,7 @@ import type {LinesSavedHandler} from './components/SaveLinesButton';
 /** A refusal takes longer to read than a confirmation. */
 const FEEDBACK_DURATIONS_MS = {changed: 5_000, refused: 8_000};
 
-interface Counter {
+interface SellScreenState {
   searchText: string;
   feedback: CartChange | Refusal | null;
   sheetTarget: QuantitySheetTarget | null;
@@ -44,10 +44,10 @@ function convertToRefusal(error: unknown): Refusal {
 }
 
 /** The state of the Sell screen, and its response to taps, Enter and scans. */
-export function useCounter(): Counter {
+export function useSellScreen(): SellScreenState {
   const dispatch = useAppDispatch();
   const [searchText, setSearchText] = useState('');
-  const [feedback, setFeedback] = useState<Counter['feedback']>(null);
+  const [feedback, setFeedback] = useState<SellScreenState['feedback']>(null);
   const [sheetTarget, setSheetTarget] = useState<QuantitySheetTarget | null>(null);
   const [isScanning, setIsScanning] = useState(false);
   const [hasKeyboardScanner, setHasKeyboardScanner] = useState(false);
@@ -60,7 +60,7 @@ export function useCounter(): Counter {
     return () => clearTimeout(timeoutId);
   }, [feedback, isScanning]);
 
-  const showOutcome = useCallback((outcome: CounterOutcome) => {
+  const showOutcome = useCallback((outcome: SellOutcome) => {
     if (outcome.type === 'needsSheet') {
       setSheetTarget(outcome.target);
       return;

@@ -1,7 +1,8 @@
 import {parseSearchInput, type StockUnit} from '@torit/domain';
 import type {Cart, CartLine} from '../cart/cart';
-import {addLine, createTapLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
-import {calculateStockCap, hasOnlyLoosePieces} from '../cart/stockCap';
+import {addLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
+import {calculateStockCap} from '../cart/stockCap';
+import {createTapLine, getTapUnit} from '../cart/tapLine';
 import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
 import {
   searchProducts,
@@ -9,7 +10,7 @@ import {
   type StockedProduct,
 } from '../services/productSearch.service';
 import {selectCart, setLinesWithinLimits} from './cartSlice';
-import type {CartChange, CounterOutcome} from './counterOutcome';
+import type {CartChange, SellOutcome} from './sellOutcome';
 import type {AppThunk} from './store';
 
 /** One word with a digit. Other text is a name, which stays in the field to be corrected. */
@@ -25,7 +26,7 @@ export function describeCartChange(lines: CartLine[], previousCart: Cart): AppTh
   });
 }
 
-function addLineToCart(line: CartLine): AppThunk<CounterOutcome> {
+function addLineToCart(line: CartLine): AppThunk<SellOutcome> {
   return (dispatch, getState) => {
     const previousCart = selectCart(getState());
     const limit = dispatch(setLinesWithinLimits(addLine(previousCart.lines, line)));
@@ -35,16 +36,22 @@ function addLineToCart(line: CartLine): AppThunk<CounterOutcome> {
   };
 }
 
+/** Adds as much of `requestedQty` as the stock allows, in the unit of the product's latest line. */
 function addBulkProduct(
   {product, stockCount}: StockedProduct,
-  qty: number,
-): AppThunk<CounterOutcome> {
+  requestedQty: number,
+): AppThunk<SellOutcome> {
   return (dispatch, getState) => {
     const cartLines = selectCart(getState()).lines;
-    const line = createTapLine(product, stockCount, findLatestLine(cartLines, product.id), qty);
-    return qty > calculateStockCap(line, cartLines, stockCount)
-      ? {type: 'refused', reason: 'stockCap', line, cartLines, stockCount}
-      : dispatch(addLineToCart(line));
+    const sellUnit =
+      findLatestLine(cartLines, product.id)?.sellUnit ?? getTapUnit(product, stockCount, cartLines);
+    const line = createTapLine(product, sellUnit, cartLines);
+    const qty = Math.min(requestedQty, calculateStockCap(line, cartLines, stockCount));
+    if (qty === 0) {
+      return {type: 'refused', reason: 'stockCap', line, cartLines, stockCount};
+    }
+    const outcome = dispatch(addLineToCart({...line, qty}));
+    return outcome.type === 'changed' ? {...outcome, isCapped: qty < requestedQty} : outcome;
   };
 }
 
@@ -59,7 +66,7 @@ function findUnitRefusalReason(
   return cartLines.some(line => line.stockUnitId === unit.id) ? 'unitInCart' : null;
 }
 
-function addUnit(match: UnitMatch): AppThunk<CounterOutcome> {
+function addUnit(match: UnitMatch): AppThunk<SellOutcome> {
   return (dispatch, getState, {branchId}) => {
     const {product, unit} = match;
     const reason = findUnitRefusalReason(unit, selectCart(getState()).lines, branchId);
@@ -73,7 +80,7 @@ function addUnit(match: UnitMatch): AppThunk<CounterOutcome> {
 }
 
 /** Adds the unit or bulk product that `code` identifies. A serialized product needs its sheet. */
-export function addByCode(code: string, quantity = 1): AppThunk<Promise<CounterOutcome>> {
+export function addByCode(code: string, quantity = 1): AppThunk<Promise<SellOutcome>> {
   return async (dispatch, _getState, session) => {
     const match = await findCodeMatch(session, code);
     if (match === null || match.type === 'ambiguous') {
@@ -93,7 +100,7 @@ export function addByCode(code: string, quantity = 1): AppThunk<Promise<CounterO
 }
 
 /** Handles Enter in the search field. Returns null if `text` is a search and not a code. */
-export function submitSearchText(text: string): AppThunk<Promise<CounterOutcome | null>> {
+export function submitSearchText(text: string): AppThunk<Promise<SellOutcome | null>> {
   return async (dispatch, _getState, {database, branchId}) => {
     const {quantity, query} = parseSearchInput(text);
     const outcome = await dispatch(addByCode(query, quantity ?? 1));
@@ -111,7 +118,7 @@ export type TileGesture = 'press' | 'longPress';
 export function activateTile(
   result: ProductSearchResult,
   gesture: TileGesture,
-): AppThunk<Promise<CounterOutcome>> {
+): AppThunk<Promise<SellOutcome>> {
   return async (dispatch, getState, {branchId}) => {
     const {product, stockCount, prefillQuantity, matchedUnits} = result;
     const cartLines = selectCart(getState()).lines;
@@ -126,16 +133,10 @@ export function activateTile(
       return {type: 'refused', reason: 'outOfStock', product};
     }
     const latestLine = product.serialized ? undefined : findLatestLine(cartLines, product.id);
-    if (latestLine && gesture === 'longPress') {
-      const editedLine = {...latestLine, qty: prefillQuantity ?? latestLine.qty};
-      return {type: 'needsSheet', target: {...result, editedLine}};
-    }
-    const tapLine = createTapLine(product, stockCount, latestLine, 1);
-    // With less than a pack left, the sheet offers the remaining pieces.
-    return latestLine &&
-      prefillQuantity === null &&
-      !hasOnlyLoosePieces(tapLine, cartLines, stockCount)
+    // With less than a pack left, the unit changes and the sheet offers the remaining pieces.
+    const isSameUnit = latestLine?.sellUnit === getTapUnit(product, stockCount, cartLines);
+    return gesture === 'press' && prefillQuantity === null && isSameUnit
       ? dispatch(addBulkProduct(result, 1))
-      : {type: 'needsSheet', target: result};
+      : {type: 'needsSheet', target: {...result, setsQuantity: gesture === 'longPress'}};
   };
 }

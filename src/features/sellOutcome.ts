@@ -11,6 +11,8 @@ export interface QuantitySheetTarget extends StockedProduct {
   matchedUnits?: StockUnit[];
   /** The cart line to change. Without it the sheet adds to the cart. */
   editedLine?: CartLine;
+  /** Changes the cart line in the chosen unit, if there is one, instead of adding to it. */
+  setsQuantity?: boolean;
 }
 
 /** Undo is offered only while `cart` is still the active cart. */
@@ -20,6 +22,8 @@ export interface CartChange {
   lines: CartLine[];
   previousCart: Cart;
   cart: Cart;
+  /** True if the stock allowed less than the requested quantity. */
+  isCapped?: boolean;
 }
 
 export type Refusal = {type: 'refused'} & (
@@ -32,5 +36,4 @@ export type Refusal = {type: 'refused'} & (
 );
 
 /** What a tap on a tile or a scanned code led to. */
-export type CounterOutcome =
-  CartChange | Refusal | {type: 'needsSheet'; target: QuantitySheetTarget};
+export type SellOutcome = CartChange | Refusal | {type: 'needsSheet'; target: QuantitySheetTarget};
