@@ -1,9 +1,9 @@
 import type {ProductCategory} from '@torit/domain';
+import {listBestSellerIds} from '../services/bestSeller.service';
+import {listUsedCategories} from '../services/category.service';
 import type {PageRange} from '../services/pagination';
 import {
   getStockedProduct,
-  listBestSellerIds,
-  listUsedCategories,
   searchProducts,
   type ProductSearch,
   type ProductSearchResult,

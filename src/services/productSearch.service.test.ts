@@ -1,4 +1,5 @@
 import {generateId} from '@torit/domain';
+import {eq} from 'drizzle-orm';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {
   addDevice,
@@ -9,14 +10,12 @@ import {
   type SignedInDevice,
 } from '../../dev/devices';
 import {buildBulkLine, buildBulkProduct} from '../../dev/fixtures';
+import {stockUnits} from '../database/schema';
 import {deleteRows, replaceRows} from '../database/serverRows';
+import {listBestSellerIds} from './bestSeller.service';
+import {listUsedCategories} from './category.service';
 import type {PageRange} from './pagination';
-import {
-  listBestSellerIds,
-  listUsedCategories,
-  searchProducts,
-  type ProductSearch,
-} from './productSearch.service';
+import {searchProducts, type ProductSearch} from './productSearch.service';
 
 const IMEI = '490154203237518';
 
@@ -65,9 +64,12 @@ describe('matching', () => {
     ['a brand and a variant', 'samsung 256', ['Galaxy A55']],
     ['a number above 999', '20000 mah', ['20000 mAh power bank']],
     ['five trailing characters of a serial', '37518', ['Galaxy A55']],
-    ['four trailing characters of a serial', '7518', []],
+    ['four trailing characters of a serial', '7518', ['Galaxy A55']],
+    ['three trailing characters of a serial', '518', []],
+    ['a serial with one wrong digit', '490154203237519', []],
+    ['a barcode with one wrong digit', '2001000000060', []],
     ['a short part of a barcode', '2001', []],
-    ['a word without its vowel signs', 'চরজর', []],
+    ['a word without its vowel signs', 'চরজর', ['Anker Nano 65W Charger']],
     ['one term that does not match', 'anker cable', []],
     ['a SQL wildcard', '%', []],
   ])('handles %s', async (_description, query, expectedNames) => {
@@ -166,6 +168,75 @@ describe('ranking', () => {
     expect(new Set(pages.flat()).size).toBe(600);
     expect(pages.flat()).toEqual(await searchNames(query, {}, {offset: 0, limit: 600}));
   });
+});
+
+describe('a leading number', () => {
+  beforeEach(async () => {
+    const names = [
+      'SanDisk 64GB Pendrive',
+      'SanDisk 32GB Pendrive',
+      'Samsung 25W Charger',
+      'Anker 20 W Charger',
+      'HDMI Cable 3 Meter',
+      'HDMI Cable 1.3 m',
+      'Thunderbolt 3 Cable',
+      'Dell 24 inch Monitor',
+      'LG 32" Monitor',
+      'Logitech M170 Mouse',
+    ];
+    const products = names.map(nameEn => buildBulkProduct({nameEn, nameBn: ''}));
+    await replaceRows(device.session.database.orm, 'products', products);
+  });
+
+  test.each([
+    ['64 gb pendrive', 'SanDisk 64GB Pendrive'],
+    ['25 w charger', 'Samsung 25W Charger'],
+    ['২০ ওয়াট চার্জার', 'Anker 20 W Charger'],
+    ['3 m hdmi', 'HDMI Cable 3 Meter'],
+    ['32 inch', 'LG 32" Monitor'],
+  ])('is a specification in %s', async (query, nameEn) => {
+    expect(await runSearch(query)).toMatchObject([{product: {nameEn}, prefillQuantity: null}]);
+  });
+
+  test.each(['3 cable', '3x cable', '3 m170', '3 mouse', '3 25 w charger', '3 w charger'])(
+    'is a quantity in %s',
+    async query => {
+      const results = await runSearch(query);
+
+      expect([...new Set(results.map(result => result.prefillQuantity))]).toEqual([3]);
+    },
+  );
+});
+
+describe('the price of a result', () => {
+  async function stockPhones(serials: string[]) {
+    await stockSerializedProduct(device, serials, {priceMinor: 9_500_00});
+    await device.session.database.orm
+      .update(stockUnits)
+      .set({resalePriceMinor: 950_00})
+      .where(eq(stockUnits.serial, 'USED1'));
+  }
+
+  test.each([
+    [['NEW1', 'NEW2'], 9_500_00, false],
+    [['USED1'], 950_00, false],
+    [['NEW1', 'USED1'], 950_00, true],
+  ])('with the units %j is %i', async (serials, lowestPriceMinor, hasPriceRange) => {
+    await stockPhones(serials);
+
+    expect(await runSearch('a55')).toMatchObject([{lowestPriceMinor, hasPriceRange}]);
+  });
+});
+
+test('lets other tasks run while it builds the index', async () => {
+  const products = Array.from({length: 300}, () => buildBulkProduct());
+  await replaceRows(device.session.database.orm, 'products', products);
+  const handleInput = jest.fn();
+  setTimeout(handleInput, 0);
+
+  await runSearch('cable');
+
+  expect(handleInput).toHaveBeenCalled();
 });
 
 describe('an index that has been loaded', () => {

@@ -1,26 +1,20 @@
 import {
-  normalizeSearchText,
+  normalizeSerial,
   parseSearchInput,
-  PRODUCT_CATEGORIES,
   type Product,
   type ProductCategory,
   type StockUnit,
 } from '@torit/domain';
-import {and, count, desc, eq, inArray} from 'drizzle-orm';
-import {products, saleLines, sales} from '../database/schema';
-import type {Orm, ShopDatabase} from '../database/shopDatabase';
-import {getProductIndex} from './productSearch/productIndex';
-import {
-  createPhraseMatcher,
-  listEntriesByName,
-  rankEntries,
-  type RankingRequest,
-} from './productSearch/rankEntries';
+import type {ShopDatabase} from '../database/shopDatabase';
 import {FIRST_PAGE, type PageRange} from './pagination';
+import type {IndexEntry} from './productSearch/indexEntries';
+import {getProductIndex, type ProductIndex} from './productSearch/productIndex';
+import type {ItemMatch, MatchDescription} from './productSearch/productMatcher';
+import type {RankingOptions} from './productSearch/ranking';
+import {MIN_SERIAL_SUFFIX_LENGTH} from './stockUnit.service';
 
-const MIN_SERIAL_SUFFIX_LENGTH = 5;
-const RECENT_SALE_COUNT = 500;
-const BEST_SELLER_COUNT = 40;
+/** A shorter number, such as `20000`, is more likely a specification than part of a barcode. */
+const PARTIAL_BARCODE_PATTERN = /^(?=.*[\d০-৯])\S{6,}$/;
 
 export interface ProductSearch {
   query: string;
@@ -42,13 +36,74 @@ export interface StockedProduct {
   stockCount: number;
 }
 
-export interface ProductSearchResult extends StockedProduct {
+export interface ProductSearchResult extends StockedProduct, MatchDescription {
+  /** The query's leading number, unless it is a specification or part of this product's model. */
   prefillQuantity: number | null;
-  /** The units, of any branch and status, whose serial ends with the query. */
+  /** The units whose serial ends with the query. */
   matchedUnits: StockUnit[];
+  /** The lowest price of the branch's in-stock units, or else the product's price. */
+  lowestPriceMinor: number;
+  /** Whether those units differ in price, as a used one does from a new one. */
+  hasPriceRange: boolean;
 }
 
-/** Returns one page of matching products, best first. A serial match outranks any text match. */
+interface EntryMatch extends ItemMatch<IndexEntry> {
+  /** Whether the query's leading number was matched as text. */
+  includesLeadingNumber?: boolean;
+}
+
+function createLiteralMatch(entry: IndexEntry): EntryMatch {
+  return {item: entry, correctedQuery: null, matchedWords: []};
+}
+
+/** `input` is the typed text, and `query` is that text after any quantity prefix. */
+function findNameMatches(
+  {matcher}: ProductIndex,
+  {input, query, hasQuantity}: {input: string; query: string; hasQuantity: boolean},
+  options: RankingOptions<IndexEntry>,
+): EntryMatch[] {
+  if (!hasQuantity) {
+    return matcher.findMatches(query, options);
+  }
+  const specificationMatches = matcher.findSpecificationMatches(input, options);
+  const numberMatches = specificationMatches ?? matcher.findModelMatches(input, options);
+  return [
+    ...numberMatches.map(match => ({...match, includesLeadingNumber: true})),
+    ...(specificationMatches ? [] : matcher.findMatches(query, options)),
+  ];
+}
+
+/** Returns the units, of any branch and status unless `code` is short, whose serial ends with it. */
+async function findMatchedUnits(
+  index: ProductIndex,
+  code: string,
+  branchId: string,
+): Promise<StockUnit[]> {
+  if (code.length < MIN_SERIAL_SUFFIX_LENGTH) {
+    return [];
+  }
+  const units = await index.findUnitsBySerial(code);
+  return isShortSuffix(code)
+    ? units.filter(unit => unit.status === 'in_stock' && unit.branchId === branchId)
+    : units;
+}
+
+/** A model number such as `5060` ends one serial in ten thousand by chance. */
+function isShortSuffix(code: string): boolean {
+  return code.length === MIN_SERIAL_SUFFIX_LENGTH;
+}
+
+function removeRepeatedEntries(matches: EntryMatch[]): EntryMatch[] {
+  const matchesByEntry = new Map<IndexEntry, EntryMatch>();
+  for (const match of matches) {
+    if (!matchesByEntry.has(match.item)) {
+      matchesByEntry.set(match.item, match);
+    }
+  }
+  return [...matchesByEntry.values()];
+}
+
+/** Returns one page of matching products, best first. Codes are matched only as they are typed. */
 export async function searchProducts(
   database: ShopDatabase,
   search: ProductSearch,
@@ -57,39 +112,59 @@ export async function searchProducts(
   const {branchId, category, isArchived = false, isSerializedOnly, leadingProductIds = []} = search;
   const {quantity, query} = search.allowsQuantityPrefix
     ? parseSearchInput(search.query)
-    : {quantity: null, query: search.query};
-  const terms = normalizeSearchText(query).split(' ').filter(Boolean);
-  const hasTerms = terms.length > 0;
-  const request: RankingRequest = {
-    terms,
-    phrase: normalizeSearchText(search.query),
-    hasQuantityPrefix: quantity !== null,
-    entryCount: offset + limit,
+    : {quantity: null, query: search.query.trim()};
+  const code = normalizeSerial(query);
+  const options: RankingOptions<IndexEntry> = {
+    limit: offset + limit,
     isIncluded: entry =>
       entry.isArchived === isArchived &&
-      (!category || entry.category === category) &&
-      (!isSerializedOnly || entry.serialized),
-    isInStock: entry => (entry.stockCounts[branchId] ?? 0) > 0,
+      (!category || entry.fields.category === category) &&
+      (!isSerializedOnly || entry.fields.serialized),
+    isInStock: entry => (entry.stockByBranchId[branchId]?.count ?? 0) > 0,
   };
-  const isPhraseMatch = createPhraseMatcher(request.phrase);
+
+  function listMatches(index: ProductIndex, units: StockUnit[]): EntryMatch[] {
+    const matchProducts = (productIds: string[]): EntryMatch[] =>
+      productIds.flatMap(productId => index.getEntry(productId) ?? []).map(createLiteralMatch);
+    if (query === '') {
+      const entriesByName = index.matcher.listItemsByName(options);
+      return [...matchProducts(leadingProductIds), ...entriesByName.map(createLiteralMatch)];
+    }
+    const serialMatches = matchProducts(units.map(unit => unit.productId));
+    const partialBarcodeEntries = PARTIAL_BARCODE_PATTERN.test(query)
+      ? index.listEntriesByPartialBarcode(code)
+      : [];
+    const text = {input: search.query, query, hasQuantity: quantity !== null};
+    return [
+      ...(isShortSuffix(code) ? [] : serialMatches),
+      ...index.listEntriesByBarcode(code).map(createLiteralMatch),
+      ...findNameMatches(index, text, options),
+      ...serialMatches,
+      ...partialBarcodeEntries.map(createLiteralMatch),
+    ];
+  }
 
   return getProductIndex(database).readIndex(async index => {
-    const units =
-      query.length >= MIN_SERIAL_SUFFIX_LENGTH ? await index.findUnitsBySerial(query) : [];
-    const leadingEntries = (hasTerms ? units.map(unit => unit.productId) : leadingProductIds)
-      .flatMap(productId => index.getEntry(productId) ?? [])
-      .filter(request.isIncluded);
-    const otherEntries = (hasTerms ? rankEntries : listEntriesByName)(index.getBlocks(), request);
-    const entries = [...new Set([...leadingEntries, ...otherEntries])];
-    const pageIds = entries.slice(offset, offset + limit).map(entry => entry.productId);
-    return (await index.loadProducts(pageIds)).map(product => {
-      const entry = index.getEntry(product.id);
-      const isNumberInName = hasTerms && entry && isPhraseMatch(entry);
+    const units = await findMatchedUnits(index, code, branchId);
+    const matches = removeRepeatedEntries(listMatches(index, units))
+      .filter(match => options.isIncluded(match.item))
+      .slice(offset, offset + limit);
+    const productsById = await index.loadProducts(matches.map(match => match.item.productId));
+    return matches.flatMap(({item, correctedQuery, matchedWords, includesLeadingNumber}) => {
+      const product = productsById.get(item.productId);
+      const stock = item.stockByBranchId[branchId];
+      if (!product) {
+        return [];
+      }
       return {
         product,
-        stockCount: entry?.stockCounts[branchId] ?? 0,
-        prefillQuantity: isNumberInName ? null : quantity,
+        stockCount: stock?.count ?? 0,
+        lowestPriceMinor: stock?.lowestPriceMinor ?? product.priceMinor,
+        hasPriceRange: stock?.lowestPriceMinor !== stock?.highestPriceMinor,
+        prefillQuantity: includesLeadingNumber ? null : quantity,
         matchedUnits: units.filter(unit => unit.productId === product.id),
+        correctedQuery,
+        matchedWords,
       };
     });
   });
@@ -102,35 +177,8 @@ export function getStockedProduct(
   branchId: string,
 ): Promise<StockedProduct | null> {
   return getProductIndex(database).readIndex(async index => {
-    const [product] = await index.loadProducts([productId]);
-    const stockCount = index.getEntry(productId)?.stockCounts[branchId] ?? 0;
+    const product = (await index.loadProducts([productId])).get(productId);
+    const stockCount = index.getEntry(productId)?.stockByBranchId[branchId]?.count ?? 0;
     return product ? {product, stockCount} : null;
   });
-}
-
-/** Returns the products on the most lines of the branch's latest sales, whatever the history's size. */
-export async function listBestSellerIds(orm: Orm, branchId: string): Promise<string[]> {
-  const recentSaleIds = orm
-    .select({id: sales.id})
-    .from(sales)
-    .where(and(eq(sales.branchId, branchId), eq(sales.voided, false)))
-    .orderBy(desc(sales.saleDate), desc(sales.createdAt))
-    .limit(RECENT_SALE_COUNT);
-  const rows = await orm
-    .select({productId: saleLines.productId})
-    .from(saleLines)
-    .where(inArray(saleLines.saleId, recentSaleIds))
-    .groupBy(saleLines.productId)
-    .orderBy(desc(count()), saleLines.productId)
-    .limit(BEST_SELLER_COUNT);
-  return rows.map(row => row.productId);
-}
-
-/** Returns the categories that have an unarchived product, in display order. */
-export async function listUsedCategories(orm: Orm): Promise<ProductCategory[]> {
-  const rows = await orm
-    .selectDistinct({category: products.category})
-    .from(products)
-    .where(eq(products.isArchived, false));
-  return PRODUCT_CATEGORIES.filter(category => rows.some(row => row.category === category));
 }

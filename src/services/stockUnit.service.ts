@@ -4,14 +4,15 @@ import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 
+export const MIN_SERIAL_SUFFIX_LENGTH = 4;
 const MAX_SERIAL_MATCH_COUNT = 50;
 
 export type SerialLookup = (input: string) => Promise<StockUnit[]>;
 
-// The first condition uses the index on a serial's last five characters. A shorter `suffix`
+// The first condition uses the index on a serial's last four characters. A shorter `suffix`
 // therefore matches only a whole serial.
 function matchSerialSuffix(column: SQLiteColumn, suffix: Placeholder): SQL {
-  return sql`(substr(${column}, -5) = substr(${suffix}, -5) and substr(${column}, -length(${suffix})) = ${suffix})`;
+  return sql`(substr(${column}, -4) = substr(${suffix}, -4) and substr(${column}, -length(${suffix})) = ${suffix})`;
 }
 
 /** Builds the query of `findUnitsBySerial` once, for a caller that runs it on every keystroke. */
@@ -37,7 +38,7 @@ export function prepareSerialLookup(orm: Orm): SerialLookup {
 
 /**
  * Returns the units, of any branch and status, with a serial that equals `input` or ends with it.
- * A suffix needs at least five characters. An exact match comes first.
+ * A suffix needs at least four characters. An exact match comes first.
  */
 export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]> {
   return prepareSerialLookup(orm)(input);

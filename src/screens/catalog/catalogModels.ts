@@ -1,5 +1,6 @@
-import {formatVariant, normalizeSearchText, type CatalogItem, type Product} from '@torit/domain';
+import {formatVariant, type CatalogItem, type Product} from '@torit/domain';
 import type {CatalogEntry} from '../../services/catalog.service';
+import {ProductMatcher} from '../../services/productSearch/productMatcher';
 import {createDraftProduct, getDefaultWarrantyMonths} from '../products/productForm';
 
 export interface CatalogModel {
@@ -14,6 +15,11 @@ interface CatalogFilter {
   searchText: string;
 }
 
+interface CatalogSearchResult {
+  models: CatalogModel[];
+  correctedQuery: string | null;
+}
+
 export function formatCatalogName({brand, model}: CatalogItem): string {
   return `${brand} ${model}`;
 }
@@ -24,24 +30,37 @@ export function listBrands(entries: CatalogEntry[]): string[] {
   );
 }
 
-/** Groups by model the entries of `brand` that contain every term of `searchText`. */
-export function listCatalogModels(
-  entries: CatalogEntry[],
-  {brand, searchText}: CatalogFilter,
-): CatalogModel[] {
-  const terms = normalizeSearchText(searchText).split(' ');
+function groupByModel(entries: CatalogEntry[]): CatalogModel[] {
   const variantsByName = new Map<string, CatalogEntry[]>();
   for (const entry of entries) {
     const name = formatCatalogName(entry.item);
-    const text = normalizeSearchText(`${name} ${formatVariant(entry.item.variant)}`);
-    if (
-      (brand === null || entry.item.brand === brand) &&
-      terms.every(term => text.includes(term))
-    ) {
-      variantsByName.set(name, [...(variantsByName.get(name) ?? []), entry]);
-    }
+    variantsByName.set(name, [...(variantsByName.get(name) ?? []), entry]);
   }
   return [...variantsByName].map(([name, variants]) => ({name, variants}));
+}
+
+/** Indexes `entries`. The returned function lists their models, best match first. */
+export function createCatalogSearch(
+  entries: CatalogEntry[],
+): (filter: CatalogFilter) => CatalogSearchResult {
+  const matcher = new ProductMatcher<CatalogEntry>();
+  entries.forEach((entry, index) => {
+    // Equal matches are ordered by id, and variants should keep the catalog's order.
+    const id = String(index).padStart(String(entries.length).length, '0');
+    matcher.setItem(id, createCatalogDraft(id, entry.item), entry);
+  });
+  return ({brand, searchText}) => {
+    const isIncluded = ({item}: CatalogEntry): boolean => brand === null || item.brand === brand;
+    if (searchText.trim() === '') {
+      return {models: groupByModel(entries.filter(isIncluded)), correctedQuery: null};
+    }
+    const options = {limit: entries.length, isIncluded, isInStock: () => true};
+    const matches = matcher.findMatches(searchText, options);
+    return {
+      models: groupByModel(matches.map(match => match.item)),
+      correctedQuery: matches[0]?.correctedQuery ?? null,
+    };
+  };
 }
 
 export function createCatalogDraft(productId: string, item: CatalogItem): Product {

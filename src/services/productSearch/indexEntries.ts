@@ -1,18 +1,22 @@
-import {normalizeSearchText, type Product, type ProductCategory} from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import type {Orm} from '../../database/shopDatabase';
+import type {SearchFields} from './searchDocument';
 
-/** What search needs of one product. Every text field is normalized. */
-export interface IndexEntry extends Pick<Product, 'category' | 'serialized' | 'isArchived'> {
+export interface BranchStock {
+  /** In-stock units or pieces. */
+  count: number;
+  /** The prices of the in-stock units. A bulk product has neither. */
+  lowestPriceMinor?: number;
+  highestPriceMinor?: number;
+}
+
+/** What search needs of one product. */
+export interface IndexEntry {
   productId: string;
-  /** Both names, one a line, with a space before every word. */
-  names: string;
-  /** The names, brand, model and variant. Also the sort key. */
-  text: string;
-  /** The barcode between a space and a line feed, so that a substring search can match it whole. */
-  barcodeText: string;
-  /** In-stock units or pieces, by branch id. */
-  stockCounts: Partial<Record<string, number>>;
+  fields: SearchFields;
+  barcode: string | null;
+  isArchived: boolean;
+  stockByBranchId: Partial<Record<string, BranchStock>>;
 }
 
 export interface ProductChange {
@@ -25,32 +29,30 @@ export interface ProductChange {
 type ChangeRow = [
   version: number,
   productId: string,
-  category: ProductCategory | null,
+  category: string | null,
   serialized: number,
   isArchived: number,
   nameEn: string,
   nameBn: string,
-  details: string,
+  brand: string | null,
+  model: string | null,
+  variant: string | null,
   barcode: string | null,
-  stockCountsJson: string,
+  stockJson: string,
 ];
 
 function convertToEntry(row: ChangeRow): IndexEntry | null {
   const [, productId, category, serialized, isArchived, ...textColumns] = row;
-  const [nameEn, nameBn, details, barcode, stockCountsJson] = textColumns;
+  const [nameEn, nameBn, brand, model, variant, barcode, stockJson] = textColumns;
   if (category === null) {
     return null;
   }
-  const names = ` ${normalizeSearchText(nameEn || nameBn)}\n ${normalizeSearchText(nameBn)}`;
   return {
     productId,
-    category,
-    serialized: serialized === 1,
+    fields: {nameEn, nameBn, brand, model, variant, category, serialized: serialized === 1},
+    barcode,
     isArchived: isArchived === 1,
-    names,
-    text: `${names}\n${normalizeSearchText(details)}`,
-    barcodeText: barcode ? ` ${barcode.toLowerCase()}\n` : '',
-    stockCounts: JSON.parse(stockCountsJson),
+    stockByBranchId: JSON.parse(stockJson),
   };
 }
 
@@ -65,14 +67,20 @@ export async function listProductChanges(
 ): Promise<ProductChange[]> {
   const rows = await orm.values<ChangeRow>(sql`
     select version, product_id, category, serialized, is_archived, name_en, name_bn,
-      concat_ws(' ', brand, model, variant), barcode,
+      brand, model, variant, barcode,
       case when serialized then (
-        select json_group_object(branch_id, unit_count) from (
-          select branch_id, count(*) as unit_count from stock_units
+        select json_group_object(branch_id, json(stock)) from (
+          select branch_id, json_object(
+            'count', count(*),
+            'lowestPriceMinor', min(coalesce(resale_price_minor, products.price_minor)),
+            'highestPriceMinor', max(coalesce(resale_price_minor, products.price_minor))
+          ) as stock
+          from stock_units
           where product_id = products.id and status = 'in_stock' group by branch_id
         )
       ) else (
-        select json_group_object(branch_id, qty) from bulk_stocks where product_id = products.id
+        select json_group_object(branch_id, json_object('count', qty))
+        from bulk_stocks where product_id = products.id
       ) end
     from product_changes left join products on products.id = product_id
     where version > ${version} order by version limit ${limit}`);

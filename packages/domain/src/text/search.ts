@@ -1,6 +1,8 @@
 import {LIMITS} from '../validation/limits';
 import {convertToAsciiDigits} from './digits';
 
+const QUANTITY_PREFIX_PATTERN = /^(\d+)(?:[x×*]|pcs?|ta|\s?(?:pcs|টা|টি|পিস))?\s/i;
+
 interface SearchInput {
   quantity: number | null;
   query: string;
@@ -16,11 +18,12 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Splits a leading quantity from `input`. A number outside 1–999 stays in `query`. */
+/** Splits a leading `3 `, `3x ` or `৩টা ` from `input`. A number outside 1–999 stays in `query`. */
 export function parseSearchInput(input: string): SearchInput {
   const text = input.trimStart();
-  const prefix = /^\d+\s/.exec(convertToAsciiDigits(text))?.[0] ?? '';
-  const quantity = Number(prefix);
+  const [prefix = '', digitString = ''] =
+    QUANTITY_PREFIX_PATTERN.exec(convertToAsciiDigits(text)) ?? [];
+  const quantity = Number(digitString);
   if (quantity < 1 || quantity > LIMITS.lineQuantity) {
     return {quantity: null, query: text.trim()};
   }

@@ -1,12 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {ChipGroup, EmptyState, Screen, SearchBar} from '../../../components';
+import {ChipGroup, EmptyState, Screen, SearchBar, SearchCorrection} from '../../../components';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {CatalogEntry} from '../../../services/catalog.service';
 import {SPACING} from '../../../theme';
 import {convertSearchToPrefill} from '../../products/productForm';
-import {listBrands, listCatalogModels} from '../catalogModels';
+import {createCatalogSearch, listBrands} from '../catalogModels';
 import {CatalogModelCard} from './CatalogModelCard';
 
 export function CatalogBrowser({entries}: {entries: CatalogEntry[]}): ReactNode {
@@ -14,6 +14,8 @@ export function CatalogBrowser({entries}: {entries: CatalogEntry[]}): ReactNode 
   const navigation = useRootNavigation();
   const [searchText, setSearchText] = useState('');
   const [brand, setBrand] = useState<string | null>(null);
+  const searchCatalog = useMemo(() => createCatalogSearch(entries), [entries]);
+  const {models, correctedQuery} = searchCatalog({brand, searchText});
   return (
     <Screen
       isScrollable={false}
@@ -35,10 +37,11 @@ export function CatalogBrowser({entries}: {entries: CatalogEntry[]}): ReactNode 
             value={brand}
             onChange={setBrand}
           />
+          <SearchCorrection correctedQuery={correctedQuery} />
         </>
       }>
       <FlatList
-        data={listCatalogModels(entries, {brand, searchText})}
+        data={models}
         keyExtractor={model => model.name}
         renderItem={({item}) => <CatalogModelCard model={item} />}
         ListEmptyComponent={

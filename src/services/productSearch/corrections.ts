@@ -1,0 +1,241 @@
+// Proposes words of the shop's own vocabulary for a typed word, by spelling and by sound.
+import {
+  joinPronunciations,
+  listPronunciations,
+  measureDistance,
+  measurePrefixDistance,
+  type Pronunciation,
+} from './pronunciation';
+import type {Vocabulary} from './vocabulary';
+import {isBengali} from './words';
+
+const MIN_LATIN_LENGTH = 3;
+/** Replacing or dropping a letter of a shorter word gives another word, such as `gtx` for `rtx`. */
+const MIN_FREE_EDIT_LENGTH = 4;
+const MAX_WORD_LENGTH = 30;
+const MAX_CORRECTION_COUNT = 12;
+
+// Costs are in the unit of `measureDistance`: one wrong vowel.
+const TYPO_COSTS = {omission: 0.75, transposition: 0.75, insertion: 1, substitution: 1.25};
+const UNFINISHED_TYPO_COST = 2.5;
+const UNFINISHED_SOUND_COST = 0.9;
+const COMPOUND_COST = 0.5;
+/** Subtracted for each tenfold increase in a word's occurrences. */
+const FREQUENCY_DISCOUNT = 0.35;
+/** A correction at most this costly makes the search for compounds unnecessary. */
+const CONFIDENT_COST = 1.25;
+
+type TypoType = keyof typeof TYPO_COSTS;
+
+export interface Correction {
+  /** One word, or two adjacent words joined. */
+  text: string;
+  cost: number;
+}
+
+/** Returns the one edit that turns `word`, or a prefix of it, into `typed`; else null. */
+function identifyTypo(typed: string, word: string, allowsPrefix: boolean): TypoType | null {
+  let index = 0;
+  while (index < typed.length && typed[index] === word[index]) {
+    index += 1;
+  }
+  const hasSameRest = (typedIndex: number, wordIndex: number): boolean =>
+    (allowsPrefix || typed.length - typedIndex === word.length - wordIndex) &&
+    word.startsWith(typed.slice(typedIndex), wordIndex);
+  const isSwapped = typed[index] === word[index + 1] && typed[index + 1] === word[index];
+  if (isSwapped && hasSameRest(index + 2, index + 2)) {
+    return 'transposition';
+  }
+  if (hasSameRest(index, index + 1)) {
+    return 'omission';
+  }
+  if (typed.length < MIN_FREE_EDIT_LENGTH) {
+    return null;
+  }
+  if (hasSameRest(index + 1, index)) {
+    return 'insertion';
+  }
+  return hasSameRest(index + 1, index + 1) ? 'substitution' : null;
+}
+
+function listTypoCorrections<Item>(vocabulary: Vocabulary<Item>, typed: string): Correction[] {
+  const [, secondLetter, thirdLetter] = typed;
+  return (
+    vocabulary
+      .listWordsSpelledLike(typed)
+      // One edit cannot remove both letters from the word's first four. This test is the cheaper one.
+      .filter(
+        word =>
+          word[1] === secondLetter ||
+          word[2] === secondLetter ||
+          word[1] === thirdLetter ||
+          word[2] === thirdLetter,
+      )
+      .filter(word => identifyTypo(typed, word, true) !== null)
+      .flatMap(word => {
+        const typoType = identifyTypo(typed, word, false);
+        if (typoType) {
+          return {text: word, cost: TYPO_COSTS[typoType]};
+        }
+        return typed.length < MIN_FREE_EDIT_LENGTH ? [] : {text: word, cost: UNFINISHED_TYPO_COST};
+      })
+  );
+}
+
+/** Returns the cost of reading `typed` as `candidate` or as its start, or Infinity. */
+function measureSoundCost(
+  typed: Pronunciation,
+  candidate: Pronunciation,
+  maxDistance: number,
+): number {
+  // A single letter is part of a model code, where a similar one is another model.
+  if (candidate.word.length === 1) {
+    return candidate.sounds === typed.sounds ? 0 : Infinity;
+  }
+  const distance = candidate.key === typed.key ? measureDistance(typed, candidate) : Infinity;
+  if (distance <= maxDistance) {
+    return distance;
+  }
+  if (candidate.sounds.startsWith(typed.sounds)) {
+    return UNFINISHED_SOUND_COST;
+  }
+  // One consonant starts too many words to allow for a wrong vowel after it.
+  const isComparable = typed.key.length > 1 || typed.sounds[1] === candidate.sounds[1];
+  const prefixDistance = isComparable ? measurePrefixDistance(typed, candidate) : Infinity;
+  return prefixDistance <= maxDistance ? prefixDistance + UNFINISHED_SOUND_COST : Infinity;
+}
+
+function listFollowingWords<Item>(vocabulary: Vocabulary<Item>, word: string): string[] {
+  const words = new Set<string>();
+  for (const {document, position} of vocabulary.getTokens(word)) {
+    const nextToken = document.tokens[position + 1];
+    if (nextToken && !nextToken.isCategory) {
+      words.add(nextToken.word);
+    }
+  }
+  return [...words];
+}
+
+interface SoundSearch<Item> {
+  vocabulary: Vocabulary<Item>;
+  typed: Pronunciation;
+  maxDistance: number;
+}
+
+function listSameKeyWords<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
+  return vocabulary
+    .listPronunciationsStartingLike(typed)
+    .filter(candidate => candidate.key.startsWith(typed.key))
+    .map(candidate => ({
+      text: candidate.word,
+      cost: measureSoundCost(typed, candidate, maxDistance),
+    }));
+}
+
+/** Returns the words that sound like `typed` but for one consonant. */
+function listNearKeyWords<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
+  if (typed.key.length < MIN_LATIN_LENGTH) {
+    return [];
+  }
+  return vocabulary
+    .listPronunciationsStartingLike(typed)
+    .filter(({key}) => Math.abs(key.length - typed.key.length) <= 1)
+    .filter(({key}) => identifyTypo(typed.key, key, false) !== null)
+    .map(candidate => ({text: candidate.word, cost: measureDistance(typed, candidate)}))
+    .filter(({cost}) => cost <= maxDistance);
+}
+
+/** Returns the pairs of adjacent words that sound like `typed`: "pen drive" for পেনড্রাইভ. */
+function listCompounds<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
+  return vocabulary
+    .listPronunciationsStartingLike(typed)
+    .filter(first => typed.key.startsWith(first.key) && first.key !== typed.key)
+    .filter(first => measurePrefixDistance(first, typed) <= (first.word.length > 1 ? 1 : 0))
+    .flatMap(first =>
+      listFollowingWords(vocabulary, first.word)
+        .flatMap(word => vocabulary.getPronunciations(word))
+        .filter(second => second.key.startsWith(typed.key.slice(first.key.length)))
+        .map(second => ({
+          text: first.word + second.word,
+          cost:
+            measureSoundCost(typed, joinPronunciations(first, second), maxDistance) + COMPOUND_COST,
+        })),
+    );
+}
+
+function createSoundSearches<Item>(
+  vocabulary: Vocabulary<Item>,
+  word: string,
+): SoundSearch<Item>[] {
+  // A transliteration keeps fewer of a word's vowels than a Latin spelling does.
+  const distancePerSound = isBengali(word) ? 0.5 : 0.4;
+  return listPronunciations(word).map(typed => ({
+    vocabulary,
+    typed,
+    maxDistance: Math.floor(Math.min(typed.sounds.length, word.length + 1) * distancePerSound),
+  }));
+}
+
+/** Returns the cheapest distinct `corrections`, of which a frequent word is the likelier. */
+function selectCorrections<Item>(
+  vocabulary: Vocabulary<Item>,
+  corrections: Correction[],
+): Correction[] {
+  const costsByText = new Map<string, number>();
+  for (const {text, cost} of corrections) {
+    if (cost < (costsByText.get(text) ?? Infinity)) {
+      costsByText.set(text, cost);
+    }
+  }
+  return Array.from(costsByText, ([text, cost]) => ({
+    text,
+    cost: cost - FREQUENCY_DISCOUNT * Math.log10(vocabulary.getTokens(text).length + 1),
+  }))
+    .sort((left, right) => left.cost - right.cost || (left.text < right.text ? -1 : 1))
+    .slice(0, MAX_CORRECTION_COUNT);
+}
+
+/** Returns what `word`, which has no digits, may have been meant as, likeliest first. */
+export function listCorrections<Item>(vocabulary: Vocabulary<Item>, word: string): Correction[] {
+  const isShort = word.length < MIN_LATIN_LENGTH;
+  if (word.length > MAX_WORD_LENGTH || (isShort && !isBengali(word))) {
+    return [];
+  }
+  const searches = createSoundSearches(vocabulary, word);
+  const isUsable = ({text, cost}: Correction): boolean =>
+    cost < Infinity && vocabulary.hasWord(text);
+  const corrections = [
+    ...(isShort ? [] : listTypoCorrections(vocabulary, word)),
+    ...searches.flatMap(listSameKeyWords),
+  ].filter(isUsable);
+  if (!corrections.some(({cost}) => cost <= CONFIDENT_COST)) {
+    corrections.push(
+      ...searches.flatMap(listNearKeyWords).filter(isUsable),
+      ...searches.flatMap(listCompounds),
+    );
+  }
+  return selectCorrections(vocabulary, corrections);
+}
+
+/** Returns the words of the other script that sound like `word`, likeliest first. */
+export function listTransliterations<Item>(
+  vocabulary: Vocabulary<Item>,
+  word: string,
+): Correction[] {
+  if (word.length < MIN_LATIN_LENGTH) {
+    return [];
+  }
+  const corrections = createSoundSearches(vocabulary, word).flatMap(search =>
+    isBengali(word)
+      ? listSameKeyWords(search).filter(({text}) => !isBengali(text))
+      : vocabulary
+          .listPronunciationsStartingLike(search.typed)
+          .filter(candidate => candidate.key === search.typed.key && isBengali(candidate.word))
+          .map(candidate => ({
+            text: candidate.word,
+            cost: measureDistance(search.typed, candidate),
+          }))
+          .filter(({cost}) => cost < search.maxDistance),
+  );
+  return selectCorrections(vocabulary, corrections);
+}

@@ -1,0 +1,110 @@
+// Finds text in the vocabulary as it is spelled, ignoring the separators between words.
+import {MultiMap} from './multiMap';
+import type {Token} from './searchDocument';
+import type {Vocabulary} from './vocabulary';
+import {isNumber} from './words';
+
+/** How much of the matched words the text covers. `joinedPrefix` ends inside a later word. */
+export type Coverage = 'whole' | 'prefix' | 'joinedPrefix' | 'infix';
+
+/** A sequence of words that some text matches, and where the sequence occurs. */
+export interface TextMatch<Item> {
+  words: string[];
+  /** The first token of each occurrence. */
+  tokens: readonly Token<Item>[];
+  coverage: Coverage;
+  /** 0 if the text is what was typed, 1 for its likeliest correction, and so on. */
+  correctionRank: number;
+}
+
+/** Returns the matches in which `remainingText` follows `words`, which start at `tokens`. */
+function extendMatch<Item>(
+  words: string[],
+  tokens: readonly Token<Item>[],
+  remainingText: string,
+): TextMatch<Item>[] {
+  const tokensByNextWord = new MultiMap<Token<Item>>();
+  const [nextLetter] = remainingText;
+  for (const token of tokens) {
+    const nextToken = token.document.tokens[token.position + words.length];
+    if (nextToken?.word[0] === nextLetter && nextToken.isCategory === token.isCategory) {
+      tokensByNextWord.addValue(nextToken.word, token);
+    }
+  }
+  return tokensByNextWord.listKeys().flatMap((word): TextMatch<Item>[] => {
+    const extendedTokens = tokensByNextWord.getValues(word);
+    if (word.startsWith(remainingText)) {
+      const coverage = word === remainingText ? 'whole' : 'joinedPrefix';
+      return [{words: [...words, word], tokens: extendedTokens, coverage, correctionRank: 0}];
+    }
+    return remainingText.startsWith(word)
+      ? extendMatch([...words, word], extendedTokens, remainingText.slice(word.length))
+      : [];
+  });
+}
+
+function getCoverage(word: string, text: string): Coverage {
+  if (word === text) {
+    return 'whole';
+  }
+  return word.startsWith(text) ? 'prefix' : 'infix';
+}
+
+function matchWords<Item>(
+  vocabulary: Vocabulary<Item>,
+  words: string[],
+  text: string,
+): TextMatch<Item>[] {
+  return words
+    .map(word => ({
+      words: [word],
+      tokens: vocabulary.getTokens(word),
+      coverage: getCoverage(word, text),
+      correctionRank: 0,
+    }))
+    .filter(match => match.tokens.length > 0);
+}
+
+function matchSequences<Item>(vocabulary: Vocabulary<Item>, text: string): TextMatch<Item>[] {
+  const matches: TextMatch<Item>[] = [];
+  for (let length = 1; length < text.length; length += 1) {
+    const word = text.slice(0, length);
+    if (vocabulary.hasWord(word)) {
+      matches.push(...extendMatch([word], vocabulary.getTokens(word), text.slice(length)));
+    }
+  }
+  return matches;
+}
+
+/** Returns whether `match` reads two numbers as one, as `a15` would in "A1 5G". */
+function joinsNumbers<Item>({words}: TextMatch<Item>): boolean {
+  return words.some((word, index) => index > 0 && isNumber(word) && isNumber(words[index - 1]));
+}
+
+/** Shorter text is more likely one number that the shop lacks than two without their separator. */
+const MIN_JOINED_NUMBERS_LENGTH = 5;
+
+/** Returns the words that contain `text`, and the sequences of words that start with it. */
+export function findTextMatches<Item>(
+  vocabulary: Vocabulary<Item>,
+  text: string,
+): TextMatch<Item>[] {
+  const sequenceMatches = matchSequences(vocabulary, text);
+  const matches = [
+    ...matchWords(vocabulary, vocabulary.listWordsContaining(text), text),
+    ...sequenceMatches.filter(match => !joinsNumbers(match)),
+  ];
+  return matches.length === 0 && text.length >= MIN_JOINED_NUMBERS_LENGTH
+    ? sequenceMatches
+    : matches;
+}
+
+/** Returns the words and sequences of words that spell exactly `text`. */
+export function findWholeMatches<Item>(
+  vocabulary: Vocabulary<Item>,
+  text: string,
+): TextMatch<Item>[] {
+  return [...matchWords(vocabulary, [text], text), ...matchSequences(vocabulary, text)].filter(
+    match => match.coverage === 'whole' && !joinsNumbers(match),
+  );
+}
