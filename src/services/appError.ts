@@ -4,6 +4,7 @@ import {
   type ApiErrorCode,
   type RejectionReason,
 } from '@torit/domain';
+import {isStorageFullError} from '../database/storageErrors';
 import {PrinterError, type PrinterErrorCode} from '../platform/printer';
 import {ConnectionError} from '../sync/apiClient';
 
@@ -12,6 +13,7 @@ export type AppErrorCode =
   | ApiErrorCode
   | `printer_${PrinterErrorCode}`
   | 'needs_connection'
+  | 'storage_full'
   | 'unexpected';
 
 /** A serializable error. Each `code` has a message in both languages. */
@@ -43,6 +45,9 @@ export function convertToAppError(error: unknown): AppError {
   }
   if (error instanceof ConnectionError) {
     return {code: 'needs_connection', detail: null};
+  }
+  if (isStorageFullError(error)) {
+    return {code: 'storage_full', detail: null};
   }
   return isAppError(error) ? error : {code: 'unexpected', detail: null};
 }

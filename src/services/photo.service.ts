@@ -14,8 +14,10 @@ import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {photos} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {ignoreStorageFullError} from '../database/storageErrors';
 import type {ShopSession} from '../session/shopSession';
 import {commitPreparedOperation} from './operation.service';
+import {cacheDownloadedPhoto} from './photoCache.service';
 
 /** A photo in a form. */
 export interface PhotoDraft {
@@ -78,14 +80,11 @@ export async function loadPhoto(
   if (row) {
     return fromByteArray(row.jpeg);
   }
-  const {photoType, jpegBase64} = await apiClient.sendRequest<Photo>('GET', `/photos/${photoId}`);
-  if (photoType !== 'nid') {
-    await database.orm
-      .insert(photos)
-      .values({id: photoId, photoType, isUploaded: true, jpeg: toByteArray(jpegBase64)})
-      .onConflictDoNothing();
+  const photo = await apiClient.sendRequest<Photo>('GET', `/photos/${photoId}`);
+  if (photo.photoType !== 'nid') {
+    await cacheDownloadedPhoto(database, photoId, photo).catch(ignoreStorageFullError);
   }
-  return jpegBase64;
+  return photo.jpegBase64;
 }
 
 export async function listPendingPhotoIds({database}: ShopSession): Promise<string[]> {

@@ -1,4 +1,5 @@
 import {LIMITS, OperationRejectedError, outboxOpSchema, type OutboxOp} from '@torit/domain';
+import {gt} from 'drizzle-orm';
 import {z} from 'zod';
 import {outbox} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -29,10 +30,12 @@ export async function isOutboxEmpty(orm: Orm): Promise<boolean> {
 export async function readNextBatch(
   orm: Orm,
   maxOperationCount: number,
+  afterQueueIndex = 0,
 ): Promise<QueuedOperation[]> {
   const candidates = await orm
     .select()
     .from(outbox)
+    .where(gt(outbox.queueIndex, afterQueueIndex))
     .orderBy(outbox.queueIndex)
     .limit(maxOperationCount);
   const batch: QueuedOperation[] = [];

@@ -8,6 +8,7 @@ import {
 import {eq, inArray, sql} from 'drizzle-orm';
 import {outbox, rejectedOperations, sales} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
+import {ignoreStorageFullError, isStorageFullError} from '../database/storageErrors';
 import type {ApiClient} from './apiClient';
 import {readNextBatch, type QueuedOperation} from './outbox';
 
@@ -83,7 +84,8 @@ async function pushBatch(
   await database.orm
     .update(outbox)
     .set({attemptCount: sql`${outbox.attemptCount} + 1`})
-    .where(isInBatch);
+    .where(isInBatch)
+    .catch(ignoreStorageFullError);
   const results = await requestResults(apiClient, batch);
   await database.runTransaction(async orm => {
     for (const operation of batch) {
@@ -95,20 +97,30 @@ async function pushBatch(
 
 /**
  * Sends the outbox in order until it is empty. A failed request leaves its operations queued. A
- * proxy's body limit can be lower than the server's, so a 413 halves the batch.
+ * proxy's body limit can be lower than the server's, so a 413 halves the batch. On a full disk every
+ * batch is still sent, but stays queued; the storage error is thrown after the last one.
  */
 export async function pushOutbox(database: ShopDatabase, apiClient: ApiClient): Promise<void> {
   let maxOperationCount: number = LIMITS.pushOperationCount;
+  let afterQueueIndex = 0;
+  let storageError: unknown = null;
   let batch = await readNextBatch(database.orm, maxOperationCount);
   while (batch.length > 0) {
     try {
       await pushBatch(database, apiClient, batch);
     } catch (error) {
-      if (!isTooLargeError(error) || batch.length === 1) {
+      if (isStorageFullError(error)) {
+        storageError = error;
+        afterQueueIndex = batch[batch.length - 1].queueIndex;
+      } else if (isTooLargeError(error) && batch.length > 1) {
+        maxOperationCount = Math.ceil(batch.length / 2);
+      } else {
         throw error;
       }
-      maxOperationCount = Math.ceil(batch.length / 2);
     }
-    batch = await readNextBatch(database.orm, maxOperationCount);
+    batch = await readNextBatch(database.orm, maxOperationCount, afterQueueIndex);
+  }
+  if (storageError) {
+    throw storageError;
   }
 }

@@ -4,6 +4,7 @@ import {defineMessages} from '../defineMessages';
 export const errors = defineMessages({
   en: {
     needs_connection: 'Needs connection',
+    storage_full: 'This phone is full. Delete some videos or other apps, then try again',
     unexpected: 'That did not work. Try again',
     invalid_request: 'Some details are not valid. Check them and try again',
     code_invalid: 'That code is wrong or has been used. Check it or ask for a new one',
@@ -15,6 +16,7 @@ export const errors = defineMessages({
     staff_email_taken: 'A staff member already has this email',
     last_owner: 'The shop needs at least one active owner',
     sms_not_configured: 'SMS is not set up for this shop',
+    storage_limit_reached: 'The shop’s space on the server is full. Delete old statements',
     business_deleted: 'This shop has been deleted',
     payload_too_large: 'This is too large to upload',
     rate_limited: 'Too many tries. Try again later',
@@ -60,6 +62,7 @@ export const errors = defineMessages({
   },
   bn: {
     needs_connection: 'ইন্টারনেট লাগবে',
+    storage_full: 'ফোনে জায়গা নেই। কিছু ভিডিও বা অন্য অ্যাপ মুছে আবার চেষ্টা করুন',
     unexpected: 'কাজটি হয়নি। আবার চেষ্টা করুন',
     invalid_request: 'কিছু তথ্য ঠিক নেই। দেখে আবার চেষ্টা করুন',
     code_invalid: 'কোডটি ভুল বা আগেই ব্যবহার হয়েছে। মিলিয়ে দেখুন বা নতুন কোড নিন',
@@ -71,6 +74,7 @@ export const errors = defineMessages({
     staff_email_taken: 'এই ইমেইলে আগেই একজন কর্মী আছেন',
     last_owner: 'দোকানে অন্তত একজন সক্রিয় মালিক থাকতে হবে',
     sms_not_configured: 'এই দোকানের এসএমএস চালু করা নেই',
+    storage_limit_reached: 'সার্ভারে দোকানের জায়গা শেষ। পুরোনো স্টেটমেন্ট মুছে দিন',
     business_deleted: 'এই দোকানটি মুছে ফেলা হয়েছে',
     payload_too_large: 'এটি আপলোডের জন্য বেশি বড়',
     rate_limited: 'অনেকবার চেষ্টা হয়েছে। পরে আবার চেষ্টা করুন',

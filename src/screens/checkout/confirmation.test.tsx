@@ -129,10 +129,6 @@ describe('A unit that another device has sold', () => {
 });
 
 describe('A failed write', () => {
-  // A debug build logs each unexpected error.
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
-  afterEach(() => jest.mocked(console.warn).mockRestore());
-
   async function failConfirmation() {
     const {device} = await setUpShopWithCart({partialPayments: [buildPartialPayment(500_00)]});
     await renderCheckout(device);
@@ -140,7 +136,7 @@ describe('A failed write', () => {
     await fillField('Transaction ID', 'ABCD1234');
     device.sqlite.failStatements(/^insert into "outbox/);
     await pressButton('Confirm sale');
-    await screen.findByText('That did not work. Try again');
+    await screen.findByText(/^This phone is full/);
     return device;
   }
 
