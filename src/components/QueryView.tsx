@@ -1,5 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {invalidateAllTables} from '../features/api';
+import {useAppDispatch} from '../hooks/useAppStore';
 import {useErrorMessages} from '../hooks/useErrorMessages';
 import {EmptyState} from './EmptyState';
 import {Skeleton} from './Skeleton';
@@ -20,6 +22,14 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({query, children}: QueryViewProps<Data>): ReactNode {
   const {t} = useTranslation();
   const {getErrorMessage} = useErrorMessages();
+  const dispatch = useAppDispatch();
+
+  function retryQueries(): void {
+    query.refetch();
+    // A database fault also fails the screen's other queries, which have no Retry of their own.
+    dispatch(invalidateAllTables());
+  }
+
   if (query.error) {
     return (
       <EmptyState
@@ -27,7 +37,7 @@ export function QueryView<Data>({query, children}: QueryViewProps<Data>): ReactN
         tone="error"
         title={t('common.loadFailed')}
         message={getErrorMessage(query.error)}
-        action={{label: t('common.retry'), onPress: query.refetch}}
+        action={{label: t('common.retry'), onPress: retryQueries}}
       />
     );
   }

@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery, type BaseQueryApi} from '@reduxjs/toolkit/query/react';
 import {isDatabaseClosedError} from '../database/shopDatabase';
 import {DEVICE_TABLE_NAMES} from '../database/tableNames';
@@ -18,6 +19,11 @@ export const api = createApi({
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+/** Returns the action that runs every subscribed query of the database again. */
+export function invalidateAllTables(): UnknownAction {
+  return api.util.invalidateTags(DEVICE_TABLE_NAMES);
+}
 
 /** The `infiniteQueryOptions` of an endpoint whose pages are arrays of rows. */
 export const OFFSET_PAGINATION = {

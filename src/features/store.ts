@@ -2,13 +2,11 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
-  isFulfilled,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {DEVICE_TABLE_NAMES} from '../database/tableNames';
 import {loadActiveCart, saveActiveCart} from '../services/cart.service';
 import type {ShopSession} from '../session/shopSession';
 import {api, reportError} from './api';
@@ -22,24 +20,12 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ShopSession, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ShopSession, UnknownAction>;
 
-function countFailedQueries(state: RootState): number {
-  return Object.values(state.api.queries).filter(query => query?.error).length;
-}
-
 /** Creates the store of one session. No state outlives it, so none can reach another business. */
 export async function createSessionStore(session: ShopSession): Promise<Store<RootState>> {
   const listenerMiddleware = createListenerMiddleware<RootState>({onError: reportError});
   listenerMiddleware.startListening({
     predicate: (_action, state, previousState) => state.cart !== previousState.cart,
     effect: (_action, {getState}) => saveActiveCart(session, getState().cart),
-  });
-  // One fault fails several queries, but a screen's Retry repeats only its main one.
-  listenerMiddleware.startListening({
-    predicate: (action, state, previousState) =>
-      isFulfilled(action) && countFailedQueries(state) < countFailedQueries(previousState),
-    effect(_action, {dispatch}) {
-      dispatch(api.util.invalidateTags(DEVICE_TABLE_NAMES));
-    },
   });
 
   const store = configureStore({
