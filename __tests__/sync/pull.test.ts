@@ -39,7 +39,11 @@ test('a page does not overwrite a sale made during its request', async () => {
   expect(await getUnit(device, 'A1')).toMatchObject({status: 'sold'});
 });
 
-test('a device that sells during its first download ends equal to the server', async () => {
+describe('a device that sells during its first download', () => {
+let deviceTables;
+let serverTables;
+
+beforeAll(async () => {
   const {server, queueCableSales, device, sellCable, listServerRows} = await setUpStockedShop({
     pageSize: 5,
   });
@@ -52,11 +56,17 @@ test('a device that sells during its first download ends equal to the server', a
       sellCable(await openDeviceSession(newDevice)),
     ),
   );
+  deviceTables = await readTables(await signInDevice(newDevice));
+  serverTables = await readTables({listRows: listServerRows});
+});
 
-  const deviceTables = await readTables(await signInDevice(newDevice));
-
+test('deducts its sale from the downloaded stock', () => {
   expect(deviceTables.bulkStocks).toMatchObject([{qty: 194}]);
-  expect(deviceTables).toEqual(await readTables({listRows: listServerRows}));
+});
+
+test('ends equal to the server', () => {
+  expect(deviceTables).toEqual(serverTables);
+});
 });
 
 test('a page that fails to apply is downloaded again', async () => {
@@ -65,7 +75,7 @@ test('a page that fails to apply is downloaded again', async () => {
   await sellCable();
   await device.syncNow();
   otherDevice.sqlite.failStatements(/^insert into "payments"/);
-  await expect(otherDevice.syncNow()).rejects.toThrow();
+  await expect(otherDevice.syncNow()).rejects.toThrow('Failed query: insert into "payments"');
   otherDevice.sqlite.failStatements(null);
 
   await otherDevice.syncNow();

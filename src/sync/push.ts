@@ -48,7 +48,7 @@ async function sendOperations(
   apiClient: ApiClient,
   operations: QueuedOperation[],
 ): Promise<OperationResult[]> {
-  const {results} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
+  const {results = []} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
     operations: operations.map(({queueIndex, attemptCount, ...outboxOp}) => outboxOp),
   });
   return results;
