@@ -107,6 +107,9 @@ function listForbiddenDirectories(layerName) {
   return [...OUTSIDE_APP, ...SOURCE_LAYERS.slice(SOURCE_LAYERS.indexOf(layerName) + 1)];
 }
 
+const TRANSACTION_CALL_SELECTOR =
+  "CallExpression:matches([callee.property.name='runTransaction'], [callee.name='commitPreparedOperation'])";
+
 const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
 
 module.exports = {
@@ -191,6 +194,17 @@ module.exports = {
             name,
             message: HERMES_MESSAGE,
           })),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: `${TRANSACTION_CALL_SELECTOR} > :function MemberExpression[property.name=/^(orm|runTransaction)$/]`,
+            message: 'This would wait for the enclosing transaction. Use its orm parameter.',
+          },
+          {
+            selector: "Property[key.name='changes'] CallExpression[callee.property.name='partial']",
+            message: 'partial() applies the defaults of omitted fields. Use createChangesSchema.',
+          },
         ],
         'no-restricted-properties': [
           'error',

@@ -4,6 +4,7 @@ import type {FakeDevice} from '../../dev/devices';
 import {App} from '../../src/App';
 import {SessionController} from '../../src/features/sessionController';
 import {saveDisplayPreferences} from '../../src/services/preferences.service';
+import {observeQueries, takeMissingTagMessages} from './providedTags';
 
 const PHONE_METRICS = {
   frame: {x: 0, y: 0, width: 360, height: 640},
@@ -11,6 +12,13 @@ const PHONE_METRICS = {
 };
 
 type Name = string | RegExp;
+
+afterEach(() => {
+  const messages = takeMissingTagMessages();
+  if (messages.length > 0) {
+    throw new Error(messages.join('\n'));
+  }
+});
 
 /** Runs `action`, such as a change of connectivity, and lets the app process its effects. */
 export async function runInApp(action: () => unknown) {
@@ -24,6 +32,7 @@ export async function launchApp(
   device: FakeDevice,
   sessionController = new SessionController(device.platform),
 ) {
+  observeQueries(device);
   render(
     <App
       platform={device.platform}

@@ -30,7 +30,10 @@ describe('on PostgreSQL', () => {
 
     await device.syncNow();
 
-    expect(bodies.map(body => body.results[0].documentNo)).toEqual(['BR1-2026-27-000001', 'BR1-2026-27-000001']);
+    expect(bodies.map(body => body.results[0].documentNo)).toEqual([
+      'BR1-2026-27-000001',
+      'BR1-2026-27-000001',
+    ]);
   });
 
   test('a sale sent again after a lost response is stored once', async () => {

@@ -40,33 +40,33 @@ test('a page does not overwrite a sale made during its request', async () => {
 });
 
 describe('a device that sells during its first download', () => {
-let deviceTables;
-let serverTables;
+  let deviceTables;
+  let serverTables;
 
-beforeAll(async () => {
-  const {server, queueCableSales, device, sellCable, listServerRows} = await setUpStockedShop({
-    pageSize: 5,
+  beforeAll(async () => {
+    const {server, queueCableSales, device, sellCable, listServerRows} = await setUpStockedShop({
+      pageSize: 5,
+    });
+    await queueCableSales(5);
+    await device.syncNow();
+    const newDevice = createFakeDevice(server);
+    // The first page has the product, and only the last has its stock.
+    runDuringNextRequest(newDevice, 'GET /sync/changes', () =>
+      runDuringNextRequest(newDevice, 'GET /sync/changes', async () =>
+        sellCable(await openDeviceSession(newDevice)),
+      ),
+    );
+    deviceTables = await readTables(await signInDevice(newDevice));
+    serverTables = await readTables({listRows: listServerRows});
   });
-  await queueCableSales(5);
-  await device.syncNow();
-  const newDevice = createFakeDevice(server);
-  // The first page has the product, and only the last has its stock.
-  runDuringNextRequest(newDevice, 'GET /sync/changes', () =>
-    runDuringNextRequest(newDevice, 'GET /sync/changes', async () =>
-      sellCable(await openDeviceSession(newDevice)),
-    ),
-  );
-  deviceTables = await readTables(await signInDevice(newDevice));
-  serverTables = await readTables({listRows: listServerRows});
-});
 
-test('deducts its sale from the downloaded stock', () => {
-  expect(deviceTables.bulkStocks).toMatchObject([{qty: 194}]);
-});
+  test('deducts its sale from the downloaded stock', () => {
+    expect(deviceTables.bulkStocks).toMatchObject([{qty: 194}]);
+  });
 
-test('ends equal to the server', () => {
-  expect(deviceTables).toEqual(serverTables);
-});
+  test('ends equal to the server', () => {
+    expect(deviceTables).toEqual(serverTables);
+  });
 });
 
 test('a page that fails to apply is downloaded again', async () => {

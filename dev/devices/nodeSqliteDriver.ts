@@ -7,6 +7,8 @@ export interface NodeSqliteDriver extends SqliteDriver {
   listFileNames(): string[];
   /** Makes each statement that matches `sqlPattern` fail, until this is called with null. */
   failStatements(sqlPattern: RegExp | null): void;
+  /** Calls `listener` before each statement, in the async context of its caller. */
+  setStatementListener(listener: (sql: string) => void): void;
 }
 
 /**
@@ -16,6 +18,7 @@ export interface NodeSqliteDriver extends SqliteDriver {
 export function createNodeSqliteDriver(directory?: string): NodeSqliteDriver {
   const filesByName = new Map<string, {database: Database.Database; encryptionKey: string}>();
   let failingSqlPattern: RegExp | null = null;
+  let statementListener: ((sql: string) => void) | undefined;
 
   function createConnection(database: Database.Database): SqliteConnection {
     let isOpen = true;
@@ -27,6 +30,7 @@ export function createNodeSqliteDriver(directory?: string): NodeSqliteDriver {
         if (failingSqlPattern?.test(sql)) {
           throw new Error('database or disk is full');
         }
+        statementListener?.(sql);
         const statement = database.prepare<[SqliteValue[]], SqliteValue[]>(sql);
         if (statement.reader) {
           return statement.raw().all(parameters);
@@ -62,6 +66,9 @@ export function createNodeSqliteDriver(directory?: string): NodeSqliteDriver {
     listFileNames: () => [...filesByName.keys()],
     failStatements(sqlPattern) {
       failingSqlPattern = sqlPattern;
+    },
+    setStatementListener(listener) {
+      statementListener = listener;
     },
   };
 }

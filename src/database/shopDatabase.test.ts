@@ -1,6 +1,7 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {openMigratedDatabase} from '../../__tests__/support/deviceDatabase';
 import {buildBranch, buildCustomer} from '../../dev/fixtures';
+import {IDLE_TIMEOUT_MS, runWithIdleTimeout} from './idleTimeout';
 import {branches, customers} from './schema';
 import {isDatabaseClosedError} from './shopDatabase';
 
@@ -62,6 +63,49 @@ describe('runTransaction', () => {
     await database.closeDatabase();
 
     await expect(transaction).resolves.toBeUndefined();
+  });
+});
+
+describe('the idle timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Returns the error of a transaction that awaits `runNested` between two inserts. */
+  async function runDeadlockedTransaction(runNested) {
+    const error = database
+      .runTransaction(async orm => {
+        await insertCustomer(orm);
+        await runNested();
+        await insertCustomer(orm);
+      })
+      .catch(reason => reason);
+    await jest.advanceTimersByTimeAsync(2 * IDLE_TIMEOUT_MS);
+    return error;
+  }
+
+  test.each([
+    ['database.orm', () => database.orm.$count(branches)],
+    ['another transaction', () => database.runTransaction(orm => orm.$count(branches))],
+  ])('fails a transaction that awaits %s', async (_description, runNested) => {
+    const error = await runDeadlockedTransaction(runNested);
+
+    expect(error.message).toContain('must use its orm parameter');
+  });
+
+  test('keeps no write that the task made before or after it', async () => {
+    await runDeadlockedTransaction(() => database.orm.$count(branches));
+
+    expect(await database.orm.$count(customers)).toBe(0);
+  });
+
+  test('does not limit the duration of a statement', async () => {
+    const executeSlowStatement = () =>
+      new Promise(resolve => setTimeout(() => resolve([[1]]), 10 * IDLE_TIMEOUT_MS));
+
+    const rows = runWithIdleTimeout(executeSlowStatement, execute => execute('SELECT 1', []));
+    await jest.advanceTimersByTimeAsync(10 * IDLE_TIMEOUT_MS);
+
+    expect(await rows).toEqual([[1]]);
   });
 });
 

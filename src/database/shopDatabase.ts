@@ -3,6 +3,7 @@ import {DrizzleQueryError} from 'drizzle-orm';
 import {drizzle, type SqliteRemoteDatabase} from 'drizzle-orm/sqlite-proxy';
 import type {Unsubscribe} from '../platform';
 import type {SqliteConnection, SqliteValue} from '../platform/storage';
+import {runWithIdleTimeout} from './idleTimeout';
 import {runInTransaction} from './sqliteTransaction';
 import {findWrittenTable, type DeviceTableName} from './tableNames';
 
@@ -36,11 +37,8 @@ export class ShopDatabase {
   private readonly changeListeners = new Set<ChangeListener>();
   private readonly writtenTables = new Set<DeviceTableName>();
   private isClosed = false;
-  private readonly transactionOrm = createOrm((sql, parameters) =>
-    this.executeStatement(sql, parameters),
-  );
 
-  /** Runs single statements. Using it inside `runTransaction` deadlocks. */
+  /** Runs single statements. Awaiting it inside `runTransaction` fails that transaction. */
   readonly orm = createOrm((sql, parameters) =>
     this.runExclusive(() => this.executeStatement(sql, parameters)),
   );
@@ -52,7 +50,12 @@ export class ShopDatabase {
   /** Commits if `task` resolves and rolls back if it throws. `task` must use the `orm` passed to it. */
   runTransaction<Result>(task: (orm: Orm) => Promise<Result>): Promise<Result> {
     return this.runExclusive(() =>
-      runInTransaction(this.connection, () => task(this.transactionOrm)),
+      runInTransaction(this.connection, () =>
+        runWithIdleTimeout(
+          (sql, parameters) => this.executeStatement(sql, parameters),
+          executeTaskStatement => task(createOrm(executeTaskStatement)),
+        ),
+      ),
     );
   }
 
