@@ -13,6 +13,9 @@ import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
 import {Touchable} from './Touchable';
 
+/** A longer title, such as a laptop's full name, is smaller so that all of it shows. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
@@ -56,7 +59,11 @@ export function Sheet({
           <Row gap="md" style={styles.header}>
             {icon && <IconBox icon={icon} />}
             <Column isFlexible>
-              <AppText role="heading" size="title" isBold numberOfLines={2}>
+              <AppText
+                role="heading"
+                size={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'title'}
+                isBold
+                numberOfLines={4}>
                 {title}
               </AppText>
               {subtitle ? (

@@ -2,6 +2,11 @@ import {LIMITS, type StockUnit} from '@torit/domain';
 
 export type UnitSerials = Pick<StockUnit, 'serial' | 'secondarySerial'>;
 
+export interface SerialRefusal {
+  serial: string;
+  message: string;
+}
+
 /** The unsaved units of a delivery. */
 export interface SerialList {
   /** Newest first. */
@@ -12,6 +17,12 @@ export interface SerialList {
   isDualImei: boolean;
   /** No other serial is accepted until this one is confirmed or edited. */
   unconfirmedSerial: string | null;
+  /** The serials of the latest entry that were not added. */
+  refusals: SerialRefusal[];
+  /** Set by a refusal while IMEIs come in pairs, because the next codes would pair across boxes. */
+  isStopped: boolean;
+  /** The rest of a pasted list, after the serial that is unconfirmed or that stopped the entry. */
+  queuedSerials: string[];
 }
 
 export const EMPTY_SERIAL_LIST: SerialList = {
@@ -19,7 +30,27 @@ export const EMPTY_SERIAL_LIST: SerialList = {
   incompleteSerial: null,
   isDualImei: false,
   unconfirmedSerial: null,
+  refusals: [],
+  isStopped: false,
+  queuedSerials: [],
 };
+
+export function isAcceptingSerials({isStopped, unconfirmedSerial}: SerialList): boolean {
+  return !isStopped && unconfirmedSerial === null;
+}
+
+/** Returns the serials that were entered and not added, in their order. */
+export function listPendingSerials({
+  refusals,
+  unconfirmedSerial,
+  queuedSerials,
+}: SerialList): string[] {
+  return refusals.map(refusal => refusal.serial).concat(unconfirmedSerial ?? [], queuedSerials);
+}
+
+export function clearPendingSerials(list: SerialList): SerialList {
+  return {...list, refusals: [], isStopped: false, unconfirmedSerial: null, queuedSerials: []};
+}
 
 export function containsSerial({units}: SerialList, serial: string): boolean {
   return units.some(unit => unit.serial === serial || unit.secondarySerial === serial);
@@ -56,6 +87,17 @@ export function removeUnit(list: SerialList, serial: string): SerialList {
     units: list.units.filter(unit => unit.serial !== serial),
     incompleteSerial: list.incompleteSerial === serial ? null : list.incompleteSerial,
   };
+}
+
+/** Discards the other IMEI of the unit that stopped the entry, whether it is listed or queued. */
+export function skipRefusedUnit(list: SerialList): SerialList {
+  if (!list.isStopped) {
+    return list;
+  }
+  const resumedList = {...list, refusals: [], isStopped: false};
+  return list.incompleteSerial === null
+    ? {...resumedList, queuedSerials: list.queuedSerials.slice(list.isDualImei ? 1 : 0)}
+    : removeUnit(resumedList, list.incompleteSerial);
 }
 
 export function skipSecondarySerial(list: SerialList): SerialList {

@@ -1,53 +1,51 @@
-import {
-  LIMITS,
-  normalizeSerial,
-  requiresSerialConfirmation,
-  serialSchema,
-  type Product,
-} from '@torit/domain';
+import {LIMITS, requiresSerialConfirmation, serialSchema, type Product} from '@torit/domain';
 import {Mutex} from 'async-mutex';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsSerialStoredMutation} from '../../features/inventoryApi';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
+import {useScannerField} from '../../hooks/useScannerField';
 import {listEquivalentBarcodes} from '../../services/codeLookup.service';
 import {
   addSerial,
+  clearPendingSerials,
+  confirmSerial,
   containsSerial,
   EMPTY_SERIAL_LIST,
+  isAcceptingSerials,
   isListFull,
+  listPendingSerials,
+  skipRefusedUnit,
   type SerialList,
 } from './serialList';
+import {splitSerials} from './splitSerials';
 
-interface SerialRefusal {
-  serial: string;
-  message: string;
-}
+/** A full delivery with two IMEIs per unit. */
+const MAX_PASTED_SERIAL_COUNT = 2 * LIMITS.receivedUnitCount;
 
 export interface SerialEntry {
   list: SerialList;
   /** Typed, and not yet in `list`. */
   text: string;
-  /** Why the latest entry was not added. */
-  refusal: SerialRefusal | null;
-  setText(text: string): void;
+  handleChangeText(nativeText: string): void;
   updateList(update: (list: SerialList) => SerialList): void;
-  /** Returns the list with `code` added, or null if it was not added. Blank text adds nothing. */
+  /** Adds each serial in `code`. Returns the list, or null if one of them was not added. */
   submitCode(code: string): Promise<SerialList | null>;
   /** Like `submitCode`, and empties the field at once for a keyboard scanner's next code. */
-  submitText(text: string): Promise<SerialList | null>;
+  submitText(nativeText: string): Promise<SerialList | null>;
   /** Returns the list once every submitted code has been processed. */
   waitForLookups(): Promise<SerialList>;
-  /** Puts a refused or unconfirmed `serial` back in the field. */
-  editSerial(serial: string): void;
+  confirmSerial(): void;
+  skipRefusedUnit(): void;
+  /** Puts the serials that were not added back in the field. */
+  editPendingSerials(): void;
 }
 
 export function useSerialEntry(product: Product): SerialEntry {
   const {t} = useTranslation();
   const {getErrorMessage, getValidationMessage} = useErrorMessages();
   const [isSerialStored] = useIsSerialStoredMutation();
-  const [text, setText] = useState('');
-  const [refusal, setRefusal] = useState<SerialRefusal | null>(null);
+  const [text, field] = useScannerField();
   const [list, setList] = useState(EMPTY_SERIAL_LIST);
   // A code can arrive while an earlier one is being looked up. The mutex keeps their order, and
   // the ref gives each the list that the earlier ones produced.
@@ -57,7 +55,10 @@ export function useSerialEntry(product: Product): SerialEntry {
   function updateList(update: (currentList: SerialList) => SerialList): void {
     listRef.current = update(listRef.current);
     setList(listRef.current);
-    setRefusal(null);
+  }
+
+  function isProductBarcode(code: string): boolean {
+    return product.barcode !== null && listEquivalentBarcodes(product.barcode).includes(code);
   }
 
   async function findRefusalMessage(serial: string): Promise<string | undefined> {
@@ -65,7 +66,7 @@ export function useSerialEntry(product: Product): SerialEntry {
     if (issue) {
       return getValidationMessage(issue);
     }
-    if (product.barcode !== null && listEquivalentBarcodes(product.barcode).includes(serial)) {
+    if (isProductBarcode(serial)) {
       return t('validation.serial_is_retail_barcode');
     }
     if (isListFull(listRef.current)) {
@@ -76,45 +77,72 @@ export function useSerialEntry(product: Product): SerialEntry {
     return isDuplicate ? t('errors.serial_already_exists') : undefined;
   }
 
-  async function processSerial(serial: string): Promise<SerialList | null> {
-    if (listRef.current.unconfirmedSerial !== null) {
-      return null;
-    }
-    if (serial === '') {
-      return listRef.current;
-    }
+  async function processSerial(serial: string): Promise<void> {
     const message = await findRefusalMessage(serial).catch(getErrorMessage);
     if (message !== undefined) {
-      setRefusal({serial, message});
-      return null;
-    }
-    if (requiresSerialConfirmation(serial)) {
+      updateList(currentList => ({
+        ...currentList,
+        refusals: [...currentList.refusals, {serial, message}],
+        // The product's barcode is beside the IMEIs on a box, and is not one of the pair.
+        isStopped: currentList.isDualImei && !isProductBarcode(serial),
+      }));
+    } else if (requiresSerialConfirmation(serial)) {
       updateList(currentList => ({...currentList, unconfirmedSerial: serial}));
+    } else {
+      updateList(currentList => addSerial(currentList, serial));
+    }
+  }
+
+  async function processQueue(): Promise<void> {
+    while (isAcceptingSerials(listRef.current) && listRef.current.queuedSerials.length > 0) {
+      const [serial, ...queuedSerials] = listRef.current.queuedSerials;
+      listRef.current = {...listRef.current, queuedSerials};
+      await processSerial(serial);
+    }
+  }
+
+  async function processCode(code: string): Promise<SerialList | null> {
+    if (!isAcceptingSerials(listRef.current)) {
       return null;
     }
-    updateList(currentList => addSerial(currentList, serial));
-    return listRef.current;
+    const queuedSerials = splitSerials(code);
+    if (queuedSerials.length > MAX_PASTED_SERIAL_COUNT) {
+      const message = t('inventory.receive.listTooLong', {serialCount: MAX_PASTED_SERIAL_COUNT});
+      const refusals = queuedSerials.map(serial => ({serial, message}));
+      updateList(currentList => ({...currentList, refusals}));
+      return null;
+    }
+    updateList(currentList => ({...currentList, refusals: [], queuedSerials}));
+    await processQueue();
+    return listPendingSerials(listRef.current).length === 0 ? listRef.current : null;
   }
 
   function submitCode(code: string): Promise<SerialList | null> {
-    return mutex.runExclusive(() => processSerial(normalizeSerial(code)));
+    return mutex.runExclusive(() => processCode(code));
+  }
+
+  function resumeEntry(update: (currentList: SerialList) => SerialList): void {
+    updateList(update);
+    void mutex.runExclusive(processQueue);
   }
 
   return {
     list,
     text,
-    refusal,
-    setText,
+    handleChangeText: field.handleChangeText,
     updateList,
     submitCode,
-    submitText(submittedText) {
-      setText('');
-      return submitCode(submittedText);
+    submitText(nativeText) {
+      const code = field.readSubmittedCode(nativeText);
+      field.setText('');
+      return submitCode(code);
     },
     waitForLookups: () => mutex.runExclusive(() => listRef.current),
-    editSerial(serial) {
-      updateList(currentList => ({...currentList, unconfirmedSerial: null}));
-      setText(serial);
+    confirmSerial: () => resumeEntry(confirmSerial),
+    skipRefusedUnit: () => resumeEntry(skipRefusedUnit),
+    editPendingSerials() {
+      field.setText(listPendingSerials(list).join(', '));
+      updateList(clearPendingSerials);
     },
   };
 }

@@ -62,7 +62,7 @@ export function ReceiveUnitsForm({product}: {product: Product}): ReactNode {
   const {isDirty, isSubmitted} = form.formState;
   const unitCount = entry.list.units.length;
   const hasSerials = unitCount > 0 || entry.text.trim() !== '';
-  const isSerialMissing = isSubmitted && !hasSerials && entry.refusal === null;
+  const isSerialMissing = isSubmitted && !hasSerials && entry.list.refusals.length === 0;
 
   const saveAction = useAsyncAction(
     form.handleSubmit(async delivery => {

@@ -14,66 +14,26 @@ import {
   ScannerModal,
   SwitchRow,
 } from '../../../components';
-import {confirmSerial, setDualImei, skipSecondarySerial} from '../serialList';
+import {setDualImei} from '../serialList';
 import type {SerialEntry} from '../useSerialEntry';
-import {SerialConfirmationSheet} from '../../../components/stock/SerialConfirmationSheet';
-
-function EntryNotices({
-  entry,
-  onEdit,
-}: {
-  entry: SerialEntry;
-  onEdit(serial: string): void;
-}): ReactNode {
-  const {t} = useTranslation();
-  const {list, refusal} = entry;
-  const {unconfirmedSerial} = list;
-  return (
-    <>
-      {refusal && (
-        <Notice
-          tone="error"
-          message={`${refusal.message}\n${refusal.serial}`}
-          action={{label: t('common.edit'), onPress: () => onEdit(refusal.serial)}}
-        />
-      )}
-      {list.incompleteSerial !== null && (
-        <Notice
-          tone="accent"
-          message={t('inventory.receive.secondaryPrompt', {serial: list.incompleteSerial})}
-          action={{
-            label: t('inventory.receive.skip'),
-            onPress: () => entry.updateList(skipSecondarySerial),
-          }}
-        />
-      )}
-      {unconfirmedSerial !== null && (
-        <SerialConfirmationSheet
-          serials={[unconfirmedSerial]}
-          onConfirm={() => entry.updateList(confirmSerial)}
-          onCancel={() => onEdit(unconfirmedSerial)}
-        />
-      )}
-    </>
-  );
-}
+import {SerialEntryNotices} from './SerialEntryNotices';
 
 interface SerialEntryCardProps {
   entry: SerialEntry;
   errorMessage?: string;
 }
 
-/** Takes serials one after another from the keyboard or the camera. */
+/** Takes serials one after another from the keyboard or the camera, or as a pasted list. */
 export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): ReactNode {
   const {t} = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
-  const {units, incompleteSerial, isDualImei} = entry.list;
+  const {units, incompleteSerial, isDualImei, refusals} = entry.list;
   const newestUnit = units.at(0);
   const label = t(incompleteSerial === null ? 'inventory.serial' : 'inventory.secondarySerial');
 
-  function editSerial(serial: string): void {
+  function editSerials(): void {
     setIsScanning(false);
-    entry.editSerial(serial);
+    entry.editPendingSerials();
   }
 
   // iOS would drop a confirmation sheet that opens while the scanner is closing.
@@ -84,7 +44,7 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
     }
   }
 
-  const notices = <EntryNotices entry={entry} onEdit={editSerial} />;
+  const notices = <SerialEntryNotices entry={entry} onEdit={editSerials} />;
 
   return (
     <Card
@@ -104,9 +64,9 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
               placeholder={t('inventory.receive.serialPlaceholder')}
               returnKeyType="next"
               submitBehavior="submit"
-              hasError={errorMessage !== undefined || entry.refusal !== null}
+              hasError={errorMessage !== undefined || refusals.length > 0}
               value={entry.text}
-              onChangeText={entry.setText}
+              onChangeText={entry.handleChangeText}
               onSubmitEditing={event => entry.submitText(event.nativeEvent.text)}
               trailing={
                 entry.text !== '' && (
@@ -133,7 +93,7 @@ export function SerialEntryCard({entry, errorMessage}: SerialEntryCardProps): Re
       {isScanning ? (
         <ScannerModal onScan={entry.submitCode} onClose={closeScanner}>
           {notices}
-          {newestUnit && entry.refusal === null && incompleteSerial === null && (
+          {newestUnit && refusals.length === 0 && incompleteSerial === null && (
             <Notice
               tone="success"
               message={t('inventory.receive.added', {serial: newestUnit.serial})}
