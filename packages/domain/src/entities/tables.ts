@@ -32,7 +32,7 @@ export interface RowByTableName {
   flaggedOperations: FlaggedOperation;
 }
 
-/** Each table precedes the tables that reference it. */
+/** The synced tables. This is not a dependency order: a row can reference a later table. */
 export const TABLE_NAMES = [
   'businesses',
   'branches',
