@@ -12,5 +12,7 @@ export const DEV_SERVER_OPTIONS = {
     newBusinessesPerEmail: Infinity,
     sellerCodesPerPhone: Infinity,
     sellerCodesPerBusiness: Infinity,
+    requestsPerBusinessPerMinute: Infinity,
+    concurrentRequestsPerBusiness: Infinity,
   },
 } satisfies Partial<ServerOptions>;

@@ -1,6 +1,8 @@
 import {Mutex} from 'async-mutex';
 import type {
+  RowStore,
   RowVersion,
+  SessionStore,
   Store,
   TenantTransaction,
   TransactionCallback,
@@ -39,15 +41,42 @@ function createVersionStore({versions}: Tenant, undoLog: UndoLog): VersionStore 
   };
 }
 
+function createSessionStore(store: RowStore & VersionStore, businessId: string): SessionStore {
+  const findSession: SessionStore['findSession'] = async tokenHash => {
+    const [session] = await store.findRows('sessions', 'tokenHash', tokenHash);
+    const staff = session && (await store.getRow('staff', session.staffId));
+    const business = await store.getRow('businesses', businessId);
+    if (!staff || !business) {
+      return null;
+    }
+    const latestVersion = await store.getLatestVersion();
+    return {session, staff, businessSlug: business.slug, latestVersion};
+  };
+  return {
+    findSession,
+    async findSessionAndRecordSync(tokenHash, lastSyncedAt) {
+      const record = await findSession(tokenHash);
+      if (record) {
+        await store.updateRow('devices', record.session.deviceId, {lastSyncedAt});
+      }
+      return record;
+    },
+  };
+}
+
 function createTransaction(
   tenants: Map<string, Tenant>,
   businessId: string,
   undoLog: UndoLog,
 ): TenantTransaction {
   const tenant = tenants.get(businessId) ?? createEmptyTenant();
-  return {
+  const store = {
     ...createMemoryTenantStore(tenant.tables, undoLog),
     ...createVersionStore(tenant, undoLog),
+  };
+  return {
+    ...store,
+    ...createSessionStore(store, businessId),
     businessId,
     runInSavepoint: undoLog.runAtomically,
     async insertBusiness(business) {
@@ -87,6 +116,7 @@ export function createMemoryStore(): Store {
   return {
     ...createMemorySignInStore(),
     runTransaction,
+    runQueuedTransaction: runTransaction,
     readSnapshot: runTransaction,
     async findBusinessIds(email) {
       return [...tenants]

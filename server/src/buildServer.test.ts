@@ -1,3 +1,4 @@
+import {gunzipSync} from 'node:zlib';
 import {createFakeServer} from '../../dev/fakeServer';
 
 let server;
@@ -31,4 +32,13 @@ test.each([
   const response = await server.sendHttpRequest(server.baseUrl + path);
 
   expect(response.headers.get('cache-control')).toBe(expected);
+});
+
+test('compresses a large response for a client that accepts gzip', async () => {
+  const url = `${server.baseUrl}/catalog`;
+  const plainResponse = await server.sendHttpRequest(url);
+
+  const response = await server.sendHttpRequest(url, {headers: {'accept-encoding': 'gzip'}});
+
+  expect(gunzipSync(await response.arrayBuffer()).toString()).toBe(await plainResponse.text());
 });

@@ -1,3 +1,4 @@
+import {fastifyCompress} from '@fastify/compress';
 import {ApiError, type Clock} from '@torit/domain';
 import {fastify, type FastifyInstance} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
@@ -5,11 +6,13 @@ import {registerAuthRoutes} from './auth/authRoutes';
 import {requireSessions} from './auth/sessions';
 import {registerCatalogRoutes} from './catalog/catalogRoutes';
 import {closeConnectionsOnShutdown} from './http/closeConnectionsOnShutdown';
-import {sendError} from './http/errorHandler';
+import {createValidationError, sendError} from './http/errorHandler';
+import {limitBodyEntries} from './http/limitBodyEntries';
 import {serializeError} from './http/serializeError';
 import type {Mailer} from './messaging/mailer';
 import type {SmsGateway} from './messaging/smsGateway';
 import {registerPhotoRoutes} from './photos/photoRoutes';
+import {limitBusinessRequests} from './security/businessRequestLimits';
 import {createDataCipher} from './security/dataCipher';
 import {DEFAULT_RATE_LIMITS, type RateLimits} from './security/rateLimits';
 import type {RouteScope, ServerContext} from './serverContext';
@@ -34,7 +37,7 @@ export interface ServerOptions {
   encryptionKey: Buffer;
   rateLimits?: RateLimits;
   pageSize?: number;
-  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
   /** Receives JSON lines. Without it, nothing is logged. */
   logStream?: {write(line: string): void};
@@ -42,6 +45,7 @@ export interface ServerOptions {
 
 function registerSessionRoutes(scope: RouteScope, context: ServerContext): void {
   requireSessions(scope, context);
+  limitBusinessRequests(scope, context);
   registerSyncRoutes(scope, context);
   registerStaffRoutes(scope, context);
   registerCredentialRoutes(scope, context);
@@ -74,8 +78,12 @@ export async function buildServer({
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
+    schemaErrorFormatter: createValidationError,
   });
   closeConnectionsOnShutdown(app);
+  // Both phone systems request and decode gzip by default. No client compresses its requests.
+  await app.register(fastifyCompress, {encodings: ['gzip'], globalDecompression: false});
+  limitBodyEntries(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async request => {

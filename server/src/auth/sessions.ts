@@ -1,10 +1,11 @@
-import {ApiError, hasRole, type Role, type Staff} from '@torit/domain';
+import {ApiError, BUSINESS_SLUG_HEADER, hasRole, type Role, type Staff} from '@torit/domain';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SessionRow} from '../store/rows';
+import type {SessionRecord} from '../store/store';
 import {assertCurrentPayloadVersion, getPayloadVersion} from '../sync/payloadVersion';
 import {
-  assertTenantKey,
+  assertBusinessNotDeleted,
   createUnauthorizedError,
   getBusinessId,
   getTokenHash,
@@ -17,6 +18,8 @@ const LAST_USE_RESOLUTION_MS = 60 * 60 * 1000;
 export interface Session extends SessionRow {
   businessId: string;
   staff: Staff;
+  /** The business version when the request was authenticated. */
+  latestVersion: number;
 }
 
 declare module 'fastify' {
@@ -27,44 +30,50 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Without it, any active staff member may call the route. */
     requiredRole?: Role;
+    /** Authentication also sets `lastSyncedAt` of the device, in the same statement. */
+    recordsSync?: boolean;
   }
 }
 
-/** Returns the request's session, or throws `business_deleted` or `unauthorized`. */
+function isValidSession(
+  {clock}: ServerContext,
+  request: FastifyRequest,
+  {session, staff, businessSlug}: SessionRecord,
+): boolean {
+  return (
+    businessSlug === request.headers[BUSINESS_SLUG_HEADER] &&
+    session.lastUsedAt > getTimestamp(clock, -IDLE_TIMEOUT_MS) &&
+    staff.active
+  );
+}
+
+/** Returns the request's session and records its use, or throws `business_deleted` or `unauthorized`. */
 export function authenticateRequest(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<Session> {
+  const {store, clock} = context;
   const businessId = getBusinessId(request);
-  return context.store.readSnapshot(businessId, async transaction => {
-    await assertTenantKey(transaction, request);
-    const [session] = await transaction.findRows(
-      'sessions',
-      'tokenHash',
-      getTokenHash(context, request),
-    );
-    if (!session || session.lastUsedAt <= getTimestamp(context.clock, -IDLE_TIMEOUT_MS)) {
+  const tokenHash = getTokenHash(context, request);
+  return store.runTransaction(businessId, async transaction => {
+    const record = request.routeOptions.config.recordsSync
+      ? await transaction.findSessionAndRecordSync(tokenHash, getTimestamp(clock))
+      : await transaction.findSession(tokenHash);
+    if (!record || !isValidSession(context, request, record)) {
+      await assertBusinessNotDeleted(transaction);
       throw createUnauthorizedError();
     }
-    const staff = await transaction.getRow('staff', session.staffId);
-    if (!staff?.active) {
-      throw createUnauthorizedError();
+    const {session, staff, latestVersion} = record;
+    if (session.lastUsedAt <= getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
+      await transaction.updateRow('sessions', session.id, {lastUsedAt: getTimestamp(clock)});
     }
-    return {...session, businessId, staff};
+    return {...session, businessId, staff, latestVersion};
   });
 }
 
 export function assertRole({staff}: Session, requiredRole: Role): void {
   if (!hasRole(staff.roles, requiredRole)) {
     throw new ApiError('forbidden', `staff ${staff.id} lacks role ${requiredRole}`);
-  }
-}
-
-async function recordSessionUse({store, clock}: ServerContext, session: Session): Promise<void> {
-  if (session.lastUsedAt <= getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
-    await store.runTransaction(session.businessId, transaction =>
-      transaction.updateRow('sessions', session.id, {lastUsedAt: getTimestamp(clock)}),
-    );
   }
 }
 
@@ -77,8 +86,7 @@ export function requireSessions(scope: FastifyInstance, context: ServerContext):
     if (requiredRole) {
       assertRole(request.session, requiredRole);
     }
-    await recordSessionUse(context, request.session);
-    // Last, so that the token of a device that awaits an update does not expire.
+    // After authentication, so that the token of a device that awaits an update does not expire.
     assertCurrentPayloadVersion(getPayloadVersion(request));
   });
 }

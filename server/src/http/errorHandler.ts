@@ -1,5 +1,26 @@
 import {API_ERROR_STATUSES, ApiError, type ApiErrorBody} from '@torit/domain';
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
+
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
+/** Names the first few of `issues`, of which a large body can have one per row. */
+export function createValidationError(
+  issues: FastifySchemaValidationError[],
+  requestPartName: string,
+): Error {
+  const messages = issues
+    .slice(0, MAX_REPORTED_ISSUE_COUNT)
+    .map(({instancePath, message}) => `${requestPartName}${instancePath} ${message}`);
+  if (issues.length > messages.length) {
+    messages.push(`and ${issues.length - messages.length} more`);
+  }
+  return new Error(messages.join(', '));
+}
 
 function buildErrorBody(error: FastifyError): ApiErrorBody {
   if (error instanceof ApiError) {

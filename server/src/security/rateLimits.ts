@@ -13,6 +13,9 @@ export const DEFAULT_RATE_LIMITS = {
   newBusinessesPerEmail: 30,
   sellerCodesPerPhone: 5,
   sellerCodesPerBusiness: 60,
+  // `limitBusinessRequests` enforces these two.
+  requestsPerBusinessPerMinute: 6_000,
+  concurrentRequestsPerBusiness: 50,
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;

@@ -2,15 +2,15 @@ import {ApiError} from '@torit/domain';
 import type {Store, TransactionCallback} from '../store/store';
 
 /**
- * Runs `callback` in a transaction that holds the business lock. Writers of one business take
- * turns, so versions commit in ascending order and a check stays true until its write.
+ * Runs `callback` in a transaction that holds the business lock. Writers of one business are
+ * serialized, so versions commit in ascending order and a check stays true until its write.
  */
 export function runWithBusinessLock<Result>(
   store: Store,
   businessId: string,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
-  return store.runTransaction(businessId, async transaction => {
+  return store.runQueuedTransaction(businessId, async transaction => {
     if (!(await transaction.lockBusiness())) {
       throw new ApiError('business_deleted', `business ${businessId} was deleted`);
     }

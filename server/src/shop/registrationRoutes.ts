@@ -36,7 +36,7 @@ export function registerRegistrationRoutes(app: RouteScope, context: ServerConte
     const businessId = getBusinessId(request);
     const tokenHash = getTokenHash(context, request);
     const email = await getVerifiedEmail(context, request);
-    const registeredDevice = await store.runTransaction(businessId, async transaction => {
+    const registeredDevice = await store.runQueuedTransaction(businessId, async transaction => {
       await transaction.lockBusiness();
       await assertTenantKey(transaction, request);
       const [staff] = await transaction.findRows('staff', 'email', email);

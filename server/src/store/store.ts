@@ -1,6 +1,6 @@
 // A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
-import type {Business, RowKey} from '@torit/domain';
-import type {StoredRow, StoredTableName} from './rows';
+import type {Business, RowKey, Staff} from '@torit/domain';
+import type {SessionRow, StoredRow, StoredTableName} from './rows';
 import type {SignInStore} from './signInStore';
 
 /** A `TenantStore` that also covers the server's own tables. */
@@ -64,8 +64,23 @@ export interface BusinessStore {
   isBusinessDeleted(): Promise<boolean>;
 }
 
+/** Everything that authentication and an idle poll read. */
+export interface SessionRecord {
+  session: SessionRow;
+  staff: Staff;
+  businessSlug: string;
+  latestVersion: number;
+}
+
+/** Each method is one statement, because every request calls one. */
+export interface SessionStore {
+  findSession(tokenHash: string): Promise<SessionRecord | null>;
+  /** Also sets `lastSyncedAt` of the session's device. */
+  findSessionAndRecordSync(tokenHash: string, lastSyncedAt: string): Promise<SessionRecord | null>;
+}
+
 /** A transaction that can reach the rows of one business only. */
-export interface TenantTransaction extends RowStore, VersionStore, BusinessStore {
+export interface TenantTransaction extends RowStore, VersionStore, BusinessStore, SessionStore {
   businessId: string;
   /** Rolls back the writes of `callback` if it throws. The transaction stays usable. */
   runInSavepoint<Result>(callback: () => Promise<Result>): Promise<Result>;
@@ -77,6 +92,14 @@ export type TransactionCallback<Result> = (transaction: TenantTransaction) => Pr
 export interface Store extends SignInStore {
   /** Commits when `callback` resolves and rolls back when it throws. */
   runTransaction<Result>(
+    businessId: string,
+    callback: TransactionCallback<Result>,
+  ): Promise<Result>;
+  /**
+   * Like `runTransaction`, for a `callback` that calls `lockBusiness`. The calls for one business
+   * start one at a time, so those that wait hold no connection.
+   */
+  runQueuedTransaction<Result>(
     businessId: string,
     callback: TransactionCallback<Result>,
   ): Promise<Result>;

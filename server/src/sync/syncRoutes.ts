@@ -1,6 +1,6 @@
-import {LIMITS, pushRequestSchema, type PushResponse} from '@torit/domain';
+import {LIMITS, pushRequestSchema, type ChangesPage, type PushResponse} from '@torit/domain';
 import {z} from 'zod';
-import type {RouteScope, ServerContext} from '../serverContext';
+import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {pushOperations} from './pushOperations';
 import {readChangesPage} from './readChangesPage';
 
@@ -10,7 +10,7 @@ const PUSH_BODY_LIMIT_BYTES = 4 * LIMITS.pushBytes;
 const changesQuerySchema = z.object({cursor: z.coerce.number().int().min(0).default(0)});
 
 export function registerSyncRoutes(app: RouteScope, context: ServerContext): void {
-  const {store} = context;
+  const {store, clock} = context;
 
   app.post(
     '/sync/outbox',
@@ -22,15 +22,15 @@ export function registerSyncRoutes(app: RouteScope, context: ServerContext): voi
 
   app.get(
     '/sync/changes',
-    {schema: {querystring: changesQuerySchema}},
-    async ({session, query}) => {
-      const page = await store.readSnapshot(session.businessId, transaction =>
-        readChangesPage(context, transaction, query.cursor),
+    {config: {recordsSync: true}, schema: {querystring: changesQuerySchema}},
+    async ({session: {businessId, latestVersion}, query: {cursor}}): Promise<ChangesPage> => {
+      // Most polls find no change, and need no second transaction.
+      if (cursor === latestVersion) {
+        return {changes: [], cursor, latestVersion, serverTime: getTimestamp(clock)};
+      }
+      return store.readSnapshot(businessId, transaction =>
+        readChangesPage(context, transaction, cursor),
       );
-      await store.runTransaction(session.businessId, transaction =>
-        transaction.updateRow('devices', session.deviceId, {lastSyncedAt: page.serverTime}),
-      );
-      return page;
     },
   );
 }

@@ -7,13 +7,17 @@ interface PreparedStatement<Result> {
   execute(values: PlaceholderValues): Promise<Result>;
 }
 
+export interface PreparableQuery<Result> {
+  prepare(name: string): PreparedStatement<Result>;
+}
+
 export interface Connection {
   database: NodePgDatabase;
   /** Calls `buildQuery` once per connection and `statementKey`, which must identify its SQL. */
   executePrepared<Result>(
     statementKey: string,
     values: PlaceholderValues,
-    buildQuery: () => {prepare(name: string): PreparedStatement<Result>},
+    buildQuery: () => PreparableQuery<Result>,
   ): Promise<Result>;
 }
 
@@ -30,7 +34,7 @@ function createConnection(client: PoolClient): Connection {
     executePrepared<Result>(
       statementKey: string,
       values: PlaceholderValues,
-      buildQuery: () => {prepare(name: string): PreparedStatement<Result>},
+      buildQuery: () => PreparableQuery<Result>,
     ) {
       // PostgreSQL truncates statement names to 63 bytes, so statementKey cannot be the name.
       const statement =

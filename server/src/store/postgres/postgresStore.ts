@@ -1,11 +1,14 @@
+import {ApiError} from '@torit/domain';
 import {DrizzleQueryError, eq, sql} from 'drizzle-orm';
 import type {PgTransactionConfig} from 'drizzle-orm/pg-core';
 import {DatabaseError, Pool} from 'pg';
+import {createKeyedSemaphore} from '../keyedSemaphore';
 import type {Store, TransactionCallback} from '../store';
 import {assertEncryptionKey} from './assertEncryptionKey';
 import {createDatabase} from './connection';
 import {createPostgresBusinessStore} from './postgresBusinessStore';
 import {createPostgresRowStore} from './postgresRowStore';
+import {createPostgresSessionStore} from './postgresSessionStore';
 import {createPostgresSignInStore} from './postgresSignInStore';
 import {createPostgresVersionStore} from './postgresVersionStore';
 import {staff} from './schema/shopTables';
@@ -13,6 +16,10 @@ import {BUSINESS_ID_SETTING, STAFF_EMAIL_SETTING} from './schema/tenantPolicy';
 import {runAsTenantRole, runInSavepoint} from './transactions';
 
 const DEFAULT_POOL_SIZE = 10;
+/** One can hold the business lock while the other serves the business's reads. */
+const MAX_CONNECTIONS_PER_BUSINESS = 2;
+/** A write stays queued after its client disconnects, when the request limits no longer count it. */
+const MAX_QUEUED_WRITE_COUNT = 100;
 
 const READ_WRITE: PgTransactionConfig = {isolationLevel: 'read committed'};
 const SNAPSHOT: PgTransactionConfig = {isolationLevel: 'repeatable read', accessMode: 'read only'};
@@ -58,6 +65,8 @@ export function createPostgresStore(
 ): PostgresStore {
   const pool = createPool(databaseUrl, poolSize);
   const database = createDatabase(pool);
+  const connectionSemaphore = createKeyedSemaphore(MAX_CONNECTIONS_PER_BUSINESS);
+  const writerSemaphore = createKeyedSemaphore(1);
 
   function runTenantTransaction<Result>(
     businessId: string,
@@ -65,14 +74,17 @@ export function createPostgresStore(
     callback: TransactionCallback<Result>,
   ): Promise<Result> {
     const options = {settingName: BUSINESS_ID_SETTING, settingValue: businessId, config};
-    return runAsTenantRole(pool, options, connection =>
-      callback({
-        ...createPostgresRowStore(connection, businessId),
-        ...createPostgresVersionStore(connection, businessId),
-        ...createPostgresBusinessStore(connection, businessId),
-        businessId,
-        runInSavepoint: savepointCallback => runInSavepoint(connection, savepointCallback),
-      }),
+    return connectionSemaphore.runExclusive(businessId, () =>
+      runAsTenantRole(pool, options, connection =>
+        callback({
+          ...createPostgresRowStore(connection, businessId),
+          ...createPostgresVersionStore(connection, businessId),
+          ...createPostgresBusinessStore(connection, businessId),
+          ...createPostgresSessionStore(connection, businessId),
+          businessId,
+          runInSavepoint: savepointCallback => runInSavepoint(connection, savepointCallback),
+        }),
+      ),
     );
   }
 
@@ -80,6 +92,17 @@ export function createPostgresStore(
     ...createPostgresSignInStore(database),
     runTransaction: (businessId, callback) =>
       runTenantTransaction(businessId, READ_WRITE, callback),
+    async runQueuedTransaction(businessId, callback) {
+      if (writerSemaphore.countTasks(businessId) >= MAX_QUEUED_WRITE_COUNT) {
+        throw new ApiError(
+          'rate_limited',
+          `business ${businessId} has ${MAX_QUEUED_WRITE_COUNT} queued writes`,
+        );
+      }
+      return writerSemaphore.runExclusive(businessId, () =>
+        runTenantTransaction(businessId, READ_WRITE, callback),
+      );
+    },
     readSnapshot: (businessId, callback) => runTenantTransaction(businessId, SNAPSHOT, callback),
     async findBusinessIds(email) {
       const options = {settingName: STAFF_EMAIL_SETTING, settingValue: email, config: SNAPSHOT};
