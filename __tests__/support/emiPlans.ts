@@ -1,4 +1,4 @@
-import {deriveInstalmentId, generateId, type Customer, type Tender} from '@torit/domain';
+import type {Customer} from '@torit/domain';
 import {sellLines, stockBulkProduct, type SignedInDevice} from '../../dev/devices';
 import {DEFAULT_TIMESTAMP} from '../../dev/fakes/fakeClock';
 import {buildBulkLine, buildCustomer} from '../../dev/fixtures';
@@ -22,18 +22,4 @@ export async function sellOnEmi(
   });
   device.clock.setTime(DEFAULT_TIMESTAMP);
   return saleId;
-}
-
-export function collectInstalment(
-  device: SignedInDevice,
-  saleId: string,
-  instalmentIndex: number,
-  tender: Tender = {method: 'cash', trxId: null},
-) {
-  return device.commitOperation('instalment.collect', {
-    id: generateId(),
-    instalmentId: deriveInstalmentId(saleId, instalmentIndex),
-    branchId: device.session.branchId,
-    tender,
-  });
 }

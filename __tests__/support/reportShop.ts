@@ -2,13 +2,14 @@ import {deriveSaleLineId} from '@torit/domain';
 import Papa from 'papaparse';
 import {
   addDevice,
+  returnLines,
   sellLines,
   sellUnit,
   stockBulkProduct,
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../dev/devices';
-import {buildBranch, buildBulkLine, buildReturnPayload} from '../../dev/fixtures';
+import {buildBranch, buildBulkLine} from '../../dev/fixtures';
 import {shareNbrExport} from '../../src/export/nbr/nbrExport';
 
 type SaleOptions = Parameters<typeof sellLines>[2] & {vatRatePct?: number; timestamp?: string};
@@ -28,11 +29,7 @@ export async function sellAtPrice(
 
 export function returnFirstLine(device: SignedInDevice, saleId: string, overrides = {}) {
   const lines = [{saleLineId: deriveSaleLineId(saleId, 0), qty: 1, isFaulty: false}];
-  const {branchId} = device.session;
-  return device.commitOperation(
-    'sale.return',
-    buildReturnPayload({saleId, branchId, lines, ...overrides}),
-  );
+  return returnLines(device, saleId, lines, overrides);
 }
 
 /** Sells one 43,500.00 phone on `device`, then on a new device, whose sale is in conflict. */

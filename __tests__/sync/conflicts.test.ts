@@ -1,7 +1,7 @@
 import {deriveSaleLineId} from '@torit/domain';
-import {addDevice, sellUnit} from '../../dev/devices';
-import {buildReturnPayload} from '../../dev/fixtures';
+import {addDevice, sellUnit, voidSale} from '../../dev/devices';
 import {setUpPostgresStore} from '../support/postgresStore';
+import {returnFirstLine} from '../support/reportShop';
 import {getSales, getUnit, setUpStockedShop} from '../support/stockedShop';
 
 /** `device` has sold A1 and synced. `staleDevice` still has A1 in stock. */
@@ -33,7 +33,7 @@ test('a conflicting sale neither blocks the next one nor takes a number', async 
 test('a unit stays sold to the first sale when the second device voids before syncing', async () => {
   const {device, staleDevice, phone, firstSaleId} = await setUpSoldUnit();
   const saleId = await sellUnit(staleDevice, phone, 'A1');
-  await staleDevice.commitOperation('sale.void', {saleId, reason: 'Wrong unit'});
+  await voidSale(staleDevice, saleId, 'Wrong unit');
 
   await staleDevice.syncNow();
   await device.syncNow();
@@ -46,14 +46,7 @@ test('a unit stays sold to the first sale when the second device voids before sy
 test('a returned and resold unit has its whole history and a new warranty', async () => {
   const {device, staleDevice, phone, firstSaleId} = await setUpSoldUnit();
   device.clock.setTime('2027-02-10T12:00:00+06:00');
-  await device.commitOperation(
-    'sale.return',
-    buildReturnPayload({
-      saleId: firstSaleId,
-      branchId: device.session.branchId,
-      lines: [{saleLineId: deriveSaleLineId(firstSaleId, 0), qty: 1, isFaulty: false}],
-    }),
-  );
+  await returnFirstLine(device, firstSaleId);
   await sellUnit(device, phone, 'A1');
 
   await device.syncNow();

@@ -1,5 +1,5 @@
 import {generateId} from '@torit/domain';
-import {openDeviceSession} from '../../dev/devices';
+import {openDeviceSession, voidSale} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {createEmptyCart} from '../../src/cart/cart';
 import {saveActiveCart} from '../../src/services/cart.service';
@@ -12,7 +12,7 @@ test('an abandoned cart takes no number, and a voided sale keeps its own', async
   await saveActiveCart(device.session, {...createEmptyCart(), lines});
   await saveActiveCart(device.session, createEmptyCart());
   const secondSaleId = await sellCable();
-  await device.commitOperation('sale.void', {saleId: firstSaleId, reason: 'Wrong item'});
+  await voidSale(device, firstSaleId);
 
   await device.syncNow();
 

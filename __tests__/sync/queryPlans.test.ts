@@ -1,6 +1,6 @@
 import {deriveSaleLineId} from '@torit/domain';
-import {sellLines} from '../../dev/devices';
-import {buildBulkLine, buildReturnPayload, buildSerializedLine} from '../../dev/fixtures';
+import {returnLines, sellLines, voidSale} from '../../dev/devices';
+import {buildBulkLine, buildSerializedLine} from '../../dev/fixtures';
 import {restartDevice, setUpStockedShop} from '../support/stockedShop';
 
 // The outbox is read in key order with a limit, `device_state` has one row, and `json_each` and
@@ -32,18 +32,13 @@ async function recordQueryPlans(device, planSteps) {
 
 test.each([
   ['sync', device => device.syncNow()],
-  ['void', (device, saleId) => device.commitOperation('sale.void', {saleId, reason: 'Wrong item'})],
+  ['void', (device, saleId) => voidSale(device, saleId)],
   [
     'return',
     (device, saleId) =>
-      device.commitOperation(
-        'sale.return',
-        buildReturnPayload({
-          saleId,
-          branchId: device.session.branchId,
-          lines: [{saleLineId: deriveSaleLineId(saleId, 1), qty: 1, isFaulty: false}],
-        }),
-      ),
+      returnLines(device, saleId, [
+        {saleLineId: deriveSaleLineId(saleId, 1), qty: 1, isFaulty: false},
+      ]),
   ],
 ])('a sale and its %s scan no table that grows', async (_description, runNextStep) => {
   const shop = await setUpStockedShop();

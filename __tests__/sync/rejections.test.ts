@@ -1,36 +1,43 @@
-import {addDevice, sellLines, sellUnit} from '../../dev/devices';
-import {buildBulkLine} from '../../dev/fixtures';
+import {addDevice, sellLines} from '../../dev/devices';
+import {buildBranch, buildBulkLine} from '../../dev/fixtures';
 import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
 import {interceptRequests, loseNextResponse} from '../support/interceptRequests';
-import {getUnit, listRejectedOperations, setUpStockedShop} from '../support/stockedShop';
+import {listRejectedOperations, setUpStockedShop} from '../support/stockedShop';
 
-describe('a write-off of a unit that another device has sold', () => {
+describe('branch changes whose code another device has taken', () => {
   let device;
 
   beforeEach(async () => {
-    const {device: sellingDevice, phone} = await setUpStockedShop();
-    device = await addDevice(sellingDevice);
-    await sellUnit(sellingDevice, phone, 'A1');
-    await sellingDevice.syncNow();
-    const {id: stockUnitId} = await getUnit(device, 'A1');
-    await device.commitOperation('stock.writeOffUnit', {stockUnitId, reason: 'Missing'});
+    const {device: otherDevice} = await setUpStockedShop();
+    device = await addDevice(otherDevice);
+    await otherDevice.commitOperation('branch.create', buildBranch({name: 'Savar', code: 'BR2'}));
+    await otherDevice.commitOperation('branch.create', buildBranch({name: 'Banani', code: 'BR3'}));
+    await otherDevice.syncNow();
+    await device.commitOperation('branch.create', buildBranch({name: 'Uttara', code: 'BR2'}));
+    await device.commitOperation('branch.update', {
+      id: device.session.branchId,
+      changes: {code: 'BR3'},
+    });
     await device.syncNow();
   });
 
-  test('is kept with its reason', async () => {
+  test('are kept with their reason', async () => {
     expect(await listRejectedOperations(device)).toMatchObject([
-      {operationType: 'stock.writeOffUnit', reason: 'invalid_unit_status', detail: 'A1'},
+      {operationType: 'branch.create', reason: 'branch_code_taken', detail: 'BR2'},
+      {operationType: 'branch.update', reason: 'branch_code_taken', detail: 'BR3'},
     ]);
   });
 
-  test('has its updated row corrected', async () => {
-    expect(await getUnit(device, 'A1')).toMatchObject({status: 'sold'});
+  test('have their updated row corrected', async () => {
+    const branches = await device.listRows('branches');
+
+    expect(branches.find(({id}) => id === device.session.branchId).code).toBe('BR1');
   });
 
-  test('has its inserted row deleted', async () => {
-    const events = await device.listRows('unitEvents');
+  test('have their inserted row deleted', async () => {
+    const branches = await device.listRows('branches');
 
-    expect(events.map(event => event.eventType)).not.toContain('written_off');
+    expect(branches.map(branch => branch.name)).not.toContain('Uttara');
   });
 });
 

@@ -1,5 +1,6 @@
 import {
   addCalendarMonths,
+  buildEmiSchedule,
   deriveInstalmentId,
   getDhakaDate,
   getDhakaDayStart,
@@ -42,6 +43,7 @@ function planCollection(
   {random}: PlanContext,
   sale: PlannedSale,
   instalmentIndex: number,
+  amountMinor: number,
 ): PlannedOperation {
   const tender = random.pickItem<Tender>([
     {method: 'cash', trxId: null},
@@ -54,6 +56,7 @@ function planCollection(
       instalmentId: deriveInstalmentId(sale.payload.id, instalmentIndex),
       branchId: sale.payload.branchId,
       tender,
+      amountMinor,
     },
   });
 }
@@ -72,9 +75,17 @@ export function planEmiSales(context: PlanContext): PlannedOperation[] {
         {method: 'emi', trxId: null, amountMinor: product.priceMinor - downMinor},
       ],
     });
-    const collections = Array.from({length: paidCount}, (_, instalmentIndex) =>
-      planCollection(context, sale, instalmentIndex),
-    );
+    const schedule = buildEmiSchedule({
+      ...EMI_TENURES[months],
+      totalMinor: product.priceMinor,
+      downMinor,
+      saleDate: getDhakaDate(createdAt),
+    });
+    const collections = schedule
+      .slice(0, paidCount)
+      .map(({amountMinor}, instalmentIndex) =>
+        planCollection(context, sale, instalmentIndex, amountMinor),
+      );
     return [sale, ...collections];
   });
 }

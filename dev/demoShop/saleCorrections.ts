@@ -1,8 +1,14 @@
-import {deriveSaleLineId} from '@torit/domain';
+import {deriveChildId, deriveSaleLineId, sumTenderPayments, type TenderAmount} from '@torit/domain';
 import {addMinutes} from 'date-fns/addMinutes';
 import {buildReturnPayload} from '../fixtures';
 import {DEMO_LOGINS} from './logins';
-import {getShopTime, planAtMirpur, type PlanContext, type PlannedOperation} from './plan';
+import {
+  getShopTime,
+  planAtMirpur,
+  type PlanContext,
+  type PlannedOperation,
+  type PlannedSale,
+} from './plan';
 import {planSale, planSingleItemSale} from './sales';
 
 const VOID_SCENARIOS = [
@@ -16,10 +22,21 @@ const RETURN_SCENARIOS = [
   {productName: 'Redmi 13C', daysAgo: 24, isFaulty: false, reason: 'Unopened gift'},
 ];
 
+function buildCashRefund({payload}: PlannedSale): TenderAmount {
+  return {method: 'cash', amountMinor: sumTenderPayments(payload.payments)};
+}
+
 export function planVoids(context: PlanContext): PlannedOperation[] {
   return VOID_SCENARIOS.flatMap(({productName, daysAgo, reason}) => {
     const sale = planSingleItemSale(context, productName, daysAgo);
-    const payload = {saleId: sale.payload.id, reason};
+    const {id: saleId, branchId, lines} = sale.payload;
+    const payload = {
+      saleId,
+      branchId,
+      reason,
+      payments: [{...buildCashRefund(sale), id: deriveChildId(saleId, 'payment/0')}],
+      heldUnitIds: lines.flatMap(line => line.stockUnitId ?? []),
+    };
     const voidedAt = addMinutes(sale.createdAt, 5);
     return [sale, planAtMirpur('owner', voidedAt, {operationType: 'sale.void', payload})];
   });
@@ -35,6 +52,7 @@ export function planReturns(context: PlanContext): PlannedOperation[] {
       branchId,
       seller: {...seller, staffName: DEMO_LOGINS.owner.name},
       reason,
+      refunds: [buildCashRefund(sale)],
       lines: [{saleLineId: deriveSaleLineId(saleId, 0), qty: 1, isFaulty}],
     });
     const returnedAt = getShopTime(context, daysAgo, 15);

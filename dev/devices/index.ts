@@ -1,3 +1,4 @@
 export * from './fakeDevice';
+export * from './saleActions';
 export * from './shopActions';
 export * from './signedInDevice';

@@ -15,6 +15,7 @@ export function createMemoryTables(): MemoryTables {
     sessions: new Map(),
     formerRoles: new Map(),
     operationResults: new Map(),
+    deferredOperations: new Map(),
     documentCounters: new Map(),
     gatewayCredentials: new Map(),
     sellerVerifications: new Map(),

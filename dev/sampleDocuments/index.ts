@@ -2,8 +2,8 @@ import {generateId} from '@torit/domain';
 import type {DocumentCopy} from '../../src/printing/documents/documentLayout';
 import type {DocumentReference} from '../../src/printing/documents/documentRecord';
 import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
-import {sellLines, type SignedInDevice} from '../devices';
-import {buildReturnPayload, generateImei} from '../fixtures';
+import {returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
+import {generateImei} from '../fixtures';
 import {
   addCustomer,
   createSampleShop,
@@ -83,19 +83,20 @@ const voidPrintedSale: CreateDocument = async device => {
   const reference = await sellOneLine(device);
   await device.syncNow();
   await issueCopy(device.session, reference, async () => true);
-  await device.commitOperation('sale.void', {saleId: reference.documentId, reason: 'Wrong model'});
+  await voidSale(device, reference.documentId, 'Wrong model');
   return reference;
 };
 
-const returnLines: CreateDocument = async device => {
+const returnTwoLines: CreateDocument = async device => {
   await sellWithSplitPayment(device);
-  const [{id: saleId, branchId, seller}] = await device.listRows('sales');
+  const [{id: saleId, seller}] = await device.listRows('sales');
   const lines = (await device.listRows('saleLines'))
     .filter(line => line.lineIndex < 2)
     .map(line => ({saleLineId: line.id, qty: 1, isFaulty: false}));
-  const payload = buildReturnPayload({saleId, branchId, seller, lines});
-  await device.commitOperation('sale.return', payload);
-  return {documentType: 'creditNote', documentId: payload.id};
+  return {
+    documentType: 'creditNote',
+    documentId: await returnLines(device, saleId, lines, {seller}),
+  };
 };
 
 const openClaim: CreateDocument = async device => {
@@ -122,7 +123,7 @@ const SAMPLES = {
   emi: sellOnEmi,
   provisional: sellOneLine,
   void: voidPrintedSale,
-  creditNote: returnLines,
+  creditNote: returnTwoLines,
   claimSlip: openClaim,
 };
 

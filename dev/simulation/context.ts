@@ -1,5 +1,6 @@
 import type {OperationResult} from '@torit/domain';
 import type {RandomGenerator} from '../fixtures';
+import type {MoneyRecord} from './moneyRecord';
 import type {ServerCluster} from './servers';
 
 /** The state of one seed's run. */
@@ -10,6 +11,7 @@ export interface SimulationContext {
   events: string[];
   /** The total of each sale that a device confirmed to its cashier, by sale id. */
   confirmedSaleTotals: Map<string, number>;
+  moneyRecord: MoneyRecord;
   /** Every result that a server produced, whether or not a device received it. */
   serverResults: (OperationResult & {operationType: string})[];
 }

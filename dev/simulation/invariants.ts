@@ -1,5 +1,11 @@
 // Each check yields one message per violation.
-import {getFiscalYear, sumBy, TABLE_NAMES, type RejectionReason} from '@torit/domain';
+import {
+  getFiscalYear,
+  sumBy,
+  TABLE_NAMES,
+  type OperationType,
+  type RejectionReason,
+} from '@torit/domain';
 import type {SimulationContext} from './context';
 import type {Tables} from './tables';
 
@@ -13,6 +19,13 @@ const DEFECT_REASONS: RejectionReason[] = [
   'role_required',
   'unknown_author',
 ];
+
+/** These move neither money nor goods. The rejection of any other operation is a violation. */
+const REJECTABLE_OPERATION_TYPES: string[] = [
+  'sale.resolve',
+  'product.update',
+  'customer.update',
+] satisfies OperationType[];
 
 /** Sorts each object's keys, whose order differs between SQLite and PostgreSQL. */
 function serializeCanonically(value: unknown): string {
@@ -28,7 +41,10 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
   for (const result of serverResults) {
     const {operationId, operationType} = result;
     if (result.status === 'rejected') {
-      if (operationType === 'sale.create' || DEFECT_REASONS.includes(result.reason)) {
+      if (
+        !REJECTABLE_OPERATION_TYPES.includes(operationType) ||
+        DEFECT_REASONS.includes(result.reason)
+      ) {
         yield `${operationType} ${operationId} was rejected as ${result.reason}`;
       }
     } else if (!committedResults.has(operationId)) {
@@ -56,7 +72,7 @@ export function* checkSales(
         line => line.totalMinor,
       ),
       sumBy(
-        payments.filter(payment => payment.saleId === sale.id),
+        payments.filter(payment => payment.saleId === sale.id && payment.paymentType === 'sale'),
         payment => payment.amountMinor,
       ),
     ];
@@ -73,9 +89,15 @@ export function* checkSales(
 }
 
 export function* checkSeries({sales, creditNotes}: Tables): Violations {
+  for (const {id, saleId, creditNoteNo} of creditNotes) {
+    const sale = sales.find(candidate => candidate.id === saleId);
+    if ((creditNoteNo === null) !== (sale?.receiptNo === null)) {
+      yield `credit note ${id} has creditNoteNo ${creditNoteNo}, but its sale has ${sale?.receiptNo}`;
+    }
+  }
   const documentNumbers = [
     ...sales.flatMap(sale => sale.receiptNo ?? []),
-    ...creditNotes.map(creditNote => String(creditNote.creditNoteNo)),
+    ...creditNotes.flatMap(creditNote => creditNote.creditNoteNo ?? []),
   ];
   const lastSeqByPrefix = new Map<string, number>();
   for (const documentNo of documentNumbers.sort()) {
@@ -141,8 +163,12 @@ export function* checkBulkStock({
   }
 }
 
-export function* checkReturns({saleLines, creditNoteLines}: Tables): Violations {
-  for (const {id, qty, returnedQty} of saleLines) {
+export function* checkReturns({sales, saleLines, creditNoteLines}: Tables): Violations {
+  const voidedSaleIds = new Set(sales.filter(sale => sale.voided).map(sale => sale.id));
+  for (const {id, saleId, qty, returnedQty} of saleLines) {
+    if (returnedQty > 0 && voidedSaleIds.has(saleId)) {
+      yield `line ${id} is credited by both a void and a return`;
+    }
     const creditedQty = sumBy(
       creditNoteLines.filter(line => line.saleLineId === id),
       line => line.qty,

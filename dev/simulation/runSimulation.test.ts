@@ -6,19 +6,19 @@ let cluster;
 
 afterEach(() => cluster.close());
 
-/** Returns a store that keeps no operation result, so the server executes a resent operation again. */
-function disableDeduplication(store: Store): Store {
-  return {
+/** Returns a function that makes a store insert `mapRows(rows)` into `faultyTableName`. */
+function corruptInserts(faultyTableName, mapRows) {
+  return (store: Store): Store => ({
     ...store,
     runTransaction: (businessId, callback) =>
       store.runTransaction(businessId, transaction =>
         callback({
           ...transaction,
           insertRows: (tableName, rows) =>
-            transaction.insertRows(tableName, tableName === 'operationResults' ? [] : rows),
+            transaction.insertRows(tableName, tableName === faultyTableName ? mapRows(rows) : rows),
         }),
       ),
-  };
+  });
 }
 
 test.each([1, 2, 3])('seed %i violates no invariant', async seed => {
@@ -38,9 +38,25 @@ test('a seed reproduces its run', async () => {
 });
 
 test('fails when deduplication is disabled', async () => {
-  cluster = await startServerCluster(disableDeduplication);
+  cluster = await startServerCluster(corruptInserts('operationResults', () => []));
 
   const {violations} = await runSimulation(cluster, 1);
 
   expect(violations).toContainEqual(expect.stringMatching(/^sale.create .* already_exists$/));
+});
+
+test.each([
+  ['loses refunds', rows => rows.filter(row => row.paymentType !== 'refund')],
+  [
+    'dates payouts wrongly',
+    rows => rows.map(row => (row.amountMinor < 0 ? {...row, paymentDate: '2027-06-29'} : row)),
+  ],
+])('fails when the ledger %s', async (_description, mapRows) => {
+  cluster = await startServerCluster(corruptInserts('payments', mapRows));
+
+  const {violations} = await runSimulation(cluster, 1);
+
+  expect(violations).toContainEqual(
+    expect.stringMatching(/ out of branch .* but the devices moved -\d+$/),
+  );
 });

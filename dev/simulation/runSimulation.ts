@@ -16,6 +16,7 @@ import {
   checkSeries,
   checkUnits,
 } from './invariants';
+import {checkLedger} from './moneyRecord';
 import type {ServerCluster} from './servers';
 import {createSimulatedDevice, type SimulatedDevice} from './simulatedDevice';
 import {readTables, type Tables} from './tables';
@@ -93,6 +94,7 @@ export async function runSimulation(
     random: createRandomGenerator(seed),
     events: [],
     confirmedSaleTotals: new Map(),
+    moneyRecord: new Map(),
     serverResults: [],
   };
   const {businessId, devices} = await setUpShop(context);
@@ -105,6 +107,7 @@ export async function runSimulation(
     violations: [
       ...checkResults(context),
       ...checkSales(serverTables, context.confirmedSaleTotals),
+      ...checkLedger(serverTables.payments, context.moneyRecord),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),

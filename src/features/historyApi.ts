@@ -6,6 +6,7 @@ import {
   type SaleSummary,
 } from '../services/saleHistory.service';
 import {returnSale, type ReturnRequest} from '../services/saleReturn.service';
+import {voidSale, type VoidRequest} from '../services/saleVoid.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
 export const {
@@ -13,6 +14,7 @@ export const {
   useListLatestSalesQuery,
   useGetSaleDetailQuery,
   useReturnSaleMutation,
+  useVoidSaleMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
     listSales: builder.infiniteQuery<SaleSummary[], string, PageRange>({
@@ -20,16 +22,7 @@ export const {
       queryFn: createQueryFn(({database, branchId}, {queryArg, pageParam}) =>
         listSales(database.orm, {branchId, searchText: queryArg}, pageParam),
       ),
-      providesTags: [
-        'sales',
-        'creditNotes',
-        'saleLines',
-        'payments',
-        'stockUnits',
-        'rmaClaims',
-        'emiPlans',
-        'instalments',
-      ],
+      providesTags: ['sales', 'creditNotes', 'saleLines', 'payments', 'stockUnits', 'rmaClaims'],
     }),
     listLatestSales: builder.query<SaleSummary[], number>({
       queryFn: createQueryFn(({database, branchId}, saleCount) =>
@@ -50,5 +43,6 @@ export const {
       ],
     }),
     returnSale: builder.mutation<string, ReturnRequest>({queryFn: createQueryFn(returnSale)}),
+    voidSale: builder.mutation<void, VoidRequest>({queryFn: createQueryFn(voidSale)}),
   }),
 });

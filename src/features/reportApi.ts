@@ -1,16 +1,12 @@
 import type {DateRange, RegisteredDevice, Sale} from '@torit/domain';
 import {fetchOtherDevices} from '../export/nbr/unsyncedDevices';
 import type {DailyTotals} from '../reports/salesTotals';
-import {
-  getHomeTotals,
-  listDailyTotals,
-  type HomeTotals,
-  type TotalsFilter,
-} from '../services/dailyTotals.service';
+import {getHomeTotals, listDailyTotals, type HomeTotals} from '../services/dailyTotals.service';
 import {listConflictedSales} from '../services/taxDocument.service';
+import type {TotalsFilter} from '../services/totalsQuery';
 import {api, createQueryFn} from './api';
 
-const TOTALS_TABLE_NAMES = ['sales', 'payments', 'creditNotes', 'tradeIns'] as const;
+const TOTALS_TABLE_NAMES = ['sales', 'payments', 'creditNotes'] as const;
 
 export const {
   useGetHomeTotalsQuery,

@@ -1,17 +1,20 @@
 import {sumBy} from '@torit/domain';
+import {sumMoneyFlow, type LedgerTotal} from './ledgerTotals';
 
-/** The totals of a period. Voided sales are excluded and sales in conflict are included. */
-export interface SalesTotals {
+/** From invoices and credit notes. Voided sales are excluded and sales in conflict are included. */
+export interface DocumentTotals {
   saleCount: number;
   /** After discounts, including VAT. Returns do not reduce it. */
   grossMinor: number;
   vatMinor: number;
-  /** Paid back by any method, on the date of the return. */
-  refundMinor: number;
-  cashSaleMinor: number;
-  cashInstalmentMinor: number;
-  cashRefundMinor: number;
-  cashPayoutMinor: number;
+  /** The value of the credit notes issued in the period, including VAT. */
+  returnedMinor: number;
+  returnedVatMinor: number;
+}
+
+/** The totals of a period. */
+export interface SalesTotals extends DocumentTotals {
+  ledgerTotals: LedgerTotal[];
 }
 
 export interface DailyTotals extends SalesTotals {
@@ -19,23 +22,28 @@ export interface DailyTotals extends SalesTotals {
 }
 
 export function sumSalesTotals(periods: readonly SalesTotals[]): SalesTotals {
-  const sumField = (field: keyof SalesTotals): number => sumBy(periods, totals => totals[field]);
+  const sumField = (field: keyof DocumentTotals): number => sumBy(periods, totals => totals[field]);
   return {
     saleCount: sumField('saleCount'),
     grossMinor: sumField('grossMinor'),
     vatMinor: sumField('vatMinor'),
-    refundMinor: sumField('refundMinor'),
-    cashSaleMinor: sumField('cashSaleMinor'),
-    cashInstalmentMinor: sumField('cashInstalmentMinor'),
-    cashRefundMinor: sumField('cashRefundMinor'),
-    cashPayoutMinor: sumField('cashPayoutMinor'),
+    returnedMinor: sumField('returnedMinor'),
+    returnedVatMinor: sumField('returnedVatMinor'),
+    ledgerTotals: periods.flatMap(totals => totals.ledgerTotals),
   };
 }
 
 export const ZERO_SALES_TOTALS = sumSalesTotals([]);
 
+export function calculateNetSales(totals: DocumentTotals): number {
+  return totals.grossMinor - totals.returnedMinor;
+}
+
+export function calculateNetVat(totals: DocumentTotals): number {
+  return totals.vatMinor - totals.returnedVatMinor;
+}
+
 /** Returns the change in the cash drawer, which can be negative. */
-export function calculateNetCash(totals: SalesTotals): number {
-  const receivedMinor = totals.cashSaleMinor + totals.cashInstalmentMinor;
-  return receivedMinor - totals.cashRefundMinor - totals.cashPayoutMinor;
+export function calculateNetCash({ledgerTotals}: SalesTotals): number {
+  return sumMoneyFlow(ledgerTotals, {method: 'cash'}).netMinor;
 }

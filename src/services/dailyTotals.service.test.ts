@@ -1,8 +1,8 @@
-import {generateId} from '@torit/domain';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {addUttaraDevice, returnFirstLine, sellAtPrice} from '../../__tests__/support/reportShop';
-import {stockSerializedProduct} from '../../dev/devices';
+import {collectInstalment, stockSerializedProduct} from '../../dev/devices';
 import {buildCustomer, buildTradeInPayload} from '../../dev/fixtures';
+import {sumMoneyFlow} from '../reports/ledgerTotals';
 import {calculateNetCash} from '../reports/salesTotals';
 import {getHomeTotals} from './dailyTotals.service';
 
@@ -20,7 +20,7 @@ function getTotals(date = '2027-01-07') {
 async function sellOnEmi() {
   const customer = buildCustomer();
   await device.commitOperation('customer.create', customer);
-  await sellAtPrice(device, 7_000_00, {
+  return sellAtPrice(device, 7_000_00, {
     customer,
     emiTenure: {months: 6, markupPct: 0},
     payments: [
@@ -37,16 +37,10 @@ test('splits an EMI sale into its down payment and the financed part', async () 
 });
 
 test('counts a cash instalment as cash and not as a sale', async () => {
-  await sellOnEmi();
-  const [instalment] = await device.listRows('instalments');
+  const saleId = await sellOnEmi();
   device.clock.setTime('2027-02-07T12:00+06:00');
 
-  await device.commitOperation('instalment.collect', {
-    id: generateId(),
-    instalmentId: instalment.id,
-    branchId: device.session.branchId,
-    tender: {method: 'cash', trxId: null},
-  });
+  await collectInstalment(device, saleId, 0);
 
   const totals = await getTotals('2027-02-07');
   expect(calculateNetCash(totals)).toBe(1_000_00);
@@ -56,19 +50,16 @@ test('counts a cash instalment as cash and not as a sale', async () => {
 test.each([
   ['cash', -1_150_00],
   ['walletA', 0],
-])(
-  'counts a refund by %s on the date of the return',
-  async (refundMethod, expectedNetCashMinor) => {
-    const saleId = await sellAtPrice(device, 1_150_00);
-    device.clock.setTime('2027-01-08T12:00+06:00');
+])('counts a refund by %s on the date of the return', async (method, expectedNetCashMinor) => {
+  const saleId = await sellAtPrice(device, 1_150_00);
+  device.clock.setTime('2027-01-08T12:00+06:00');
 
-    await returnFirstLine(device, saleId, {refundMethod});
+  await returnFirstLine(device, saleId, {refunds: [{method, amountMinor: 1_150_00}]});
 
-    const totals = await getTotals('2027-01-08');
-    expect(totals.refundMinor).toBe(1_150_00);
-    expect(calculateNetCash(totals)).toBe(expectedNetCashMinor);
-  },
-);
+  const totals = await getTotals('2027-01-08');
+  expect(sumMoneyFlow(totals.ledgerTotals, {method}).outMinor).toBe(1_150_00);
+  expect(calculateNetCash(totals)).toBe(expectedNetCashMinor);
+});
 
 test.each([
   ['cash', -18_000_00],
@@ -92,5 +83,23 @@ test('excludes the sales of another branch', async () => {
 
   await device.syncNow();
 
-  expect(await getTotals()).toMatchObject({grossMinor: 0, cashSaleMinor: 0});
+  expect(await getTotals()).toMatchObject({grossMinor: 0, ledgerTotals: []});
+});
+
+test('counts an instalment by bKash in the day’s bKash figure', async () => {
+  const saleId = await sellOnEmi();
+
+  await collectInstalment(device, saleId, 0, {method: 'walletA', trxId: 'BK7A2C9D1E'});
+
+  expect(sumMoneyFlow((await getTotals()).ledgerTotals, {method: 'walletA'})).toEqual({
+    inMinor: 1_000_00,
+    outMinor: 0,
+    netMinor: 1_000_00,
+  });
+});
+
+test('does not count the financed part of an EMI sale as money received', async () => {
+  await sellOnEmi();
+
+  expect(sumMoneyFlow((await getTotals()).ledgerTotals, {}).inMinor).toBe(1_000_00);
 });

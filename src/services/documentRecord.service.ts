@@ -1,4 +1,5 @@
 import {
+  listSaleLedger,
   listSaleLines,
   OperationRejectedError,
   requireRow,
@@ -49,7 +50,9 @@ async function getCreditNoteRecord(
       .map(({qty, totalMinor, vatMinor}) => ({...saleLine, qty, totalMinor, vatMinor})),
   );
   assertLinesComplete(lines, creditNote);
-  return {documentType: 'creditNote', creditNote, sale, lines};
+  const saleLedger = await listSaleLedger(store, sale.id);
+  const refunds = saleLedger.filter(payment => payment.referenceId === creditNoteId);
+  return {documentType: 'creditNote', creditNote, sale, lines, refunds};
 }
 
 async function getClaimSlipRecord(

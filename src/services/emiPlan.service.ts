@@ -1,6 +1,6 @@
 import {
-  listInstalmentPayments,
   listInstalments,
+  listSaleLedger,
   requireRow,
   type EmiPlan,
   type Instalment,
@@ -31,6 +31,8 @@ export interface EmiPlanSummary extends EmiPlan {
 export interface InstalmentDetail extends Instalment {
   /** Any payment after the first is a duplicate. */
   payments: Payment[];
+  /** Whether a void has reversed all of `payments`. */
+  isPaidBack: boolean;
 }
 
 export interface EmiPlanDetail {
@@ -92,14 +94,17 @@ export async function getEmiPlanDetail(orm: Orm, emiPlanId: string): Promise<Emi
   const store = createSqliteTenantStore(orm);
   const {saleId} = await requireRow(store, 'emiPlans', emiPlanId);
   const [plan] = await selectPlans(orm, eq(emiPlans.id, emiPlanId), FIRST_PAGE);
-  const payments = await listInstalmentPayments(store, emiPlanId);
-  payments.sort((left, right) => left.paymentIndex - right.paymentIndex);
+  const saleLedger = await listSaleLedger(store, saleId);
+  const reversedIds = saleLedger.map(payment => payment.reversedPaymentId);
   return {
     plan,
     sale: await store.getRow('sales', saleId),
-    instalments: (await listInstalments(store, saleId)).map(instalment => ({
-      ...instalment,
-      payments: payments.filter(payment => payment.instalmentId === instalment.id),
-    })),
+    instalments: (await listInstalments(store, saleId)).map(instalment => {
+      const payments = saleLedger
+        .filter(payment => payment.instalmentId === instalment.id)
+        .sort((left, right) => left.paymentIndex - right.paymentIndex);
+      const isPaidBack = payments.length > 0 && payments.every(({id}) => reversedIds.includes(id));
+      return {...instalment, payments, isPaidBack};
+    }),
   };
 }

@@ -1,28 +1,43 @@
-import type {FlaggedOperation, Payment} from '@torit/domain';
+import type {FlaggedOperation, Payment, Sale, TenantStore} from '@torit/domain';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-import {findInstalmentPlan} from './instalmentPlan.service';
 
 export interface FlagReview {
   flag: FlaggedOperation;
-  /** The plan of a flagged instalment. */
+  /** The sale that the operation concerned, which names the customer. */
+  sale: Sale | null;
+  /** The plan of a flagged collection. */
   emiPlanId: string | null;
-  /** The payment of a flagged instalment and those that it duplicates, oldest first. */
+  /** A flagged collection and the payments that it duplicates, oldest first. */
   payments: Payment[];
 }
 
-export async function describeFlag(orm: Orm, flag: FlaggedOperation): Promise<FlagReview> {
-  const store = createSqliteTenantStore(orm);
-  const payment =
-    flag.referenceId === null ? null : await store.getRow('payments', flag.referenceId);
-  if (!payment?.instalmentId) {
-    return {flag, emiPlanId: null, payments: []};
+async function listRelatedPayments(
+  store: TenantStore,
+  {reason}: FlaggedOperation,
+  collection: Payment,
+): Promise<Payment[]> {
+  if (reason === 'duplicate_trx_id' && collection.trxId !== null) {
+    return store.findRows('payments', 'trxId', collection.trxId);
   }
-  const emiPlan = await findInstalmentPlan(store, payment.instalmentId);
-  const payments =
-    flag.reason === 'duplicate_trx_id' && payment.trxId !== null
-      ? await store.findRows('payments', 'trxId', payment.trxId)
-      : await store.findRows('payments', 'instalmentId', payment.instalmentId);
+  return collection.instalmentId === null
+    ? [collection]
+    : store.findRows('payments', 'instalmentId', collection.instalmentId);
+}
+
+export async function describeFlag(orm: Orm, flag: FlaggedOperation): Promise<FlagReview> {
+  const {referenceId} = flag;
+  if (referenceId === null) {
+    return {flag, sale: null, emiPlanId: null, payments: []};
+  }
+  const store = createSqliteTenantStore(orm);
+  const payment = await store.getRow('payments', referenceId);
+  const claim = await store.getRow('rmaClaims', referenceId);
+  const sale = await store.getRow('sales', payment?.saleId ?? claim?.saleId ?? referenceId);
+  if (payment?.paymentType !== 'collection') {
+    return {flag, sale, emiPlanId: null, payments: []};
+  }
+  const payments = await listRelatedPayments(store, flag, payment);
   payments.sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
-  return {flag, emiPlanId: emiPlan?.id ?? null, payments};
+  return {flag, sale, emiPlanId: payment.referenceId, payments};
 }

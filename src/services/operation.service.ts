@@ -7,6 +7,7 @@ import {
   parseOperation,
   PAYLOAD_VERSION,
   requireRow,
+  summarizeConflict,
   trackChanges,
   type Operation,
 } from '@torit/domain';
@@ -36,10 +37,11 @@ async function applyAndEnqueue(
     operation,
   );
   if (outcome.status === 'conflict') {
+    const {reason, detail} = summarizeConflict(outcome);
     throw new OperationRejectedError(
-      outcome.reason,
+      reason,
       `${operation.operationType} conflicts with local rows`,
-      outcome.detail,
+      detail,
     );
   }
   await appendToOutbox(orm, {

@@ -1,5 +1,11 @@
-import {sumBy, type Operation, type ProductNames, type TenantStore} from '@torit/domain';
-import {findInstalmentPlan} from './instalmentPlan.service';
+import {
+  getSaleNumber,
+  sumBy,
+  sumTenderPayments,
+  type Operation,
+  type ProductNames,
+  type TenantStore,
+} from '@torit/domain';
 
 /** What an operation concerned, in terms that the owner can recognize. */
 export interface OperationSubject {
@@ -15,7 +21,7 @@ export interface OperationSubject {
 
 async function describeSale(store: TenantStore, saleId: string): Promise<OperationSubject> {
   const sale = await store.getRow('sales', saleId);
-  return {documentNo: sale?.receiptNo ?? sale?.provisionalNo, name: sale?.customerName};
+  return sale ? {documentNo: getSaleNumber(sale), name: sale.customerName} : {};
 }
 
 async function describeProduct(store: TenantStore, productId: string): Promise<OperationSubject> {
@@ -33,11 +39,8 @@ async function describeInstalment(
   instalmentId: string,
 ): Promise<OperationSubject> {
   const instalment = await store.getRow('instalments', instalmentId);
-  const emiPlan = await findInstalmentPlan(store, instalmentId);
-  return {
-    ...(emiPlan && (await describeSale(store, emiPlan.saleId))),
-    amountMinor: instalment?.amountMinor,
-  };
+  const emiPlan = instalment && (await store.getRow('emiPlans', instalment.emiPlanId));
+  return emiPlan ? describeSale(store, emiPlan.saleId) : {};
 }
 
 /** The rows that a rejected operation created no longer exist, so they are read from `payload`. */
@@ -54,12 +57,23 @@ export async function getOperationSubject(
         serials: payload.lines.flatMap(line => line.serial ?? []),
         amountMinor: sumBy(payload.payments, payment => payment.amountMinor),
       };
-    case 'sale.void':
     case 'sale.resolve':
-    case 'sale.return':
       return describeSale(store, payload.saleId);
+    case 'sale.void':
+      return {
+        ...(await describeSale(store, payload.saleId)),
+        amountMinor: sumTenderPayments(payload.payments),
+      };
+    case 'sale.return':
+      return {
+        ...(await describeSale(store, payload.saleId)),
+        amountMinor: sumTenderPayments(payload.refunds),
+      };
     case 'instalment.collect':
-      return describeInstalment(store, payload.instalmentId);
+      return {
+        ...(await describeInstalment(store, payload.instalmentId)),
+        amountMinor: payload.amountMinor,
+      };
     case 'product.create':
       return {products: [payload]};
     case 'product.update':

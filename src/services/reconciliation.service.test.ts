@@ -1,5 +1,6 @@
 import {setUpShop} from '../../__tests__/support/fakeShop';
-import {addDevice, sellLines, stockBulkProduct} from '../../dev/devices';
+import {returnFirstLine} from '../../__tests__/support/reportShop';
+import {addDevice, sellLines, stockBulkProduct, voidSale} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import {outbox} from '../database/schema';
 import {reconcileMonth} from './reconciliation.service';
@@ -21,8 +22,8 @@ function sellByWallet(trxIds, sellingDevice = device) {
   });
 }
 
-function uploadRows(trxIds, {provider = 'walletA', date = '2027-01-07'} = {}) {
-  const rows = trxIds.map(trxId => ({trxId, amountMinor: 50_00, date}));
+function uploadRows(trxIds, {provider = 'walletA', date = '2027-01-07', amountMinor = 50_00} = {}) {
+  const rows = trxIds.map(trxId => ({trxId, amountMinor, date}));
   return uploadStatement(device.session, {provider, fileName: 'bkash.csv', rows});
 }
 
@@ -39,14 +40,40 @@ test('downloads the payments of other devices first', async () => {
   expect((await reconcileMonth(device.session, SCOPE)).groups.matched).toHaveLength(1);
 });
 
-test('ignores a voided payment', async () => {
-  const saleId = await sellByWallet(['BK000001']);
-  await device.commitOperation('sale.void', {saleId, reason: 'Wrong item'});
+test('omits a voided payment that is in no statement', async () => {
+  await voidSale(device, await sellByWallet(['BK000001']));
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups.onlyRecorded).toEqual([]);
+});
+
+test('expects the statement to pay back a voided payment that it received', async () => {
+  await voidSale(device, await sellByWallet(['BK000001']));
   await uploadRows(['BK000001']);
 
-  const {groups} = await reconcileMonth(device.session, SCOPE);
+  expect((await reconcileMonth(device.session, SCOPE)).groups).toMatchObject({
+    matched: [{payment: {amountMinor: 50_00}}],
+    onlyRecorded: [{payment: {amountMinor: -50_00}}],
+  });
+});
 
-  expect(groups).toMatchObject({matched: [], onlyInStatement: [{row: {trxId: 'BK000001'}}]});
+test('matches the second sale when a voided one is entered again', async () => {
+  await voidSale(device, await sellByWallet(['BK000001']));
+  const saleId = await sellByWallet(['BK000001']);
+  await uploadRows(['BK000001']);
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups).toMatchObject({
+    matched: [{payment: {saleId}}],
+    onlyRecorded: [],
+  });
+});
+
+test('matches a refund by its amount and date', async () => {
+  await returnFirstLine(device, await sellByWallet(['BK000001']));
+  await uploadRows(['BK000002'], {amountMinor: -50_00});
+
+  expect((await reconcileMonth(device.session, SCOPE)).groups.matched).toMatchObject([
+    {payment: {paymentType: 'refund'}, row: {trxId: 'BK000002'}},
+  ]);
 });
 
 test("ignores another provider's statement", async () => {

@@ -13,8 +13,9 @@ import {
   type StatementRow,
   type StatementSummary,
 } from '@torit/domain';
-import {and, between, eq, sql} from 'drizzle-orm';
-import {emiPlans, instalments, payments, sales} from '../database/schema';
+import {and, between, eq, exists, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/sqlite-core';
+import {payments, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {ShopSession} from '../session/shopSession';
 import {commitOperation} from './operation.service';
@@ -27,10 +28,8 @@ export interface ReconciliationScope {
 }
 
 export interface RecordedPayment
-  extends MatchablePayment, Pick<Payment, 'id' | 'saleId' | 'reconciled'> {
-  /** Set for the payment of an instalment. */
-  emiPlanId: string | null;
-  /** The final or provisional number of the sale; null until the sale has been downloaded. */
+  extends MatchablePayment, Pick<Payment, 'paymentType' | 'referenceId' | 'saleId' | 'reconciled'> {
+  /** The final or provisional number of the sale; null if the device has no such sale. */
   receiptNo: string | null;
 }
 
@@ -63,6 +62,11 @@ function listProviderPayments(
   provider: PaymentProvider,
   {firstDate, lastDate}: DateRange,
 ): Promise<RecordedPayment[]> {
+  const reversals = alias(payments, 'reversals');
+  const paymentReversals = orm
+    .select({id: reversals.id})
+    .from(reversals)
+    .where(eq(reversals.reversedPaymentId, payments.id));
   return orm
     .select({
       id: payments.id,
@@ -71,20 +75,15 @@ function listProviderPayments(
       paymentDate: payments.paymentDate,
       reconciled: payments.reconciled,
       saleId: payments.saleId,
-      emiPlanId: instalments.emiPlanId,
+      paymentType: payments.paymentType,
+      referenceId: payments.referenceId,
+      reversedPaymentId: payments.reversedPaymentId,
+      isReversed: exists(paymentReversals).mapWith(Boolean),
       receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
     })
     .from(payments)
-    .leftJoin(instalments, eq(instalments.id, payments.instalmentId))
-    .leftJoin(emiPlans, eq(emiPlans.id, instalments.emiPlanId))
-    .leftJoin(sales, eq(sales.id, sql`coalesce(${payments.saleId}, ${emiPlans.saleId})`))
-    .where(
-      and(
-        between(payments.paymentDate, firstDate, lastDate),
-        eq(payments.method, provider),
-        eq(payments.voided, false),
-      ),
-    )
+    .leftJoin(sales, eq(sales.id, payments.saleId))
+    .where(and(between(payments.paymentDate, firstDate, lastDate), eq(payments.method, provider)))
     .orderBy(payments.paymentDate, payments.createdAt, payments.id);
 }
 

@@ -1,4 +1,5 @@
 import {
+  findTrxIdPayment,
   listSaleLines,
   listSalePayments,
   type Payment,
@@ -9,7 +10,6 @@ import {and, inArray, ne} from 'drizzle-orm';
 import {sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-import {findInstalmentPlan} from './instalmentPlan.service';
 import {listSaleSummaries, type SaleSummary} from './saleHistory.service';
 
 export interface SaleConflict {
@@ -20,18 +20,8 @@ export interface SaleConflict {
   otherSales: SaleSummary[];
 }
 
-async function findTrxIdSaleId(
-  store: TenantStore,
-  {method, trxId}: Payment,
-): Promise<string | null> {
-  const payments = trxId === null ? [] : await store.findRows('payments', 'trxId', trxId);
-  const firstPayment = payments.find(
-    payment => payment.method === method && !payment.hasConflict && !payment.voided,
-  );
-  if (!firstPayment?.instalmentId) {
-    return firstPayment?.saleId ?? null;
-  }
-  return (await findInstalmentPlan(store, firstPayment.instalmentId))?.saleId ?? null;
+async function findTrxIdSaleId(store: TenantStore, payment: Payment): Promise<string | null> {
+  return (await findTrxIdPayment(store, payment))?.saleId ?? null;
 }
 
 async function findUnitSaleId(store: TenantStore, {stockUnitId}: SaleLine): Promise<string | null> {

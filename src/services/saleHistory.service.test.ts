@@ -1,14 +1,16 @@
-import {deriveInstalmentId, deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
+import {deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {
   addDevice,
+  collectInstalment,
+  returnLines,
   sellLines,
   sellUnit,
   stockBulkProduct,
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../dev/devices';
-import {buildBranch, buildBulkLine, buildCustomer, buildReturnPayload} from '../../dev/fixtures';
+import {buildBranch, buildBulkLine, buildCustomer} from '../../dev/fixtures';
 import {FIRST_PAGE} from './pagination';
 import {listSales} from './saleHistory.service';
 
@@ -60,17 +62,13 @@ async function sellAndReplacePhone() {
 
 beforeAll(async () => {
   ({device} = await setUpShop());
-  const {branchId} = device.session;
   const lines = [buildBulkLine(await stockBulkProduct(device, 10))];
   await sellAndReplacePhone();
 
   device.clock.advanceTime(60_000);
   const saleId = await sellLines(device, lines);
   const returnedLine = {saleLineId: deriveSaleLineId(saleId, 0), qty: 1, isFaulty: false};
-  await device.commitOperation(
-    'sale.return',
-    buildReturnPayload({saleId, branchId, lines: [returnedLine]}),
-  );
+  await returnLines(device, saleId, [returnedLine]);
 
   device.clock.advanceTime(60_000);
   const emiSaleId = await sellLines(device, lines, {
@@ -78,12 +76,7 @@ beforeAll(async () => {
     payments: [{method: 'emi', trxId: null, amountMinor: 50_00}],
     emiTenure: {months: 2, markupPct: 0},
   });
-  await device.commitOperation('instalment.collect', {
-    id: generateId(),
-    instalmentId: deriveInstalmentId(emiSaleId, 0),
-    branchId,
-    tender: {method: 'walletB', trxId: 'NG55AA66'},
-  });
+  await collectInstalment(device, emiSaleId, 0, {method: 'walletB', trxId: 'NG55AA66'});
 
   const branch = buildBranch({name: 'Uttara', code: 'BR2'});
   await device.commitOperation('branch.create', branch);

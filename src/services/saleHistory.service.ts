@@ -1,11 +1,10 @@
 import {
-  listInstalmentPayments,
+  listSaleLedger,
   normalizeSearchText,
-  sumEmiCollections,
   type Payment,
   type Sale,
-  type StockUnit,
   type SaleRecord,
+  type StockUnit,
 } from '@torit/domain';
 import {desc, eq, exists, getTableColumns, type SQL} from 'drizzle-orm';
 import {creditNotes, sales} from '../database/schema';
@@ -22,9 +21,8 @@ export interface SaleSummary extends Sale {
 export interface SaleDetail extends SaleRecord {
   /** The units that the customer holds now, warranty replacements included. */
   heldUnits: StockUnit[];
-  instalmentPayments: Payment[];
-  /** Null unless the sale has an EMI plan. */
-  emiCollectedMinor: number | null;
+  /** `payments` with the collections, refunds and reversals that followed. */
+  ledger: Payment[];
 }
 
 /** Returns the sales that meet `condition`, newest first. */
@@ -58,11 +56,9 @@ export async function listSales(
 export async function getSaleDetail(orm: Orm, saleId: string): Promise<SaleDetail> {
   const store = createSqliteTenantStore(orm);
   const record = await getSaleRecord(orm, saleId);
-  const {emiPlan} = record;
   return {
     ...record,
     heldUnits: await store.findRows('stockUnits', 'currentSaleId', saleId),
-    instalmentPayments: emiPlan ? await listInstalmentPayments(store, emiPlan.id) : [],
-    emiCollectedMinor: emiPlan && (await sumEmiCollections(store, emiPlan)),
+    ledger: await listSaleLedger(store, saleId),
   };
 }

@@ -1,4 +1,12 @@
-import {findEmiPlan, generateId, sumEmiCollections, type OperationPayload} from '@torit/domain';
+import {
+  generateId,
+  isReturnBlockedByConflict,
+  listHeldUnitIds,
+  listSaleLines,
+  OperationRejectedError,
+  requireRow,
+  type OperationPayload,
+} from '@torit/domain';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import {issueDocumentHeader} from './document.service';
@@ -6,20 +14,24 @@ import {commitPreparedOperation} from './operation.service';
 
 export type ReturnRequest = Pick<
   OperationPayload<'sale.return'>,
-  'saleId' | 'lines' | 'reason' | 'refundMethod'
+  'saleId' | 'lines' | 'reason' | 'refunds'
 >;
 
 /** Takes the goods back into this device's branch and returns the id of the credit note. */
 export async function returnSale(session: ShopSession, request: ReturnRequest): Promise<string> {
+  const {saleId} = request;
   const creditNoteId = generateId();
   await commitPreparedOperation(session, async (orm, createdAt) => {
     const store = createSqliteTenantStore(orm);
+    const sale = await requireRow(store, 'sales', saleId);
+    if (isReturnBlockedByConflict(sale, await listSaleLines(store, saleId))) {
+      throw new OperationRejectedError('sale_in_conflict', `sale ${saleId} has syncState conflict`);
+    }
     const header = await issueDocumentHeader(orm, session, 'creditNote', createdAt);
-    const emiPlan = await findEmiPlan(store, request.saleId);
-    const emiRefundMinor = emiPlan ? await sumEmiCollections(store, emiPlan) : undefined;
+    const heldUnitIds = await listHeldUnitIds(store, saleId);
     return {
       operationType: 'sale.return',
-      payload: {...header, ...request, id: creditNoteId, emiRefundMinor},
+      payload: {...header, ...request, id: creditNoteId, heldUnitIds},
     };
   });
   return creditNoteId;

@@ -1,15 +1,7 @@
 import {normalizeDigitString, normalizeSerial} from '@torit/domain';
 import {and, desc, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
-import {
-  creditNotes,
-  emiPlans,
-  instalments,
-  payments,
-  rmaClaims,
-  saleLines,
-  sales,
-} from '../database/schema';
+import {creditNotes, payments, rmaClaims, saleLines, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {findUnitsBySerial} from './stockUnit.service';
 import {matchSearchTerm} from './textSearch';
@@ -100,12 +92,7 @@ async function matchSerial(orm: Orm, code: string): Promise<SQL | undefined> {
 function matchTrxId(orm: Orm, code: string): SQL {
   return inArray(
     sales.id,
-    orm
-      .select({saleId: sql`coalesce(${payments.saleId}, ${emiPlans.saleId})`})
-      .from(payments)
-      .leftJoin(instalments, eq(instalments.id, payments.instalmentId))
-      .leftJoin(emiPlans, eq(emiPlans.id, instalments.emiPlanId))
-      .where(eq(payments.trxId, code)),
+    orm.select({saleId: payments.saleId}).from(payments).where(eq(payments.trxId, code)),
   );
 }
 

@@ -1,4 +1,4 @@
-import type {BulkStock, Product} from '@torit/domain';
+import type {BulkStock, FlaggedOperation, Product} from '@torit/domain';
 import {desc, eq, lt} from 'drizzle-orm';
 import {bulkStocks, flaggedOperations, rejectedOperations, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -7,7 +7,7 @@ import {describeFlag, type FlagReview} from './flaggedOperation.service';
 import type {PageRange} from './pagination';
 import {describeRejection, type Rejection} from './rejectedOperation.service';
 import {describeSaleConflict, type SaleConflict} from './saleConflict.service';
-import {listSaleSummaries} from './saleHistory.service';
+import {listSaleSummaries, type SaleSummary} from './saleHistory.service';
 
 const IS_SALE_IN_CONFLICT = eq(sales.syncState, 'conflict');
 const IS_FLAG_UNREVIEWED = eq(flaggedOperations.isReviewed, false);
@@ -32,6 +32,13 @@ export type SyncIssue = {id: string} & (
   | ({issueType: 'negativeStock'} & NegativeStock)
 );
 
+/** The row from which an issue is described. */
+type IssueSource =
+  | {issueType: 'conflict'; row: SaleSummary}
+  | {issueType: 'rejection'; row: Rejection['operation']}
+  | {issueType: 'flag'; row: FlaggedOperation}
+  | {issueType: 'negativeStock'; row: BulkStock};
+
 export async function countSyncIssues(orm: Orm): Promise<SyncIssueCounts> {
   const rejectedOperationCount = await orm.$count(rejectedOperations);
   const conflictCount = await orm.$count(sales, IS_SALE_IN_CONFLICT);
@@ -48,6 +55,19 @@ async function describeNegativeStock(orm: Orm, stock: BulkStock): Promise<Negati
   const product = await store.getRow('products', stock.productId);
   const branch = await store.getRow('branches', stock.branchId);
   return {stock, product, branchName: branch?.name ?? null};
+}
+
+async function describeIssue(orm: Orm, {issueType, row}: IssueSource): Promise<SyncIssue> {
+  switch (issueType) {
+    case 'conflict':
+      return {issueType, id: row.id, ...(await describeSaleConflict(orm, row))};
+    case 'rejection':
+      return {issueType, id: row.id, ...(await describeRejection(orm, row))};
+    case 'flag':
+      return {issueType, id: row.id, ...(await describeFlag(orm, row))};
+    case 'negativeStock':
+      return {issueType, id: row.id, ...(await describeNegativeStock(orm, row))};
+  }
 }
 
 /** Lists the issues by type, most urgent first. Related rows are read only for `pageRange`. */
@@ -68,28 +88,14 @@ export async function listSyncIssues(orm: Orm, pageRange: PageRange): Promise<Sy
     .where(IS_STOCK_NEGATIVE)
     .orderBy(bulkStocks.qty, bulkStocks.id);
 
-  const issueLoaders = [
-    ...conflictingSales.map(sale => async (): Promise<SyncIssue> => ({
-      issueType: 'conflict',
-      id: sale.id,
-      ...(await describeSaleConflict(orm, sale)),
-    })),
-    ...operations.map(operation => async (): Promise<SyncIssue> => ({
-      issueType: 'rejection',
-      id: operation.id,
-      ...(await describeRejection(orm, operation)),
-    })),
-    ...flags.map(flag => async (): Promise<SyncIssue> => ({
-      issueType: 'flag',
-      id: flag.id,
-      ...(await describeFlag(orm, flag)),
-    })),
-    ...stocks.map(stock => async (): Promise<SyncIssue> => ({
-      issueType: 'negativeStock',
-      id: stock.id,
-      ...(await describeNegativeStock(orm, stock)),
-    })),
+  const sources: IssueSource[] = [
+    ...conflictingSales.map(row => ({issueType: 'conflict' as const, row})),
+    ...operations.map(row => ({issueType: 'rejection' as const, row})),
+    ...flags.map(row => ({issueType: 'flag' as const, row})),
+    ...stocks.map(row => ({issueType: 'negativeStock' as const, row})),
   ];
   const {offset, limit} = pageRange;
-  return Promise.all(issueLoaders.slice(offset, offset + limit).map(loadIssue => loadIssue()));
+  return Promise.all(
+    sources.slice(offset, offset + limit).map(source => describeIssue(orm, source)),
+  );
 }

@@ -45,6 +45,7 @@ export async function populateShop(owner: StaffClient) {
   const [saleToVoid, saleToReturn] = [buildCableSale(), buildCableSale()];
   const saleInConflict = buildCableSale({customer: buildCustomer()});
   const tradeIn = buildTradeInPayload({branchId, productId: phone.id});
+  const cableRefund = {method: 'cash', amountMinor: cable.priceMinor} as const;
   const claimId = generateId();
   const unitCorrection = {stockUnitId: deriveStockUnitId(business.id, 'A2'), reason: 'Damaged'};
   const buildUnitReceipt = (serial: string) => ({
@@ -94,10 +95,17 @@ export async function populateShop(owner: StaffClient) {
     'stock.writeOffUnit': unitCorrection,
     'stock.restockUnit': unitCorrection,
     'sale.create': buildPhoneSale('A3'),
-    'sale.void': {saleId: saleToVoid.id, reason: 'Wrong item'},
+    'sale.void': {
+      saleId: saleToVoid.id,
+      branchId,
+      reason: 'Wrong item',
+      payments: [{...cableRefund, id: deriveChildId(saleToVoid.id, 'payment/0')}],
+      heldUnitIds: [],
+    },
     'sale.resolve': {saleId: saleInConflict.id, unitReplacements: [], trxIdCorrections: []},
     'sale.return': buildReturnPayload({
       saleId: saleToReturn.id,
+      refunds: [cableRefund],
       branchId,
       lines: [{saleLineId: deriveSaleLineId(saleToReturn.id, 0), qty: 1, isFaulty: false}],
     }),
@@ -106,6 +114,7 @@ export async function populateShop(owner: StaffClient) {
       instalmentId: deriveInstalmentId(emiSale.id, 0),
       branchId,
       tender: {method: 'cash', trxId: null},
+      amountMinor: 14_500_00,
     },
     'payment.reconcile': {paymentIds: [deriveChildId(saleToReturn.id, 'payment/0')]},
     'rma.create': {

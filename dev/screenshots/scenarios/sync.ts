@@ -1,5 +1,5 @@
-import {deriveInstalmentId, generateId} from '@torit/domain';
 import {
+  collectInstalment,
   createFakeDevice,
   createShopOnDevice,
   sellLines,
@@ -7,6 +7,7 @@ import {
   signInDevice,
   stockBulkProduct,
   stockSerializedProduct,
+  voidSale,
   type SignedInDevice,
 } from '../../devices';
 import {buildBulkLine, buildCustomer} from '../../fixtures';
@@ -38,12 +39,7 @@ async function createSyncIssues({backend}: ScenarioContext): Promise<SignedInDev
     });
     device.clock.advanceTime(60_000);
     await sellUnit(device, phone, IMEIS[0], {customer});
-    await device.commitOperation('instalment.collect', {
-      id: generateId(),
-      instalmentId: deriveInstalmentId(emiSaleId, 0),
-      branchId: device.session.branchId,
-      tender: {method: 'cash', trxId: null},
-    });
+    await collectInstalment(device, emiSaleId, 0);
     await device.syncNow();
   }
   return secondDevice;
@@ -52,7 +48,7 @@ async function createSyncIssues({backend}: ScenarioContext): Promise<SignedInDev
 async function voidConflictingSales(device: SignedInDevice): Promise<void> {
   const sales = await device.listRows('sales');
   for (const sale of sales.filter(({syncState}) => syncState === 'conflict')) {
-    await device.commitOperation('sale.void', {saleId: sale.id, reason: 'Entered twice'});
+    await voidSale(device, sale.id, 'Entered twice');
   }
   await device.syncNow();
 }

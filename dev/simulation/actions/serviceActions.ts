@@ -1,5 +1,6 @@
-import {NEXT_CLAIM_STATUSES} from '@torit/domain';
+import {NEXT_CLAIM_STATUSES, TENDER_METHODS} from '@torit/domain';
 import {buildTradeInPayload} from '../../fixtures';
+import {recordMoney} from '../moneyRecord';
 import {generateSerial, pickProduct, pickRow, pickUnit, type Action} from './action';
 
 export const createClaim: Action = async context => {
@@ -31,9 +32,11 @@ export const createTradeIn: Action = async context => {
     id: random.generateId(),
     branchId: device.session.branchId,
     productId: (await pickProduct(context, 'serialized')).id,
+    payoutMethod: random.pickItem(TENDER_METHODS),
     serial: random.generateBoolean(0.5)
       ? (await pickUnit(context, ['sold'])).serial
       : generateSerial(context),
   });
   await device.commitOperation('tradeIn.create', payload);
+  recordMoney(context, payload.payoutMethod, -payload.priceMinor);
 };

@@ -5,6 +5,7 @@ import type {
   RegisteredDevice,
   Role,
   RowByTableName,
+  RowKey,
   StatementRow,
   StatementSummary,
 } from '@torit/domain';
@@ -18,6 +19,17 @@ export interface SessionRow {
   lastUsedAt: string;
 }
 
+/** A committed operation that runs again when the row that it lacked arrives. */
+export interface DeferredOperationRow {
+  /** The operation id. */
+  id: string;
+  missingKey: RowKey;
+  /** The ledger rows and the flag of the first run, which the next run writes anew. */
+  interimKeys: RowKey[];
+  /** Encrypted, because a trade-in's payload holds an NID number. */
+  encryptedOperation: Buffer;
+}
+
 /** The synced tables, plus the tables of a business that no pull contains. */
 export interface StoredRowByTableName extends RowByTableName {
   devices: RegisteredDevice;
@@ -28,6 +40,7 @@ export interface StoredRowByTableName extends RowByTableName {
   formerRoles: {id: string; roles: Role[]};
   /** `id` is the operation id. */
   operationResults: {id: string; result: OperationResult};
+  deferredOperations: DeferredOperationRow;
   documentCounters: {id: string; seriesPrefix: string; lastSeq: number};
   gatewayCredentials: CredentialStatus & {id: string; encryptedCredentials: Buffer};
   sellerVerifications: {id: string; verifiedAt: string};

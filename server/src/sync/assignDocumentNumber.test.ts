@@ -1,4 +1,4 @@
-import {deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
+import {deriveChildId, deriveSaleLineId, deriveStockUnitId, generateId} from '@torit/domain';
 import {
   buildOp,
   createShopOnServer,
@@ -118,7 +118,13 @@ test('keeps the number of a voided sale', async () => {
   const sale = stock.buildCableSale();
   await pushOps(owner, buildSaleOps([sale, stock.buildCableSale()]));
 
-  await pushOp(owner, 'sale.void', {saleId: sale.id, reason: 'Wrong item'});
+  await pushOp(owner, 'sale.void', {
+    saleId: sale.id,
+    branchId: owner.branchId,
+    reason: 'Wrong item',
+    payments: [{id: deriveChildId(sale.id, 'payment/0'), method: 'cash', amountMinor: 50_00}],
+    heldUnitIds: [],
+  });
 
   expect(await pullRows(owner, 'sales')).toMatchObject([
     {seq: 2, voided: false},
@@ -158,7 +164,12 @@ test('numbers a credit note in its own series', async () => {
   const result = await pushOp(
     owner,
     'sale.return',
-    buildReturnPayload({saleId: sale.id, branchId: owner.branchId, lines}),
+    buildReturnPayload({
+      saleId: sale.id,
+      branchId: owner.branchId,
+      lines,
+      refunds: [{method: 'cash', amountMinor: 50_00}],
+    }),
   );
 
   expect(result.documentNo).toBe('BR1-2026-27-CN000001');

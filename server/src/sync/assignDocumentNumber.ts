@@ -2,6 +2,7 @@ import {
   deriveId,
   formatDocumentNumber,
   formatSeriesPrefix,
+  isAwaitingReceiptNo,
   type CreditNote,
   type DocumentType,
   type RowKey,
@@ -33,7 +34,7 @@ async function assignReceiptNumber(
   saleId: string,
 ): Promise<string | null> {
   const sale = await transaction.getRow('sales', saleId);
-  if (sale?.syncState !== 'local') {
+  if (!sale || !isAwaitingReceiptNo(sale)) {
     return null;
   }
   const {seq, documentNo} = await takeNextNumber(transaction, 'receipt', sale);
@@ -49,9 +50,26 @@ async function assignCreditNoteNumber(
   if (!creditNote || creditNote.seq !== null) {
     return null;
   }
+  // A final credit note must cite a final invoice number.
+  const sale = await transaction.getRow('sales', creditNote.saleId);
+  if (!sale?.receiptNo) {
+    return null;
+  }
   const {seq, documentNo} = await takeNextNumber(transaction, 'creditNote', creditNote);
   await transaction.updateRow('creditNotes', creditNoteId, {seq, creditNoteNo: documentNo});
   return documentNo;
+}
+
+/** Returns the credit notes that wait for the end of their sale's conflict, oldest first. */
+export async function listUnnumberedCreditNoteKeys(
+  transaction: TenantTransaction,
+  saleId: string,
+): Promise<RowKey[]> {
+  const creditNotes = await transaction.findRows('creditNotes', 'saleId', saleId);
+  return creditNotes
+    .filter(creditNote => creditNote.seq === null)
+    .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt))
+    .map(creditNote => ({tableName: 'creditNotes', rowId: creditNote.id}));
 }
 
 /** Numbers the row if it is a sale or credit note that awaits its number, and returns the number. */

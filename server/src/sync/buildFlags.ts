@@ -3,38 +3,67 @@ import {
   type FlaggedOperation,
   type FlagReason,
   type Operation,
+  type OperationIssue,
   type OperationOutcome,
   type OutboxOp,
 } from '@torit/domain';
 import type {Authorization} from './authorizeAuthor';
 
-/** Returns the rows that ask the owner to review a committed operation. */
-export function buildFlags(
+type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
+
+function getReferenceId({operationType, payload}: Operation): string | null {
+  switch (operationType) {
+    case 'sale.void':
+    case 'sale.return':
+      return payload.saleId;
+    case 'stock.writeOffUnit':
+    case 'stock.restockUnit':
+      return payload.stockUnitId;
+    default:
+      return 'id' in payload ? payload.id : null;
+  }
+}
+
+/** `issueIndex` distinguishes the flags of one operation that have the same reason. */
+function buildFlag(
   outboxOp: OutboxOp,
-  {operationType, payload}: Operation,
-  authorization: Authorization,
-  outcome: OperationOutcome,
-): FlaggedOperation[] {
-  const buildFlag = (reason: FlagReason, detail: string | null): FlaggedOperation => ({
-    id: deriveId(outboxOp.id, `flag/${reason}`),
-    operationType,
+  operation: Operation,
+  {reason, detail, amountMinor, items}: FlagFields,
+  issueIndex = 0,
+): FlaggedOperation {
+  return {
+    id: deriveId(outboxOp.id, `flag/${reason}/${issueIndex}`),
+    operationType: operation.operationType,
     reason,
-    detail,
-    referenceId: 'id' in payload ? payload.id : null,
+    detail: detail ?? null,
+    amountMinor: amountMinor ?? null,
+    items: items ?? [],
+    referenceId: getReferenceId(operation),
     staffId: outboxOp.authorId,
     createdAt: outboxOp.createdAt,
     isReviewed: false,
-  });
+  };
+}
 
-  const flags: FlaggedOperation[] = [];
-  if (authorization === 'former_role') {
-    flags.push(
-      buildFlag('former_role', operationType === 'sale.create' ? payload.provisionalNo : null),
-    );
-  }
-  // A conflicting sale records its own conflict.
-  if (outcome.status === 'conflict' && operationType !== 'sale.create') {
-    flags.push(buildFlag(outcome.reason, outcome.detail));
-  }
-  return flags;
+/** Returns the flags about who sent an operation and when, whatever its handler finds. */
+export function buildArrivalFlags(
+  outboxOp: OutboxOp,
+  operation: Operation,
+  authorization: Authorization,
+): FlaggedOperation[] {
+  const detail = operation.operationType === 'sale.create' ? operation.payload.provisionalNo : null;
+  return authorization === 'former_role'
+    ? [buildFlag(outboxOp, operation, {reason: 'former_role', detail})]
+    : [];
+}
+
+/** Returns one flag for each issue. A conflicting sale records its own conflict instead. */
+export function buildIssueFlags(
+  outboxOp: OutboxOp,
+  operation: Operation,
+  outcome: OperationOutcome,
+): FlaggedOperation[] {
+  return outcome.status === 'conflict' && operation.operationType !== 'sale.create'
+    ? outcome.issues.map((issue, issueIndex) => buildFlag(outboxOp, operation, issue, issueIndex))
+    : [];
 }

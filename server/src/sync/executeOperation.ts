@@ -1,32 +1,18 @@
 import {
-  applyOperation,
   OperationRejectedError,
   outboxOpSchema,
   parseOperation,
-  trackChanges,
-  type OperationResult,
   type OutboxOp,
   type RowKey,
 } from '@torit/domain';
 import {z} from 'zod';
-import type {DataCipher} from '../security/dataCipher';
-import type {TenantTransaction} from '../store/store';
-import {recordSellerIdentity} from '../tradeIns/sellerIdentities';
-import {assignDocumentNumber} from './assignDocumentNumber';
 import {authorizeAuthor, type Author} from './authorizeAuthor';
-import {buildFlags} from './buildFlags';
+import {buildArrivalFlags} from './buildFlags';
+import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
 
 /** What the operations of one push share. */
-interface BatchContext {
-  transaction: TenantTransaction;
-  cipher: DataCipher;
+interface BatchContext extends HandlerContext {
   deviceAuthors: Author[];
-}
-
-interface ExecutedOperation {
-  result: OperationResult;
-  /** The synced rows that the server wrote. */
-  changedKeys: RowKey[];
 }
 
 function parseOutboxOp(input: unknown): OutboxOp {
@@ -43,29 +29,12 @@ export async function executeOperation(
   input: unknown,
 ): Promise<ExecutedOperation> {
   const outboxOp = parseOutboxOp(input);
-  const {id: operationId, authorId, createdAt} = outboxOp;
   const operation = parseOperation(outboxOp);
-  const authorization = authorizeAuthor(deviceAuthors, authorId, operation.operationType);
+  const authorization = authorizeAuthor(deviceAuthors, outboxOp.authorId, operation.operationType);
 
-  const store = trackChanges(transaction);
-  const {businessId} = transaction;
-  const outcome = await applyOperation(
-    {store, businessId, operationId, authorId, createdAt},
-    operation,
-  );
-  if (operation.operationType === 'tradeIn.create') {
-    await recordSellerIdentity(cipher, transaction, operation.payload);
-  }
-  await store.insertRows(
-    'flaggedOperations',
-    buildFlags(outboxOp, operation, authorization, outcome),
-  );
-
-  const changedKeys = store.getChangedKeys();
-  let documentNo: string | null = null;
-  for (const key of changedKeys) {
-    documentNo = (await assignDocumentNumber(transaction, key)) ?? documentNo;
-  }
-  const result = outcome.status === 'applied' ? {...outcome, documentNo} : outcome;
-  return {result: {operationId, ...result}, changedKeys};
+  const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
+  const flags = buildArrivalFlags(outboxOp, operation, authorization);
+  await transaction.insertRows('flaggedOperations', flags);
+  const flagKeys = flags.map<RowKey>(flag => ({tableName: 'flaggedOperations', rowId: flag.id}));
+  return {result, changedKeys: [...changedKeys, ...flagKeys]};
 }

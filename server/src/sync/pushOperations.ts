@@ -17,6 +17,7 @@ import {assignVersions} from './assignVersions';
 import {listDeviceAuthors} from './authorizeAuthor';
 import {executeOperation} from './executeOperation';
 import {assertCurrentPayloadVersion} from './payloadVersion';
+import {replayDeferredOperations} from './replayDeferredOperations';
 
 type OperationInput = z.output<typeof pushRequestSchema>['operations'][number];
 
@@ -70,6 +71,13 @@ export function pushOperations(
     const newResults: OperationResult[] = [];
     const changedKeys: RowKey[] = [];
 
+    const handleError = (operationId: string, error: unknown): OperationResult => {
+      if (store.isTransientError(error)) {
+        throw error;
+      }
+      return rejectOperation(log, operationId, error);
+    };
+
     // A rejection is not stored, so that the owner can retry the operation.
     const executeInSavepoint = async (input: OperationInput): Promise<OperationResult> => {
       try {
@@ -81,10 +89,7 @@ export function pushOperations(
         changedKeys.push(...executed.changedKeys);
         return executed.result;
       } catch (error) {
-        if (store.isTransientError(error)) {
-          throw error;
-        }
-        return rejectOperation(log, input.id, error);
+        return handleError(input.id, error);
       }
     };
 
@@ -93,6 +98,7 @@ export function pushOperations(
       results.push(committedResults.get(input.id) ?? (await executeInSavepoint(input)));
       changedKeys.push(...readDeviceKeys(input));
     }
+    changedKeys.push(...(await replayDeferredOperations({transaction, cipher}, handleError)));
     await transaction.insertRows(
       'operationResults',
       newResults.map(result => ({id: result.operationId, result})),

@@ -1,11 +1,12 @@
 import type {
   ConflictReason,
   PaymentMethod,
+  PaymentType,
   SellerSnapshot,
   SellUnit,
   SyncState,
-  TenderMethod,
 } from '@torit/domain';
+import {sql} from 'drizzle-orm';
 import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
 
@@ -87,22 +88,29 @@ export const payments = sqliteTable(
   'payments',
   {
     id: defineIdColumn(),
+    paymentType: text().$type<PaymentType>().notNull(),
+    referenceId: text(),
     saleId: text(),
     instalmentId: text(),
+    reversedPaymentId: text(),
     paymentIndex: integer().notNull(),
     branchId: text().notNull(),
+    staffId: text(),
     method: text().$type<PaymentMethod>().notNull(),
     amountMinor: integer().notNull(),
     trxId: text(),
+    note: text(),
     createdAt: text().notNull(),
     paymentDate: text().notNull(),
     reconciled: defineBooleanColumn(),
     hasConflict: defineBooleanColumn(),
-    voided: defineBooleanColumn(),
   },
   table => [
     index('payments_sale').on(table.saleId),
     index('payments_instalment').on(table.instalmentId),
+    index('payments_reversed_payment')
+      .on(table.reversedPaymentId)
+      .where(sql`reversed_payment_id is not null`),
     index('payments_trx_id').on(table.trxId),
     index('payments_date').on(table.paymentDate, table.branchId),
   ],
@@ -123,8 +131,6 @@ export const creditNotes = sqliteTable(
     reason: text().notNull(),
     totalMinor: integer().notNull(),
     vatMinor: integer().notNull(),
-    refundMinor: integer().notNull(),
-    refundMethod: text().$type<TenderMethod>().notNull(),
     createdAt: text().notNull(),
     issueDate: text().notNull(),
   },

@@ -1,5 +1,5 @@
-import type {FlagReason, Language, Role} from '@torit/domain';
-import {index, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import type {FlagReason, IssueItem, Language, Role} from '@torit/domain';
+import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
 
 export const businesses = sqliteTable('businesses', {
@@ -46,6 +46,8 @@ export const flaggedOperations = sqliteTable('flagged_operations', {
   operationType: text().notNull(),
   reason: text().$type<FlagReason>().notNull(),
   detail: text(),
+  amountMinor: integer(),
+  items: defineJsonColumn<IssueItem[]>().default([]),
   referenceId: text(),
   staffId: text().notNull(),
   createdAt: text().notNull(),

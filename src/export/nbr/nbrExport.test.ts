@@ -6,6 +6,7 @@ import {
   sellAtPrice,
   sellUnitTwice,
 } from '../../../__tests__/support/reportShop';
+import {voidSale} from '../../../dev/devices';
 import {buildCustomer} from '../../../dev/fixtures';
 import {shareNbrExport} from './nbrExport';
 
@@ -42,7 +43,7 @@ describe('the sales register', () => {
 
   test('lists a voided sale with zero amounts', async () => {
     const saleId = await sellAtPrice(device, 1_150_00);
-    await device.commitOperation('sale.void', {saleId, reason: 'Entered twice'});
+    await voidSale(device, saleId, 'Entered twice');
 
     const {register} = await exportWorksheet(device);
 

@@ -12,6 +12,7 @@ export * from './history';
 export * from './home';
 export * from './inventory';
 export * from './labels';
+export * from './ledger';
 export * from './photos';
 export * from './printer';
 export * from './receipt';

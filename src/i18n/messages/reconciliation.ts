@@ -17,7 +17,8 @@ export const reconciliation = defineMessages({
       amountDiffers: 'The transaction ID is the same, but the amount is not.',
       onlyRecorded:
         'These are in no statement. Check the transaction ID and that the money arrived.',
-      onlyInStatement: 'No sale or instalment matches these. Refunds and charges appear here too.',
+      onlyInStatement:
+        'Nothing recorded in Torit matches these. Charges and cash-outs appear here too.',
     },
     transactionCount_one: '{{count, number}} transaction',
     transactionCount_other: '{{count, number}} transactions',
@@ -25,7 +26,6 @@ export const reconciliation = defineMessages({
     statementAmount: 'Statement {{amount}}',
     emptyGroup: 'No transactions here',
     noReference: 'No reference',
-    instalment: 'Instalment',
     statements: 'Uploaded statements',
     deletion: {
       label: 'Delete {{fileName}}',
@@ -76,7 +76,7 @@ export const reconciliation = defineMessages({
       matched: 'এই পেমেন্টগুলো একই অঙ্কে স্টেটমেন্টে আছে।',
       amountDiffers: 'ট্রানজেকশন আইডি এক, কিন্তু টাকার অঙ্ক আলাদা।',
       onlyRecorded: 'এগুলো কোনো স্টেটমেন্টে নেই। ট্রানজেকশন আইডি ঠিক আছে কি না, টাকা এসেছে কি না দেখুন।',
-      onlyInStatement: 'এগুলোর সঙ্গে কোনো বিক্রি বা কিস্তি মেলেনি। ফেরত আর চার্জও এখানে আসে।',
+      onlyInStatement: 'তড়িতের কোনো লেনদেনের সঙ্গে এগুলো মেলেনি। চার্জ আর ক্যাশ আউটও এখানে দেখায়।',
     },
     transactionCount_one: '{{count, number}}টি লেনদেন',
     transactionCount_other: '{{count, number}}টি লেনদেন',
@@ -84,7 +84,6 @@ export const reconciliation = defineMessages({
     statementAmount: 'স্টেটমেন্টে {{amount}}',
     emptyGroup: 'এখানে কোনো লেনদেন নেই',
     noReference: 'রেফারেন্স নেই',
-    instalment: 'কিস্তি',
     statements: 'আপলোড করা স্টেটমেন্ট',
     deletion: {
       label: '{{fileName}} মুছুন',

@@ -54,6 +54,7 @@ export const sync = defineMessages({
       correctTrxId: 'Correct the transaction ID',
       accept: 'Accept as sold',
       void: 'Void this sale',
+      returnRest: 'Return the rest',
       formTitle: 'Resolve sale',
       unitLabel: 'Which {{productName}} did the customer get instead of {{serial}}?',
       searchUnits: 'IMEI or serial',
@@ -81,28 +82,64 @@ export const sync = defineMessages({
       hint: 'These are in the shop’s records. Check each one, then mark it as reviewed.',
       markReviewed: 'Mark as reviewed',
       openSale: 'Open sale',
-      openCreditNote: 'Open credit note',
       openPlan: 'Open EMI plan',
       openProduct: 'Open product',
       openClaim: 'Open claim',
       openTradeIn: 'Open trade-in',
-      emiRefundMismatch:
-        'The refund differs from what was collected on the EMI plan. Check what the customer is owed.',
+      openUnit: 'Open unit',
+      amount: {
+        default: 'Amount',
+        overpaid: 'Paid out too much',
+        owed: 'Owed to the customer',
+      },
       reason: {
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
-        serial_already_sold: 'This unit was no longer in stock.',
+        serial_already_sold: 'This unit was given as a replacement, but was no longer in stock.',
         serial_already_exists:
           'This serial was already in the shop’s records, so it was not added again.',
         duplicate_trx_id: 'Another payment has the same transaction ID.',
-        missing_reference:
-          'A product, unit, customer or sale that this needs is not on the server.',
+        missing_reference: 'A product, unit, branch or sale that this needs is not on the server.',
         unit_not_with_customer:
           'The unit no longer belonged to that sale, so its status was not changed.',
         claim_already_open: 'The unit already had an open claim.',
-        instalment_already_paid:
-          'This instalment was recorded twice. Check whether the customer paid twice.',
-        emi_plan_cancelled:
-          'This was collected on a cancelled EMI plan. Check what the customer is owed.',
+        instalment_already_paid: 'This instalment was recorded twice.',
+        emi_plan_cancelled: 'This was collected on a cancelled EMI plan.',
+        sale_voided: 'Another phone had already voided this sale and handed the money back.',
+        sale_has_return:
+          'Another phone had already refunded these items. The rest of the sale was recorded as a return.',
+        void_period_ended: 'This sale was voided after another phone had resolved it.',
+        return_exceeds_sale: 'Another phone had already refunded these items.',
+        refund_too_small: 'Less was handed back than the customer has paid.',
+        refund_too_large: 'More was handed back than the customer has paid.',
+        invalid_unit_status: 'A customer had this unit by then, so its status was not changed.',
+        invalid_claim_transition: 'Another phone had given this claim a different status.',
+        surplus_replacement:
+          'This unit left the shop as a replacement that was no longer owed. It is now written off.',
+      },
+      nextStep: {
+        former_role: 'Ask them about it, and check the money and the goods.',
+        serial_already_sold:
+          'Ask both customers which unit they have, and write off the one that is missing from the shelf.',
+        serial_already_exists:
+          'Check the serial on the box. If it was mistyped, receive the unit with the right one.',
+        duplicate_trx_id: 'Check in the wallet’s messages that the money arrived both times.',
+        missing_reference:
+          'On the phone that made it, retry what the server did not accept. If nothing is listed there, count the stock.',
+        unit_not_with_customer:
+          'Find the unit, and check in its history that the shop did not pay for it twice.',
+        claim_already_open: 'Reject and close one of the two claims.',
+        instalment_already_paid: 'Check whether the customer paid twice.',
+        emi_plan_cancelled: 'Call the customer and hand it back.',
+        sale_voided: 'If the customer was paid twice, ask for this amount back.',
+        sale_has_return: 'If the customer was paid twice, ask for this amount back.',
+        void_period_ended:
+          'Check that the goods came back. If that month’s VAT return is filed, export it again.',
+        return_exceeds_sale: 'If the customer was paid twice, ask for this amount back.',
+        refund_too_small: 'Call the customer and hand back the rest.',
+        refund_too_large: 'Ask the customer for this amount back.',
+        invalid_unit_status: 'Check the shelf. Another unit may have been meant.',
+        invalid_claim_transition: 'Check where the unit is, and update the claim.',
+        surplus_replacement: 'Ask the customer to bring it back, then restock it.',
       },
     },
     negativeStock: {
@@ -189,6 +226,7 @@ export const sync = defineMessages({
       correctTrxId: 'ট্রানজেকশন আইডি ঠিক করুন',
       accept: 'যেমন আছে মেনে নিন',
       void: 'এই বিক্রি বাতিল করুন',
+      returnRest: 'বাকি পণ্য ফেরত নিন',
       formTitle: 'বিক্রি ঠিক করুন',
       unitLabel: '{{serial}}-এর বদলে ক্রেতা কোন {{productName}} পেয়েছেন?',
       searchUnits: 'IMEI বা সিরিয়াল',
@@ -214,23 +252,60 @@ export const sync = defineMessages({
       hint: 'এগুলো দোকানের হিসাবে উঠেছে। একটি একটি করে মিলিয়ে নিন।',
       markReviewed: 'যাচাই করেছি',
       openSale: 'বিক্রি দেখুন',
-      openCreditNote: 'ক্রেডিট নোট দেখুন',
       openPlan: 'কিস্তির প্ল্যান দেখুন',
       openProduct: 'পণ্য দেখুন',
       openClaim: 'ক্লেইম দেখুন',
       openTradeIn: 'কেনার বিবরণ দেখুন',
-      emiRefundMismatch:
-        'কিস্তিতে যত জমা হয়েছে, ফেরতের টাকা তার সঙ্গে মেলেনি। ক্রেতার পাওনা মিলিয়ে নিন।',
+      openUnit: 'ইউনিট দেখুন',
+      amount: {
+        default: 'টাকার পরিমাণ',
+        overpaid: 'বাড়তি দেওয়া হয়েছে',
+        owed: 'ক্রেতার পাওনা',
+      },
       reason: {
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
-        serial_already_sold: 'এই ইউনিট তখন আর স্টকে ছিল না।',
+        serial_already_sold: 'এই ইউনিট বদলি হিসেবে দেওয়া হয়েছে, কিন্তু তখন আর স্টকে ছিল না।',
         serial_already_exists: 'এই সিরিয়াল আগেই দোকানের হিসাবে ছিল, তাই আবার যোগ হয়নি।',
         duplicate_trx_id: 'আরেকটি পেমেন্টে একই ট্রানজেকশন আইডি আছে।',
-        missing_reference: 'দরকারি পণ্য, ইউনিট, ক্রেতা বা বিক্রিটি সার্ভারে নেই।',
+        missing_reference: 'দরকারি পণ্য, ইউনিট, শাখা বা বিক্রিটি সার্ভারে নেই।',
         unit_not_with_customer: 'ইউনিটটি আর ওই বিক্রির সঙ্গে ছিল না, তাই তার অবস্থা বদলায়নি।',
         claim_already_open: 'এই ইউনিটের একটি ক্লেইম আগেই চলছিল।',
-        instalment_already_paid: 'এই কিস্তি দুবার জমা হয়েছে। ক্রেতা দুবার টাকা দিয়েছেন কি না দেখুন।',
-        emi_plan_cancelled: 'বাতিল হওয়া প্ল্যানে এই কিস্তি জমা হয়েছে। ক্রেতার পাওনা মিলিয়ে নিন।',
+        instalment_already_paid: 'এই কিস্তি দুবার জমা হয়েছে।',
+        emi_plan_cancelled: 'বাতিল হওয়া প্ল্যানে এই কিস্তি জমা হয়েছে।',
+        sale_voided: 'অন্য ফোন থেকে আগেই এই বিক্রি বাতিল করে টাকা ফেরত দেওয়া হয়েছে।',
+        sale_has_return:
+          'অন্য ফোন থেকে এই পণ্যের টাকা আগেই ফেরত দেওয়া হয়েছে। বিক্রির বাকিটা পণ্য ফেরত হিসেবে উঠেছে।',
+        void_period_ended: 'অন্য ফোনে ঠিক করার পরে এই বিক্রি বাতিল হয়েছে।',
+        return_exceeds_sale: 'অন্য ফোন থেকে এই পণ্যের টাকা আগেই ফেরত দেওয়া হয়েছে।',
+        refund_too_small: 'ক্রেতা যত দিয়েছেন, তার চেয়ে কম ফেরত পেয়েছেন।',
+        refund_too_large: 'ক্রেতা যত দিয়েছেন, তার চেয়ে বেশি ফেরত পেয়েছেন।',
+        invalid_unit_status: 'ইউনিটটি ততক্ষণে ক্রেতার হয়ে গেছে, তাই তার অবস্থা বদলায়নি।',
+        invalid_claim_transition: 'অন্য ফোনে এই ক্লেইমের অন্য অবস্থা দেওয়া হয়েছিল।',
+        surplus_replacement:
+          'ক্রেতার আর বদলি পাওনা ছিল না, তবু এই ইউনিট দোকান থেকে গেছে। এটি স্টক থেকে বাদ দেওয়া হয়েছে।',
+      },
+      nextStep: {
+        former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
+        serial_already_sold:
+          'দুই ক্রেতার কার কাছে কোন ইউনিট জেনে নিন। দোকানে যেটি নেই সেটি স্টক থেকে বাদ দিন।',
+        serial_already_exists: 'বাক্সের সিরিয়াল মিলিয়ে দেখুন। ভুল লেখা হলে সঠিক সিরিয়ালে স্টকে তুলুন।',
+        duplicate_trx_id: 'ওয়ালেটের মেসেজে দেখুন টাকা দুবারই এসেছে কি না।',
+        missing_reference:
+          'যে ফোনে এটি হয়েছে, সেখানে সার্ভার যা নেয়নি তা আবার পাঠান। সেখানে কিছু না থাকলে স্টক গুনে নিন।',
+        unit_not_with_customer: 'ইউনিটটি খুঁজে নিন। এর জন্য দুবার টাকা দেওয়া হয়েছে কি না ইতিহাসে দেখুন।',
+        claim_already_open: 'দুটি ক্লেইমের একটি নাকচ করে বন্ধ করুন।',
+        instalment_already_paid: 'ক্রেতা দুবার টাকা দিয়েছেন কি না দেখুন।',
+        emi_plan_cancelled: 'ক্রেতাকে ফোন করে টাকাটা ফেরত দিন।',
+        sale_voided: 'ক্রেতা দুবার টাকা পেয়ে থাকলে এই টাকা ফেরত চান।',
+        sale_has_return: 'ক্রেতা দুবার টাকা পেয়ে থাকলে এই টাকা ফেরত চান।',
+        void_period_ended:
+          'পণ্য ফেরত এসেছে কি না দেখুন। ওই মাসের ভ্যাট রিটার্ন জমা হয়ে থাকলে আবার এক্সপোর্ট করুন।',
+        return_exceeds_sale: 'ক্রেতা দুবার টাকা পেয়ে থাকলে এই টাকা ফেরত চান।',
+        refund_too_small: 'ক্রেতাকে ফোন করে বাকি টাকা ফেরত দিন।',
+        refund_too_large: 'ক্রেতার কাছে এই টাকা ফেরত চান।',
+        invalid_unit_status: 'দোকানের স্টক মিলিয়ে দেখুন। হয়তো অন্য ইউনিটের কথা ছিল।',
+        invalid_claim_transition: 'ইউনিটটি কোথায় আছে দেখে ক্লেইমের অবস্থা ঠিক করুন।',
+        surplus_replacement: 'ক্রেতাকে এটি ফেরত আনতে বলুন, তারপর আবার স্টকে তুলুন।',
       },
     },
     negativeStock: {

@@ -16,11 +16,15 @@ export function buildCreditNote(
   locale: DocumentLocale,
 ): TaxDocument {
   const {t, formatAmount, formatNumericDate} = locale;
-  const {creditNote, sale, lines} = record;
+  const {creditNote, sale, lines, refunds} = record;
   const numbers = getDocumentNumbers(record);
-  const refundRow = {
-    label: t(`labels.paymentMethod.${creditNote.refundMethod}`),
-    value: formatAmount(creditNote.refundMinor),
+  const refundSection = {
+    title: t('documents.refund'),
+    amountRows: refunds.map(({method, amountMinor}) => ({
+      label: t(`labels.paymentMethod.${method}`),
+      value: formatAmount(-amountMinor),
+    })),
+    paragraphs: [],
   };
   return {
     title: t('documents.creditNoteTitle'),
@@ -42,7 +46,7 @@ export function buildCreditNote(
     totalMinor: creditNote.totalMinor,
     vatMinor: creditNote.vatMinor,
     sections: [
-      {title: t('documents.refund'), amountRows: [refundRow], paragraphs: []},
+      ...(refunds.length > 0 ? [refundSection] : []),
       {title: t('documents.returnReason'), amountRows: [], paragraphs: [creditNote.reason]},
     ],
   };

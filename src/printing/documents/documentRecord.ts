@@ -1,5 +1,6 @@
 import type {
   CreditNote,
+  Payment,
   Product,
   RmaClaim,
   Sale,
@@ -19,6 +20,8 @@ export interface CreditNoteRecord {
   sale: Sale;
   /** Each returned line of the sale, with the returned quantity and amounts. */
   lines: SaleLine[];
+  /** The ledger rows of the money paid back, whose amounts are negative. */
+  refunds: Payment[];
 }
 
 export interface ClaimSlipRecord {

@@ -5,14 +5,14 @@ import {
   renderApp,
   selectOption,
 } from '../../../__tests__/support/appDriver';
-import {collectInstalment, sellOnEmi} from '../../../__tests__/support/emiPlans';
+import {sellOnEmi} from '../../../__tests__/support/emiPlans';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {
   openSaleOffline,
   openSyncIssuesOffline,
   syncToNewDevice,
 } from '../../../__tests__/support/syncScreens';
-import {addDevice} from '../../../dev/devices';
+import {addDevice, collectInstalment, voidSale} from '../../../dev/devices';
 import {buildBranch} from '../../../dev/fixtures';
 
 let device;
@@ -35,7 +35,7 @@ async function openPlanOffline(shownDevice = device) {
 describe('the list', () => {
   test('puts overdue and due plans first, and finished and cancelled plans last', async () => {
     const cancelledId = await sellOnEmi(device);
-    await device.commitOperation('sale.void', {saleId: cancelledId, reason: 'Wrong item'});
+    await voidSale(device, cancelledId);
     const finishedId = await sellOnEmi(device, {saleDate: '2026-08-01'});
     await collectInstalment(device, finishedId, 0);
     await collectInstalment(device, finishedId, 1);
@@ -92,7 +92,7 @@ describe('a plan', () => {
 
   test('takes no payment once it is cancelled', async () => {
     const saleId = await sellOnEmi(device);
-    await device.commitOperation('sale.void', {saleId, reason: 'Wrong item'});
+    await voidSale(device, saleId);
 
     await openPlanOffline();
 

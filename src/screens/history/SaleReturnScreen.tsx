@@ -1,14 +1,21 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {noteSchema, sumBy, TENDER_METHODS, type SaleLine} from '@torit/domain';
+import {
+  calculateRefundDue,
+  getReturnableQty,
+  getSaleNumber,
+  isReturnBlockedByConflict,
+  noteSchema,
+  sumBy,
+  type SaleLine,
+} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
-  ChipGroup,
   DetailRow,
   DiscardGuard,
-  Field,
+  EmptyState,
   FormTextField,
   Notice,
   QueryScreen,
@@ -21,10 +28,11 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
-import {ReturnLineCard} from './components/ReturnLineCard';
-import {calculateRefund, getReturnableQty, listReceivedAmounts, type LineReturn} from './refunds';
+import {RefundFields} from './components/RefundFields';
+import {ReturnLineCard, type LineReturn} from './components/ReturnLineCard';
+import {resolveRefundInput, type RefundInput} from './refundInput';
 
-const returnFormSchema = z.object({reason: noteSchema, refundMethod: z.enum(TENDER_METHODS)});
+const returnFormSchema = z.object({reason: noteSchema});
 
 function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const {sale, emiPlan, heldUnits} = detail;
@@ -35,9 +43,9 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const [returnsByLineId, setReturnsByLineId] = useState<Record<string, LineReturn>>({});
   const form = useForm({
     resolver: zodResolver(returnFormSchema),
-    defaultValues: {reason: '', refundMethod: listReceivedAmounts(detail).at(0)?.method ?? 'cash'},
+    defaultValues: {reason: ''},
   });
-  const {field: refundMethodField} = useController({control: form.control, name: 'refundMethod'});
+  const [refundInput, setRefundInput] = useState<RefundInput>({});
 
   const [isFullReturnByDefault] = useState(
     emiPlan !== null || sumBy(detail.lines, getReturnableQty) === 1,
@@ -56,8 +64,16 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const returnedLines = returnableLines
     .map(line => ({saleLineId: line.id, ...getLineReturn(line)}))
     .filter(({qty}) => qty > 0);
-  const refundMinor = calculateRefund({...detail, lines: returnableLines}, getLineReturn);
-  const hasInput = form.formState.isDirty || Object.keys(returnsByLineId).length > 0;
+  const refundMinor = calculateRefundDue(
+    detail.ledger,
+    returnableLines.map(saleLine => ({saleLine, qty: getLineReturn(saleLine).qty})),
+  );
+  const refundSelection = resolveRefundInput(refundInput, detail.ledger, refundMinor);
+  const {refunds, invalidMethods, differenceMinor} = refundSelection;
+  const hasInput =
+    form.formState.isDirty ||
+    Object.keys(returnsByLineId).length > 0 ||
+    refundInput.mode !== undefined;
 
   const returnAction = useAsyncAction(
     form.handleSubmit(async values => {
@@ -65,6 +81,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
         ...values,
         saleId: sale.id,
         lines: returnedLines,
+        refunds,
       }).unwrap();
       // After Back during the save, this would replace the screen below.
       if (navigation.isFocused()) {
@@ -76,7 +93,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   return (
     <Screen
       title={t('history.return.title')}
-      subtitle={sale.receiptNo ?? sale.provisionalNo}
+      subtitle={getSaleNumber(sale)}
       footer={
         <>
           <DetailRow
@@ -84,12 +101,23 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
             label={t('history.return.refund')}
             value={formatMoney(refundMinor)}
           />
+          {differenceMinor !== 0 && (
+            <Notice
+              tone="error"
+              message={t(
+                differenceMinor < 0 ? 'history.return.splitShort' : 'history.return.splitOver',
+                {amount: formatMoney(Math.abs(differenceMinor))},
+              )}
+            />
+          )}
           <SubmitButton
             action={returnAction}
             label={t(
               returnedLines.length === 0 ? 'history.return.chooseItems' : 'history.return.confirm',
             )}
-            isDisabled={returnedLines.length === 0}
+            isDisabled={
+              returnedLines.length === 0 || differenceMinor !== 0 || invalidMethods.length > 0
+            }
           />
         </>
       }>
@@ -107,24 +135,33 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           onChange={lineReturn => setReturnsByLineId({...returnsByLineId, [line.id]: lineReturn})}
         />
       ))}
-      <Field label={t('history.return.refundMethod')}>
-        <ChipGroup
-          label={t('history.return.refundMethod')}
-          options={TENDER_METHODS.map(method => ({
-            value: method,
-            label: t(`labels.paymentMethod.${method}`),
-          }))}
-          value={refundMethodField.value}
-          onChange={refundMethodField.onChange}
-        />
-      </Field>
       <FormTextField
         form={form}
         name="reason"
         label={t('history.reason')}
         autoCapitalize="sentences"
       />
+      <RefundFields input={refundInput} selection={refundSelection} onChange={setRefundInput} />
       <DiscardGuard hasUnsavedInput={hasInput && !returnAction.isPending} />
+    </Screen>
+  );
+}
+
+function ConflictNotice(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Screen title={t('history.return.title')}>
+      <EmptyState
+        icon="warning-outline"
+        tone="warning"
+        title={t('history.return.conflictTitle')}
+        message={t('history.return.conflictHint')}
+        action={{
+          label: t('sync.issues'),
+          onPress: () => navigation.popTo('SyncIssues'),
+        }}
+      />
     </Screen>
   );
 }
@@ -134,7 +171,13 @@ export function SaleReturnScreen({route}: RootScreenProps<'SaleReturn'>): ReactN
   const query = useGetSaleDetailQuery(route.params.saleId);
   return (
     <QueryScreen query={query} title={t('history.return.title')}>
-      {detail => <ReturnForm detail={detail} />}
+      {detail =>
+        isReturnBlockedByConflict(detail.sale, detail.lines) ? (
+          <ConflictNotice />
+        ) : (
+          <ReturnForm detail={detail} />
+        )
+      }
     </QueryScreen>
   );
 }

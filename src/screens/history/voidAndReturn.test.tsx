@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {deriveInstalmentId, generateId} from '@torit/domain';
 import {
   fillField,
   pressButton,
@@ -9,16 +8,19 @@ import {
 } from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {findPreviewText} from '../../../__tests__/support/receiptDriver';
+import {sellAtPrice, sellUnitTwice} from '../../../__tests__/support/reportShop';
 import {openSaleOffline, syncToNewDevice} from '../../../__tests__/support/syncScreens';
 import {
   addDevice,
+  collectInstalment,
+  returnLines,
   sellLines,
   sellUnit,
   stockBulkProduct,
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../../dev/devices';
-import {buildBulkLine, buildCustomer, buildReturnPayload} from '../../../dev/fixtures';
+import {buildBulkLine, buildCustomer} from '../../../dev/fixtures';
 
 async function setUpPhoneSale() {
   const {device} = await setUpShop();
@@ -50,13 +52,15 @@ async function setUpEmiSale() {
       {method: 'emi', trxId: null, amountMinor: 40_000_00},
     ],
   });
-  await device.commitOperation('instalment.collect', {
-    id: generateId(),
-    instalmentId: deriveInstalmentId(saleId, 0),
-    branchId: device.session.branchId,
-    tender: {method: 'walletA', trxId: 'BK7A2C9D1E'},
-  });
+  await collectInstalment(device, saleId, 0, {method: 'walletA', trxId: 'BK7A2C9D1E'});
   return device;
+}
+
+async function listRefunds(device: SignedInDevice) {
+  return (await device.listRows('payments'))
+    .filter(payment => payment.paymentType === 'refund')
+    .map(payment => [payment.method, payment.amountMinor])
+    .sort();
 }
 
 async function openReturn(device: SignedInDevice) {
@@ -146,12 +150,11 @@ describe('Return', () => {
     const device = await setUpDiscountedSale();
     const otherDevice = await addDevice(device);
     const [{id: saleLineId, saleId}] = await otherDevice.listRows('saleLines');
-    const {branchId} = otherDevice.session;
     const lines = [{saleLineId, qty: 2, isFaulty: false}];
     await openReturn(device);
     await fillField('Type-C cable', '3');
 
-    await otherDevice.commitOperation('sale.return', buildReturnPayload({saleId, branchId, lines}));
+    await returnLines(otherDevice, saleId, lines);
     await otherDevice.syncNow();
     await runInApp(() => device.setConnected(true));
 
@@ -170,11 +173,11 @@ describe('Return', () => {
     expect(await otherDevice.listRows('creditNotes')).toMatchObject([
       {
         creditNoteNo: 'BR1-2026-27-CN000001',
-        refundMinor: 1_500_00,
+        totalMinor: 1_500_00,
         vatMinor: 195_65,
-        refundMethod: 'walletB',
       },
     ]);
+    expect(await listRefunds(otherDevice)).toEqual([['walletB', -1_500_00]]);
   });
 
   test('leads back from the credit note to the updated sale', async () => {
@@ -209,18 +212,70 @@ describe('Return', () => {
     const device = await setUpEmiSale();
     const cashierDevice = await addDevice(device, {roles: ['cashier']});
     const [sale] = await cashierDevice.listRows('sales');
-    await cashierDevice.commitOperation('instalment.collect', {
-      id: generateId(),
-      instalmentId: deriveInstalmentId(sale.id, 1),
-      branchId: sale.branchId,
-      tender: {method: 'cash', trxId: null},
-    });
+    await collectInstalment(cashierDevice, sale.id, 1);
     await cashierDevice.syncNow();
     await openReturn(device);
 
     await confirmReturn();
 
     const otherDevice = await syncToNewDevice(device);
-    expect(await otherDevice.listRows('creditNotes')).toMatchObject([{refundMinor: 13_500_00}]);
+    expect(await listRefunds(otherDevice)).toEqual([
+      ['cash', -3_500_00],
+      ['walletA', -10_000_00],
+    ]);
   });
+});
+
+describe('Return of a sale paid ৳500 in cash and ৳11,000 by bKash', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({device} = await setUpShop());
+    await sellAtPrice(device, 11_500_00, {
+      payments: [
+        {method: 'cash', trxId: null, amountMinor: 500_00},
+        {method: 'walletA', trxId: 'BK7A2C9D1E', amountMinor: 11_000_00},
+      ],
+    });
+    await openReturn(device);
+  });
+
+  test('starts with that split', async () => {
+    await confirmReturn();
+
+    expect(await listRefunds(device)).toEqual([
+      ['cash', -500_00],
+      ['walletA', -11_000_00],
+    ]);
+  });
+
+  test('takes another split', async () => {
+    await fillField('Cash refund', '1500');
+    await fillField('bKash refund', '');
+    await fillField('Nagad refund', '১০,০০০');
+    await confirmReturn();
+
+    expect(await listRefunds(device)).toEqual([
+      ['cash', -1_500_00],
+      ['walletB', -10_000_00],
+    ]);
+  });
+
+  test('cannot be confirmed while the split does not add up', async () => {
+    await fillField('Cash refund', '200');
+
+    expect(screen.getByText('The amounts are ৳300.00 less than the refund')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Confirm return'})).toBeDisabled();
+  });
+});
+
+test('Return of a sale in conflict leads to its sync issue', async () => {
+  const {device} = await setUpShop();
+  await sellUnitTwice(device);
+  await openSaleOffline(device, /BR1-2026-27-P2-1/);
+
+  await pressButton('Return');
+  await pressButton('Sync issues');
+
+  expect(await screen.findByRole('button', {name: 'Choose another unit'})).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import {
   OWNER_EMAIL,
   sellUnit,
   stockSerializedProduct,
+  voidSale,
 } from '../../../dev/devices';
 
 const SHORTCUT_LABELS = [
@@ -52,7 +53,7 @@ describe('today’s totals', () => {
   test('exclude a voided sale', async () => {
     await sellAtPrice(device, 1_150_00);
     const saleId = await sellAtPrice(device, 500_00);
-    await device.commitOperation('sale.void', {saleId, reason: 'Entered twice'});
+    await voidSale(device, saleId, 'Entered twice');
 
     await renderApp(device);
 
@@ -75,8 +76,8 @@ describe('today’s totals', () => {
 
     await pressButton('Net cash: ৳0.00');
 
-    expect(screen.getByLabelText('Cash sales: ৳500.00')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Cash refunds: -৳500.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sales: ৳500.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Refunds: -৳500.00')).toBeOnTheScreen();
   });
 
   test('include another device’s sale after a pull to refresh', async () => {

@@ -13,16 +13,13 @@ import {
   setUpShopWithSoldUnit,
   SOLD_IMEI,
 } from '../../../__tests__/support/serviceDriver';
-import {addDevice} from '../../../dev/devices';
-import {buildReturnPayload, buildTradeInPayload} from '../../../dev/fixtures';
+import {addDevice, returnLines} from '../../../dev/devices';
+import {buildTradeInPayload} from '../../../dev/fixtures';
 
 async function openFaultyReturn() {
   const {device, saleId} = await setUpShopWithSoldUnit();
   const lines = [{saleLineId: deriveSaleLineId(saleId, 0), qty: 1, isFaulty: true}];
-  await device.commitOperation(
-    'sale.return',
-    buildReturnPayload({saleId, branchId: device.session.branchId, lines}),
-  );
+  await returnLines(device, saleId, lines);
   await openInventoryOffline(device);
   await openUnit(SOLD_IMEI);
   return device;

@@ -6,10 +6,10 @@ import {
   runInApp,
   selectOption,
 } from '../../../__tests__/support/appDriver';
-import {collectInstalment, sellOnEmi} from '../../../__tests__/support/emiPlans';
+import {sellOnEmi} from '../../../__tests__/support/emiPlans';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {syncToNewDevice} from '../../../__tests__/support/syncScreens';
-import {sellLines, stockBulkProduct} from '../../../dev/devices';
+import {collectInstalment, sellLines, stockBulkProduct} from '../../../dev/devices';
 import {buildBulkLine} from '../../../dev/fixtures';
 import {buildWorkbook} from '../../../dev/fixtures/workbooks';
 

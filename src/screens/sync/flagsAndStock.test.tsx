@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {deriveInstalmentId, generateId} from '@torit/domain';
 import {pressButton, renderApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {returnFirstLine} from '../../../__tests__/support/reportShop';
 import {openSyncIssuesOffline, syncToNewDevice} from '../../../__tests__/support/syncScreens';
 import {
   addDevice,
+  collectInstalment,
   sellLines,
+  sellUnit,
   signInDevice,
   stockBulkProduct,
   stockSerializedProduct,
@@ -66,20 +68,8 @@ test('shows both payments of an instalment that was collected twice', async () =
     emiTenure: {months: 2, markupPct: 0},
   });
   const otherDevice = await addDevice(device);
-  const collection = {
-    instalmentId: deriveInstalmentId(saleId, 0),
-    branchId: device.session.branchId,
-  };
-  await otherDevice.commitOperation('instalment.collect', {
-    ...collection,
-    id: generateId(),
-    tender: {method: 'cash', trxId: null},
-  });
-  await device.commitOperation('instalment.collect', {
-    ...collection,
-    id: generateId(),
-    tender: {method: 'walletA', trxId: 'BK7A2C9D1E'},
-  });
+  await collectInstalment(otherDevice, saleId, 0);
+  await collectInstalment(device, saleId, 0, {method: 'walletA', trxId: 'BK7A2C9D1E'});
   await otherDevice.syncNow();
   await device.syncNow();
 
@@ -88,6 +78,23 @@ test('shows both payments of an instalment that was collected twice', async () =
   expect(await screen.findByText('Cash')).toBeOnTheScreen();
   expect(screen.getByText('bKash · BK7A2C9D1E')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Open EMI plan'})).toBeOnTheScreen();
+});
+
+test('shows the first device the amount, the item and the next step of a double refund', async () => {
+  const {device} = await setUpShop();
+  const saleId = await sellUnit(device, await stockSerializedProduct(device, ['SN-A1']), 'SN-A1');
+  const otherDevice = await addDevice(device);
+  for (const refundingDevice of [device, otherDevice]) {
+    await returnFirstLine(refundingDevice, saleId);
+    await refundingDevice.syncNow();
+  }
+  await device.syncNow();
+
+  await openSyncIssuesOffline(device);
+
+  expect(await screen.findByLabelText('Paid out too much: ৳43,500.00')).toBeOnTheScreen();
+  expect(screen.getByText('SN-A1')).toBeOnTheScreen();
+  expect(screen.getByText(/ask for this amount back/)).toBeOnTheScreen();
 });
 
 test('opens a product that two devices oversold', async () => {

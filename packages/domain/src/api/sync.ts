@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {TABLE_NAMES, type Row, type TableName} from '../entities/tables';
-import type {ConflictReason, RejectionReason} from '../operations/outcome';
+import type {ConflictSummary, RejectionReason} from '../operations/outcome';
 import {idSchema, timestampSchema} from '../validation/fields';
 import {LIMITS} from '../validation/limits';
 
@@ -37,7 +37,7 @@ export type OperationResult = {operationId: string} & (
       /** The final number that the operation gave to a sale or credit note. */
       documentNo: string | null;
     }
-  | {status: 'conflict'; reason: ConflictReason; detail: string | null}
+  | ConflictSummary
   | {status: 'rejected'; reason: RejectionReason; detail: string | null}
 );
 

@@ -1,4 +1,4 @@
-import type {ConflictReason} from '../operations/outcome';
+import type {ConflictReason, IssueItem} from '../operations/outcome';
 
 /** `former_role`: the author was demoted or deactivated before the operation arrived. */
 export type FlagReason = ConflictReason | 'former_role';
@@ -13,7 +13,10 @@ export interface FlaggedOperation {
   reason: FlagReason;
   /** The serial, transaction ID or provisional number that the owner can recognize. */
   detail: string | null;
-  /** The `id` of the payload, if it has one: a sale, payment, claim or trade-in. */
+  /** The money in question. `reason` says which way it moved. */
+  amountMinor: number | null;
+  items: IssueItem[];
+  /** The sale, payment, claim, trade-in, product or unit that the operation concerned. */
   referenceId: string | null;
   staffId: string;
   createdAt: string;

@@ -19,6 +19,14 @@ export function deriveChildId(parentId: string, name: string): string {
   return `${parentId.slice(0, VERSION_DIGIT_INDEX)}8${hashDigits}`;
 }
 
+/**
+ * Returns the id of the first row that reverses `paymentId`: the same digits with version 6, which
+ * no other id has. It uses no hash, so that a migration can compute it in SQL.
+ */
+export function deriveReversalId(paymentId: string): string {
+  return `${paymentId.slice(0, VERSION_DIGIT_INDEX)}6${paymentId.slice(VERSION_DIGIT_INDEX + 1)}`;
+}
+
 /** Two devices that receive the same normalized `serial` offline refer to one unit. */
 export function deriveStockUnitId(businessId: string, serial: string): string {
   return deriveId(businessId, serial);

@@ -12,10 +12,15 @@ export type TenderMethod = (typeof TENDER_METHODS)[number];
 export const PAYMENT_METHODS = [...TENDER_METHODS, 'emi'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+export function isTenderMethod(method: PaymentMethod): method is TenderMethod {
+  return TENDER_METHODS.some(tenderMethod => tenderMethod === method);
+}
+
 export function isWalletMethod(method: PaymentMethod): method is WalletMethod {
   return WALLET_METHODS.some(walletMethod => walletMethod === method);
 }
 
+/** `local` until the server has either numbered the sale (`synced`) or found a conflict. */
 export const SYNC_STATES = ['local', 'synced', 'conflict'] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 
@@ -96,28 +101,43 @@ export interface SaleLine {
   hasConflict: boolean;
 }
 
-/** A payment of a sale (`saleId`) or of an instalment (`instalmentId`), never both. */
+export const PAYMENT_TYPES = ['sale', 'collection', 'refund', 'void', 'trade_in_payout'] as const;
+export type PaymentType = (typeof PAYMENT_TYPES)[number];
+
+/** One row of the append-only money ledger. Its amount, method, branch and time never change. */
 export interface Payment {
   id: string;
+  paymentType: PaymentType;
+  /** The id of the sale, EMI plan, credit note or trade-in that caused the row. */
+  referenceId: string | null;
+  /** The sale for which the money was received or paid back, whatever `paymentType` is. */
   saleId: string | null;
+  /** The instalment that a collection pays. */
   instalmentId: string | null;
-  /** Position among the payments of the same sale or instalment, from 0. */
+  /** The row that this one reverses, whose `trxId` is then free again. */
+  reversedPaymentId: string | null;
+  /** Position among the rows of one operation or among the collections of one instalment, from 0. */
   paymentIndex: number;
+  /** The branch at which the money moved. */
   branchId: string;
+  /** Null for a collection or void whose author was not stored. */
+  staffId: string | null;
+  /** A method that is not a `TenderMethod` settles a sale without moving money. */
   method: PaymentMethod;
+  /** Positive if the shop received it, and negative if the shop paid it out. */
   amountMinor: number;
   /** A wallet's transaction ID or a card's optional reference. */
   trxId: string | null;
+  note: string | null;
   createdAt: string;
   /** The Dhaka date of `createdAt`. */
   paymentDate: string;
   reconciled: boolean;
   /** Whether an earlier payment already holds `trxId`. */
   hasConflict: boolean;
-  /** Whether the sale was voided. A voided payment counts in no total and frees `trxId`. */
-  voided: boolean;
 }
 
+/** The money paid back is in the payments that reference it. A voided sale has no credit note. */
 export interface CreditNote {
   id: string;
   saleId: string;
@@ -125,17 +145,16 @@ export interface CreditNote {
   branchId: string;
   staffId: string;
   fiscalYear: string;
+  /** Null until the server assigns it, which it does only after numbering the sale. */
   seq: number | null;
   creditNoteNo: string | null;
+  /** Empty if the server issued the credit note, for a void that arrived after a return. */
   provisionalNo: string;
   seller: SellerSnapshot;
   reason: string;
   /** The value of the returned lines, including VAT. */
   totalMinor: number;
   vatMinor: number;
-  /** The amount paid back: `totalMinor` or, on an EMI sale, the amount collected. */
-  refundMinor: number;
-  refundMethod: TenderMethod;
   createdAt: string;
   /** The Dhaka date of `createdAt`. */
   issueDate: string;

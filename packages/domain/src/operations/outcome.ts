@@ -1,3 +1,5 @@
+import type {RowKey} from '../entities/tables';
+
 export const CONFLICT_REASONS = [
   'serial_already_sold',
   'serial_already_exists',
@@ -7,6 +9,15 @@ export const CONFLICT_REASONS = [
   'claim_already_open',
   'instalment_already_paid',
   'emi_plan_cancelled',
+  'sale_voided',
+  'sale_has_return',
+  'void_period_ended',
+  'return_exceeds_sale',
+  'refund_too_small',
+  'refund_too_large',
+  'invalid_unit_status',
+  'invalid_claim_transition',
+  'surplus_replacement',
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 
@@ -21,37 +32,78 @@ export type RejectionReason =
   | 'branch_code_taken'
   | 'branch_code_locked'
   | 'wrong_stock_type'
-  | 'invalid_unit_status'
-  | 'sale_voided'
-  | 'sale_has_return'
-  | 'void_period_ended'
   | 'conflict_already_resolved'
   | 'resolution_incomplete'
-  | 'return_exceeds_sale'
   | 'emi_return_incomplete'
-  | 'invalid_claim_transition';
+  | 'sale_in_conflict';
+
+/** Goods that an issue concerns. The names are empty if the product is unknown. */
+export interface IssueItem {
+  nameBn: string;
+  nameEn: string;
+  serial: string | null;
+  pieceCount: number;
+}
+
+/** One disagreement between an operation and the stored rows. */
+export interface OperationIssue {
+  reason: ConflictReason;
+  /** The serial or transaction ID concerned. Users see it, so it is never an id. */
+  detail?: string | null;
+  /** The money in question, without a sign. */
+  amountMinor?: number;
+  items?: IssueItem[];
+}
 
 /**
  * The operation records something that has happened but disagrees with the stored rows. The
- * server commits it for the owner to review. A device rolls it back, because its user can still
- * correct the input.
+ * server commits it and flags each issue for the owner. A device rolls it back, because its user
+ * can still correct the input.
  */
 export interface ConflictOutcome {
   status: 'conflict';
-  reason: ConflictReason;
-  /** The serial or transaction ID concerned. Users see it, so it is never an id. */
-  detail: string | null;
+  /** At least one, the most important first. */
+  issues: OperationIssue[];
+  /** Set by `deferOperation`. */
+  missingKey?: RowKey;
 }
 
 export type OperationOutcome = {status: 'applied'} | ConflictOutcome;
 
 export const APPLIED: OperationOutcome = {status: 'applied'};
 
+export function createOutcome(issues: OperationIssue[]): OperationOutcome {
+  return issues.length === 0 ? APPLIED : {status: 'conflict', issues};
+}
+
 export function createConflict(
   reason: ConflictReason,
   detail: string | null = null,
+): OperationOutcome {
+  return createOutcome([{reason, detail}]);
+}
+
+/**
+ * For a handler that cannot continue without the row `missingKey`, whose own operation was
+ * rejected. The handler must have written nothing but ledger rows. The server runs the operation
+ * again when the row arrives.
+ */
+export function deferOperation(
+  missingKey: RowKey,
+  subject: Omit<OperationIssue, 'reason'> = {},
 ): ConflictOutcome {
-  return {status: 'conflict', reason, detail};
+  return {status: 'conflict', issues: [{...subject, reason: 'missing_reference'}], missingKey};
+}
+
+export interface ConflictSummary {
+  status: 'conflict';
+  reason: ConflictReason;
+  detail: string | null;
+}
+
+/** Returns the first issue, as a push result and a device's error message report it. */
+export function summarizeConflict({issues: [{reason, detail}]}: ConflictOutcome): ConflictSummary {
+  return {status: 'conflict', reason, detail: detail ?? null};
 }
 
 /** Thrown through the caller's transaction, which rolls back the operation's writes. */

@@ -73,14 +73,23 @@ export async function requireRow<Name extends TableName>(
   return row;
 }
 
+/** Rejects the operation with `already_exists` if `rowId`, which comes from a payload, is taken. */
+export async function assertNewRow(
+  store: TenantStore,
+  tableName: TableName,
+  rowId: string,
+): Promise<void> {
+  if (await store.getRow(tableName, rowId)) {
+    throw new OperationRejectedError('already_exists', `${tableName} has a row with id ${rowId}`);
+  }
+}
+
 /** Inserts a row whose id comes from a payload, or rejects the operation with `already_exists`. */
 export async function insertNewRow<Name extends TableName>(
   store: TenantStore,
   tableName: Name,
   row: Row<Name>,
 ): Promise<void> {
-  if (await store.getRow(tableName, row.id)) {
-    throw new OperationRejectedError('already_exists', `${tableName} has a row with id ${row.id}`);
-  }
+  await assertNewRow(store, tableName, row.id);
   await store.insertRows(tableName, [row]);
 }

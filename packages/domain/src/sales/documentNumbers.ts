@@ -1,3 +1,5 @@
+import type {CreditNote, Sale} from '../entities/sales';
+
 export type DocumentType = 'receipt' | 'creditNote';
 
 /** The documents that share one gapless counter. */
@@ -24,4 +26,18 @@ export function formatProvisionalNumber(
   deviceSeq: number,
 ): string {
   return `${formatSeriesPrefix(series)}P${deviceNumber}-${deviceSeq}`;
+}
+
+/** Returns the final number or, until there is one, the provisional number. */
+export function getSaleNumber(sale: Pick<Sale, 'receiptNo' | 'provisionalNo'>): string {
+  return sale.receiptNo ?? sale.provisionalNo;
+}
+
+export function getCreditNoteNumber({creditNoteNo, provisionalNo}: CreditNote): string {
+  return creditNoteNo ?? provisionalNo;
+}
+
+/** Returns whether `sale` has no final number and no conflict that withholds it. */
+export function isAwaitingReceiptNo(sale: Pick<Sale, 'receiptNo' | 'conflictReason'>): boolean {
+  return sale.receiptNo === null && sale.conflictReason === null;
 }

@@ -1,4 +1,4 @@
-import type {Payment, PaymentMethod} from '../entities/sales';
+import {isTenderMethod, type Payment, type PaymentMethod} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
 
 type PaymentAmount = Pick<Payment, 'method' | 'amountMinor'>;
@@ -8,6 +8,11 @@ export function sumPaymentsByMethod(
   method: PaymentMethod,
 ): number {
   return sumBy(payments, payment => (payment.method === method ? payment.amountMinor : 0));
+}
+
+/** Returns the money received less the money paid out. */
+export function sumTenderPayments(payments: readonly PaymentAmount[]): number {
+  return sumBy(payments, payment => (isTenderMethod(payment.method) ? payment.amountMinor : 0));
 }
 
 /** Returns the cash tendered less the cash due. Null `cashTenderedMinor` means exact cash. */

@@ -20,7 +20,13 @@ export const MATCH_GROUPS = [
 ] as const;
 export type MatchGroup = (typeof MATCH_GROUPS)[number];
 
-export type MatchablePayment = Pick<Payment, 'trxId' | 'amountMinor' | 'paymentDate'>;
+export interface MatchablePayment extends Pick<
+  Payment,
+  'id' | 'reversedPaymentId' | 'trxId' | 'amountMinor' | 'paymentDate'
+> {
+  /** Whether a row of any date reverses this one. */
+  isReversed: boolean;
+}
 
 export type MatchEntry<RecordedPayment> =
   {payment: RecordedPayment; row: StatementRow | null} | {payment: null; row: StatementRow};
@@ -32,7 +38,7 @@ interface MatchInput<RecordedPayment> {
   provider: PaymentProvider;
   /** `yyyy-MM` */
   month: string;
-  /** The provider's payments in `getMatchingRange(month)`, without the voided ones. */
+  /** The provider's ledger rows in `getMatchingRange(month)`. */
   payments: RecordedPayment[];
   /** The rows of each statement. Statements can overlap. */
   statements: StatementRow[][];
@@ -49,7 +55,19 @@ const ID_RULES = [
   createIdRule(({trxId, amountMinor}) => `${removeLeadingZeros(trxId)} ${amountMinor}`),
   createIdRule(({trxId, amountMinor}) => `${removeLeadingZeros(trxId)} ${Math.sign(amountMinor)}`),
 ];
-const CARD_RULES = [...ID_RULES, createAmountRule([0]), createAmountRule([0, 1, 2, 3])];
+const AMOUNT_RULES = [createAmountRule([0]), createAmountRule([0, 1, 2, 3])];
+const CARD_RULES = [...ID_RULES, ...AMOUNT_RULES];
+
+function restrictToPayouts(findPairs: PairingRule): PairingRule {
+  return (payments, rows) =>
+    findPairs(
+      payments.filter(payment => payment.amountMinor < 0),
+      rows,
+    );
+}
+
+/** Money that the shop pays out is recorded without a transaction ID. */
+const WALLET_RULES = [...ID_RULES, ...AMOUNT_RULES.map(restrictToPayouts)];
 
 /** Returns `month` with margins for its transactions' counterparts and for their other candidates. */
 export function getMatchingRange(month: string): DateRange {
@@ -107,6 +125,10 @@ function applyRules(
   return {rowsByPayment, unpairedRows: [...unpairedRows]};
 }
 
+function isInReversal({isReversed, reversedPaymentId}: MatchablePayment): boolean {
+  return isReversed || reversedPaymentId !== null;
+}
+
 function selectGroup(payment: MatchablePayment, row: StatementRow | null): MatchGroup {
   if (row === null) {
     return 'onlyRecorded';
@@ -127,10 +149,24 @@ export function matchStatements<RecordedPayment extends MatchablePayment>({
       payment,
     })),
   );
-  const {rowsByPayment, unpairedRows} = applyRules(
-    provider === 'card' ? CARD_RULES : ID_RULES,
-    paymentTransactions,
+  const rules = provider === 'card' ? CARD_RULES : WALLET_RULES;
+  // Reversed payments come last, so that a sale that was voided and entered again gets its row.
+  const firstPass = applyRules(
+    rules,
+    paymentTransactions.filter(({payment}) => !isInReversal(payment)),
     sortByDate(mergeStatements(statements, provider, getMatchingRange(month))),
+  );
+  const reversalTransactions = paymentTransactions.filter(({payment}) => isInReversal(payment));
+  const {rowsByPayment, unpairedRows} = applyRules(
+    rules,
+    reversalTransactions,
+    firstPass.unpairedRows,
+  );
+  // A reversed payment that is in no statement moved no money, and neither did its reversal.
+  const cancelledIds = new Set(
+    reversalTransactions
+      .filter(transaction => transaction.payment.isReversed && !rowsByPayment.has(transaction))
+      .map(({payment}) => payment.id),
   );
 
   const isInMonth = ({date}: Transaction): boolean => date.startsWith(month);
@@ -142,8 +178,10 @@ export function matchStatements<RecordedPayment extends MatchablePayment>({
   };
   for (const transaction of paymentTransactions.filter(isInMonth)) {
     const {payment} = transaction;
-    const row = rowsByPayment.get(transaction) ?? null;
-    result[selectGroup(payment, row)].push({payment, row});
+    const row = firstPass.rowsByPayment.get(transaction) ?? rowsByPayment.get(transaction) ?? null;
+    if (row !== null || !cancelledIds.has(payment.reversedPaymentId ?? payment.id)) {
+      result[selectGroup(payment, row)].push({payment, row});
+    }
   }
   return result;
 }

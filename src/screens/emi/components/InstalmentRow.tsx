@@ -14,7 +14,7 @@ interface InstalmentRowProps {
 
 function InstalmentBadge({instalment, isCancelled}: InstalmentRowProps): ReactNode {
   const {t} = useTranslation();
-  if (instalment.payments.some(payment => payment.voided)) {
+  if (instalment.isPaidBack) {
     return <Badge tone="neutral" label={t('emi.voided')} />;
   }
   if (instalment.paidAt !== null) {

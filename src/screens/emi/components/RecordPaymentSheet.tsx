@@ -39,7 +39,13 @@ export function RecordPaymentSheet({
     }
     await commitOperation({
       operationType: 'instalment.collect',
-      payload: {id: generateId(), instalmentId: instalment.id, branchId: branch.id, tender},
+      payload: {
+        id: generateId(),
+        instalmentId: instalment.id,
+        branchId: branch.id,
+        tender,
+        amountMinor: instalment.amountMinor,
+      },
     }).unwrap();
     showToast(t('emi.paymentRecorded'));
     onClose();

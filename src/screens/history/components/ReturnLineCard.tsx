@@ -1,10 +1,15 @@
-import type {SaleLine, StockUnit} from '@torit/domain';
+import {getReturnableQty, type SaleLine, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, Row, Stepper, SwitchRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {getReturnableQty, type LineReturn} from '../refunds';
 import {SaleLineSummary} from './SaleLineSummary';
+
+/** What the customer brings back of one line. A `qty` of 0 leaves the line out. */
+export interface LineReturn {
+  qty: number;
+  isFaulty: boolean;
+}
 
 interface ReturnLineCardProps {
   line: SaleLine;

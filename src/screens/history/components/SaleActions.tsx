@@ -1,4 +1,4 @@
-import {findVoidRejectionReason} from '@torit/domain';
+import {findVoidRejectionReason, getReturnableQty} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Row} from '../../../components';
@@ -6,7 +6,6 @@ import {useHasRole} from '../../../context/ShopProfileContext';
 import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleDetail} from '../../../services/saleHistory.service';
-import {getReturnableQty} from '../refunds';
 import {VoidSaleSheet} from './VoidSaleSheet';
 
 export function SaleActions({detail: {sale, lines}}: {detail: SaleDetail}): ReactNode {

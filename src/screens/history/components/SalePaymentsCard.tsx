@@ -3,14 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Card, ListRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {SaleDetail} from '../../../services/saleHistory.service';
 
-/** The money that a sale took in, with links to its EMI plan and credit notes. */
+/** The money that a sale took in and paid back, with links to its EMI plan and credit notes. */
 export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
+  const {formatDateTime, formatMoney} = useFormatters();
   const navigation = useRootNavigation();
-  const {payments, emiPlan, creditNotes} = detail;
+  const {ledger, emiPlan, creditNotes} = detail;
+  // The plan lists the collections.
+  const payments = ledger.filter(payment => payment.paymentType !== 'collection');
   if (payments.length === 0 && creditNotes.length === 0) {
     return null;
   }
@@ -20,7 +23,14 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
         <ListRow
           key={payment.id}
           title={t(`labels.paymentMethod.${payment.method}`)}
-          subtitle={payment.trxId}
+          subtitle={
+            payment.paymentType === 'sale'
+              ? payment.trxId
+              : joinDetails(
+                  t(`ledger.row.${payment.paymentType}`),
+                  formatDateTime(payment.createdAt),
+                )
+          }
           icon={payment.method === 'cash' ? 'cash-outline' : 'wallet-outline'}
           trailing={<AppText isBold>{formatMoney(payment.amountMinor)}</AppText>}
         />
@@ -42,7 +52,7 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
           key={creditNote.id}
           icon="arrow-undo-outline"
           iconTone="warning"
-          title={t('history.creditNote', {amount: formatMoney(creditNote.refundMinor)})}
+          title={t('history.creditNote', {amount: formatMoney(creditNote.totalMinor)})}
           subtitle={creditNote.creditNoteNo ?? creditNote.provisionalNo}
           onPress={() => navigation.navigate('CreditNote', {creditNoteId: creditNote.id})}
         />

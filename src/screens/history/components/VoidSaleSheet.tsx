@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {noteSchema} from '@torit/domain';
+import {getSaleNumber, listHeldAmounts, noteSchema} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,12 +13,10 @@ import {
   SubmitButton,
 } from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
-import {useGetSaleDetailQuery} from '../../../features/historyApi';
-import {useCommitOperationMutation} from '../../../features/operationApi';
+import {useGetSaleDetailQuery, useVoidSaleMutation} from '../../../features/historyApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {SaleDetail} from '../../../services/saleHistory.service';
-import {listReceivedAmounts} from '../refunds';
 
 const voidFormSchema = z.object({reason: noteSchema});
 
@@ -27,7 +25,7 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
   const {formatMoney} = useFormatters();
   return (
     <>
-      {listReceivedAmounts(detail).map(({method, amountMinor}) => (
+      {listHeldAmounts(detail.ledger).map(({method, amountMinor}) => (
         <Notice
           key={method}
           tone="warning"
@@ -55,11 +53,11 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
   const {t} = useTranslation();
   const showToast = useShowToast();
   const query = useGetSaleDetailQuery(saleId);
-  const [commitOperation] = useCommitOperationMutation();
+  const [voidSale] = useVoidSaleMutation();
   const form = useForm({resolver: zodResolver(voidFormSchema), defaultValues: {reason: ''}});
   const voidAction = useAsyncAction(
     form.handleSubmit(async ({reason}) => {
-      await commitOperation({operationType: 'sale.void', payload: {saleId, reason}}).unwrap();
+      await voidSale({saleId, reason}).unwrap();
       showToast(t('history.void.done'));
       onClose();
     }),
@@ -68,7 +66,7 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
   return (
     <FormSheet
       title={t('history.void.title')}
-      subtitle={query.data?.sale.receiptNo ?? query.data?.sale.provisionalNo}
+      subtitle={query.data && getSaleNumber(query.data.sale)}
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={

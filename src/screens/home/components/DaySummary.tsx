@@ -4,7 +4,7 @@ import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
 import {LatestSalesCard} from './LatestSalesCard';
-import {NetCashCard} from './NetCashCard';
+import {MoneyFlowCard} from './MoneyFlowCard';
 import {NoSalesCard} from './NoSalesCard';
 import {PaymentSplitCard} from './PaymentSplitCard';
 import {Shortcuts} from './Shortcuts';
@@ -27,7 +27,7 @@ export function DaySummary({date}: {date: string}): ReactNode {
           {canSell && (
             <>
               <Shortcuts />
-              <NetCashCard totals={totals} />
+              <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
               <QueryView query={salesQuery}>
                 {sales => <LatestSalesCard sales={sales} currentDate={date} />}
               </QueryView>

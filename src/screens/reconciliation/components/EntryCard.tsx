@@ -18,12 +18,14 @@ function PaymentCard({
   const {t} = useTranslation();
   const {formatDate, formatMoney} = useFormatters();
   const navigation = useRootNavigation();
-  const {saleId, emiPlanId, amountMinor, receiptNo} = payment;
+  const {paymentType, referenceId, saleId, amountMinor, receiptNo} = payment;
   const isAmountDifferent = row !== null && row.amountMinor !== amountMinor;
 
   function openRecord(): void {
-    if (emiPlanId !== null) {
-      navigation.navigate('EmiPlanDetail', {emiPlanId});
+    if (paymentType === 'collection' && referenceId !== null) {
+      navigation.navigate('EmiPlanDetail', {emiPlanId: referenceId});
+    } else if (paymentType === 'trade_in_payout' && referenceId !== null) {
+      navigation.navigate('TradeInDetail', {tradeInId: referenceId});
     } else if (saleId !== null) {
       navigation.navigate('SaleDetail', {saleId});
     }
@@ -39,7 +41,7 @@ function PaymentCard({
       ) : (
         <AppText isBold>{formatMoney(amountMinor)}</AppText>
       )}
-      {emiPlanId !== null && <Badge tone="accent" label={t('reconciliation.instalment')} />}
+      {paymentType !== 'sale' && <Badge tone="accent" label={t(`ledger.row.${paymentType}`)} />}
     </ListCard>
   );
 }

@@ -20,7 +20,7 @@ export function DayCard({day}: {day: DailyTotals}): ReactNode {
         }
       />
       <Divider />
-      <TotalsStatistics totals={day} />
+      <TotalsStatistics totals={day} areReturnsShown={day.returnedMinor > 0} />
     </Card>
   );
 }

@@ -9,7 +9,7 @@ export function MonthTotalsCard({totals}: {totals: SalesTotals}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   return (
-    <Card footer={<TotalsStatistics totals={totals} />}>
+    <Card footer={<TotalsStatistics totals={totals} areReturnsShown />}>
       <Column>
         <Statistic
           label={t('reports.gross')}

@@ -2,24 +2,41 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Statistic, StatisticRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {calculateNetCash, type SalesTotals} from '../../../reports/salesTotals';
+import {sumMoneyFlow} from '../../../reports/ledgerTotals';
+import {
+  calculateNetCash,
+  calculateNetSales,
+  calculateNetVat,
+  type SalesTotals,
+} from '../../../reports/salesTotals';
 
-export function TotalsStatistics({totals}: {totals: SalesTotals}): ReactNode {
+interface TotalsStatisticsProps {
+  totals: SalesTotals;
+  /** Adds the returned value, net sales and net VAT. */
+  areReturnsShown: boolean;
+}
+
+export function TotalsStatistics({totals, areReturnsShown}: TotalsStatisticsProps): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
+  const refundMinor = sumMoneyFlow(totals.ledgerTotals, {paymentType: 'refund'}).outMinor;
+  const renderAmount = (label: string, amountMinor: number): ReactNode => (
+    <Statistic label={label} value={formatMoney(amountMinor)} valueSize="small" />
+  );
   return (
-    <StatisticRow>
-      <Statistic label={t('home.vat')} value={formatMoney(totals.vatMinor)} valueSize="small" />
-      <Statistic
-        label={t('reports.refunds')}
-        value={formatMoney(totals.refundMinor)}
-        valueSize="small"
-      />
-      <Statistic
-        label={t('home.netCash')}
-        value={formatMoney(calculateNetCash(totals))}
-        valueSize="small"
-      />
-    </StatisticRow>
+    <>
+      <StatisticRow>
+        {renderAmount(t('home.vat'), totals.vatMinor)}
+        {renderAmount(t('reports.refunds'), refundMinor)}
+        {renderAmount(t('home.netCash'), calculateNetCash(totals))}
+      </StatisticRow>
+      {areReturnsShown && (
+        <StatisticRow>
+          {renderAmount(t('reports.netVat'), calculateNetVat(totals))}
+          {renderAmount(t('reports.returned'), totals.returnedMinor)}
+          {renderAmount(t('reports.netSales'), calculateNetSales(totals))}
+        </StatisticRow>
+      )}
+    </>
   );
 }

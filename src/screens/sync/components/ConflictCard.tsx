@@ -79,7 +79,13 @@ export function ConflictCard({conflict}: {conflict: SaleConflict}): ReactNode {
             label={t('sync.conflict.accept')}
           />
         )}
-        {!sale.hasReturn && (
+        {sale.hasReturn ? (
+          <Button
+            variant="secondaryDanger"
+            label={t('sync.conflict.returnRest')}
+            onPress={() => navigation.navigate('SaleReturn', {saleId: sale.id})}
+          />
+        ) : (
           <Button
             variant="secondaryDanger"
             label={t('sync.conflict.void')}

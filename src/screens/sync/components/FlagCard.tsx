@@ -1,3 +1,4 @@
+import {getSaleNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Button, Card, Column, ListRow, Notice, SubmitButton} from '../../../components';
@@ -7,6 +8,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {FlagReview} from '../../../services/flaggedOperation.service';
+import {FlagSubject} from './FlagSubject';
 import {OperationHeader} from './OperationHeader';
 
 /** Opens the record that the flagged operation made, if it has a screen. */
@@ -21,17 +23,20 @@ function RecordLink({review: {flag, emiPlanId}}: {review: FlagReview}): ReactNod
   if (emiPlanId !== null) {
     return renderLink(t('sync.flag.openPlan'), () => navigate('EmiPlanDetail', {emiPlanId}));
   }
-  if (referenceId === null) {
+  if (referenceId === null || flag.reason === 'missing_reference') {
     return null;
   }
   switch (operationType) {
     case 'sale.create':
+    case 'sale.void':
+    case 'sale.return':
       return renderLink(t('sync.flag.openSale'), () =>
         navigate('SaleDetail', {saleId: referenceId}),
       );
-    case 'sale.return':
-      return renderLink(t('sync.flag.openCreditNote'), () =>
-        navigate('CreditNote', {creditNoteId: referenceId}),
+    case 'stock.writeOffUnit':
+    case 'stock.restockUnit':
+      return renderLink(t('sync.flag.openUnit'), () =>
+        navigate('UnitDetail', {stockUnitId: referenceId}),
       );
     case 'product.create':
     case 'product.update':
@@ -53,32 +58,29 @@ function RecordLink({review: {flag, emiPlanId}}: {review: FlagReview}): ReactNod
 }
 
 export function FlagCard({review}: {review: FlagReview}): ReactNode {
-  const {flag, payments} = review;
+  const {flag, sale, payments} = review;
   const {t} = useTranslation();
   const {formatDateTime, formatMoney} = useFormatters();
   const [commitOperation] = useCommitOperationMutation();
   const reviewAction = useAsyncAction(() =>
     commitOperation({operationType: 'flag.review', payload: {id: flag.id}}).unwrap(),
   );
-  const isEmiRefundMismatch =
-    flag.operationType === 'sale.return' && flag.reason === 'emi_plan_cancelled';
 
   return (
     <Card>
       <OperationHeader
         operationType={flag.operationType}
-        subjectText={flag.detail}
+        subjectText={joinDetails(
+          sale && getSaleNumber(sale),
+          sale?.customerName,
+          flag.items.length === 0 && flag.detail,
+        )}
         authorId={flag.staffId}
         createdAt={flag.createdAt}
       />
-      <Notice
-        tone="warning"
-        message={
-          isEmiRefundMismatch
-            ? t('sync.flag.emiRefundMismatch')
-            : t(`sync.flag.reason.${flag.reason}`)
-        }
-      />
+      <Notice tone="warning" message={t(`sync.flag.reason.${flag.reason}`)} />
+      <FlagSubject flag={flag} />
+      <AppText size="small">{t(`sync.flag.nextStep.${flag.reason}`)}</AppText>
       <Column>
         {payments.map(payment => (
           <ListRow

@@ -1,11 +1,12 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
 import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
-import {isWalletMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
+import {isWalletMethod, type Sale, type SaleLine} from '../../entities/sales';
 import {sumPaymentsByMethod} from '../../sales/payments';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, createConflict, type ConflictOutcome} from '../outcome';
+import {appendPayments, type PaymentFields} from '../ledger';
+import {createOutcome, type OperationIssue} from '../outcome';
 import {recordMovements} from '../stock/bulkStock';
 import {markUnitSold} from '../stock/stockUnits';
 import {insertNewRow, type TenantStore} from '../tenantStore';
@@ -38,11 +39,8 @@ async function buildLines(
   return lines;
 }
 
-async function buildPayments(
-  {store, createdAt}: OperationContext,
-  payload: SalePayload,
-): Promise<Payment[]> {
-  const payments: Payment[] = [];
+async function buildPayments(store: TenantStore, payload: SalePayload): Promise<PaymentFields[]> {
+  const payments: PaymentFields[] = [];
   for (const [paymentIndex, payment] of payload.payments.entries()) {
     const isRepeatedInSale =
       isWalletMethod(payment.method) &&
@@ -50,15 +48,11 @@ async function buildPayments(
     payments.push({
       ...payment,
       id: deriveChildId(payload.id, `payment/${paymentIndex}`),
+      paymentType: 'sale',
+      referenceId: payload.id,
       saleId: payload.id,
-      instalmentId: null,
-      paymentIndex,
       branchId: payload.branchId,
-      createdAt,
-      paymentDate: getDhakaDate(createdAt),
-      reconciled: false,
       hasConflict: isRepeatedInSale || (await isTrxIdUsed(store, payment)),
-      voided: false,
     });
   }
   return payments;
@@ -91,24 +85,24 @@ async function findConflict(
   store: TenantStore,
   payload: SalePayload,
   lines: SaleLine[],
-  payments: Payment[],
-): Promise<ConflictOutcome | null> {
+  payments: PaymentFields[],
+): Promise<OperationIssue | null> {
   if (await hasMissingReference(store, payload, lines)) {
-    return createConflict('missing_reference');
+    return {reason: 'missing_reference'};
   }
   const conflictingLine = lines.find(line => line.hasConflict);
   if (conflictingLine) {
-    return createConflict('serial_already_sold', conflictingLine.serial);
+    return {reason: 'serial_already_sold', detail: conflictingLine.serial};
   }
   const conflictingPayment = payments.find(payment => payment.hasConflict);
-  return conflictingPayment ? createConflict('duplicate_trx_id', conflictingPayment.trxId) : null;
+  return conflictingPayment ? {reason: 'duplicate_trx_id', detail: conflictingPayment.trxId} : null;
 }
 
 function buildSale(
   {authorId, createdAt}: OperationContext,
   payload: SalePayload,
   totals: SaleTotals,
-  conflict: ConflictOutcome | null,
+  conflict: OperationIssue | null,
 ): Sale {
   return {
     id: payload.id,
@@ -162,7 +156,7 @@ async function deductStock(
   );
 }
 
-/** Money has changed hands, so a well-formed sale is stored whole even when it conflicts. */
+/** The customer has paid, so a well-formed sale is stored whole even when it conflicts. */
 export const createSaleOperation = defineOperation({
   requiredRole: 'cashier',
   payloadSchema: salePayloadSchema,
@@ -170,18 +164,18 @@ export const createSaleOperation = defineOperation({
     const {store} = context;
     const totals = calculateSaleTotals(payload.lines, payload.discountMinor);
     const lines = await buildLines(context, payload, totals);
-    const payments = await buildPayments(context, payload);
+    const payments = await buildPayments(store, payload);
     const conflict = await findConflict(store, payload, lines, payments);
     const sale = buildSale(context, payload, totals, conflict);
 
     await insertNewRow(store, 'sales', sale);
     await store.insertRows('saleLines', lines);
-    await store.insertRows('payments', payments);
+    await appendPayments(context, payments);
     await deductStock(context, sale, lines);
     if (payload.emiTenure) {
       const downMinor = sale.totalMinor - sumPaymentsByMethod(payments, 'emi');
       await insertEmiPlan(store, sale, payload.emiTenure, downMinor);
     }
-    return conflict ?? APPLIED;
+    return createOutcome(conflict ? [conflict] : []);
   },
 });

@@ -1,6 +1,6 @@
 import type {EmiPlan, EmiTenure, Instalment} from '../../entities/emi';
 import {deriveChildId, deriveInstalmentId} from '../../entities/ids';
-import type {Payment, Sale} from '../../entities/sales';
+import type {Sale} from '../../entities/sales';
 import {buildEmiSchedule} from '../../sales/emiSchedule';
 import type {TenantStore} from '../tenantStore';
 
@@ -44,14 +44,10 @@ export async function listInstalments(store: TenantStore, saleId: string): Promi
   return instalments.sort((left, right) => left.instalmentIndex - right.instalmentIndex);
 }
 
-/** Returns the payments in id order, so that a void writes them in the same order on every store. */
-export async function listInstalmentPayments(
-  store: TenantStore,
-  emiPlanId: string,
-): Promise<Payment[]> {
-  const payments: Payment[] = [];
-  for (const instalment of await store.findRows('instalments', 'emiPlanId', emiPlanId)) {
-    payments.push(...(await store.findRows('payments', 'instalmentId', instalment.id)));
+/** Does nothing if the sale has no EMI plan. */
+export async function cancelEmiPlan(store: TenantStore, saleId: string): Promise<void> {
+  const emiPlan = await findEmiPlan(store, saleId);
+  if (emiPlan) {
+    await store.updateRow('emiPlans', emiPlan.id, {isCancelled: true});
   }
-  return payments.sort((left, right) => (left.id < right.id ? -1 : 1));
 }

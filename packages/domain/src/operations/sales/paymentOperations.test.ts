@@ -34,11 +34,17 @@ describe('instalment.collect', () => {
     ]);
   });
 
-  test('records a payment that belongs to no sale', async () => {
+  test('records a collection on its own date', async () => {
     await shop.collectFirstInstalment(saleId, {tender: WALLET_TENDER});
 
     expect(await listFirstInstalmentPayments()).toMatchObject([
-      {...WALLET_TENDER, saleId: null, amountMinor: 11_000_00, paymentDate: '2027-02-07'},
+      {
+        ...WALLET_TENDER,
+        paymentType: 'collection',
+        saleId,
+        amountMinor: 11_000_00,
+        paymentDate: '2027-02-07',
+      },
     ]);
   });
 
@@ -74,10 +80,17 @@ describe('instalment.collect', () => {
     expect(outcome).toEqual({status: 'conflict', reason: 'duplicate_trx_id', detail: '9A7B6C5D'});
   });
 
-  test.each(['instalmentId', 'branchId'])('rejects an unknown %s', async fieldName => {
-    await expect(shop.collectFirstInstalment(saleId, {[fieldName]: generateId()})).rejects.toThrow(
-      'missing_reference',
+  test('rejects another amount than the instalment’s', async () => {
+    await expect(shop.collectFirstInstalment(saleId, {amountMinor: 1})).rejects.toThrow(
+      'invalid_operation',
     );
+  });
+
+  test.each(['instalmentId', 'branchId'])('reports an unknown %s', async fieldName => {
+    expect(await shop.collectFirstInstalment(saleId, {[fieldName]: generateId()})).toMatchObject({
+      status: 'conflict',
+      reason: 'missing_reference',
+    });
   });
 });
 

@@ -1,13 +1,20 @@
 import {z} from 'zod';
-import {getDhakaDate} from '../../dates/dhakaTime';
-import {idSchema} from '../../validation/fields';
+import {amountSchema, idSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation} from '../definition';
-import {APPLIED, createConflict} from '../outcome';
-import {insertNewRow, requireRow} from '../tenantStore';
+import {checkReference} from '../issues';
+import {appendPayments, type PaymentFields} from '../ledger';
+import {
+  APPLIED,
+  createOutcome,
+  deferOperation,
+  OperationRejectedError,
+  type OperationIssue,
+} from '../outcome';
+import {assertNewRow, requireRow} from '../tenantStore';
 import {isTrxIdUsed, tenderSchema} from './paymentRules';
 
-/** Money has changed hands, so the payment is stored even when it conflicts. */
+/** The customer has paid, so the collection is stored even when it conflicts. */
 export const collectInstalmentOperation = defineOperation({
   requiredRole: 'cashier',
   payloadSchema: z.object({
@@ -15,36 +22,56 @@ export const collectInstalmentOperation = defineOperation({
     instalmentId: idSchema,
     branchId: idSchema,
     tender: tenderSchema,
+    amountMinor: amountSchema,
   }),
-  async applyPayload({store, createdAt}, {id, instalmentId, branchId, tender}) {
-    await requireRow(store, 'branches', branchId);
-    const instalment = await requireRow(store, 'instalments', instalmentId);
-    const emiPlan = await requireRow(store, 'emiPlans', instalment.emiPlanId);
-    const earlierPayments = await store.findRows('payments', 'instalmentId', instalmentId);
-    const hasDuplicateTrxId = await isTrxIdUsed(store, tender);
-
-    await insertNewRow(store, 'payments', {
+  async applyPayload(context, {id, instalmentId, branchId, tender, amountMinor}) {
+    const {store, createdAt} = context;
+    await assertNewRow(store, 'payments', id);
+    const collection: PaymentFields = {
       ...tender,
       id,
-      saleId: null,
-      instalmentId,
-      paymentIndex: earlierPayments.length,
+      paymentType: 'collection',
       branchId,
-      amountMinor: instalment.amountMinor,
-      createdAt,
-      paymentDate: getDhakaDate(createdAt),
-      reconciled: false,
-      hasConflict: hasDuplicateTrxId,
-      voided: false,
-    });
-    if (instalment.paidAt !== null) {
-      return createConflict('instalment_already_paid');
+      amountMinor,
+      hasConflict: await isTrxIdUsed(store, tender),
+    };
+    const instalment = await store.getRow('instalments', instalmentId);
+    if (!instalment) {
+      await appendPayments(context, [collection]);
+      return deferOperation({tableName: 'instalments', rowId: instalmentId}, {amountMinor});
     }
-    await store.updateRow('instalments', instalmentId, {paidAt: createdAt});
-    if (emiPlan.isCancelled) {
-      return createConflict('emi_plan_cancelled');
+    if (amountMinor !== instalment.amountMinor) {
+      throw new OperationRejectedError(
+        'invalid_operation',
+        `amountMinor ${amountMinor} differs from the instalment's ${instalment.amountMinor}`,
+      );
     }
-    return hasDuplicateTrxId ? createConflict('duplicate_trx_id', tender.trxId) : APPLIED;
+    const emiPlan = await requireRow(store, 'emiPlans', instalment.emiPlanId);
+    const earlierPayments = await store.findRows('payments', 'instalmentId', instalmentId);
+    await appendPayments(context, [
+      {
+        ...collection,
+        referenceId: emiPlan.id,
+        saleId: emiPlan.saleId,
+        instalmentId,
+        paymentIndex: earlierPayments.length,
+      },
+    ]);
+
+    const issues: OperationIssue[] = [];
+    if (instalment.paidAt === null) {
+      await store.updateRow('instalments', instalmentId, {paidAt: createdAt});
+    } else {
+      issues.push({reason: 'instalment_already_paid', amountMinor});
+    }
+    if (emiPlan.isCancelled && instalment.paidAt === null) {
+      issues.push({reason: 'emi_plan_cancelled', amountMinor});
+    }
+    if (collection.hasConflict) {
+      issues.push({reason: 'duplicate_trx_id', detail: tender.trxId, amountMinor});
+    }
+    issues.push(...(await checkReference(store, 'branches', branchId, {amountMinor})));
+    return createOutcome(issues);
   },
 });
 

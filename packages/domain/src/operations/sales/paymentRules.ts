@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {isWalletMethod, WALLET_METHODS, type Payment} from '../../entities/sales';
 import {cardReferenceSchema, trxIdSchema} from '../../validation/fields';
+import {isPaymentReversed} from '../ledger';
 import type {TenantStore} from '../tenantStore';
 
 /** A method with the transaction ID or reference that it takes. */
@@ -12,16 +13,28 @@ export const tenderSchema = z.discriminatedUnion('method', [
 
 export type Tender = z.output<typeof tenderSchema>;
 
-/** Returns whether a stored payment of the same wallet holds `trxId`. Card references may repeat. */
-export async function isTrxIdUsed(
+type TrxIdKey = Pick<Payment, 'method' | 'trxId'>;
+
+/** Returns the unreversed payment of the same wallet that holds `trxId`. Card references may repeat. */
+export async function findTrxIdPayment(
   store: TenantStore,
-  {method, trxId}: Pick<Payment, 'method' | 'trxId'>,
-): Promise<boolean> {
+  {method, trxId}: TrxIdKey,
+): Promise<Payment | null> {
   if (!isWalletMethod(method) || trxId === null) {
-    return false;
+    return null;
   }
-  const payments = await store.findRows('payments', 'trxId', trxId);
-  return payments.some(
-    payment => payment.method === method && !payment.voided && !payment.hasConflict,
-  );
+  for (const payment of await store.findRows('payments', 'trxId', trxId)) {
+    if (
+      payment.method === method &&
+      !payment.hasConflict &&
+      !(await isPaymentReversed(store, payment.id))
+    ) {
+      return payment;
+    }
+  }
+  return null;
+}
+
+export async function isTrxIdUsed(store: TenantStore, key: TrxIdKey): Promise<boolean> {
+  return (await findTrxIdPayment(store, key)) !== null;
 }

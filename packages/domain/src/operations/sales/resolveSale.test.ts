@@ -70,10 +70,10 @@ describe('a serial conflict', () => {
     expect(await shop.getUnit('A1')).toMatchObject({currentSaleId: saleId});
   });
 
-  test('needs no unit for a returned line', async () => {
+  test('ends when its line is returned', async () => {
     await shop.returnFirstLine(saleId);
 
-    expect(await resolveSale(saleId)).toEqual({status: 'applied'});
+    expect(await shop.store.getRow('sales', saleId)).toMatchObject({conflictReason: null});
   });
 
   test('rejects a resolution without a unit', async () => {

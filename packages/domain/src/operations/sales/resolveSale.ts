@@ -7,7 +7,7 @@ import {APPLIED, OperationRejectedError} from '../outcome';
 import {markUnitSold, requireInStockUnit} from '../stock/stockUnits';
 import {requireRow, type TenantStore} from '../tenantStore';
 import {isTrxIdUsed} from './paymentRules';
-import {listSaleLines, listSalePayments} from './saleRows';
+import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
 
 export const resolutionSchema = z.object({
   saleId: idSchema,
@@ -101,7 +101,7 @@ export const resolveSaleOperation = defineOperation({
         await correctTrxId(store, payment, resolution);
       }
     }
-    await store.updateRow('sales', sale.id, {syncState: 'local', conflictReason: null});
+    await endSaleConflict(store, sale);
     return APPLIED;
   },
 });

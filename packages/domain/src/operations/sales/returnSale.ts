@@ -1,20 +1,27 @@
 import {z} from 'zod';
-import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
-import type {EmiPlan} from '../../entities/emi';
 import {deriveChildId} from '../../entities/ids';
-import {TENDER_METHODS, type SaleLine} from '../../entities/sales';
+import {TENDER_METHODS, type Sale, type SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
-import {calculateLineRefund} from '../../sales/saleTotals';
-import {amountSchema, idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
+import {sumTenderPayments} from '../../sales/payments';
+import {calculateRefundDue, getReturnableQty} from '../../sales/refunds';
+import {idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
-import {createConflict, OperationRejectedError} from '../outcome';
-import {recordMovements} from '../stock/bulkStock';
-import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
-import {findEmiPlan, listInstalmentPayments} from './emiPlans';
-import {releaseUnits} from './releaseUnits';
+import {checkReference, describeLineItem} from '../issues';
+import {appendPayments, listSaleLedger} from '../ledger';
+import {
+  createOutcome,
+  deferOperation,
+  OperationRejectedError,
+  type OperationIssue,
+} from '../outcome';
+import {assertNewRow, type TenantStore} from '../tenantStore';
+import {issueCreditNote} from './creditNotes';
+import {cancelEmiPlan, findEmiPlan} from './emiPlans';
+import {checkRefundAmount, refundSchema} from './refundRules';
+import {heldUnitIdsSchema, type ReturnedLine} from './restockLines';
 import {provisionalNumberSchema, sellerSnapshotSchema} from './salePayload';
-import {listSaleLines} from './saleRows';
+import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
 
 const returnPayloadSchema = z.object({
   id: idSchema,
@@ -23,12 +30,8 @@ const returnPayloadSchema = z.object({
   provisionalNo: provisionalNumberSchema,
   seller: sellerSnapshotSchema,
   reason: noteSchema,
-  refundMethod: z.enum(TENDER_METHODS),
-  /**
-   * The amount paid back on an EMI sale: `sumEmiCollections` on the device. The server's sum is
-   * larger if another device has collected an instalment meanwhile.
-   */
-  emiRefundMinor: amountSchema.optional(),
+  refunds: z.array(refundSchema).max(TENDER_METHODS.length),
+  heldUnitIds: heldUnitIdsSchema,
   lines: z
     .array(z.object({saleLineId: idSchema, qty: lineQuantitySchema, isFaulty: z.boolean()}))
     .min(1)
@@ -41,137 +44,133 @@ const returnPayloadSchema = z.object({
 
 type ReturnPayload = z.output<typeof returnPayloadSchema>;
 
-interface ReturnedLine {
-  saleLine: SaleLine;
-  qty: number;
-  isFaulty: boolean;
+/**
+ * A credit note cites the sale's final number, so the owner resolves or voids a conflict first. A
+ * sale that has a return cannot be voided, so the rest of it can be returned instead.
+ */
+export function isReturnBlockedByConflict(sale: Sale, lines: readonly SaleLine[]): boolean {
+  return sale.syncState === 'conflict' && lines.every(line => line.returnedQty === 0);
 }
 
-/** Returns the down payment plus the instalments collected, which an EMI return refunds. */
-export async function sumEmiCollections(store: TenantStore, emiPlan: EmiPlan): Promise<number> {
-  const payments = await listInstalmentPayments(store, emiPlan.id);
-  return emiPlan.downMinor + sumBy(payments, payment => payment.amountMinor);
+/** The first row has the id of the credit note, so that a migration can compute it in SQL. */
+async function appendRefunds(
+  context: OperationContext,
+  {id, branchId, refunds}: ReturnPayload,
+  sale: Sale | null,
+): Promise<void> {
+  await assertNewRow(context.store, 'payments', id);
+  await appendPayments(
+    context,
+    refunds.map(({method, amountMinor}, index) => ({
+      id: index === 0 ? id : deriveChildId(id, `payment/${index}`),
+      paymentType: 'refund',
+      referenceId: id,
+      saleId: sale?.id ?? null,
+      branchId,
+      method,
+      amountMinor: -amountMinor,
+    })),
+  );
 }
 
-function matchReturnedLines(payload: ReturnPayload, saleLines: SaleLine[]): ReturnedLine[] {
-  return payload.lines.map(({saleLineId, qty, isFaulty}) => {
+/** Rejects lines that no device could have chosen, whatever other devices did. */
+async function matchReturnedLines(
+  store: TenantStore,
+  {saleId, lines}: ReturnPayload,
+): Promise<ReturnedLine[]> {
+  const saleLines = await listSaleLines(store, saleId);
+  const isPartial = sumBy(lines, line => line.qty) < sumBy(saleLines, line => line.qty);
+  if (isPartial && (await findEmiPlan(store, saleId))) {
+    throw new OperationRejectedError(
+      'emi_return_incomplete',
+      `lines do not cover all of EMI sale ${saleId}`,
+    );
+  }
+  return lines.map(({saleLineId, qty, isFaulty}) => {
     const saleLine = saleLines.find(line => line.id === saleLineId);
-    if (!saleLine || saleLine.returnedQty + qty > saleLine.qty) {
+    if (!saleLine || qty > saleLine.qty) {
       throw new OperationRejectedError(
-        'return_exceeds_sale',
-        `qty ${qty} exceeds the returnable quantity of line ${saleLineId}`,
+        'invalid_operation',
+        `sale ${saleId} has no line ${saleLineId} with qty ${qty} or more`,
       );
     }
     return {saleLine, qty, isFaulty};
   });
 }
 
-/** Returns the amount collected under the sale's EMI plan, or null if it has no plan. */
-async function cancelEmiPlan(
-  store: TenantStore,
-  {saleId, lines}: ReturnPayload,
-  saleLines: SaleLine[],
-): Promise<number | null> {
-  const emiPlan = await findEmiPlan(store, saleId);
-  if (!emiPlan) {
-    return null;
+/** Separates what is still returnable from what another device has already taken back. */
+function splitReturnedLines(
+  sale: Sale,
+  lines: ReturnedLine[],
+): {creditedLines: ReturnedLine[]; repeatedLines: ReturnedLine[]} {
+  const getCreditedQty = ({saleLine, qty}: ReturnedLine): number =>
+    sale.voided ? 0 : Math.min(qty, getReturnableQty(saleLine));
+  const creditedLines = lines.map(line => ({...line, qty: getCreditedQty(line)}));
+  const repeatedLines = lines.map(line => ({...line, qty: line.qty - getCreditedQty(line)}));
+  return {
+    creditedLines: creditedLines.filter(line => line.qty > 0),
+    repeatedLines: repeatedLines.filter(line => line.qty > 0),
+  };
+}
+
+/**
+ * A device can return a sale before it learns of the sale's conflict. This ends the conflict if
+ * nothing is left to correct, and reports a duplicate payment that was refunded with it.
+ */
+async function settleConflict(store: TenantStore, sale: Sale): Promise<OperationIssue[]> {
+  if (sale.syncState !== 'conflict') {
+    return [];
   }
-  if (sumBy(lines, line => line.qty) < sumBy(saleLines, line => line.qty)) {
-    throw new OperationRejectedError(
-      'emi_return_incomplete',
-      `lines do not cover all of EMI sale ${saleId}`,
-    );
+  const lines = await listSaleLines(store, sale.id);
+  const payments = await listSalePayments(store, sale.id);
+  const needsOwner =
+    sale.conflictReason === 'missing_reference' ||
+    [...lines, ...payments].some(row => row.hasConflict);
+  if (needsOwner && sumBy(lines, getReturnableQty) > 0) {
+    return [];
   }
-  await store.updateRow('emiPlans', emiPlan.id, {isCancelled: true});
-  return sumEmiCollections(store, emiPlan);
+  await endSaleConflict(store, sale);
+  return payments
+    .filter(payment => payment.hasConflict)
+    .map(({trxId, amountMinor}) => ({reason: 'duplicate_trx_id', detail: trxId, amountMinor}));
 }
 
-async function insertCreditNote(
-  {store, authorId, createdAt}: OperationContext,
-  payload: ReturnPayload,
-  returnedLines: ReturnedLine[],
-  emiRefundMinor: number | null,
-): Promise<void> {
-  const creditNoteLines = returnedLines.map(({saleLine, qty, isFaulty}) => ({
-    ...calculateLineRefund(saleLine, qty),
-    id: deriveChildId(payload.id, saleLine.id),
-    creditNoteId: payload.id,
-    saleLineId: saleLine.id,
-    qty,
-    isFaulty,
-  }));
-  const totalMinor = sumBy(creditNoteLines, line => line.totalMinor);
-  await insertNewRow(store, 'creditNotes', {
-    id: payload.id,
-    saleId: payload.saleId,
-    branchId: payload.branchId,
-    staffId: authorId,
-    fiscalYear: getFiscalYear(new Date(createdAt)),
-    seq: null,
-    creditNoteNo: null,
-    provisionalNo: payload.provisionalNo,
-    seller: payload.seller,
-    reason: payload.reason,
-    totalMinor,
-    vatMinor: sumBy(creditNoteLines, line => line.vatMinor),
-    refundMinor: emiRefundMinor ?? totalMinor,
-    refundMethod: payload.refundMethod,
-    createdAt,
-    issueDate: getDhakaDate(createdAt),
-  });
-  await store.insertRows('creditNoteLines', creditNoteLines);
-}
-
-/** Faulty pieces are refunded but not restocked. */
-function restoreBulkStock(
-  context: OperationContext,
-  payload: ReturnPayload,
-  returnedLines: ReturnedLine[],
-): Promise<void> {
-  return recordMovements(
-    context,
-    returnedLines
-      .filter(({saleLine, isFaulty}) => saleLine.stockUnitId === null && !isFaulty)
-      .map(({saleLine, qty}) => ({
-        productId: saleLine.productId,
-        branchId: payload.branchId,
-        movementType: 'returned',
-        pieceDelta: qty * saleLine.piecesPerUnit,
-        referenceId: payload.id,
-      })),
-  );
-}
-
+/** The refund has been paid, so it is always stored. Each piece is credited and restocked once. */
 export const returnSaleOperation = defineOperation({
   requiredRole: 'owner',
   payloadSchema: returnPayloadSchema,
   async applyPayload(context, payload) {
     const {store} = context;
-    await requireRow(store, 'branches', payload.branchId);
-    const sale = await requireRow(store, 'sales', payload.saleId);
-    if (sale.voided) {
-      throw new OperationRejectedError('sale_voided', `sale ${sale.id} is voided`);
+    const {saleId, branchId} = payload;
+    const refundMinor = sumTenderPayments(payload.refunds);
+    const sale = await store.getRow('sales', saleId);
+    const earlierPayments = await listSaleLedger(store, saleId);
+    await appendRefunds(context, payload, sale);
+    if (!sale) {
+      return deferOperation(
+        {tableName: 'sales', rowId: saleId},
+        {detail: payload.provisionalNo, amountMinor: refundMinor},
+      );
     }
-    const saleLines = await listSaleLines(store, sale.id);
-    const returnedLines = matchReturnedLines(payload, saleLines);
-    const collectedMinor = await cancelEmiPlan(store, payload, saleLines);
-    const emiRefundMinor =
-      collectedMinor === null ? null : (payload.emiRefundMinor ?? collectedMinor);
-    await insertCreditNote(context, payload, returnedLines, emiRefundMinor);
-    for (const {saleLine, qty} of returnedLines) {
-      // A returned line needs no unit, which ends its conflict.
-      await store.updateRow('saleLines', saleLine.id, {
-        returnedQty: saleLine.returnedQty + qty,
-        hasConflict: false,
+
+    const lines = await matchReturnedLines(store, payload);
+    const {creditedLines, repeatedLines} = splitReturnedLines(sale, lines);
+    const dueMinor = calculateRefundDue(earlierPayments, creditedLines);
+    const issues: OperationIssue[] = [];
+    if (repeatedLines.length > 0) {
+      issues.push({
+        reason: sale.voided ? 'sale_voided' : 'return_exceeds_sale',
+        amountMinor: Math.max(0, refundMinor - dueMinor),
+        items: repeatedLines.map(describeLineItem),
       });
+    } else {
+      issues.push(...checkRefundAmount(refundMinor, dueMinor, lines));
     }
-    await restoreBulkStock(context, payload, returnedLines);
-    const outcome = await releaseUnits(context, {
-      saleId: sale.id,
-      branchId: payload.branchId,
-      lines: returnedLines,
-      event: {eventType: 'returned', referenceId: payload.id, note: payload.reason},
-    });
-    return emiRefundMinor === collectedMinor ? outcome : createConflict('emi_plan_cancelled');
+    await cancelEmiPlan(store, saleId);
+    issues.push(...(await issueCreditNote(context, payload, creditedLines)));
+    issues.push(...(await settleConflict(store, sale)));
+    const subject = {amountMinor: refundMinor, items: lines.map(describeLineItem)};
+    issues.push(...(await checkReference(store, 'branches', branchId, subject)));
+    return createOutcome(issues);
   },
 });

@@ -1,4 +1,5 @@
-import type {Payment, SaleLine} from '../../entities/sales';
+import type {Payment, Sale, SaleLine} from '../../entities/sales';
+import {listSaleLedger} from '../ledger';
 import type {TenantStore} from '../tenantStore';
 
 /** Returns the lines of a sale in the order in which they were sold. */
@@ -7,8 +8,15 @@ export async function listSaleLines(store: TenantStore, saleId: string): Promise
   return lines.sort((left, right) => left.lineIndex - right.lineIndex);
 }
 
-/** Returns the payments of a sale in the order in which they were taken, without instalments. */
+/** Returns the payments that settled a sale at the counter, in the order in which they were taken. */
 export async function listSalePayments(store: TenantStore, saleId: string): Promise<Payment[]> {
-  const payments = await store.findRows('payments', 'saleId', saleId);
-  return payments.sort((left, right) => left.paymentIndex - right.paymentIndex);
+  const payments = await listSaleLedger(store, saleId);
+  return payments.filter(payment => payment.paymentType === 'sale');
+}
+
+/** Lets the server number a sale that was in conflict. */
+export async function endSaleConflict(store: TenantStore, sale: Sale): Promise<void> {
+  if (sale.syncState === 'conflict') {
+    await store.updateRow('sales', sale.id, {syncState: 'local', conflictReason: null});
+  }
 }

@@ -1,7 +1,8 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
 import {buildBulkLine, createShopInStore} from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
-import {findEmiPlan, listInstalmentPayments} from './emiPlans';
+import {listSaleLedger} from '../ledger';
+import {findEmiPlan} from './emiPlans';
 
 let shop;
 
@@ -65,14 +66,19 @@ describe('a void', () => {
     expect(await findEmiPlan(shop.store, saleId)).toMatchObject({isCancelled: true});
   });
 
-  test('voids collected instalments', async () => {
+  test('reverses the down payment and the collections, and changes no earlier row', async () => {
     const {saleId} = await shop.sellPhoneOnEmi('A1');
-    const emiPlan = await findEmiPlan(shop.store, saleId);
     await shop.collectFirstInstalment(saleId);
+    const earlierRows = await listSaleLedger(shop.store, saleId);
+    shop.currentTime = LAST_MINUTE_OF_SALE_DATE;
 
     await shop.voidSale(saleId);
 
-    expect(await listInstalmentPayments(shop.store, emiPlan.id)).toMatchObject([{voided: true}]);
+    expect(await listSaleLedger(shop.store, saleId)).toMatchObject([
+      ...earlierRows,
+      {paymentType: 'void', amountMinor: -13_500_00, staffId: shop.staffId},
+      {paymentType: 'void', amountMinor: -11_000_00, staffId: shop.staffId},
+    ]);
   });
 
   test('is possible until Dhaka midnight', async () => {
@@ -128,29 +134,38 @@ describe('a void of a sale in conflict', () => {
   });
 });
 
-describe('a void is rejected', () => {
+describe('a void is a conflict', () => {
   test('from Dhaka midnight', async () => {
     const {saleId} = await shop.sellPhone('A1');
     shop.currentTime = START_OF_NEXT_DATE;
 
-    await expect(shop.voidSale(saleId)).rejects.toThrow('void_period_ended');
+    expect(await shop.voidSale(saleId)).toMatchObject({
+      status: 'conflict',
+      reason: 'void_period_ended',
+    });
   });
 
   test('after a void', async () => {
     const {saleId} = await shop.sellPhone('A1');
     await shop.voidSale(saleId);
 
-    await expect(shop.voidSale(saleId)).rejects.toThrow('sale_voided');
+    expect(await shop.voidSale(saleId)).toMatchObject({status: 'conflict', reason: 'sale_voided'});
   });
 
   test('after a return', async () => {
     const {saleId} = await shop.sellLines([buildBulkLine(shop.cable, {qty: 3})]);
     await shop.returnFirstLine(saleId);
 
-    await expect(shop.voidSale(saleId)).rejects.toThrow('sale_has_return');
+    expect(await shop.voidSale(saleId)).toMatchObject({
+      status: 'conflict',
+      reason: 'sale_has_return',
+    });
   });
 
   test('for an unknown sale', async () => {
-    await expect(shop.voidSale(generateId())).rejects.toThrow('missing_reference');
+    expect(await shop.voidSale(generateId())).toMatchObject({
+      status: 'conflict',
+      reason: 'missing_reference',
+    });
   });
 });

@@ -1,21 +1,62 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
-import type {Sale, SaleLine} from '../../entities/sales';
+import {deriveChildId} from '../../entities/ids';
+import {isTenderMethod, type Sale, type SaleLine} from '../../entities/sales';
+import {sumTenderPayments} from '../../sales/payments';
+import {getReturnableQty} from '../../sales/refunds';
 import {idSchema, noteSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
-import {OperationRejectedError, type RejectionReason} from '../outcome';
-import {recordMovements} from '../stock/bulkStock';
-import {requireRow, type TenantStore} from '../tenantStore';
-import {findEmiPlan, listInstalmentPayments} from './emiPlans';
-import {releaseUnits} from './releaseUnits';
-import {listSaleLines} from './saleRows';
+import {checkReference, describeLineItem} from '../issues';
+import {listSaleLedger, reversePayments} from '../ledger';
+import {createOutcome, deferOperation, type OperationIssue} from '../outcome';
+import type {TenantStore} from '../tenantStore';
+import {issueCreditNote} from './creditNotes';
+import {cancelEmiPlan} from './emiPlans';
+import {checkRefundAmount, refundSchema} from './refundRules';
+import {heldUnitIdsSchema, listHeldUnitIds, restockLines, type ReturnedLine} from './restockLines';
+import {endSaleConflict, listSaleLines} from './saleRows';
 
-/** Returns why `sale` cannot be voided on the Dhaka date `date`, or null if it can. */
+const MAX_REVERSED_PAYMENT_COUNT = 500;
+
+const voidPayloadSchema = z.object({
+  saleId: idSchema,
+  /** The branch that pays the money back and takes the goods. */
+  branchId: idSchema,
+  reason: noteSchema,
+  /** The payments that the device paid back. It may not know of every collection. */
+  payments: z
+    .array(refundSchema.extend({id: idSchema}))
+    .max(MAX_REVERSED_PAYMENT_COUNT)
+    .refine(
+      payments => new Set(payments.map(({id}) => id)).size === payments.length,
+      'payments repeat an id',
+    ),
+  heldUnitIds: heldUnitIdsSchema,
+});
+
+type VoidPayload = z.output<typeof voidPayloadSchema>;
+
+/** Returns the payload that pays back all the money that `store` holds for the sale. */
+export async function buildVoidPayload(
+  store: TenantStore,
+  fields: Pick<VoidPayload, 'saleId' | 'branchId' | 'reason'>,
+): Promise<VoidPayload> {
+  const saleLedger = await listSaleLedger(store, fields.saleId);
+  const reversedIds = saleLedger.map(payment => payment.reversedPaymentId);
+  const payments = saleLedger
+    .filter(({id, amountMinor}) => amountMinor > 0 && !reversedIds.includes(id))
+    .flatMap(({id, method, amountMinor}) =>
+      isTenderMethod(method) ? {id, method, amountMinor} : [],
+    );
+  return {...fields, payments, heldUnitIds: await listHeldUnitIds(store, fields.saleId)};
+}
+
+/** Returns why a device refuses to void `sale` on the Dhaka date `date`, or null if it does not. */
 export function findVoidRejectionReason(
   sale: Sale,
   lines: readonly SaleLine[],
   date: string,
-): RejectionReason | null {
+): 'sale_voided' | 'sale_has_return' | 'void_period_ended' | null {
   if (sale.voided) {
     return 'sale_voided';
   }
@@ -25,62 +66,90 @@ export function findVoidRejectionReason(
   return sale.saleDate === date || sale.syncState === 'conflict' ? null : 'void_period_ended';
 }
 
-function restoreBulkStock(context: OperationContext, sale: Sale, lines: SaleLine[]): Promise<void> {
-  return recordMovements(
-    context,
-    lines
-      .filter(line => line.stockUnitId === null)
-      .map(line => ({
-        productId: line.productId,
-        branchId: sale.branchId,
-        movementType: 'sale_voided',
-        pieceDelta: line.qty * line.piecesPerUnit,
-        referenceId: sale.id,
-      })),
-  );
+function selectLines(saleLines: SaleLine[], getQty: (line: SaleLine) => number): ReturnedLine[] {
+  return saleLines
+    .map(saleLine => ({saleLine, qty: getQty(saleLine), isFaulty: false}))
+    .filter(line => line.qty > 0);
 }
 
-async function voidPayments(store: TenantStore, saleId: string): Promise<void> {
-  const payments = await store.findRows('payments', 'saleId', saleId);
-  const emiPlan = await findEmiPlan(store, saleId);
-  if (emiPlan) {
-    await store.updateRow('emiPlans', emiPlan.id, {isCancelled: true});
-    payments.push(...(await listInstalmentPayments(store, emiPlan.id)));
-  }
-  for (const payment of payments) {
-    await store.updateRow('payments', payment.id, {voided: true});
-  }
+async function markSaleVoided(
+  context: OperationContext,
+  payload: VoidPayload,
+  lines: ReturnedLine[],
+): Promise<OperationIssue[]> {
+  const {saleId, reason} = payload;
+  await context.store.updateRow('sales', saleId, {voided: true, voidReason: reason});
+  return restockLines(context, payload, lines, {eventType: 'sale_voided', referenceId: saleId});
 }
 
+/** Voiding a sale that has a credit note would credit its VAT twice, so the rest is returned. */
+async function creditRemainingLines(
+  context: OperationContext,
+  payload: VoidPayload,
+  {seller}: Sale,
+  saleLines: SaleLine[],
+): Promise<OperationIssue[]> {
+  const {store, operationId, authorId} = context;
+  const branch = await store.getRow('branches', payload.branchId);
+  const author = await store.getRow('staff', authorId);
+  const fields = {
+    ...payload,
+    id: deriveChildId(operationId, 'creditNote'),
+    provisionalNo: '',
+    seller: {
+      ...seller,
+      branchName: branch?.name ?? seller.branchName,
+      branchCode: branch?.code ?? seller.branchCode,
+      branchAddress: branch?.address ?? seller.branchAddress,
+      staffName: author?.name ?? '',
+    },
+  };
+  return issueCreditNote(context, fields, selectLines(saleLines, getReturnableQty));
+}
+
+/** The money has been paid back, so it is always stored. Each piece is restocked once. */
 export const voidSaleOperation = defineOperation({
   requiredRole: 'owner',
-  payloadSchema: z.object({saleId: idSchema, reason: noteSchema}),
-  async applyPayload(context, {saleId, reason}) {
+  payloadSchema: voidPayloadSchema,
+  async applyPayload(context, payload) {
     const {store, createdAt} = context;
-    const sale = await requireRow(store, 'sales', saleId);
-    const lines = await listSaleLines(store, saleId);
-    const rejectionReason = findVoidRejectionReason(sale, lines, getDhakaDate(createdAt));
-    if (rejectionReason) {
-      throw new OperationRejectedError(
-        rejectionReason,
-        `sale ${saleId} cannot be voided at ${createdAt}`,
-      );
+    const {saleId, branchId} = payload;
+    const refundMinor = sumTenderPayments(payload.payments);
+    const dueMinor = Math.max(0, sumTenderPayments(await listSaleLedger(store, saleId)));
+    const sale = await store.getRow('sales', saleId);
+    await reversePayments(context, payload.payments, {
+      paymentType: 'void',
+      referenceId: saleId,
+      saleId: sale?.id ?? null,
+      branchId,
+      note: payload.reason,
+    });
+    if (!sale) {
+      return deferOperation({tableName: 'sales', rowId: saleId}, {amountMinor: refundMinor});
     }
-    // A void resolves a conflict, so the sale becomes eligible for its number.
-    const syncState = sale.syncState === 'conflict' ? 'local' : sale.syncState;
-    await store.updateRow('sales', saleId, {
-      voided: true,
-      voidReason: reason,
-      syncState,
-      conflictReason: null,
-    });
-    await restoreBulkStock(context, sale, lines);
-    await voidPayments(store, saleId);
-    return releaseUnits(context, {
-      saleId,
-      branchId: sale.branchId,
-      lines: lines.map(saleLine => ({saleLine, isFaulty: false})),
-      event: {eventType: 'sale_voided', referenceId: saleId},
-    });
+
+    const saleLines = await listSaleLines(store, saleId);
+    const lines = selectLines(saleLines, line => line.qty);
+    const subject = {amountMinor: refundMinor, items: lines.map(describeLineItem)};
+    const excessMinor = Math.max(0, refundMinor - dueMinor);
+    const reason = findVoidRejectionReason(sale, saleLines, getDhakaDate(createdAt));
+    const issues: OperationIssue[] = [];
+    if (reason === 'sale_voided') {
+      issues.push({...subject, reason, amountMinor: excessMinor});
+    } else if (reason === 'sale_has_return') {
+      const items = selectLines(saleLines, line => line.returnedQty).map(describeLineItem);
+      issues.push({reason, amountMinor: excessMinor, items});
+      issues.push(...(await creditRemainingLines(context, payload, sale, saleLines)));
+    } else {
+      if (reason === 'void_period_ended') {
+        issues.push({...subject, reason});
+      }
+      issues.push(...checkRefundAmount(refundMinor, dueMinor, lines));
+      issues.push(...(await markSaleVoided(context, payload, lines)));
+    }
+    await cancelEmiPlan(store, saleId);
+    await endSaleConflict(store, sale);
+    issues.push(...(await checkReference(store, 'branches', branchId, subject)));
+    return createOutcome(issues);
   },
 });

@@ -63,10 +63,10 @@ describe('rma.create', () => {
     expect(await shop.getUnit('A1')).toMatchObject({status: 'sold', currentSaleId: saleId});
   });
 
-  test.each(['stockUnitId', 'saleId', 'branchId'])('rejects an unknown %s', async fieldName => {
-    await expect(shop.openClaim('A1', saleId, {[fieldName]: generateId()})).rejects.toThrow(
-      'missing_reference',
-    );
+  test.each(['stockUnitId', 'saleId', 'branchId'])('reports an unknown %s', async fieldName => {
+    const {outcome} = await shop.openClaim('A1', saleId, {[fieldName]: generateId()});
+
+    expect(outcome.reason).toBe('missing_reference');
   });
 });
 
@@ -152,11 +152,25 @@ describe('rma.transition', () => {
   });
 
   test.each([
-    [['repaired']],
-    [['diagnosing', 'diagnosing']],
-    [['rejected', 'returned_to_customer', 'received']],
-  ])('rejects the sequence %j', async statuses => {
-    await expect(moveClaim(claimId, statuses)).rejects.toThrow('invalid_claim_transition');
+    [['repaired'], 'received'],
+    [['diagnosing', 'rejected', 'repaired'], 'rejected'],
+    [['diagnosing', 'rejected', 'replaced'], 'replaced'],
+    [['diagnosing', 'returned_to_customer'], 'returned_to_customer'],
+  ])('reports the sequence %j and leaves the claim %s', async (statuses, status) => {
+    await moveClaim(claimId, statuses);
+
+    expect(shop.issues).toMatchObject([{reason: 'invalid_claim_transition'}]);
+    expect(await shop.store.getRow('rmaClaims', claimId)).toMatchObject({status});
+  });
+
+  test('records a step that two devices took once', async () => {
+    await moveClaim(claimId, ['diagnosing', 'diagnosing']);
+
+    expect((await shop.store.getRow('rmaClaims', claimId)).history).toHaveLength(2);
+  });
+
+  test('rejects the status received', async () => {
+    await expect(moveClaim(claimId, ['received'])).rejects.toThrow('invalid_operation');
   });
 
   test('rejects replaced without a replacement', async () => {
@@ -165,17 +179,25 @@ describe('rma.transition', () => {
     await expect(shop.runOperation('rma.transition', payload)).rejects.toThrow('invalid_operation');
   });
 
-  test('rejects a replacement that is not in stock', async () => {
-    await expect(moveClaim(claimId, ['diagnosing', 'replaced'], 'A1')).rejects.toThrow(
-      'serial_already_sold',
-    );
+  test('reports a replacement that is not in stock', async () => {
+    await shop.sellPhone('A2');
+
+    await moveClaim(claimId, ['diagnosing', 'replaced']);
+
+    expect(shop.issues).toMatchObject([{reason: 'serial_already_sold', detail: 'A2'}]);
   });
 
-  test('rejects a replacement for a refunded unit', async () => {
+  test('reports a replacement for a refunded unit', async () => {
     await shop.returnFirstLine(saleId);
 
-    await expect(moveClaim(claimId, ['diagnosing', 'replaced'])).rejects.toThrow(
-      'unit_not_with_customer',
-    );
+    await moveClaim(claimId, ['diagnosing', 'replaced']);
+
+    expect(shop.issues).toMatchObject([{reason: 'surplus_replacement', detail: 'A2'}]);
+  });
+
+  test('takes the replacement of an unknown claim off sale', async () => {
+    await moveClaim(generateId(), ['replaced']);
+
+    expect(await shop.getUnit('A2')).toMatchObject({status: 'written_off'});
   });
 });

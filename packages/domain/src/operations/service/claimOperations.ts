@@ -1,13 +1,14 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
-import type {StockUnit} from '../../entities/inventory';
-import {CLAIM_STATUSES, type RmaClaim} from '../../entities/service';
+import {CLAIM_STATUSES, type ClaimStatus, type RmaClaim} from '../../entities/service';
 import {isWarrantyValid, NEXT_CLAIM_STATUSES} from '../../service/warranty';
 import {idSchema, noteSchema, photoIdsSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, createConflict, OperationRejectedError} from '../outcome';
-import {NO_SALE_LINK, requireInStockUnit, updateUnit} from '../stock/stockUnits';
+import {checkReference, createUnitIssue} from '../issues';
+import {createOutcome, deferOperation, type OperationIssue} from '../outcome';
+import {updateUnit} from '../stock/stockUnits';
 import {insertNewRow, requireRow} from '../tenantStore';
+import {issueReplacement} from './replacements';
 
 export const createClaimOperation = defineOperation({
   requiredRole: 'service_desk',
@@ -21,9 +22,13 @@ export const createClaimOperation = defineOperation({
   }),
   async applyPayload(context, payload) {
     const {store, authorId, createdAt} = context;
-    const unit = await requireRow(store, 'stockUnits', payload.stockUnitId);
-    await requireRow(store, 'sales', payload.saleId);
-    await requireRow(store, 'branches', payload.branchId);
+    const unit = await store.getRow('stockUnits', payload.stockUnitId);
+    if (!unit) {
+      return deferOperation({tableName: 'stockUnits', rowId: payload.stockUnitId});
+    }
+    if (!(await store.hasRow('sales', 'id', payload.saleId))) {
+      return deferOperation({tableName: 'sales', rowId: payload.saleId}, {detail: unit.serial});
+    }
     await insertNewRow(store, 'rmaClaims', {
       ...payload,
       status: 'received',
@@ -32,51 +37,22 @@ export const createClaimOperation = defineOperation({
       replacementUnitId: null,
       createdAt,
     });
+    const issues = await checkReference(store, 'branches', payload.branchId, {detail: unit.serial});
     if (unit.currentSaleId !== payload.saleId) {
-      return createConflict('unit_not_with_customer', unit.serial);
+      issues.push(await createUnitIssue(store, 'unit_not_with_customer', unit));
+    } else if (unit.status === 'rma') {
+      issues.push(await createUnitIssue(store, 'claim_already_open', unit));
+    } else {
+      await updateUnit(
+        context,
+        unit.id,
+        {status: 'rma'},
+        {eventType: 'claim_opened', referenceId: payload.id},
+      );
     }
-    if (unit.status === 'rma') {
-      return createConflict('claim_already_open', unit.serial);
-    }
-    await updateUnit(
-      context,
-      unit.id,
-      {status: 'rma'},
-      {eventType: 'claim_opened', referenceId: payload.id},
-    );
-    return APPLIED;
+    return createOutcome(issues);
   },
 });
-
-/** Moves the sale and its warranty expiry from `faultyUnit` to the replacement. */
-async function issueReplacement(
-  context: OperationContext,
-  claim: RmaClaim,
-  faultyUnit: StockUnit,
-  replacementUnitId: string,
-): Promise<void> {
-  const {currentSaleId, currentSaleLineId, warrantyUntil} = faultyUnit;
-  if (currentSaleId !== claim.saleId) {
-    throw new OperationRejectedError(
-      'unit_not_with_customer',
-      `unit ${faultyUnit.id} has currentSaleId ${currentSaleId}, not ${claim.saleId}`,
-      faultyUnit.serial,
-    );
-  }
-  await requireInStockUnit(context.store, replacementUnitId);
-  await updateUnit(
-    context,
-    faultyUnit.id,
-    {...NO_SALE_LINK, status: 'returned', branchId: claim.branchId},
-    {eventType: 'replaced', referenceId: claim.id},
-  );
-  await updateUnit(
-    context,
-    replacementUnitId,
-    {status: 'sold', currentSaleId, currentSaleLineId, warrantyUntil},
-    {eventType: 'issued_as_replacement', referenceId: claim.id},
-  );
-}
 
 /** Two offline devices can each open a claim for one unit of one sale. */
 async function hasOtherOpenClaim({store}: OperationContext, claim: RmaClaim): Promise<boolean> {
@@ -87,45 +63,66 @@ async function hasOtherOpenClaim({store}: OperationContext, claim: RmaClaim): Pr
   );
 }
 
+async function releaseClaimedUnit(context: OperationContext, claim: RmaClaim): Promise<void> {
+  const unit = await requireRow(context.store, 'stockUnits', claim.stockUnitId);
+  if (
+    unit.status === 'rma' &&
+    unit.currentSaleId === claim.saleId &&
+    !(await hasOtherOpenClaim(context, claim))
+  ) {
+    await updateUnit(
+      context,
+      unit.id,
+      {status: 'sold'},
+      {eventType: 'claim_closed', referenceId: claim.id},
+    );
+  }
+}
+
+/** A step that handed a unit over is recorded in any order, but never reopens a closed claim. */
+function isStepRecorded(claim: RmaClaim, status: ClaimStatus): boolean {
+  const isHandover = status === 'replaced' || status === 'returned_to_customer';
+  return isHandover
+    ? claim.status !== 'returned_to_customer'
+    : NEXT_CLAIM_STATUSES[claim.status].includes(status);
+}
+
 export const transitionClaimOperation = defineOperation({
   requiredRole: 'service_desk',
   payloadSchema: z
     .object({id: idSchema, status: z.enum(CLAIM_STATUSES), replacementUnitId: idSchema.nullable()})
+    .refine(({status}) => status !== 'received', 'status must not be received')
     .refine(
       ({status, replacementUnitId}) => (status === 'replaced') === (replacementUnitId !== null),
       'status replaced and replacementUnitId require each other',
     ),
   async applyPayload(context, {id, status, replacementUnitId}) {
     const {store, authorId, createdAt} = context;
-    const claim = await requireRow(store, 'rmaClaims', id);
+    const claim = await store.getRow('rmaClaims', id);
+    const issues: OperationIssue[] =
+      replacementUnitId === null ? [] : await issueReplacement(context, claim, replacementUnitId);
+    if (!claim) {
+      return replacementUnitId === null
+        ? deferOperation({tableName: 'rmaClaims', rowId: id})
+        : createOutcome(issues);
+    }
+    const isRepeated = claim.history.some(entry => entry.status === status);
+    if (isRepeated) {
+      return createOutcome(issues);
+    }
     if (!NEXT_CLAIM_STATUSES[claim.status].includes(status)) {
-      throw new OperationRejectedError(
-        'invalid_claim_transition',
-        `claim ${id} cannot move from ${claim.status} to ${status}`,
-      );
+      const unit = await requireRow(store, 'stockUnits', claim.stockUnitId);
+      issues.push(await createUnitIssue(store, 'invalid_claim_transition', unit));
     }
-    const unit = await requireRow(store, 'stockUnits', claim.stockUnitId);
-    if (replacementUnitId !== null) {
-      await issueReplacement(context, claim, unit, replacementUnitId);
+    if (status === 'returned_to_customer') {
+      await releaseClaimedUnit(context, claim);
     }
-    if (
-      status === 'returned_to_customer' &&
-      unit.status === 'rma' &&
-      unit.currentSaleId === claim.saleId &&
-      !(await hasOtherOpenClaim(context, claim))
-    ) {
-      await updateUnit(
-        context,
-        unit.id,
-        {status: 'sold'},
-        {eventType: 'claim_closed', referenceId: id},
-      );
+    if (isStepRecorded(claim, status)) {
+      await store.updateRow('rmaClaims', id, {
+        status,
+        history: [...claim.history, {status, changedAt: createdAt, staffId: authorId}],
+      });
     }
-    await store.updateRow('rmaClaims', id, {
-      status,
-      history: [...claim.history, {status, changedAt: createdAt, staffId: authorId}],
-      replacementUnitId: replacementUnitId ?? claim.replacementUnitId,
-    });
-    return APPLIED;
+    return createOutcome(issues);
   },
 });

@@ -1,5 +1,9 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildSerializedProduct, createShopInStore} from '../../../../../dev/fixtures';
+import {
+  buildSerializedLine,
+  buildSerializedProduct,
+  createShopInStore,
+} from '../../../../../dev/fixtures';
 
 let shop;
 
@@ -98,6 +102,17 @@ describe('a trade-in of a serial that is in stock', () => {
 
     expect(await shop.getUnit('A1')).toMatchObject({source: 'purchase', costMinor: 40_000_00});
   });
+});
+
+test('a repeated trade-in does not restock a unit that was resold before it synced', async () => {
+  await shop.buyUsedPhone('B1');
+  shop.currentTime = '2027-01-07T08:00:00.000Z';
+  await shop.sellLines([buildSerializedLine(shop.phone, shop.businessId, 'B1', {isUsed: true})]);
+  shop.currentTime = '2027-01-07T06:05:00.000Z';
+
+  await shop.buyUsedPhone('B1');
+
+  expect(await shop.getUnit('B1')).toMatchObject({status: 'sold'});
 });
 
 test('a trade-in of a bulk product is rejected', async () => {

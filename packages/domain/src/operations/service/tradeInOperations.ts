@@ -15,7 +15,9 @@ import {
 } from '../../validation/fields';
 import {reportAs} from '../../validation/validationCodes';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, createConflict} from '../outcome';
+import {checkReference, createUnitIssue} from '../issues';
+import {appendPayments} from '../ledger';
+import {createOutcome, deferOperation} from '../outcome';
 import {productSchema} from '../stock/productOperations';
 import {assertStockType, unitSerialsSchema} from '../stock/stockOperations';
 import {
@@ -25,7 +27,7 @@ import {
   updateUnit,
   type UnitEventFields,
 } from '../stock/stockUnits';
-import {insertNewRow} from '../tenantStore';
+import {assertNewRow, insertNewRow, type TenantStore} from '../tenantStore';
 
 export const MIN_TRADE_IN_PHOTO_COUNT = 2;
 
@@ -93,6 +95,43 @@ async function receiveUsedUnit(
   return knownUnit.id;
 }
 
+/** Returns a unit that the trade-in must not put into stock. */
+async function findConflictingUnit(
+  store: TenantStore,
+  knownUnits: StockUnit[],
+  createdAt: string,
+): Promise<StockUnit | undefined> {
+  for (const unit of knownUnits) {
+    const sale =
+      unit.currentSaleId === null ? null : await store.getRow('sales', unit.currentSaleId);
+    // Another device recorded the same trade-in and has sold the unit since.
+    const isResold = unit.source === 'trade_in' && sale !== null && sale.createdAt > createdAt;
+    if (unit.status === 'in_stock' || isResold) {
+      return unit;
+    }
+  }
+  // Serials that belong to two different units also conflict, as neither timeline can continue.
+  return knownUnits.at(1);
+}
+
+/** The row has the id of the trade-in, so that a migration can compute it in SQL. */
+async function appendPayout(
+  context: OperationContext,
+  {id, branchId, payoutMethod, priceMinor}: TradeInPayload,
+): Promise<void> {
+  await assertNewRow(context.store, 'payments', id);
+  await appendPayments(context, [
+    {
+      id,
+      paymentType: 'trade_in_payout',
+      referenceId: id,
+      branchId,
+      method: payoutMethod,
+      amountMinor: -priceMinor,
+    },
+  ]);
+}
+
 /** The seller has been paid, so the trade-in is stored even when its serial is in stock. */
 export const createTradeInOperation = defineOperation({
   requiredRole: 'buyer',
@@ -105,10 +144,14 @@ export const createTradeInOperation = defineOperation({
     if (payload.newProduct) {
       await insertNewRow(store, 'products', payload.newProduct);
     }
-    await assertStockType(store, payload, 'serialized');
+    await assertStockType(store, payload.productId, 'serialized');
+    await appendPayout(context, payload);
+    const subject = {detail: payload.serial, amountMinor: payload.priceMinor};
+    if (!(await store.hasRow('products', 'id', payload.productId))) {
+      return deferOperation({tableName: 'products', rowId: payload.productId}, subject);
+    }
     const knownUnits = await listUnitsBySerials(store, payload);
-    // Serials that belong to two different units also conflict, as neither timeline can continue.
-    const conflictingUnit = knownUnits.find(unit => unit.status === 'in_stock') ?? knownUnits.at(1);
+    const conflictingUnit = await findConflictingUnit(store, knownUnits, createdAt);
     await insertNewRow(store, 'tradeIns', {
       id: payload.id,
       stockUnitId:
@@ -125,8 +168,11 @@ export const createTradeInOperation = defineOperation({
       createdAt,
       tradeInDate: getDhakaDate(createdAt),
     });
-    return conflictingUnit
-      ? createConflict('serial_already_exists', conflictingUnit.serial)
-      : APPLIED;
+    const issues = await checkReference(store, 'branches', payload.branchId, subject);
+    if (conflictingUnit) {
+      const issue = await createUnitIssue(store, 'serial_already_exists', conflictingUnit);
+      issues.push({...issue, amountMinor: payload.priceMinor});
+    }
+    return createOutcome(issues);
   },
 });

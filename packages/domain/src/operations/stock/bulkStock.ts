@@ -2,7 +2,7 @@ import {deriveBulkStockId, deriveChildId} from '../../entities/ids';
 import type {StockMovement} from '../../entities/inventory';
 import type {OperationContext} from '../definition';
 
-type MovementFields = Pick<
+export type MovementFields = Pick<
   StockMovement,
   'productId' | 'branchId' | 'movementType' | 'pieceDelta'
 > &

@@ -75,10 +75,11 @@ describe('stock.receiveUnits', () => {
     );
   });
 
-  test.each(['productId', 'branchId'])('rejects an unknown %s', async fieldName => {
-    await expect(receiveUnits(['B1'], {[fieldName]: generateId()})).rejects.toThrow(
-      'missing_reference',
-    );
+  test.each(['productId', 'branchId'])('reports an unknown %s', async fieldName => {
+    expect(await receiveUnits(['B1'], {[fieldName]: generateId()})).toMatchObject({
+      status: 'conflict',
+      reason: 'missing_reference',
+    });
   });
 });
 
@@ -108,6 +109,12 @@ describe.each([
     await changeStock({branchId: branch.id});
 
     expect(await shop.getCablePieceCount()).toBe(20);
+  });
+
+  test.each(['productId', 'branchId'])('reports an unknown %s', async fieldName => {
+    const outcome = await changeStock({[fieldName]: generateId()});
+
+    expect(outcome.reason).toBe('missing_reference');
   });
 
   test('rejects a serialized product', async () => {
@@ -163,11 +170,14 @@ describe('unit corrections', () => {
   });
 
   test.each(['stock.writeOffUnit', 'stock.restockUnit'])(
-    '%s rejects a sold unit',
+    '%s reports a sold unit',
     async operationType => {
       await shop.sellPhone('A1');
 
-      await expect(correctUnit(operationType, 'A1')).rejects.toThrow('invalid_unit_status');
+      expect(await correctUnit(operationType, 'A1')).toMatchObject({
+        status: 'conflict',
+        reason: 'invalid_unit_status',
+      });
     },
   );
 });

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {UnitStatus} from '../../entities/inventory';
+import type {UnitEventType, UnitStatus} from '../../entities/inventory';
 import {
   amountSchema,
   createIntegerSchema,
@@ -9,10 +9,18 @@ import {
   serialSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
-import {defineOperation} from '../definition';
-import {APPLIED, createConflict, OperationRejectedError} from '../outcome';
-import {requireRow, type TenantStore} from '../tenantStore';
-import {recordMovements} from './bulkStock';
+import {defineOperation, type OperationContext} from '../definition';
+import {checkReference, createUnitIssue, describeStockItem} from '../issues';
+import {
+  APPLIED,
+  createOutcome,
+  deferOperation,
+  OperationRejectedError,
+  type IssueItem,
+  type OperationOutcome,
+} from '../outcome';
+import type {TenantStore} from '../tenantStore';
+import {recordMovements, type MovementFields} from './bulkStock';
 import {findUnitBySerials, insertUnit, updateUnit} from './stockUnits';
 
 export const WRITE_OFF_SOURCE_STATUSES: UnitStatus[] = ['in_stock', 'returned'];
@@ -26,15 +34,14 @@ export const unitSerialsSchema = z.object({
   secondarySerial: serialSchema.nullable(),
 });
 
-/** Rejects the operation unless the branch exists and the product is stocked as `stockType`. */
+/** Rejects the operation if the product is not stocked as `stockType`, which never changes. */
 export async function assertStockType(
   store: TenantStore,
-  {productId, branchId}: z.output<typeof stockKeySchema>,
+  productId: string,
   stockType: 'serialized' | 'bulk',
 ): Promise<void> {
-  await requireRow(store, 'branches', branchId);
-  const product = await requireRow(store, 'products', productId);
-  if (product.serialized !== (stockType === 'serialized')) {
+  const product = await store.getRow('products', productId);
+  if (product && product.serialized !== (stockType === 'serialized')) {
     throw new OperationRejectedError(
       'wrong_stock_type',
       `product ${productId} is not ${stockType}`,
@@ -42,19 +49,46 @@ export async function assertStockType(
   }
 }
 
-async function assertUnitStatus(
-  store: TenantStore,
-  stockUnitId: string,
-  allowedStatuses: UnitStatus[],
-): Promise<void> {
-  const unit = await requireRow(store, 'stockUnits', stockUnitId);
-  if (!allowedStatuses.includes(unit.status)) {
-    throw new OperationRejectedError(
-      'invalid_unit_status',
-      `unit ${stockUnitId} has status ${unit.status}`,
-      unit.serial,
-    );
+/** Like a sale, a movement is stored even if its product or branch is missing. */
+async function moveBulkStock(
+  context: OperationContext,
+  movement: MovementFields,
+): Promise<OperationOutcome> {
+  const {store} = context;
+  const {productId, branchId, pieceDelta} = movement;
+  await assertStockType(store, productId, 'bulk');
+  await recordMovements(context, [movement]);
+  const items = [await describeStockItem(store, productId, {pieceCount: pieceDelta})];
+  return createOutcome([
+    ...(await checkReference(store, 'products', productId, {items})),
+    ...(await checkReference(store, 'branches', branchId, {items})),
+  ]);
+}
+
+interface UnitCorrection {
+  sourceStatuses: UnitStatus[];
+  status: UnitStatus;
+  eventType: UnitEventType;
+}
+
+/** Leaves a unit unchanged if a customer holds it or another device made the same correction. */
+async function correctUnit(
+  context: OperationContext,
+  {stockUnitId, reason}: z.output<typeof unitCorrectionSchema>,
+  {sourceStatuses, status, eventType}: UnitCorrection,
+): Promise<OperationOutcome> {
+  const unit = await context.store.getRow('stockUnits', stockUnitId);
+  if (!unit) {
+    return deferOperation({tableName: 'stockUnits', rowId: stockUnitId});
   }
+  if (unit.status === status) {
+    return APPLIED;
+  }
+  if (!sourceStatuses.includes(unit.status)) {
+    return createOutcome([await createUnitIssue(context.store, 'invalid_unit_status', unit)]);
+  }
+  await updateUnit(context, stockUnitId, {status}, {eventType, note: reason});
+  return APPLIED;
 }
 
 /** Never changes an existing unit. A known serial is a conflict, and the other units are received. */
@@ -66,11 +100,18 @@ export const receiveUnitsOperation = defineOperation({
     units: z.array(unitSerialsSchema).min(1).max(LIMITS.receivedUnitCount),
   }),
   async applyPayload(context, {units, supplier, unitCostMinor, ...stockKey}) {
-    await assertStockType(context.store, stockKey, 'serialized');
-    const duplicateSerials: string[] = [];
+    const {store} = context;
+    const {productId, branchId} = stockKey;
+    await assertStockType(store, productId, 'serialized');
+    const productItem = await describeStockItem(store, productId, {});
+    const items = units.map(({serial}) => ({...productItem, serial}));
+    if (!(await store.hasRow('products', 'id', productId))) {
+      return deferOperation({tableName: 'products', rowId: productId}, {items});
+    }
+    const duplicateItems: IssueItem[] = [];
     for (const serials of units) {
-      if (await findUnitBySerials(context.store, serials)) {
-        duplicateSerials.push(serials.serial);
+      if (await findUnitBySerials(store, serials)) {
+        duplicateItems.push({...productItem, serial: serials.serial});
         continue;
       }
       await insertUnit(
@@ -87,9 +128,12 @@ export const receiveUnitsOperation = defineOperation({
         {eventType: 'received', note: supplier},
       );
     }
-    return duplicateSerials.length > 0
-      ? createConflict('serial_already_exists', duplicateSerials.join(', '))
-      : APPLIED;
+    const issues = await checkReference(store, 'branches', branchId, {items});
+    if (duplicateItems.length > 0) {
+      const detail = duplicateItems.map(item => item.serial).join(', ');
+      issues.push({reason: 'serial_already_exists', detail, items: duplicateItems});
+    }
+    return createOutcome(issues);
   },
 });
 
@@ -100,19 +144,14 @@ export const receiveBulkOperation = defineOperation({
     totalCostMinor: amountSchema,
     pieceCount: createIntegerSchema(1, LIMITS.movementPieceCount),
   }),
-  async applyPayload(context, {pieceCount, supplier, totalCostMinor, ...stockKey}) {
-    await assertStockType(context.store, stockKey, 'bulk');
-    await recordMovements(context, [
-      {
-        ...stockKey,
-        movementType: 'received',
-        pieceDelta: pieceCount,
-        note: supplier,
-        totalCostMinor,
-      },
-    ]);
-    return APPLIED;
-  },
+  applyPayload: (context, {pieceCount, supplier, totalCostMinor, ...stockKey}) =>
+    moveBulkStock(context, {
+      ...stockKey,
+      movementType: 'received',
+      pieceDelta: pieceCount,
+      note: supplier,
+      totalCostMinor,
+    }),
 });
 
 /** Takes a difference and not a count, so that other devices' offline sales still apply. */
@@ -122,42 +161,29 @@ export const adjustBulkOperation = defineOperation({
     pieceDelta: createIntegerSchema(-LIMITS.movementPieceCount, LIMITS.movementPieceCount),
     reason: noteSchema,
   }),
-  async applyPayload(context, {pieceDelta, reason, ...stockKey}) {
-    await assertStockType(context.store, stockKey, 'bulk');
-    await recordMovements(context, [
-      {...stockKey, movementType: 'adjusted', pieceDelta, note: reason},
-    ]);
-    return APPLIED;
-  },
+  applyPayload: (context, {pieceDelta, reason, ...stockKey}) =>
+    moveBulkStock(context, {...stockKey, movementType: 'adjusted', pieceDelta, note: reason}),
 });
 
 export const writeOffUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: unitCorrectionSchema,
-  async applyPayload(context, {stockUnitId, reason}) {
-    await assertUnitStatus(context.store, stockUnitId, WRITE_OFF_SOURCE_STATUSES);
-    await updateUnit(
-      context,
-      stockUnitId,
-      {status: 'written_off'},
-      {eventType: 'written_off', note: reason},
-    );
-    return APPLIED;
-  },
+  applyPayload: (context, payload) =>
+    correctUnit(context, payload, {
+      sourceStatuses: WRITE_OFF_SOURCE_STATUSES,
+      status: 'written_off',
+      eventType: 'written_off',
+    }),
 });
 
 /** A serial cannot be received twice, so a repaired or recovered unit is restocked instead. */
 export const restockUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: unitCorrectionSchema,
-  async applyPayload(context, {stockUnitId, reason}) {
-    await assertUnitStatus(context.store, stockUnitId, RESTOCK_SOURCE_STATUSES);
-    await updateUnit(
-      context,
-      stockUnitId,
-      {status: 'in_stock'},
-      {eventType: 'restocked', note: reason},
-    );
-    return APPLIED;
-  },
+  applyPayload: (context, payload) =>
+    correctUnit(context, payload, {
+      sourceStatuses: RESTOCK_SOURCE_STATUSES,
+      status: 'in_stock',
+      eventType: 'restocked',
+    }),
 });

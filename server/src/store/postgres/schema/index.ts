@@ -7,12 +7,13 @@ import * as paymentTables from './paymentTables';
 import * as saleTables from './saleTables';
 import * as serviceTables from './serviceTables';
 import * as shopTables from './shopTables';
-import {documentCounters, operationResults} from './syncTables';
+import {deferredOperations, documentCounters, operationResults} from './syncTables';
 import * as uploadTables from './uploadTables';
 
 /** The `satisfies` clause fails the type check when an entity has a field that its table lacks. */
 const TABLES = {
   businesses,
+  deferredOperations,
   documentCounters,
   operationResults,
   ...accessTables,

@@ -1,5 +1,4 @@
-import {PAYMENT_METHODS} from '@torit/domain';
-import {sql} from 'drizzle-orm';
+import {PAYMENT_METHODS, PAYMENT_TYPES} from '@torit/domain';
 import {boolean, date, integer, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, money, percentage} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
@@ -38,28 +37,28 @@ export const instalments = defineTenantTable(
 export const payments = defineTenantTable(
   'payments',
   {
+    paymentType: text({enum: PAYMENT_TYPES}).notNull(),
+    referenceId: uuid(),
     saleId: uuid(),
     instalmentId: uuid(),
+    reversedPaymentId: uuid(),
     paymentIndex: integer().notNull(),
     branchId: uuid().notNull(),
+    staffId: uuid(),
     method: text({enum: PAYMENT_METHODS}).notNull(),
     amountMinor: money().notNull(),
     trxId: text(),
+    note: text(),
     createdAt: isoTimestamp().notNull(),
     paymentDate: date().notNull(),
     reconciled: boolean().notNull(),
     hasConflict: boolean().notNull(),
-    voided: boolean().notNull(),
   },
   {
-    indexes: ['trxId'],
+    indexes: ['trxId', 'reversedPaymentId'],
     foreignKeys: [
       ['saleId', sales],
       ['instalmentId', instalments],
     ],
-    checks: {
-      parent: sql`num_nonnulls(sale_id, instalment_id) = 1`,
-      amount: sql`amount_minor >= 0`,
-    },
   },
 );

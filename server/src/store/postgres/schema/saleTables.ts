@@ -1,12 +1,6 @@
 // A sale is stored even if its product, unit, customer or branch is missing, so no table here
 // has a foreign key to one of those.
-import {
-  CONFLICT_REASONS,
-  SELL_UNITS,
-  SYNC_STATES,
-  TENDER_METHODS,
-  type SellerSnapshot,
-} from '@torit/domain';
+import {CONFLICT_REASONS, SELL_UNITS, SYNC_STATES, type SellerSnapshot} from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import {boolean, date, integer, json, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, money, percentage} from './columnTypes';
@@ -97,8 +91,6 @@ export const creditNotes = defineTenantTable(
     reason: text().notNull(),
     totalMinor: money().notNull(),
     vatMinor: money().notNull(),
-    refundMinor: money().notNull(),
-    refundMethod: text({enum: TENDER_METHODS}).notNull(),
     createdAt: isoTimestamp().notNull(),
     issueDate: date().notNull(),
   },

@@ -1,7 +1,7 @@
-import {ROLES, type FlagReason} from '@torit/domain';
+import {ROLES, type FlagReason, type IssueItem} from '@torit/domain';
 import {sql} from 'drizzle-orm';
-import {boolean, index, pgPolicy, text, uuid} from 'drizzle-orm/pg-core';
-import {isoTimestamp} from './columnTypes';
+import {boolean, index, json, pgPolicy, text, uuid} from 'drizzle-orm/pg-core';
+import {isoTimestamp, money} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 import {readSetting, STAFF_EMAIL_SETTING} from './tenantPolicy';
 
@@ -49,6 +49,8 @@ export const flaggedOperations = defineTenantTable('flagged_operations', {
   operationType: text().notNull(),
   reason: text().$type<FlagReason>().notNull(),
   detail: text(),
+  amountMinor: money(),
+  items: json().$type<IssueItem[]>().notNull().default([]),
   referenceId: uuid(),
   staffId: uuid().notNull(),
   createdAt: isoTimestamp().notNull(),

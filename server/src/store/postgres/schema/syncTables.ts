@@ -1,4 +1,4 @@
-import {TABLE_NAMES, type OperationResult} from '@torit/domain';
+import {TABLE_NAMES, type OperationResult, type RowKey} from '@torit/domain';
 import {
   bigint,
   integer,
@@ -10,11 +10,18 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {businesses} from './businessTables';
+import {bytea} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 import {createTenantPolicy} from './tenantPolicy';
 
 export const operationResults = defineTenantTable('operation_results', {
   result: json().$type<OperationResult>().notNull(),
+});
+
+export const deferredOperations = defineTenantTable('deferred_operations', {
+  missingKey: json().$type<RowKey>().notNull(),
+  interimKeys: json().$type<RowKey[]>().notNull(),
+  encryptedOperation: bytea().notNull(),
 });
 
 export const documentCounters = defineTenantTable('document_counters', {

@@ -1,0 +1,120 @@
+import {eq} from 'drizzle-orm';
+import {collectInstalment, sellUnit, stockSerializedProduct, voidSale} from '../../dev/devices';
+import {buildTradeInPayload} from '../../dev/fixtures';
+import {outbox, rejectedOperations} from '../../src/database/schema';
+import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
+import {sellOnEmi} from '../support/emiPlans';
+import {getMoneyFlow} from '../support/ledger';
+import {returnFirstLine} from '../support/reportShop';
+import {getUnit, listRejectedOperations, setUpStockedShop} from '../support/stockedShop';
+
+let device;
+let phone;
+
+/** Syncs with the payload of the queued `operationType` removed, so that the server rejects it. */
+async function syncWithRejection(operationType) {
+  const {orm} = device.session.database;
+  const isOperation = eq(outbox.operationType, operationType);
+  const [{payload}] = await orm.select().from(outbox).where(isOperation);
+  await orm.update(outbox).set({payload: {}}).where(isOperation);
+  await device.syncNow();
+  await orm.update(rejectedOperations).set({payload});
+}
+
+async function buyNewModel() {
+  const {id: productId} = await stockSerializedProduct(device, []);
+  const {branchId} = device.session;
+  await device.commitOperation(
+    'tradeIn.create',
+    buildTradeInPayload({branchId, productId, serial: 'B1'}),
+  );
+}
+
+describe.each([
+  {
+    name: 'void',
+    rejectedType: 'sale.create',
+    runAction: async () => voidSale(device, await sellUnit(device, phone, 'A1')),
+    netMinor: -43_500_00,
+    finalNetMinor: 0,
+    readResult: () => device.listRows('sales'),
+    expectedResult: [{voided: true}],
+  },
+  {
+    name: 'return',
+    rejectedType: 'sale.create',
+    runAction: async () => returnFirstLine(device, await sellUnit(device, phone, 'A1')),
+    netMinor: -43_500_00,
+    finalNetMinor: 0,
+    readResult: () => device.listRows('creditNotes'),
+    expectedResult: [{creditNoteNo: 'BR1-2026-27-CN000001'}],
+  },
+  {
+    name: 'collection',
+    rejectedType: 'sale.create',
+    runAction: async () => collectInstalment(device, await sellOnEmi(device), 0),
+    netMinor: 2_200_00,
+    finalNetMinor: 3_200_00,
+    readResult: async () => (await device.listRows('instalments')).filter(row => row.paidAt),
+    expectedResult: [{instalmentIndex: 0}],
+  },
+  {
+    name: 'trade-in',
+    rejectedType: 'product.create',
+    runAction: buyNewModel,
+    netMinor: -18_000_00,
+    finalNetMinor: -18_000_00,
+    readResult: () => getUnit(device, 'B1'),
+    expectedResult: {status: 'in_stock', source: 'trade_in'},
+  },
+  {
+    name: 'delivery',
+    rejectedType: 'product.create',
+    runAction: () => stockSerializedProduct(device, ['B1']),
+    netMinor: 0,
+    finalNetMinor: 0,
+    readResult: () => getUnit(device, 'B1'),
+    expectedResult: {status: 'in_stock'},
+  },
+])('a $name after a rejected $rejectedType', scenario => {
+  beforeEach(async () => {
+    ({device, phone} = await setUpStockedShop());
+    await scenario.runAction();
+    await syncWithRejection(scenario.rejectedType);
+  });
+
+  test('is not rejected', async () => {
+    expect(await listRejectedOperations(device)).toMatchObject([
+      {operationType: scenario.rejectedType},
+    ]);
+  });
+
+  test('has its money in the ledger', async () => {
+    expect(await getMoneyFlow(device)).toMatchObject({netMinor: scenario.netMinor});
+  });
+
+  test('raises an issue', async () => {
+    expect(await device.listRows('flaggedOperations')).toMatchObject([
+      {reason: 'missing_reference'},
+    ]);
+  });
+
+  describe('once that is retried', () => {
+    beforeEach(async () => {
+      await retryRejectedOperations(device.session, {});
+      await device.syncNow();
+    });
+
+    test('is completed', async () => {
+      expect(await scenario.readResult()).toMatchObject(scenario.expectedResult);
+    });
+
+    test('counts its money once', async () => {
+      expect(await getMoneyFlow(device)).toMatchObject({netMinor: scenario.finalNetMinor});
+    });
+
+    test('has no issue', async () => {
+      expect(await device.listRows('flaggedOperations')).toEqual([]);
+    });
+  });
+});

@@ -1,0 +1,102 @@
+import {z} from 'zod';
+import type {SaleLine} from '../../entities/sales';
+import {idSchema} from '../../validation/fields';
+import {LIMITS} from '../../validation/limits';
+import type {OperationContext} from '../definition';
+import {createUnitIssue, describeLineItem} from '../issues';
+import type {OperationIssue} from '../outcome';
+import {recordMovements} from '../stock/bulkStock';
+import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
+import type {TenantStore} from '../tenantStore';
+
+/** The units that the customer held according to the device: `listHeldUnitIds`. */
+export const heldUnitIdsSchema = z.array(idSchema).max(LIMITS.cartLineCount);
+
+export interface ReturnedLine {
+  saleLine: SaleLine;
+  qty: number;
+  isFaulty: boolean;
+}
+
+export interface RestockSource {
+  saleId: string;
+  /** The branch that takes the goods back. */
+  branchId: string;
+  heldUnitIds: string[];
+}
+
+interface RestockEvent {
+  eventType: 'sale_voided' | 'returned';
+  referenceId: string;
+  note?: string;
+}
+
+export async function listHeldUnitIds(store: TenantStore, saleId: string): Promise<string[]> {
+  const units = await store.findRows('stockUnits', 'currentSaleId', saleId);
+  return units.map(unit => unit.id);
+}
+
+async function releaseUnits(
+  context: OperationContext,
+  {saleId, branchId, heldUnitIds}: RestockSource,
+  lines: ReturnedLine[],
+  event: RestockEvent,
+): Promise<OperationIssue[]> {
+  // Selected by currentSaleId, which excludes a unit that a conflicting sale holds.
+  const heldUnits = await context.store.findRows('stockUnits', 'currentSaleId', saleId);
+  const issues: OperationIssue[] = [];
+  for (const line of lines) {
+    const {saleLine, isFaulty} = line;
+    // After a warranty replacement, this is the replacement and not saleLine.stockUnitId.
+    const unit = heldUnits.find(({currentSaleLineId}) => currentSaleLineId === saleLine.id);
+    if (!unit) {
+      issues.push({
+        reason: 'unit_not_with_customer',
+        detail: saleLine.serial,
+        amountMinor: saleLine.totalMinor,
+        items: [describeLineItem(line)],
+      });
+    } else if (unit.id === saleLine.stockUnitId || heldUnitIds.includes(unit.id)) {
+      const status = isFaulty || unit.status === 'rma' ? 'returned' : 'in_stock';
+      await updateUnit(context, unit.id, {...NO_SALE_LINK, status, branchId}, event);
+    } else {
+      // The device did not know of this replacement, so the customer still has it.
+      await updateUnit(
+        context,
+        unit.id,
+        {...NO_SALE_LINK, status: 'written_off'},
+        {eventType: 'written_off'},
+      );
+      issues.push(await createUnitIssue(context.store, 'surplus_replacement', unit));
+    }
+  }
+  return issues;
+}
+
+/**
+ * Takes back the goods of voided or returned lines. Faulty goods stay out of stock. Returns an
+ * issue for each unit that cannot be taken back, for example after a trade-in.
+ */
+export async function restockLines(
+  context: OperationContext,
+  source: RestockSource,
+  lines: ReturnedLine[],
+  event: RestockEvent,
+): Promise<OperationIssue[]> {
+  await recordMovements(
+    context,
+    lines
+      .filter(({saleLine, isFaulty}) => saleLine.stockUnitId === null && !isFaulty)
+      .map(({saleLine, qty}) => ({
+        productId: saleLine.productId,
+        branchId: source.branchId,
+        movementType: event.eventType,
+        pieceDelta: qty * saleLine.piecesPerUnit,
+        referenceId: event.referenceId,
+      })),
+  );
+  const unitLines = lines.filter(
+    ({saleLine}) => saleLine.stockUnitId !== null && !saleLine.hasConflict,
+  );
+  return releaseUnits(context, source, unitLines, event);
+}

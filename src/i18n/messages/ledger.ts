@@ -1,0 +1,44 @@
+import {defineMessages} from '../defineMessages';
+
+export const ledger = defineMessages({
+  en: {
+    title: 'Money in and out',
+    in: 'In {{amount}}',
+    out: 'Out {{amount}}',
+    net: 'Net {{method}}',
+    total: {
+      sale: 'Sales',
+      collection: 'Instalments',
+      refund: 'Refunds',
+      void: 'Voided sales',
+      trade_in_payout: 'Trade-ins',
+    },
+    row: {
+      sale: 'Sale',
+      collection: 'Instalment',
+      refund: 'Refund',
+      void: 'Handed back',
+      trade_in_payout: 'Trade-in',
+    },
+  },
+  bn: {
+    title: 'টাকার লেনদেন',
+    in: 'এসেছে {{amount}}',
+    out: 'গেছে {{amount}}',
+    net: 'নিট {{method}}',
+    total: {
+      sale: 'বিক্রি',
+      collection: 'কিস্তি আদায়',
+      refund: 'টাকা ফেরত',
+      void: 'বাতিল বিক্রি',
+      trade_in_payout: 'পুরোনো ডিভাইস কেনা',
+    },
+    row: {
+      sale: 'বিক্রি',
+      collection: 'কিস্তি',
+      refund: 'টাকা ফেরত',
+      void: 'বাতিলে ফেরত',
+      trade_in_payout: 'পুরোনো ডিভাইস কেনা',
+    },
+  },
+});

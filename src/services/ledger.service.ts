@@ -1,0 +1,26 @@
+import {TENDER_METHODS, type TenderMethod} from '@torit/domain';
+import {and, inArray, sql} from 'drizzle-orm';
+import {payments} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+import type {LedgerTotal} from '../reports/ledgerTotals';
+import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
+
+/** The source of every figure about money received or paid out. `sumMoneyFlow` adds its rows up. */
+export function sumLedger(orm: Orm, filter: TotalsFilter): Promise<LedgerTotal[]> {
+  return orm
+    .select({
+      date: payments.paymentDate,
+      method: sql<TenderMethod>`${payments.method}`,
+      paymentType: payments.paymentType,
+      inMinor: sumColumn(sql`max(${payments.amountMinor}, 0)`),
+      outMinor: sumColumn(sql`max(-${payments.amountMinor}, 0)`),
+    })
+    .from(payments)
+    .where(
+      and(
+        matchTotalsFilter(filter, payments.paymentDate, payments.branchId),
+        inArray(payments.method, TENDER_METHODS),
+      ),
+    )
+    .groupBy(payments.paymentDate, payments.method, payments.paymentType);
+}
