@@ -1,4 +1,4 @@
-import {createCsvWriter} from './csvWriter';
+import {createCsvWriter, preserveText} from './csvWriter';
 
 async function writeCsv(...pages) {
   let csvText = '';
@@ -40,4 +40,15 @@ test.each([
   [null, ''],
 ])('keeps the value of %j', async (cell, expectedField) => {
   expect(await writeCsv([[cell]])).toBe(`\uFEFF${expectedField}\r\n`);
+});
+
+test.each([
+  ['01712345678', '"=""01712345678"""'],
+  ['7E123456', '"=""7E123456"""'],
+  ['4/64', '"=""4/64"""'],
+  ['BK7A2C9D1E', 'BK7A2C9D1E'],
+  ['1"&A1&"', '"1""&A1&"""'],
+  ['="1"', `"'=""1"""`],
+])('preserves the text %j as %j', async (text, expectedField) => {
+  expect(await writeCsv([[preserveText(text)]])).toBe(`\uFEFF${expectedField}\r\n`);
 });

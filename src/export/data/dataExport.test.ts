@@ -8,9 +8,15 @@ import {
   runDuringNextRequest,
 } from '../../../__tests__/support/interceptRequests';
 import {seedDemoShop} from '../../../dev/demoShop';
-import {createFakeDevice, signInDevice} from '../../../dev/devices';
+import {
+  addDevice,
+  createFakeDevice,
+  sellLines,
+  signInDevice,
+  stockBulkProduct,
+} from '../../../dev/devices';
 import {createFakeServer} from '../../../dev/fakeServer';
-import {buildCustomer, SAMPLE_JPEG_BASE64} from '../../../dev/fixtures';
+import {buildBulkLine, buildCustomer, SAMPLE_JPEG_BASE64} from '../../../dev/fixtures';
 import {saveGatewayCredentials} from '../../services/gatewayCredentials.service';
 import {loadPhoto} from '../../services/photo.service';
 import {loadCredentials} from '../../session/credentials';
@@ -87,6 +93,20 @@ describe('the export of the demo shop', () => {
     );
   });
 
+  test.each([
+    ['stockUnits', 'serial'],
+    ['saleLines', 'serial'],
+    ['products', 'barcode'],
+    ['customers', 'phone'],
+    ['businesses', 'bin'],
+    ['sellerIdentities', 'sellerNid'],
+  ])('keeps the digits of %s.%s as text in CSV only', (entityName, columnName) => {
+    const values = archive.readJson(entityName).map(record => record[columnName]);
+    const index = values.findIndex(value => /^\d+$/.test(value));
+
+    expect(archive.readCsv(entityName)[index][columnName]).toBe(`="${values[index]}"`);
+  });
+
   test('stores a nested value in its CSV cell as JSON', () => {
     expect(JSON.parse(archive.readCsv('sales')[0].seller)).toMatchObject({
       businessName: 'Nodi Gadgets',
@@ -95,7 +115,7 @@ describe('the export of the demo shop', () => {
 
   test('has the rows of uploaded statements', () => {
     expect(archive.readCsv('statementRows')).toContainEqual(
-      expect.objectContaining({trxId: '0012345678', amountMinor: '125000'}),
+      expect.objectContaining({trxId: '="0012345678"', amountMinor: '125000'}),
     );
   });
 
@@ -154,6 +174,28 @@ describe('shareDataExport', () => {
 
     expect(archive.readCsv('customers')).toMatchObject([{name: "'=1+1"}]);
     expect(archive.readJson('customers')).toMatchObject([{name: '=1+1'}]);
+  });
+
+  test('has no row of a sale that is synced during the export', async () => {
+    const cable = await stockBulkProduct(device, 10);
+    const otherDevice = await addDevice(device);
+    const {temporaryFiles} = device.platform;
+    const {appendFile} = temporaryFiles;
+    let concurrentSync;
+    temporaryFiles.appendFile = async (filePath, ...content) => {
+      if (filePath.endsWith('saleLines.csv') && !concurrentSync) {
+        await sellLines(otherDevice, [buildBulkLine(cable)]);
+        await otherDevice.syncNow();
+        concurrentSync = device.syncNow();
+      }
+      return appendFile(filePath, ...content);
+    };
+
+    const archive = await exportArchive(device);
+    await concurrentSync;
+
+    expect(await device.listRows('sales')).toHaveLength(1);
+    expect(['sales', 'saleLines', 'payments'].flatMap(archive.readJson)).toEqual([]);
   });
 
   test('uploads a pending photo first', async () => {

@@ -39,6 +39,8 @@ export async function shareDataExport(
 
   await shareTemporaryFiles(platform, async outputDirectory => {
     const context = {session, signal, directoryPath: `${outputDirectory}/contents`};
+    // A pull that began during the uploads may have stored only some rows of a sale.
+    await session.syncEngine.syncNow();
     reportProgress('records', 0);
     await writeRecords(context, fraction => reportProgress('records', fraction));
     await writePhotos(context, fraction => reportProgress('photos', fraction));

@@ -1,33 +1,39 @@
 import type {ExportEntityName, ExportPage} from '@torit/domain';
-import {createCsvWriter, type CsvCell} from '../csvWriter';
-import type {TemporaryFiles} from '../../platform/files';
-import {listColumnNames} from './columnNames';
+import {createCsvWriter, preserveText, type CsvCell} from '../csvWriter';
+import type {ExportContext} from './exportPages';
+
+const DATE_PATTERN = /^20\d{2}-\d{2}-\d{2}$/;
 
 interface EntityWriter {
   appendRecords(records: ExportPage['records']): Promise<void>;
   finishFiles(): Promise<void>;
 }
 
-/** An array or object is stored in its cell as JSON. */
+/** Amounts and counts are stored as numbers, so a string of digits is always an identifier. */
 function convertToCell(value: unknown): CsvCell {
-  if (typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean') {
+  if (typeof value === 'string') {
+    return DATE_PATTERN.test(value) ? value : preserveText(value);
+  }
+  if (typeof value === 'number' || typeof value === 'boolean') {
     return value;
   }
   return value ? JSON.stringify(value) : null;
 }
 
-/** Creates `json/<entityName>.json`, an array with one record a line, and `csv/<entityName>.csv`. */
+/**
+ * Creates `json/<entityName>.json`, an array with one record a line, and `csv/<entityName>.csv`.
+ * The CSV header is the fields of the first record, or `emptyHeader` if there is no record.
+ */
 export async function createEntityWriter(
-  files: TemporaryFiles,
-  directoryPath: string,
+  {session, directoryPath}: ExportContext,
   entityName: ExportEntityName,
+  emptyHeader: string[] = [],
 ): Promise<EntityWriter> {
-  const columnNames = listColumnNames(entityName);
+  const files = session.platform.temporaryFiles;
   const csvWriter = await createCsvWriter(files, `${directoryPath}/csv/${entityName}.csv`);
   const jsonPath = `${directoryPath}/json/${entityName}.json`;
-  let pageSeparator = '\n';
+  let header: string[] = [];
 
-  await csvWriter.appendRows([columnNames]);
   await files.appendFile(jsonPath, '[', 'utf8');
 
   return {
@@ -35,13 +41,26 @@ export async function createEntityWriter(
       if (records.length === 0) {
         return;
       }
+      const isFirstPage = header.length === 0;
+      if (isFirstPage) {
+        header = Object.keys(records[0]);
+        await csvWriter.appendRows([header]);
+      }
       const jsonLines = records.map(record => JSON.stringify(record));
-      await files.appendFile(jsonPath, pageSeparator + jsonLines.join(',\n'), 'utf8');
-      pageSeparator = ',\n';
+      await files.appendFile(
+        jsonPath,
+        (isFirstPage ? '\n' : ',\n') + jsonLines.join(',\n'),
+        'utf8',
+      );
       await csvWriter.appendRows(
-        records.map(record => columnNames.map(columnName => convertToCell(record[columnName]))),
+        records.map(record => header.map(columnName => convertToCell(record[columnName]))),
       );
     },
-    finishFiles: () => files.appendFile(jsonPath, '\n]\n', 'utf8'),
+    async finishFiles() {
+      if (header.length === 0) {
+        await csvWriter.appendRows([emptyHeader]);
+      }
+      await files.appendFile(jsonPath, '\n]\n', 'utf8');
+    },
   };
 }
