@@ -1,6 +1,8 @@
-import {normalizeSerial, type Product, type StockUnit} from '@torit/domain';
-import {eq, inArray, or} from 'drizzle-orm';
+import {findUnitBySerials, normalizeCode, type Product, type StockUnit} from '@torit/domain';
+import {eq, inArray} from 'drizzle-orm';
 import {branches, products, sales, stockUnits} from '../database/schema';
+import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import {getStockedProduct, type StockedProduct} from './productSearch.service';
 
@@ -20,26 +22,31 @@ export function listEquivalentBarcodes(code: string): string[] {
   return upcDigits ? [upcDigits, `0${upcDigits}`] : [code];
 }
 
+async function findUnitMatch(orm: Orm, serial: string): Promise<UnitMatch | null> {
+  const store = createSqliteTenantStore(orm);
+  const unit = await findUnitBySerials(store, {serial, secondarySerial: null});
+  if (!unit) {
+    return null;
+  }
+  const [row] = await orm
+    .select({product: products, branchName: branches.name, soldAt: sales.createdAt})
+    .from(stockUnits)
+    .innerJoin(products, eq(products.id, stockUnits.productId))
+    .leftJoin(branches, eq(branches.id, stockUnits.branchId))
+    .leftJoin(sales, eq(sales.id, stockUnits.currentSaleId))
+    .where(eq(stockUnits.id, unit.id));
+  return row ? {type: 'unit', unit, ...row} : null;
+}
+
 /** Returns the unit whose full serial is `input`, or else the product with that barcode, or null. */
 export async function findCodeMatch(
   {database, branchId}: ShopSession,
   input: string,
 ): Promise<CodeMatch | null> {
-  const code = normalizeSerial(input);
-  const [unitRow] = await database.orm
-    .select({
-      unit: stockUnits,
-      product: products,
-      branchName: branches.name,
-      soldAt: sales.createdAt,
-    })
-    .from(stockUnits)
-    .innerJoin(products, eq(products.id, stockUnits.productId))
-    .leftJoin(branches, eq(branches.id, stockUnits.branchId))
-    .leftJoin(sales, eq(sales.id, stockUnits.currentSaleId))
-    .where(or(eq(stockUnits.serial, code), eq(stockUnits.secondarySerial, code)));
-  if (unitRow) {
-    return {type: 'unit', ...unitRow};
+  const code = normalizeCode(input);
+  const unitMatch = await findUnitMatch(database.orm, code);
+  if (unitMatch) {
+    return unitMatch;
   }
 
   const [firstRow, secondRow] = await database.orm

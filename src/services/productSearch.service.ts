@@ -1,5 +1,5 @@
 import {
-  normalizeSerial,
+  normalizeCode,
   parseSearchInput,
   type Product,
   type ProductCategory,
@@ -113,7 +113,7 @@ export async function searchProducts(
   const {quantity, query} = search.allowsQuantityPrefix
     ? parseSearchInput(search.query)
     : {quantity: null, query: search.query.trim()};
-  const code = normalizeSerial(query);
+  const code = normalizeCode(query);
   const options: RankingOptions<IndexEntry> = {
     limit: offset + limit,
     isIncluded: entry =>

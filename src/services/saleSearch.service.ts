@@ -1,4 +1,4 @@
-import {normalizeDigitString, normalizeSerial} from '@torit/domain';
+import {normalizeDigitString, normalizeCode} from '@torit/domain';
 import {and, desc, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {creditNotes, payments, rmaClaims, saleLines, sales} from '../database/schema';
@@ -105,7 +105,7 @@ export async function buildSaleSearchCondition(
   searchText: string,
   rowCount: number,
 ): Promise<SQL | undefined> {
-  const code = normalizeSerial(searchText);
+  const code = normalizeCode(searchText);
   return or(
     matchDocumentNumbers(orm, code),
     matchCustomer(orm, searchText, rowCount),

@@ -1,4 +1,4 @@
-import {normalizeSerial, type StockUnit} from '@torit/domain';
+import {listSerialForms, type StockUnit} from '@torit/domain';
 import {and, eq, or, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {stockUnits} from '../database/schema';
@@ -33,7 +33,11 @@ export function prepareSerialLookup(orm: Orm): SerialLookup {
     )
     .limit(MAX_SERIAL_MATCH_COUNT)
     .prepare();
-  return input => query.all({suffix: normalizeSerial(input)});
+  return async input => {
+    const lookups = listSerialForms(input).map(form => query.all({suffix: form}));
+    const units = (await Promise.all(lookups)).flat();
+    return [...new Map(units.map(unit => [unit.id, unit])).values()];
+  };
 }
 
 /**
@@ -46,9 +50,11 @@ export function findUnitsBySerial(orm: Orm, input: string): Promise<StockUnit[]>
 
 /** Returns the unit with the serial `input`, or else the units with a serial that ends with it. */
 export async function identifyUnits(orm: Orm, input: string): Promise<StockUnit[]> {
-  const serial = normalizeSerial(input);
-  const units = await findUnitsBySerial(orm, serial);
-  const exactMatch = units.find(unit => unit.serial === serial || unit.secondarySerial === serial);
+  const forms = listSerialForms(input);
+  const units = await findUnitsBySerial(orm, input);
+  const exactMatch = units.find(unit =>
+    forms.some(form => form === unit.serial || form === unit.secondarySerial),
+  );
   return exactMatch ? [exactMatch] : units;
 }
 
@@ -72,15 +78,19 @@ export function listInStockUnits(
 }
 
 /** Matches the joined `stockUnits` row if either of its serials contains `searchText`. */
-export function matchSerialSubstring(searchText: string): SQL {
-  const substring = normalizeSerial(searchText);
-  return sql`(instr(${stockUnits.serial}, ${substring}) or instr(${stockUnits.secondarySerial}, ${substring}))`;
+export function matchSerialSubstring(searchText: string): SQL | undefined {
+  return or(
+    ...listSerialForms(searchText).flatMap(form => [
+      sql`instr(${stockUnits.serial}, ${form})`,
+      sql`instr(${stockUnits.secondarySerial}, ${form})`,
+    ]),
+  );
 }
 
 /** Returns the `units` of which either serial contains `searchText`. */
 export function filterUnitsBySerial(units: StockUnit[], searchText: string): StockUnit[] {
-  const substring = normalizeSerial(searchText);
-  return units.filter(
-    unit => unit.serial.includes(substring) || unit.secondarySerial?.includes(substring),
+  const forms = listSerialForms(searchText);
+  return units.filter(unit =>
+    forms.some(form => unit.serial.includes(form) || unit.secondarySerial?.includes(form)),
   );
 }

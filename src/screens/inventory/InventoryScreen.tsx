@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, ErrorNotice, PagedList, Screen} from '../../components';
+import {Button, Column, ErrorNotice, PagedList, Screen, SearchCorrection} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useIdentifyUnitsMutation} from '../../features/inventoryApi';
 import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
@@ -52,6 +52,7 @@ export function InventoryScreen(): ReactNode {
             onChangeText={setSearchText}
             onSubmit={codeLookup.runAction}
           />
+          <SearchCorrection correctedQuery={query.data?.pages[0][0]?.correctedQuery} />
           <ErrorNotice error={codeLookup.error} />
         </>
       }

@@ -56,7 +56,6 @@ describe('serialized stock', () => {
 
   test.each([
     [' sn-a1 ', /^Serial already exists/],
-    ['4006381333931', /^This is the product’s barcode/],
     ['SM-A556E', /^This is the product’s barcode/],
     ['X'.repeat(41), /^Use at most 40 characters/],
   ])('refuses the serial "%s"', async (serial, expectedMessage) => {
@@ -139,7 +138,7 @@ describe('serialized stock', () => {
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
 
-  test.each([INVALID_IMEI, UPC_A])('saves %s after confirmation', async serial => {
+  test.each([INVALID_IMEI, UPC_A, '4006381333931'])('saves %s after confirmation', async serial => {
     const device = await openSerialForm();
     await enterSerial(serial);
 

@@ -8,7 +8,7 @@ import {
   PRODUCT_CATEGORIES,
   ratePctSchema,
   reportAs,
-  serialSchema,
+  serialInputSchema,
   TRADE_IN_GRADES,
   tradeInPayloadSchema,
 } from '@torit/domain';
@@ -23,8 +23,8 @@ const deviceFieldsSchema = z.object({
   modelName: z.string(),
   category: z.enum(PRODUCT_CATEGORIES),
   vatRatePct: z.string(),
-  serial: serialSchema,
-  secondarySerial: createOptionalInputSchema(serialSchema),
+  serial: serialInputSchema,
+  secondarySerial: createOptionalInputSchema(serialInputSchema),
 });
 
 /** The fields of the unselected `modelSource` keep their text and are not validated. */

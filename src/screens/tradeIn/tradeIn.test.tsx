@@ -84,7 +84,7 @@ describe('a trade-in saved offline', () => {
 describe('the device step', () => {
   test.each([
     [IN_STOCK_IMEI, 'Serial already exists in stock'],
-    ['4006381333931', 'This is the product’s barcode. Use the IMEI or serial number'],
+    [`IMEI1: ${IN_STOCK_IMEI}`, 'Serial already exists in stock'],
   ])('refuses the serial %s', async (serial, expectedMessage) => {
     await openTradeInIntake();
 
@@ -97,6 +97,7 @@ describe('the device step', () => {
   test.each([
     ['an IMEI with a wrong checksum', '352099001761482'],
     ['a serial that is a valid UPC-A', '194253401179'],
+    ['a serial that is a valid EAN-13', '4006381333931'],
   ])('accepts %s after confirmation', async (_description, serial) => {
     await openTradeInIntake();
 

@@ -3,16 +3,40 @@ import {removeUnpairedSurrogates} from './surrogates';
 
 const INVISIBLE_CHARACTER_PATTERN = /[\s\p{Cc}\p{Cf}]/gu;
 
-/** Returns a serial or transaction ID without whitespace, in upper case and ASCII digits. */
-export function normalizeSerial(input: string): string {
+/** Returns a barcode or transaction ID without whitespace, in upper case and ASCII digits. */
+export function normalizeCode(input: string): string {
   return convertToAsciiDigits(removeUnpairedSurrogates(input))
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .toUpperCase();
 }
 
+/** Returns the 15 digits in `code`, without separators, a label or a software version such as `/01`. */
+function extractImeiDigits(code: string): string | undefined {
+  const text = code.replace(/\/\d\d$/, '').replace(/[-–/:]/g, '');
+  return /^(?:IMEI[12]?)?(\d{15})$/.exec(text)?.[1];
+}
+
+/**
+ * Like `normalizeCode`, but returns an IMEI as its 15 digits, however it is written. Digits with no
+ * label and a wrong check digit are another kind of serial, which keeps its separators.
+ */
+export function normalizeSerial(input: string): string {
+  const code = normalizeCode(input);
+  const imei = extractImeiDigits(code);
+  return imei && (code.startsWith('IMEI') || passesLuhnCheck(imei)) ? imei : code;
+}
+
+/**
+ * Returns the serials that a unit named by `input` may have, as written first. An IMEI that was
+ * received as two units keeps its separators in one of them, because serials are unique.
+ */
+export function listSerialForms(input: string): string[] {
+  return [...new Set([normalizeCode(input), normalizeSerial(input)])];
+}
+
 /** Returns a typed number such as a BIN or NID without its whitespace, dashes and parentheses. */
 export function normalizeDigitString(input: string): string {
-  return normalizeSerial(input).replace(/[-–()]/g, '');
+  return normalizeCode(input).replace(/[-–()]/g, '');
 }
 
 /** Returns a Bangladeshi mobile number as `01XXXXXXXXX`, or null if `input` is not one. */
@@ -46,7 +70,8 @@ export function hasImeiFormat(serial: string): boolean {
 
 /** Returns whether `serial` has 15 digits and a wrong check digit, which suggests a typing error. */
 export function hasInvalidImeiChecksum(serial: string): boolean {
-  return hasImeiFormat(serial) && !passesLuhnCheck(serial);
+  const imei = extractImeiDigits(serial);
+  return imei !== undefined && !passesLuhnCheck(imei);
 }
 
 function passesGtinCheck(digitString: string): boolean {
@@ -57,25 +82,17 @@ function passesGtinCheck(digitString: string): boolean {
   return checksum % 10 === 0;
 }
 
-export function isEan13(code: string): boolean {
-  return /^\d{13}$/.test(code) && passesGtinCheck(code);
-}
-
-function isUpcA(code: string): boolean {
-  return /^\d{12}$/.test(code) && passesGtinCheck(code);
-}
-
 /** Returns whether `code` is a valid EAN-13 or UPC-A, which identifies a model and not a unit. */
 export function isRetailBarcode(code: string): boolean {
-  return isEan13(code) || isUpcA(code);
+  return /^\d{12,13}$/.test(code) && passesGtinCheck(code);
 }
 
 /**
- * Returns whether a valid `serial` is probably a mistyped IMEI or a product's barcode. A UPC-A
- * cannot be refused, because one in ten 12-digit serials has its check digit by chance.
+ * Returns whether a valid `serial` is probably a mistyped IMEI or a product's barcode. A barcode
+ * cannot be refused, because one in ten serials of 12 or 13 digits has its check digit by chance.
  */
 export function requiresSerialConfirmation(serial: string): boolean {
-  return hasInvalidImeiChecksum(serial) || isUpcA(serial);
+  return hasInvalidImeiChecksum(serial) || isRetailBarcode(serial);
 }
 
 /** Ignores text around the digits, such as the name of the card network. */

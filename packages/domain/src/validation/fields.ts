@@ -3,7 +3,7 @@
 import {z} from 'zod';
 import {
   isCardNumber,
-  isEan13,
+  normalizeCode,
   normalizeDigitString,
   normalizeSerial,
   parsePhone,
@@ -84,7 +84,7 @@ export const phoneSchema = z
   .overwrite(input => parsePhone(input) ?? input)
   .refine(phone => parsePhone(phone) !== null, reportAs('invalid_phone'));
 
-const codeSchema = z.string().overwrite(normalizeSerial);
+const codeSchema = z.string().overwrite(normalizeCode);
 export const branchCodeSchema = codeSchema.regex(/^[A-Z0-9]{3}$/, reportAs('invalid_branch_code'));
 export const trxIdSchema = codeSchema.regex(/^[A-Z0-9]{8,12}$/, reportAs('invalid_trx_id'));
 export const cardReferenceSchema = codeSchema.refine(
@@ -94,10 +94,9 @@ export const cardReferenceSchema = codeSchema.refine(
 export const barcodeSchema = codeSchema
   .min(1, reportAs('required'))
   .max(LIMITS.serialLength, reportAs('serial_too_long'));
-export const serialSchema = barcodeSchema.refine(
-  serial => !isEan13(serial),
-  reportAs('serial_is_retail_barcode'),
-);
+/** A payload keeps a serial as it was queued, because the unit's id derives from that text. */
+export const serialSchema = barcodeSchema;
+export const serialInputSchema = serialSchema.overwrite(normalizeSerial);
 
 export const amountSchema = z
   .number(reportAs('invalid_amount'))

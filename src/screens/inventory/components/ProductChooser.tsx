@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PagedList, Screen} from '../../../components';
+import {PagedList, Screen, SearchCorrection} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi';
 import {AddProductButtons} from './AddProductButtons';
@@ -19,11 +19,14 @@ export function ProductChooser({onSelect}: {onSelect(productId: string): void}):
       title={t('common.receiveStock')}
       subtitle={t('inventory.receive.chooseProduct')}
       toolbar={
-        <ScanSearchBar
-          placeholder={t('inventory.receive.searchPlaceholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <>
+          <ScanSearchBar
+            placeholder={t('inventory.receive.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <SearchCorrection correctedQuery={query.data?.pages[0][0]?.correctedQuery} />
+        </>
       }
       footer={<AddProductButtons searchText={searchText} />}>
       <PagedList

@@ -8,6 +8,7 @@ import {
   ListCard,
   PagedList,
   SearchBar,
+  SearchCorrection,
   Sheet,
 } from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
@@ -42,6 +43,7 @@ export function ProductPickerSheet({
         value={searchText}
         onChangeText={setSearchText}
       />
+      <SearchCorrection correctedQuery={query.data?.pages[0][0]?.correctedQuery} />
       <View style={styles.list}>
         <PagedList
           query={query}

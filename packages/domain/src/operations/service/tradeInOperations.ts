@@ -3,6 +3,7 @@ import {getDhakaDate} from '../../dates/dhakaTime';
 import type {StockUnit} from '../../entities/inventory';
 import {TENDER_METHODS} from '../../entities/sales';
 import {PHONE_VERIFICATION_METHODS, TRADE_IN_GRADES} from '../../entities/service';
+import {normalizeSerial} from '../../text/identifiers';
 import {
   amountSchema,
   idSchema,
@@ -76,9 +77,9 @@ async function receiveUsedUnit(
       event,
     );
   }
-  const otherSerial = [payload.serial, payload.secondarySerial].find(
-    serial => serial !== knownUnit.serial,
-  );
+  const otherSerial = [payload.serial, payload.secondarySerial]
+    .map(serial => serial && normalizeSerial(serial))
+    .find(serial => serial !== normalizeSerial(knownUnit.serial));
   const secondarySerial = knownUnit.secondarySerial ?? otherSerial ?? null;
   await updateUnit(
     context,

@@ -2,6 +2,7 @@
 import {deriveChildId, deriveStockUnitId} from '../../entities/ids';
 import type {StockUnit, UnitEventType} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
+import {listSerialForms, normalizeSerial} from '../../text/identifiers';
 import type {OperationContext} from '../definition';
 import {OperationRejectedError} from '../outcome';
 import {requireRow, type TenantStore} from '../tenantStore';
@@ -22,6 +23,18 @@ export const NO_SALE_LINK: SaleLink = {
   warrantyUntil: null,
 };
 
+async function findUnitBySerial(store: TenantStore, serial: string): Promise<StockUnit | null> {
+  for (const form of listSerialForms(serial)) {
+    for (const columnName of ['serial', 'secondarySerial'] as const) {
+      const [unit] = await store.findRows('stockUnits', columnName, form);
+      if (unit) {
+        return unit;
+      }
+    }
+  }
+  return null;
+}
+
 /** Returns each unit that has either given serial as its first or its second serial. */
 export async function listUnitsBySerials(
   store: TenantStore,
@@ -29,11 +42,9 @@ export async function listUnitsBySerials(
 ): Promise<StockUnit[]> {
   const unitsById = new Map<string, StockUnit>();
   for (const value of secondarySerial === null ? [serial] : [serial, secondarySerial]) {
-    for (const columnName of ['serial', 'secondarySerial'] as const) {
-      const [unit] = await store.findRows('stockUnits', columnName, value);
-      if (unit) {
-        unitsById.set(unit.id, unit);
-      }
+    const unit = await findUnitBySerial(store, value);
+    if (unit) {
+      unitsById.set(unit.id, unit);
     }
   }
   return [...unitsById.values()];
@@ -88,14 +99,17 @@ export async function insertUnit(
   fields: Omit<StockUnit, 'id' | 'status' | 'receivedAt' | keyof SaleLink>,
   event: UnitEventFields,
 ): Promise<string> {
+  // Later operations in the same outbox refer to the id of the serial as it was written.
   const id = deriveStockUnitId(context.businessId, fields.serial);
-  const secondarySerial = fields.secondarySerial === fields.serial ? null : fields.secondarySerial;
+  const serial = normalizeSerial(fields.serial);
+  const secondarySerial = fields.secondarySerial && normalizeSerial(fields.secondarySerial);
   await context.store.insertRows('stockUnits', [
     {
       ...fields,
       ...NO_SALE_LINK,
       id,
-      secondarySerial,
+      serial,
+      secondarySerial: secondarySerial === serial ? null : secondarySerial,
       status: 'in_stock',
       receivedAt: context.createdAt,
     },
