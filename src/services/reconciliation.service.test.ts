@@ -91,6 +91,19 @@ test("finds a payment in the next month's statement", async () => {
   expect((await reconcileMonth(device.session, SCOPE)).groups.matched).toHaveLength(1);
 });
 
+test.each([
+  [['2026-12-05', '2026-12-31', '2027-01-01'], false],
+  [['2026-12-31', '2027-01-01'], false],
+  [['2027-01-31', '2027-02-05', '2027-02-20'], false],
+  [['2027-01-01'], true],
+  [['2026-11-05', '2026-12-05', '2027-01-20'], true],
+])('a statement of %j counts as one for January: %s', async (dates, expectedResult) => {
+  const rows = dates.map(date => ({trxId: '', amountMinor: 50_00, date}));
+  await uploadStatement(device.session, {provider: 'walletA', fileName: 'bkash.csv', rows});
+
+  expect((await reconcileMonth(device.session, SCOPE)).hasMonthStatement).toBe(expectedResult);
+});
+
 test('marks payments in operations of at most 500', async () => {
   const trxIds = Array.from({length: 510}, (_, index) => `BK${100_000 + index}`);
   for (let offset = 0; offset < trxIds.length; offset += 10) {

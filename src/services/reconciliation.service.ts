@@ -1,6 +1,6 @@
 import {
   getMatchingRange,
-  getMonthRange,
+  isStatementForMonth,
   LIMITS,
   matchStatements,
   sumBy,
@@ -35,10 +35,11 @@ export interface RecordedPayment
 
 export type ReconciliationEntry = MatchEntry<RecordedPayment>;
 
-export interface Reconciliation {
+export interface Reconciliation extends ReconciliationScope {
   /** The provider's statements of all months, so that one with wrong dates can be deleted too. */
   statements: StatementSummary[];
-  /** Whether any statement's dates overlap the month. */
+  /** The rows of each statement whose dates are near the month. */
+  statementRows: StatementRow[][];
   hasMonthStatement: boolean;
   groups: MatchResult<RecordedPayment>;
 }
@@ -57,11 +58,12 @@ export function sumEntries(entries: ReconciliationEntry[]): {
   };
 }
 
-function listProviderPayments(
+/** Returns the provider's ledger rows in and near the month. */
+export function listProviderPayments(
   orm: Orm,
-  provider: PaymentProvider,
-  {firstDate, lastDate}: DateRange,
+  {provider, month}: ReconciliationScope,
 ): Promise<RecordedPayment[]> {
+  const {firstDate, lastDate} = getMatchingRange(month);
   const reversals = alias(payments, 'reversals');
   const paymentReversals = orm
     .select({id: reversals.id})
@@ -121,15 +123,17 @@ export async function reconcileMonth(
     provider,
     month,
     statements,
-    payments: await listProviderPayments(session.database.orm, provider, range),
+    payments: await listProviderPayments(session.database.orm, {provider, month}),
   });
   await updateReconciledFlags(session, groups.matched, true);
   await updateReconciledFlags(session, [...groups.amountDiffers, ...groups.onlyRecorded], false);
 
-  const monthRange = getMonthRange(month);
   return {
+    provider,
+    month,
     statements: summaries,
-    hasMonthStatement: summaries.some(summary => hasOverlap(summary, monthRange)),
+    statementRows: statements,
+    hasMonthStatement: statements.some(rows => isStatementForMonth(rows, month)),
     groups,
   };
 }

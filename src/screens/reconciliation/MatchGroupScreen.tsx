@@ -1,17 +1,17 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, Notice, QueryScreen, Screen} from '../../components';
-import {useReconcileMonthQuery} from '../../features/reconciliationApi';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
 import {CardList} from './components/CardList';
 import {EntryCard} from './components/EntryCard';
+import {useReconciliation} from './useReconciliation';
 
 export function MatchGroupScreen({navigation, route}: RootScreenProps<'MatchGroup'>): ReactNode {
   const {scope, group} = route.params;
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
-  const query = useReconcileMonthQuery(scope);
+  const query = useReconciliation(scope);
   const title = t(`reconciliation.groups.${group}`);
   const subtitle = `${t(`labels.paymentMethod.${scope.provider}`)} · ${formatMonth(scope.month)}`;
 

@@ -28,6 +28,8 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
   const [month, setMonth] = useState(route.params.month);
   const [provider, setProvider] = useState<PaymentProvider>('walletA');
   const [file, setFile] = useState<TableFile<StatementField> | UnreadableFile | null>(null);
+  // As a key, it makes `MonthResult` reconcile again after each upload.
+  const [uploadCount, setUploadCount] = useState(0);
   const pickAction = useAsyncAction(async () =>
     setFile(await pickStatementFile(session, provider)),
   );
@@ -35,6 +37,7 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
 
   function showUploadedStatement(statement: StatementSummary): void {
     closeSheet();
+    setUploadCount(count => count + 1);
     if (!hasOverlap(statement, getMonthRange(month))) {
       setMonth(getMonthOfDate(statement.firstDate));
     }
@@ -62,7 +65,7 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
         />
       }>
       {isConnected ? (
-        <MonthResult scope={{provider, month}} />
+        <MonthResult key={uploadCount} scope={{provider, month}} />
       ) : (
         <EmptyState
           icon="cloud-offline-outline"

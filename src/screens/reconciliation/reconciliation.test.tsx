@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {
+  fillField,
   pressButton,
   pressElement,
   renderApp,
@@ -90,6 +91,20 @@ test.each([
   await pressButton(entryName);
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a sale that is voided from Only in Torit leaves the group', async () => {
+  await uploadFile();
+  await pressButton(/^Only in Torit/);
+  await pressButton(/MISSING1/);
+
+  await pressButton('Void');
+  await fillField('Reason', 'Never paid');
+  await pressButton('Void sale');
+  await screen.findByLabelText('Void reason: Never paid');
+  await pressButton('Back');
+
+  expect(await screen.findByText('No transactions here')).toBeOnTheScreen();
 });
 
 test('uploading a file twice changes nothing', async () => {

@@ -8,16 +8,22 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 
 interface DeleteStatementSheetProps {
   statement: StatementSummary;
+  onDeleted(): void;
   onClose(): void;
 }
 
-export function DeleteStatementSheet({statement, onClose}: DeleteStatementSheetProps): ReactNode {
+export function DeleteStatementSheet({
+  statement,
+  onDeleted,
+  onClose,
+}: DeleteStatementSheetProps): ReactNode {
   const {t} = useTranslation();
   const showToast = useShowToast();
   const [deleteStatement] = useDeleteStatementMutation();
   const deleteAction = useAsyncAction(async () => {
     await deleteStatement(statement.id).unwrap();
     showToast(t('reconciliation.deletion.done'));
+    onDeleted();
     onClose();
   });
   return (

@@ -1,9 +1,9 @@
 import type {StatementSummary} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Column, Notice, QueryView} from '../../../components';
-import {useReconcileMonthQuery} from '../../../features/reconciliationApi';
 import type {ReconciliationScope} from '../../../services/reconciliation.service';
+import {useReconciliation} from '../useReconciliation';
 import {CardList} from './CardList';
 import {DeleteStatementSheet} from './DeleteStatementSheet';
 import {GroupsCard} from './GroupsCard';
@@ -13,10 +13,13 @@ import {StatementCard} from './StatementCard';
 export function MonthResult({scope}: {scope: ReconciliationScope}): ReactNode {
   const {t} = useTranslation();
   const [statementToDelete, setStatementToDelete] = useState<StatementSummary | null>(null);
-  const {currentData, error, isFetching, refetch} = useReconcileMonthQuery(scope);
-  // The previous result is out of date after an upload or a deletion.
-  const query = isFetching ? {refetch} : {data: currentData, error, refetch};
+  const query = useReconciliation(scope);
+  const {refetch: reconcileMonth} = query;
   const provider = t(`labels.paymentMethod.${scope.provider}`);
+
+  useEffect(() => {
+    reconcileMonth();
+  }, [reconcileMonth]);
 
   const header = (
     <QueryView query={query}>
@@ -48,6 +51,7 @@ export function MonthResult({scope}: {scope: ReconciliationScope}): ReactNode {
       {statementToDelete && (
         <DeleteStatementSheet
           statement={statementToDelete}
+          onDeleted={reconcileMonth}
           onClose={() => setStatementToDelete(null)}
         />
       )}
