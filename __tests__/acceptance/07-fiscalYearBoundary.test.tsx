@@ -19,6 +19,7 @@ describe('Acceptance 7: Fiscal-year boundary', () => {
     await pressButton(/^Add · /);
     await pressButton('Pay');
     await pressButton('Confirm sale');
+    await pressButton('Use the phone’s time');
 
     expect(await findPreviewText(/BR1-\d{4}-\d{2}-\d{6}/)).toContain(expectedReceiptNo);
   });

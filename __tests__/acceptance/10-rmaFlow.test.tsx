@@ -10,19 +10,19 @@ import {
 
 describe('Acceptance 10: RMA flow', () => {
   test('shows the four statuses with their timestamps on the unit detail', async () => {
-    const {device} = await setUpShopWithSoldUnit();
+    const {device, setTime} = await setUpShopWithSoldUnit();
     await openServiceTab(device);
 
-    device.clock.setTime('2027-02-01T04:00:00.000Z');
+    setTime('2027-02-01T04:00:00.000Z');
     await fillClaimForm();
     await pressButton('Save claim');
     await screen.findByLabelText(/^Received: /);
-    device.clock.setTime('2027-02-02T05:15:00.000Z');
+    setTime('2027-02-02T05:15:00.000Z');
     await pressButton('Start diagnosis');
     await screen.findByLabelText(/^Diagnosing: /);
-    device.clock.setTime('2027-02-03T09:30:00.000Z');
+    setTime('2027-02-03T09:30:00.000Z');
     await confirmTransition('Mark repaired');
-    device.clock.setTime('2027-02-04T12:45:00.000Z');
+    setTime('2027-02-04T12:45:00.000Z');
     await confirmTransition('Return to customer');
     await pressButton(SOLD_IMEI);
     await screen.findByRole('heading', {name: 'Unit'});

@@ -6,7 +6,13 @@ import {createFakeServer} from '../../dev/fakeServer';
 export async function setUpSignedOutDevice(serverOptions = {}) {
   const serverClock = createFakeClock();
   const server = await createFakeServer({clock: serverClock, ...serverOptions});
-  return {server, serverClock, device: createFakeDevice(server)};
+  const device = createFakeDevice(server);
+  /** Sets both clocks, so that the device's stays correct. */
+  function setTime(timestamp: string) {
+    serverClock.setTime(timestamp);
+    device.clock.setTime(timestamp);
+  }
+  return {server, serverClock, device, setTime};
 }
 
 /** Returns the owner's device in a new, empty shop: Nodi Gadgets, with the branch Mirpur (BR1). */

@@ -42,6 +42,12 @@ export async function openDeviceSession(device: FakeDevice): Promise<SignedInDev
   if (!session) {
     throw new Error('device has no stored session');
   }
+  // Without a UI, the time that a test or script has set is the answer to the clock prompt.
+  session.clock.subscribeToChanges(() => {
+    if (session.clock.isPromptOpen()) {
+      session.clock.answerPrompt({source: 'device'});
+    }
+  });
   return {
     ...device,
     session,

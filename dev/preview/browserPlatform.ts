@@ -1,4 +1,5 @@
 import type {Platform} from '../../src/platform';
+import {systemClock} from '../../src/platform/clock';
 import type {PickedFile} from '../../src/platform/files';
 import type {KeyValueStorage} from '../../src/platform/storage';
 import {createFakeBackgroundTask} from '../fakes/fakeBackgroundTask';
@@ -44,7 +45,7 @@ export function createBrowserPlatform(): {platform: Platform; controls: PreviewC
     ...network,
     ...files.capabilities,
     apiBaseUrl: `${window.location.origin}/api`,
-    clock: {getCurrentTime: () => new Date()},
+    clock: systemClock,
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     sqlite,
     secureStorage: createLocalStorage('secure.'),

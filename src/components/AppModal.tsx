@@ -27,6 +27,11 @@ function NestedIosModal({children}: PropsWithChildren): ReactNode {
   );
 }
 
+/** Lets the modals among `children` open over any other modal without being rendered inside it. */
+export function TopmostModalScope({children}: PropsWithChildren): ReactNode {
+  return <IsInsideModalContext value>{children}</IsInsideModalContext>;
+}
+
 /**
  * Covers the window while it is mounted. A modal that opens over another must be rendered among
  * that one's `children`, because iOS presents only one modal per screen.

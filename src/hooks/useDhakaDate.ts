@@ -1,16 +1,19 @@
 import {getDhakaDate, getNextDhakaMidnight} from '@torit/domain';
 import {useEffect, useState} from 'react';
-import {usePlatform} from '../context/PlatformContext';
+import {useSession} from '../context/SessionContext';
 
-/** Returns today's date in Dhaka. It changes at midnight, also when the app slept through it. */
+/**
+ * Returns today's date in Dhaka by the session's corrected clock. It changes at midnight, also when
+ * the app slept through it.
+ */
 export function useDhakaDate(): string {
-  const platform = usePlatform();
-  const [date, setDate] = useState(() => getDhakaDate(platform.clock.getCurrentTime()));
+  const {clock} = useSession();
+  const [date, setDate] = useState(() => getDhakaDate(clock.getCurrentTime()));
 
   useEffect(() => {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     function updateDate(): void {
-      const currentTime = platform.clock.getCurrentTime();
+      const currentTime = clock.getCurrentTime();
       setDate(getDhakaDate(currentTime));
       clearTimeout(timeoutId);
       timeoutId = setTimeout(
@@ -19,12 +22,12 @@ export function useDhakaDate(): string {
       );
     }
     updateDate();
-    const unsubscribe = platform.subscribeToForeground(updateDate);
+    const unsubscribe = clock.subscribeToChanges(updateDate);
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();
     };
-  }, [platform]);
+  }, [clock]);
 
   return date;
 }

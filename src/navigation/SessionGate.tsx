@@ -3,6 +3,7 @@ import {Provider} from 'react-redux';
 import {SessionContext, useSessionController} from '../context/SessionContext';
 import {ShopProfileContext} from '../context/ShopProfileContext';
 import {useGetShopProfileQuery} from '../features/shopApi';
+import {ClockPrompt} from '../screens/clock/ClockPrompt';
 import {LaunchScreen} from '../screens/startup/LaunchScreen';
 import {StorageFailureScreen} from '../screens/startup/FailureScreens';
 import {AuthStack} from './AuthStack';
@@ -19,6 +20,7 @@ function ShopNavigation(): ReactNode {
       <ThemedNavigationContainer>
         <RootStack />
       </ThemedNavigationContainer>
+      <ClockPrompt />
     </ShopProfileContext>
   );
 }

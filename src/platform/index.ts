@@ -1,8 +1,8 @@
 import type {Skia} from '@shopify/react-native-skia';
-import type {Clock} from '@torit/domain';
 import type {BackgroundTask} from './backgroundTask';
 import type {FontName} from '../assets/fontFamilies';
 import type {Camera} from './camera';
+import type {DeviceClock} from './clock';
 import type {PdfRequest, PickedFile, SharedFile, TemporaryFiles} from './files';
 import type {PrinterTransport} from './printer';
 import type {KeyValueStorage, SqliteDriver} from './storage';
@@ -24,7 +24,7 @@ export interface Platform {
   /** The API's origin and optional base path, without a trailing slash. */
   apiBaseUrl: string;
   sendHttpRequest(url: string, init: HttpRequestInit): Promise<Response>;
-  clock: Clock;
+  clock: DeviceClock;
   /** Returns cryptographically secure bytes. */
   getRandomBytes(byteCount: number): Uint8Array;
 

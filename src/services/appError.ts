@@ -7,12 +7,14 @@ import {
 import {isStorageFullError} from '../database/storageErrors';
 import {PrinterError, type PrinterErrorCode} from '../platform/printer';
 import {ConnectionError} from '../sync/apiClient';
+import {ClockUnconfirmedError} from '../sync/sessionClock';
 
 export type AppErrorCode =
   | RejectionReason
   | ApiErrorCode
   | `printer_${PrinterErrorCode}`
   | 'needs_connection'
+  | 'clock_unconfirmed'
   | 'storage_full'
   | 'unexpected';
 
@@ -48,6 +50,9 @@ export function convertToAppError(error: unknown): AppError {
   }
   if (isStorageFullError(error)) {
     return {code: 'storage_full', detail: null};
+  }
+  if (error instanceof ClockUnconfirmedError) {
+    return {code: 'clock_unconfirmed', detail: null};
   }
   return isAppError(error) ? error : {code: 'unexpected', detail: null};
 }

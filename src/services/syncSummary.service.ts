@@ -10,17 +10,14 @@ export interface SyncSummary {
   pendingPhotoCount: number;
   /** Null until the first download is complete. */
   lastSyncedAt: string | null;
-  /** The device's time less the server's, at the last pull. */
-  clockOffsetMs: number;
 }
 
 export async function getSyncSummary(orm: Orm): Promise<SyncSummary> {
-  const {lastSyncedAt, clockOffsetMs} = await getDeviceState(orm);
+  const {lastSyncedAt} = await getDeviceState(orm);
   return {
     pendingOperationCount: await orm.$count(outbox),
     pendingSaleCount: await orm.$count(outbox, eq(outbox.operationType, 'sale.create')),
     pendingPhotoCount: await orm.$count(photos, eq(photos.isUploaded, false)),
     lastSyncedAt,
-    clockOffsetMs,
   };
 }

@@ -6,6 +6,7 @@ import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {Platform} from '../platform';
 import {createApiClient, type ApiClient} from '../sync/apiClient';
 import {PhotoUploader} from '../sync/photoUpload';
+import {SessionClock} from '../sync/sessionClock';
 import {SyncEngine} from '../sync/syncEngine';
 import {loadCredentials, type SessionCredentials} from './credentials';
 
@@ -13,6 +14,8 @@ import {loadCredentials, type SessionCredentials} from './credentials';
 export interface ShopSession extends Omit<SessionCredentials, 'token'> {
   deviceNumber: number;
   platform: Platform;
+  /** The time of everything dated. `platform.clock` can be wrong. */
+  clock: SessionClock;
   database: ShopDatabase;
   apiClient: ApiClient;
   syncEngine: SyncEngine;
@@ -32,7 +35,7 @@ export async function openStoredSession(
   }
   const {token, ...identity} = credentials;
   const database = await openShopDatabase(platform, identity);
-  const {deviceNumber} = await getDeviceState(database.orm).catch(async error => {
+  const {deviceNumber, ...deviceState} = await getDeviceState(database.orm).catch(async error => {
     await database.closeDatabase();
     throw error;
   });
@@ -49,7 +52,9 @@ export async function openStoredSession(
     signal: abortController.signal,
     onApiError,
   });
-  const syncEngine = new SyncEngine(platform, database, apiClient);
+  const clock = new SessionClock(platform.clock, deviceState);
+  const unsubscribeFromForeground = platform.subscribeToForeground(() => clock.notifyListeners());
+  const syncEngine = new SyncEngine(platform, database, apiClient, clock);
   const photoUploader = new PhotoUploader(platform.clock, database, apiClient);
   syncEngine.subscribeToEvents(event => {
     if (event.type === 'succeeded') {
@@ -60,12 +65,15 @@ export async function openStoredSession(
     ...identity,
     deviceNumber,
     platform,
+    clock,
     database,
     apiClient,
     syncEngine,
     photoUploader,
     async closeSession() {
       abortController.abort();
+      unsubscribeFromForeground();
+      clock.closePrompt();
       await syncEngine.stopAutomaticSync();
       await photoUploader.waitUntilIdle();
       await database.closeDatabase();

@@ -1,9 +1,10 @@
-import {TABLE_NAMES, type ChangesPage, type Clock} from '@torit/domain';
+import {TABLE_NAMES, type ChangesPage} from '@torit/domain';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {deleteRows, replaceRows} from '../database/serverRows';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import type {ApiClient} from './apiClient';
 import {isOutboxEmpty} from './outbox';
+import type {SessionClock} from './sessionClock';
 
 export interface PullProgress {
   isComplete: boolean;
@@ -28,19 +29,21 @@ async function applyChanges(orm: Orm, page: ChangesPage): Promise<void> {
 export async function pullNextPage(
   database: ShopDatabase,
   apiClient: ApiClient,
-  clock: Clock,
+  clock: SessionClock,
   timeoutMs: number,
 ): Promise<PullProgress> {
   const {pullCursor, lastSyncedAt} = await getDeviceState(database.orm);
-  const page = await apiClient.sendRequest<ChangesPage>(
-    'GET',
-    `/sync/changes?cursor=${pullCursor}`,
-    undefined,
-    timeoutMs,
+  const page = await clock.measureRequest(() =>
+    apiClient.sendRequest<ChangesPage>(
+      'GET',
+      `/sync/changes?cursor=${pullCursor}`,
+      undefined,
+      timeoutMs,
+    ),
   );
-  const receivedAt = clock.getCurrentTime();
 
   return database.runTransaction(async orm => {
+    await clock.saveState(orm);
     if (!(await isOutboxEmpty(orm))) {
       return {isComplete: false, completedFraction: pullCursor / page.latestVersion};
     }
@@ -48,8 +51,7 @@ export async function pullNextPage(
     await applyChanges(orm, page);
     await updateDeviceState(orm, {
       pullCursor: page.cursor,
-      lastSyncedAt: isComplete ? receivedAt.toISOString() : lastSyncedAt,
-      clockOffsetMs: receivedAt.getTime() - Date.parse(page.serverTime),
+      lastSyncedAt: isComplete ? page.serverTime : lastSyncedAt,
     });
     return {isComplete, completedFraction: page.cursor / page.latestVersion};
   });

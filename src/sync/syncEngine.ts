@@ -5,6 +5,7 @@ import type {ApiClient} from './apiClient';
 import {calculatePullTimeout, calculateRetryDelay} from './backoff';
 import {pullNextPage, type PullProgress} from './pull';
 import {pushOutbox} from './push';
+import type {SessionClock} from './sessionClock';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -15,13 +16,14 @@ export type SyncEvent =
   | {type: 'succeeded'}
   | {type: 'failed'; error: unknown};
 
-type SyncPlatform = Pick<Platform, 'clock' | 'subscribeToConnectivity' | 'subscribeToForeground'>;
+type SyncPlatform = Pick<Platform, 'subscribeToConnectivity' | 'subscribeToForeground'>;
 
 /** Runs one sync at a time, and decides when the next one starts. */
 export class SyncEngine {
   private readonly platform: SyncPlatform;
   private readonly database: ShopDatabase;
   private readonly apiClient: ApiClient;
+  private readonly clock: SessionClock;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<(event: SyncEvent) => void>();
   private platformSubscriptions: Unsubscribe[] = [];
@@ -32,10 +34,16 @@ export class SyncEngine {
   private isConnected = false;
   private isForeground = true;
 
-  constructor(platform: SyncPlatform, database: ShopDatabase, apiClient: ApiClient) {
+  constructor(
+    platform: SyncPlatform,
+    database: ShopDatabase,
+    apiClient: ApiClient,
+    clock: SessionClock,
+  ) {
     this.platform = platform;
     this.database = database;
     this.apiClient = apiClient;
+    this.clock = clock;
   }
 
   /** Syncs on each reconnect, on entering the foreground, on `requestSync` and periodically. */
@@ -80,6 +88,13 @@ export class SyncEngine {
     }
   }
 
+  /** Like `syncNow`, but never rejects, and does nothing offline or while syncs are failing. */
+  async syncIfReachable(): Promise<void> {
+    if (this.isAutomaticSyncOn && this.isConnected && this.failureCount === 0) {
+      await this.syncNow().catch(() => undefined);
+    }
+  }
+
   /** Resolves once everything written before the call is pushed and the pull is complete. */
   syncNow(): Promise<void> {
     this.queuedSync ??= this.mutex.runExclusive(() => {
@@ -99,7 +114,7 @@ export class SyncEngine {
         progress = await pullNextPage(
           this.database,
           this.apiClient,
-          this.platform.clock,
+          this.clock,
           calculatePullTimeout(this.failureCount),
         );
         this.emitEvent({type: 'progressed', completedFraction: progress.completedFraction});

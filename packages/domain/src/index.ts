@@ -8,6 +8,7 @@ export * from './api/sellerData';
 export * from './api/statements';
 export * from './api/sync';
 export * from './dates/calendarDates';
+export * from './dates/clockTolerance';
 export * from './dates/dhakaTime';
 export * from './entities/emi';
 export * from './entities/flaggedOperation';

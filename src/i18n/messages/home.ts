@@ -13,8 +13,6 @@ export const home = defineMessages({
     latestSales: 'Latest sales',
     noSales: 'No sales today',
     noSalesMessage: 'Each sale will show here.',
-    clockWarning:
-      'This phone’s clock is more than {{minuteCount, number}} minutes off. Correct its date and time, or receipts will show the wrong time.',
     download: {
       title: 'Downloading the shop’s data',
       message: 'Today’s totals show when it is complete.',
@@ -41,8 +39,6 @@ export const home = defineMessages({
     latestSales: 'সর্বশেষ বিক্রি',
     noSales: 'আজ কোনো বিক্রি হয়নি',
     noSalesMessage: 'বিক্রি হলেই এখানে দেখা যাবে।',
-    clockWarning:
-      'এই ফোনের ঘড়িতে {{minuteCount, number}} মিনিটের বেশি গরমিল। তারিখ ও সময় ঠিক করুন, নইলে রসিদে ভুল সময় আসবে।',
     download: {
       title: 'দোকানের তথ্য ডাউনলোড হচ্ছে',
       message: 'শেষ হলে আজকের হিসাব দেখা যাবে।',

@@ -3,6 +3,7 @@ export * from './auth';
 export * from './cart';
 export * from './catalog';
 export * from './checkout';
+export * from './clock';
 export * from './common';
 export * from './customers';
 export * from './documents';

@@ -9,6 +9,7 @@ import * as keychain from 'react-native-keychain';
 import Share from 'react-native-share';
 import {zip} from 'react-native-zip-archive';
 import type {Platform, Unsubscribe} from '..';
+import {systemClock} from '../clock';
 import type {PrinterTransport} from '../printer';
 import {createBackgroundTask} from './backgroundTask';
 import {camera} from './camera';
@@ -53,10 +54,9 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): Unsub
 }
 
 export function createNativePlatform(apiBaseUrl: string): Platform {
-  const clock = {getCurrentTime: () => new Date()};
   const backgroundTask = createBackgroundTask({
     backgroundFetch,
-    clock,
+    clock: systemClock,
     isAndroid: ReactNativePlatform.OS === 'android',
     isForeground: () => AppState.currentState === 'active',
     subscribeToForeground,
@@ -67,7 +67,7 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
       createRequest: () => new XMLHttpRequest(),
       getMaxTimeoutMs: backgroundTask.getRemainingTimeMs,
     }),
-    clock,
+    clock: systemClock,
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
 
     sqlite: createSqliteDriver({opSqlite, fileSystem, databaseDirectory: getDatabaseDirectory()}),

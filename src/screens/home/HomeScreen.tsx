@@ -8,8 +8,8 @@ import {useDhakaDate} from '../../hooks/useDhakaDate';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useTheme} from '../../theme';
+import {ClockWarning} from '../clock/ClockWarning';
 import {SyncBadge} from '../sync/components/SyncBadge';
-import {ClockWarning} from './components/ClockWarning';
 import {DaySummary} from './components/DaySummary';
 import {DownloadProgressCard} from './components/DownloadProgressCard';
 
@@ -52,9 +52,9 @@ export function HomeScreen(): ReactNode {
         />
       }>
       <QueryView query={syncSummaryQuery}>
-        {({clockOffsetMs, lastSyncedAt}) => (
+        {({lastSyncedAt}) => (
           <>
-            <ClockWarning clockOffsetMs={clockOffsetMs} />
+            <ClockWarning />
             {lastSyncedAt === null ? (
               <DownloadProgressCard onRetry={startSync} />
             ) : (

@@ -108,6 +108,7 @@ describe('claim intake', () => {
     'at %s says "%s" and marks the claim "%s"',
     async (timestamp, expectedNotice, expectedBadge) => {
       const {device} = await setUpShopWithSoldUnit();
+      device.setConnected(false);
       device.clock.setTime(timestamp);
       await openServiceTab(device);
 

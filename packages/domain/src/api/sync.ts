@@ -16,6 +16,8 @@ export const outboxOpSchema = z.object({
   payload: z.unknown(),
   authorId: idSchema,
   createdAt: timestampSchema,
+  /** The last `serverTime` that the device had received when it wrote the operation. */
+  lastServerTime: timestampSchema.nullish(),
   /** The rows that the device changed. The next pull corrects them, whatever the result. */
   changedKeys: z
     .array(z.object({tableName: z.enum(TABLE_NAMES), rowId: idSchema}))
