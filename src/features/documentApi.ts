@@ -1,12 +1,16 @@
 import type {DocumentCopy} from '../printing/documents/documentLayout';
 import type {DocumentReference} from '../printing/documents/documentRecord';
 import type {Slip} from '../printing/slip/slip';
-import {renderSlipPreview, type PreviewStrip} from '../printing/slip/slipRaster';
+import {renderSlipRasters, type RenderedStrip} from '../printing/slip/slipRaster';
 import {getNextCopy} from '../services/documentCopy.service';
-import {shareDocumentPdf, type OutputRequest} from '../services/documentOutput.service';
+import {
+  shareDocumentImage,
+  shareDocumentPdf,
+  type ShareRequest,
+} from '../services/documentOutput.service';
 import {api, createQueryFn} from './api';
 
-export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentPdfMutation} =
+export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentMutation} =
   api.injectEndpoints({
     endpoints: builder => ({
       getNextCopy: builder.query<DocumentCopy, DocumentReference>({
@@ -30,14 +34,18 @@ export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentPd
         ],
       }),
       // The result includes its slip, because a hook keeps the previous result during a render.
-      renderSlipPreview: builder.query<{slip: Slip; strips: PreviewStrip[]}, Slip>({
+      renderSlipPreview: builder.query<{slip: Slip; strips: RenderedStrip[]}, Slip>({
         queryFn: createQueryFn(async ({platform}, slip) => ({
           slip,
-          strips: await renderSlipPreview(platform, slip),
+          strips: await renderSlipRasters(platform, slip),
         })),
       }),
-      shareDocumentPdf: builder.mutation<boolean, OutputRequest>({
-        queryFn: createQueryFn(shareDocumentPdf),
+      shareDocument: builder.mutation<boolean, ShareRequest>({
+        queryFn: createQueryFn((session, request) =>
+          request.fileType === 'image'
+            ? shareDocumentImage(session, request)
+            : shareDocumentPdf(session, request),
+        ),
       }),
     }),
   });

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language} from '@torit/domain';
+import type {DocumentReference} from '../printing/documents/documentRecord';
 import {DEFAULT_PRINTER_SETTINGS, loadPrinterSettings} from '../printing/printerSettings';
 import type {AppError} from '../services/appError';
 import {
@@ -19,17 +20,22 @@ export interface PrintJob {
   error?: AppError;
 }
 
-/** The latest job of each document, by document id. A job outlives the screen that started it. */
+/** One row can have several documents, as a claim has its claim slip and its replacement slip. */
+export function getJobKey({documentType, documentId}: DocumentReference): string {
+  return `${documentType}:${documentId}`;
+}
+
+/** The latest job of each document, by `getJobKey`. A job outlives the screen that started it. */
 export const printQueueSlice = createSlice({
   name: 'printQueue',
   initialState: {} as Record<string, PrintJob>,
   reducers: {
     setPrintJob(jobs, {payload: job}: PayloadAction<PrintJob>) {
-      jobs[job.request.reference.documentId] = job;
+      jobs[getJobKey(job.request.reference)] = job;
     },
-    dismissPrintFailure(jobs, {payload: documentId}: PayloadAction<string>) {
-      if (jobs[documentId]?.status === 'failed') {
-        delete jobs[documentId];
+    dismissPrintFailure(jobs, {payload: reference}: PayloadAction<DocumentReference>) {
+      if (jobs[getJobKey(reference)]?.status === 'failed') {
+        delete jobs[getJobKey(reference)];
       }
     },
   },
@@ -43,7 +49,8 @@ export const printQueueSlice = createSlice({
       },
     ),
   selectors: {
-    selectPrintJob: (jobs, documentId: string): PrintJob | undefined => jobs[documentId],
+    selectPrintJob: (jobs, reference: DocumentReference): PrintJob | undefined =>
+      jobs[getJobKey(reference)],
     selectLastFailedJob: (jobs): PrintJob | undefined =>
       Object.values(jobs)
         .filter(job => job.status === 'failed')
@@ -61,14 +68,13 @@ export function enqueuePrint(
   {shouldAwaitFinalNumber = false} = {},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, session) => {
-    const {documentId} = request.reference;
-    if (selectPrintJob(getState(), documentId)?.status === 'printing') {
+    if (selectPrintJob(getState(), request.reference)?.status === 'printing') {
       return;
     }
     dispatch(setPrintJob({request, status: 'printing'}));
     try {
       if (shouldAwaitFinalNumber) {
-        await waitForFinalNumber(session, documentId);
+        await waitForFinalNumber(session, request.reference.documentId);
       }
       await printDocument(session, request);
       dispatch(setPrintJob({request, status: 'printed'}));

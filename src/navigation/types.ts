@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {CatalogItem, MatchGroup, Membership, SignInResult} from '@torit/domain';
 import type {ReconciliationScope} from '../services/reconciliation.service';
+import type {FirstCopy} from '../printing/firstCopy';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -51,7 +52,7 @@ export type ReceiptParamList = {
   Receipt: {
     saleId: string;
     /** Set when Checkout opens the screen; absent for a reprint. */
-    newSale?: {shouldPrint: boolean};
+    newSale?: {firstCopy: FirstCopy; changeMinor: number};
   };
   CreditNote: {creditNoteId: string};
   ClaimSlip: {claimId: string};

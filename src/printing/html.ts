@@ -1,7 +1,7 @@
 import type {FontName} from '../assets/fontFamilies';
 import type {Platform} from '../platform';
 import type {PdfRequest} from '../platform/files';
-import {buildPaginationScript} from './pagination';
+import paginationScriptLines from './pagination/script.json';
 
 export {default as escapeHtml} from 'escape-html';
 
@@ -14,6 +14,10 @@ const FONT_DESCRIPTORS: Record<FontName, string> = {
 /** The renderer falls back to the system's fonts, in which only private-use characters are boxes. */
 const PRIVATE_USE_PATTERN = /\p{Co}/gu;
 
+/** Printed rows can be slightly taller than measured ones, and must not overflow their page. */
+const PAGE_FILL_FRACTION = 0.97;
+const CSS_PIXELS_PER_POINT = 96 / 72;
+
 export const A4_PAGE = {pageWidthPoints: 595, pageHeightPoints: 842, marginPoints: 28};
 export const PDF_MIME_TYPE = 'application/pdf';
 
@@ -24,7 +28,7 @@ export interface HtmlContent {
   css: string;
   /** All text in it has passed through `escapeHtml`: the PDF renderer runs scripts. */
   bodyHtml: string;
-  /** Repeats the `thead` of each top-level table on every page. */
+  /** Whether `pagination/paginateBody.ts` breaks the pages. */
   isPaginated: boolean;
 }
 
@@ -46,7 +50,11 @@ export async function renderHtmlPdf(
   const {pageWidthPoints, pageHeightPoints, marginPoints} = pageSize;
   // iOS scales the body to the page, so only a body of the printable width prints at its own size.
   const bodyWidthPoints = pageWidthPoints - 2 * marginPoints;
-  const scriptHtml = isPaginated ? buildPaginationScript(pageHeightPoints - 2 * marginPoints) : '';
+  const pageHeightPixels =
+    (pageHeightPoints - 2 * marginPoints) * CSS_PIXELS_PER_POINT * PAGE_FILL_FRACTION;
+  const scriptHtml = isPaginated
+    ? `<script data-page-height="${pageHeightPixels}">${paginationScriptLines.join('\n')}</script>`
+    : '';
   // The fonts come first, because the Android PDF library logs the first 4 KB of the HTML.
   const html = `<!doctype html><html><head><meta charset="utf-8"><style>
 ${await buildFontFaceRule(platform, 'regular')}

@@ -1,6 +1,6 @@
 import {defineMessages} from '../defineMessages';
 
-/** The text that is printed. The font has no soft hyphen and no superscript digits. */
+/** The text that is printed. */
 export const documents = defineMessages({
   en: {
     invoiceTitle: 'Tax Invoice',
@@ -59,6 +59,7 @@ export const documents = defineMessages({
       designation: 'Designation',
       signature: 'Signature',
       seal: 'Seal',
+      page: 'Page',
       footnote: '* Value excluding all taxes',
     },
     columns: {
@@ -146,6 +147,7 @@ export const documents = defineMessages({
       designation: 'পদবী',
       signature: 'স্বাক্ষর',
       seal: 'সীল',
+      page: 'পৃষ্ঠা',
       footnote: '* সকল প্রকার কর ব্যতীত মূল্য',
     },
     columns: {

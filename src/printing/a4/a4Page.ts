@@ -21,6 +21,16 @@ export type A4Row = A4Cell[];
 export interface A4Section {
   headerRows?: A4Row[];
   rows: A4Row[];
+  /** Keeps the section from beginning a page, by moving the content before it along. */
+  isKeptWithPrevious?: boolean;
+}
+
+/** The first line of every printed page. */
+export interface A4PageHeader {
+  /** The page number and the page count follow it. */
+  text: string;
+  /** The digits 0 to 9 of the document's language. */
+  digits: string;
 }
 
 /** The one description of a page, which both the PDF's HTML and the preview render. */

@@ -1,12 +1,12 @@
 import type {Language} from '@torit/domain';
-import type {A4Page} from '../a4/a4Page';
+import type {A4Page, A4PageHeader} from '../a4/a4Page';
 import {PAPER_WIDTHS, type PaperWidth} from '../printerSettings';
 import type {SlipBlock} from '../slip/slip';
 import {buildClaimSlip} from './claimSlip';
 import {buildCreditNote} from './creditNote';
-import type {CreditNoteRecord, DocumentRecord, ReceiptRecord} from './documentRecord';
+import type {DocumentRecord} from './documentRecord';
 import {createDocumentLocale, type DocumentLocale} from './documentText';
-import {buildMushakPage} from './mushakPage';
+import {buildMushakPage, buildMushakPageHeader} from './mushakPage';
 import {buildReceipt} from './receipt';
 import type {TaxDocument} from './taxDocument';
 import {buildTaxSlip} from './taxSlip';
@@ -27,29 +27,32 @@ export function listDocumentFormats(
 }
 
 function buildTaxDocument(
-  record: ReceiptRecord | CreditNoteRecord,
-  isDuplicate: boolean,
+  {record, isDuplicate}: DocumentCopy,
   locale: DocumentLocale,
 ): TaxDocument {
-  return record.documentType === 'receipt'
-    ? buildReceipt(record, isDuplicate, locale)
-    : buildCreditNote(record, isDuplicate, locale);
-}
-
-export function buildSlipBlocks(
-  {record, isDuplicate}: DocumentCopy,
-  language: Language,
-): SlipBlock[] {
-  const locale = createDocumentLocale(language);
-  return record.documentType === 'claimSlip'
-    ? buildClaimSlip(record, locale)
-    : buildTaxSlip(buildTaxDocument(record, isDuplicate, locale), locale);
-}
-
-export function buildA4Page({record, isDuplicate}: DocumentCopy, language: Language): A4Page {
-  if (record.documentType === 'claimSlip') {
-    throw new RangeError('documentType claimSlip has no A4 format');
+  switch (record.documentType) {
+    case 'receipt':
+      return buildReceipt(record, isDuplicate, locale);
+    case 'creditNote':
+      return buildCreditNote(record, isDuplicate, locale);
+    default:
+      throw new RangeError(`documentType ${record.documentType} is not a tax document`);
   }
+}
+
+export function buildSlipBlocks(copy: DocumentCopy, language: Language): SlipBlock[] {
   const locale = createDocumentLocale(language);
-  return buildMushakPage(buildTaxDocument(record, isDuplicate, locale), locale);
+  return copy.record.documentType === 'claimSlip'
+    ? buildClaimSlip(copy.record, locale)
+    : buildTaxSlip(buildTaxDocument(copy, locale), locale);
+}
+
+export function buildA4Page(copy: DocumentCopy, language: Language): A4Page {
+  const locale = createDocumentLocale(language);
+  return buildMushakPage(buildTaxDocument(copy, locale), locale);
+}
+
+export function buildA4PageHeader(copy: DocumentCopy, language: Language): A4PageHeader {
+  const locale = createDocumentLocale(language);
+  return buildMushakPageHeader(buildTaxDocument(copy, locale), locale);
 }

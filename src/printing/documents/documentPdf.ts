@@ -5,6 +5,7 @@ import {A4_PAGE, renderHtmlPdf} from '../html';
 import {renderSlipPdf} from '../slip/slipPdf';
 import {
   buildA4Page,
+  buildA4PageHeader,
   buildSlipBlocks,
   type DocumentCopy,
   type DocumentFormat,
@@ -16,11 +17,10 @@ export function renderDocumentPdf(
   {format, language}: {format: DocumentFormat; language: Language},
   outputPath: string,
 ): Promise<void> {
-  return format === 'a4'
-    ? renderHtmlPdf(platform, renderA4Html(buildA4Page(copy, language)), A4_PAGE, outputPath)
-    : renderSlipPdf(
-        platform,
-        {blocks: buildSlipBlocks(copy, language), paperWidth: format},
-        outputPath,
-      );
+  if (format !== 'a4') {
+    const slip = {blocks: buildSlipBlocks(copy, language), paperWidth: format};
+    return renderSlipPdf(platform, slip, outputPath);
+  }
+  const content = renderA4Html(buildA4Page(copy, language), buildA4PageHeader(copy, language));
+  return renderHtmlPdf(platform, content, A4_PAGE, outputPath);
 }

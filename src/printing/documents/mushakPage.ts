@@ -1,4 +1,11 @@
-import {createCell, type A4Cell, type A4Page, type A4Row, type A4Section} from '../a4/a4Page';
+import {
+  createCell,
+  type A4Cell,
+  type A4Page,
+  type A4PageHeader,
+  type A4Row,
+  type A4Section,
+} from '../a4/a4Page';
 import {formatAmountInWords} from './amountInWords';
 import {
   formatBranchAddress,
@@ -118,7 +125,8 @@ function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection)
     rows: [
       [createCell(title, {isBold: true})],
       ...amountRows.map(row => [...buildAmountCells(row), createSpacerCell(50)]),
-      ...paragraphs.map(paragraph => [createCell(paragraph)]),
+      // A page can break only between rows.
+      ...paragraphs.flatMap(paragraph => paragraph.split('\n')).map(line => [createCell(line)]),
     ],
   };
 }
@@ -132,6 +140,7 @@ function buildSignatureSection({seller}: TaxDocument, {t}: DocumentLocale): A4Se
   const createSigningCell = (label: string): A4Cell =>
     createCell(`\n${label}:\n\n`, {widthPct: 50});
   return {
+    isKeptWithPrevious: true,
     rows: [
       [createFieldsCell(fields)],
       [t('documents.form.signature'), t('documents.form.seal')].map(createSigningCell),
@@ -151,4 +160,15 @@ export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): 
     ...document.sections.map(buildDetailSection),
     buildSignatureSection(document, locale),
   ];
+}
+
+/** Has the marks too, so that no page of a duplicate or void can pass for a valid original. */
+export function buildMushakPageHeader(
+  {issueFields: [numberField], marks}: TaxDocument,
+  {t, formatDigits}: DocumentLocale,
+): A4PageHeader {
+  return {
+    text: [formatField(numberField), ...marks, t('documents.form.page')].join(' · '),
+    digits: formatDigits('0123456789'),
+  };
 }

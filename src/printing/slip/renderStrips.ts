@@ -1,13 +1,12 @@
 import type {SkSurface} from '@shopify/react-native-skia';
+import type {SkiaApi} from '../../platform';
 import {waitForDuration} from '../../platform/timers';
 import {layOutBlock, type BlockLayout} from './blockLayout';
-import {SLIP_WIDTH_DOTS, type Slip} from './slip';
+import {SIDE_MARGIN_DOTS, SLIP_WIDTH_DOTS, type Slip} from './slip';
 import {loadSlipGraphics, type GraphicsPlatform, type SlipGraphics} from './slipGraphics';
 
 /** A strip takes at most 1.2 MB and fits every GPU's texture limit. */
 const MAX_STRIP_HEIGHT_DOTS = 512;
-/** A Bengali headline stroke or vowel sign extends slightly past the edge of its text. */
-const SIDE_MARGIN_DOTS = 2;
 /** How far a glyph can extend above or below its block. */
 const GLYPH_OVERFLOW_DOTS = 8;
 
@@ -16,8 +15,24 @@ export interface StripSize {
   heightDots: number;
 }
 
-interface PositionedBlock extends BlockLayout {
+export interface PositionedBlock extends BlockLayout {
   topDots: number;
+}
+
+export function createSurface(skia: SkiaApi, width: number, height: number): SkSurface {
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`Skia cannot allocate a surface of ${width} × ${height} pixels`);
+  }
+  return surface;
+}
+
+/** Returns base64. */
+export function encodeSurfaceAsPng(surface: SkSurface): string {
+  const image = surface.makeImageSnapshot();
+  const pngBase64 = image.encodeToBase64();
+  image.dispose();
+  return pngBase64;
 }
 
 function drawStrip(
@@ -26,10 +41,7 @@ function drawStrip(
   stripTopDots: number,
   {widthDots, heightDots}: StripSize,
 ): SkSurface {
-  const surface = skia.Surface.Make(widthDots, heightDots);
-  if (!surface) {
-    throw new Error(`Skia cannot allocate a surface of ${widthDots} × ${heightDots} pixels`);
-  }
+  const surface = createSurface(skia, widthDots, heightDots);
   const canvas = surface.getCanvas();
   canvas.clear(skia.Color('transparent'));
   canvas.saveLayer(thresholdPaint);
@@ -53,13 +65,14 @@ function releaseBlocksAbove(blocks: PositionedBlock[], limitDots: number): Posit
 /**
  * Draws `slip` from the top as strips of opaque black and transparent pixels, and returns what
  * `readStrip` makes of each. Only one strip and its text are in memory at a time, and the event
- * loop runs between strips.
+ * loop runs before each strip, so that the screen that asked for the slip is drawn first.
  */
 export async function renderStrips<Strip>(
   platform: GraphicsPlatform,
   {blocks, paperWidth}: Slip,
   readStrip: (surface: SkSurface, size: StripSize) => Strip,
 ): Promise<Strip[]> {
+  await waitForDuration(0);
   const graphics = await loadSlipGraphics(platform);
   const widthDots = SLIP_WIDTH_DOTS[paperWidth];
   const strips: Strip[] = [];

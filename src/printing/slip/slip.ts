@@ -3,6 +3,9 @@ import type {PaperWidth} from '../printerSettings';
 /** The printable width at 8 dots per millimetre (203 dpi). */
 export const SLIP_WIDTH_DOTS: Record<PaperWidth, number> = {'58mm': 384, '80mm': 576};
 
+/** A Bengali headline stroke or vowel sign extends slightly past the edge of its text. */
+export const SIDE_MARGIN_DOTS = 2;
+
 /** Below 22 dots, the strokes of Bengali conjuncts merge. */
 export const SLIP_TEXT_STYLES = {
   body: {fontSizeDots: 22, fontWeight: 'regular'},

@@ -2,7 +2,6 @@ import {sumBy} from '@torit/domain';
 import type {Platform} from '../../platform';
 import {escapeHtml, renderHtmlPdf} from '../html';
 import {COLUMN_GAP_DOTS, DIVIDER_HEIGHT_DOTS, MARK_SPACING_DOTS} from './blockLayout';
-import {renderStrips} from './renderStrips';
 import {
   SLIP_LINE_HEIGHT,
   SLIP_TEXT_STYLES,
@@ -10,7 +9,8 @@ import {
   type Slip,
   type SlipBlock,
 } from './slip';
-import type {GraphicsPlatform} from './slipGraphics';
+import {loadSlipGraphics, type GraphicsPlatform} from './slipGraphics';
+import {renderSlipRasters} from './slipRaster';
 
 const POINTS_PER_DOT = 72 / 203;
 const MARGIN_POINTS = 12;
@@ -36,14 +36,14 @@ hr {margin: ${formatLength(DIVIDER_HEIGHT_DOTS / 2 - 1)} 0; border: 0; border-to
 .value {margin-left: auto; text-align: right}
 .mark {margin: ${formatLength(MARK_SPACING_DOTS)} 0; padding: 1px; border: 1px solid; text-align: center}`;
 
-function renderBlock(block: SlipBlock): string {
+function renderBlock(block: SlipBlock, renderText: (text: string) => string): string {
   switch (block.type) {
     case 'text':
-      return `<div class="${block.style}" style="text-align: ${block.alignment}">${escapeHtml(block.text)}</div>`;
+      return `<div class="${block.style}" style="text-align: ${block.alignment}">${renderText(block.text)}</div>`;
     case 'row':
-      return `<div class="row ${block.style}"><span>${escapeHtml(block.label)}</span><span class="value">${escapeHtml(block.value)}</span></div>`;
+      return `<div class="row ${block.style}"><span>${renderText(block.label)}</span><span class="value">${renderText(block.value)}</span></div>`;
     case 'mark':
-      return `<div class="mark strong">${escapeHtml(block.text)}</div>`;
+      return `<div class="mark strong">${renderText(block.text)}</div>`;
     case 'divider':
       return '<hr>';
   }
@@ -55,9 +55,12 @@ export async function renderSlipPdf(
   slip: Slip,
   outputPath: string,
 ): Promise<void> {
-  const stripSizes = await renderStrips(platform, slip, (_surface, size) => size);
-  const heightPoints = sumBy(stripSizes, size => size.heightDots) * POINTS_PER_DOT;
-  const bodyHtml = slip.blocks.map(renderBlock).join('');
+  const {replaceMissingGlyphs} = await loadSlipGraphics(platform);
+  const strips = await renderSlipRasters(platform, slip);
+  const heightPoints = sumBy(strips, strip => strip.heightDots) * POINTS_PER_DOT;
+  const bodyHtml = slip.blocks
+    .map(block => renderBlock(block, text => escapeHtml(replaceMissingGlyphs(text))))
+    .join('');
   const pageSize = {
     pageWidthPoints:
       Math.ceil(SLIP_WIDTH_DOTS[slip.paperWidth] * POINTS_PER_DOT) + 2 * MARGIN_POINTS,

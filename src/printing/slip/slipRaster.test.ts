@@ -4,7 +4,7 @@ import * as nodeGraphics from '../../../dev/devices/nodeGraphics';
 import {convertRasterToRgba} from '../../../dev/fakes/rasterPixels';
 import {buildTestSlip} from '../documents/testSlip';
 import {createTextBlock, type SlipBlock} from './slip';
-import {packPixels, renderSlipPreview, renderSlipRasters} from './slipRaster';
+import {packPixels, renderSlipRasters} from './slipRaster';
 
 const BENGALI_LINE = createTextBlock('শ্রীকৃষ্ণ ট্রেডার্স, মোহন, নির্ভর, কুঁড়ি');
 
@@ -28,9 +28,8 @@ test.each([
 
 test('previews exactly the dots of the raster', async () => {
   const slip = {blocks: buildTestSlip('শ্রীকৃষ্ণ ট্রেডার্স'), paperWidth: '58mm'} as const;
-  const [raster] = await renderSlipRasters(nodeGraphics, slip);
 
-  const [{pngDataUri}] = await renderSlipPreview(nodeGraphics, slip);
+  const [{pngDataUri, ...raster}] = await renderSlipRasters(nodeGraphics, slip);
 
   const {data} = PNG.sync.read(Buffer.from(pngDataUri.split(',')[1], 'base64'));
   const previewCoverage = data.filter((_value, index) => index % 4 === 3);
@@ -38,6 +37,19 @@ test('previews exactly the dots of the raster', async () => {
     .filter((_value, index) => index % 4 === 0)
     .map(red => 255 - red);
   expect(Buffer.from(rasterCoverage).equals(previewCoverage)).toBe(true);
+});
+
+test('renders a slip once for the preview and the printer', async () => {
+  const loadSkia = jest.fn(nodeGraphics.loadSkia);
+  const renderSlip = () =>
+    renderSlipRasters(
+      {...nodeGraphics, loadSkia},
+      {blocks: [createTextBlock('Once')], paperWidth: '58mm'},
+    );
+
+  await Promise.all([renderSlip(), renderSlip()]);
+
+  expect(loadSkia).toHaveBeenCalledTimes(1);
 });
 
 test('splits a long slip into strips of at most 512 rows', async () => {

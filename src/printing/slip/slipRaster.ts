@@ -1,5 +1,6 @@
 import type {SkSurface} from '@shopify/react-native-skia';
-import {renderStrips, type StripSize} from './renderStrips';
+import {Mutex} from 'async-mutex';
+import {encodeSurfaceAsPng, renderStrips, type StripSize} from './renderStrips';
 import type {Slip} from './slip';
 import type {GraphicsPlatform} from './slipGraphics';
 
@@ -12,7 +13,8 @@ export interface Raster extends StripSize {
   bytes: Uint8Array;
 }
 
-export interface PreviewStrip extends StripSize {
+/** The same dots for the printer and for the preview. */
+export interface RenderedStrip extends Raster {
   /** Black dots on a transparent background. */
   pngDataUri: string;
 }
@@ -52,18 +54,27 @@ function readRaster(surface: SkSurface, size: StripSize): Raster {
   return {...size, bytes: packPixels(pixels as Uint8Array)};
 }
 
-function readPreviewStrip(surface: SkSurface, size: StripSize): PreviewStrip {
-  const image = surface.makeImageSnapshot();
-  const pngDataUri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  return {...size, pngDataUri};
+function readStrip(surface: SkSurface, size: StripSize): RenderedStrip {
+  return {
+    ...readRaster(surface, size),
+    pngDataUri: `data:image/png;base64,${encodeSurfaceAsPng(surface)}`,
+  };
 }
 
-export function renderSlipRasters(platform: GraphicsPlatform, slip: Slip): Promise<Raster[]> {
-  return renderStrips(platform, slip, readRaster);
-}
+/** Makes a second request for a slip wait for the first, and so find it in `lastRender`. */
+const renderMutex = new Mutex();
+let lastRender: {slipJson: string; strips: RenderedStrip[]} | undefined;
 
-/** Returns the same dots as `renderSlipRasters`, as images. */
-export function renderSlipPreview(platform: GraphicsPlatform, slip: Slip): Promise<PreviewStrip[]> {
-  return renderStrips(platform, slip, readPreviewStrip);
+/** Keeps the last result, so that a slip that is previewed and printed is rendered once. */
+export function renderSlipRasters(
+  platform: GraphicsPlatform,
+  slip: Slip,
+): Promise<RenderedStrip[]> {
+  const slipJson = JSON.stringify([slip.paperWidth, slip.blocks]);
+  return renderMutex.runExclusive(async () => {
+    if (lastRender?.slipJson !== slipJson) {
+      lastRender = {slipJson, strips: await renderStrips(platform, slip, readStrip)};
+    }
+    return lastRender.strips;
+  });
 }

@@ -76,7 +76,12 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
         )
       }
       footer={
-        <CheckoutFooter result={result} confirmAction={confirmAction} isSubmitted={isSubmitted} />
+        <CheckoutFooter
+          result={result}
+          confirmAction={confirmAction}
+          isSubmitted={isSubmitted}
+          hasBuyerBin={Boolean(cart.customer?.bin)}
+        />
       }>
       <CheckoutScrollView isDisabled={isSubmitted}>
         <TotalCard totalMinor={totalMinor} customer={cart.customer} />

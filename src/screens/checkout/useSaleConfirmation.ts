@@ -1,12 +1,14 @@
+import {calculateChange} from '@torit/domain';
 import {useState} from 'react';
 import {sellCart} from '../../features/checkoutApi';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
+import type {FirstCopy} from '../../printing/firstCopy';
 import type {CheckoutState} from './useCheckoutState';
 
 export interface SaleConfirmation {
-  confirmAction: AsyncAction<[shouldPrint: boolean]>;
+  confirmAction: AsyncAction<[firstCopy: FirstCopy]>;
   /**
    * The state at Confirm, to render until the screen has left. Once the sale is saved, the live
    * state has an empty cart, sold stock and a used transaction ID.
@@ -19,7 +21,7 @@ export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
   const navigation = useRootNavigation();
   const [submittedState, setSubmittedState] = useState<CheckoutState | null>(null);
 
-  function resetToReceipt(saleId: string, shouldPrint: boolean): void {
+  function resetToReceipt(saleId: string, firstCopy: FirstCopy, changeMinor: number): void {
     const stackState = navigation.getState();
     navigation.reset({
       ...stackState,
@@ -27,12 +29,16 @@ export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
       routes: [
         // The tabs keep their route key and nested state, so they stay mounted.
         {...stackState.routes[0], params: {screen: 'Sell' as const}},
-        {key: `Receipt-${saleId}`, name: 'Receipt', params: {saleId, newSale: {shouldPrint}}},
+        {
+          key: `Receipt-${saleId}`,
+          name: 'Receipt',
+          params: {saleId, newSale: {firstCopy, changeMinor}},
+        },
       ],
     });
   }
 
-  const confirmAction = useAsyncAction(async (shouldPrint: boolean) => {
+  const confirmAction = useAsyncAction(async (firstCopy: FirstCopy) => {
     const {cart, result} = state;
     if (result.settlement === null) {
       return;
@@ -44,7 +50,12 @@ export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
       setSubmittedState(null);
       throw error;
     }
-    resetToReceipt(cart.id, shouldPrint);
+    // Passed as a parameter, so that the next screen shows it before any query has run.
+    const changeMinor = calculateChange(
+      result.settlement.payments,
+      result.settlement.cashTenderedMinor,
+    );
+    resetToReceipt(cart.id, firstCopy, changeMinor);
   });
 
   return {confirmAction, submittedState};

@@ -15,21 +15,26 @@ import {DocumentActions} from './components/DocumentActions';
 import {DocumentPreview} from './components/DocumentPreview';
 import {DocumentStatus} from './components/DocumentStatus';
 import {OutputSwitches} from './components/OutputSwitches';
+import {usePreviewedCopy} from './usePreviewedCopy';
+import {useShareAction} from './useShareAction';
 
 interface DocumentScreenProps extends DocumentReference {
   /** Replaces the title and the back button. */
   header?: ReactNode;
   /** Shown below Print and Share. */
   mainAction?: ReactNode;
-  /** Whether the document was created a moment ago, so that its first copy is the original. */
-  isNew?: boolean;
+  /** Whether Checkout opened the screen a moment ago. */
+  isNewSale?: boolean;
+  /** Opens on A4 instead of the printer's paper width. */
+  prefersA4?: boolean;
 }
 
-/** Previews, prints and shares a receipt, credit note or claim slip. */
+/** Previews, prints and shares a receipt, credit note or other slip. */
 export function DocumentScreen({
   header,
   mainAction,
-  isNew = false,
+  isNewSale = false,
+  prefersA4 = false,
   ...reference
 }: DocumentScreenProps): ReactNode {
   const {t} = useTranslation();
@@ -38,22 +43,20 @@ export function DocumentScreen({
   const copyQuery = useGetNextCopyQuery(reference);
   const {data: settings = DEFAULT_PRINTER_SETTINGS, isLoading: isLoadingSettings} =
     useGetPrinterSettingsQuery();
-  const job = useAppSelector(state => selectPrintJob(state, reference.documentId));
-  const nextCopy = isLoadingSettings ? undefined : copyQuery.currentData;
+  const job = useAppSelector(state => selectPrintJob(state, reference));
+  const shareAction = useShareAction();
+  const copy = usePreviewedCopy(isLoadingSettings ? undefined : copyQuery.currentData, {
+    isNewSale,
+    isOutputRunning: job?.status === 'printing' || shareAction.isPending,
+  });
 
   const formats = listDocumentFormats(reference.documentType);
   const defaultFormat =
-    !supportsGenericPrinters && formats.includes('a4') ? 'a4' : settings.paperWidth;
+    (prefersA4 || !supportsGenericPrinters) && formats.includes('a4') ? 'a4' : settings.paperWidth;
   const [format = defaultFormat, setFormat] = useState<DocumentFormat>();
   const [language, setLanguage] = useState(usePreferences().language);
   const isPaperTooNarrow =
     settings.printer !== null && settings.paperWidth === '58mm' && format === '80mm';
-
-  // The preview keeps matching the copy that was just output, although the next is a duplicate.
-  const [isDuplicate, setIsDuplicate] = useState(isNew ? false : undefined);
-  if (nextCopy && isDuplicate === undefined) {
-    setIsDuplicate(nextCopy.isDuplicate);
-  }
 
   return (
     <Screen
@@ -65,11 +68,11 @@ export function DocumentScreen({
           onPress={() => navigation.navigate('PrinterSettings')}
         />
       }
-      isScrollable={!nextCopy}
+      isScrollable={!copy}
       toolbar={
         <>
           {header}
-          {nextCopy && <DocumentStatus record={nextCopy.record} job={job} />}
+          {copy && <DocumentStatus copy={copy} job={job} />}
           <OutputSwitches
             formats={formats}
             format={format}
@@ -85,20 +88,13 @@ export function DocumentScreen({
           <DocumentActions
             request={{reference, format, language}}
             job={job}
-            onOutputStart={() => setIsDuplicate(nextCopy?.isDuplicate)}
+            shareAction={shareAction}
           />
           {mainAction}
         </>
       }>
-      <QueryView query={{...copyQuery, data: nextCopy}}>
-        {copy => (
-          <DocumentPreview
-            record={copy.record}
-            isDuplicate={copy.isDuplicate && isDuplicate === true}
-            format={format}
-            language={language}
-          />
-        )}
+      <QueryView query={{...copyQuery, data: copy}}>
+        {loadedCopy => <DocumentPreview {...loadedCopy} format={format} language={language} />}
       </QueryView>
     </Screen>
   );

@@ -14,7 +14,7 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
   const dispatch = useAppDispatch();
   const {language} = usePreferences();
 
-  const shouldPrint = newSale?.shouldPrint;
+  const shouldPrint = newSale?.firstCopy === 'slip';
   const startAutoPrint = useEffectEvent(() => dispatch(enqueueAutoPrint(saleId, language)));
   useEffect(() => {
     if (shouldPrint) {
@@ -27,10 +27,11 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
   }
   return (
     <DocumentScreen
-      isNew
+      isNewSale
       documentType="receipt"
       documentId={saleId}
-      header={<SaleSavedHeader saleId={saleId} />}
+      header={<SaleSavedHeader changeMinor={newSale.changeMinor} />}
+      prefersA4={newSale.firstCopy === 'a4'}
       mainAction={
         <Button
           label={t('receipt.newSale')}

@@ -48,6 +48,21 @@ test('shows the change to give', async () => {
   expect(screen.getByRole('heading', {name: 'Give ৳150.00 change'})).toBeOnTheScreen();
 });
 
+test('renders one slip for the preview and the printer', async () => {
+  const {device} = await setUpShopWithCart({priceMinor: 777_00});
+  await choosePrinter(device);
+  // Each render loads Skia once.
+  const loadSkia = jest.spyOn(device.platform, 'loadSkia');
+  await renderCheckout(device);
+
+  await completeSale();
+
+  await findPreviewText(/000001/);
+  await waitFor(() => expect(device.printer.hasOpenConnection()).toBe(true));
+  expect(loadSkia).toHaveBeenCalledTimes(1);
+  await waitForPrintedSlip(device);
+});
+
 test('says that the sale conflicts with a sale on another device', async () => {
   const {device} = await setUpShop();
   const phone = await stockSerializedProduct(device, ['A1']);

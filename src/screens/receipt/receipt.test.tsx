@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {pressButton, renderApp, runInApp, selectOption} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {choosePrinter} from '../../../__tests__/support/printing';
@@ -7,6 +8,7 @@ import {
   openReprint,
   pressPrintSlip,
   sharePdf,
+  waitForPrintedSlip,
 } from '../../../__tests__/support/receiptDriver';
 import {sellLines, stockBulkProduct} from '../../../dev/devices';
 import {buildBulkLine} from '../../../dev/fixtures';
@@ -44,26 +46,67 @@ test('switches the language of the receipt and not of the app', async () => {
   expect(screen.getByRole('button', {name: 'Print'})).toBeOnTheScreen();
 });
 
-test('keeps previewing the original after printing it', async () => {
-  const device = await setUpSale();
-  await choosePrinter(device);
-  await renderApp(device);
-  await openReprint();
+describe('while the original prints', () => {
+  async function startPrinting() {
+    const device = await setUpSale();
+    await choosePrinter(device);
+    await renderApp(device);
+    await openReprint();
+    await findPreviewText();
+    await pressButton('Print');
+    await waitFor(() => expect(device.printer.hasOpenConnection()).toBe(true));
+    return device;
+  }
 
-  await pressPrintSlip(device);
+  test('previews the original', async () => {
+    const device = await startPrinting();
 
-  expect(await findPreviewText()).not.toContain('Duplicate');
+    expect(await findPreviewText()).not.toContain('Duplicate');
+    await waitForPrintedSlip(device);
+  });
+
+  test('shares no other copy', async () => {
+    const device = await startPrinting();
+
+    expect(screen.getByRole('button', {name: 'Share PDF'})).toBeDisabled();
+    await waitForPrintedSlip(device);
+  });
 });
 
-test('previews the second copy as a duplicate', async () => {
+test('previews a duplicate once the original is shared', async () => {
   const device = await setUpSale();
   await renderApp(device);
   await openReprint();
-  await sharePdf(device);
 
   await sharePdf(device);
 
   expect(await findPreviewText(/Duplicate/)).toContain('BR1-2026-27-000001');
+});
+
+test('shares the slip as an image', async () => {
+  const device = await setUpSale();
+  await renderApp(device);
+  await openReprint();
+
+  await pressButton('Share image');
+
+  await screen.findByText('Any further copy is marked as a duplicate.');
+  expect(device.files.sharedFiles).toMatchObject([
+    {fileName: 'BR1-2026-27-000001.png', mimeType: 'image/png'},
+  ]);
+});
+
+test('zooms an A4 page in on the table of goods', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await renderApp(await setUpSale());
+  await openReprint();
+  await selectOption('A4');
+
+  await pressButton('Zoom in');
+  fireEvent(screen.getByText('Tax Invoice'), 'layout', {nativeEvent: {layout: {height: 300}}});
+
+  // The page's margin is 39.2 dp.
+  expect(scrollToOffset).toHaveBeenCalledWith({offset: 339.2});
 });
 
 test.each([

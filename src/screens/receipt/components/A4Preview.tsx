@@ -1,6 +1,6 @@
-import {memo, useMemo, useState, type ReactNode} from 'react';
+import {memo, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, ScrollView, StyleSheet, Text, View} from 'react-native';
+import {FlatList, ScrollView, StyleSheet, Text, View, type LayoutChangeEvent} from 'react-native';
 import {IconButton} from '../../../components';
 import {
   A4_CELL_PADDING_POINTS,
@@ -9,6 +9,7 @@ import {
   type A4Cell,
   type A4Page,
   type A4Row,
+  type A4Section,
 } from '../../../printing/a4/a4Page';
 import {A4_PAGE} from '../../../printing/html';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
@@ -59,37 +60,67 @@ const PreviewRow = memo(({cells, isLastOfSection, dpPerPoint}: PreviewRowProps):
   </View>
 ));
 
+function listPreviewRows(sections: A4Section[]): Omit<PreviewRowProps, 'dpPerPoint'>[] {
+  return sections.flatMap(({headerRows = [], rows}) =>
+    [...headerRows, ...rows].map(cells => ({cells, isLastOfSection: cells === rows.at(-1)})),
+  );
+}
+
+interface SheetProps {
+  page: A4Page;
+  dpPerPoint: number;
+  /** Scrolls to the table of goods, because the top left corner of the page is blank. */
+  opensOnTable: boolean;
+}
+
+function A4Sheet({page, dpPerPoint, opensOnTable}: SheetProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList>(null);
+  const margin = A4_PAGE.marginPoints * dpPerPoint;
+  const [headingRows, remainingRows] = useMemo(() => {
+    const tableIndex = page.findIndex(section => section.headerRows);
+    return [page.slice(0, tableIndex), page.slice(tableIndex)].map(listPreviewRows);
+  }, [page]);
+
+  function scrollToTable({nativeEvent}: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({x: margin});
+    listRef.current?.scrollToOffset({offset: margin + nativeEvent.layout.height});
+  }
+
+  return (
+    <ScrollView ref={scrollViewRef} horizontal>
+      <FlatList
+        ref={listRef}
+        data={remainingRows}
+        initialNumToRender={20}
+        windowSize={3}
+        style={{width: A4_PAGE.pageWidthPoints * dpPerPoint}}
+        contentContainerStyle={[
+          styles.paper,
+          {minHeight: A4_PAGE.pageHeightPoints * dpPerPoint, padding: margin},
+        ]}
+        ListHeaderComponent={
+          <View onLayout={opensOnTable ? scrollToTable : undefined}>
+            {headingRows.map((row, rowIndex) => (
+              <PreviewRow key={rowIndex} {...row} dpPerPoint={dpPerPoint} />
+            ))}
+          </View>
+        }
+        renderItem={({item}) => <PreviewRow {...item} dpPerPoint={dpPerPoint} />}
+      />
+    </ScrollView>
+  );
+}
+
 /** Shows `page` without page breaks, fitted to `maxWidth` or zoomed in. */
 export function A4Preview({page, maxWidth}: {page: A4Page; maxWidth: number}): ReactNode {
   const {t} = useTranslation();
   const [isZoomed, setIsZoomed] = useState(false);
   const dpPerPoint = isZoomed ? ZOOMED_DP_PER_POINT : maxWidth / A4_PAGE.pageWidthPoints;
-  const previewRows = useMemo(
-    () =>
-      page.flatMap(({headerRows = [], rows}) =>
-        [...headerRows, ...rows].map(cells => ({cells, isLastOfSection: cells === rows.at(-1)})),
-      ),
-    [page],
-  );
   return (
     <>
-      <ScrollView horizontal>
-        <FlatList
-          data={previewRows}
-          initialNumToRender={30}
-          windowSize={3}
-          style={{width: A4_PAGE.pageWidthPoints * dpPerPoint}}
-          contentContainerStyle={[
-            styles.paper,
-            {
-              minHeight: A4_PAGE.pageHeightPoints * dpPerPoint,
-              padding: A4_PAGE.marginPoints * dpPerPoint,
-            },
-          ]}
-          renderItem={({item}) => <PreviewRow {...item} dpPerPoint={dpPerPoint} />}
-        />
-      </ScrollView>
-      <View style={styles.zoomButton}>
+      <A4Sheet key={dpPerPoint} page={page} dpPerPoint={dpPerPoint} opensOnTable={isZoomed} />
+      <View style={isZoomed ? styles.zoomedButton : styles.zoomButton}>
         <IconButton
           variant="tinted"
           icon={isZoomed ? 'contract-outline' : 'expand-outline'}
@@ -106,4 +137,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   borderedCell: {borderWidth: StyleSheet.hairlineWidth, borderColor: PAPER_EDGE_COLOR},
   zoomButton: {position: 'absolute', top: SPACING.sm, left: SPACING.sm},
+  // At the right, where it covers no description.
+  zoomedButton: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},
 });

@@ -4,53 +4,60 @@ import {Button, ErrorNotice, Row} from '../../../components';
 import {usePlatform} from '../../../context/PlatformContext';
 import {enqueuePrint, type PrintJob} from '../../../features/printQueueSlice';
 import {useAppDispatch} from '../../../hooks/useAppStore';
-import type {OutputRequest} from '../../../services/documentOutput.service';
+import type {OutputRequest, ShareRequest} from '../../../services/documentOutput.service';
 import {PrinterErrorNotice} from '../../printer/components/PrinterErrorNotice';
-import {useSharePdfAction} from '../useSharePdfAction';
+import type {ShareAction} from '../useShareAction';
 
 interface DocumentActionsProps {
   request: OutputRequest;
   job: PrintJob | undefined;
-  onOutputStart(): void;
+  shareAction: ShareAction;
 }
 
-export function DocumentActions({request, job, onOutputStart}: DocumentActionsProps): ReactNode {
+/** Allows one output at a time: a second would say Duplicate even if the first then failed. */
+export function DocumentActions({request, job, shareAction}: DocumentActionsProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {supportsGenericPrinters} = usePlatform().printer;
-  const sharePdf = useSharePdfAction(request);
   const {format} = request;
+  const isPrinting = job?.status === 'printing';
   // Otherwise the PDF is printed from the share sheet.
   const canPrintSlip = format !== 'a4' && supportsGenericPrinters;
+
+  function renderShareButton(label: string, shareRequest: ShareRequest): ReactNode {
+    return (
+      <Button
+        isFlexible
+        variant="secondary"
+        label={label}
+        isDisabled={isPrinting}
+        isBusy={shareAction.pendingFileType === shareRequest.fileType}
+        onPress={() => shareAction.runAction(shareRequest)}
+      />
+    );
+  }
+
   return (
     <>
       <PrinterErrorNotice error={job?.error} />
-      <ErrorNotice error={sharePdf.error} />
+      <ErrorNotice error={shareAction.error} />
       <Row gap="sm">
         {canPrintSlip && (
           <Button
             isFlexible
             variant="secondary"
-            icon="print-outline"
             label={t(job?.status === 'failed' ? 'receipt.retryPrint' : 'receipt.print')}
-            isBusy={job?.status === 'printing'}
-            onPress={() => {
-              onOutputStart();
-              void dispatch(enqueuePrint({...request, format}));
-            }}
+            isDisabled={shareAction.isPending}
+            isBusy={isPrinting}
+            onPress={() => dispatch(enqueuePrint({...request, format}))}
           />
         )}
-        <Button
-          isFlexible
-          variant="secondary"
-          icon="share-social-outline"
-          label={t(canPrintSlip ? 'receipt.sharePdf' : 'receipt.printOrSharePdf')}
-          isBusy={sharePdf.isPending}
-          onPress={() => {
-            onOutputStart();
-            void sharePdf.runAction();
-          }}
-        />
+        {renderShareButton(t(canPrintSlip ? 'receipt.sharePdf' : 'receipt.printOrSharePdf'), {
+          ...request,
+          fileType: 'pdf',
+        })}
+        {format !== 'a4' &&
+          renderShareButton(t('receipt.shareImage'), {...request, format, fileType: 'image'})}
       </Row>
     </>
   );

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Notice, Row} from '../../../components';
 import type {PrintJob} from '../../../features/printQueueSlice';
+import type {DocumentCopy} from '../../../printing/documents/documentLayout';
 import {
   getDocumentIdentifier,
   getDocumentNumbers,
-  type DocumentRecord,
 } from '../../../printing/documents/documentRecord';
 import type {Tone} from '../../../theme';
 
@@ -17,10 +17,10 @@ const JOB_TONES: Record<PrintJob['status'], Tone> = {
 
 /** The document's number, whether it is provisional or in conflict, and how its printing went. */
 export function DocumentStatus({
-  record,
+  copy: {record, isDuplicate},
   job,
 }: {
-  record: DocumentRecord;
+  copy: DocumentCopy;
   job: PrintJob | undefined;
 }): ReactNode {
   const {t} = useTranslation();
@@ -38,6 +38,11 @@ export function DocumentStatus({
         {isProvisional && !isInConflict && <Badge tone="warning" label={t('labels.provisional')} />}
         {job && <Badge tone={JOB_TONES[job.status]} label={t(`receipt.jobStatus.${job.status}`)} />}
       </Row>
+      {isDuplicate && (
+        <AppText size="small" color="textSecondary">
+          {t('receipt.nextCopyIsDuplicate')}
+        </AppText>
+      )}
       {isInConflict && sale.conflictReason && (
         <Notice
           tone="error"

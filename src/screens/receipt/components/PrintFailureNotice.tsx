@@ -5,6 +5,7 @@ import {useGetNextCopyQuery} from '../../../features/documentApi';
 import {
   dismissPrintFailure,
   enqueuePrint,
+  getJobKey,
   selectLastFailedJob,
   type PrintJob,
 } from '../../../features/printQueueSlice';
@@ -13,7 +14,7 @@ import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {getDocumentIdentifier} from '../../../printing/documents/documentRecord';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
 import {usePrinterErrorAction} from '../../printer/usePrinterErrorAction';
-import {useSharePdfAction} from '../useSharePdfAction';
+import {useShareAction} from '../useShareAction';
 
 function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
   const {t} = useTranslation();
@@ -22,7 +23,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
   const {getErrorMessage} = useErrorMessages();
   const {data: copy} = useGetNextCopyQuery(request.reference);
   const errorAction = usePrinterErrorAction(error);
-  const sharePdf = useSharePdfAction(request);
+  const shareAction = useShareAction();
   return (
     <Column style={styles.notice}>
       <Row gap="sm" style={styles.heading}>
@@ -42,7 +43,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
         <IconButton
           icon="close"
           label={t('common.close')}
-          onPress={() => dispatch(dismissPrintFailure(request.reference.documentId))}
+          onPress={() => dispatch(dismissPrintFailure(request.reference))}
         />
       </Row>
       <Row isWrapping style={styles.actions}>
@@ -50,8 +51,8 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
         <Button
           variant="text"
           label={t('receipt.sharePdf')}
-          isBusy={sharePdf.isPending}
-          onPress={sharePdf.runAction}
+          isBusy={shareAction.isPending}
+          onPress={() => shareAction.runAction({...request, fileType: 'pdf'})}
         />
         <Button
           variant="text"
@@ -59,7 +60,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
           onPress={() => dispatch(enqueuePrint(request))}
         />
       </Row>
-      <ErrorNotice error={sharePdf.error} />
+      <ErrorNotice error={shareAction.error} />
     </Column>
   );
 }
@@ -67,7 +68,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
 /** Shows failed print jobs outside their own screens, one at a time, and nothing if there is none. */
 export function PrintFailureNotice(): ReactNode {
   const job = useAppSelector(selectLastFailedJob);
-  return job && <FailedJobNotice key={job.request.reference.documentId} job={job} />;
+  return job && <FailedJobNotice key={getJobKey(job.request.reference)} job={job} />;
 }
 
 const useStyles = createStylesHook(colors => ({

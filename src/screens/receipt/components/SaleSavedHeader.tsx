@@ -1,17 +1,13 @@
-import {calculateChange} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Column, Icon, Row} from '../../../components';
-import {useGetSaleRecordQuery} from '../../../features/saleRecordApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
 
-export function SaleSavedHeader({saleId}: {saleId: string}): ReactNode {
+export function SaleSavedHeader({changeMinor}: {changeMinor: number}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
-  const {data: record} = useGetSaleRecordQuery(saleId);
-  const changeMinor = record ? calculateChange(record.payments, record.sale.cashTenderedMinor) : 0;
   return (
     <Row gap="sm" style={styles.header}>
       <Icon name="checkmark-circle" size={40} color="successText" />

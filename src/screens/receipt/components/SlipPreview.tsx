@@ -3,7 +3,7 @@ import {FlatList, Image, StyleSheet, View} from 'react-native';
 import {QueryView} from '../../../components';
 import {useRenderSlipPreviewQuery} from '../../../features/documentApi';
 import {getSlipText, SLIP_WIDTH_DOTS, type Slip} from '../../../printing/slip/slip';
-import type {PreviewStrip} from '../../../printing/slip/slipRaster';
+import type {RenderedStrip} from '../../../printing/slip/slipRaster';
 import {SPACING} from '../../../theme';
 import {PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
 
@@ -13,7 +13,7 @@ const PAPER_MARGIN = SPACING.md;
 
 interface StripListProps {
   slip: Slip;
-  strips: PreviewStrip[];
+  strips: RenderedStrip[];
   maxWidth: number;
 }
 
