@@ -22,8 +22,10 @@ export function createMemoryTables(): MemoryTables {
     sellerIdentities: new Map(),
     photos: new Map(),
     photoContents: new Map(),
+    photoTotals: new Map(),
     statements: new Map(),
     statementContents: new Map(),
+    statementParts: new Map(),
   };
 }
 

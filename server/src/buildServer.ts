@@ -15,6 +15,7 @@ import {registerPhotoRoutes} from './photos/photoRoutes';
 import {limitBusinessRequests} from './security/businessRequestLimits';
 import {createDataCipher} from './security/dataCipher';
 import {DEFAULT_RATE_LIMITS, type RateLimits} from './security/rateLimits';
+import {DEFAULT_STORAGE_LIMITS, type StorageLimits} from './security/storageLimits';
 import type {RouteScope, ServerContext} from './serverContext';
 import {registerAccountRoutes} from './shop/accountRoutes';
 import {registerCredentialRoutes} from './shop/credentialRoutes';
@@ -36,6 +37,7 @@ export interface ServerOptions {
   clock: Clock;
   encryptionKey: Buffer;
   rateLimits?: RateLimits;
+  storageLimits?: StorageLimits;
   pageSize?: number;
   /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
@@ -58,6 +60,7 @@ function registerSessionRoutes(scope: RouteScope, context: ServerContext): void 
 export async function buildServer({
   encryptionKey,
   rateLimits = DEFAULT_RATE_LIMITS,
+  storageLimits = DEFAULT_STORAGE_LIMITS,
   pageSize = DEFAULT_PAGE_SIZE,
   trustedProxies,
   logStream,
@@ -67,6 +70,7 @@ export async function buildServer({
     ...dependencies,
     cipher: createDataCipher(encryptionKey),
     rateLimits,
+    storageLimits,
     pageSize,
   };
   const app = fastify({

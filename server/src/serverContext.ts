@@ -4,6 +4,7 @@ import type {Mailer} from './messaging/mailer';
 import type {SmsGateway} from './messaging/smsGateway';
 import type {DataCipher} from './security/dataCipher';
 import type {RateLimits} from './security/rateLimits';
+import type {StorageLimits} from './security/storageLimits';
 import type {Store} from './store/store';
 
 export interface ServerContext {
@@ -14,6 +15,7 @@ export interface ServerContext {
   clock: Clock;
   cipher: DataCipher;
   rateLimits: RateLimits;
+  storageLimits: StorageLimits;
   /** The most rows in one page of a pull or an export. */
   pageSize: number;
 }

@@ -7,6 +7,7 @@ export const OWNER_ROUTES = [
   'GET /credentials',
   'PUT /credentials/card',
   'DELETE /credentials/card',
+  'PUT /reconciliation/statement-parts/0',
   'POST /reconciliation/statements',
   'GET /reconciliation/statements',
   `GET /reconciliation/statements/${UNKNOWN_ID}`,

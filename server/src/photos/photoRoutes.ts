@@ -9,29 +9,21 @@ import {
 import {z} from 'zod';
 import {assertRole} from '../auth/sessions';
 import type {RouteScope, ServerContext} from '../serverContext';
-import {runWithBusinessLock} from '../shop/businessLock';
+import {savePhoto} from './savePhoto';
 
 const JSON_OVERHEAD_BYTES = 1024;
 const BUYER_ONLY_PHOTO_TYPES: PhotoType[] = ['nid', 'trade_in'];
 
-export function registerPhotoRoutes(app: RouteScope, {store, cipher}: ServerContext): void {
+export function registerPhotoRoutes(app: RouteScope, context: ServerContext): void {
+  const {store, cipher} = context;
   const params = z.object({photoId: idSchema});
 
   // No role is required, because a device also uploads the photos that its earlier users took.
   app.put(
     '/photos/:photoId',
     {bodyLimit: MAX_PHOTO_BASE64_LENGTH + JSON_OVERHEAD_BYTES, schema: {params, body: photoSchema}},
-    async (request, reply) => {
-      const {businessId} = request.session;
-      const {photoId} = request.params;
-      const {photoType, jpegBase64} = request.body;
-      const encryptedJpeg = cipher.encryptBytes(businessId, Buffer.from(jpegBase64, 'base64'));
-      await runWithBusinessLock(store, businessId, async transaction => {
-        if (!(await transaction.hasRow('photos', 'id', photoId))) {
-          await transaction.insertRows('photos', [{id: photoId, photoType}]);
-          await transaction.insertRows('photoContents', [{id: photoId, encryptedJpeg}]);
-        }
-      });
+    async ({session, params: {photoId}, body}, reply) => {
+      await savePhoto(context, session.businessId, photoId, body);
       return reply.status(204).send();
     },
   );

@@ -1,8 +1,8 @@
 import {
   ApiError,
   idSchema,
-  LIMITS,
-  MAX_STATEMENT_ROW_COUNT,
+  STATEMENT_PART_LIMITS,
+  statementPartSchema,
   statementUploadSchema,
   type Statement,
 } from '@torit/domain';
@@ -10,20 +10,34 @@ import {z} from 'zod';
 import type {RouteScope, ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 import {saveStatement} from './saveStatement';
+import {saveStatementPart} from './statementParts';
 
-/** JSON repeats the field names in each row, which the CSV file does not. */
-const JSON_OVERHEAD_BYTES_PER_ROW = 64;
-const BODY_LIMIT_BYTES =
-  LIMITS.statementBytes + MAX_STATEMENT_ROW_COUNT * JSON_OVERHEAD_BYTES_PER_ROW;
+/** For the fields besides `rows`. */
+const JSON_OVERHEAD_BYTES = 8 * 1024;
+
+const partParamsSchema = z.object({
+  partIndex: z.coerce.number().int().min(0).lt(STATEMENT_PART_LIMITS.partCount),
+});
 
 export function registerStatementRoutes(app: RouteScope, context: ServerContext): void {
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
   const params = z.object({statementId: idSchema});
+  const uploadOptions = {
+    config: {...config, maxCollectionSize: STATEMENT_PART_LIMITS.rowCount},
+    bodyLimit: STATEMENT_PART_LIMITS.byteCount + JSON_OVERHEAD_BYTES,
+  };
+
+  app.put(
+    '/reconciliation/statement-parts/:partIndex',
+    {...uploadOptions, schema: {params: partParamsSchema, body: statementPartSchema}},
+    ({session, params: {partIndex}, body}) =>
+      saveStatementPart(store, session.businessId, partIndex, body.rows),
+  );
 
   app.post(
     '/reconciliation/statements',
-    {config, bodyLimit: BODY_LIMIT_BYTES, schema: {body: statementUploadSchema}},
+    {...uploadOptions, schema: {body: statementUploadSchema}},
     ({session, body}) => saveStatement(context, session.businessId, body),
   );
 

@@ -49,9 +49,13 @@ export interface StoredRowByTableName extends RowByTableName {
   photos: {id: string; photoType: PhotoType};
   /** `id` is the photo id. A separate table, so that listing photos reads no image. */
   photoContents: {id: string; encryptedJpeg: Buffer};
+  /** `id` is the business id. */
+  photoTotals: {id: string; photoCount: number; photoBytes: number};
   statements: StatementSummary;
   /** `id` is the statement id. */
   statementContents: {id: string; rows: StatementRow[]};
+  /** The leading rows of a statement whose upload is in progress. */
+  statementParts: {id: string; partHash: string; rows: StatementRow[]};
 }
 
 export type StoredTableName = keyof StoredRowByTableName;

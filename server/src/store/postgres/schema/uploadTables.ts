@@ -1,5 +1,5 @@
 import {PAYMENT_PROVIDERS, PHOTO_TYPES, type StatementRow} from '@torit/domain';
-import {date, integer, json, text} from 'drizzle-orm/pg-core';
+import {bigint, date, integer, json, text} from 'drizzle-orm/pg-core';
 import {bytea, isoTimestamp, money} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 
@@ -9,6 +9,11 @@ export const photos = defineTenantTable('photos', {
 
 export const photoContents = defineTenantTable('photo_contents', {
   encryptedJpeg: bytea().notNull(),
+});
+
+export const photoTotals = defineTenantTable('photo_totals', {
+  photoCount: integer().notNull(),
+  photoBytes: bigint({mode: 'number'}).notNull(),
 });
 
 export const statements = defineTenantTable('statements', {
@@ -22,5 +27,10 @@ export const statements = defineTenantTable('statements', {
 });
 
 export const statementContents = defineTenantTable('statement_contents', {
+  rows: json().$type<StatementRow[]>().notNull(),
+});
+
+export const statementParts = defineTenantTable('statement_parts', {
+  partHash: text().notNull(),
   rows: json().$type<StatementRow[]>().notNull(),
 });
