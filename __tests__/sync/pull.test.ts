@@ -95,3 +95,18 @@ test('a table that this build lacks is skipped', async () => {
 
   await expect(device.syncNow()).resolves.toBeUndefined();
 });
+
+test('a page of a server that states no payload version is not stored', async () => {
+  const {device, sellCable} = await setUpStockedShop();
+  const otherDevice = await addDevice(device);
+  await sellCable();
+  await device.syncNow();
+  interceptRequests(otherDevice, 'GET /sync/changes', async sendRequest => {
+    const {payloadVersion, ...page} = await (await sendRequest()).json();
+    return Response.json(page);
+  });
+
+  await expect(otherDevice.syncNow()).rejects.toMatchObject({code: 'server_outdated'});
+
+  expect(await otherDevice.listRows('sales')).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import {TABLE_NAMES, type ChangesPage} from '@torit/domain';
+import {ApiError, PAYLOAD_VERSION, TABLE_NAMES, type ChangesPage} from '@torit/domain';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {deleteRows, replaceRows} from '../database/serverRows';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
@@ -10,6 +10,16 @@ export interface PullProgress {
   isComplete: boolean;
   /** The device's cursor over the server's latest version, from 0 to 1. */
   completedFraction: number;
+}
+
+/** A server of payload version 1 ignores the version header, and its rows lack later columns. */
+function assertCurrentPage({payloadVersion}: ChangesPage): void {
+  if (payloadVersion !== PAYLOAD_VERSION) {
+    throw new ApiError(
+      'server_outdated',
+      `payloadVersion ${payloadVersion} of the page differs from this build's ${PAYLOAD_VERSION}`,
+    );
+  }
 }
 
 async function applyChanges(orm: Orm, page: ChangesPage): Promise<void> {
@@ -41,6 +51,8 @@ export async function pullNextPage(
       timeoutMs,
     ),
   );
+
+  assertCurrentPage(page);
 
   return database.runTransaction(async orm => {
     await clock.saveState(orm);

@@ -12,12 +12,6 @@ import {ignoreStorageFullError, isStorageFullError} from '../database/storageErr
 import type {ApiClient} from './apiClient';
 import {readNextBatch, type QueuedOperation} from './outbox';
 
-/** Stores a new sale's number ahead of the pull, because its receipt may be waiting to print. */
-async function saveReceiptNumber(orm: Orm, saleId: string, receiptNo: string): Promise<void> {
-  const seq = Number(receiptNo.split('-').at(-1));
-  await orm.update(sales).set({receiptNo, seq, syncState: 'synced'}).where(eq(sales.id, saleId));
-}
-
 async function saveResult(
   orm: Orm,
   operation: QueuedOperation,
@@ -36,7 +30,11 @@ async function saveResult(
     result.documentNo &&
     operation.operationType === 'sale.create'
   ) {
-    await saveReceiptNumber(orm, (operation.payload as SalePayload).id, result.documentNo);
+    // Stored ahead of the pull, because the receipt may be waiting to print.
+    await orm
+      .update(sales)
+      .set({receiptNo: result.documentNo, seq: result.documentSeq, syncState: 'synced'})
+      .where(eq(sales.id, (operation.payload as SalePayload).id));
   }
 }
 

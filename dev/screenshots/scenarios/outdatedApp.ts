@@ -1,11 +1,19 @@
 import {PAYLOAD_VERSION, PAYLOAD_VERSION_HEADER} from '@torit/domain';
 import type {ScenarioContext} from '../scenario';
 
-export async function runScenario({app, t, signInToNewShop, captureScreen}: ScenarioContext): Promise<void> {
+export async function runScenario({
+  app,
+  t,
+  signInToNewShop,
+  captureScreen,
+}: ScenarioContext): Promise<void> {
   await signInToNewShop();
   await app.page.route('**/sync/changes*', route =>
     route.fallback({
-      headers: {...route.request().headers(), [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION - 1)},
+      headers: {
+        ...route.request().headers(),
+        [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION - 1),
+      },
     }),
   );
   await app.setConnected(false);

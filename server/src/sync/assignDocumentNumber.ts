@@ -10,6 +10,11 @@ import {
 } from '@torit/domain';
 import type {TenantTransaction} from '../store/store';
 
+export interface FinalNumber {
+  seq: number;
+  documentNo: string;
+}
+
 /**
  * The counter is keyed by the printed prefix and not by the branch, so that a number cannot repeat
  * when a code passes to another branch.
@@ -18,7 +23,7 @@ async function takeNextNumber(
   transaction: TenantTransaction,
   documentType: DocumentType,
   {branchId, seller, fiscalYear}: Sale | CreditNote,
-): Promise<{seq: number; documentNo: string}> {
+): Promise<FinalNumber> {
   const branch = await transaction.getRow('branches', branchId);
   const series = {documentType, branchCode: branch?.code ?? seller.branchCode, fiscalYear};
   const seriesPrefix = formatSeriesPrefix(series);
@@ -32,20 +37,20 @@ async function takeNextNumber(
 async function assignReceiptNumber(
   transaction: TenantTransaction,
   saleId: string,
-): Promise<string | null> {
+): Promise<FinalNumber | null> {
   const sale = await transaction.getRow('sales', saleId);
   if (!sale || !isAwaitingReceiptNo(sale)) {
     return null;
   }
   const {seq, documentNo} = await takeNextNumber(transaction, 'receipt', sale);
   await transaction.updateRow('sales', saleId, {seq, receiptNo: documentNo, syncState: 'synced'});
-  return documentNo;
+  return {seq, documentNo};
 }
 
 async function assignCreditNoteNumber(
   transaction: TenantTransaction,
   creditNoteId: string,
-): Promise<string | null> {
+): Promise<FinalNumber | null> {
   const creditNote = await transaction.getRow('creditNotes', creditNoteId);
   if (!creditNote || creditNote.seq !== null) {
     return null;
@@ -57,7 +62,7 @@ async function assignCreditNoteNumber(
   }
   const {seq, documentNo} = await takeNextNumber(transaction, 'creditNote', creditNote);
   await transaction.updateRow('creditNotes', creditNoteId, {seq, creditNoteNo: documentNo});
-  return documentNo;
+  return {seq, documentNo};
 }
 
 /** Returns the credit notes that wait for the end of their sale's conflict, oldest first. */
@@ -76,7 +81,7 @@ export async function listUnnumberedCreditNoteKeys(
 export async function assignDocumentNumber(
   transaction: TenantTransaction,
   {tableName, rowId}: RowKey,
-): Promise<string | null> {
+): Promise<FinalNumber | null> {
   switch (tableName) {
     case 'sales':
       return assignReceiptNumber(transaction, rowId);

@@ -1,4 +1,10 @@
-import {TABLE_NAMES, type ChangesPage, type TableChanges, type TableName} from '@torit/domain';
+import {
+  PAYLOAD_VERSION,
+  TABLE_NAMES,
+  type ChangesPage,
+  type TableChanges,
+  type TableName,
+} from '@torit/domain';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {TenantTransaction} from '../store/store';
 
@@ -34,5 +40,6 @@ export async function readChangesPage(
     cursor: entries.at(-1)?.version ?? afterVersion,
     latestVersion,
     serverTime: getTimestamp(clock),
+    payloadVersion: PAYLOAD_VERSION,
   };
 }

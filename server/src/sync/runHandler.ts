@@ -10,7 +10,11 @@ import {
 import type {DataCipher} from '../security/dataCipher';
 import type {TenantTransaction} from '../store/store';
 import {recordSellerIdentity} from '../tradeIns/sellerIdentities';
-import {assignDocumentNumber, listUnnumberedCreditNoteKeys} from './assignDocumentNumber';
+import {
+  assignDocumentNumber,
+  listUnnumberedCreditNoteKeys,
+  type FinalNumber,
+} from './assignDocumentNumber';
 import {buildIssueFlags} from './buildFlags';
 
 export interface HandlerContext {
@@ -56,11 +60,17 @@ export async function runHandler(
       ...(await listUnnumberedCreditNoteKeys(transaction, operation.payload.saleId)),
     );
   }
-  let documentNo: string | null = null;
+  let finalNumber: FinalNumber | null = null;
   for (const key of changedKeys) {
-    documentNo = (await assignDocumentNumber(transaction, key)) ?? documentNo;
+    finalNumber = (await assignDocumentNumber(transaction, key)) ?? finalNumber;
   }
   const result =
-    outcome.status === 'applied' ? {...outcome, documentNo} : summarizeConflict(outcome);
+    outcome.status === 'applied'
+      ? {
+          ...outcome,
+          documentNo: finalNumber?.documentNo ?? null,
+          documentSeq: finalNumber?.seq ?? null,
+        }
+      : summarizeConflict(outcome);
   return {result: {operationId, ...result}, changedKeys};
 }

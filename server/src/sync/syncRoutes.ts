@@ -1,4 +1,10 @@
-import {LIMITS, pushRequestSchema, type ChangesPage, type PushResponse} from '@torit/domain';
+import {
+  PAYLOAD_VERSION,
+  LIMITS,
+  pushRequestSchema,
+  type ChangesPage,
+  type PushResponse,
+} from '@torit/domain';
 import {z} from 'zod';
 import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {pushOperations} from './pushOperations';
@@ -26,7 +32,13 @@ export function registerSyncRoutes(app: RouteScope, context: ServerContext): voi
     async ({session: {businessId, latestVersion}, query: {cursor}}): Promise<ChangesPage> => {
       // Most polls find no change, and need no second transaction.
       if (cursor === latestVersion) {
-        return {changes: [], cursor, latestVersion, serverTime: getTimestamp(clock)};
+        return {
+          changes: [],
+          cursor,
+          latestVersion,
+          serverTime: getTimestamp(clock),
+          payloadVersion: PAYLOAD_VERSION,
+        };
       }
       return store.readSnapshot(businessId, transaction =>
         readChangesPage(context, transaction, cursor),

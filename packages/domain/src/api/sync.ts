@@ -38,6 +38,8 @@ export type OperationResult = {operationId: string} & (
       status: 'applied';
       /** The final number that the operation gave to a sale or credit note. */
       documentNo: string | null;
+      /** The `seq` of that document. */
+      documentSeq: number | null;
     }
   | ConflictSummary
   | {status: 'rejected'; reason: RejectionReason; detail: string | null}
@@ -63,4 +65,6 @@ export interface ChangesPage {
   /** The current business version. Another page follows while `cursor` is below it. */
   latestVersion: number;
   serverTime: string;
+  /** The server's `PAYLOAD_VERSION`, which determines the shape of the rows. */
+  payloadVersion: number;
 }
