@@ -127,8 +127,8 @@ test('keeps the active cart with its customer and discount', async () => {
   const cart = await loadActiveCart(device.session);
 
   expect(cart.customer.name).toBe('Rafi Traders');
+  expect(cart.lines.reduce((count, line) => count + line.qty, 0)).toBe(3);
   expect(calculateCartTotals(cart)).toMatchObject({
-    itemCount: 3,
     discountMinor: 130_00,
     totalMinor: 1_170_00,
   });

@@ -15,6 +15,8 @@ const SCAN_VIBRATION_MS = 40;
 /** `children` appear below the camera, for the results of continuous scanning. */
 interface ScannerModalProps extends PropsWithChildren {
   scanMode?: ScanMode;
+  /** Ignores codes, while a sheet among `children` covers the camera. */
+  isPaused?: boolean;
   /** Called once each time a code comes into view. The scanner stays open until it is unmounted. */
   onScan(code: string): void;
   onClose(): void;
@@ -22,6 +24,7 @@ interface ScannerModalProps extends PropsWithChildren {
 
 export function ScannerModal({
   scanMode = 'barcode',
+  isPaused = false,
   onScan,
   onClose,
   children,
@@ -30,8 +33,10 @@ export function ScannerModal({
   const {ScannerView} = usePlatform().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const handleCodeRead = useDistinctCodeHandler(code => {
-    Vibration.vibrate(SCAN_VIBRATION_MS);
-    onScan(code);
+    if (!isPaused) {
+      Vibration.vibrate(SCAN_VIBRATION_MS);
+      onScan(code);
+    }
   });
 
   return (

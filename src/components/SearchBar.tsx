@@ -1,10 +1,14 @@
 import {LIMITS} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {memo, useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {InputBox, type InputBoxProps} from './InputBox';
 import {Column, Row} from './Layout';
+
+// A keystroke re-renders the field, but not its icon or buttons.
+const MemoizedIconButton = memo(IconButton);
+const SEARCH_ICON = <Icon name="search-outline" size={20} />;
 
 interface SearchBarProps extends InputBoxProps {
   /** Also the field's accessibility label. */
@@ -17,6 +21,8 @@ interface SearchBarProps extends InputBoxProps {
 
 export function SearchBar({onScanPress, ...inputProps}: SearchBarProps): ReactNode {
   const {t} = useTranslation();
+  const {onChangeText} = inputProps;
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   return (
     <Row gap="sm">
       <Column isFlexible>
@@ -27,13 +33,13 @@ export function SearchBar({onScanPress, ...inputProps}: SearchBarProps): ReactNo
           autoCapitalize="none"
           autoCorrect={false}
           maxLength={LIMITS.nameLength}
-          leading={<Icon name="search-outline" size={20} />}
+          leading={SEARCH_ICON}
           trailing={
             inputProps.value !== '' && (
-              <IconButton
+              <MemoizedIconButton
                 icon="close-circle"
                 label={t('common.clear')}
-                onPress={() => inputProps.onChangeText('')}
+                onPress={clearText}
               />
             )
           }
@@ -41,7 +47,7 @@ export function SearchBar({onScanPress, ...inputProps}: SearchBarProps): ReactNo
         />
       </Column>
       {onScanPress && (
-        <IconButton
+        <MemoizedIconButton
           icon="barcode-outline"
           variant="filled"
           label={t('common.camera.scan')}

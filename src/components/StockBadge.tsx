@@ -2,6 +2,7 @@ import type {SellUnit} from '@torit/domain';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Tone} from '../theme';
 import {Badge} from './Badge';
 
 const LOW_STOCK_COUNT = 2;
@@ -25,8 +26,14 @@ export function getStockLabel(
     : t(`common.${sellUnit}Count`, {count});
 }
 
+export function getStockTone(count: number): Tone {
+  if (count <= 0) {
+    return 'error';
+  }
+  return count <= LOW_STOCK_COUNT ? 'warning' : 'success';
+}
+
 export function StockBadge(stock: StockBadgeProps): ReactNode {
   const {t} = useTranslation();
-  const inStockTone = stock.count <= LOW_STOCK_COUNT ? 'warning' : 'success';
-  return <Badge tone={stock.count > 0 ? inStockTone : 'error'} label={getStockLabel(t, stock)} />;
+  return <Badge tone={getStockTone(stock.count)} label={getStockLabel(t, stock)} />;
 }

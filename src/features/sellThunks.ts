@@ -1,20 +1,33 @@
-import {parseSearchInput, type StockUnit} from '@torit/domain';
+import {
+  convertToAsciiDigits,
+  hasImeiFormat,
+  normalizeSerial,
+  parseSearchInput,
+  type StockUnit,
+} from '@torit/domain';
 import type {Cart, CartLine} from '../cart/cart';
 import {addLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
 import {calculateStockCap} from '../cart/stockCap';
 import {createTapLine, getTapUnit} from '../cart/tapLine';
 import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
+import {commitOperation} from '../services/operation.service';
 import {
+  getStockedProduct,
   searchProducts,
   type ProductSearchResult,
   type StockedProduct,
 } from '../services/productSearch.service';
+import {findUnitsBySerial} from '../services/stockUnit.service';
 import {selectCart, setLinesWithinLimits} from './cartSlice';
 import type {CartChange, SellOutcome} from './sellOutcome';
 import type {AppThunk} from './store';
 
-/** One word with a digit. Other text is a name, which stays in the field to be corrected. */
-const CODE_PATTERN = /^\S*[\d০-৯]\S*$/;
+/** One word with at least six digits. A model name such as `note13` or `rtx4060` has fewer. */
+const CODE_PATTERN = /^(?:[^\s\d]*\d){6}\S*$/;
+
+function hasCodeFormat(text: string): boolean {
+  return hasImeiFormat(normalizeSerial(text)) || CODE_PATTERN.test(convertToAsciiDigits(text));
+}
 
 /** Describes the change from `previousCart` to the active cart. */
 export function describeCartChange(lines: CartLine[], previousCart: Cart): AppThunk<CartChange> {
@@ -55,12 +68,16 @@ function addBulkProduct(
   };
 }
 
+function isUnitInStock(unit: StockUnit, branchId: string): boolean {
+  return unit.status === 'in_stock' && unit.branchId === branchId;
+}
+
 function findUnitRefusalReason(
   unit: StockUnit,
   cartLines: CartLine[],
   branchId: string,
 ): 'unitUnavailable' | 'unitInCart' | null {
-  if (unit.status !== 'in_stock' || unit.branchId !== branchId) {
+  if (!isUnitInStock(unit, branchId)) {
     return 'unitUnavailable';
   }
   return cartLines.some(line => line.stockUnitId === unit.id) ? 'unitInCart' : null;
@@ -99,6 +116,31 @@ export function addByCode(code: string, quantity = 1): AppThunk<Promise<SellOutc
   };
 }
 
+/** Receives one unit of a product at the product's cost, and adds it to the cart. */
+export function receiveAndAddUnit(
+  productId: string,
+  serial: string,
+): AppThunk<Promise<SellOutcome>> {
+  return async (dispatch, _getState, session) => {
+    const {database, branchId} = session;
+    // The unit can have been received, here or on another device, since it was scanned.
+    if ((await findCodeMatch(session, serial)) === null) {
+      const stockedProduct = await getStockedProduct(database, productId, branchId);
+      await commitOperation(session, {
+        operationType: 'stock.receiveUnits',
+        payload: {
+          productId,
+          branchId,
+          units: [{serial, secondarySerial: null}],
+          supplier: null,
+          unitCostMinor: stockedProduct?.product.costMinor ?? 0,
+        },
+      });
+    }
+    return dispatch(addByCode(serial));
+  };
+}
+
 /** Handles Enter in the search field. Returns null if `text` is a search and not a code. */
 export function submitSearchText(text: string): AppThunk<Promise<SellOutcome | null>> {
   return async (dispatch, _getState, {database, branchId}) => {
@@ -107,8 +149,16 @@ export function submitSearchText(text: string): AppThunk<Promise<SellOutcome | n
     if (outcome.type !== 'refused' || outcome.reason !== 'unknownCode') {
       return outcome;
     }
+    const suffixMatches = await findUnitsBySerial(database.orm, query);
+    const inStockUnits = suffixMatches.filter(unit => isUnitInStock(unit, branchId));
+    if (inStockUnits.length === 1) {
+      return dispatch(addByCode(inStockUnits[0].serial));
+    }
+    if (!hasCodeFormat(query)) {
+      return null;
+    }
     const results = await searchProducts(database, {query, branchId}, {offset: 0, limit: 1});
-    return results.length === 0 && CODE_PATTERN.test(query) ? outcome : null;
+    return results.length === 0 ? outcome : null;
   };
 }
 

@@ -29,7 +29,7 @@ export function useScannerField(): [string, ScannerFieldActions] {
     const state = stateRef.current;
 
     function readNativeText(nativeText: string): string {
-      const timeMs = clock.getCurrentTime().getTime();
+      const timeMs = clock.getMonotonicTimeMs();
       const hasPrefix =
         timeMs - state.latestEventTimeMs < NATIVE_UPDATE_TIMEOUT_MS &&
         nativeText.length > state.submittedPrefix.length &&

@@ -16,12 +16,12 @@ interface SerialOptionProps {
 
 export function SerialOption({unit, ...optionProps}: SerialOptionProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatMoney} = useFormatters();
+  const {formatDate, formatPrice} = useFormatters();
   const isUsed = unit.source === 'trade_in';
   const usedLabel =
     unit.resalePriceMinor === null
       ? t('labels.used')
-      : `${t('labels.used')} · ${formatMoney(unit.resalePriceMinor)}`;
+      : `${t('labels.used')} · ${formatPrice(unit.resalePriceMinor)}`;
   return (
     <OptionCard {...optionProps} label={isUsed ? `${unit.serial}, ${usedLabel}` : unit.serial}>
       <AppText>

@@ -45,7 +45,7 @@ export const cart = defineMessages({
       refund: '{{amount}} has already been paid. Give it back to the customer.',
     },
     held: {
-      chip: 'Held ({{cartCount, number}})',
+      chip: '{{cartCount, number}} held',
       title: 'Held carts',
       saved: 'Cart held',
       failed: 'The cart was not held',
@@ -97,7 +97,7 @@ export const cart = defineMessages({
       refund: '{{amount}} আগেই জমা হয়েছে। ক্রেতাকে ফেরত দিন।',
     },
     held: {
-      chip: 'হোল্ড ({{cartCount, number}})',
+      chip: '{{cartCount, number}}টি হোল্ড',
       title: 'হোল্ড করা কার্ট',
       saved: 'কার্ট হোল্ড হয়েছে',
       failed: 'কার্ট হোল্ড হয়নি',

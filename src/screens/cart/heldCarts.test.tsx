@@ -19,7 +19,7 @@ describe('Held carts', () => {
   test('returns to Sell with an empty cart', async () => {
     await holdThreeCables();
 
-    expect(await screen.findByRole('button', {name: 'Held (1)'})).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: '1 held'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Pay'})).toBeNull();
   });
 
@@ -28,7 +28,7 @@ describe('Held carts', () => {
 
     await restartApp(device);
     await openTab('Sell');
-    await pressButton('Held (1)');
+    await pressButton('1 held');
     await pressButton('Resume');
 
     expect(await screen.findByRole('button', {name: 'Cart, 3 items, ৳150.00'})).toBeOnTheScreen();
@@ -39,9 +39,9 @@ describe('Held carts', () => {
     await pressButton(/^Type-C cable,/);
     await pressButton(/^Add · /);
 
-    await pressButton('Held (1)');
+    await pressButton('1 held');
     await pressButton('Resume');
-    await pressButton('Held (1)');
+    await pressButton('1 held');
 
     expect(await screen.findByText(/^1 item · /)).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ describe('Held carts', () => {
     await renderApp(device);
 
     await openTab('Sell');
-    await pressButton('Held (1)');
+    await pressButton('1 held');
     await pressButton('Resume');
     await openCart();
 
@@ -68,10 +68,10 @@ describe('Held carts', () => {
   test('hides the chip once the last held cart is discarded', async () => {
     await holdThreeCables();
 
-    await pressButton('Held (1)');
+    await pressButton('1 held');
     await pressButton('Discard cart');
     await pressButton('Discard');
 
-    expect(screen.queryByRole('button', {name: /^Held/})).toBeNull();
+    expect(screen.queryByRole('button', {name: / held$/})).toBeNull();
   });
 });

@@ -13,7 +13,6 @@ import {
   openSell,
   pressTile,
   scanWithCamera,
-  SEARCH_LABEL,
   submitSearch,
   typeSearch,
 } from '../../../__tests__/support/sellDriver';
@@ -177,12 +176,6 @@ describe('23 pieces in packs of 10', () => {
 
       expect(await loadCartLines(device)).toMatchObject([{qty: 2}]);
     });
-
-    test('clears the search after Add', async () => {
-      await pressButton('Add · ৳80.00');
-
-      expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
-    });
   });
 });
 
@@ -264,7 +257,7 @@ describe('a phone with two units', () => {
     await openSell(device);
     await pressTile('Galaxy A55');
 
-    await pressElement('checkbox', 'USED1, Used · ৳22,000.00');
+    await pressElement('checkbox', 'USED1, Used · ৳22,000');
     await pressButton('Add · ৳22,000.00');
 
     expect(await loadCartLines(device)).toMatchObject([

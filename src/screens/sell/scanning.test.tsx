@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {deriveStockUnitId, generateId} from '@torit/domain';
-import {pressButton} from '../../../__tests__/support/appDriver';
+import {pressButton, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {scanWithoutClearing} from '../../../__tests__/support/keyboardScanner';
 import {
   loadCartLines,
   openSell,
@@ -48,6 +49,7 @@ describe('a keyboard scanner', () => {
   test.each([
     [[IMEI], {serial: IMEI}],
     [[' sn-a১ '], {serial: 'SN-A1'}],
+    [['7518'], {serial: IMEI}],
     [['SECOND2'], {serial: 'FIRST1'}],
     [[CABLE_BARCODE, CABLE_BARCODE], {qty: 2}],
     [[`0${CABLE_BARCODE}`], {qty: 1}],
@@ -63,6 +65,33 @@ describe('a keyboard scanner', () => {
     expect(await loadCartLines(device)).toMatchObject([expectedLine]);
   });
 
+  test('separates scans that concatenate', async () => {
+    await openSell(device);
+
+    await scanWithoutClearing(SEARCH_LABEL, [IMEI, CABLE_BARCODE, CABLE_BARCODE]);
+
+    expect(await loadCartLines(device)).toMatchObject([{serial: IMEI}, {qty: 2}]);
+  });
+
+  test('does not choose between units with the same suffix', async () => {
+    await receiveUnit(device.session.branchId, 'SN7518', null);
+    await openSell(device);
+
+    await submitSearch('7518');
+
+    expect(await loadCartLines(device)).toEqual([]);
+  });
+
+  test('caps the quantity before a barcode at the stock, with a notice', async () => {
+    await stockBulkProduct(device, 10, {nameEn: 'Mouse', barcode: '8806095467306'});
+    await openSell(device);
+
+    await submitSearch('20 8806095467306');
+
+    expect(await screen.findByText('Only 10 pcs available')).toBeVisible();
+    expect(await loadCartLines(device)).toMatchObject([{qty: 10}]);
+  });
+
   test('leaves the field empty and focused for the next code', async () => {
     await openSell(device);
     await typeSearch(IMEI.slice(0, 9));
@@ -73,14 +102,17 @@ describe('a keyboard scanner', () => {
     expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp('submitBehavior', 'submit');
   });
 
-  test.each(['a55', 'cabel', '3 '])('keeps the search %j in the field on Enter', async text => {
-    await openSell(device);
-    await typeSearch(text);
+  test.each(['a55', 'note13', '518', 'cabel', '3 '])(
+    'keeps the search %j in the field on Enter',
+    async text => {
+      await openSell(device);
+      await typeSearch(text);
 
-    await submitSearch(text);
+      await submitSearch(text);
 
-    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp('value', text);
-  });
+      expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp('value', text);
+    },
+  );
 
   test('opens the serial list for the barcode of a phone', async () => {
     await openSell(device);
@@ -182,10 +214,30 @@ describe('the camera', () => {
     expect(await loadCartLines(device)).toMatchObject([{qty: 1}]);
   });
 
-  test('closes after adding', async () => {
+  test('stays open for the next item and shows the total', async () => {
     await openSell(device);
-
     await scanWithCamera(device, IMEI);
+
+    await runInApp(() => device.camera.scanCode(CABLE_BARCODE));
+
+    expect(await screen.findByText('৳43,550 · 2 items')).toBeVisible();
+  });
+
+  test('ignores codes while a sheet covers it', async () => {
+    await openSell(device);
+    await scanWithCamera(device, IMEI);
+    await pressButton('Edit');
+
+    await runInApp(() => device.camera.scanCode(CABLE_BARCODE));
+
+    expect(await loadCartLines(device)).toHaveLength(1);
+  });
+
+  test('closes on Pay', async () => {
+    await openSell(device);
+    await scanWithCamera(device, IMEI);
+
+    await pressButton('Pay');
 
     expect(screen.queryByText('Hold one barcode inside the frame')).toBeNull();
   });

@@ -16,7 +16,7 @@ test('receives stock from an out-of-stock tile and keeps the cart', async () => 
   await fillField('Quantity', '5');
   await pressButton(/^Save/);
 
-  expect(await screen.findByRole('button', {name: 'Mouse, ৳50.00, 5 pcs'})).toBeVisible();
+  expect(await screen.findByRole('button', {name: 'Mouse, ৳50, 5 pcs'})).toBeVisible();
   expect(screen.getByRole('button', {name: 'Cart, 2 items, ৳100.00'})).toBeVisible();
 });
 

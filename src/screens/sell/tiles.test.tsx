@@ -8,8 +8,14 @@ import {
   pressTile,
   typeSearch,
 } from '../../../__tests__/support/sellDriver';
-import {addDevice, sellLines, stockBulkProduct, type SignedInDevice} from '../../../dev/devices';
-import {buildBulkLine} from '../../../dev/fixtures';
+import {
+  addDevice,
+  sellLines,
+  stockBulkProduct,
+  stockSerializedProduct,
+  type SignedInDevice,
+} from '../../../dev/devices';
+import {buildBulkLine, buildTradeInPayload} from '../../../dev/fixtures';
 import {createBulkCartLine} from '../../cart/cartLines';
 import {ProductIndex} from '../../services/productSearch/productIndex';
 
@@ -120,15 +126,43 @@ describe('a shop with three products', () => {
 });
 
 test.each([
-  [23, null, 'Pins, Pack of 10, ৳40.00 / pack, 2 packs'],
-  [9, null, 'Pins, ৳4.00, 9 pcs'],
-  [23, 'piece', 'Pins, ৳4.00, 23 pcs, 1 in cart'],
+  [23, null, 'Pins, Pack of 10, ৳40 / pack, 2 packs'],
+  [9, null, 'Pins, ৳4, 9 pcs'],
+  [23, 'piece', 'Pins, ৳4, 23 pcs, 1 pc in cart'],
 ] as const)('labels %i pieces with a cart line of unit %s', async (pieceCount, cartUnit, name) => {
   const pins = await stockBulkProduct(device, pieceCount, PINS);
 
   await openSell(device, cartUnit ? [createBulkCartLine(pins, cartUnit, 1)] : []);
 
   expect(await screen.findByRole('button', {name})).toBeVisible();
+});
+
+test('counts packs and pieces apart on the tile and the cart bar', async () => {
+  const pins = await stockBulkProduct(device, 50, PINS);
+
+  await openSell(device, [
+    createBulkCartLine(pins, 'pack', 3),
+    createBulkCartLine(pins, 'piece', 2),
+  ]);
+
+  expect(await findTile('Pins')).toHaveTextContent(/3 packs \+ 2 pcs/);
+  expect(screen.getByText('৳128 · 3 packs + 2 pcs')).toBeVisible();
+});
+
+test.each([
+  ['৳950', []],
+  ['from ৳950', ['NEW1']],
+])('shows %s for a used unit beside the new units %j', async (expectedPrice, newSerials) => {
+  const phone = await stockSerializedProduct(device, newSerials, {priceMinor: 9_500_00});
+  const {branchId} = device.session;
+  await device.commitOperation(
+    'tradeIn.create',
+    buildTradeInPayload({branchId, productId: phone.id, serial: 'USED1', resalePriceMinor: 950_00}),
+  );
+
+  await openSell(device);
+
+  expect(await screen.findByText(expectedPrice)).toBeVisible();
 });
 
 test('adds one of the unit and price of the latest line on a tap', async () => {

@@ -21,7 +21,7 @@ afterEach(() => {
 });
 
 test('shows the addition in place of the chips', () => {
-  expect(screen.getByText('1 × Type-C cable')).toBeVisible();
+  expect(screen.getByText('1 pc · Type-C cable')).toBeVisible();
   expect(screen.queryByRole('radio', {name: 'All'})).toBeNull();
 });
 

@@ -10,7 +10,7 @@ interface ProductCardProps extends StockedProduct {
 
 export function ProductCard({product, stockCount, onPress}: ProductCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatProductDetails, formatProductName} = useFormatters();
+  const {formatPrice, formatProductDetails, formatProductName} = useFormatters();
   return (
     <ListCard
       icon={CATEGORY_ICONS[product.category]}
@@ -21,7 +21,7 @@ export function ProductCard({product, stockCount, onPress}: ProductCardProps): R
       trailing={
         <Column>
           <AppText isBold align="right">
-            {formatMoney(product.priceMinor)}
+            {formatPrice(product.priceMinor)}
           </AppText>
           {product.sellUnit === 'pack' && (
             <AppText size="caption" color="textSecondary" align="right">

@@ -1,63 +1,63 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {hasCartContent} from '../../../cart/cart';
 import {formatItemCount} from '../../../cart/quantityText';
-import {AppText, Column, IconBox, Row, Touchable} from '../../../components';
+import {AppText, Icon, Row, Touchable} from '../../../components';
 import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 
-/** The space that the bar covers at a font scale of 1, with its margin. */
-export const CART_BAR_INSET = 88;
+/** The space that the floating bar covers at a font scale of 1, with its margins. */
+export const CART_BAR_INSET = 72;
 
-/** The characters of a total that fit beside the icon on a small phone, at a font scale of 1.3. */
-const MAX_REGULAR_TOTAL_LENGTH = 10;
+interface CartBarProps {
+  /** Floats over the bottom of its parent. */
+  isFloating?: boolean;
+  /** Called before the bar opens the cart or Checkout. */
+  onNavigate?(): void;
+}
 
-/**
- * Floats over the tiles. It also shows a cart without lines, whose discount, customer or partial
- * payments would otherwise pass unseen to the next sale.
- */
-export function CartBar(): ReactNode {
+function CartBarView({isFloating = false, onNavigate}: CartBarProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
+  const {formatMoney, formatPrice} = useFormatters();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const {totalMinor} = useAppSelector(selectCartTotals);
   const cart = useAppSelector(selectCart);
+  const {totalMinor} = useAppSelector(selectCartTotals);
   if (!hasCartContent(cart)) {
     return null;
   }
   const items = formatItemCount(t, cart.lines);
-  const total = formatMoney(totalMinor);
-  const isTotalLong = total.length > MAX_REGULAR_TOTAL_LENGTH;
+
+  function openScreen(routeName: 'Cart' | 'Checkout'): void {
+    Keyboard.dismiss();
+    onNavigate?.();
+    navigation.navigate(routeName);
+  }
+
   return (
-    <Row style={styles.bar}>
+    <Row style={[styles.bar, isFloating && styles.floatingBar]}>
       <Touchable
-        aria-label={t('sell.openCart', {items, total})}
-        onPress={() => navigation.navigate('Cart')}
+        aria-label={t('sell.openCart', {items, total: formatMoney(totalMinor)})}
+        onPress={() => openScreen('Cart')}
         style={styles.summary}>
-        {!isTotalLong && <IconBox icon="cart-outline" />}
-        <Column isFlexible>
-          <AppText size="small" color="textSecondary">
-            {items}
+        <Icon name="cart-outline" color="inverseText" />
+        <AppText isBold color="inverseText" numberOfLines={2} style={styles.total}>
+          {formatPrice(totalMinor)}
+          <AppText size="small" color="inverseText">
+            {` · ${items}`}
           </AppText>
-          <AppText
-            size={isTotalLong ? 'heading' : 'title'}
-            isBold
-            numberOfLines={1}
-            adjustsFontSizeToFit>
-            {total}
-          </AppText>
-        </Column>
+        </AppText>
       </Touchable>
       {cart.lines.length > 0 && (
         <Touchable
           aria-label={t('sell.pay')}
-          onPress={() => navigation.navigate('Checkout')}
+          onPress={() => openScreen('Checkout')}
           style={styles.payButton}>
-          <AppText size="heading" isBold color="textOnFill">
+          <AppText isBold color="textOnFill">
             {t('sell.pay')}
           </AppText>
         </Touchable>
@@ -66,34 +66,32 @@ export function CartBar(): ReactNode {
   );
 }
 
+/**
+ * The total and Pay. It also shows a cart without lines, whose discount, customer or partial
+ * payments would otherwise pass unseen to the next sale.
+ */
+export const CartBar = memo(CartBarView);
+
 const useStyles = createStylesHook(colors => ({
-  bar: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    bottom: SPACING.sm,
-    paddingRight: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADII.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: `0 6px 18px -6px ${colors.scrim}`,
-  },
+  bar: {padding: SPACING.xs, borderRadius: RADII.sheet, backgroundColor: colors.inverseSurface},
+  floatingBar: {position: 'absolute', left: SPACING.md, right: SPACING.md, bottom: SPACING.sm},
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
     paddingLeft: SPACING.md,
-    paddingVertical: 10,
+    paddingRight: SPACING.xs,
   },
+  total: {flex: 1},
   payButton: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 92,
+    minWidth: 80,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.button,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.sheet,
     backgroundColor: colors.accentFill,
   },
 }));

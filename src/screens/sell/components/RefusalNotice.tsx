@@ -1,4 +1,4 @@
-import {barcodeSchema, hasImeiFormat, LIMITS} from '@torit/domain';
+import {barcodeSchema, hasImeiFormat, LIMITS, normalizeSerial} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, type ButtonAction} from '../../../components';
@@ -12,18 +12,17 @@ import {useCartMessages} from '../useCartMessages';
 
 interface RefusalNoticeProps {
   refusal: Refusal;
+  onReceiveAndSell(serial: string): void;
   /** Called before the notice's shortcut opens another screen. */
   onNavigate(): void;
 }
 
-/** An IMEI identifies one unit, so it must not become the barcode of a whole product. */
-function convertToBarcode(code: string): string | undefined {
-  const barcode = barcodeSchema.safeParse(code).data;
-  return barcode && !hasImeiFormat(barcode) ? barcode : undefined;
-}
-
 /** Says why nothing was added, with a shortcut to the remedy if the role allows it. */
-export function RefusalNotice({refusal, onNavigate}: RefusalNoticeProps): ReactNode {
+export function RefusalNotice({
+  refusal,
+  onReceiveAndSell,
+  onNavigate,
+}: RefusalNoticeProps): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime, formatProductName} = useFormatters();
   const {getLimitMessage, getStockCapMessage} = useCartMessages();
@@ -56,7 +55,9 @@ export function RefusalNotice({refusal, onNavigate}: RefusalNoticeProps): ReactN
       case 'unitUnavailable':
         return getUnitMessage(refusal.match);
       case 'unknownCode':
-        return t('sell.code.unknown', {code: refusal.code.slice(0, LIMITS.serialLength)});
+        return hasImeiFormat(normalizeSerial(refusal.code))
+          ? t('sell.code.unknownImei', {serial: normalizeSerial(refusal.code)})
+          : t('sell.code.unknown', {code: refusal.code.slice(0, LIMITS.serialLength)});
       case 'ambiguousCode':
         return t('sell.code.ambiguous');
       case 'failed':
@@ -74,16 +75,20 @@ export function RefusalNotice({refusal, onNavigate}: RefusalNoticeProps): ReactN
         },
       };
     }
-    if (refusal.reason === 'unknownCode') {
-      return {
-        label: t('sell.addProduct'),
-        onPress() {
-          onNavigate();
-          navigation.navigate('ProductForm', {initialBarcode: convertToBarcode(refusal.code)});
-        },
-      };
+    if (refusal.reason !== 'unknownCode') {
+      return undefined;
     }
-    return undefined;
+    const code = normalizeSerial(refusal.code);
+    if (hasImeiFormat(code)) {
+      return {label: t('sell.receiveAndSell'), onPress: () => onReceiveAndSell(code)};
+    }
+    return {
+      label: t('sell.addProduct'),
+      onPress() {
+        onNavigate();
+        navigation.navigate('ProductForm', {initialBarcode: barcodeSchema.safeParse(code).data});
+      },
+    };
   }
 
   return (

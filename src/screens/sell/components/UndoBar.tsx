@@ -1,9 +1,10 @@
-import {sumBy} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
-import {findLatestLine} from '../../../cart/cartLines';
-import {AppText, Icon, Row, Touchable, type ButtonAction} from '../../../components';
+import {formatQuantity} from '../../../cart/quantityText';
+import {findLatestLineInUnit} from '../../../cart/tapLine';
+import {AppText, Row, Touchable, type ButtonAction} from '../../../components';
 import {replaceCart} from '../../../features/cartSlice';
 import type {CartChange} from '../../../features/sellOutcome';
 import {useAppDispatch} from '../../../hooks/useAppStore';
@@ -19,7 +20,7 @@ function UndoBarButton({label, onPress}: ButtonAction): ReactNode {
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
-      <AppText isBold color="inverseAccentText">
+      <AppText size="label" isBold color="inverseAccentText">
         {label}
       </AppText>
     </Touchable>
@@ -31,15 +32,20 @@ export function UndoBar({change: {lines, previousCart, cart}, onEdit}: UndoBarPr
   const {formatProductName} = useFormatters();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const cartLine = findLatestLine(cart.lines, lines[0].productId);
+  const cartLine = findLatestLineInUnit(cart.lines, lines[0].productId, lines[0].sellUnit);
   return (
     <Row style={styles.bar}>
-      <Icon name="checkmark-circle" size={20} color="inverseSuccessText" />
-      <AppText aria-live="polite" color="inverseText" numberOfLines={1} style={styles.message}>
-        {t('sell.added', {
-          quantity: sumBy(lines, line => line.qty),
-          name: formatProductName(lines[0]),
-        })}
+      <View style={styles.background} />
+      <AppText
+        aria-live="polite"
+        size="caption"
+        color="inverseText"
+        numberOfLines={2}
+        style={styles.message}>
+        <AppText size="caption" isBold color="inverseSuccessText">
+          {formatQuantity(t, lines)}
+        </AppText>
+        {` · ${formatProductName(lines[0])}`}
       </AppText>
       <UndoBarButton label={t('sell.undo')} onPress={() => dispatch(replaceCart(previousCart))} />
       {cartLine && <UndoBarButton label={t('common.edit')} onPress={() => onEdit(cartLine)} />}
@@ -48,13 +54,18 @@ export function UndoBar({change: {lines, previousCart, cart}, onEdit}: UndoBarPr
 }
 
 const useStyles = createStylesHook(colors => ({
-  bar: {
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+  bar: {paddingLeft: SPACING.md, paddingRight: SPACING.xs},
+  // As tall as a chip, inside the full touch height.
+  background: {
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    left: 0,
+    right: 0,
     borderRadius: RADII.button,
     backgroundColor: colors.inverseSurface,
   },
-  message: {flex: 1, marginLeft: SPACING.sm},
+  message: {flex: 1, paddingVertical: SPACING.xs},
   button: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -3,11 +3,11 @@ import {useState, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CATEGORY_ICONS, Field, ListRow} from '../../../components';
+import {ProductPickerSheet} from '../../../components/stock/ProductPickerSheet';
 import {useGetStockedProductQuery} from '../../../features/productSearchApi';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {StepForm} from '../intakeSchemas';
-import {ProductPickerSheet} from './ProductPickerSheet';
 
 interface ProductFieldProps {
   form: StepForm<'device'>;

@@ -1,5 +1,5 @@
 import {omitIfContained} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -10,22 +10,27 @@ import {
   SearchBar,
   SearchCorrection,
   Sheet,
-} from '../../../components';
-import {useShopProfile} from '../../../context/ShopProfileContext';
-import {useSearchProductsInfiniteQuery} from '../../../features/productSearchApi';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {SPACING} from '../../../theme';
+} from '..';
+import {useShopProfile} from '../../context/ShopProfileContext';
+import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
+import {useFormatters} from '../../hooks/useFormatters';
+import {SPACING} from '../../theme';
 
-interface ProductPickerSheetProps {
+/** `children` appear above the list. */
+interface ProductPickerSheetProps extends PropsWithChildren {
+  subtitle?: string;
   onSelect(productId: string): void;
   onNewModel(modelName: string): void;
   onClose(): void;
 }
 
+/** Chooses among the serialized products. */
 export function ProductPickerSheet({
+  subtitle,
   onSelect,
   onNewModel,
   onClose,
+  children,
 }: ProductPickerSheetProps): ReactNode {
   const {t} = useTranslation();
   const {formatModelName} = useFormatters();
@@ -37,13 +42,18 @@ export function ProductPickerSheet({
     isSerializedOnly: true,
   });
   return (
-    <Sheet isScrollable={false} title={t('tradeIn.device.chooseModel')} onClose={onClose}>
+    <Sheet
+      isScrollable={false}
+      title={t('tradeIn.device.chooseModel')}
+      subtitle={subtitle}
+      onClose={onClose}>
       <SearchBar
         placeholder={t('tradeIn.device.searchModel')}
         value={searchText}
         onChangeText={setSearchText}
       />
       <SearchCorrection correctedQuery={query.data?.pages[0][0]?.correctedQuery} />
+      {children}
       <View style={styles.list}>
         <PagedList
           query={query}

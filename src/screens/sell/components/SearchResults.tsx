@@ -1,0 +1,55 @@
+import type {ProductCategory} from '@torit/domain';
+import {useCallback, useState, type ReactNode} from 'react';
+import {useSellResults} from '../useSellResults';
+import type {Feedback, SellActions} from '../useSellScreen';
+import type {TileHandler} from './ProductItem';
+import {ProductList} from './ProductList';
+import {StatusRow} from './StatusRow';
+
+interface SearchResultsProps {
+  query: string;
+  /** True once the quantity prefix of `query` has been added to the cart. */
+  ignoresQuantity: boolean;
+  width: number;
+  dismissesKeyboardOnDrag: boolean;
+  feedback: Feedback | null;
+  actions: SellActions;
+}
+
+/** Everything below the search field. Arriving results re-render this and not the field. */
+export function SearchResults({
+  query,
+  ignoresQuantity,
+  feedback,
+  actions,
+  ...listProps
+}: SearchResultsProps): ReactNode {
+  const [category, setCategory] = useState<ProductCategory | null>(null);
+  const results = useSellResults(query, category);
+  const clearCategory = useCallback(() => setCategory(null), []);
+  const handleGesture = useCallback<TileHandler>(
+    (result, gesture) =>
+      actions.handleTileGesture(
+        ignoresQuantity ? {...result, prefillQuantity: null} : result,
+        gesture,
+      ),
+    [actions, ignoresQuantity],
+  );
+  return (
+    <>
+      <StatusRow
+        category={category}
+        correctedQuery={results.data?.[0]?.correctedQuery ?? null}
+        feedback={feedback}
+        actions={actions}
+        onChangeCategory={setCategory}
+      />
+      <ProductList
+        {...listProps}
+        results={results}
+        onGesture={handleGesture}
+        onClearCategory={clearCategory}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import {getListPrice, getPiecesPerUnit, sumBy, type SellUnit} from '@torit/domain';
+import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
+import type {CartLine} from '../../cart/cart';
+import {listProductLines} from '../../cart/cartLines';
+import {formatQuantity} from '../../cart/quantityText';
+import {findLatestLineInUnit, getTapUnit} from '../../cart/tapLine';
+import {getStockLabel, getStockTone} from '../../components';
+import {selectCart} from '../../features/cartSlice';
+import {useAppSelector} from '../../hooks/useAppStore';
+import {useFormatters} from '../../hooks/useFormatters';
+import {joinDetails} from '../../i18n/joinDetails';
+import type {ProductSearchResult} from '../../services/productSearch.service';
+import type {Tone} from '../../theme';
+
+/** What a tile or a row shows. The price and the stock are in the unit that a tap sells. */
+export interface ProductSummary {
+  name: string;
+  details: string;
+  matchedWords: string[];
+  /** The serial that the search found, with its status unless it is in stock. */
+  serialText: string;
+  priceText: string;
+  stockText: string;
+  stockTone: Tone;
+  isOutOfStock: boolean;
+  /** The quantity in the cart, or empty. It is a bare number unless `hasPacks`. */
+  cartText: string;
+  hasPacks: boolean;
+  accessibilityLabel: string;
+  longPressLabel: string;
+}
+
+function getTapPrice(result: ProductSearchResult, sellUnit: SellUnit, lines: CartLine[]): number {
+  const {product, matchedUnits, lowestPriceMinor} = result;
+  if (!product.serialized) {
+    const cartLine = findLatestLineInUnit(lines, product.id, sellUnit);
+    return cartLine?.unitPriceMinor ?? getListPrice(product, sellUnit);
+  }
+  return matchedUnits.length === 1
+    ? (matchedUnits[0].resalePriceMinor ?? product.priceMinor)
+    : lowestPriceMinor;
+}
+
+/** Selects only the product's own cart lines, so adding a line re-renders no other product. */
+export function useProductSummary(result: ProductSearchResult): ProductSummary {
+  const {product, stockCount, matchedUnits, matchedWords, hasPriceRange} = result;
+  const {t} = useTranslation();
+  const {formatNumber, formatPrice, formatProductDetails, formatProductName} = useFormatters();
+  const lines = useAppSelector(
+    state => listProductLines(selectCart(state).lines, product.id),
+    shallowEqual,
+  );
+  const sellUnit = getTapUnit(product, stockCount, lines);
+  const matchedUnit = matchedUnits.length === 1 ? matchedUnits[0] : undefined;
+
+  function getPriceText(): string {
+    const price = formatPrice(getTapPrice(result, sellUnit, lines));
+    if (sellUnit === 'pack') {
+      return t('sell.pricePerPack', {price});
+    }
+    return hasPriceRange && !matchedUnit ? t('sell.priceFrom', {price}) : price;
+  }
+
+  const name = formatProductName(product);
+  const packText = sellUnit === 'pack' && t('common.packOf', {packSize: product.packSize});
+  const details = joinDetails(formatProductDetails(product), packText);
+  const unitStatus = matchedUnit?.status ?? 'in_stock';
+  const priceText = getPriceText();
+  const count = Math.floor(stockCount / getPiecesPerUnit(product, sellUnit));
+  const stockLabel = getStockLabel(t, {count, sellUnit, serialized: false});
+  const quantity = formatQuantity(t, lines);
+  const hasPacks = product.packSize > 1;
+  const cartLabel = quantity && t('sell.inCart', {quantity});
+  return {
+    name,
+    details,
+    matchedWords,
+    serialText: joinDetails(
+      matchedUnit?.serial,
+      unitStatus !== 'in_stock' && t(`labels.unitStatus.${unitStatus}`),
+    ),
+    priceText,
+    stockText: count > 0 ? stockLabel : t('sell.noStock'),
+    stockTone: getStockTone(count),
+    isOutOfStock: count <= 0,
+    cartText: quantity && !hasPacks ? formatNumber(sumBy(lines, line => line.qty)) : quantity,
+    hasPacks,
+    accessibilityLabel: [name, details, priceText, stockLabel, cartLabel]
+      .filter(Boolean)
+      .join(', '),
+    longPressLabel: t('sell.setQuantity'),
+  };
+}
