@@ -1,4 +1,5 @@
 import {createSmtpMailer} from '../../server/src/messaging/mailer';
+import {systemClock} from '../../src/platform/clock';
 import type {ApiEndpoint} from '../devices';
 import {startSmtpServer} from '../mail';
 import {createTestDatabase, startApiServer} from '../postgres';
@@ -23,6 +24,7 @@ export async function startTestBackend(): Promise<TestBackend> {
   return {
     baseUrl: apiServer.baseUrl,
     sendHttpRequest: fetch,
+    clock: systemClock,
     getSignInCode: email => smtpServer.waitForCode(email),
     smsGateway,
     async close() {

@@ -1,3 +1,4 @@
+import type {Clock} from '@torit/domain';
 import {randomBytes} from 'node:crypto';
 import type {Platform} from '../../src/platform';
 import type {PickedFile} from '../../src/platform/files';
@@ -18,6 +19,8 @@ export interface ApiEndpoint {
   baseUrl: string;
   sendHttpRequest: Platform['sendHttpRequest'];
   getSignInCode(email: string): string | Promise<string>;
+  /** Gives a new device its initial time, which is otherwise `DEFAULT_TIMESTAMP`. */
+  clock?: Clock;
 }
 
 /** A phone under Node: a `Platform` with the controls of its stand-ins. */
@@ -38,7 +41,7 @@ export interface FakeDevice {
 
 /** `databaseDirectory` puts the databases on disk, for benchmarks. */
 export function createFakeDevice(server: ApiEndpoint, databaseDirectory?: string): FakeDevice {
-  const clock = createFakeClock();
+  const clock = createFakeClock(server.clock?.getCurrentTime().toISOString());
   const sqlite = createNodeSqliteDriver(databaseDirectory);
   const camera = createFakeCamera(() => SAMPLE_JPEG_BASE64);
   const printer = createFakePrinter();

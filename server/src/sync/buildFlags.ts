@@ -1,4 +1,5 @@
 import {
+  CLOCK_TOLERANCE_MS,
   deriveId,
   type FlaggedOperation,
   type FlagReason,
@@ -45,16 +46,35 @@ function buildFlag(
   };
 }
 
+function findClockFlagReason(
+  {operationType, createdAt, lastServerTime}: OutboxOp,
+  serverTime: Date,
+): FlagReason | null {
+  // A flagged review would replace each flag with a new one.
+  if (operationType === 'flag.review') {
+    return null;
+  }
+  const createdAtMs = Date.parse(createdAt);
+  if (createdAtMs - serverTime.getTime() > CLOCK_TOLERANCE_MS) {
+    return 'dated_in_future';
+  }
+  return lastServerTime && Date.parse(lastServerTime) - createdAtMs > CLOCK_TOLERANCE_MS
+    ? 'backdated'
+    : null;
+}
+
 /** Returns the flags about who sent an operation and when, whatever its handler finds. */
 export function buildArrivalFlags(
   outboxOp: OutboxOp,
   operation: Operation,
   authorization: Authorization,
+  serverTime: Date,
 ): FlaggedOperation[] {
   const detail = operation.operationType === 'sale.create' ? operation.payload.provisionalNo : null;
-  return authorization === 'former_role'
-    ? [buildFlag(outboxOp, operation, {reason: 'former_role', detail})]
-    : [];
+  const roleReason = authorization === 'former_role' ? authorization : null;
+  return [roleReason, findClockFlagReason(outboxOp, serverTime)]
+    .filter(reason => reason !== null)
+    .map(reason => buildFlag(outboxOp, operation, {reason, detail}));
 }
 
 /** Returns one flag for each issue. A conflicting sale records its own conflict instead. */

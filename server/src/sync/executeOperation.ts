@@ -13,6 +13,7 @@ import {runHandler, type ExecutedOperation, type HandlerContext} from './runHand
 /** What the operations of one push share. */
 interface BatchContext extends HandlerContext {
   deviceAuthors: Author[];
+  serverTime: Date;
 }
 
 function parseOutboxOp(input: unknown): OutboxOp {
@@ -25,7 +26,7 @@ function parseOutboxOp(input: unknown): OutboxOp {
 
 /** Validates, authorizes and applies one operation. The caller rolls back if this throws. */
 export async function executeOperation(
-  {transaction, cipher, deviceAuthors}: BatchContext,
+  {transaction, cipher, deviceAuthors, serverTime}: BatchContext,
   input: unknown,
 ): Promise<ExecutedOperation> {
   const outboxOp = parseOutboxOp(input);
@@ -33,7 +34,7 @@ export async function executeOperation(
   const authorization = authorizeAuthor(deviceAuthors, outboxOp.authorId, operation.operationType);
 
   const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
-  const flags = buildArrivalFlags(outboxOp, operation, authorization);
+  const flags = buildArrivalFlags(outboxOp, operation, authorization, serverTime);
   await transaction.insertRows('flaggedOperations', flags);
   const flagKeys = flags.map<RowKey>(flag => ({tableName: 'flaggedOperations', rowId: flag.id}));
   return {result, changedKeys: [...changedKeys, ...flagKeys]};

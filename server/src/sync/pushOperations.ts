@@ -58,7 +58,7 @@ function rejectOperation(
 
 /** Applies `inputs` in order in one transaction, and returns one result for each. */
 export function pushOperations(
-  {store, cipher}: ServerContext,
+  {store, cipher, clock}: ServerContext,
   {businessId, deviceId}: Session,
   inputs: OperationInput[],
   log: FastifyBaseLogger,
@@ -67,6 +67,7 @@ export function pushOperations(
   return runWithBusinessLock(store, businessId, async lockedTransaction => {
     const transaction = cacheRows(lockedTransaction);
     const deviceAuthors = await listDeviceAuthors(transaction, deviceId);
+    const serverTime = clock.getCurrentTime();
     const committedResults = await readStoredResults(transaction, inputs);
     const newResults: OperationResult[] = [];
     const changedKeys: RowKey[] = [];
@@ -82,7 +83,7 @@ export function pushOperations(
     const executeInSavepoint = async (input: OperationInput): Promise<OperationResult> => {
       try {
         const executed = await transaction.runInSavepoint(() =>
-          executeOperation({transaction, cipher, deviceAuthors}, input),
+          executeOperation({transaction, cipher, deviceAuthors, serverTime}, input),
         );
         committedResults.set(executed.result.operationId, executed.result);
         newResults.push(executed.result);

@@ -94,6 +94,8 @@ export const sync = defineMessages({
       },
       reason: {
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
+        dated_in_future: 'The phone’s clock was wrong: this is dated in the future.',
+        backdated: 'The phone’s clock was wrong: this is dated earlier than it happened.',
         serial_already_sold: 'This unit was given as a replacement, but was no longer in stock.',
         serial_already_exists:
           'This serial was already in the shop’s records, so it was not added again.',
@@ -118,6 +120,10 @@ export const sync = defineMessages({
       },
       nextStep: {
         former_role: 'Ask them about it, and check the money and the goods.',
+        dated_in_future:
+          'Correct that phone’s date and time. Check the dates on the receipt and the warranty.',
+        backdated:
+          'Ask them about it, and correct that phone’s date and time. Check that day’s sales and VAT.',
         serial_already_sold:
           'Ask both customers which unit they have, and write off the one that is missing from the shelf.',
         serial_already_exists:
@@ -264,6 +270,8 @@ export const sync = defineMessages({
       },
       reason: {
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
+        dated_in_future: 'ফোনের ঘড়ি ভুল ছিল: এতে ভবিষ্যতের সময় বসেছে।',
+        backdated: 'ফোনের ঘড়ি ভুল ছিল: এতে আসল সময়ের আগের সময় বসেছে।',
         serial_already_sold: 'এই ইউনিট বদলি হিসেবে দেওয়া হয়েছে, কিন্তু তখন আর স্টকে ছিল না।',
         serial_already_exists: 'এই সিরিয়াল আগেই দোকানের হিসাবে ছিল, তাই আবার যোগ হয়নি।',
         duplicate_trx_id: 'আরেকটি পেমেন্টে একই ট্রানজেকশন আইডি আছে।',
@@ -286,6 +294,9 @@ export const sync = defineMessages({
       },
       nextStep: {
         former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
+        dated_in_future: 'ওই ফোনের তারিখ ও সময় ঠিক করুন। রসিদ ও ওয়ারেন্টির তারিখ দেখে নিন।',
+        backdated:
+          'যিনি করেছেন তাঁকে জিজ্ঞেস করুন, ওই ফোনের তারিখ ও সময় ঠিক করুন। সেদিনের বিক্রি ও ভ্যাট মিলিয়ে নিন।',
         serial_already_sold:
           'দুই ক্রেতার কার কাছে কোন ইউনিট জেনে নিন। দোকানে যেটি নেই সেটি স্টক থেকে বাদ দিন।',
         serial_already_exists: 'বাক্সের সিরিয়াল মিলিয়ে দেখুন। ভুল লেখা হলে সঠিক সিরিয়ালে স্টকে তুলুন।',

@@ -31,7 +31,7 @@ async function confirmWithResetClock({isConnected}: {isConnected: boolean}) {
 
 async function submitMorningTime(day: string) {
   await fillField('Day', day);
-  await fillField('Hour', '10');
+  await fillField('Hour (1–12)', '10');
   await fillField('Minute', '30');
   await selectOption('AM');
   await pressButton('Use this time');

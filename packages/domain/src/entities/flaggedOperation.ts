@@ -1,7 +1,11 @@
 import type {ConflictReason, IssueItem} from '../operations/outcome';
 
-/** `former_role`: the author was demoted or deactivated before the operation arrived. */
-export type FlagReason = ConflictReason | 'former_role';
+/**
+ * `former_role`: the author was demoted or deactivated before the operation arrived.
+ * `dated_in_future`: its time is after the server's.
+ * `backdated`: its time is before a server time that the device had already received.
+ */
+export type FlagReason = ConflictReason | 'former_role' | 'dated_in_future' | 'backdated';
 
 /**
  * An operation that the server committed and that the owner should review. The conflict of a
