@@ -97,7 +97,7 @@ export interface SaleLine {
   vatMinor: number;
   warrantyUntil: string | null;
   warrantyTermsText: string;
-  /** Whether `stockUnitId` was unavailable, so that the line holds no unit. */
+  /** Whether `stockUnitId` or its replacement was unavailable, so that the line holds no unit. */
   hasConflict: boolean;
 }
 

@@ -187,6 +187,13 @@ describe('rma.transition', () => {
     expect(shop.issues).toMatchObject([{reason: 'serial_already_sold', detail: 'A2'}]);
   });
 
+  test('allows a return after a replacement that was not in stock', async () => {
+    await shop.sellPhone('A2');
+    await moveClaim(claimId, ['diagnosing', 'replaced']);
+
+    expect(await shop.returnFirstLine(saleId)).toEqual({status: 'applied'});
+  });
+
   test('reports a replacement for a refunded unit', async () => {
     await shop.returnFirstLine(saleId);
 

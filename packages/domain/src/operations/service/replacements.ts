@@ -39,6 +39,10 @@ export async function issueReplacement(
   const {store} = context;
   const replacement = await store.getRow('stockUnits', replacementUnitId);
   const faultyUnit = claim && (await takeFaultyUnit(context, claim, replacementUnitId));
+  if (faultyUnit?.currentSaleLineId && replacement?.status !== 'in_stock') {
+    // The line now holds no unit. Without the mark, a device would refuse to return it.
+    await store.updateRow('saleLines', faultyUnit.currentSaleLineId, {hasConflict: true});
+  }
   if (!replacement) {
     return [{reason: 'missing_reference', detail: faultyUnit?.serial}];
   }
