@@ -5,6 +5,7 @@ import {outbox, rejectedOperations} from '../../src/database/schema';
 import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
 import {sellOnEmi} from '../support/emiPlans';
 import {getMoneyFlow} from '../support/ledger';
+import {setUpPostgresStore} from '../support/postgresStore';
 import {returnFirstLine} from '../support/reportShop';
 import {getUnit, listRejectedOperations, setUpStockedShop} from '../support/stockedShop';
 
@@ -116,5 +117,20 @@ describe.each([
     test('has no issue', async () => {
       expect(await device.listRows('flaggedOperations')).toEqual([]);
     });
+  });
+});
+
+describe('on PostgreSQL', () => {
+  const getStore = setUpPostgresStore();
+
+  test('a return is completed once its sale is retried', async () => {
+    ({device, phone} = await setUpStockedShop({store: getStore()}));
+    await returnFirstLine(device, await sellUnit(device, phone, 'A1'));
+    await syncWithRejection('sale.create');
+
+    await retryRejectedOperations(device.session, {});
+    await device.syncNow();
+
+    expect(await device.listRows('creditNotes')).toMatchObject([{totalMinor: 43_500_00}]);
   });
 });

@@ -1,6 +1,7 @@
 import {deriveSaleLineId} from '@torit/domain';
 import {returnLines, sellLines, voidSale} from '../../dev/devices';
 import {buildBulkLine, buildSerializedLine} from '../../dev/fixtures';
+import {getHomeTotals} from '../../src/services/dailyTotals.service';
 import {restartDevice, setUpStockedShop} from '../support/stockedShop';
 
 // The outbox is read in key order with a limit, `device_state` has one row, and `json_each` and
@@ -32,6 +33,7 @@ async function recordQueryPlans(device, planSteps) {
 
 test.each([
   ['sync', device => device.syncNow()],
+  ['totals', ({session}) => getHomeTotals(session.database.orm, session.branchId, '2027-01-07')],
   ['void', (device, saleId) => voidSale(device, saleId)],
   [
     'return',

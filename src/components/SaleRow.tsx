@@ -1,3 +1,4 @@
+import {getSaleNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -35,7 +36,7 @@ export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
       </Row>
       <Row gap="xs" isWrapping>
         <AppText size="small" color="textSecondary" style={styles.subtitle}>
-          {sale.receiptNo ?? sale.provisionalNo} ·{' '}
+          {getSaleNumber(sale)} ·{' '}
           {isDateShown ? formatDateTime(sale.createdAt) : formatTime(sale.createdAt)}
         </AppText>
         <SaleBadges sale={sale} />

@@ -1,4 +1,4 @@
-import type {Language} from '@torit/domain';
+import {isAwaitingReceiptNo, type Language} from '@torit/domain';
 import {eq} from 'drizzle-orm';
 import {sales} from '../database/schema';
 import type {Unsubscribe} from '../platform';
@@ -88,10 +88,10 @@ export async function waitForFinalNumber({database}: ShopSession, saleId: string
   const pushResult = new Promise<void>((resolve, reject) => {
     function checkSyncState(): void {
       database.orm
-        .select({syncState: sales.syncState})
+        .select({receiptNo: sales.receiptNo, conflictReason: sales.conflictReason})
         .from(sales)
         .where(eq(sales.id, saleId))
-        .then(([sale]) => sale?.syncState !== 'local' && resolve(), reject);
+        .then(([sale]) => (!sale || !isAwaitingReceiptNo(sale)) && resolve(), reject);
     }
     unsubscribe = database.subscribeToChanges(checkSyncState);
     checkSyncState();

@@ -1,3 +1,4 @@
+import type {TenderMethod} from '@torit/domain';
 import {
   createFakeDevice,
   sellLines,
@@ -65,4 +66,23 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
 
   await app.pressButton(t('history.return.confirm'));
   await captureScreen('return-without-reason');
+
+  const getRefundLabel = (method: TenderMethod): string =>
+    t('history.return.amountBy', {method: t(`labels.paymentMethod.${method}`)});
+  await app.fillField(t('history.reason'), 'Wrong colour');
+  await app.fillField(getRefundLabel('cash'), '20000');
+  await app.fillField(getRefundLabel('walletA'), '20000');
+  await captureScreen('return-split-short');
+
+  await app.fillField(getRefundLabel('walletB'), '2852.23');
+  await app.pressButton(t('history.return.confirm'));
+  await app.page.getByText(t('documents.returnReason')).scrollIntoViewIfNeeded();
+  await captureScreen('credit-note-refunds');
+
+  await app.navigateBack();
+  await app.page
+    .getByText(new RegExp(t('ledger.row.refund')))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen('sale-refunds');
 }

@@ -1,7 +1,9 @@
+import {deriveSaleLineId} from '@torit/domain';
 import {
   collectInstalment,
   createFakeDevice,
   createShopOnDevice,
+  returnLines,
   sellLines,
   sellUnit,
   signInDevice,
@@ -16,7 +18,7 @@ import type {ScenarioContext} from '../scenario';
 const EMAIL = 'new@example.com';
 const IMEIS = ['490154203237518', '356938035643809', '356938000000010'];
 
-/** Two devices of a new shop record the same sales and instalment offline. Returns the second. */
+/** Two devices of a new shop record the same sales, instalment and return. Returns the second. */
 async function createSyncIssues({backend}: ScenarioContext): Promise<SignedInDevice> {
   const firstDevice = await createShopOnDevice(createFakeDevice(backend), {
     email: EMAIL,
@@ -31,6 +33,7 @@ async function createSyncIssues({backend}: ScenarioContext): Promise<SignedInDev
     payments: [{method: 'emi', trxId: null, amountMinor: 500_00}],
     emiTenure: {months: 2, markupPct: 0},
   });
+  const returnedSaleId = await sellUnit(firstDevice, phone, IMEIS[2], {customer});
   await firstDevice.syncNow();
   const secondDevice = await signInDevice(createFakeDevice(backend), {email: EMAIL});
   for (const device of [firstDevice, secondDevice]) {
@@ -40,6 +43,9 @@ async function createSyncIssues({backend}: ScenarioContext): Promise<SignedInDev
     device.clock.advanceTime(60_000);
     await sellUnit(device, phone, IMEIS[0], {customer});
     await collectInstalment(device, emiSaleId, 0);
+    await returnLines(device, returnedSaleId, [
+      {saleLineId: deriveSaleLineId(returnedSaleId, 0), qty: 1, isFaulty: false},
+    ]);
     await device.syncNow();
   }
   return secondDevice;
@@ -61,6 +67,14 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await app.pressButton(new RegExp(t('sync.issues')));
   await app.setConnected(false);
   await captureScreen('conflict');
+
+  await app.pressLocator(app.page.getByRole('button', {name: /-P2-/}).first());
+  await app.pressButton(t('history.return.title'));
+  await captureScreen('return-in-conflict');
+
+  await app.pressButton(t('sync.issues'));
+  await app.page.getByText(t('sync.flag.amount.overpaid')).scrollIntoViewIfNeeded();
+  await captureScreen('double-refund');
 
   await app.page.getByText(t('sync.negativeStock.shortfall', {count: 5})).scrollIntoViewIfNeeded();
   await captureScreen('flag-and-stock');

@@ -1,4 +1,11 @@
-import {formatBin, formatPhone, type Language, type Sale} from '@torit/domain';
+import {
+  formatBin,
+  formatPhone,
+  getCreditNoteNumber,
+  getSaleNumber,
+  type Language,
+  type Sale,
+} from '@torit/domain';
 import {getTranslator} from '../../i18n';
 import {
   createDocumentLocale,
@@ -32,7 +39,7 @@ function buildAmountCells({totalMinor, vatMinor}: VatAmounts): WorksheetRow {
 
 function buildInvoiceCells(sale: Sale): WorksheetRow {
   return {
-    invoiceNo: sale.receiptNo ?? sale.provisionalNo,
+    invoiceNo: getSaleNumber(sale),
     date: sale.saleDate,
     branch: sale.seller.branchName,
     buyerName: sale.customerName,
@@ -95,7 +102,7 @@ export function buildCreditNoteEntry(
 ): DocumentEntry {
   const creditNoteCells = {
     ...buildInvoiceCells(sale),
-    creditNoteNo: creditNote.creditNoteNo ?? creditNote.provisionalNo,
+    creditNoteNo: getCreditNoteNumber(creditNote),
     date: creditNote.issueDate,
     branch: creditNote.seller.branchName,
     invoiceDate: sale.saleDate,

@@ -1,4 +1,4 @@
-import {getDhakaDate, getDhakaTime} from '@torit/domain';
+import {getDhakaDate, getDhakaTime, getSaleNumber} from '@torit/domain';
 import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK, type SlipBlock} from '../slip/slip';
 import type {ClaimSlipRecord} from './documentRecord';
 import {
@@ -31,7 +31,7 @@ export function buildClaimSlip(
       label: t('documents.claim.status'),
       value: t(`labels.claimStatus.${claim.status}`),
     }),
-    createRowBlock({label: t('documents.invoiceNo'), value: sale.receiptNo ?? sale.provisionalNo}),
+    createRowBlock({label: t('documents.invoiceNo'), value: getSaleNumber(sale)}),
     ...buildFieldBlocks(buildBuyerFields(sale, locale)),
     DIVIDER_BLOCK,
     createTextBlock(describeProduct(product, locale), 'strong'),

@@ -1,3 +1,4 @@
+import {getSaleNumber} from '@torit/domain';
 import {getDocumentNumbers, type CreditNoteRecord} from './documentRecord';
 import {buildBuyerFields, type DocumentLocale} from './documentText';
 import {
@@ -34,7 +35,7 @@ export function buildCreditNote(
     marks: buildMarks(numbers, isDuplicate, locale),
     issueFields: [
       ...buildIssueFields(t('documents.creditNoteNo'), numbers, creditNote, locale),
-      {label: t('documents.originalInvoiceNo'), value: sale.receiptNo ?? sale.provisionalNo},
+      {label: t('documents.originalInvoiceNo'), value: getSaleNumber(sale)},
       {label: t('documents.originalInvoiceDate'), value: formatNumericDate(sale.saleDate)},
     ],
     buyerFields: buildBuyerFields(sale, locale),

@@ -70,6 +70,20 @@ describe('today’s totals', () => {
     expect(await screen.findByLabelText('Today’s sales: ৳87,000.00')).toBeOnTheScreen();
   });
 
+  test('show a wallet’s money in, out and net', async () => {
+    const saleId = await sellAtPrice(device, 500_00);
+    await sellAtPrice(device, 2_000_00, {
+      payments: [{method: 'walletA', trxId: 'BK7A2C9D1E', amountMinor: 2_000_00}],
+    });
+    await returnFirstLine(device, saleId, {refunds: [{method: 'walletA', amountMinor: 500_00}]});
+
+    await renderApp(device);
+
+    expect(await screen.findByLabelText('Net bKash: ৳1,500.00')).toHaveTextContent(
+      /In ৳2,000\.00.*Out ৳500\.00/,
+    );
+  });
+
   test('itemize the net cash', async () => {
     await returnFirstLine(device, await sellAtPrice(device, 500_00));
     await renderApp(device);

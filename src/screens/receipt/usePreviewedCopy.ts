@@ -1,3 +1,4 @@
+import {isAwaitingReceiptNo} from '@torit/domain';
 import {useEffect, useState} from 'react';
 import {useIsConnected} from '../../hooks/useIsConnected';
 import type {DocumentCopy} from '../../printing/documents/documentLayout';
@@ -14,7 +15,7 @@ interface PreviewState {
 function useIsAwaitingNumber(copy: DocumentCopy | undefined, isNewSale: boolean): boolean {
   const [canWait, setCanWait] = useState(useIsConnected() && isNewSale);
   const isAwaiting =
-    canWait && copy?.record.documentType === 'receipt' && copy.record.sale.syncState === 'local';
+    canWait && copy?.record.documentType === 'receipt' && isAwaitingReceiptNo(copy.record.sale);
   useEffect(() => {
     if (!isAwaiting) {
       return undefined;

@@ -7,6 +7,7 @@ import {
   sellAtPrice,
   sellUnitTwice,
 } from '../../../__tests__/support/reportShop';
+import {buildCustomer} from '../../../dev/fixtures';
 
 let device;
 let server;
@@ -39,6 +40,24 @@ describe('Sales by day', () => {
     expect(
       screen.getAllByLabelText(/^Net cash/).map(element => element.props['aria-label']),
     ).toEqual(['Net cash: ৳4,600.00', 'Net cash: ৳3,450.00', 'Net cash: ৳1,150.00']);
+  });
+
+  test('shows the return of an EMI sale on which nothing was collected', async () => {
+    const customer = buildCustomer();
+    await device.commitOperation('customer.create', customer);
+    const saleId = await sellAtPrice(device, 23_000_00, {
+      customer,
+      emiTenure: {months: 2, markupPct: 0},
+      payments: [{method: 'emi', trxId: null, amountMinor: 23_000_00}],
+    });
+    await returnFirstLine(device, saleId);
+
+    await openReports();
+
+    // Once for the month and once for the day.
+    expect(await screen.findAllByLabelText('Returned: ৳23,000.00')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Net sales: ৳0.00')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Net VAT: ৳0.00')).toHaveLength(2);
   });
 
   test('steps to the previous month', async () => {

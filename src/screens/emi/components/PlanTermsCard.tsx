@@ -1,3 +1,4 @@
+import {getSaleNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, ListRow} from '../../../components';
@@ -12,7 +13,7 @@ export function PlanTermsCard({plan, sale}: Pick<EmiPlanDetail, 'plan' | 'sale'>
   const saleLink = sale && (
     <ListRow
       title={t('emi.sale', {amount: formatMoney(sale.totalMinor)})}
-      subtitle={`${sale.receiptNo ?? sale.provisionalNo} · ${sale.seller.branchName}`}
+      subtitle={`${getSaleNumber(sale)} · ${sale.seller.branchName}`}
       onPress={() => navigation.navigate('SaleDetail', {saleId: sale.id}, {pop: true})}
     />
   );

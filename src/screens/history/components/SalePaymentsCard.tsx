@@ -1,3 +1,4 @@
+import {getCreditNoteNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, ListRow} from '../../../components';
@@ -53,7 +54,7 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
           icon="arrow-undo-outline"
           iconTone="warning"
           title={t('history.creditNote', {amount: formatMoney(creditNote.totalMinor)})}
-          subtitle={creditNote.creditNoteNo ?? creditNote.provisionalNo}
+          subtitle={getCreditNoteNumber(creditNote)}
           onPress={() => navigation.navigate('CreditNote', {creditNoteId: creditNote.id})}
         />
       ))}

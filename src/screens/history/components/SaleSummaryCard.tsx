@@ -1,3 +1,4 @@
+import {getSaleNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, DetailRow, Row, SaleBadges} from '../../../components';
@@ -11,7 +12,7 @@ export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
     <Card>
       <Column>
         <AppText selectable isBold color="textSecondary">
-          {sale.receiptNo ?? sale.provisionalNo}
+          {getSaleNumber(sale)}
         </AppText>
         <AppText size="display" isBold>
           {formatMoney(sale.totalMinor)}

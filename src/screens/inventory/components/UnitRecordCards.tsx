@@ -1,5 +1,12 @@
 // Each card links to its record only for a role that can open it.
-import type {CreditNote, RmaClaim, Sale, TradeIn} from '@torit/domain';
+import {
+  getCreditNoteNumber,
+  getSaleNumber,
+  type CreditNote,
+  type RmaClaim,
+  type Sale,
+  type TradeIn,
+} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Divider, ListRow} from '../../../components';
@@ -19,7 +26,7 @@ export function UnitSaleCard({sale}: {sale: Sale}): ReactNode {
     <Card isList title={t('inventory.unit.sale')}>
       <ListRow
         icon="receipt-outline"
-        title={sale.receiptNo ?? sale.provisionalNo}
+        title={getSaleNumber(sale)}
         subtitle={joinDetails(
           formatDate(sale.saleDate),
           sale.customerName ?? t('common.walkInCustomer'),
@@ -59,7 +66,7 @@ export function UnitReturnCard({creditNote}: {creditNote: CreditNote}): ReactNod
       <ListRow
         icon="arrow-undo-outline"
         iconTone="warning"
-        title={creditNote.creditNoteNo ?? creditNote.provisionalNo}
+        title={getCreditNoteNumber(creditNote)}
         subtitle={joinDetails(formatDate(creditNote.issueDate), creditNote.reason)}
         onPress={canOpen ? () => navigate('CreditNote', {creditNoteId: creditNote.id}) : undefined}
       />

@@ -1,4 +1,4 @@
-import type {Sale, StockUnit} from '@torit/domain';
+import {getSaleNumber, type Sale, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, DetailRow} from '../../../components';
@@ -22,7 +22,7 @@ export function SaleRows({sale, coveredUnit}: SaleRowsProps): ReactNode {
       {sale.customerPhone !== null && (
         <DetailRow label={t('warranty.sale.phone')} value={formatPhone(sale.customerPhone)} />
       )}
-      <DetailRow label={t('warranty.sale.receipt')} value={sale.receiptNo ?? sale.provisionalNo} />
+      <DetailRow label={t('warranty.sale.receipt')} value={getSaleNumber(sale)} />
       <DetailRow label={t('warranty.sale.soldOn')} value={formatDate(sale.saleDate)} />
       {coveredUnit && (
         <DetailRow
