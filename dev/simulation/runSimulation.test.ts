@@ -10,8 +10,8 @@ afterEach(() => cluster.close());
 function corruptInserts(faultyTableName, mapRows) {
   return (store: Store): Store => ({
     ...store,
-    runTransaction: (businessId, callback) =>
-      store.runTransaction(businessId, transaction =>
+    runQueuedTransaction: (businessId, callback) =>
+      store.runQueuedTransaction(businessId, transaction =>
         callback({
           ...transaction,
           insertRows: (tableName, rows) =>

@@ -1,4 +1,3 @@
-import type {Clock} from '@torit/domain';
 import type BackgroundFetch from 'react-native-background-fetch';
 import type {Platform} from '..';
 import type {BackgroundTask, BackgroundTaskHandler} from '../backgroundTask';
@@ -11,12 +10,11 @@ const ONE_OFF_TASK_ID = 'com.torit.pos.sync';
 const FIRST_RUN_DELAY_MS = 10_000;
 const RETRY_DELAY_MS = 5 * 60_000;
 
-interface BackgroundTaskOptions extends Pick<Platform, 'subscribeToForeground'> {
+interface BackgroundTaskOptions extends Pick<Platform, 'clock' | 'subscribeToForeground'> {
   backgroundFetch: Pick<
     typeof BackgroundFetch,
     'configure' | 'finish' | 'NETWORK_TYPE_ANY' | 'registerHeadlessTask' | 'scheduleTask'
   >;
-  clock: Clock;
   isAndroid: boolean;
   isForeground(): boolean;
 }
@@ -33,7 +31,7 @@ export function createBackgroundTask({
   isForeground,
   subscribeToForeground,
 }: BackgroundTaskOptions): NativeBackgroundTask {
-  /** In epoch milliseconds. The periodic and the one-off task can overlap. */
+  /** In monotonic milliseconds. The periodic and the one-off task can overlap. */
   const deadlinesByTaskId = new Map<string, number>();
   const androidOptions = {
     enableHeadless: true,
@@ -56,7 +54,7 @@ export function createBackgroundTask({
   }
 
   async function runTask(taskId: string, handleTask: BackgroundTaskHandler): Promise<void> {
-    deadlinesByTaskId.set(taskId, clock.getCurrentTime().getTime() + TASK_TIME_LIMIT_MS);
+    deadlinesByTaskId.set(taskId, clock.getMonotonicTimeMs() + TASK_TIME_LIMIT_MS);
     const {needsRetry} = await handleTask().finally(() => finishTask(taskId));
     // This follows `finish`, which deletes whatever is scheduled under the task's id.
     if (needsRetry) {
@@ -99,7 +97,7 @@ export function createBackgroundTask({
       if (deadlinesByTaskId.size === 0 || isForeground()) {
         return Infinity;
       }
-      return Math.min(...deadlinesByTaskId.values()) - clock.getCurrentTime().getTime();
+      return Math.min(...deadlinesByTaskId.values()) - clock.getMonotonicTimeMs();
     },
   };
 }

@@ -16,8 +16,8 @@ function observeLookups(store, onLookup) {
   };
   return {
     ...store,
-    runTransaction: (businessId, callback) =>
-      store.runTransaction(businessId, transaction =>
+    runQueuedTransaction: (businessId, callback) =>
+      store.runQueuedTransaction(businessId, transaction =>
         callback({
           ...transaction,
           findRows: observeMethod(transaction.findRows),
