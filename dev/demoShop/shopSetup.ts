@@ -38,6 +38,7 @@ export function createPlanContext(
     address: 'Shop 22, Sector 7, Uttara, Dhaka 1230',
     walletQrPayload: 'https://example.com/bkash/nodi-gadgets-uttara',
     walletBQrPayload: 'https://example.com/nagad/nodi-gadgets-uttara',
+    phone: '01700-000012',
   };
   return {
     businessId: business.id,
@@ -58,6 +59,7 @@ export function planShopSetup(context: PlanContext): PlannedOperation[] {
   const changes = {
     walletQrPayload: 'https://example.com/bkash/nodi-gadgets-mirpur',
     walletBQrPayload: 'https://example.com/nagad/nodi-gadgets-mirpur',
+    phone: '01700-000011',
   };
   const operations: Operation[] = [
     {operationType: 'branch.update', payload: {id: branchesByDevice.mirpurCounter.id, changes}},

@@ -59,7 +59,14 @@ export async function getBranchDraft(orm: Orm, branchId: string | null): Promise
   if (branchId === null) {
     const code = suggestBranchCode((await listBranches(orm)).map(branch => branch.code));
     return {
-      fields: {name: '', code, address: '', walletQrPayload: null, walletBQrPayload: null},
+      fields: {
+        name: '',
+        code,
+        address: '',
+        phone: null,
+        walletQrPayload: null,
+        walletBQrPayload: null,
+      },
       isCodeLocked: false,
     };
   }

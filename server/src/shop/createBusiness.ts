@@ -26,6 +26,7 @@ async function insertFirstRows(
       name: branchName,
       code: suggestBranchCode([]),
       address: branchAddress,
+      phone: null,
       walletQrPayload: null,
       walletBQrPayload: null,
     },
@@ -48,7 +49,16 @@ export function createBusiness(
 ): Promise<Membership> {
   const {name, slug, bin, tin, language} = newBusiness;
   const id = deriveId(signInToken.id, slug);
-  const business = {id, name, slug, bin, tin, language, createdAt: getTimestamp(clock)};
+  const business = {
+    id,
+    name,
+    slug,
+    bin,
+    tin,
+    language,
+    receiptFooter: null,
+    createdAt: getTimestamp(clock),
+  };
   return store.runTransaction(id, async transaction => {
     await assertBusinessNotDeleted(transaction);
     if (await transaction.insertBusiness(business)) {

@@ -24,6 +24,17 @@ export const printedDocuments = sqliteTable('printed_documents', {
   documentId: defineIdColumn(),
 });
 
+/** The sales and credit notes of which this device has issued a copy with the provisional number. */
+export const provisionalCopies = sqliteTable('provisional_copies', {
+  documentId: defineIdColumn(),
+});
+
+/** The print jobs that have neither printed nor been dismissed. */
+export const unfinishedPrintJobs = sqliteTable('unfinished_print_jobs', {
+  jobKey: defineIdColumn(),
+  request: defineJsonColumn<unknown>(),
+});
+
 export const photos = sqliteTable(
   'photos',
   {

@@ -9,6 +9,7 @@ export const businesses = sqliteTable('businesses', {
   bin: text().notNull(),
   tin: text().notNull(),
   language: text().$type<Language>().notNull(),
+  receiptFooter: text(),
   createdAt: text().notNull(),
 });
 
@@ -17,6 +18,7 @@ export const branches = sqliteTable('branches', {
   name: text().notNull(),
   code: text().notNull(),
   address: text().notNull(),
+  phone: text(),
   walletQrPayload: text(),
   walletBQrPayload: text(),
 });

@@ -1,7 +1,13 @@
-import {branchFieldsSchema, createOptionalInputSchema, qrPayloadSchema} from '@torit/domain';
+import {
+  branchFieldsSchema,
+  contactPhoneSchema,
+  createOptionalInputSchema,
+  qrPayloadSchema,
+} from '@torit/domain';
 import type {z} from 'zod';
 
 export const branchFormSchema = branchFieldsSchema.extend({
+  phone: createOptionalInputSchema(contactPhoneSchema),
   walletQrPayload: createOptionalInputSchema(qrPayloadSchema),
   walletBQrPayload: createOptionalInputSchema(qrPayloadSchema),
 });
@@ -12,6 +18,7 @@ export type BranchFields = z.output<typeof branchFormSchema>;
 export function convertToFormValues(fields: BranchFields): BranchFormValues {
   return {
     ...fields,
+    phone: fields.phone ?? '',
     walletQrPayload: fields.walletQrPayload ?? '',
     walletBQrPayload: fields.walletBQrPayload ?? '',
   };

@@ -14,6 +14,8 @@ export interface Business {
   /** Taxpayer Identification Number: 12 digits. */
   tin: string;
   language: Language;
+  /** The shop's own text at the end of each receipt, such as its return policy. */
+  receiptFooter: string | null;
   createdAt: string;
 }
 
@@ -23,6 +25,8 @@ export interface Branch {
   /** The three-character prefix of the branch's document numbers. */
   code: string;
   address: string;
+  /** One or more numbers, as receipts print them. */
+  phone: string | null;
   walletQrPayload: string | null;
   /** Shown for `walletB` instead of `walletQrPayload` when it is set. */
   walletBQrPayload: string | null;

@@ -1,6 +1,7 @@
 // Each schema normalizes its input and accepts its own output, because a value is parsed by the
 // form, by the device's operation and again by the server.
 import {z} from 'zod';
+import {convertToAsciiDigits} from '../text/digits';
 import {
   isCardNumber,
   normalizeCode,
@@ -55,6 +56,7 @@ export const nameTextSchema = createTextSchema(LIMITS.nameLength, 'name_too_long
 );
 export const addressTextSchema = createTextSchema(LIMITS.addressLength, 'address_too_long');
 export const noteTextSchema = createTextSchema(LIMITS.noteLength, 'note_too_long');
+export const receiptFooterSchema = createTextSchema(LIMITS.footerLength, 'footer_too_long');
 
 export const nameSchema = nameTextSchema.min(1, reportAs('required'));
 export const addressSchema = addressTextSchema.min(1, reportAs('required'));
@@ -83,6 +85,12 @@ export const phoneSchema = z
   .string()
   .overwrite(input => parsePhone(input) ?? input)
   .refine(phone => parsePhone(phone) !== null, reportAs('invalid_phone'));
+/** Unlike `phoneSchema`, it keeps the punctuation and accepts landlines and several numbers. */
+export const contactPhoneSchema = z
+  .string()
+  .trim()
+  .overwrite(convertToAsciiDigits)
+  .regex(/^[\d+(][\d+(),/ -]{3,48}\d$/, reportAs('invalid_contact_phone'));
 
 const codeSchema = z.string().overwrite(normalizeCode);
 export const branchCodeSchema = codeSchema.regex(/^[A-Z0-9]{3}$/, reportAs('invalid_branch_code'));

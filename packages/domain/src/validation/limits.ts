@@ -2,6 +2,7 @@
 export const LIMITS = {
   nameLength: 120,
   addressLength: 300,
+  footerLength: 300,
   noteLength: 2_000,
   serialLength: 40,
   qrPayloadLength: 512,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {
   addressSchema,
   branchCodeSchema,
+  contactPhoneSchema,
   idSchema,
   nameSchema,
   qrPayloadSchema,
@@ -15,6 +16,7 @@ export const branchFieldsSchema = z.object({
   name: nameSchema,
   code: branchCodeSchema,
   address: addressSchema,
+  phone: contactPhoneSchema.nullable().default(null),
   walletQrPayload: qrPayloadSchema.nullable(),
   walletBQrPayload: qrPayloadSchema.nullable(),
 });

@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../../entities/shop';
-import {binSchema, idSchema, nameSchema, tinSchema} from '../../validation/fields';
+import {
+  binSchema,
+  idSchema,
+  nameSchema,
+  receiptFooterSchema,
+  tinSchema,
+} from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
 import {APPLIED} from '../outcome';
@@ -15,7 +21,11 @@ export const businessFieldsSchema = z.object({
 
 export const updateBusinessOperation = defineOperation({
   requiredRole: 'owner',
-  payloadSchema: z.object({changes: createChangesSchema(businessFieldsSchema)}),
+  payloadSchema: z.object({
+    changes: createChangesSchema(
+      businessFieldsSchema.extend({receiptFooter: receiptFooterSchema.nullable()}),
+    ),
+  }),
   async applyPayload({store, businessId}, {changes}) {
     await store.updateRow('businesses', businessId, changes);
     return APPLIED;

@@ -15,6 +15,7 @@ export const businesses = pgTable(
     bin: text().notNull(),
     tin: text().notNull(),
     language: text({enum: LANGUAGES}).notNull(),
+    receiptFooter: text(),
     createdAt: isoTimestamp().notNull(),
   },
   () => [check('businesses_id_check', sql`id = business_id`), createTenantPolicy()],

@@ -11,6 +11,7 @@ export const branches = defineTenantTable(
     name: text().notNull(),
     code: text().notNull(),
     address: text().notNull(),
+    phone: text(),
     walletQrPayload: text(),
     walletBQrPayload: text(),
   },
