@@ -1,4 +1,4 @@
-import type {ProductCategory} from '@torit/domain';
+import type {BuiltInCategory} from '@torit/domain';
 
 const DARK_SLATE = '#1E293B';
 const SLATE = '#475569';
@@ -14,7 +14,7 @@ interface Palette {
   dark: string;
 }
 
-const PALETTES: Record<ProductCategory, Palette> = {
+const PALETTES: Record<BuiltInCategory, Palette> = {
   phone: {background: '#EEF2FF', light: '#C7D2FE', medium: '#818CF8', dark: '#4F46E5'},
   laptop: {background: '#F0F9FF', light: '#BAE6FD', medium: '#38BDF8', dark: '#0369A1'},
   tablet: {background: '#F0FDFA', light: '#99F6E4', medium: '#2DD4BF', dark: '#0F766E'},
@@ -69,7 +69,7 @@ function drawScreen(
 }
 
 /** The shapes of each illustration, back to front, on a 240 × 240 canvas. */
-const SHAPE_BUILDERS: Record<ProductCategory, (palette: Palette) => string[]> = {
+const SHAPE_BUILDERS: Record<BuiltInCategory, (palette: Palette) => string[]> = {
   phone: palette => [
     drawRectangle(60, 42, 74, 146, 15, palette.medium),
     ...[60, 79, 98].flatMap(y => [
@@ -148,7 +148,7 @@ const SHAPE_BUILDERS: Record<ProductCategory, (palette: Palette) => string[]> = 
 };
 
 /** Returns a square SVG document that scales to its container. */
-export function drawIllustration(category: ProductCategory): string {
+export function drawIllustration(category: BuiltInCategory): string {
   const palette = PALETTES[category];
   const shapes = [
     drawRectangle(0, 0, 240, 240, 0, palette.background),

@@ -1,10 +1,10 @@
-import type {ProductCategory} from '@torit/domain';
+import {isBuiltInCategory, type BuiltInCategory, type ProductCategory} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TONE_COLOR_NAMES, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 
-export const CATEGORY_ICONS: Record<ProductCategory, IconName> = {
+const CATEGORY_ICONS: Record<BuiltInCategory, IconName> = {
   phone: 'phone-portrait-outline',
   laptop: 'laptop-outline',
   tablet: 'tablet-portrait-outline',
@@ -14,6 +14,10 @@ export const CATEGORY_ICONS: Record<ProductCategory, IconName> = {
   accessory: 'flash-outline',
   other: 'cube-outline',
 };
+
+export function getCategoryIcon(category: ProductCategory): IconName {
+  return CATEGORY_ICONS[isBuiltInCategory(category) ? category : 'other'];
+}
 
 interface IconBoxProps {
   icon: IconName;

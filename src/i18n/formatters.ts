@@ -11,12 +11,14 @@ import {
   omitIfContained,
   type Language,
   type Product,
+  type ProductCategory,
   type ProductNames,
 } from '@torit/domain';
 import {format} from 'date-fns/format';
 import {bn} from 'date-fns/locale/bn';
 import {enUS} from 'date-fns/locale/en-US';
 import {parseISO} from 'date-fns/parseISO';
+import {getCategoryLabel} from './categories';
 import {joinDetails} from './joinDetails';
 
 const DATE_LOCALES = {bn, en: enUS};
@@ -44,6 +46,7 @@ export interface Formatters {
   formatTime(timestamp: string): string;
   /** `7 Jan 2027, 3:10 PM` */
   formatDateTime(timestamp: string): string;
+  formatCategory(category: ProductCategory): string;
   formatProductName(product: ProductNames): string;
   /** The name with the variant: `Galaxy A55 8/256 GB` */
   formatModelName(product: ProductNames & {variant: string | null}): string;
@@ -74,6 +77,7 @@ function createFormatters(language: Language): Formatters {
     formatMonth: month => formatCalendarDate(month, 'LLLL yyyy'),
     formatTime,
     formatDateTime: timestamp => `${formatDate(getDhakaDate(timestamp))}, ${formatTime(timestamp)}`,
+    formatCategory: category => getCategoryLabel(category, language),
     formatProductName: product => getProductName(product, language),
     formatModelName: product =>
       [getProductName(product, language), product.variant].filter(Boolean).join(' '),

@@ -54,6 +54,7 @@ export * from './statements/parseStatement';
 export * from './statements/statementErrors';
 export * from './statements/statementLayout';
 export * from './statements/summarizeStatementRows';
+export * from './stock/productDefaults';
 export * from './stock/products';
 export * from './tabular/amountCells';
 export * from './tabular/csvRows';

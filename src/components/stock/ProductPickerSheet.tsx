@@ -3,8 +3,8 @@ import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  CATEGORY_ICONS,
   EmptyState,
+  getCategoryIcon,
   ListCard,
   PagedList,
   SearchBar,
@@ -60,7 +60,7 @@ export function ProductPickerSheet({
           getKey={({product}) => product.id}
           renderItem={({product}) => (
             <ListCard
-              icon={CATEGORY_ICONS[product.category]}
+              icon={getCategoryIcon(product.category)}
               title={formatModelName(product)}
               subtitle={omitIfContained(product.brand, formatModelName(product))}
               onPress={() => onSelect(product.id)}

@@ -1,7 +1,7 @@
 import type {Product, StockUnit} from '@torit/domain';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CATEGORY_ICONS, ListRow} from '..';
+import {getCategoryIcon, ListRow} from '..';
 import {useFormatters} from '../../hooks/useFormatters';
 
 /** `unit` and `product` are null until the pull delivers them. */
@@ -17,7 +17,7 @@ export function UnitRow({unit, product, onPress, children}: UnitRowProps): React
   const {formatModelName} = useFormatters();
   return (
     <ListRow
-      icon={CATEGORY_ICONS[product?.category ?? 'other']}
+      icon={getCategoryIcon(product?.category ?? 'other')}
       title={product ? formatModelName(product) : t('common.loading')}
       subtitle={unit?.serial}
       onPress={onPress}>

@@ -1,7 +1,12 @@
-import {formatVariant, type CatalogItem, type Product} from '@torit/domain';
+import {
+  createDraftProduct,
+  formatVariant,
+  getDefaultWarrantyMonths,
+  type CatalogItem,
+  type Product,
+} from '@torit/domain';
 import type {CatalogEntry} from '../../services/catalog.service';
 import {ProductMatcher} from '../../services/productSearch/productMatcher';
-import {createDraftProduct, getDefaultWarrantyMonths} from '../products/productForm';
 
 export interface CatalogModel {
   name: string;

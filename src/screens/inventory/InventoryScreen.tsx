@@ -10,7 +10,11 @@ import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {AddProductButtons} from './components/AddProductButtons';
 import {NoProducts} from './components/NoProducts';
 import {ProductCard} from './components/ProductCard';
-import {ProductFilterChips, type ProductFilter} from './components/ProductFilterChips';
+import {
+  ARCHIVED_FILTER,
+  ProductFilterChips,
+  type ProductFilter,
+} from './components/ProductFilterChips';
 import {ScanSearchBar} from '../../components/stock/ScanSearchBar';
 import {UnitCard} from './components/UnitCard';
 
@@ -23,8 +27,8 @@ export function InventoryScreen(): ReactNode {
   const query = useSearchProductsInfiniteQuery({
     query: searchText,
     branchId: branch.id,
-    category: filter === 'archived' ? null : filter,
-    isArchived: filter === 'archived',
+    category: filter === ARCHIVED_FILTER ? null : filter,
+    isArchived: filter === ARCHIVED_FILTER,
   });
   // Apart from the product search, so that a serial is found whatever the filter.
   const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText);

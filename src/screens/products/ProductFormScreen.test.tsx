@@ -52,6 +52,17 @@ async function openEditForm(overrides: Partial<Product> = {}) {
 }
 
 describe('adding a product', () => {
+  test('in a new category adds that category to the filters', async () => {
+    await openNewProductForm();
+    await fillRequiredFields();
+    await selectOption('+ New category');
+    await fillField('Category name', 'Fridges');
+
+    await saveProduct();
+
+    expect(await screen.findByRole('radio', {name: 'Fridges'})).toBeOnTheScreen();
+  });
+
   test('offline shows it on a second device with its photo', async () => {
     const device = await openNewProductForm();
     await fillRequiredFields();

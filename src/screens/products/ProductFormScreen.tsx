@@ -1,4 +1,4 @@
-import {generateId, type Product} from '@torit/domain';
+import {createDraftProduct, generateId, type Product} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, DiscardGuard, FormTextField, QueryScreen, ScanButton, Screen} from '../../components';
@@ -8,7 +8,6 @@ import type {RootScreenProps} from '../../navigation/types';
 import {PricingFields} from './components/PricingFields';
 import {ProductBasicsCard} from './components/ProductBasicsCard';
 import {SaveProductButtons} from './components/SaveProductButtons';
-import {createDraftProduct} from './productForm';
 import {useProductEditor, type EditorMode} from './useProductEditor';
 
 function ProductFormView({product, mode}: {product: Product; mode: EditorMode}): ReactNode {

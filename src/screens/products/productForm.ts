@@ -5,31 +5,23 @@ import {
   createNumberInputSchema,
   createOptionalInputSchema,
   formatMoneyInput,
-  hasProductName,
   hasImeiFormat,
+  hasProductName,
   isRetailBarcode,
   localizeDigits,
   nameSchema,
+  NO_PACKS,
   normalizeSerial,
   productFieldsSchema,
   productSchema,
   reportAs,
   type Language,
   type Product,
+  type ProductPrefill,
 } from '@torit/domain';
 import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import {convertToPhotoDrafts, listPhotoIds, photoDraftsSchema} from '../../services/photo.service';
-
-export const STANDARD_VAT_RATE_PCT = 15;
-const STANDARD_WARRANTY_MONTHS = 12;
-const BENGALI_LETTER_PATTERN = /[অ-হ]/;
-const NO_PACKS = {sellUnit: 'piece', packSize: 1, alternateUnitPriceMinor: null} as const;
-
-interface ProductPrefill {
-  initialName?: string;
-  initialBarcode?: string;
-}
 
 const fields = productFieldsSchema.shape;
 const optionalNameSchema = createOptionalInputSchema(nameSchema);
@@ -89,10 +81,6 @@ export function formatWarrantyInput(warrantyMonths: number, language: Language):
   return warrantyMonths === 0 ? '' : localizeDigits(warrantyMonths, language);
 }
 
-export function getDefaultWarrantyMonths(isSerialized: boolean): number {
-  return isSerialized ? STANDARD_WARRANTY_MONTHS : 0;
-}
-
 /** An IMEI identifies one unit, so it is neither the name nor the barcode of a product. */
 export function convertSearchToPrefill(searchText: string): ProductPrefill {
   const code = normalizeSerial(searchText);
@@ -100,36 +88,6 @@ export function convertSearchToPrefill(searchText: string): ProductPrefill {
     return {};
   }
   return isRetailBarcode(code) ? {initialBarcode: code} : {initialName: searchText.trim()};
-}
-
-/** Returns the starting values of a new product. `initialName` goes to the name in its script. */
-export function createDraftProduct(
-  id: string,
-  {initialName = '', initialBarcode}: ProductPrefill = {},
-): Product {
-  const isBengaliName = BENGALI_LETTER_PATTERN.test(initialName);
-  return {
-    ...NO_PACKS,
-    id,
-    catalogItemId: null,
-    nameEn: isBengaliName ? '' : initialName,
-    nameBn: isBengaliName ? initialName : '',
-    category: 'phone',
-    brand: null,
-    model: null,
-    variant: null,
-    barcode: initialBarcode ?? null,
-    serialized: true,
-    priceMinor: 0,
-    costMinor: 0,
-    vatRatePct: STANDARD_VAT_RATE_PCT,
-    warrantyMonths: STANDARD_WARRANTY_MONTHS,
-    warrantyTermsText: '',
-    specs: {},
-    photoUrls: [],
-    photoIds: [],
-    isArchived: false,
-  };
 }
 
 export function convertToFormInput(product: Product, language: Language): ProductFormInput {

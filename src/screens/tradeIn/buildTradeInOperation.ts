@@ -1,6 +1,5 @@
-import {generateId, type Product, type TradeIn} from '@torit/domain';
+import {createDraftProduct, generateId, type Product, type TradeIn} from '@torit/domain';
 import {listPhotoIds, type OperationWithPhotos} from '../../services/photo.service';
-import {createDraftProduct} from '../products/productForm';
 import type {IntakeValues} from './intakeSchemas';
 
 /** Returns null for a model that the shop already has. A new one takes this unit's prices. */

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {STANDARD_VAT_RATE_PCT} from '@torit/domain';
 import {useForm} from 'react-hook-form';
 import {useFormatters} from '../../hooks/useFormatters';
-import {STANDARD_VAT_RATE_PCT} from '../products/productForm';
 import {
   conditionSchema,
   deviceSchema,

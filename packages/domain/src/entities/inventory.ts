@@ -8,7 +8,14 @@ export const PRODUCT_CATEGORIES = [
   'accessory',
   'other',
 ] as const;
-export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
+export type BuiltInCategory = (typeof PRODUCT_CATEGORIES)[number];
+
+/** A `BuiltInCategory`, or the name of a shop's own category. */
+export type ProductCategory = string;
+
+export function isBuiltInCategory(category: ProductCategory): category is BuiltInCategory {
+  return PRODUCT_CATEGORIES.some(builtInCategory => builtInCategory === category);
+}
 
 export const SELL_UNITS = ['piece', 'pack'] as const;
 export type SellUnit = (typeof SELL_UNITS)[number];

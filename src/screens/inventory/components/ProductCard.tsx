@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, CATEGORY_ICONS, Column, ListCard, StockBadge} from '../../../components';
+import {AppText, Badge, Column, getCategoryIcon, ListCard, StockBadge} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {StockedProduct} from '../../../services/productSearch.service';
 
@@ -13,7 +13,7 @@ export function ProductCard({product, stockCount, onPress}: ProductCardProps): R
   const {formatPrice, formatProductDetails, formatProductName} = useFormatters();
   return (
     <ListCard
-      icon={CATEGORY_ICONS[product.category]}
+      icon={getCategoryIcon(product.category)}
       iconTone={product.isArchived ? 'neutral' : 'accent'}
       title={formatProductName(product)}
       subtitle={formatProductDetails(product)}

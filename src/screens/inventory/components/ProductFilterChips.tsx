@@ -3,9 +3,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../../components';
 import {useListUsedCategoriesQuery} from '../../../features/productSearchApi';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+/** A symbol, because a shop's category can have any name. */
+export const ARCHIVED_FILTER = Symbol('archivedFilter');
 
 /** Null selects every unarchived product. */
-export type ProductFilter = ProductCategory | 'archived' | null;
+export type ProductFilter = ProductCategory | typeof ARCHIVED_FILTER | null;
 
 interface ProductFilterChipsProps {
   value: ProductFilter;
@@ -14,6 +18,7 @@ interface ProductFilterChipsProps {
 
 export function ProductFilterChips({value, onChange}: ProductFilterChipsProps): ReactNode {
   const {t} = useTranslation();
+  const {formatCategory} = useFormatters();
   const {data: categories = []} = useListUsedCategoriesQuery();
   return (
     <ChipGroup<ProductFilter>
@@ -21,8 +26,8 @@ export function ProductFilterChips({value, onChange}: ProductFilterChipsProps): 
       label={t('inventory.product.category')}
       options={[
         {value: null, label: t('common.all')},
-        ...categories.map(category => ({value: category, label: t(`labels.category.${category}`)})),
-        {value: 'archived', label: t('inventory.archived')},
+        ...categories.map(category => ({value: category, label: formatCategory(category)})),
+        {value: ARCHIVED_FILTER, label: t('inventory.archived')},
       ]}
       value={value}
       onChange={onChange}

@@ -1,7 +1,7 @@
 import type {ProductCategory} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {CATEGORY_ICONS, IconBox} from '../../../components';
+import {getCategoryIcon, IconBox} from '../../../components';
 import {usePlatform} from '../../../context/PlatformContext';
 import {useIsConnected} from '../../../hooks/useIsConnected';
 import {RADII} from '../../../theme';
@@ -20,7 +20,7 @@ export function CatalogPicture({photoUrl, category, size}: CatalogPictureProps):
   const [isLoaded, setIsLoaded] = useState(false);
   return (
     <View aria-hidden style={{width: size, height: size}}>
-      {!isLoaded && <IconBox icon={CATEGORY_ICONS[category]} size={size} />}
+      {!isLoaded && <IconBox icon={getCategoryIcon(category)} size={size} />}
       {photoUrl !== undefined && (
         <Image
           // A new key repeats a failed download after reconnecting.

@@ -1,18 +1,16 @@
-import {PRODUCT_CATEGORIES, type ProductCategory} from '@torit/domain';
+import {getDefaultWarrantyMonths, isSerializedByDefault, type ProductCategory} from '@torit/domain';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, ChipGroup, Field, FormTextField, SegmentedControl} from '../../../components';
+import {Card, Field, FormTextField, SegmentedControl} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {formatWarrantyInput, getDefaultWarrantyMonths, type ProductForm} from '../productForm';
+import {formatWarrantyInput, type ProductForm} from '../productForm';
 import type {EditorMode} from '../useProductEditor';
-
-const SERIALIZED_CATEGORIES: ProductCategory[] = ['phone', 'laptop', 'tablet', 'wearable'];
+import {CategoryField} from './CategoryField';
 
 export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: EditorMode}): ReactNode {
   const {t} = useTranslation();
   const {language} = useFormatters();
-  const {field: category} = useController({control: form.control, name: 'category'});
   const {field: serialized} = useController({control: form.control, name: 'serialized'});
   const nameBn = useWatch({control: form.control, name: 'nameBn'});
   const {isSubmitted} = form.formState;
@@ -40,10 +38,9 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
     }
   }
 
-  function selectCategory(value: ProductCategory): void {
-    category.onChange(value);
+  function applyCategoryTracking(category: ProductCategory): void {
     if (!isTrackingChosen) {
-      setSerialized(SERIALIZED_CATEGORIES.includes(value));
+      setSerialized(isSerializedByDefault(category));
     }
   }
 
@@ -61,14 +58,7 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
         label={t('inventory.form.nameBn')}
         hint={t('inventory.form.nameHint')}
       />
-      <Field label={t('inventory.product.category')}>
-        <ChipGroup
-          label={t('inventory.product.category')}
-          options={PRODUCT_CATEGORIES.map(value => ({value, label: t(`labels.category.${value}`)}))}
-          value={category.value}
-          onChange={selectCategory}
-        />
-      </Field>
+      <CategoryField form={form} onChange={applyCategoryTracking} />
       {mode === 'create' && (
         <Field label={t('inventory.form.tracking')} hint={t('inventory.form.trackingHint')}>
           <SegmentedControl

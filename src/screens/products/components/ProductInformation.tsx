@@ -59,7 +59,7 @@ export function ProductInformation({detail}: {detail: ProductDetail}): ReactNode
   const {product, otherVariants} = detail;
   const {category, photoUrls, photoIds} = product;
   const {t} = useTranslation();
-  const {formatMoney, formatProductName} = useFormatters();
+  const {formatCategory, formatMoney, formatProductName} = useFormatters();
   const navigation = useRootNavigation();
   return (
     <>
@@ -77,10 +77,7 @@ export function ProductInformation({detail}: {detail: ProductDetail}): ReactNode
         </Card>
       )}
       <Card>
-        <DetailRow
-          label={t('inventory.product.category')}
-          value={t(`labels.category.${category}`)}
-        />
+        <DetailRow label={t('inventory.product.category')} value={formatCategory(category)} />
         {IDENTITY_FIELD_NAMES.map(
           fieldName =>
             product[fieldName] !== null && (

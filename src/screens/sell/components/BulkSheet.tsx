@@ -7,8 +7,8 @@ import {calculateStockCap} from '../../../cart/stockCap';
 import {createTapLine, findLatestLineInUnit, getTapUnit} from '../../../cart/tapLine';
 import {
   AppText,
-  CATEGORY_ICONS,
   Column,
+  getCategoryIcon,
   Notice,
   Row,
   SegmentedControl,
@@ -86,7 +86,7 @@ export function BulkSheet({
       subtitle={t('sell.sheet.stock', {
         stock: t('common.pieceCount', {count: Math.max(stockCount, 0)}),
       })}
-      icon={CATEGORY_ICONS[product.category]}
+      icon={getCategoryIcon(product.category)}
       onClose={onClose}
       footer={
         <SaveLinesButton

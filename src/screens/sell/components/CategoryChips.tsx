@@ -3,6 +3,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../../components';
 import {useListUsedCategoriesQuery} from '../../../features/productSearchApi';
+import {useFormatters} from '../../../hooks/useFormatters';
 
 interface CategoryChipsProps {
   /** Null selects every category. */
@@ -12,6 +13,7 @@ interface CategoryChipsProps {
 
 function CategoryChipsView({category, onChange}: CategoryChipsProps): ReactNode {
   const {t} = useTranslation();
+  const {formatCategory} = useFormatters();
   const {data: categories = []} = useListUsedCategoriesQuery();
   return (
     <ChipGroup
@@ -19,7 +21,7 @@ function CategoryChipsView({category, onChange}: CategoryChipsProps): ReactNode 
       label={t('sell.categories')}
       options={[
         {value: null, label: t('common.all')},
-        ...categories.map(value => ({value, label: t(`labels.category.${value}`)})),
+        ...categories.map(value => ({value, label: formatCategory(value)})),
       ]}
       value={category}
       onChange={onChange}

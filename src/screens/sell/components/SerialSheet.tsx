@@ -3,7 +3,7 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {
-  CATEGORY_ICONS,
+  getCategoryIcon,
   Notice,
   QueryView,
   ScannerModal,
@@ -98,7 +98,7 @@ export function SerialSheet({
     <Sheet
       title={formatProductName(product)}
       subtitle={joinDetails(product.variant, warranty)}
-      icon={CATEGORY_ICONS[product.category]}
+      icon={getCategoryIcon(product.category)}
       isScrollable={false}
       onClose={onClose}
       footer={

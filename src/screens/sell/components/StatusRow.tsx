@@ -1,8 +1,8 @@
 import type {ProductCategory} from '@torit/domain';
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, Column, Row, SearchCorrection} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {HeldCartsChip} from '../../cart/components/HeldCartsChip';
 import type {Feedback, SellActions} from '../useSellScreen';
@@ -24,7 +24,7 @@ function StatusRowView({
   actions,
   onChangeCategory,
 }: StatusRowProps): ReactNode {
-  const {t} = useTranslation();
+  const {formatCategory} = useFormatters();
   const areChipsHidden = feedback !== null || correctedQuery !== null;
   return (
     <Row gap="sm" style={styles.row}>
@@ -48,7 +48,7 @@ function StatusRowView({
               <Chip
                 isSelected
                 role="checkbox"
-                label={t(`labels.category.${category}`)}
+                label={formatCategory(category)}
                 onPress={() => onChangeCategory(null)}
               />
             )}

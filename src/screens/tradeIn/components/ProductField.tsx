@@ -2,7 +2,7 @@ import {omitIfContained} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {CATEGORY_ICONS, Field, ListRow} from '../../../components';
+import {Field, getCategoryIcon, ListRow} from '../../../components';
 import {ProductPickerSheet} from '../../../components/stock/ProductPickerSheet';
 import {useGetStockedProductQuery} from '../../../features/productSearchApi';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
@@ -24,7 +24,7 @@ export function ProductField({form, onNewModel}: ProductFieldProps): ReactNode {
   return (
     <Field label={t('tradeIn.device.model')} errorMessage={getValidationMessage(fieldState.error)}>
       <ListRow
-        icon={product ? CATEGORY_ICONS[product.category] : 'search-outline'}
+        icon={product ? getCategoryIcon(product.category) : 'search-outline'}
         title={product ? formatModelName(product) : t('tradeIn.device.chooseModel')}
         subtitle={product && omitIfContained(product.brand, formatModelName(product))}
         onPress={() => setIsPickerOpen(true)}

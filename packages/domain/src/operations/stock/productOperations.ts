@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {PRODUCT_CATEGORIES, SELL_UNITS, type Product} from '../../entities/inventory';
+import {SELL_UNITS, type Product} from '../../entities/inventory';
 import type {ProductNames} from '../../stock/products';
 import {
   amountSchema,
@@ -33,7 +33,7 @@ export const photoUrlsSchema = z
 export const productFieldsSchema = z.object({
   nameBn: nameTextSchema,
   nameEn: nameTextSchema,
-  category: z.enum(PRODUCT_CATEGORIES),
+  category: nameSchema,
   brand: nameSchema.nullable(),
   model: nameSchema.nullable(),
   variant: nameSchema.nullable(),

@@ -1,6 +1,5 @@
 import {
   MOVEMENT_TYPES,
-  PRODUCT_CATEGORIES,
   SELL_UNITS,
   UNIT_EVENT_TYPES,
   UNIT_SOURCES,
@@ -15,7 +14,7 @@ export const products = defineTenantTable('products', {
   catalogItemId: text(),
   nameBn: text().notNull(),
   nameEn: text().notNull(),
-  category: text({enum: PRODUCT_CATEGORIES}).notNull(),
+  category: text().notNull(),
   brand: text(),
   model: text(),
   variant: text(),
