@@ -172,14 +172,15 @@ module.exports = {
     ),
     {
       files: ['src/**'],
-      excludedFiles: [...TEST_FILES, 'src/components/AppModal.tsx'],
+      excludedFiles: [...TEST_FILES, 'src/components/{AppModal,Touchable}.tsx'],
       rules: {
         'no-restricted-imports': [
           'error',
           {
             name: 'react-native',
-            importNames: ['KeyboardAvoidingView', 'Modal'],
-            message: 'Use useBottomInset or AppModal; docs/phone-build.md gives the reasons.',
+            importNames: ['KeyboardAvoidingView', 'Modal', 'Pressable', 'TouchableOpacity'],
+            message:
+              'Use useBottomInset, AppModal or Touchable; docs/phone-build.md gives the reasons.',
           },
         ],
       },

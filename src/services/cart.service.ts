@@ -40,7 +40,7 @@ export function saveActiveCart({database, branchId}: ShopSession, cart: Cart): P
 
 /** Holds `activeCart`, unless it has no content, and activates `nextCart`, in one transaction. */
 export function swapActiveCart(
-  {database, branchId, platform}: ShopSession,
+  {database, branchId, clock}: ShopSession,
   activeCart: Cart,
   nextCart: Cart,
 ): Promise<void> {
@@ -48,7 +48,7 @@ export function swapActiveCart(
     await orm.delete(carts).where(inArray(carts.id, [activeCart.id, nextCart.id]));
     await writeActiveCart(orm, branchId, nextCart);
     if (activeCart.id !== nextCart.id && hasCartContent(activeCart)) {
-      const heldAt = platform.clock.getCurrentTime().toISOString();
+      const heldAt = clock.getCurrentTime().toISOString();
       await orm.insert(carts).values({id: activeCart.id, branchId, cart: activeCart, heldAt});
     }
   });

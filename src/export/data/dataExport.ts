@@ -47,7 +47,7 @@ export async function shareDataExport(
     assertNotAborted(signal);
 
     reportProgress('zip', 1);
-    const date = getDhakaDate(platform.clock.getCurrentTime().toISOString());
+    const date = getDhakaDate(session.clock.getCurrentTime().toISOString());
     const filePath = `${outputDirectory}/torit-${session.slug}-${date}.zip`;
     await platform.zipDirectory(context.directoryPath, filePath);
     await platform.temporaryFiles.deleteDirectory(context.directoryPath);

@@ -36,7 +36,7 @@ export async function shareNbrExport(session: ShopSession, options: SectionOptio
       platform,
       language: options.language,
       basePath: `${directoryPath}/nbr-${business.slug}-${options.month}`,
-      headerFields: buildHeaderFields(business, platform.clock.getCurrentTime(), options),
+      headerFields: buildHeaderFields(business, session.clock.getCurrentTime(), options),
     };
     const writer = combineWriters([
       await createCsvWorksheet(worksheetOptions),
