@@ -1,6 +1,6 @@
 import {buildSync} from 'esbuild';
 import vm from 'node:vm';
-import {buildWorkbook} from '../../dev/fixtures/workbooks';
+import {buildWorkbook} from '../export/workbook';
 
 /** Enough that read-excel-file would inflate the sheet in a `Worker`. */
 const ROW_COUNT = 6_000;

@@ -1,7 +1,7 @@
 import {STATEMENT_LAYOUT} from '@torit/domain';
 import {strToU8, zipSync} from 'fflate';
 import {createPickedFile} from '../../dev/fakes/pickedFile';
-import {buildWorkbook} from '../../dev/fixtures/workbooks';
+import {buildWorkbook} from '../export/workbook';
 import {readTableFile} from './readTableFile';
 
 const HEADER = ['তারিখ', 'TrxID', 'Amount'];

@@ -43,6 +43,7 @@ export type InventoryParamList = {
   /** Edits `productId`, or adds a product. */
   ProductForm: {productId?: string; initialName?: string; initialBarcode?: string} | undefined;
   ReceiveStock: {productId: string} | undefined;
+  ProductImport: undefined;
   UnitDetail: {stockUnitId: string};
   Catalog: undefined;
   CatalogAdopt: {item: CatalogItem};

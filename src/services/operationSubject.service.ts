@@ -76,6 +76,8 @@ export async function getOperationSubject(
       };
     case 'product.create':
       return {products: [payload]};
+    case 'product.import':
+      return {};
     case 'product.update':
       return describeProduct(store, payload.id);
     case 'stock.receiveUnits':

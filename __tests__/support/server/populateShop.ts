@@ -83,6 +83,13 @@ export async function populateShop(owner: StaffClient) {
     'emiTenure.archive': {id: storedTenure.id},
     'product.create': buildBulkProduct(),
     'product.update': {id: cable.id, changes: {priceMinor: 1_00}},
+    'product.import': {
+      branchId,
+      newProducts: [buildBulkProduct()],
+      updates: [],
+      openingStocks: [],
+      units: [],
+    },
     'stock.receiveUnits': buildUnitReceipt('A4'),
     'stock.receiveBulk': {
       productId: cable.id,

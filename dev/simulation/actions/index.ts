@@ -31,6 +31,7 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   createTradeIn: 2,
   createProduct: 1,
   updateProduct: 2,
+  importProducts: 1,
   createCustomer: 1,
   updateCustomer: 1,
   retryOperation: 3,

@@ -1,3 +1,5 @@
+import {deriveId} from '@torit/domain';
+import {buildBulkProduct} from '../../fixtures';
 import {generateSerial, pickProduct, pickUnit, type Action} from './action';
 
 export const receiveUnits: Action = async context => {
@@ -49,5 +51,27 @@ export const restockUnit: Action = async context => {
   await context.device.commitOperation('stock.restockUnit', {
     stockUnitId: unit.id,
     reason: 'Repaired',
+  });
+};
+
+/** Few files, so that two devices often import the same one. */
+export const importProducts: Action = async context => {
+  const {device, random} = context;
+  const {branchId} = device.session;
+  const phone = await pickProduct(context, 'serialized');
+  const id = deriveId(phone.id, `file/${random.generateInteger(1, 2)}`);
+  await device.commitOperation('product.import', {
+    branchId,
+    newProducts: [buildBulkProduct({id})],
+    updates: [],
+    openingStocks: [{productId: id, pieceCount: 5, totalCostMinor: 0}],
+    units: [
+      {
+        productId: phone.id,
+        serial: generateSerial(context),
+        secondarySerial: null,
+        costMinor: phone.costMinor,
+      },
+    ],
   });
 };

@@ -39,6 +39,7 @@ export * from './operations/shop/branchOperations';
 export * from './operations/shop/businessOperations';
 export * from './operations/shop/customerOperations';
 export * from './operations/shop/emiTenureOperations';
+export type {ImportBatch} from './operations/stock/importProducts';
 export * from './operations/stock/productOperations';
 export * from './operations/stock/stockOperations';
 export * from './operations/stock/stockUnits';

@@ -39,6 +39,7 @@ test.each([
     [
       'product.create',
       'product.update',
+      'product.import',
       'stock.receiveUnits',
       'stock.receiveBulk',
       'stock.adjustBulk',

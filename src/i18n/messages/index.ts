@@ -16,6 +16,7 @@ export * from './labels';
 export * from './ledger';
 export * from './photos';
 export * from './printer';
+export * from './productImport';
 export * from './receipt';
 export * from './reconciliation';
 export * from './reports';

@@ -162,7 +162,7 @@ export const sync = defineMessages({
       branch: {create: 'New branch', update: 'Branch edited'},
       customer: {create: 'New customer', update: 'Customer edited'},
       emiTenure: {save: 'EMI tenure saved', archive: 'EMI tenure removed'},
-      product: {create: 'New product', update: 'Product edited'},
+      product: {create: 'New product', update: 'Product edited', import: 'Products imported'},
       stock: {
         receiveUnits: 'Units received',
         receiveBulk: 'Stock received',
@@ -333,7 +333,7 @@ export const sync = defineMessages({
       branch: {create: 'নতুন শাখা', update: 'শাখার তথ্য বদল'},
       customer: {create: 'নতুন ক্রেতা', update: 'ক্রেতার তথ্য বদল'},
       emiTenure: {save: 'কিস্তির মেয়াদ সেভ', archive: 'কিস্তির মেয়াদ বাদ'},
-      product: {create: 'নতুন পণ্য', update: 'পণ্যের তথ্য বদল'},
+      product: {create: 'নতুন পণ্য', update: 'পণ্যের তথ্য বদল', import: 'পণ্য ইমপোর্ট'},
       stock: {
         receiveUnits: 'ইউনিট স্টকে তোলা',
         receiveBulk: 'স্টক তোলা',

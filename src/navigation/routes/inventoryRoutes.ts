@@ -2,6 +2,7 @@ import {CatalogAdoptScreen} from '../../screens/catalog/CatalogAdoptScreen';
 import {CatalogScreen} from '../../screens/catalog/CatalogScreen';
 import {ReceiveStockScreen} from '../../screens/inventory/ReceiveStockScreen';
 import {UnitDetailScreen} from '../../screens/inventory/UnitDetailScreen';
+import {ProductImportScreen} from '../../screens/productImport/ProductImportScreen';
 import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
 import {ProductFormScreen} from '../../screens/products/ProductFormScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
@@ -10,6 +11,7 @@ import type {InventoryParamList} from '../types';
 export const INVENTORY_SCREENS: ScreenDefinitions<InventoryParamList> = {
   ProductDetail: {component: ProductDetailScreen, allowedRoles: ['stock_clerk']},
   ProductForm: {component: ProductFormScreen, allowedRoles: ['stock_clerk']},
+  ProductImport: {component: ProductImportScreen, allowedRoles: ['stock_clerk']},
   ReceiveStock: {component: ReceiveStockScreen, allowedRoles: ['stock_clerk']},
   UnitDetail: {component: UnitDetailScreen, allowedRoles: ['stock_clerk', 'service_desk']},
   Catalog: {component: CatalogScreen, allowedRoles: ['stock_clerk']},

@@ -48,6 +48,14 @@ export function InventoryScreen(): ReactNode {
     <Screen
       isScrollable={false}
       title={t('common.tabs.Inventory')}
+      headerActions={
+        <Button
+          variant="text"
+          icon="document-text-outline"
+          label={t('productImport.open')}
+          onPress={() => navigation.navigate('ProductImport')}
+        />
+      }
       toolbar={
         <>
           <ScanSearchBar

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useIsSerialStoredMutation} from '../../features/inventoryApi';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
 import {useScannerField} from '../../hooks/useScannerField';
+import {splitSerials} from '../../import/splitSerials';
 import {listEquivalentBarcodes} from '../../services/codeLookup.service';
 import {
   addSerial,
@@ -18,7 +19,6 @@ import {
   skipRefusedUnit,
   type SerialList,
 } from './serialList';
-import {splitSerials} from './splitSerials';
 
 /** A full delivery with two IMEIs per unit. */
 const MAX_PASTED_SERIAL_COUNT = 2 * LIMITS.receivedUnitCount;

@@ -12,7 +12,7 @@ import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {syncToNewDevice} from '../../../__tests__/support/syncScreens';
 import {collectInstalment, sellLines, stockBulkProduct} from '../../../dev/devices';
 import {buildBulkLine} from '../../../dev/fixtures';
-import {buildWorkbook} from '../../../dev/fixtures/workbooks';
+import {buildWorkbook} from '../../export/workbook';
 
 const STATEMENT_CSV = `Date,TrxID,Amount
 07/01/2027,MATCHED1,50.00

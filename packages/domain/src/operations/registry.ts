@@ -13,6 +13,7 @@ import {createBranchOperation, updateBranchOperation} from './shop/branchOperati
 import {reviewFlagOperation, updateBusinessOperation} from './shop/businessOperations';
 import {createCustomerOperation, updateCustomerOperation} from './shop/customerOperations';
 import {archiveEmiTenureOperation, saveEmiTenureOperation} from './shop/emiTenureOperations';
+import {importProductsOperation} from './stock/importProducts';
 import {createProductOperation, updateProductOperation} from './stock/productOperations';
 import {
   adjustBulkOperation,
@@ -39,6 +40,7 @@ const OPERATION_DEFINITIONS = {
   'emiTenure.archive': archiveEmiTenureOperation,
   'product.create': createProductOperation,
   'product.update': updateProductOperation,
+  'product.import': importProductsOperation,
   'stock.receiveUnits': receiveUnitsOperation,
   'stock.receiveBulk': receiveBulkOperation,
   'stock.adjustBulk': adjustBulkOperation,

@@ -3,6 +3,7 @@ import {QueryView} from '../../../components';
 import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
+import {ImportOffer} from './ImportOffer';
 import {LatestSalesCard} from './LatestSalesCard';
 import {MoneyFlowCard} from './MoneyFlowCard';
 import {NoSalesCard} from './NoSalesCard';
@@ -21,6 +22,7 @@ export function DaySummary({date}: {date: string}): ReactNode {
     <QueryView query={totalsQuery}>
       {totals => (
         <>
+          <ImportOffer />
           {!canSell && <Shortcuts />}
           <TodayCard totals={totals} />
           {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}

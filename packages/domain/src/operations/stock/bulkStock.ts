@@ -6,7 +6,7 @@ export type MovementFields = Pick<
   StockMovement,
   'productId' | 'branchId' | 'movementType' | 'pieceDelta'
 > &
-  Partial<Pick<StockMovement, 'referenceId' | 'note' | 'totalCostMinor'>>;
+  Partial<Pick<StockMovement, 'id' | 'referenceId' | 'note' | 'totalCostMinor'>>;
 
 /** Records all the movements of one operation and adds them to the branch totals. */
 export async function recordMovements(
