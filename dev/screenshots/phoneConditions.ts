@@ -25,7 +25,8 @@ export async function captureAboveKeyboard(page: Page, outputPath: string): Prom
   if (viewport && (await focusedField.count()) > 0) {
     await page.setViewportSize({...viewport, height: viewport.height - KEYBOARD_HEIGHT});
     await focusedField.scrollIntoViewIfNeeded();
-    await page.screenshot({path: outputPath});
+    // On a phone, the tab bar stays behind the keyboard.
+    await page.screenshot({path: outputPath, style: '[role="tablist"] {display: none !important}'});
     await page.setViewportSize(viewport);
   }
 }

@@ -9,9 +9,9 @@ export function SearchCorrection({correctedQuery}: {correctedQuery?: string | nu
     return null;
   }
   return (
-    <AppText size="caption" color="textSecondary" numberOfLines={1} aria-live="polite">
+    <AppText size="small" color="textSecondary" numberOfLines={2} aria-live="polite">
       {t('common.showingResultsFor')}{' '}
-      <AppText size="caption" color="textSecondary" isBold>
+      <AppText size="small" color="textSecondary" isBold>
         {correctedQuery}
       </AppText>
     </AppText>

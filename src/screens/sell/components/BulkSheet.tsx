@@ -121,7 +121,7 @@ export function BulkSheet({
         </Column>
         <Stepper label={t('common.quantity')} value={qty} minimum={1} onChange={setEnteredQty} />
       </Row>
-      <PriceRow priceInput={priceInput} />
+      <PriceRow label={t('sell.sheet.price')} priceInput={priceInput} />
     </Sheet>
   );
 }

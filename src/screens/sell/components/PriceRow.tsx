@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
@@ -8,19 +7,18 @@ import type {PriceInput} from '../usePriceInput';
 /** The characters that fit the regular field at a font scale of 1.3. */
 const MAX_REGULAR_TEXT_LENGTH = 10;
 
-export function PriceRow({priceInput}: {priceInput: PriceInput}): ReactNode {
-  const {t} = useTranslation();
+export function PriceRow({label, priceInput}: {label: string; priceInput: PriceInput}): ReactNode {
   const {text, errorMessage, setText, formatText} = priceInput;
   return (
     <Column gap="xs">
       <Row gap="md">
         <Column isFlexible>
-          <AppText isBold>{t('sell.sheet.price')}</AppText>
+          <AppText isBold>{label}</AppText>
         </Column>
         <Column style={text.length > MAX_REGULAR_TEXT_LENGTH ? styles.wideField : styles.field}>
           <InputBox
             {...INPUT_PRESETS.money}
-            aria-label={t('sell.sheet.price')}
+            aria-label={label}
             returnKeyType="done"
             value={text}
             onChangeText={setText}

@@ -101,12 +101,11 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginRight: -SPACING.xs,
   },
-  stackedHeading: {alignItems: 'flex-start'},
+  stackedHeading: {alignItems: 'flex-start', gap: 2, paddingBottom: 2},
   tileFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
   rowTrailing: {alignItems: 'flex-end'},
@@ -118,6 +117,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   stock: {
+    // Keeps the badge at the right when a long price makes it wrap.
+    marginLeft: 'auto',
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 1,

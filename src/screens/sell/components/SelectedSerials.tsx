@@ -13,7 +13,8 @@ interface SelectedSerialsProps {
   showsPrices: boolean;
 }
 
-function abbreviateSerial(serial: string): string {
+export function abbreviateSerial(line: CartLine): string {
+  const serial = line.serial ?? '';
   return serial.length > SERIAL_SUFFIX_LENGTH ? `…${serial.slice(-SERIAL_SUFFIX_LENGTH)}` : serial;
 }
 
@@ -33,9 +34,9 @@ export function SelectedSerials({
     );
   }
   const serials = lines
-    .map(({serial, unitPriceMinor}) => {
-      const suffix = abbreviateSerial(serial ?? '');
-      return showsPrices ? `${suffix} (${formatPrice(unitPriceMinor)})` : suffix;
+    .map(line => {
+      const suffix = abbreviateSerial(line);
+      return showsPrices ? `${suffix} (${formatPrice(line.unitPriceMinor)})` : suffix;
     })
     .join(', ');
   return (

@@ -22,7 +22,7 @@ import {useUnitSelection} from '../useUnitSelection';
 import {PriceRow} from './PriceRow';
 import type {QuantitySheetProps} from './QuantitySheet';
 import {SaveLinesButton} from './SaveLinesButton';
-import {SelectedSerials} from './SelectedSerials';
+import {abbreviateSerial, SelectedSerials} from './SelectedSerials';
 
 export function SerialSheet({
   hasKeyboardScanner,
@@ -50,6 +50,9 @@ export function SerialSheet({
     pricedLines.includes(line) ? {...line, unitPriceMinor: priceInput.priceMinor ?? 0} : line,
   );
   const hasMixedPrices = pricedLines.length < lines.length;
+  const priceFieldLabel = hasMixedPrices
+    ? t('sell.sheet.priceOf', {serials: pricedLines.map(abbreviateSerial).join(', ')})
+    : t('sell.sheet.price');
   const priceLabel = priceInput.priceMinor === undefined ? t('sell.sheet.enterPrice') : undefined;
   const {warrantyMonths} = lines.length === 1 ? lines[0] : product;
   const warranty = warrantyMonths > 0 && t('common.warrantyMonths', {count: warrantyMonths});
@@ -155,7 +158,7 @@ export function SerialSheet({
         showsPrices={hasMixedPrices}
       />
       {/* Above a small phone's keyboard there is room for the list or the price, not both. */}
-      {!isTypingFilter && <PriceRow priceInput={priceInput} />}
+      {!isTypingFilter && <PriceRow label={priceFieldLabel} priceInput={priceInput} />}
       {isScanning && (
         <ScannerModal onScan={selectSerial} onClose={() => setIsScanning(false)}>
           {unlistedNotice}
