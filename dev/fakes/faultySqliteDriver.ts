@@ -1,11 +1,12 @@
+import {findWrittenTable} from '../../src/database/tableNames';
 import type {SqliteDriver} from '../../src/platform/storage';
 
 const STALL_POLL_INTERVAL_MS = 20;
 
-export type DatabaseFault = 'stalled' | 'failing';
+export type DatabaseFault = 'stalled' | 'failing' | 'full';
 
 export interface FaultySqliteDriver extends SqliteDriver {
-  /** Until the next call, `stalled` delays every statement and `failing` rejects it. */
+  /** `stalled` delays every statement, `failing` rejects it, and `full` rejects only writes. */
   setFault(fault: DatabaseFault | null): void;
 }
 
@@ -26,6 +27,9 @@ export function createFaultySqliteDriver(driver: SqliteDriver): FaultySqliteDriv
           }
           if (currentFault === 'failing' && sql !== 'ROLLBACK') {
             throw new Error('disk I/O error');
+          }
+          if (currentFault === 'full' && findWrittenTable(sql)) {
+            throw new Error('database or disk is full');
           }
           return connection.executeStatement(sql, parameters);
         },
