@@ -1,7 +1,7 @@
 import {generateId} from '@torit/domain';
 import type {DocumentCopy} from '../../src/printing/documents/documentLayout';
-import type {DocumentReference} from '../../src/printing/documents/documentRecord';
 import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
+import type {DocumentReference} from '../../src/services/documentRecord.service';
 import {returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
 import {generateImei} from '../fixtures';
 import {
@@ -69,6 +69,29 @@ const sellWithSplitPayment: CreateDocument = async device => {
   });
 };
 
+const sellWithReductions: CreateDocument = async device => {
+  const television = await stockBulkLine(device, 1, {
+    nameBn: 'ওয়ালটন 43″ টিভি',
+    nameEn: 'Walton 43″ TV',
+    priceMinor: 34_990_00,
+  });
+  const speaker = await stockBulkLine(device, 2, {
+    nameBn: 'স্পিকার 8Ω',
+    nameEn: 'Speaker 8Ω',
+    priceMinor: 450_00,
+  });
+  const cable = await stockBulkLine(device, 1);
+  const lines = [
+    {...television, unitPriceMinor: 33_500_00},
+    speaker,
+    {...cable, unitPriceMinor: 0},
+  ];
+  return createReceipt(device, lines, {
+    discount: {type: 'amount', amountMinor: 400_00},
+    payments: [{method: 'walletB', trxId: '7A2C9D1E', amountMinor: 34_000_00}],
+  });
+};
+
 const sellOnEmi: CreateDocument = async device =>
   createReceipt(device, [await stockPhoneLine(device, 1, {priceMinor: 50_000_00})], {
     customer: await addCustomer(device),
@@ -115,16 +138,30 @@ const openClaim: CreateDocument = async device => {
   return {documentType: 'claimSlip', documentId: id};
 };
 
+const replaceUnit: CreateDocument = async device => {
+  const {documentId: id} = await openClaim(device);
+  const {stockUnitId: replacementUnitId} = await stockPhoneLine(device, 2);
+  await device.commitOperation('rma.transition', {
+    id,
+    status: 'diagnosing',
+    replacementUnitId: null,
+  });
+  await device.commitOperation('rma.transition', {id, status: 'replaced', replacementUnitId});
+  return {documentType: 'replacementSlip', documentId: id};
+};
+
 const SAMPLES = {
   oneLine: sellOneLine,
   sixtyLines: sellSixtyLines,
   longNames: sellWithLongNames,
   splitPayment: sellWithSplitPayment,
+  reductions: sellWithReductions,
   emi: sellOnEmi,
   provisional: sellOneLine,
   void: voidPrintedSale,
   creditNote: returnTwoLines,
   claimSlip: openClaim,
+  replacementSlip: replaceUnit,
 };
 
 export type SampleName = keyof typeof SAMPLES;

@@ -10,14 +10,26 @@ import {createFakeClock} from '../fakes/fakeClock';
 import {createFakeServer} from '../fakeServer';
 import {buildBulkLine, buildCustomer, buildSerializedLine, generateImei} from '../fixtures';
 
-/** Its names have the conjuncts and reordered vowel signs that a wrong text shaper breaks. */
-export async function createSampleShop(): Promise<SignedInDevice> {
+/**
+ * Its names have the conjuncts and reordered vowel signs that a wrong text shaper breaks. The device
+ * knows whether it is online, but syncs only on `syncNow`.
+ */
+export async function createSampleShop({isOnline = true} = {}): Promise<SignedInDevice> {
   const server = await createFakeServer({clock: createFakeClock()});
-  return createShopOnDevice(createFakeDevice(server), {
+  const device = await createShopOnDevice(createFakeDevice(server), {
     name: 'শ্রীকৃষ্ণ ট্রেডার্স',
     ownerName: 'মোহন দাস',
     branchAddress: 'নির্ভর প্লাজা, মিরপুর ১০, ঢাকা',
   });
+  const {branchId, syncEngine} = device.session;
+  await device.commitOperation('branch.update', {id: branchId, changes: {phone: '01700-000011'}});
+  await device.commitOperation('business.update', {
+    changes: {receiptFooter: '★ রসিদসহ ৭ দিনের মধ্যে পণ্য বদলানো যাবে।\nআবার আসবেন'},
+  });
+  device.setConnected(isOnline);
+  syncEngine.startAutomaticSync();
+  await syncEngine.stopAutomaticSync();
+  return device;
 }
 
 export async function addCustomer(

@@ -1,5 +1,4 @@
 import type {DocumentCopy} from '../printing/documents/documentLayout';
-import type {DocumentReference} from '../printing/documents/documentRecord';
 import type {Slip} from '../printing/slip/slip';
 import {renderSlipRasters, type RenderedStrip} from '../printing/slip/slipRaster';
 import {getNextCopy} from '../services/documentCopy.service';
@@ -8,6 +7,8 @@ import {
   shareDocumentPdf,
   type ShareRequest,
 } from '../services/documentOutput.service';
+import type {DocumentReference} from '../services/documentRecord.service';
+import {SLIP_DEFINITIONS} from '../services/slips/registry';
 import {api, createQueryFn} from './api';
 
 export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentMutation} =
@@ -20,8 +21,6 @@ export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentMu
         providesTags: [
           'businesses',
           'branches',
-          'products',
-          'stockUnits',
           'sales',
           'saleLines',
           'payments',
@@ -29,8 +28,9 @@ export const {useGetNextCopyQuery, useRenderSlipPreviewQuery, useShareDocumentMu
           'instalments',
           'creditNotes',
           'creditNoteLines',
-          'rmaClaims',
           'printedDocuments',
+          'provisionalCopies',
+          ...Object.values(SLIP_DEFINITIONS).flatMap(definition => definition.tableNames),
         ],
       }),
       // The result includes its slip, because a hook keeps the previous result during a render.

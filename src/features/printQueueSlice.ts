@@ -1,6 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language} from '@torit/domain';
-import type {DocumentReference} from '../printing/documents/documentRecord';
 import {DEFAULT_PRINTER_SETTINGS, loadPrinterSettings} from '../printing/printerSettings';
 import type {AppError} from '../services/appError';
 import {
@@ -8,6 +7,14 @@ import {
   waitForFinalNumber,
   type PrintRequest,
 } from '../services/documentOutput.service';
+import type {DocumentReference} from '../services/documentRecord.service';
+import {
+  deleteUnfinishedJob,
+  getJobKey,
+  listUnfinishedRequests,
+  saveUnfinishedJob,
+} from '../services/printJob.service';
+import type {ShopSession} from '../session/shopSession';
 import {reportError} from './api';
 import {printerApi} from './printerApi';
 import type {AppThunk} from './store';
@@ -16,13 +23,8 @@ import {selectIsConnected} from './syncStatusSlice';
 export interface PrintJob {
   request: PrintRequest;
   status: 'printing' | 'printed' | 'failed';
-  /** Why the job failed. Choosing a printer makes it obsolete and clears it. */
+  /** Why the job failed. Choosing a printer or restarting the app makes it obsolete. */
   error?: AppError;
-}
-
-/** One row can have several documents, as a claim has its claim slip and its replacement slip. */
-export function getJobKey({documentType, documentId}: DocumentReference): string {
-  return `${documentType}:${documentId}`;
 }
 
 /** The latest job of each document, by `getJobKey`. A job outlives the screen that started it. */
@@ -33,10 +35,8 @@ export const printQueueSlice = createSlice({
     setPrintJob(jobs, {payload: job}: PayloadAction<PrintJob>) {
       jobs[getJobKey(job.request.reference)] = job;
     },
-    dismissPrintFailure(jobs, {payload: reference}: PayloadAction<DocumentReference>) {
-      if (jobs[getJobKey(reference)]?.status === 'failed') {
-        delete jobs[getJobKey(reference)];
-      }
+    deletePrintJob(jobs, {payload: reference}: PayloadAction<DocumentReference>) {
+      delete jobs[getJobKey(reference)];
     },
   },
   extraReducers: builder =>
@@ -58,9 +58,25 @@ export const printQueueSlice = createSlice({
   },
 });
 
-const {setPrintJob} = printQueueSlice.actions;
-export const {dismissPrintFailure} = printQueueSlice.actions;
+const {setPrintJob, deletePrintJob} = printQueueSlice.actions;
 export const {selectPrintJob, selectLastFailedJob} = printQueueSlice.selectors;
+
+/** Returns the slice's state at launch, in which each unfinished job has failed. */
+export async function loadPrintQueue({database}: ShopSession): Promise<Record<string, PrintJob>> {
+  const requests = await listUnfinishedRequests(database.orm);
+  return Object.fromEntries(
+    requests.map(request => [getJobKey(request.reference), {request, status: 'failed'}]),
+  );
+}
+
+export function dismissPrintFailure(reference: DocumentReference): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {database}) => {
+    if (selectPrintJob(getState(), reference)?.status === 'failed') {
+      dispatch(deletePrintJob(reference));
+      await deleteUnfinishedJob(database.orm, reference).catch(reportError);
+    }
+  };
+}
 
 /** Does nothing while the same document is printing. Never rejects: the job records a failure. */
 export function enqueuePrint(
@@ -73,11 +89,13 @@ export function enqueuePrint(
     }
     dispatch(setPrintJob({request, status: 'printing'}));
     try {
+      await saveUnfinishedJob(session.database.orm, request);
       if (shouldAwaitFinalNumber) {
         await waitForFinalNumber(session, request.reference.documentId);
       }
       await printDocument(session, request);
       dispatch(setPrintJob({request, status: 'printed'}));
+      await deleteUnfinishedJob(session.database.orm, request.reference).catch(reportError);
     } catch (error) {
       dispatch(setPrintJob({request, status: 'failed', error: reportError(error)}));
     }

@@ -11,7 +11,7 @@ import {loadActiveCart, saveActiveCart} from '../services/cart.service';
 import type {ShopSession} from '../session/shopSession';
 import {api, reportError} from './api';
 import {cartSlice} from './cartSlice';
-import {printQueueSlice} from './printQueueSlice';
+import {loadPrintQueue, printQueueSlice} from './printQueueSlice';
 import {convertToStatusChanges, syncStatusSlice, updateSyncStatus} from './syncStatusSlice';
 
 const rootReducer = combineSlices(api, cartSlice, printQueueSlice, syncStatusSlice);
@@ -30,7 +30,10 @@ export async function createSessionStore(session: ShopSession): Promise<Store<Ro
 
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: {cart: await loadActiveCart(session)},
+    preloadedState: {
+      cart: await loadActiveCart(session),
+      printQueue: await loadPrintQueue(session),
+    },
     // Both debug checks walk every cached row on every action, which delays each keystroke.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {CatalogItem, MatchGroup, Membership, SignInResult} from '@torit/domain';
 import type {ReconciliationScope} from '../services/reconciliation.service';
 import type {FirstCopy} from '../printing/firstCopy';
+import type {SlipType} from '../services/slips/registry';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -56,8 +57,9 @@ export type ReceiptParamList = {
     newSale?: {firstCopy: FirstCopy; changeMinor: number};
   };
   CreditNote: {creditNoteId: string};
-  ClaimSlip: {claimId: string};
+  Slip: {documentType: SlipType; documentId: string};
   PrinterSettings: undefined;
+  ReceiptSettings: undefined;
 };
 
 export type ReconciliationParamList = {

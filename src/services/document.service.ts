@@ -8,6 +8,7 @@ import {
 import {sql} from 'drizzle-orm';
 import {provisionalCounters} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {getShopDetails} from '../printing/documents/slipBlocks';
 import type {ShopSession} from '../session/shopSession';
 import {getShopProfile} from './shop.service';
 
@@ -40,13 +41,12 @@ export async function issueDocumentHeader(
     branchId: branch.id,
     provisionalNo: formatProvisionalNumber(series, session.deviceNumber, lastSeq),
     seller: {
-      businessName: business.name,
+      ...getShopDetails(business, branch),
       bin: business.bin,
       tin: business.tin,
-      branchName: branch.name,
       branchCode: branch.code,
-      branchAddress: branch.address,
       staffName: staff.name,
+      wasOnline: session.syncEngine.hasConnection(),
     },
   };
 }

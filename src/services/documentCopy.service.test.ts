@@ -3,9 +3,9 @@ import {addDevice, type SignedInDevice} from '../../dev/devices';
 import {createReceipt} from '../../dev/sampleDocuments';
 import {createSampleShop, stockBulkLine} from '../../dev/sampleDocuments/sampleShop';
 import {saleLines} from '../database/schema';
-import type {DocumentReference} from '../printing/documents/documentRecord';
 import {getNextCopy, issueCopy} from './documentCopy.service';
 import {printDocument, shareDocumentPdf} from './documentOutput.service';
+import type {DocumentReference} from './documentRecord.service';
 
 async function setUpSale({isSynced = true} = {}) {
   const device = await createSampleShop();

@@ -10,7 +10,7 @@ import {
   type DocumentFormat,
 } from '../printing/documents/documentLayout';
 import {renderDocumentPdf} from '../printing/documents/documentPdf';
-import {getDocumentIdentifier, type DocumentReference} from '../printing/documents/documentRecord';
+import {getDocumentIdentifier} from '../printing/documents/documentRecord';
 import {shareTemporaryFiles} from '../printing/fileSharing';
 import {PDF_MIME_TYPE} from '../printing/html';
 import {printSlip} from '../printing/printer/printSlip';
@@ -19,6 +19,7 @@ import type {Slip} from '../printing/slip/slip';
 import {PNG_MIME_TYPE, renderSlipImages} from '../printing/slip/slipImage';
 import type {ShopSession} from '../session/shopSession';
 import {issueCopy} from './documentCopy.service';
+import type {DocumentReference} from './documentRecord.service';
 
 export const FINAL_NUMBER_TIMEOUT_MS = 2_000;
 

@@ -4,19 +4,30 @@ import {
   OperationRejectedError,
   requireRow,
   sumBy,
+  type Language,
   type SaleLine,
   type TenantStore,
 } from '@torit/domain';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {
-  ClaimSlipRecord,
   CreditNoteRecord,
   DocumentRecord,
-  DocumentReference,
   ReceiptRecord,
+  SlipRecord,
 } from '../printing/documents/documentRecord';
+import {createDocumentLocale} from '../printing/documents/documentText';
+import {buildShopBlocks, getShopDetails} from '../printing/documents/slipBlocks';
+import type {SlipBlock} from '../printing/slip/slip';
 import {getSaleRecord} from './saleRecord.service';
+import {SLIP_DEFINITIONS, type SlipType} from './slips/registry';
+import type {SlipContent} from './slips/slipDefinition';
+
+export interface DocumentReference {
+  documentType: 'receipt' | 'creditNote' | SlipType;
+  /** The id of the sale or credit note, or the id that the slip's `loadContent` takes. */
+  documentId: string;
+}
 
 /** A pull can deliver a document before some of its lines. It must not print without them. */
 function assertLinesComplete(
@@ -55,26 +66,27 @@ async function getCreditNoteRecord(
   return {documentType: 'creditNote', creditNote, sale, lines, refunds};
 }
 
-async function getClaimSlipRecord(
+async function getSlipRecord(
   store: TenantStore,
   businessId: string,
-  claimId: string,
-): Promise<ClaimSlipRecord> {
-  const claim = await requireRow(store, 'rmaClaims', claimId);
-  const unit = await requireRow(store, 'stockUnits', claim.stockUnitId);
-  const business = await requireRow(store, 'businesses', businessId);
-  const branch = await requireRow(store, 'branches', claim.branchId);
+  {branchId, identifier, buildBlocks}: SlipContent,
+): Promise<SlipRecord> {
+  const shop = getShopDetails(
+    await requireRow(store, 'businesses', businessId),
+    await requireRow(store, 'branches', branchId),
+  );
+  function buildSlip(language: Language): SlipBlock[] {
+    const locale = createDocumentLocale(language);
+    return [...buildShopBlocks(shop, locale), ...buildBlocks(locale)];
+  }
   return {
-    documentType: 'claimSlip',
-    claim,
-    unit,
-    product: await requireRow(store, 'products', unit.productId),
-    sale: await requireRow(store, 'sales', claim.saleId),
-    shop: {businessName: business.name, branchName: branch.name, branchAddress: branch.address},
+    documentType: 'slip',
+    identifier,
+    blocksByLanguage: {bn: buildSlip('bn'), en: buildSlip('en')},
   };
 }
 
-export function getDocumentRecord(
+export async function getDocumentRecord(
   orm: Orm,
   businessId: string,
   {documentType, documentId}: DocumentReference,
@@ -84,7 +96,9 @@ export function getDocumentRecord(
       return getReceiptRecord(orm, documentId);
     case 'creditNote':
       return getCreditNoteRecord(createSqliteTenantStore(orm), documentId);
-    case 'claimSlip':
-      return getClaimSlipRecord(createSqliteTenantStore(orm), businessId, documentId);
+    default: {
+      const content = await SLIP_DEFINITIONS[documentType].loadContent(orm, documentId);
+      return getSlipRecord(createSqliteTenantStore(orm), businessId, content);
+    }
   }
 }

@@ -75,6 +75,11 @@ export class SyncEngine {
     await this.mutex.waitForUnlock();
   }
 
+  /** False until `startAutomaticSync` has received the connectivity state. */
+  hasConnection(): boolean {
+    return this.isConnected;
+  }
+
   subscribeToEvents(listener: (event: SyncEvent) => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -7,6 +7,7 @@ import {buildSlipBlocks, listDocumentFormats} from '../../../src/printing/docume
 import {renderDocumentPdf} from '../../../src/printing/documents/documentPdf';
 import {encodePrintJob} from '../../../src/printing/printer/escPos';
 import type {Slip} from '../../../src/printing/slip/slip';
+import {renderSlipImages} from '../../../src/printing/slip/slipImage';
 import {renderSlipRasters, type Raster} from '../../../src/printing/slip/slipRaster';
 import {renderPdfWithChromium} from '../../browser/chromiumPdf';
 import * as nodeGraphics from '../../devices/nodeGraphics';
@@ -58,6 +59,8 @@ export async function runScenario({
       if (format !== 'a4') {
         const slip = {blocks: buildSlipBlocks(copy, language), paperWidth: format};
         await writeFile(`${basePath}.png`, await printSlipToPng(slip));
+        const [imageBase64] = await renderSlipImages(nodeGraphics, slip);
+        await writeFile(`${basePath}-shared.png`, imageBase64, 'base64');
       }
     }
   }

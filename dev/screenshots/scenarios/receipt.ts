@@ -8,6 +8,15 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
     app.page.evaluate(value => window.previewControls.printer.setFault(value), fault);
 
   await signIn();
+  await app.pressButton(t('settings.title'));
+  await pressButtonContaining(app, t('receipt.settings.summary'));
+  await app.fillField(t('receipt.settings.footer'), 'রসিদসহ ৭ দিনের মধ্যে পণ্য বদলানো যাবে 🙏');
+  await app.page.getByRole('img', {name: /বদলানো যাবে/}).scrollIntoViewIfNeeded();
+  await captureScreen('settings');
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('common.saved'));
+  await app.navigateBack();
+
   await fillDemoCart(app);
   await openCart(app);
   await app.pressButton(t('cart.checkout'));
@@ -31,6 +40,12 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
 
   await app.setConnected(true);
   await app.navigateBack();
+  await setPrinterFault('no_paper');
+  await app.pressButton(t('receipt.retryPrint'));
+  await app.waitForText(t('errors.printer_no_paper'));
+  await captureScreen('no-paper');
+
+  await setPrinterFault(null);
   await app.pressButton(t('receipt.retryPrint'));
   await app.waitForText(new RegExp(`^${t('receipt.jobStatus.printed')}$`));
   await captureScreen('printed');
@@ -48,6 +63,17 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await app.pressButton(t('receipt.newSale'));
   await app.waitForText(t('errors.printer_disconnected'));
   await captureScreen('failure-on-sell');
+
+  await app.pressButton(t('common.close'));
+  await fillDemoCart(app);
+  await openCart(app);
+  await app.pressButton(t('cart.checkout'));
+  await app.pressElement('switch', t('receipt.a4Invoice'));
+  await captureScreen('checkout-a4');
+  await app.pressButton(t('checkout.confirm'));
+  await app.pressButton(t('receipt.zoomIn'));
+  await captureScreen('a4-original');
+  await app.pressButton(t('receipt.newSale'));
 
   await app.openTab('Home');
   await app.pressButton(t('history.title'));

@@ -53,7 +53,13 @@ export const labels = defineMessages({
       service_desk: 'সার্ভিস ডেস্ক',
       buyer: 'ক্রয় কর্মী',
     },
-    paymentMethod: {cash: 'ক্যাশ', walletA: 'বিকাশ', walletB: 'নগদ', card: 'কার্ড', emi: 'কিস্তি'},
+    paymentMethod: {
+      cash: 'ক্যাশ',
+      walletA: 'বিকাশ',
+      walletB: 'নগদ (Nagad)',
+      card: 'কার্ড',
+      emi: 'কিস্তি',
+    },
     category: {
       phone: 'ফোন',
       laptop: 'ল্যাপটপ',

@@ -2,7 +2,12 @@ import {defineMessages} from '../defineMessages';
 
 export const receipt = defineMessages({
   en: {
-    titles: {receipt: 'Receipt', creditNote: 'Credit note', claimSlip: 'Claim slip'},
+    titles: {
+      receipt: 'Receipt',
+      creditNote: 'Credit note',
+      claimSlip: 'Claim slip',
+      replacementSlip: 'Replacement slip',
+    },
     giveChange: 'Give {{amount}} change',
     saleSaved: 'Sale saved',
     conflict: '{{reason}}. The sale is saved, and the owner must resolve it.',
@@ -24,9 +29,25 @@ export const receipt = defineMessages({
     paperTooNarrow: 'The printer is set to 58 mm paper. An 80 mm slip will not fit on it.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    settings: {
+      title: 'Receipt text',
+      summary: 'Phone and footer',
+      phone: 'Branch phone',
+      phoneHint: 'Printed on the receipts of {{branch}}',
+      footer: 'Footer',
+      footerHint: 'Such as your return policy. All branches print it',
+      preview: 'Preview',
+      previewHint: 'Earlier receipts stay as they were issued',
+      omittedSale: '… goods and payment …',
+    },
   },
   bn: {
-    titles: {receipt: 'রসিদ', creditNote: 'ক্রেডিট নোট', claimSlip: 'ক্লেইম স্লিপ'},
+    titles: {
+      receipt: 'রসিদ',
+      creditNote: 'ক্রেডিট নোট',
+      claimSlip: 'ক্লেইম স্লিপ',
+      replacementSlip: 'পণ্য বদলের স্লিপ',
+    },
     giveChange: '{{amount}} ফেরত দিন',
     saleSaved: 'বিক্রি সেভ হয়েছে',
     conflict: '{{reason}}। বিক্রি সেভ আছে, মালিককে এটি ঠিক করতে হবে।',
@@ -48,5 +69,16 @@ export const receipt = defineMessages({
     paperTooNarrow: 'প্রিন্টারে ৫৮ মিমি কাগজ সেট করা আছে। এতে ৮০ মিমির স্লিপ আঁটবে না।',
     zoomIn: 'বড় করুন',
     zoomOut: 'ছোট করুন',
+    settings: {
+      title: 'রসিদের লেখা',
+      summary: 'ফোন নম্বর ও শেষের লেখা',
+      phone: 'শাখার ফোন',
+      phoneHint: 'এই শাখার ({{branch}}) রসিদে ছাপা হবে',
+      footer: 'রসিদের শেষের লেখা',
+      footerHint: 'যেমন পণ্য ফেরতের নিয়ম। সব শাখার রসিদে ছাপা হবে',
+      preview: 'যেমন দেখাবে',
+      previewHint: 'আগের রসিদগুলো যেমন ছিল তেমনই থাকবে',
+      omittedSale: '… পণ্য ও টাকার হিসাব …',
+    },
   },
 });

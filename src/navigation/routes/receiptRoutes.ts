@@ -1,13 +1,16 @@
 import {PrinterSettingsScreen} from '../../screens/printer/PrinterSettingsScreen';
-import {ClaimSlipScreen} from '../../screens/receipt/ClaimSlipScreen';
 import {CreditNoteScreen} from '../../screens/receipt/CreditNoteScreen';
 import {ReceiptScreen} from '../../screens/receipt/ReceiptScreen';
+import {ReceiptSettingsScreen} from '../../screens/receipt/ReceiptSettingsScreen';
+import {SlipScreen} from '../../screens/receipt/SlipScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 import type {ReceiptParamList} from '../types';
 
 export const RECEIPT_SCREENS: ScreenDefinitions<ReceiptParamList> = {
   Receipt: {component: ReceiptScreen, allowedRoles: ['cashier']},
   CreditNote: {component: CreditNoteScreen, allowedRoles: ['cashier']},
-  ClaimSlip: {component: ClaimSlipScreen, allowedRoles: ['service_desk']},
+  // The role depends on the slip, so the screen checks it.
+  Slip: {component: SlipScreen},
   PrinterSettings: {component: PrinterSettingsScreen},
+  ReceiptSettings: {component: ReceiptSettingsScreen, allowedRoles: ['owner']},
 };

@@ -1,9 +1,9 @@
 import {getSaleNumber} from '@torit/domain';
-import {getDocumentNumbers, type CreditNoteRecord} from './documentRecord';
+import {getDocumentNumbers, type CopyState, type CreditNoteRecord} from './documentRecord';
 import {buildBuyerFields, type DocumentLocale} from './documentText';
 import {
-  buildIssueFields,
   buildMarks,
+  buildNumberFields,
   buildVatRows,
   describeLine,
   formatQuantity,
@@ -13,7 +13,7 @@ import {
 /** Builds the Mushak 6.7 credit note. */
 export function buildCreditNote(
   record: CreditNoteRecord,
-  isDuplicate: boolean,
+  copyState: CopyState,
   locale: DocumentLocale,
 ): TaxDocument {
   const {t, formatAmount, formatNumericDate} = locale;
@@ -32,9 +32,10 @@ export function buildCreditNote(
     formName: t('documents.creditNoteForm'),
     ruleReference: null,
     seller: creditNote.seller,
-    marks: buildMarks(numbers, isDuplicate, locale),
-    issueFields: [
-      ...buildIssueFields(t('documents.creditNoteNo'), numbers, creditNote, locale),
+    marks: buildMarks(numbers, copyState, locale),
+    numberFields: buildNumberFields(t('documents.creditNoteNo'), numbers, copyState, locale),
+    issuedAt: creditNote.createdAt,
+    referenceFields: [
       {label: t('documents.originalInvoiceNo'), value: getSaleNumber(sale)},
       {label: t('documents.originalInvoiceDate'), value: formatNumericDate(sale.saleDate)},
     ],
@@ -46,6 +47,7 @@ export function buildCreditNote(
     summaryRows: buildVatRows(lines, locale),
     totalMinor: creditNote.totalMinor,
     vatMinor: creditNote.vatMinor,
+    rowsAfterTotal: [],
     sections: [
       ...(refunds.length > 0 ? [refundSection] : []),
       {title: t('documents.returnReason'), amountRows: [], paragraphs: [creditNote.reason]},

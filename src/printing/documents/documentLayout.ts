@@ -2,9 +2,8 @@ import type {Language} from '@torit/domain';
 import type {A4Page, A4PageHeader} from '../a4/a4Page';
 import {PAPER_WIDTHS, type PaperWidth} from '../printerSettings';
 import type {SlipBlock} from '../slip/slip';
-import {buildClaimSlip} from './claimSlip';
 import {buildCreditNote} from './creditNote';
-import type {DocumentRecord} from './documentRecord';
+import type {CopyState, DocumentRecord} from './documentRecord';
 import {createDocumentLocale, type DocumentLocale} from './documentText';
 import {buildMushakPage, buildMushakPageHeader} from './mushakPage';
 import {buildReceipt} from './receipt';
@@ -14,27 +13,25 @@ import {buildTaxSlip} from './taxSlip';
 export type DocumentFormat = PaperWidth | 'a4';
 
 /** One copy of a document. */
-export interface DocumentCopy {
+export interface DocumentCopy extends CopyState {
   record: DocumentRecord;
-  isDuplicate: boolean;
 }
 
 /** Returns the formats from the narrowest. */
-export function listDocumentFormats(
-  documentType: DocumentRecord['documentType'],
-): DocumentFormat[] {
-  return documentType === 'claimSlip' ? [...PAPER_WIDTHS] : [...PAPER_WIDTHS, 'a4'];
+export function listDocumentFormats(documentType: string): DocumentFormat[] {
+  const isTaxDocument = documentType === 'receipt' || documentType === 'creditNote';
+  return isTaxDocument ? [...PAPER_WIDTHS, 'a4'] : [...PAPER_WIDTHS];
 }
 
 function buildTaxDocument(
-  {record, isDuplicate}: DocumentCopy,
+  {record, ...copyState}: DocumentCopy,
   locale: DocumentLocale,
 ): TaxDocument {
   switch (record.documentType) {
     case 'receipt':
-      return buildReceipt(record, isDuplicate, locale);
+      return buildReceipt(record, copyState, locale);
     case 'creditNote':
-      return buildCreditNote(record, isDuplicate, locale);
+      return buildCreditNote(record, copyState, locale);
     default:
       throw new RangeError(`documentType ${record.documentType} is not a tax document`);
   }
@@ -42,8 +39,8 @@ function buildTaxDocument(
 
 export function buildSlipBlocks(copy: DocumentCopy, language: Language): SlipBlock[] {
   const locale = createDocumentLocale(language);
-  return copy.record.documentType === 'claimSlip'
-    ? buildClaimSlip(copy.record, locale)
+  return copy.record.documentType === 'slip'
+    ? copy.record.blocksByLanguage[language]
     : buildTaxSlip(buildTaxDocument(copy, locale), locale);
 }
 

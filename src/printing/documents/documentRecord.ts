@@ -1,14 +1,5 @@
-import type {
-  CreditNote,
-  Payment,
-  Product,
-  RmaClaim,
-  Sale,
-  SaleLine,
-  SaleRecord,
-  SellerSnapshot,
-  StockUnit,
-} from '@torit/domain';
+import type {CreditNote, Language, Payment, Sale, SaleLine, SaleRecord} from '@torit/domain';
+import type {SlipBlock} from '../slip/slip';
 
 export interface ReceiptRecord extends Omit<SaleRecord, 'creditNotes'> {
   documentType: 'receipt';
@@ -24,39 +15,40 @@ export interface CreditNoteRecord {
   refunds: Payment[];
 }
 
-export interface ClaimSlipRecord {
-  documentType: 'claimSlip';
-  claim: RmaClaim;
-  unit: StockUnit;
-  product: Product;
-  sale: Sale;
-  shop: Pick<SellerSnapshot, 'businessName' | 'branchName' | 'branchAddress'>;
+/** A slip that is not a tax document, such as a claim slip. */
+export interface SlipRecord {
+  documentType: 'slip';
+  identifier: string;
+  blocksByLanguage: Record<Language, SlipBlock[]>;
 }
 
-/** The stored rows from which a document is printed. */
-export type DocumentRecord = ReceiptRecord | CreditNoteRecord | ClaimSlipRecord;
+/** The data from which a document is printed. */
+export type DocumentRecord = ReceiptRecord | CreditNoteRecord | SlipRecord;
 
-export interface DocumentReference {
-  documentType: DocumentRecord['documentType'];
-  /** The id of the sale, credit note or claim. */
-  documentId: string;
+/** What the earlier copies of a document determine about the next. */
+export interface CopyState {
+  isDuplicate: boolean;
+  /** Whether this device has issued a copy that carried only the provisional number. */
+  followsProvisionalCopy: boolean;
 }
 
 export interface DocumentNumbers {
   finalNo: string | null;
   provisionalNo: string;
+  wasOnline: boolean;
 }
 
 export function getDocumentNumbers(record: ReceiptRecord | CreditNoteRecord): DocumentNumbers {
-  return record.documentType === 'receipt'
-    ? {finalNo: record.sale.receiptNo, provisionalNo: record.sale.provisionalNo}
-    : {finalNo: record.creditNote.creditNoteNo, provisionalNo: record.creditNote.provisionalNo};
+  const isReceipt = record.documentType === 'receipt';
+  const finalNo = isReceipt ? record.sale.receiptNo : record.creditNote.creditNoteNo;
+  const {provisionalNo, seller} = isReceipt ? record.sale : record.creditNote;
+  return {finalNo, provisionalNo, wasOnline: seller.wasOnline ?? false};
 }
 
-/** Returns the current number or, because a claim has none, the serial of the claim's unit. */
+/** Returns the current number of a tax document, or the identifier of another slip. */
 export function getDocumentIdentifier(record: DocumentRecord): string {
-  if (record.documentType === 'claimSlip') {
-    return record.unit.serial;
+  if (record.documentType === 'slip') {
+    return record.identifier;
   }
   const {finalNo, provisionalNo} = getDocumentNumbers(record);
   return finalNo ?? provisionalNo;

@@ -1,5 +1,7 @@
 import {
   formatAmount,
+  getDhakaDate,
+  getDhakaTime,
   hasImeiFormat,
   omitIfContained,
   type Language,
@@ -20,6 +22,8 @@ export interface DocumentLocale extends Formatters {
   formatAmount(amountMinor: number): string;
   /** Formats `2027-01-07` as `07/01/2027`. */
   formatNumericDate(date: string): string;
+  /** Formats a UTC timestamp in Dhaka time, as `07/01/2027 12:00`. */
+  formatNumericDateTime(timestamp: string): string;
 }
 
 export interface DocumentField {
@@ -29,11 +33,15 @@ export interface DocumentField {
 
 export function createDocumentLocale(language: Language): DocumentLocale {
   const formatters = FORMATTERS_BY_LANGUAGE[language];
+  const formatNumericDate = (date: string): string =>
+    formatters.formatDigits(date.split('-').reverse().join('/'));
   return {
     ...formatters,
     t: getTranslator(language),
     formatAmount: amountMinor => formatAmount(amountMinor, language),
-    formatNumericDate: date => formatters.formatDigits(date.split('-').reverse().join('/')),
+    formatNumericDate,
+    formatNumericDateTime: timestamp =>
+      `${formatNumericDate(getDhakaDate(timestamp))} ${formatters.formatDigits(getDhakaTime(timestamp))}`,
   };
 }
 

@@ -1,3 +1,4 @@
+import {getDhakaDate, getDhakaTime} from '@torit/domain';
 import {
   createCell,
   type A4Cell,
@@ -8,6 +9,7 @@ import {
 } from '../a4/a4Page';
 import {formatAmountInWords} from './amountInWords';
 import {
+  buildOptionalField,
   formatBranchAddress,
   formatField,
   type DocumentField,
@@ -69,6 +71,7 @@ function buildSellerSection(
     {label: t('documents.form.sellerBin'), value: formatBin(seller.bin)},
     {label: t('documents.tin'), value: formatDigits(seller.tin)},
     {label: t('documents.form.sellerAddress'), value: formatBranchAddress(seller)},
+    ...buildOptionalField(t('documents.phone'), formatDigits(seller.branchPhone ?? '')),
   ];
   const nameField = {label: t('documents.form.sellerName'), value: seller.businessName};
   return {
@@ -79,7 +82,17 @@ function buildSellerSection(
   };
 }
 
-function buildBuyerAndIssueSection(document: TaxDocument, {t}: DocumentLocale): A4Section {
+function buildBuyerAndIssueSection(
+  document: TaxDocument,
+  {t, formatDigits, formatNumericDate}: DocumentLocale,
+): A4Section {
+  const issueFields = [
+    ...document.numberFields,
+    {label: t('documents.issueDate'), value: formatNumericDate(getDhakaDate(document.issuedAt))},
+    {label: t('documents.issueTime'), value: formatDigits(getDhakaTime(document.issuedAt))},
+    {label: t('documents.cashier'), value: document.seller.staffName},
+    ...document.referenceFields,
+  ];
   const buyerFields = [
     ...document.buyerFields,
     {label: t('documents.form.destination'), value: ''},
@@ -90,7 +103,7 @@ function buildBuyerAndIssueSection(document: TaxDocument, {t}: DocumentLocale): 
       [
         createFieldsCell(buyerFields, {widthPct: 58}),
         createSpacerCell(4),
-        createFieldsCell(document.issueFields, {widthPct: 38}),
+        createFieldsCell(issueFields, {widthPct: 38}),
       ],
     ],
   };
@@ -105,7 +118,7 @@ function buildAmountCells({label, value}: DocumentField, isBold = false): A4Cell
 }
 
 function buildSummarySection(
-  {summaryRows, totalMinor}: TaxDocument,
+  {summaryRows, totalMinor, rowsAfterTotal}: TaxDocument,
   {t, language, formatMoney}: DocumentLocale,
 ): A4Section {
   return {
@@ -115,9 +128,15 @@ function buildSummarySection(
         createSpacerCell(50),
         ...buildAmountCells({label: t('documents.total'), value: formatMoney(totalMinor)}, true),
       ],
+      ...rowsAfterTotal.map(row => [createSpacerCell(50), ...buildAmountCells(row)]),
       [createCell(t('documents.form.inWords', {words: formatAmountInWords(totalMinor, language)}))],
     ],
   };
+}
+
+/** Gives each line a row, because a page can break only between rows. */
+function buildParagraphRows(paragraph: string): A4Row[] {
+  return paragraph.split('\n').map(line => [createCell(line)]);
 }
 
 function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection): A4Section {
@@ -125,8 +144,7 @@ function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection)
     rows: [
       [createCell(title, {isBold: true})],
       ...amountRows.map(row => [...buildAmountCells(row), createSpacerCell(50)]),
-      // A page can break only between rows.
-      ...paragraphs.flatMap(paragraph => paragraph.split('\n')).map(line => [createCell(line)]),
+      ...paragraphs.flatMap(buildParagraphRows),
     ],
   };
 }
@@ -150,6 +168,7 @@ function buildSignatureSection({seller}: TaxDocument, {t}: DocumentLocale): A4Se
 }
 
 export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): A4Page {
+  const {receiptFooter} = document.seller;
   return [
     buildHeading(document, locale),
     ...document.marks.map(mark => ({rows: [buildMarkRow(mark)]})),
@@ -158,13 +177,14 @@ export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): 
     buildMushakTable(document, locale),
     buildSummarySection(document, locale),
     ...document.sections.map(buildDetailSection),
+    ...(receiptFooter ? [{rows: buildParagraphRows(receiptFooter)}] : []),
     buildSignatureSection(document, locale),
   ];
 }
 
 /** Has the marks too, so that no page of a duplicate or void can pass for a valid original. */
 export function buildMushakPageHeader(
-  {issueFields: [numberField], marks}: TaxDocument,
+  {numberFields: [numberField], marks}: TaxDocument,
   {t, formatDigits}: DocumentLocale,
 ): A4PageHeader {
   return {

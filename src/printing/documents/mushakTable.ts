@@ -59,7 +59,9 @@ function formatLine(line: TaxDocumentLine, lineIndex: number, locale: DocumentLo
     description: [line.description, ...line.details].join('\n'),
     unit: line.unitName,
     quantity: locale.formatNumber(line.qty),
-    unitPrice: locale.formatAmount(scaleAmount(line.totalMinor - line.vatMinor, 1, line.qty)),
+    unitPrice: line.isFree
+      ? locale.t('documents.free')
+      : locale.formatAmount(scaleAmount(line.totalMinor - line.vatMinor, 1, line.qty)),
     dutyRate: locale.formatPercent(0),
     vatRate: locale.formatPercent(line.vatRatePct),
   };

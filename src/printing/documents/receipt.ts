@@ -1,19 +1,17 @@
-import {calculateChange, sumBy, type SaleLine} from '@torit/domain';
-import {getDocumentNumbers, type ReceiptRecord} from './documentRecord';
+import {calculateChange, calculatePercentage, sumBy, type SaleLine} from '@torit/domain';
+import {getDocumentNumbers, type CopyState, type ReceiptRecord} from './documentRecord';
 import {
   buildBuyerFields,
   buildOptionalField,
   type DocumentField,
   type DocumentLocale,
 } from './documentText';
+import {buildReceiptLine, calculateReduction} from './receiptLine';
 import {
-  buildIssueFields,
   buildMarks,
+  buildNumberFields,
   buildVatRows,
-  describeLine,
-  formatQuantity,
   type TaxDocument,
-  type TaxDocumentLine,
   type TaxDocumentSection,
 } from './taxDocument';
 
@@ -21,35 +19,6 @@ import {
 function numberWarrantyTerms(lines: SaleLine[], locale: DocumentLocale): Map<string, string> {
   const distinctTexts = [...new Set(lines.map(line => line.warrantyTermsText))].filter(Boolean);
   return new Map(distinctTexts.map((text, index) => [text, `[${locale.formatDigits(index + 1)}]`]));
-}
-
-function describeWarranty(
-  {warrantyUntil}: SaleLine,
-  termsReference: string | undefined,
-  {t, formatNumericDate}: DocumentLocale,
-): string[] {
-  const expiry =
-    warrantyUntil && t('documents.warrantyUntil', {date: formatNumericDate(warrantyUntil)});
-  if (termsReference) {
-    return [`${expiry ?? t('documents.warrantyTerms')} ${termsReference}`];
-  }
-  return expiry ? [expiry] : [];
-}
-
-function buildLine(
-  line: SaleLine,
-  termsReference: string | undefined,
-  locale: DocumentLocale,
-): TaxDocumentLine {
-  const description = describeLine(line, locale);
-  return {
-    ...description,
-    details: [...description.details, ...describeWarranty(line, termsReference, locale)],
-    priceRow: {
-      label: `${formatQuantity(line, locale)} × ${locale.formatAmount(line.unitPriceMinor)}`,
-      value: locale.formatAmount(line.totalMinor + line.discountMinor),
-    },
-  };
 }
 
 function buildDiscountRows(
@@ -65,6 +34,15 @@ function buildDiscountRows(
   ];
 }
 
+/** The saving is the discount plus the reductions from the list prices that the lines show. */
+function buildSavingRows(
+  {sale, lines}: ReceiptRecord,
+  {t, formatMoney}: DocumentLocale,
+): DocumentField[] {
+  const savedMinor = sale.discountMinor + sumBy(lines, calculateReduction);
+  return savedMinor > 0 ? [{label: t('documents.saved'), value: formatMoney(savedMinor)}] : [];
+}
+
 function buildPaymentSection(
   {sale, payments}: ReceiptRecord,
   {t, formatAmount}: DocumentLocale,
@@ -75,7 +53,7 @@ function buildPaymentSection(
   const amountRows: DocumentField[] = payments.map(({method, trxId, amountMinor}) => {
     const methodName = t(`labels.paymentMethod.${method}`);
     return {
-      label: trxId ? `${methodName} (${trxId})` : methodName,
+      label: trxId ? `${methodName} ${trxId}` : methodName,
       value: formatAmount(amountMinor),
     };
   });
@@ -86,22 +64,26 @@ function buildPaymentSection(
       {label: t('documents.change'), value: formatAmount(changeMinor)},
     );
   }
-  return {title: t('documents.payment'), amountRows, paragraphs: []};
+  return {title: t('documents.payment'), isTitleOmittedOnSlip: true, amountRows, paragraphs: []};
 }
 
 function buildEmiSection(
-  {emiPlan, instalments}: ReceiptRecord,
+  {sale, emiPlan, instalments}: ReceiptRecord,
   locale: DocumentLocale,
 ): TaxDocumentSection | null {
   if (!emiPlan) {
     return null;
   }
   const {t, formatAmount, formatDigits, formatNumericDate, formatPercent} = locale;
+  const markupMinor = calculatePercentage(sale.totalMinor - emiPlan.downMinor, emiPlan.markupPct);
   return {
     title: t('documents.emiSchedule', {duration: t('common.monthCount', {count: emiPlan.months})}),
     amountRows: [
       {label: t('documents.downPayment'), value: formatAmount(emiPlan.downMinor)},
-      {label: t('documents.markup'), value: formatPercent(emiPlan.markupPct)},
+      {
+        label: t('documents.markup', {rate: formatPercent(emiPlan.markupPct)}),
+        value: formatAmount(markupMinor),
+      },
       ...instalments.map(({instalmentIndex, dueDate, amountMinor}) => ({
         label: `${formatDigits(instalmentIndex + 1)}) ${formatNumericDate(dueDate)}`,
         value: formatAmount(amountMinor),
@@ -128,7 +110,7 @@ function buildWarrantySection(
 /** Builds the Mushak 6.3 tax invoice from the sale's own snapshot. */
 export function buildReceipt(
   record: ReceiptRecord,
-  isDuplicate: boolean,
+  copyState: CopyState,
   locale: DocumentLocale,
 ): TaxDocument {
   const {t} = locale;
@@ -142,17 +124,19 @@ export function buildReceipt(
     seller: sale.seller,
     marks: [
       ...(sale.voided ? [t('documents.voidMark')] : []),
-      ...buildMarks(numbers, isDuplicate, locale),
+      ...buildMarks(numbers, copyState, locale),
     ],
-    issueFields: [
-      ...buildIssueFields(t('documents.invoiceNo'), numbers, sale, locale),
-      ...buildOptionalField(t('documents.voidReason'), sale.voidReason),
-    ],
+    numberFields: buildNumberFields(t('documents.invoiceNo'), numbers, copyState, locale),
+    issuedAt: sale.createdAt,
+    referenceFields: buildOptionalField(t('documents.voidReason'), sale.voidReason),
     buyerFields: buildBuyerFields(sale, locale),
-    lines: lines.map(line => buildLine(line, referencesByText.get(line.warrantyTermsText), locale)),
+    lines: lines.map(line =>
+      buildReceiptLine(line, referencesByText.get(line.warrantyTermsText), locale),
+    ),
     summaryRows: [...buildDiscountRows(record, locale), ...buildVatRows(lines, locale)],
     totalMinor: sale.totalMinor,
     vatMinor: sale.vatMinor,
+    rowsAfterTotal: buildSavingRows(record, locale),
     sections: [
       buildPaymentSection(record, locale),
       buildEmiSection(record, locale),

@@ -1,5 +1,5 @@
-import {getDhakaDate, getDhakaTime, sumBy, type SaleLine, type SellerSnapshot} from '@torit/domain';
-import type {DocumentNumbers} from './documentRecord';
+import {sumBy, type SaleLine, type SellerSnapshot} from '@torit/domain';
+import type {CopyState, DocumentNumbers} from './documentRecord';
 import {
   buildOptionalField,
   describeProduct,
@@ -13,15 +13,18 @@ export interface TaxDocumentLine extends Pick<
   'qty' | 'totalMinor' | 'vatRatePct' | 'vatMinor'
 > {
   description: string;
-  /** Serials and the warranty expiry. */
+  /** Serials, the warranty expiry and the list price. */
   details: string[];
   unitName: string;
+  isFree: boolean;
   /** The quantity and its price with VAT, as a slip shows them. */
   priceRow: DocumentField;
 }
 
 export interface TaxDocumentSection {
   title: string;
+  /** Saves a line of paper where the rows explain themselves. */
+  isTitleOmittedOnSlip?: boolean;
   amountRows: DocumentField[];
   paragraphs: string[];
 }
@@ -34,8 +37,11 @@ export interface TaxDocument {
   seller: SellerSnapshot;
   /** Void, Provisional and Duplicate. */
   marks: string[];
-  /** The number, date, time and author. */
-  issueFields: DocumentField[];
+  /** The current number, and the provisional one where it is printed too. */
+  numberFields: DocumentField[];
+  issuedAt: string;
+  /** Printed after the cashier: the original invoice, or the reason for a void. */
+  referenceFields: DocumentField[];
   /** A value is empty where the A4 form has a blank to fill in. */
   buyerFields: DocumentField[];
   lines: TaxDocumentLine[];
@@ -43,12 +49,14 @@ export interface TaxDocument {
   summaryRows: DocumentField[];
   totalMinor: number;
   vatMinor: number;
+  /** Emphasized below the total, such as the amount saved. */
+  rowsAfterTotal: DocumentField[];
   sections: TaxDocumentSection[];
 }
 
 export function buildMarks(
   {finalNo}: DocumentNumbers,
-  isDuplicate: boolean,
+  {isDuplicate}: CopyState,
   {t}: DocumentLocale,
 ): string[] {
   return [
@@ -57,19 +65,17 @@ export function buildMarks(
   ];
 }
 
-/** A final document also names its provisional number, which the customer's first slip shows. */
-export function buildIssueFields(
+/** A numbered document also names its provisional number if the customer may know only that one. */
+export function buildNumberFields(
   numberLabel: string,
-  {finalNo, provisionalNo}: DocumentNumbers,
-  {createdAt, seller}: {createdAt: string; seller: SellerSnapshot},
-  {t, formatNumericDate, formatDigits}: DocumentLocale,
+  {finalNo, provisionalNo, wasOnline}: DocumentNumbers,
+  {followsProvisionalCopy}: CopyState,
+  {t}: DocumentLocale,
 ): DocumentField[] {
+  const showsBoth = finalNo !== null && (!wasOnline || followsProvisionalCopy);
   return [
     {label: numberLabel, value: finalNo ?? provisionalNo},
-    ...buildOptionalField(t('documents.provisionalNo'), finalNo && provisionalNo),
-    {label: t('documents.issueDate'), value: formatNumericDate(getDhakaDate(createdAt))},
-    {label: t('documents.issueTime'), value: formatDigits(getDhakaTime(createdAt))},
-    {label: t('documents.cashier'), value: seller.staffName},
+    ...buildOptionalField(t('documents.provisionalNo'), showsBoth ? provisionalNo : null),
   ];
 }
 
@@ -87,6 +93,7 @@ export function describeLine(
     vatMinor,
     description: line.isUsed ? `${productDescription} (${t('labels.used')})` : productDescription,
     details: describeSerials(line, locale),
+    isFree: line.unitPriceMinor === 0,
     unitName:
       line.sellUnit === 'pack'
         ? t('common.packOf', {packSize: line.piecesPerUnit})

@@ -1,70 +1,70 @@
 import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK, type SlipBlock} from '../slip/slip';
-import {
-  formatBranchAddress,
-  formatField,
-  type DocumentField,
-  type DocumentLocale,
-} from './documentText';
+import type {DocumentField, DocumentLocale} from './documentText';
+import {buildFieldBlocks, buildFooterBlocks, buildShopBlocks, createRowBlock} from './slipBlocks';
 import type {TaxDocument, TaxDocumentLine, TaxDocumentSection} from './taxDocument';
 
-export function createRowBlock(field: DocumentField): SlipBlock {
-  return {type: 'row', ...field, style: 'body'};
-}
-
-/** Omits the fields that have no value. */
-export function buildFieldBlocks(fields: DocumentField[]): SlipBlock[] {
-  return fields.filter(field => field.value).map(field => createTextBlock(formatField(field)));
+function buildRowBlocks(fields: DocumentField[]): SlipBlock[] {
+  return fields.map(field => createRowBlock(field));
 }
 
 function buildLineBlocks(
-  line: TaxDocumentLine,
+  lines: TaxDocumentLine[],
   {t, formatPercent, formatAmount}: DocumentLocale,
 ): SlipBlock[] {
-  return [
-    createTextBlock(line.description, 'strong'),
-    ...line.details.map(detail => createTextBlock(detail)),
-    createRowBlock(line.priceRow),
-    createTextBlock(
-      t('documents.lineVat', {
-        rate: formatPercent(line.vatRatePct),
-        amount: formatAmount(line.vatMinor),
-      }),
-    ),
-  ];
+  return lines.flatMap(line => {
+    const vatText = t('documents.lineVat', {
+      rate: formatPercent(line.vatRatePct),
+      amount: formatAmount(line.vatMinor),
+    });
+    // The summary directly below an only line states the same rate and amount.
+    const showsVat = lines.length > 1 && line.totalMinor > 0;
+    return [
+      createTextBlock(line.description, 'strong'),
+      ...line.details.map(detail => createTextBlock(detail)),
+      createRowBlock(line.priceRow),
+      ...(showsVat ? [createTextBlock(vatText)] : []),
+    ];
+  });
 }
 
-function buildSectionBlocks({title, amountRows, paragraphs}: TaxDocumentSection): SlipBlock[] {
+function buildSectionBlocks({
+  title,
+  isTitleOmittedOnSlip,
+  amountRows,
+  paragraphs,
+}: TaxDocumentSection): SlipBlock[] {
   return [
     DIVIDER_BLOCK,
-    createTextBlock(title, 'strong'),
-    ...amountRows.map(createRowBlock),
+    ...(isTitleOmittedOnSlip ? [] : [createTextBlock(title, 'strong')]),
+    ...buildRowBlocks(amountRows),
     ...paragraphs.map(paragraph => createTextBlock(paragraph)),
   ];
 }
 
 export function buildTaxSlip(document: TaxDocument, locale: DocumentLocale): SlipBlock[] {
-  const {t, formatBin, formatDigits, formatMoney} = locale;
+  const {t, formatBin, formatDigits, formatMoney, formatNumericDateTime} = locale;
   const {seller} = document;
   return [
-    createCenteredBlock(seller.businessName, 'title'),
-    createCenteredBlock(formatBranchAddress(seller)),
+    ...buildShopBlocks(seller, locale),
     createCenteredBlock(`${t('documents.bin')} ${formatBin(seller.bin)}`),
     createCenteredBlock(`${t('documents.tin')} ${formatDigits(seller.tin)}`),
     createCenteredBlock(`${document.title} · ${document.formName}`, 'strong'),
     ...document.marks.map((text): SlipBlock => ({type: 'mark', text})),
     DIVIDER_BLOCK,
-    ...document.issueFields.map(createRowBlock),
+    ...buildRowBlocks([
+      ...document.numberFields,
+      {label: t('documents.issueDateTime'), value: formatNumericDateTime(document.issuedAt)},
+      {label: t('documents.cashier'), value: seller.staffName},
+      ...document.referenceFields,
+    ]),
     ...buildFieldBlocks(document.buyerFields),
     DIVIDER_BLOCK,
-    ...document.lines.flatMap(line => buildLineBlocks(line, locale)),
+    ...buildLineBlocks(document.lines, locale),
     DIVIDER_BLOCK,
-    ...document.summaryRows.map(createRowBlock),
-    {
-      type: 'row',
-      label: t('documents.total'),
-      value: formatMoney(document.totalMinor),
-      style: 'title',
-    },
+    ...buildRowBlocks(document.summaryRows),
+    createRowBlock({label: t('documents.total'), value: formatMoney(document.totalMinor)}, 'title'),
+    ...document.rowsAfterTotal.map(field => createRowBlock(field, 'strong')),
     ...document.sections.flatMap(buildSectionBlocks),
+    ...buildFooterBlocks(seller),
   ];
 }

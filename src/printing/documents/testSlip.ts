@@ -1,7 +1,7 @@
 import {LANGUAGES} from '@torit/domain';
 import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK, type SlipBlock} from '../slip/slip';
 import {createDocumentLocale} from './documentText';
-import {createRowBlock} from './taxSlip';
+import {createRowBlock} from './slipBlocks';
 
 const SAMPLE_AMOUNT_MINOR = 1_23_456_00;
 

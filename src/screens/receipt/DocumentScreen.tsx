@@ -9,8 +9,8 @@ import {selectPrintJob} from '../../features/printQueueSlice';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {listDocumentFormats, type DocumentFormat} from '../../printing/documents/documentLayout';
-import type {DocumentReference} from '../../printing/documents/documentRecord';
 import {DEFAULT_PRINTER_SETTINGS} from '../../printing/printerSettings';
+import type {DocumentReference} from '../../services/documentRecord.service';
 import {DocumentActions} from './components/DocumentActions';
 import {DocumentPreview} from './components/DocumentPreview';
 import {DocumentStatus} from './components/DocumentStatus';
@@ -19,6 +19,7 @@ import {usePreviewedCopy} from './usePreviewedCopy';
 import {useShareAction} from './useShareAction';
 
 interface DocumentScreenProps extends DocumentReference {
+  title?: string;
   /** Replaces the title and the back button. */
   header?: ReactNode;
   /** Shown below Print and Share. */
@@ -31,6 +32,7 @@ interface DocumentScreenProps extends DocumentReference {
 
 /** Previews, prints and shares a receipt, credit note or other slip. */
 export function DocumentScreen({
+  title,
   header,
   mainAction,
   isNewSale = false,
@@ -60,7 +62,7 @@ export function DocumentScreen({
 
   return (
     <Screen
-      title={header ? undefined : t(`receipt.titles.${reference.documentType}`)}
+      title={title}
       headerActions={
         <IconButton
           icon="settings-outline"

@@ -23,7 +23,13 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
   }, [saleId, shouldPrint]);
 
   if (!newSale) {
-    return <DocumentScreen documentType="receipt" documentId={saleId} />;
+    return (
+      <DocumentScreen
+        title={t('receipt.titles.receipt')}
+        documentType="receipt"
+        documentId={saleId}
+      />
+    );
   }
   return (
     <DocumentScreen

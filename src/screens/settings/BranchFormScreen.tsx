@@ -57,6 +57,13 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
         />
         <FormTextField
           form={form}
+          name="phone"
+          inputType="phone"
+          isOptional
+          label={t('receipt.settings.phone')}
+        />
+        <FormTextField
+          form={form}
           name="code"
           inputType="code"
           readOnly={draft.isCodeLocked}

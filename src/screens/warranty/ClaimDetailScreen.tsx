@@ -6,6 +6,7 @@ import {PhotoGallery} from '../../components/photos';
 import {useGetClaimRecordQuery} from '../../features/warrantyApi';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
+import type {SlipType} from '../../services/slips/registry';
 import type {ClaimRecord} from '../../services/rmaClaim.service';
 import {UnitRow} from '../../components/stock/UnitRow';
 import {ClaimActions} from './components/ClaimActions';
@@ -18,6 +19,8 @@ function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord):
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const coveredUnit = [unit, replacementUnit].find(item => item?.currentSaleId === claim.saleId);
+  const openSlip = (documentType: SlipType): void =>
+    navigation.navigate('Slip', {documentType, documentId: claim.id});
   const openUnit = (stockUnitId: string): void => navigation.navigate('UnitDetail', {stockUnitId});
   return (
     <>
@@ -41,8 +44,18 @@ function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord):
         <ListRow
           icon="print-outline"
           title={t('warranty.detail.claimSlip')}
-          onPress={() => navigation.navigate('ClaimSlip', {claimId: claim.id})}
+          onPress={() => openSlip('claimSlip')}
         />
+        {replacementUnit && (
+          <>
+            <Divider />
+            <ListRow
+              icon="print-outline"
+              title={t('receipt.titles.replacementSlip')}
+              onPress={() => openSlip('replacementSlip')}
+            />
+          </>
+        )}
       </Card>
       <Card title={t('warranty.fault')}>
         <AppText>{claim.fault}</AppText>

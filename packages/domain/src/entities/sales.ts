@@ -32,7 +32,11 @@ export interface SellerSnapshot {
   branchName: string;
   branchCode: string;
   branchAddress: string;
+  branchPhone?: string;
+  receiptFooter?: string;
   staffName: string;
+  /** Unless the device was online, every copy also names the provisional number. */
+  wasOnline?: boolean;
 }
 
 export interface Sale {

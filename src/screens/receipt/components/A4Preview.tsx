@@ -13,6 +13,7 @@ import {
 } from '../../../printing/a4/a4Page';
 import {A4_PAGE} from '../../../printing/html';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
+import {usePreviewWidth} from '../usePreviewWidth';
 import {INK_COLOR, PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
 
 /** Makes the table's text legible. */
@@ -112,8 +113,9 @@ function A4Sheet({page, dpPerPoint, opensOnTable}: SheetProps): ReactNode {
   );
 }
 
-/** Shows `page` without page breaks, fitted to `maxWidth` or zoomed in. */
-export function A4Preview({page, maxWidth}: {page: A4Page; maxWidth: number}): ReactNode {
+/** Shows `page` without page breaks, fitted to the screen or zoomed in. */
+export function A4Preview({page}: {page: A4Page}): ReactNode {
+  const maxWidth = usePreviewWidth();
   const {t} = useTranslation();
   const [isZoomed, setIsZoomed] = useState(false);
   const dpPerPoint = isZoomed ? ZOOMED_DP_PER_POINT : maxWidth / A4_PAGE.pageWidthPoints;

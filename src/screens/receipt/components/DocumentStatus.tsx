@@ -25,17 +25,18 @@ export function DocumentStatus({
 }): ReactNode {
   const {t} = useTranslation();
   const isProvisional =
-    record.documentType !== 'claimSlip' && getDocumentNumbers(record).finalNo === null;
-  const {documentType, sale} = record;
-  const isInConflict = documentType === 'receipt' && sale.syncState === 'conflict';
+    record.documentType !== 'slip' && getDocumentNumbers(record).finalNo === null;
+  const conflictReason = record.documentType === 'receipt' ? record.sale.conflictReason : null;
   return (
     <>
       <Row gap="sm" isWrapping aria-live="polite">
         <AppText color="textSecondary" selectable>
           {getDocumentIdentifier(record)}
         </AppText>
-        {isInConflict && <Badge tone="error" label={t('labels.conflict')} />}
-        {isProvisional && !isInConflict && <Badge tone="warning" label={t('labels.provisional')} />}
+        {conflictReason && <Badge tone="error" label={t('labels.conflict')} />}
+        {isProvisional && !conflictReason && (
+          <Badge tone="warning" label={t('labels.provisional')} />
+        )}
         {job && <Badge tone={JOB_TONES[job.status]} label={t(`receipt.jobStatus.${job.status}`)} />}
       </Row>
       {isDuplicate && (
@@ -43,10 +44,10 @@ export function DocumentStatus({
           {t('receipt.nextCopyIsDuplicate')}
         </AppText>
       )}
-      {isInConflict && sale.conflictReason && (
+      {conflictReason && (
         <Notice
           tone="error"
-          message={t('receipt.conflict', {reason: t(`errors.${sale.conflictReason}`)})}
+          message={t('receipt.conflict', {reason: t(`errors.${conflictReason}`)})}
         />
       )}
     </>

@@ -5,13 +5,13 @@ import {useGetNextCopyQuery} from '../../../features/documentApi';
 import {
   dismissPrintFailure,
   enqueuePrint,
-  getJobKey,
   selectLastFailedJob,
   type PrintJob,
 } from '../../../features/printQueueSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {getDocumentIdentifier} from '../../../printing/documents/documentRecord';
+import {getJobKey} from '../../../services/printJob.service';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
 import {usePrinterErrorAction} from '../../printer/usePrinterErrorAction';
 import {useShareAction} from '../useShareAction';

@@ -5,6 +5,7 @@ import {useRenderSlipPreviewQuery} from '../../../features/documentApi';
 import {getSlipText, SLIP_WIDTH_DOTS, type Slip} from '../../../printing/slip/slip';
 import type {RenderedStrip} from '../../../printing/slip/slipRaster';
 import {SPACING} from '../../../theme';
+import {usePreviewWidth} from '../usePreviewWidth';
 import {PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
 
 /** Gives the slip's body text about the size of the app's. */
@@ -14,16 +15,19 @@ const PAPER_MARGIN = SPACING.md;
 interface StripListProps {
   slip: Slip;
   strips: RenderedStrip[];
-  maxWidth: number;
+  /** False inside a screen that scrolls. */
+  isScrollable?: boolean;
 }
 
-function StripList({slip, strips, maxWidth}: StripListProps): ReactNode {
+function StripList({slip, strips, isScrollable}: StripListProps): ReactNode {
+  const maxWidth = usePreviewWidth();
   const slipText = useMemo(() => getSlipText(slip.blocks), [slip]);
   const widthDots = SLIP_WIDTH_DOTS[slip.paperWidth];
   const dpPerDot = Math.min(MAX_DP_PER_DOT, (maxWidth - 2 * PAPER_MARGIN) / widthDots);
   return (
     <FlatList
       data={strips}
+      scrollEnabled={isScrollable}
       initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={styles.paper}
@@ -43,11 +47,14 @@ function StripList({slip, strips, maxWidth}: StripListProps): ReactNode {
 }
 
 /** Shows the dots that the printer receives. */
-export function SlipPreview({slip, maxWidth}: Omit<StripListProps, 'strips'>): ReactNode {
+export function SlipPreview({
+  slip,
+  isScrollable = true,
+}: Omit<StripListProps, 'strips'>): ReactNode {
   const previewQuery = useRenderSlipPreviewQuery(slip);
   return (
     <QueryView query={previewQuery}>
-      {preview => <StripList {...preview} maxWidth={maxWidth} />}
+      {preview => <StripList {...preview} isScrollable={isScrollable} />}
     </QueryView>
   );
 }

@@ -23,6 +23,12 @@ export function OwnerSettings(): ReactNode {
           onPress={() => navigation.navigate('BranchList')}
         />
         <ListRow
+          icon="receipt-outline"
+          title={t('receipt.settings.title')}
+          subtitle={t('receipt.settings.summary')}
+          onPress={() => navigation.navigate('ReceiptSettings')}
+        />
+        <ListRow
           icon="people-outline"
           title={t('settings.staff.title')}
           onPress={() => navigation.navigate('StaffList')}

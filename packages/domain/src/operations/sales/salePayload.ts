@@ -7,6 +7,7 @@ import {
   amountSchema,
   binSchema,
   branchCodeSchema,
+  contactPhoneSchema,
   idSchema,
   lineQuantitySchema,
   nameTextSchema,
@@ -15,6 +16,7 @@ import {
   phoneSchema,
   positiveAmountSchema,
   ratePctSchema,
+  receiptFooterSchema,
   serialSchema,
   tinSchema,
   warrantyMonthsSchema,
@@ -35,7 +37,10 @@ export const sellerSnapshotSchema = z.object({
   branchName: nameTextSchema,
   branchCode: branchCodeSchema,
   branchAddress: addressTextSchema,
+  branchPhone: contactPhoneSchema.optional(),
+  receiptFooter: receiptFooterSchema.optional(),
   staffName: nameTextSchema,
+  wasOnline: z.boolean().optional(),
 });
 
 const customerSnapshotSchema = z.object({
