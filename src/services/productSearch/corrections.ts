@@ -14,16 +14,17 @@ const MIN_LATIN_LENGTH = 3;
 const MIN_FREE_EDIT_LENGTH = 4;
 const MAX_WORD_LENGTH = 30;
 const MAX_CORRECTION_COUNT = 12;
+const MAX_CACHED_WORD_COUNT = 32;
 
 // Costs are in the unit of `measureDistance`: one wrong vowel.
-const TYPO_COSTS = {omission: 0.75, transposition: 0.75, insertion: 1, substitution: 1.25};
+const TYPO_COSTS = {omission: 0.5, transposition: 0.5, insertion: 0.6, substitution: 0.7};
 const UNFINISHED_TYPO_COST = 2.5;
 const UNFINISHED_SOUND_COST = 0.9;
 const COMPOUND_COST = 0.5;
 /** Subtracted for each tenfold increase in a word's occurrences. */
 const FREQUENCY_DISCOUNT = 0.35;
 /** A correction at most this costly makes the search for compounds unnecessary. */
-const CONFIDENT_COST = 1.25;
+const CONFIDENT_COST = 1;
 
 type TypoType = keyof typeof TYPO_COSTS;
 
@@ -88,9 +89,10 @@ function measureSoundCost(
   candidate: Pronunciation,
   maxDistance: number,
 ): number {
-  // A single letter is part of a model code, where a similar one is another model.
-  if (candidate.word.length === 1) {
-    return candidate.sounds === typed.sounds ? 0 : Infinity;
+  // Letters that only sound alike spell another acronym or model code.
+  if (candidate.isSpelledOut && candidate.sounds !== typed.sounds) {
+    const isUnfinished = candidate.word.length > 2 && candidate.sounds.startsWith(typed.sounds);
+    return isUnfinished ? UNFINISHED_SOUND_COST : Infinity;
   }
   const distance = candidate.key === typed.key ? measureDistance(typed, candidate) : Infinity;
   if (distance <= maxDistance) {
@@ -100,20 +102,10 @@ function measureSoundCost(
     return UNFINISHED_SOUND_COST;
   }
   // One consonant starts too many words to allow for a wrong vowel after it.
-  const isComparable = typed.key.length > 1 || typed.sounds[1] === candidate.sounds[1];
+  const isComparable =
+    typed.key.length > 1 || (typed.sounds.length > 2 && typed.sounds[1] === candidate.sounds[1]);
   const prefixDistance = isComparable ? measurePrefixDistance(typed, candidate) : Infinity;
   return prefixDistance <= maxDistance ? prefixDistance + UNFINISHED_SOUND_COST : Infinity;
-}
-
-function listFollowingWords<Item>(vocabulary: Vocabulary<Item>, word: string): string[] {
-  const words = new Set<string>();
-  for (const {document, position} of vocabulary.getTokens(word)) {
-    const nextToken = document.tokens[position + 1];
-    if (nextToken && !nextToken.isCategory) {
-      words.add(nextToken.word);
-    }
-  }
-  return [...words];
 }
 
 interface SoundSearch<Item> {
@@ -147,20 +139,23 @@ function listNearKeyWords<Item>({vocabulary, typed, maxDistance}: SoundSearch<It
 
 /** Returns the pairs of adjacent words that sound like `typed`: "pen drive" for পেনড্রাইভ. */
 function listCompounds<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
-  return vocabulary
+  const firstWords = vocabulary
     .listPronunciationsStartingLike(typed)
-    .filter(first => typed.key.startsWith(first.key) && first.key !== typed.key)
-    .filter(first => measurePrefixDistance(first, typed) <= (first.word.length > 1 ? 1 : 0))
-    .flatMap(first =>
-      listFollowingWords(vocabulary, first.word)
-        .flatMap(word => vocabulary.getPronunciations(word))
-        .filter(second => second.key.startsWith(typed.key.slice(first.key.length)))
-        .map(second => ({
-          text: first.word + second.word,
-          cost:
-            measureSoundCost(typed, joinPronunciations(first, second), maxDistance) + COMPOUND_COST,
-        })),
-    );
+    .filter(({key}) => key.length < typed.key.length && typed.key.startsWith(key))
+    .filter(first => measurePrefixDistance(first, typed) <= (first.key.length > 1 ? 1 : 0));
+  const compounds: Correction[] = [];
+  for (const first of firstWords) {
+    const remainingKey = typed.key.slice(first.key.length);
+    for (const word of vocabulary.getTokensByNextWord(first.word).listKeys()) {
+      for (const second of vocabulary.getPronunciations(word)) {
+        if (second.key.startsWith(remainingKey)) {
+          const cost = measureSoundCost(typed, joinPronunciations(first, second), maxDistance);
+          compounds.push({text: first.word + word, cost: cost + COMPOUND_COST});
+        }
+      }
+    }
+  }
+  return compounds;
 }
 
 function createSoundSearches<Item>(
@@ -195,8 +190,7 @@ function selectCorrections<Item>(
     .slice(0, MAX_CORRECTION_COUNT);
 }
 
-/** Returns what `word`, which has no digits, may have been meant as, likeliest first. */
-export function listCorrections<Item>(vocabulary: Vocabulary<Item>, word: string): Correction[] {
+function computeCorrections<Item>(vocabulary: Vocabulary<Item>, word: string): Correction[] {
   const isShort = word.length < MIN_LATIN_LENGTH;
   if (word.length > MAX_WORD_LENGTH || (isShort && !isBengali(word))) {
     return [];
@@ -217,25 +211,47 @@ export function listCorrections<Item>(vocabulary: Vocabulary<Item>, word: string
   return selectCorrections(vocabulary, corrections);
 }
 
-/** Returns the words of the other script that sound like `word`, likeliest first. */
-export function listTransliterations<Item>(
-  vocabulary: Vocabulary<Item>,
-  word: string,
-): Correction[] {
+function computeHomophones<Item>(vocabulary: Vocabulary<Item>, word: string): Correction[] {
   if (word.length < MIN_LATIN_LENGTH) {
     return [];
   }
-  const corrections = createSoundSearches(vocabulary, word).flatMap(search =>
-    isBengali(word)
-      ? listSameKeyWords(search).filter(({text}) => !isBengali(text))
-      : vocabulary
-          .listPronunciationsStartingLike(search.typed)
-          .filter(candidate => candidate.key === search.typed.key && isBengali(candidate.word))
-          .map(candidate => ({
-            text: candidate.word,
-            cost: measureDistance(search.typed, candidate),
-          }))
-          .filter(({cost}) => cost < search.maxDistance),
+  const searches = createSoundSearches(vocabulary, word);
+  if (isBengali(word)) {
+    const corrections = searches.flatMap(listSameKeyWords).filter(({text}) => !isBengali(text));
+    return selectCorrections(vocabulary, corrections);
+  }
+  const isIndexed = vocabulary.hasWord(word);
+  const corrections = searches.flatMap(({typed, maxDistance}) =>
+    vocabulary
+      .listPronunciationsWithKey(typed)
+      .map(candidate => ({text: candidate.word, cost: measureDistance(typed, candidate)}))
+      .filter(({text, cost}) => (isBengali(text) ? cost < maxDistance : cost === 0 && !isIndexed)),
   );
   return selectCorrections(vocabulary, corrections);
 }
+
+type Corrector = <Item>(vocabulary: Vocabulary<Item>, word: string) => Correction[];
+
+/** Caches the latest results, because each keystroke repeats the words before the last. */
+function cacheResults(corrector: Corrector): Corrector {
+  const caches = new WeakMap<object, {version: number; results: Map<string, Correction[]>}>();
+  return (vocabulary, word) => {
+    let cache = caches.get(vocabulary);
+    if (cache?.version !== vocabulary.version || cache.results.size > MAX_CACHED_WORD_COUNT) {
+      cache = {version: vocabulary.version, results: new Map()};
+      caches.set(vocabulary, cache);
+    }
+    const corrections = cache.results.get(word) ?? corrector(vocabulary, word);
+    cache.results.set(word, corrections);
+    return corrections;
+  };
+}
+
+/** Returns what an unknown word without digits may have been meant as, likeliest first. */
+export const listCorrections = cacheResults(computeCorrections);
+
+/**
+ * Returns what else a known word may mean, likeliest first: words of the other script that sound
+ * like it and, if it is only a prefix such as `soni`, words that sound the same.
+ */
+export const listHomophones = cacheResults(computeHomophones);

@@ -47,6 +47,8 @@ export const SYNONYMS = indexGroups([
   'cable তার',
   'iron istri ইস্ত্রি',
   'stove cooker chula চুলা',
+  'speaker soundbox সাউন্ডবক্স',
+  'ink কালি',
   'pen kolom কলম',
   'black kalo কালো',
   'white sada সাদা',

@@ -111,6 +111,8 @@ describe('matching', () => {
     ['kebol', 'cable'],
     ['hedfon', 'headphone'],
     ['maus', 'mouse'],
+    ['waifai', 'wi fi'],
+    ['sarjar', 'charger'],
   ])('reads %s by its sound as %s', (query, expectedQuery) => {
     expect(findMatches(query)[0]?.correctedQuery).toBe(expectedQuery);
   });
@@ -173,8 +175,17 @@ describe('matching', () => {
     expect(findNames(query)).toEqual([]);
   });
 
+  test.each([
+    ['tivi', 'Walton TV', 'Productivity Mat'],
+    ['অনার', 'Honor X9', 'NR200 Casing'],
+    ['sound box', 'JBL Speaker', 'Tool Box'],
+  ])('reads %s as %s and not as %s', (query, expectedName, otherName) => {
+    expect(findNames(query, [expectedName, otherName])).toEqual([expectedName]);
+  });
+
   test('corrects to no word of a former name', () => {
     const matcher = createMatcher(['Samsung']);
+    matcher.findMatches('samsng', OPTIONS);
 
     matcher.setItem('Samsung', {...DEFAULT_FIELDS, nameEn: 'Nokia'}, 'Nokia');
 
@@ -208,6 +219,17 @@ describe('ranking', () => {
       expectedName,
       expect.any(String),
     ]);
+  });
+
+  test('puts the typed model that is out of stock before a longer model number', () => {
+    const matcher = createMatcher(['Mouse G26', 'Mouse G260']);
+
+    const matches = matcher.findMatches('g26', {
+      ...OPTIONS,
+      isInStock: name => name === 'Mouse G260',
+    });
+
+    expect(matches.map(match => match.item)).toEqual(['Mouse G26', 'Mouse G260']);
   });
 
   test('puts a device that is out of stock before its accessory', () => {

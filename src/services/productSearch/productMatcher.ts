@@ -34,7 +34,7 @@ function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
     match.coverage === 'whole' ? formatWords(match.words) : term.text;
   const isCorrected = hits.some(hit => hit.match.correctionRank > 0);
   return {
-    item: lastHit.document.item,
+    item: lastHit.token.document.item,
     correctedQuery: isCorrected ? hits.map(formatHit).join(' ') : null,
     matchedWords: hits.map(hit => hit.match.words.join('')),
   };
@@ -44,11 +44,13 @@ function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
 export class ProductMatcher<Item> {
   private readonly documentsById = new Map<string, SearchDocument<Item>>();
   private readonly vocabulary = new Vocabulary<Item>();
+  private nextDocumentIndex = 0;
 
   /** Adds `item`, or replaces the item that has `id`. No other item is indexed again. */
   setItem(id: string, fields: SearchFields, item: Item): void {
     this.deleteItem(id);
-    const document = createDocument(id, fields, item);
+    const document = createDocument(id, this.nextDocumentIndex, fields, item);
+    this.nextDocumentIndex += 1;
     this.documentsById.set(id, document);
     document.tokens.forEach(token => this.vocabulary.addToken(token));
   }
@@ -124,7 +126,7 @@ export class ProductMatcher<Item> {
   ): ItemMatch<Item>[] {
     for (const strictness of ['strict', 'relaxed'] as const) {
       const terms = [...leadingTerms, ...resolveTerms(this.vocabulary, termWords, strictness)];
-      const hits = rankHits(terms, options);
+      const hits = rankHits(terms, this.nextDocumentIndex, options);
       if (hits.length > 0) {
         return hits.map(describeHit);
       }

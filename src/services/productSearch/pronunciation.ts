@@ -9,6 +9,8 @@ export interface Pronunciation {
   consonants: string;
   /** The consonants, with those that spellings confuse merged. Similar words have equal keys. */
   key: string;
+  /** Whether it names the word's letters, as এইচপি does for HP. */
+  isSpelledOut: boolean;
 }
 
 type RewriteRule = [pattern: RegExp, replacement: string];
@@ -20,8 +22,9 @@ const LETTER_NAMES =
 const CONSONANT_RULES: RewriteRule[] = [
   [/ph/g, 'f'],
   [/[bv]h/g, 'v'],
-  [/igh/g, 'I'],
-  [/^k(?=n)|^w(?=r)|d(?=ge)|g(?=n$)/g, ''],
+  [/igh|ai(?=e)/g, 'I'],
+  [/^k(?=n)|^w(?=r)|g(?=n$)/g, ''],
+  [/dg(?=e)/g, 'jj'],
   [/(.)(?:ss|[cst])i(?=on|al)/g, '$1s'],
   [/ture/g, 'Car'],
   [/chine/g, 'sin'],
@@ -35,12 +38,19 @@ const CONSONANT_RULES: RewriteRule[] = [
   [/([^aeiou])h/g, '$1'],
 ];
 
-/** The other reading of ambiguous letters, as in "laser", "brother", "gigabyte" and "xerox". */
+/** The other reading of ambiguous letters, as in "laser", "brother", "giga", "chef" and "xerox". */
 const ALTERNATE_RULES: RewriteRule[] = [
   [/([aeiouw])s(?=[aeiouy]|$)/g, '$1z'],
   [/([aeiou])ther/g, '$1der'],
-  [/g(?=[eiy])/g, 'gh'],
+  [/(^|[gn])g(?=[eiy])/g, '$1gh'],
+  [/^ch(?=[aeiou])/, 's'],
   [/^x(?=[aeiou])/, 'z'],
+];
+
+/** Reads romanized Bengali: `oyach` for "watch", and `fyan` for "fan". */
+const ROMANIZED_RULES: RewriteRule[] = [
+  [/^h?o(?=a)|oy(?=[ae])/g, 'w'],
+  [/([^aeiou])ya/g, '$1a'],
 ];
 
 /** `I` is the vowel of "light" and `A` that of "cable", so that no later rule rewrites them. */
@@ -48,12 +58,13 @@ const VOWEL_RULES: RewriteRule[] = [
   [/(^|[^aeiou])a(?=[^aeiouwy](?:l?e|ing))/g, '$1A'],
   [/(^|[^aeiou])[iy](?=[^aeiou]e|kro|fon)/g, '$1I'],
   [/([^aeiou])le(?=s?$)/, '$1ol'],
-  [/([aeiouAI][^aeiou]+)e(?=s?$)/, '$1'],
+  [/([aeiouAI][^aeiou]+)e(?=s?$|less)/, '$1'],
+  [/^([^aeiou]+)[iy]$/, '$1I'],
   [/(^|[^aeiou])u(?=[^aeiou]{2}|[^aeiou]$)/g, '$1a'],
   [/ead/g, 'ed'],
   [/ear/g, 'iar'],
   [/e[aey]|ie/g, 'i'],
-  [/er/g, 'ar'],
+  [/er|or$/g, 'ar'],
   [/air/g, 'ear'],
   [/a[iy]/g, 'e'],
   [/oa|au/g, 'o'],
@@ -77,6 +88,7 @@ const BENGALI_RULES: RewriteRule[] = [
   [/\u09CDযা?/g, 'া'],
   [/[ডঢ]\u09BC/g, 'র'],
   [/ওয\u09BC?/g, 'উ'],
+  [/ায\u09BC(?=া)/g, 'াই'],
   // A consonant with no vowel sign before another has the inherent vowel, marked `O`.
   [/([ক-হ])(?=[ক-হ]|ং)/g, '$1O'],
   [/য\u09BC(?![\u09BE-\u09CC])O?/g, 'ই'],
@@ -122,31 +134,39 @@ function listSpellings(word: string): string[] {
       spelling.replace(/iu/g, 'u').replace(/([aeiouO].+)O(?=.$)/, '$1'),
     ]);
   }
-  const spellings = [...new Set([word, applyRules(word, ALTERNATE_RULES)])]
-    .map(reading => applyRules(reading, CONSONANT_RULES))
-    // Brands and romanized Bengali have the vowels that they are written with.
-    .flatMap(spelling => [applyRules(spelling, VOWEL_RULES), spelling]);
-  if (word.length <= MAX_ACRONYM_LENGTH) {
-    const firstCharCode = 'a'.charCodeAt(0);
-    spellings.push(
-      word.replace(/[a-z]/g, letter => LETTER_NAMES[letter.charCodeAt(0) - firstCharCode]),
-    );
+  if (word.length <= MAX_ACRONYM_LENGTH && !/[aeiouy]/.test(word)) {
+    return [];
   }
-  return spellings;
+  return (
+    [...new Set([word, applyRules(word, ALTERNATE_RULES), applyRules(word, ROMANIZED_RULES)])]
+      .map(reading => applyRules(reading, CONSONANT_RULES))
+      // Brands and romanized Bengali have the vowels that they are written with.
+      .flatMap(spelling => [applyRules(spelling, VOWEL_RULES), spelling])
+  );
+}
+
+/** Returns the names of the letters of a short Latin `word`, or else an empty string. */
+function spellOutLetters(word: string): string {
+  const letters = word.length <= MAX_ACRONYM_LENGTH ? [...word] : [];
+  return letters.map(letter => LETTER_NAMES[letter.charCodeAt(0) - 'a'.charCodeAt(0)]).join('');
+}
+
+function convertToSounds(spelling: string): string {
+  return spelling
+    .replace(/[wyAIO]/g, letter => SEMIVOWEL_AND_MARKER_SOUNDS[letter])
+    .replace(/(.)\1+/g, '$1');
 }
 
 /** Returns the likely pronunciations of a normalized `word` that has no digits. */
 export function listPronunciations(word: string): Pronunciation[] {
-  const spellings = listSpellings(word).map(spelling =>
-    spelling
-      .replace(/[wyAIO]/g, letter => SEMIVOWEL_AND_MARKER_SOUNDS[letter])
-      .replace(/(.)\1+/g, '$1'),
-  );
+  const letterSounds = convertToSounds(spellOutLetters(word));
+  const spellings = [...listSpellings(word).map(convertToSounds), letterSounds];
   return [...new Set(spellings)].filter(Boolean).map(sounds => ({
     word,
     sounds,
     consonants: sounds.replace(/[aeiouh]/g, ''),
     key: applyRules(sounds, KEY_RULES),
+    isSpelledOut: sounds === letterSounds || word.length === 1,
   }));
 }
 
@@ -161,6 +181,7 @@ export function joinPronunciations(first: Pronunciation, second: Pronunciation):
     sounds: first.sounds + second.sounds,
     consonants: first.consonants + second.consonants,
     key: first.key + second.key,
+    isSpelledOut: first.isSpelledOut && second.isSpelledOut,
   };
 }
 

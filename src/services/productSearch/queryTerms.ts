@@ -1,12 +1,14 @@
 // Turns a query into terms, each with every sequence of indexed words that it may mean.
-import {listCorrections, listTransliterations, type Correction} from './corrections';
+import {listCorrections, listHomophones, type Correction} from './corrections';
 import {STOP_WORDS, SYNONYMS, UNIT_SPELLINGS} from './lexicon';
 import {findTextMatches, findWholeMatches, type TextMatch} from './textMatches';
 import type {Vocabulary} from './vocabulary';
 import {isBengali, isNumber, splitWords} from './words';
 
-/** A strict reading keeps the corrections that cost at most this much more than the likeliest. */
-const STRICT_COST_MARGIN = 0.8;
+/** A correction is kept if it costs at most this much more than the likeliest. */
+const COST_MARGINS: Record<Strictness, number> = {strict: 0.8, relaxed: 2};
+/** At a higher cost, one word could pass for itself and a short word after it. */
+const MAX_PAIR_COST = 1;
 /** Fewer Latin letters beside a number are part of a model code, such as `a15`. */
 const MIN_STANDALONE_WORD_LENGTH = 3;
 const MAX_SPELLING_COUNT = 24;
@@ -90,7 +92,7 @@ function matchCorrection<Item>(
 }
 
 function selectTexts(corrections: Correction[], strictness: Strictness): string[] {
-  const margin = strictness === 'strict' ? STRICT_COST_MARGIN : Infinity;
+  const margin = COST_MARGINS[strictness];
   return corrections.filter(({cost}) => cost <= corrections[0].cost + margin).map(({text}) => text);
 }
 
@@ -111,12 +113,30 @@ function correctLetters<Item>(vocabulary: Vocabulary<Item>, words: string[]): st
 }
 
 /** Returns whether the shop's words explain a term as typed, so that it needs no correction. */
-function isRecognized<Item>(matches: TextMatch<Item>[], strictness: Strictness): boolean {
-  return matches.some(
-    ({coverage, words}) =>
-      (coverage === 'whole' && words.length === 1) ||
-      (strictness === 'strict' && (coverage === 'whole' || coverage === 'prefix')),
-  );
+function isRecognized<Item>(
+  text: string,
+  matches: TextMatch<Item>[],
+  strictness: Strictness,
+): boolean {
+  return matches.some(({coverage, words}) => {
+    if (strictness === 'relaxed') {
+      return coverage === 'whole' && words.length === 1;
+    }
+    // `chargerr` is a typo, although it also starts "Charger Red".
+    return coverage === 'joinedPrefix'
+      ? words[0].length >= MIN_STANDALONE_WORD_LENGTH && text.length > words[0].length + 1
+      : coverage !== 'infix';
+  });
+}
+
+function findSynonymMatches<Item>(vocabulary: Vocabulary<Item>, text: string): TextMatch<Item>[] {
+  return [text, ...listSingulars(text)]
+    .flatMap(form => SYNONYMS.get(form)?.filter(synonym => synonym !== form) ?? [])
+    .flatMap(synonym => matchCorrection(vocabulary, synonym, 1));
+}
+
+function matchCorrections<Item>(vocabulary: Vocabulary<Item>, texts: string[]): TextMatch<Item>[] {
+  return texts.flatMap((text, index) => matchCorrection(vocabulary, text, index + 1));
 }
 
 function findTermMatches<Item>(
@@ -125,23 +145,28 @@ function findTermMatches<Item>(
   strictness: Strictness,
 ): TextMatch<Item>[] {
   const text = words.join('');
-  const matches = findUncorrectedMatches(vocabulary, words);
-  const synonyms = [text, ...listSingulars(text)].flatMap(form => SYNONYMS.get(form) ?? []);
-  let correctedTexts: string[];
+  const matches = [
+    ...findUncorrectedMatches(vocabulary, words),
+    ...findSynonymMatches(vocabulary, text),
+  ];
   if (words.some(isNumber)) {
-    correctedTexts = matches.length > 0 ? [] : correctLetters(vocabulary, words);
-  } else if (synonyms.length > 0 && strictness === 'strict') {
-    correctedTexts = [];
-  } else if (isRecognized(matches, strictness)) {
-    // Other products may be named in the other script only.
-    correctedTexts = selectTexts(listTransliterations(vocabulary, text), strictness);
-  } else {
-    correctedTexts = selectTexts(listCorrections(vocabulary, text), strictness);
+    return matches.length > 0
+      ? matches
+      : matchCorrections(vocabulary, correctLetters(vocabulary, words));
   }
+  // ঘড়ি means a watch, whatever English word it sounds like.
+  if (isBengali(text) && SYNONYMS.has(text) && strictness === 'strict') {
+    return matches;
+  }
+  const isKnown = isRecognized(text, matches, strictness);
+  const corrections = (isKnown ? listHomophones : listCorrections)(vocabulary, text);
+  // `tivi` sounds exactly like TV, and is inside "productivity" only by chance.
+  const hasExactSound = !isKnown && corrections.some(({cost}) => cost <= 0);
   return [
-    ...matches,
-    ...synonyms.flatMap(word => (word === text ? [] : matchCorrection(vocabulary, word, 1))),
-    ...correctedTexts.flatMap((word, index) => matchCorrection(vocabulary, word, index + 1)),
+    ...matches.filter(
+      match => !hasExactSound || match.coverage !== 'infix' || match.words[0].endsWith(text),
+    ),
+    ...matchCorrections(vocabulary, selectTexts(corrections, strictness)),
   ];
 }
 
@@ -156,12 +181,14 @@ function findPairMatches<Item>(
     const measureMatches = findMeasureMatches(vocabulary, first, second);
     return measureMatches.length > 0 ? measureMatches : findWholeMatches(vocabulary, text);
   }
-  const transliterations = isBengali(first) ? listTransliterations(vocabulary, text) : [];
+  const homophones = isBengali(first) ? listHomophones(vocabulary, text) : [];
   return [
+    ...findSynonymMatches(vocabulary, text),
     ...(vocabulary.hasWord(text) ? findWholeMatches(vocabulary, text) : []),
-    ...selectTexts(transliterations, 'strict').flatMap(word =>
-      matchCorrection(vocabulary, word, 1),
-    ),
+    ...selectTexts(
+      homophones.filter(({cost}) => cost <= MAX_PAIR_COST),
+      'strict',
+    ).flatMap(word => matchCorrection(vocabulary, word, 1)),
   ];
 }
 

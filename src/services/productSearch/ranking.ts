@@ -1,47 +1,18 @@
+import {CODE_PART_PENALTY, COVERAGE_PENALTIES, getGapPenalty, WEIGHTS} from './penalties';
 import type {QueryTerm} from './queryTerms';
-import type {SearchDocument, TokenRole} from './searchDocument';
-import type {Coverage, TextMatch} from './textMatches';
+import type {Token} from './searchDocument';
+import type {TextMatch} from './textMatches';
 import {TopList} from './topList';
 
-// The lowest total penalty ranks first. Each weight outweighs all of those after it.
-const CORRECTION_WEIGHT = 1e11;
-const NOT_DEVICE_WEIGHT = 1e10;
-const OUT_OF_STOCK_WEIGHT = 1e9;
-const COVERAGE_WEIGHT = 1e6;
-const CONTEXT_WEIGHT = 1e3;
-const NAME_WORD_WEIGHT = 1;
-
-const COVERAGE_PENALTIES: Record<Coverage, number> = {
-  whole: 0,
-  prefix: 2,
-  joinedPrefix: 4,
-  infix: 6,
-};
-/** A coverage penalty for whole words that are part of a code, as `13` is in `13C`. */
-const CODE_PART_PENALTY = 1;
-
-// Context penalties.
-const ROLE_PENALTIES: Record<TokenRole, number> = {
-  device: 0,
-  description: 3,
-  accessory: 6,
-  category: 9,
-  reference: 12,
-};
-const NOT_HEAD_WORD_PENALTY = 1;
-const GAP_PENALTY = 3;
-/** A short term, such as the `c` of `usb c`, means little away from its neighbour. */
-const SHORT_TERM_GAP_PENALTY = 10;
 const MAX_SHORT_TERM_LENGTH = 2;
 
-/** The best match of a term in a document that also matches every earlier term. */
+/** A match of a term in a document that also matches every earlier term. */
 export interface Hit<Item> {
-  document: SearchDocument<Item>;
   term: QueryTerm<Item>;
   match: TextMatch<Item>;
+  /** The first matched token. */
+  token: Token<Item>;
   previousHit: Hit<Item> | undefined;
-  /** The position after the matched tokens. */
-  endPosition: number;
   /** Whether this term and every earlier one is a whole word that names a device. */
   namesDevice: boolean;
   /** The sum for this term and every earlier one. */
@@ -55,78 +26,173 @@ export interface RankingOptions<Item> {
   isInStock(item: Item): boolean;
 }
 
-type HitsByDocument<Item> = Map<SearchDocument<Item>, Hit<Item>>;
+/** Some of the tokens of `match`, which all have `penalty` for its correction and coverage. */
+interface Candidates<Item> {
+  match: TextMatch<Item>;
+  tokens: readonly Token<Item>[];
+  penalty: number;
+  codePartPenalty: number;
+}
 
 function isShortTerm<Item>({text}: QueryTerm<Item>): boolean {
   return text.length <= MAX_SHORT_TERM_LENGTH;
 }
 
-/** `previousHits` is null for the first term. The inner loop is most of a keystroke's work. */
+/** Returns the matches of `term`, lowest penalty first. */
+function listCandidates<Item>(term: QueryTerm<Item>): Candidates<Item>[] {
+  const coverageWeight = /\d/.test(term.text) ? WEIGHTS.numberCoverage : WEIGHTS.wordCoverage;
+  const codePartPenalty = CODE_PART_PENALTY * coverageWeight;
+  return term.matches
+    .map(match => ({
+      match,
+      tokens: match.tokens,
+      penalty:
+        match.correctionRank * WEIGHTS.correction +
+        COVERAGE_PENALTIES[match.coverage] * coverageWeight,
+      codePartPenalty,
+    }))
+    .sort((left, right) => left.penalty - right.penalty);
+}
+
+function countTokens<Item>(termCandidates: Candidates<Item>[]): number {
+  return termCandidates.reduce((count, {tokens}) => count + tokens.length, 0);
+}
+
+/** Removes the tokens of the documents that lack some term, so that they are never scored. */
+function intersectCandidates<Item>(
+  candidatesByTerm: Candidates<Item>[][],
+  documentCount: number,
+): void {
+  const matchedTermCounts = new Uint8Array(documentCount);
+  const rarestFirst = [...candidatesByTerm].sort(
+    (left, right) => countTokens(left) - countTokens(right),
+  );
+  rarestFirst.forEach((termCandidates, earlierTermCount) => {
+    for (const candidates of termCandidates) {
+      const tokens: Token<Item>[] = [];
+      for (const token of candidates.tokens) {
+        if (matchedTermCounts[token.documentIndex] >= earlierTermCount) {
+          matchedTermCounts[token.documentIndex] = earlierTermCount + 1;
+          tokens.push(token);
+        }
+      }
+      candidates.tokens = tokens;
+    }
+  });
+  for (const candidates of rarestFirst.slice(0, -1).flat()) {
+    candidates.tokens = candidates.tokens.filter(
+      token => matchedTermCounts[token.documentIndex] === rarestFirst.length,
+    );
+  }
+}
+
+/** Returns null for a category that `term` is too vague to name. */
+function createHit<Item>(
+  term: QueryTerm<Item>,
+  {match, penalty: matchPenalty, codePartPenalty}: Candidates<Item>,
+  token: Token<Item>,
+  previousHit: Hit<Item> | undefined,
+): Hit<Item> | null {
+  const isWhole = match.coverage === 'whole';
+  if (token.isCategory && !isWhole && (match.coverage === 'infix' || isShortTerm(term))) {
+    return null;
+  }
+  const isCodePart =
+    token.isAttached ||
+    (isWhole && token.document.tokens[token.position + match.words.length]?.isAttached);
+  let penalty = matchPenalty + token.penalty + (isCodePart ? codePartPenalty : 0);
+  let namesDevice = isWhole && !isCodePart && token.role === 'device';
+  if (previousHit) {
+    const previousEnd = previousHit.token.position + previousHit.match.words.length;
+    const isAdjacent = previousEnd === token.position || previousHit.match === match;
+    penalty += isAdjacent ? 0 : getGapPenalty(isShortTerm(term) || isShortTerm(previousHit.term));
+    penalty += previousHit.penalty;
+    namesDevice &&= previousHit.namesDevice;
+  }
+  return {term, match, token, previousHit, namesDevice, penalty};
+}
+
+/** Each document's best hit by document index, or null before the first term. */
+type HitsByDocument<Item> = Map<number, Hit<Item>> | null;
+
 function collectHits<Item>(
   term: QueryTerm<Item>,
-  previousHits: HitsByDocument<Item> | null,
-  gapPenalty: number,
+  termCandidates: Candidates<Item>[],
+  previousHits: HitsByDocument<Item>,
 ): HitsByDocument<Item> {
-  const hits: HitsByDocument<Item> = new Map();
-  for (const match of term.matches) {
-    const isWhole = match.coverage === 'whole';
-    const matchesCategory = isWhole || (match.coverage !== 'infix' && !isShortTerm(term));
-    const matchPenalty =
-      match.correctionRank * CORRECTION_WEIGHT +
-      COVERAGE_PENALTIES[match.coverage] * COVERAGE_WEIGHT;
-    for (const token of match.tokens) {
-      const {document} = token;
-      const previousHit = previousHits?.get(document);
-      if ((previousHits && !previousHit) || (token.isCategory && !matchesCategory)) {
+  const hits = new Map<number, Hit<Item>>();
+  for (const candidates of termCandidates) {
+    for (const token of candidates.tokens) {
+      const previousHit = previousHits?.get(token.documentIndex);
+      const bestPenalty = hits.get(token.documentIndex)?.penalty ?? Infinity;
+      if ((previousHits && !previousHit) || candidates.penalty >= bestPenalty) {
         continue;
       }
-      const endPosition = token.position + match.words.length;
-      const isCodePart = token.isAttached || (isWhole && document.tokens[endPosition]?.isAttached);
-      const hasGap =
-        previousHit && previousHit.endPosition !== token.position && previousHit.match !== match;
-      const contextPenalty =
-        ROLE_PENALTIES[token.role] +
-        (token.isHeadWord ? 0 : NOT_HEAD_WORD_PENALTY) +
-        (hasGap ? gapPenalty : 0);
-      const penalty =
-        (previousHit?.penalty ?? 0) +
-        matchPenalty +
-        (isCodePart ? CODE_PART_PENALTY * COVERAGE_WEIGHT : 0) +
-        contextPenalty * CONTEXT_WEIGHT;
-      const bestHit = hits.get(document);
-      if (!bestHit || penalty < bestHit.penalty) {
-        const namesDevice =
-          isWhole && !isCodePart && token.role === 'device' && previousHit?.namesDevice !== false;
-        hits.set(document, {document, term, match, previousHit, endPosition, namesDevice, penalty});
+      const hit = createHit(term, candidates, token, previousHit);
+      if (hit && hit.penalty < bestPenalty) {
+        hits.set(token.documentIndex, hit);
       }
     }
   }
   return hits;
 }
 
-/** Returns the last term's hit in each of the best documents that match all `terms`. */
-export function rankHits<Item>(
-  terms: QueryTerm<Item>[],
+/** Like `collectHits` for the last term. It skips the tokens that cannot reach the best `limit`. */
+function selectBestHits<Item>(
+  term: QueryTerm<Item>,
+  termCandidates: Candidates<Item>[],
+  previousHits: HitsByDocument<Item>,
   {limit, isIncluded, isInStock}: RankingOptions<Item>,
 ): Hit<Item>[] {
-  if (terms.some(term => term.matches.length === 0)) {
-    return [];
-  }
-  const hits = terms.reduce<HitsByDocument<Item> | null>((previousHits, term, index) => {
-    const hasShortTerm = isShortTerm(term) || (index > 0 && isShortTerm(terms[index - 1]));
-    return collectHits(term, previousHits, hasShortTerm ? SHORT_TERM_GAP_PENALTY : GAP_PENALTY);
-  }, null);
+  const {notDevice, outOfStock} = WEIGHTS;
   const bestHits = new TopList<Hit<Item>>(limit);
-  for (const hit of hits?.values() ?? []) {
-    const {document} = hit;
-    const textPenalty =
-      hit.penalty +
-      (hit.namesDevice ? 0 : NOT_DEVICE_WEIGHT) +
-      document.nameWordCount * NAME_WORD_WEIGHT;
-    if (textPenalty <= bestHits.maxPenalty && isIncluded(document.item)) {
-      const stockPenalty = isInStock(document.item) ? 0 : OUT_OF_STOCK_WEIGHT;
-      bestHits.addValue(hit, textPenalty + stockPenalty, document.sortKey);
+  for (const candidates of termCandidates) {
+    if (candidates.penalty > bestHits.maxPenalty) {
+      break;
+    }
+    const isWhole = candidates.match.coverage === 'whole';
+    const notDevicePenalty = candidates.penalty + notDevice;
+    for (const token of candidates.tokens) {
+      const previousHit = previousHits?.get(token.documentIndex);
+      const minPenalty =
+        (isWhole && token.role === 'device' ? candidates.penalty : notDevicePenalty) +
+        (token.isAttached ? candidates.codePartPenalty : 0) +
+        (token.penalty + (previousHit?.penalty ?? 0));
+      if (minPenalty > bestHits.maxPenalty || (previousHits && !previousHit)) {
+        continue;
+      }
+      const hit = createHit(term, candidates, token, previousHit);
+      if (hit && isIncluded(token.document.item)) {
+        const {item, sortKey} = token.document;
+        const penalty =
+          hit.penalty + (hit.namesDevice ? 0 : notDevice) + (isInStock(item) ? 0 : outOfStock);
+        bestHits.addValue(hit, penalty, sortKey);
+      }
     }
   }
   return bestHits.listValues();
+}
+
+/**
+ * Returns the last term's hit in each of the best documents that match all `terms`. Every document
+ * index is below `documentCount`.
+ */
+export function rankHits<Item>(
+  terms: QueryTerm<Item>[],
+  documentCount: number,
+  options: RankingOptions<Item>,
+): Hit<Item>[] {
+  if (terms.length === 0 || terms.some(term => term.matches.length === 0)) {
+    return [];
+  }
+  const candidatesByTerm = terms.map(listCandidates);
+  const lastIndex = terms.length - 1;
+  if (lastIndex > 0) {
+    intersectCandidates(candidatesByTerm, documentCount);
+  }
+  let hits: HitsByDocument<Item> = null;
+  for (let index = 0; index < lastIndex; index += 1) {
+    hits = collectHits(terms[index], candidatesByTerm[index], hits);
+  }
+  return selectBestHits(terms[lastIndex], candidatesByTerm[lastIndex], hits, options);
 }

@@ -1,6 +1,7 @@
 import {normalizeSearchText} from '@torit/domain';
 import {labels} from '../../i18n/messages';
 import {ACCESSORY_WORDS, PREPOSITIONS} from './lexicon';
+import {calculateTokenPenalty} from './penalties';
 import {splitWords, type Word} from './words';
 
 /** The brand, series and model come first in a device's name, and its specifications later. */
@@ -29,13 +30,14 @@ export type TokenRole = 'device' | 'description' | 'accessory' | 'category' | 'r
 export interface Token<Item> {
   word: string;
   document: SearchDocument<Item>;
+  documentIndex: number;
   /** The index in `document.tokens`. */
   position: number;
   role: TokenRole;
   /** Whether it follows the previous token without a separator, as `55` does in `A55`. */
   isAttached: boolean;
-  /** Whether it ends the name, and so says what the product is: a mouse pad is a pad. */
-  isHeadWord: boolean;
+  /** The part of a match's penalty that no query changes. */
+  penalty: number;
   isCategory: boolean;
 }
 
@@ -43,8 +45,13 @@ export interface SearchDocument<Item> {
   item: Item;
   /** Orders documents by name. It is unique. */
   sortKey: string;
-  nameWordCount: number;
   tokens: Token<Item>[];
+}
+
+/** Returns the word `offset` tokens after `token`. It is empty past the product's own text. */
+export function getLaterWord<Item>(token: Token<Item>, offset: number): string {
+  const laterToken = token.document.tokens[token.position + offset];
+  return laterToken?.isCategory === token.isCategory ? laterToken.word : '';
 }
 
 function splitField(text: string): Word[] {
@@ -78,6 +85,7 @@ function countOwnWords(nameWords: Word[]): number {
 
 export function createDocument<Item>(
   id: string,
+  documentIndex: number,
   fields: SearchFields,
   item: Item,
 ): SearchDocument<Item> {
@@ -89,20 +97,21 @@ export function createDocument<Item>(
   const document: SearchDocument<Item> = {
     item,
     sortKey: `${names[0]}\0${id}`,
-    nameWordCount: firstNameWords.length,
     tokens: [],
   };
 
   function addToken(word: Word, role: TokenRole, {isHeadWord = false, isCategory = false}): void {
     const {text, isAttached} = word;
     const position = document.tokens.length;
+    const penalty = calculateTokenPenalty(role, isHeadWord, firstNameWords.length);
     document.tokens.push({
       word: text,
       document,
+      documentIndex,
       position,
       role,
+      penalty,
       isAttached,
-      isHeadWord,
       isCategory,
     });
   }

@@ -1,6 +1,6 @@
 // Finds text in the vocabulary as it is spelled, ignoring the separators between words.
 import {MultiMap} from './multiMap';
-import type {Token} from './searchDocument';
+import {getLaterWord, type Token} from './searchDocument';
 import type {Vocabulary} from './vocabulary';
 import {isNumber} from './words';
 
@@ -17,30 +17,33 @@ export interface TextMatch<Item> {
   correctionRank: number;
 }
 
-/** Returns the matches in which `remainingText` follows `words`, which start at `tokens`. */
+function groupByLaterWord<Item>(
+  tokens: readonly Token<Item>[],
+  offset: number,
+): MultiMap<Token<Item>> {
+  const tokensByWord = new MultiMap<Token<Item>>();
+  tokens.forEach(token => tokensByWord.addValue(getLaterWord(token, offset), token));
+  return tokensByWord;
+}
+
+/** Returns the matches in which `remainingText` follows an occurrence of `words`. */
 function extendMatch<Item>(
   words: string[],
-  tokens: readonly Token<Item>[],
+  tokensByNextWord: MultiMap<Token<Item>>,
   remainingText: string,
 ): TextMatch<Item>[] {
-  const tokensByNextWord = new MultiMap<Token<Item>>();
-  const [nextLetter] = remainingText;
-  for (const token of tokens) {
-    const nextToken = token.document.tokens[token.position + words.length];
-    if (nextToken?.word[0] === nextLetter && nextToken.isCategory === token.isCategory) {
-      tokensByNextWord.addValue(nextToken.word, token);
+  const matches: TextMatch<Item>[] = [];
+  for (const word of tokensByNextWord.listKeys().filter(key => key[0] === remainingText[0])) {
+    const tokens = tokensByNextWord.getValues(word);
+    if (word.startsWith(remainingText) && tokens.length > 0) {
+      const coverage = word === remainingText ? 'whole' : 'joinedPrefix';
+      matches.push({words: [...words, word], tokens, coverage, correctionRank: 0});
+    } else if (remainingText.startsWith(word)) {
+      const laterTokens = groupByLaterWord(tokens, words.length + 1);
+      matches.push(...extendMatch([...words, word], laterTokens, remainingText.slice(word.length)));
     }
   }
-  return tokensByNextWord.listKeys().flatMap((word): TextMatch<Item>[] => {
-    const extendedTokens = tokensByNextWord.getValues(word);
-    if (word.startsWith(remainingText)) {
-      const coverage = word === remainingText ? 'whole' : 'joinedPrefix';
-      return [{words: [...words, word], tokens: extendedTokens, coverage, correctionRank: 0}];
-    }
-    return remainingText.startsWith(word)
-      ? extendMatch([...words, word], extendedTokens, remainingText.slice(word.length))
-      : [];
-  });
+  return matches;
 }
 
 function getCoverage(word: string, text: string): Coverage {
@@ -70,7 +73,9 @@ function matchSequences<Item>(vocabulary: Vocabulary<Item>, text: string): TextM
   for (let length = 1; length < text.length; length += 1) {
     const word = text.slice(0, length);
     if (vocabulary.hasWord(word)) {
-      matches.push(...extendMatch([word], vocabulary.getTokens(word), text.slice(length)));
+      matches.push(
+        ...extendMatch([word], vocabulary.getTokensByNextWord(word), text.slice(length)),
+      );
     }
   }
   return matches;

@@ -20,3 +20,11 @@ test('keeps the values that a full sort puts first', () => {
 
   fc.assert(property, {seed: 1});
 });
+
+test('keeps only the best value of a sort key', () => {
+  const list = new TopList<string>(5);
+
+  [2, 1, 3].forEach(penalty => list.addValue(`penalty ${penalty}`, penalty, 'cable'));
+
+  expect(list.listValues()).toEqual(['penalty 1']);
+});

@@ -1,6 +1,6 @@
 import {MultiMap} from './multiMap';
 import {getInitialSound, listPronunciations, type Pronunciation} from './pronunciation';
-import type {Token} from './searchDocument';
+import {getLaterWord, type Token} from './searchDocument';
 import {isNumber} from './words';
 
 /** Shorter text, and any number, matches only the start of a word. */
@@ -11,10 +11,14 @@ const TRIGRAM_LENGTH = 3;
  * listed after its last token is removed, so a caller checks that it has tokens.
  */
 export class Vocabulary<Item> {
+  /** Changes whenever a token is added or removed. */
+  version = 0;
   private readonly tokensByWord = new MultiMap<Token<Item>>();
+  private readonly tokensByWordPair = new Map<string, MultiMap<Token<Item>>>();
   private readonly wordsByInitial = new MultiMap<string>();
   private readonly wordsByTrigram = new MultiMap<string>();
   private readonly pronunciationsByWord = new Map<string, Pronunciation[]>();
+  private readonly pronunciationsByKey = new MultiMap<Pronunciation>();
   private readonly pronunciationsByInitialSound = new MultiMap<Pronunciation>();
 
   addToken(token: Token<Item>): void {
@@ -22,14 +26,23 @@ export class Vocabulary<Item> {
       this.addWord(token.word);
     }
     this.tokensByWord.addValue(token.word, token);
+    this.getTokensByNextWord(token.word).addValue(getLaterWord(token, 1), token);
+    this.version += 1;
   }
 
   removeToken(token: Token<Item>): void {
     this.tokensByWord.removeValue(token.word, token);
+    this.getTokensByNextWord(token.word).removeValue(getLaterWord(token, 1), token);
+    this.version += 1;
   }
 
   getTokens(word: string): readonly Token<Item>[] {
     return this.tokensByWord.getValues(word);
+  }
+
+  /** Groups the tokens of `word` by the word that follows them. */
+  getTokensByNextWord(word: string): MultiMap<Token<Item>> {
+    return this.tokensByWordPair.get(word) ?? new MultiMap();
   }
 
   hasWord(word: string): boolean {
@@ -64,7 +77,12 @@ export class Vocabulary<Item> {
     return this.pronunciationsByInitialSound.getValues(getInitialSound(pronunciation));
   }
 
+  listPronunciationsWithKey({key}: Pronunciation): readonly Pronunciation[] {
+    return this.pronunciationsByKey.getValues(key);
+  }
+
   private addWord(word: string): void {
+    this.tokensByWordPair.set(word, new MultiMap());
     this.wordsByInitial.addValue(word[0], word);
     if (isNumber(word)) {
       this.pronunciationsByWord.set(word, []);
@@ -77,6 +95,7 @@ export class Vocabulary<Item> {
     const pronunciations = listPronunciations(word);
     this.pronunciationsByWord.set(word, pronunciations);
     for (const pronunciation of pronunciations) {
+      this.pronunciationsByKey.addValue(pronunciation.key, pronunciation);
       this.pronunciationsByInitialSound.addValue(getInitialSound(pronunciation), pronunciation);
     }
   }
