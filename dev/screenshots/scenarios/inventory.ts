@@ -57,7 +57,8 @@ async function captureSerialEntry({app, t, captureScreen}: ScenarioContext): Pro
 
 async function captureBulkProduct(context: ScenarioContext): Promise<void> {
   const {app, t, captureScreen} = context;
-  await app.fillField(t('inventory.searchPlaceholder'), 'baseus');
+  await app.fillField(t('inventory.searchPlaceholder'), 'বেসাস');
+  await captureScreen('corrected-search');
   await app.pressButton(/Baseus/);
   await captureScreen('product-movements');
   await app.pressButton(t('inventory.adjust.title'));
