@@ -22,6 +22,7 @@ const STYLES_XML = `<styleSheet xmlns="${SPREADSHEET_NAMESPACE}">
     <xf numFmtId="22" applyNumberFormat="1"/>
     <xf numFmtId="49" applyNumberFormat="1"/>
   </cellXfs>
+  <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
 /** The UTC time of a `Date` is the time that its cell shows. */

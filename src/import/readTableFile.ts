@@ -17,6 +17,8 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const PDF_SIGNATURE = '%PDF';
 /** Of an .xls file, and of an .xlsx file that has a password. */
 const COMPOUND_FILE_SIGNATURE = '\xD0\xCF\x11\xE0';
+/** Pictures and most other binary formats have a NUL within it. */
+const BINARY_SIGNATURE_LENGTH = 16;
 /** Many web portals give an HTML or XML table the extension .xls. */
 const MARKUP_PATTERN = /^\s*<(\?xml|!doctype|html|table)/i;
 
@@ -63,7 +65,7 @@ async function readWorksheets(
   if (MARKUP_PATTERN.test(text)) {
     return createTableError('legacy_excel');
   }
-  if (text.includes('\0')) {
+  if (text.slice(0, BINARY_SIGNATURE_LENGTH).includes('\0')) {
     return createTableError('unsupported_format');
   }
   const rows = parseCsvRows(text, layout);

@@ -76,8 +76,6 @@ export async function getOperationSubject(
       };
     case 'product.create':
       return {products: [payload]};
-    case 'product.import':
-      return {};
     case 'product.update':
       return describeProduct(store, payload.id);
     case 'stock.receiveUnits':
@@ -112,6 +110,7 @@ export async function getOperationSubject(
       return {monthCount: (await store.getRow('emiTenures', payload.id))?.months};
     case 'business.update':
     case 'flag.review':
+    case 'product.import':
     case 'payment.reconcile':
       return {};
   }

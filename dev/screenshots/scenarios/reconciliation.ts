@@ -2,6 +2,7 @@ import {formatDecimalAmount, getDhakaMonth, MATCH_GROUPS} from '@torit/domain';
 import {shiftMonth} from '../../../src/reports/months';
 import {DEMO_LOGINS} from '../../demoShop';
 import {createFakeDevice, signInDevice} from '../../devices';
+import {pickFile, selectColumn} from '../fileSteps';
 import type {ScenarioContext} from '../scenario';
 
 /** Returns last month's bKash statement, with one transaction for each kind of difference. */
@@ -37,18 +38,8 @@ export async function runScenario({
   signIn,
   captureScreen,
 }: ScenarioContext): Promise<void> {
-  async function chooseFile(name: string, content: string): Promise<void> {
-    const fileChooser = app.page.waitForEvent('filechooser');
-    await app.pressButton(t('reconciliation.chooseFile'));
-    await (await fileChooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
-    await app.waitForText(name);
-  }
-
-  function selectColumn(fieldLabel: string, name: string): Promise<void> {
-    return app.pressLocator(
-      app.page.getByRole('radiogroup', {name: fieldLabel}).getByRole('radio', {name}),
-    );
-  }
+  const chooseFile = (name: string, content: string): Promise<void> =>
+    pickFile(app, t('reconciliation.chooseFile'), name, content);
 
   await signIn();
   await app.pressButton(t('home.shortcuts.Reports'));
@@ -61,8 +52,8 @@ export async function runScenario({
   await app.pressButton(t('common.close'));
 
   await chooseFile('bkash-statement.csv', await buildStatementCsv(backend));
-  await selectColumn(t('reconciliation.fields.trxId'), 'Slip');
-  await selectColumn(t('reconciliation.fields.amount'), 'Collected');
+  await selectColumn(app, t('reconciliation.fields.trxId'), 'Slip');
+  await selectColumn(app, t('reconciliation.fields.amount'), 'Collected');
   await captureScreen('columns');
 
   await app.pressButton(t('tableFile.confirmColumns'));

@@ -77,6 +77,9 @@ describe('cells', () => {
     [{'Warranty (years)': 1}, {warrantyMonths: 12}],
     [{Qty: '১২টি'}, {quantity: 12}],
     [{Qty: '1,200 pcs'}, {quantity: 1_200}],
+    [{Qty: '1 200'}, {quantity: 1_200}],
+    [{IMEI: '490.154.203.237.518'}, {units: [{serial: FIRST_IMEI}]}],
+    [{IMEI: '490,154,203,237,518'}, {units: [{serial: FIRST_IMEI}]}],
     [{Barcode: 4800016644504}, {barcode: '4800016644504'}],
     [{Barcode: "'012345678905"}, {barcode: '012345678905'}],
     [{Name: 'টাইপ-সি কেবল'}, {nameEn: '', nameBn: 'টাইপ-সি কেবল'}],
@@ -119,6 +122,7 @@ describe('cells', () => {
     [{Warranty: '7 days'}, 'invalid_warranty', {warrantyMonths: null}],
     [{'Warranty (days)': 7}, 'invalid_warranty', {warrantyMonths: null}],
     [{Qty: -2}, 'invalid_quantity', {quantity: 0}],
+    [{Qty: '12,00'}, 'invalid_quantity', {quantity: 0}],
     [{Qty: 2.5}, 'invalid_quantity', {quantity: 0}],
   ])('imports %j with the warning %s', async (cells, code, expectedFields) => {
     expect(await parseRows(cells)).toMatchObject({

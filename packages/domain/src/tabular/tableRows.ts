@@ -4,7 +4,8 @@ const MAX_EXCERPT_LENGTH = 80;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+E\+?|E\+)\d+$/i;
 /** What `4.80002E+12` becomes when a spreadsheet writes it in full again. */
 const ZERO_PADDED_PATTERN = /^[1-9]\d{5}0{6,}$/;
-const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(?:,\d{2,3})+)(?:\.0+)?$/;
+const FORMATTED_INTEGER_PATTERN =
+  /^(\d+|\d{1,3}(?:(?:,\d{2,3})*,\d{3}|(?:\s\d{3})+|(?:\.\d{3}){2,}))(?:\.0+)?$/;
 const SUMMARY_LABEL_PATTERN =
   /^((grand |sub[ -]?|page |daily |net )?totals?|sum|(opening|closing) balance|(সর্ব ?|উপ)?মোট)($|[ :(])/i;
 
@@ -52,7 +53,7 @@ export function isBlankCell(cell: string): boolean {
 
 /** Removes a spreadsheet's number format from an identifier: `12,345,678.00` is `12345678`. */
 export function removeNumberFormat(identifier: string): string {
-  return FORMATTED_INTEGER_PATTERN.exec(identifier)?.[1].replace(/,/g, '') ?? identifier;
+  return FORMATTED_INTEGER_PATTERN.exec(identifier)?.[1].replace(/\D/g, '') ?? identifier;
 }
 
 /** Returns whether a spreadsheet has discarded digits of `identifier`. */
