@@ -40,10 +40,9 @@ test('uploads every queued operation and photo', async () => {
   expect(await getSyncSummary(orm)).toMatchObject({pendingOperationCount: 0, pendingPhotoCount: 0});
 });
 
-test('has no rejection besides those of the released server', async () => {
+test('has no rejection besides the setting that the released server rejected', async () => {
   expect(await orm.select().from(rejectedOperations)).toMatchObject([
     {operationType: 'branch.create', reason: 'branch_code_taken'},
-    {operationType: 'sale.return', reason: 'return_exceeds_sale'},
   ]);
 });
 
@@ -90,6 +89,7 @@ test('keeps the flags, with the queued review', async () => {
 
   expect(flags.map(flag => [flag.reason, flag.isReviewed]).sort()).toEqual([
     ['instalment_already_paid', false],
+    ['return_exceeds_sale', false],
     ['serial_already_exists', true],
   ]);
 });
@@ -160,7 +160,7 @@ test('has the net cash of each day', async () => {
 
   expect(days.map(day => [day.date, calculateNetCash(day)])).toEqual([
     ['2027-01-07', -7_900_00],
-    ['2027-01-06', 120_400_00],
+    ['2027-01-06', 119_200_00],
     ['2027-01-05', -3_600_00],
     ['2027-01-04', 36_300_00],
   ]);

@@ -89,18 +89,17 @@ test.each(MIRPUR_AMOUNTS_BY_METHOD)('keeps the split by method of %s', async (da
   expect(amountsByMethod).toEqual(expected);
 });
 
-test('keeps the queued operations and photos', async () => {
+test('keeps the queued operations and photos, and adds the rejected refund', async () => {
   expect(await getSyncSummary(orm)).toMatchObject({
-    pendingOperationCount: 27,
+    pendingOperationCount: 28,
     pendingSaleCount: 4,
     pendingPhotoCount: 3,
   });
 });
 
-test('keeps the rejected operations', async () => {
+test('keeps the rejected setting', async () => {
   expect(await orm.select().from(rejectedOperations)).toMatchObject([
     {operationType: 'branch.create', reason: 'branch_code_taken'},
-    {operationType: 'sale.return', reason: 'return_exceeds_sale'},
   ]);
 });
 

@@ -1,8 +1,7 @@
 import {deriveInstalmentId, deriveSaleLineId, isTrxIdUsed} from '@torit/domain';
 import {openDeviceSession} from '../../dev/devices';
-import {outbox, rejectedOperations} from '../../src/database/schema';
+import {outbox} from '../../src/database/schema';
 import {createSqliteTenantStore} from '../../src/database/sqliteTenantStore';
-import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
 import {getMoneyFlow} from '../support/ledger';
 import {
   openReleasedDevice,
@@ -21,7 +20,6 @@ const MIRPUR_MONEY_FLOWS = [
   ['2027-01-05', 'cash', 14_500_00, 18_100_00],
   ['2027-01-05', 'walletA', 6_300_00, 0],
   ['2027-01-05', 'card', 0, 43_500_00],
-  ['2027-01-06', 'cash', 121_600_00, 1_200_00],
   ['2027-01-06', 'walletA', 400_00, 24_000_00],
   ['2027-01-07', 'cash', 1_450_00, 9_350_00],
   ['2027-01-07', 'walletA', 4_000_00, 0],
@@ -36,8 +34,8 @@ async function listPayoutIds(device) {
     .sort();
 }
 
-async function findOperation({session}, table, operationType) {
-  const operations = await session.database.orm.select().from(table);
+async function findQueuedOperation({session}, operationType) {
+  const operations = await session.database.orm.select().from(outbox).orderBy(outbox.queueIndex);
   return operations.find(operation => operation.operationType === operationType);
 }
 
@@ -48,7 +46,7 @@ describe('before the first sync', () => {
     device = await openReleasedDevice('ownerDevice');
   });
 
-  test.each(MIRPUR_MONEY_FLOWS)(
+  test.each([...MIRPUR_MONEY_FLOWS, ['2027-01-06', 'cash', 121_600_00, 1_200_00]])(
     '%s has its %s in and out',
     async (date, method, inMinor, outMinor) => {
       expect(await getMoneyFlow(device, {date, method})).toMatchObject({inMinor, outMinor});
@@ -74,6 +72,7 @@ describe('an operation on a sale whose rows a rejection has deleted', () => {
     const {fileName, encryptionKey} = JSON.parse(readFixture('ownerDevice.json')).database;
     const connection = await releasedDevice.sqlite.openDatabase(fileName, encryptionKey);
     for (const statement of [
+      'delete from rejected_operations',
       ...['sales', 'sale_lines', 'payments', 'instalments', 'credit_notes'].map(
         tableName => `delete from ${tableName}`,
       ),
@@ -94,7 +93,7 @@ describe('an operation on a sale whose rows a rejection has deleted', () => {
     ['sale.return', {refunds: [{method: 'cash', amountMinor: 200_00}]}],
     ['instalment.collect', {amountMinor: 6_000_00}],
   ])('gives %s its money from the payload of the sale', async (operationType, expected) => {
-    const {payload} = await findOperation(device, outbox, operationType);
+    const {payload} = await findQueuedOperation(device, operationType);
 
     expect(payload).toMatchObject(expected);
   });
@@ -114,9 +113,11 @@ describe('after the first sync', () => {
   );
 
   test('the payouts have the ids that the device’s migration gave them', async () => {
-    const migratedIds = await listPayoutIds(await openReleasedDevice('ownerDevice'));
+    const device = await openReleasedDevice('ownerDevice');
+    const requeuedReturn = await findQueuedOperation(device, 'sale.return');
+    const expectedIds = [...(await listPayoutIds(device)), requeuedReturn.payload.id].sort();
 
-    expect(await listPayoutIds(shop.cashierDevice)).toEqual(migratedIds);
+    expect(await listPayoutIds(shop.cashierDevice)).toEqual(expectedIds);
   });
 
   test('the transaction ID of a voided sale is still free', async () => {
@@ -124,24 +125,14 @@ describe('after the first sync', () => {
 
     expect(await isTrxIdUsed(store, {method: 'walletA', trxId: 'BKA0000002'})).toBe(false);
   });
-});
 
-describe('a retry of the refund that the released server rejected', () => {
-  const shop = setUpUpgradedShop();
-
-  beforeAll(async () => {
-    const {id} = await findOperation(shop.ownerDevice, rejectedOperations, 'sale.return');
-    await retryRejectedOperations(shop.ownerDevice.session, {operationId: id});
-    await shop.ownerDevice.syncNow();
-  });
-
-  test('records it on its own date', async () => {
+  test('the refund that the released server rejected counts on its own date', async () => {
     expect(await getMoneyFlow(shop.ownerDevice, {date: '2027-01-06'})).toMatchObject({
       outMinor: 2_400_00,
     });
   });
 
-  test('raises an issue with its amount', async () => {
+  test('that refund raises an issue with its amount', async () => {
     expect(await shop.ownerDevice.listRows('flaggedOperations')).toContainEqual(
       expect.objectContaining({reason: 'return_exceeds_sale', amountMinor: 1_200_00}),
     );

@@ -236,4 +236,18 @@ UPDATE flagged_operations SET
 	reason = iif(reason = 'emi_plan_cancelled', 'refund_too_small', reason)
 WHERE operation_type = 'sale.return';
 --> statement-breakpoint
+-- The server now stores these operations, which had already moved money or goods.
+INSERT INTO outbox (queue_index, id, operation_type, payload_version, payload, author_id, created_at, changed_keys)
+SELECT queue_index, id, operation_type, payload_version, payload, author_id, created_at, changed_keys
+FROM rejected_operations
+WHERE operation_type IN (
+	'sale.void', 'sale.return', 'instalment.collect', 'tradeIn.create', 'rma.create', 'rma.transition',
+	'stock.receiveUnits', 'stock.receiveBulk'
+) AND reason IN (
+	'sale_voided', 'sale_has_return', 'void_period_ended', 'return_exceeds_sale', 'missing_reference',
+	'serial_already_sold', 'unit_not_with_customer', 'invalid_claim_transition'
+);
+--> statement-breakpoint
+DELETE FROM rejected_operations WHERE id IN (SELECT id FROM outbox);
+--> statement-breakpoint
 UPDATE device_state SET pull_cursor = 0;
