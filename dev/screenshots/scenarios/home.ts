@@ -6,9 +6,6 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await captureScreen('owner');
 
   await app.page.getByText(t('home.todaysSales')).hover();
-  await app.page.mouse.wheel(0, 550);
-  await captureScreen('money');
-
   await app.page.mouse.wheel(0, 2_000);
   await captureScreen('latest-sales');
 

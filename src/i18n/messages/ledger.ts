@@ -5,7 +5,7 @@ export const ledger = defineMessages({
     title: 'Money in and out',
     in: 'In {{amount}}',
     out: 'Out {{amount}}',
-    net: 'Net {{method}}',
+    net: {cash: 'Net cash', walletA: 'Net bKash', walletB: 'Net Nagad', card: 'Net card'},
     total: {
       sale: 'Sales',
       collection: 'Instalments',
@@ -25,7 +25,7 @@ export const ledger = defineMessages({
     title: 'টাকার লেনদেন',
     in: 'এসেছে {{amount}}',
     out: 'গেছে {{amount}}',
-    net: 'নিট {{method}}',
+    net: {cash: 'নিট ক্যাশ', walletA: 'নিট বিকাশ', walletB: 'নিট নগদ', card: 'নিট কার্ড'},
     total: {
       sale: 'বিক্রি',
       collection: 'কিস্তি আদায়',

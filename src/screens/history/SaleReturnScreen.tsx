@@ -13,6 +13,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
+  AppText,
   DetailRow,
   DiscardGuard,
   EmptyState,
@@ -26,6 +27,7 @@ import {useGetSaleDetailQuery, useReturnSaleMutation} from '../../features/histo
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {joinDetails} from '../../i18n/joinDetails';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
 import {RefundFields} from './components/RefundFields';
@@ -101,6 +103,16 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
             label={t('history.return.refund')}
             value={formatMoney(refundMinor)}
           />
+          {differenceMinor === 0 && refunds.length > 0 && (
+            <AppText size="small" color="textSecondary" align="right">
+              {joinDetails(
+                ...refunds.map(
+                  ({method, amountMinor}) =>
+                    `${t(`labels.paymentMethod.${method}`)} ${formatMoney(amountMinor)}`,
+                ),
+              )}
+            </AppText>
+          )}
           {differenceMinor !== 0 && (
             <Notice
               tone="error"

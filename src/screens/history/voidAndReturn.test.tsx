@@ -249,6 +249,12 @@ describe('Return of a sale paid ৳500 in cash and ৳11,000 by bKash', () => {
     ]);
   });
 
+  test('prints that split on the credit note', async () => {
+    await confirmReturn();
+
+    expect(await findPreviewText()).toMatch(/Cash\s+500\.00\s+bKash\s+11,000\.00/);
+  });
+
   test('takes another split', async () => {
     await fillField('Cash refund', '1500');
     await fillField('bKash refund', '');

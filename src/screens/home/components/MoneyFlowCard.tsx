@@ -18,10 +18,7 @@ function MethodRow({method, ledgerTotals}: MethodRowProps): ReactNode {
   const {formatMoney} = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {inMinor, outMinor, netMinor} = sumMoneyFlow(ledgerTotals, {method});
-  const isCash = method === 'cash';
-  const title = isCash
-    ? t('home.netCash')
-    : t('ledger.net', {method: t(`labels.paymentMethod.${method}`)});
+  const title = t(`ledger.net.${method}`);
   const netText = formatMoney(netMinor);
   const inText = t('ledger.in', {amount: formatMoney(inMinor)});
   const outText = t('ledger.out', {amount: formatMoney(outMinor)});
@@ -51,7 +48,7 @@ function MethodRow({method, ledgerTotals}: MethodRowProps): ReactNode {
       {isSheetOpen && (
         <Sheet
           title={title}
-          subtitle={isCash ? t('home.netCashHint') : undefined}
+          subtitle={method === 'cash' ? t('home.netCashHint') : undefined}
           onClose={() => setIsSheetOpen(false)}>
           {PAYMENT_TYPES.map(paymentType => (
             <DetailRow
