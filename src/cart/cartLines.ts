@@ -1,4 +1,5 @@
 import {
+  assignNameByScript,
   generateId,
   getListPrice,
   getPiecesPerUnit,
@@ -9,20 +10,20 @@ import {
 } from '@torit/domain';
 import type {CartLine} from './cart';
 
+const NO_UNIT = {stockUnitId: null, serial: null, secondarySerial: null, isUsed: false};
+
 /** Returns a new line of `qty` sell units at the list price. */
 export function createBulkCartLine(product: Product, sellUnit: SellUnit, qty: number): CartLine {
   const listPriceMinor = getListPrice(product, sellUnit);
   return {
+    ...NO_UNIT,
     id: generateId(),
     productId: product.id,
+    isService: product.isService,
     nameBn: product.nameBn,
     nameEn: product.nameEn,
     brand: product.brand,
     variant: product.variant,
-    stockUnitId: null,
-    serial: null,
-    secondarySerial: null,
-    isUsed: false,
     sellUnit,
     piecesPerUnit: getPiecesPerUnit(product, sellUnit),
     qty,
@@ -49,11 +50,38 @@ export function createUnitCartLine(product: Product, unit: StockUnit): CartLine 
   };
 }
 
-export function listProductLines(lines: CartLine[], productId: string): CartLine[] {
+export interface OneOffCharge {
+  name: string;
+  priceMinor: number;
+  vatRatePct: number;
+}
+
+/** Returns a new service line that has no product. */
+export function createOneOffCartLine({name, priceMinor, vatRatePct}: OneOffCharge): CartLine {
+  return {
+    ...NO_UNIT,
+    ...assignNameByScript(name),
+    id: generateId(),
+    productId: null,
+    isService: true,
+    brand: null,
+    variant: null,
+    sellUnit: 'piece',
+    piecesPerUnit: 1,
+    qty: 1,
+    listPriceMinor: priceMinor,
+    unitPriceMinor: priceMinor,
+    vatRatePct,
+    warrantyMonths: 0,
+    warrantyTermsText: '',
+  };
+}
+
+export function listProductLines(lines: CartLine[], productId: string | null): CartLine[] {
   return lines.filter(line => line.productId === productId);
 }
 
-export function findLatestLine(lines: CartLine[], productId: string): CartLine | undefined {
+export function findLatestLine(lines: CartLine[], productId: string | null): CartLine | undefined {
   return listProductLines(lines, productId).pop();
 }
 
@@ -68,6 +96,7 @@ export function countPieces(lines: CartLine[]): number {
 function canMergeLines(line: CartLine, addedLine: CartLine): boolean {
   return (
     line.stockUnitId === null &&
+    line.productId !== null &&
     line.productId === addedLine.productId &&
     line.piecesPerUnit === addedLine.piecesPerUnit &&
     line.unitPriceMinor === addedLine.unitPriceMinor

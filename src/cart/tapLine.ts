@@ -16,7 +16,7 @@ export function getTapUnit(product: Product, stockCount: number, cartLines: Cart
 
 export function findLatestLineInUnit(
   cartLines: CartLine[],
-  productId: string,
+  productId: string | null,
   sellUnit: SellUnit,
 ): CartLine | undefined {
   return findLatestLine(

@@ -14,7 +14,9 @@ export interface CartStock {
 
 export function collectStockKeys(lines: readonly CartLine[]): CartStockKeys {
   return {
-    bulkProductIds: lines.filter(line => line.stockUnitId === null).map(line => line.productId),
+    bulkProductIds: lines
+      .filter(line => line.stockUnitId === null)
+      .flatMap(line => line.productId ?? []),
     stockUnitIds: lines.flatMap(line => line.stockUnitId ?? []),
   };
 }
@@ -48,6 +50,9 @@ export function findStockShortages(
   const availableQtyByLineId = new Map<string, number>();
   for (const line of lines) {
     const {id, productId, stockUnitId, qty, piecesPerUnit} = line;
+    if (line.isService || productId === null) {
+      continue;
+    }
     if (stockUnitId === null) {
       const pieceCount = Math.max(remainingPieceCounts[productId] ?? 0, 0);
       const availableQty = Math.min(Math.floor(pieceCount / piecesPerUnit), qty);

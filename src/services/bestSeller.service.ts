@@ -20,5 +20,5 @@ export async function listBestSellerIds(orm: Orm, branchId: string): Promise<str
     .groupBy(saleLines.productId)
     .orderBy(desc(count()), saleLines.productId)
     .limit(BEST_SELLER_COUNT);
-  return rows.map(row => row.productId);
+  return rows.flatMap(row => row.productId ?? []);
 }

@@ -47,6 +47,7 @@ export * from './operations/tenantStore';
 export * from './sales/documentNumbers';
 export * from './sales/emiSchedule';
 export * from './sales/payments';
+export * from './sales/reduction';
 export * from './sales/refunds';
 export * from './sales/saleTotals';
 export * from './service/warranty';

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_REDUCTION_LIMIT_PCT,
   ApiError,
   deriveId,
   generateId,
@@ -57,6 +58,7 @@ export function createBusiness(
     tin,
     language,
     receiptFooter: null,
+    reductionLimitPct: DEFAULT_REDUCTION_LIMIT_PCT,
     createdAt: getTimestamp(clock),
   };
   return store.runTransaction(id, async transaction => {

@@ -1,6 +1,9 @@
 import {
+  calculateReduction,
   CLOCK_TOLERANCE_MS,
   deriveId,
+  findLargeReduction,
+  requireRow,
   type FlaggedOperation,
   type FlagReason,
   type Operation,
@@ -8,6 +11,7 @@ import {
   type OperationOutcome,
   type OutboxOp,
 } from '@torit/domain';
+import type {TenantTransaction} from '../store/store';
 import type {Authorization} from './authorizeAuthor';
 
 type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
@@ -75,6 +79,27 @@ export function buildArrivalFlags(
   return [roleReason, findClockFlagReason(outboxOp, serverTime)]
     .filter(reason => reason !== null)
     .map(reason => buildFlag(outboxOp, operation, {reason, detail}));
+}
+
+/** Returns one flag if `operation` is a sale with a large reduction that no owner made. */
+export async function buildReductionFlags(
+  transaction: TenantTransaction,
+  outboxOp: OutboxOp,
+  operation: Operation,
+): Promise<FlaggedOperation[]> {
+  const {operationType, payload} = operation;
+  // Most sales are at the list price, and need no query.
+  if (operationType !== 'sale.create' || calculateReduction(payload).reductionMinor <= 0) {
+    return [];
+  }
+  const business = await requireRow(transaction, 'businesses', transaction.businessId);
+  const reduction = findLargeReduction(payload, business.reductionLimitPct);
+  if (!reduction) {
+    return [];
+  }
+  const author = await requireRow(transaction, 'staff', outboxOp.authorId);
+  const fields: FlagFields = {reason: 'large_reduction', amountMinor: reduction.reductionMinor};
+  return author.roles.includes('owner') ? [] : [buildFlag(outboxOp, operation, fields)];
 }
 
 /** Returns one flag for each issue. A conflicting sale records its own conflict instead. */

@@ -7,7 +7,7 @@ import {
 } from '@torit/domain';
 import {z} from 'zod';
 import {authorizeAuthor, type Author} from './authorizeAuthor';
-import {buildArrivalFlags} from './buildFlags';
+import {buildArrivalFlags, buildReductionFlags} from './buildFlags';
 import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
 
 /** What the operations of one push share. */
@@ -34,7 +34,10 @@ export async function executeOperation(
   const authorization = authorizeAuthor(deviceAuthors, outboxOp.authorId, operation.operationType);
 
   const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
-  const flags = buildArrivalFlags(outboxOp, operation, authorization, serverTime);
+  const flags = [
+    ...buildArrivalFlags(outboxOp, operation, authorization, serverTime),
+    ...(await buildReductionFlags(transaction, outboxOp, operation)),
+  ];
   await transaction.insertRows('flaggedOperations', flags);
   const flagKeys = flags.map<RowKey>(flag => ({tableName: 'flaggedOperations', rowId: flag.id}));
   return {result, changedKeys: [...changedKeys, ...flagKeys]};

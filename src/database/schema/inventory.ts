@@ -22,6 +22,7 @@ export const products = sqliteTable(
     variant: text(),
     barcode: text(),
     serialized: defineBooleanColumn(),
+    isService: defineBooleanColumn().default(false),
     sellUnit: text().$type<SellUnit>().notNull(),
     packSize: integer().notNull(),
     priceMinor: integer().notNull(),

@@ -1,5 +1,11 @@
-import type {FlagReason, IssueItem, Language, Role} from '@torit/domain';
-import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {
+  DEFAULT_REDUCTION_LIMIT_PCT,
+  type FlagReason,
+  type IssueItem,
+  type Language,
+  type Role,
+} from '@torit/domain';
+import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
 
 export const businesses = sqliteTable('businesses', {
@@ -10,6 +16,7 @@ export const businesses = sqliteTable('businesses', {
   tin: text().notNull(),
   language: text().$type<Language>().notNull(),
   receiptFooter: text(),
+  reductionLimitPct: real().notNull().default(DEFAULT_REDUCTION_LIMIT_PCT),
   createdAt: text().notNull(),
 });
 

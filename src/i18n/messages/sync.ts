@@ -90,9 +90,11 @@ export const sync = defineMessages({
       amount: {
         default: 'Amount',
         overpaid: 'Paid out too much',
+        belowList: 'Below the list price',
         owed: 'Owed to the customer',
       },
       reason: {
+        large_reduction: 'This was sold for less than the shop’s discount limit allows.',
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
         dated_in_future: 'The phone’s clock was wrong: this is dated in the future.',
         backdated: 'The phone’s clock was wrong: this is dated earlier than it happened.',
@@ -119,6 +121,8 @@ export const sync = defineMessages({
           'This unit left the shop as a replacement that was no longer owed. It is now written off.',
       },
       nextStep: {
+        large_reduction:
+          'Open the sale to compare its prices with the list, and ask the cashier why.',
         former_role: 'Ask them about it, and check the money and the goods.',
         dated_in_future:
           'Correct that phone’s date and time. Check the dates on the receipt and the warranty.',
@@ -266,9 +270,11 @@ export const sync = defineMessages({
       amount: {
         default: 'টাকার পরিমাণ',
         overpaid: 'বাড়তি দেওয়া হয়েছে',
+        belowList: 'তালিকার দামের চেয়ে কম',
         owed: 'ক্রেতার পাওনা',
       },
       reason: {
+        large_reduction: 'এই বিক্রিতে দোকানের সীমার চেয়ে বেশি ছাড় দেওয়া হয়েছে।',
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
         dated_in_future: 'ফোনের ঘড়ি ভুল ছিল: এতে ভবিষ্যতের সময় বসেছে।',
         backdated: 'ফোনের ঘড়ি ভুল ছিল: এতে আসল সময়ের আগের সময় বসেছে।',
@@ -293,6 +299,8 @@ export const sync = defineMessages({
           'ক্রেতার আর বদলি পাওনা ছিল না, তবু এই ইউনিট দোকান থেকে গেছে। এটি স্টক থেকে বাদ দেওয়া হয়েছে।',
       },
       nextStep: {
+        large_reduction:
+          'বিক্রিটি খুলে তালিকার দামের সঙ্গে মিলিয়ে দেখুন, আর ক্যাশিয়ারের কাছে কারণ জানুন।',
         former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         dated_in_future: 'ওই ফোনের তারিখ ও সময় ঠিক করুন। রসিদ ও ওয়ারেন্টির তারিখ দেখে নিন।',
         backdated:

@@ -4,8 +4,10 @@ import type {ConflictReason, IssueItem} from '../operations/outcome';
  * `former_role`: the author was demoted or deactivated before the operation arrived.
  * `dated_in_future`: its time is after the server's.
  * `backdated`: its time is before a server time that the device had already received.
+ * `large_reduction`: someone other than an owner sold beyond `Business.reductionLimitPct`.
  */
-export type FlagReason = ConflictReason | 'former_role' | 'dated_in_future' | 'backdated';
+export type FlagReason =
+  ConflictReason | 'former_role' | 'dated_in_future' | 'backdated' | 'large_reduction';
 
 /**
  * An operation that the server committed and that the owner should review. The conflict of a

@@ -57,6 +57,8 @@ export interface Product {
   variant: string | null;
   barcode: string | null;
   serialized: boolean;
+  /** Has no stock, such as fitting or delivery. It is neither serialized nor sold in packs. */
+  isService: boolean;
   sellUnit: SellUnit;
   /** Pieces per pack; 1 when the product has no packs. */
   packSize: number;

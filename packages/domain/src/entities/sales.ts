@@ -76,7 +76,10 @@ export interface SaleLine {
   id: string;
   saleId: string;
   lineIndex: number;
-  productId: string;
+  /** Null for a one-off line, which is always a service. */
+  productId: string | null;
+  /** Whether the line moves no stock. */
+  isService: boolean;
   nameBn: string;
   nameEn: string;
   brand: string | null;

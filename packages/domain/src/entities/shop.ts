@@ -16,6 +16,8 @@ export interface Business {
   language: Language;
   /** The shop's own text at the end of each receipt, such as its return policy. */
   receiptFooter: string | null;
+  /** A sale further below its list value than this is a large reduction. */
+  reductionLimitPct: number;
   createdAt: string;
 }
 
@@ -27,8 +29,9 @@ export interface Branch {
   address: string;
   /** One or more numbers, as receipts print them. */
   phone: string | null;
+  /** The QR of `walletA`. */
   walletQrPayload: string | null;
-  /** Shown for `walletB` instead of `walletQrPayload` when it is set. */
+  /** The QR of `walletB`. It equals `walletQrPayload` if one QR accepts both wallets. */
   walletBQrPayload: string | null;
 }
 

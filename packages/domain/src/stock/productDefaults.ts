@@ -43,6 +43,7 @@ export function createDraftProduct(
     variant: null,
     barcode: initialBarcode ?? null,
     serialized: true,
+    isService: false,
     priceMinor: 0,
     costMinor: 0,
     vatRatePct: STANDARD_VAT_RATE_PCT,

@@ -7,6 +7,16 @@ type ProductPricing = Pick<
   'sellUnit' | 'packSize' | 'priceMinor' | 'alternateUnitPriceMinor'
 >;
 
+export const STOCK_TYPES = ['serialized', 'bulk', 'service'] as const;
+export type StockType = (typeof STOCK_TYPES)[number];
+
+export function getStockType(product: Pick<Product, 'serialized' | 'isService'>): StockType {
+  if (product.isService) {
+    return 'service';
+  }
+  return product.serialized ? 'serialized' : 'bulk';
+}
+
 export function getProductName({nameBn, nameEn}: ProductNames, language: Language): string {
   return language === 'bn' ? nameBn || nameEn : nameEn || nameBn;
 }

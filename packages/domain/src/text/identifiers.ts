@@ -98,6 +98,7 @@ export function requiresSerialConfirmation(serial: string): boolean {
 /** Ignores text around the digits, such as the name of the card network. */
 export function isCardNumber(input: string): boolean {
   return normalizeDigitString(input)
+    .replace(/\d{4}(\/\d{4}){3}/, digitGroups => digitGroups.replaceAll('/', ''))
     .split(/\D+/)
     .some(digitString => /^\d{13,19}$/.test(digitString) && passesLuhnCheck(digitString));
 }

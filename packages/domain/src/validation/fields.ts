@@ -96,7 +96,7 @@ const codeSchema = z.string().overwrite(normalizeCode);
 export const branchCodeSchema = codeSchema.regex(/^[A-Z0-9]{3}$/, reportAs('invalid_branch_code'));
 export const trxIdSchema = codeSchema.regex(/^[A-Z0-9]{8,12}$/, reportAs('invalid_trx_id'));
 export const cardReferenceSchema = codeSchema.refine(
-  reference => /^[A-Z0-9-]{1,30}$/.test(reference) && !isCardNumber(reference),
+  reference => /^[A-Z0-9/-]{1,30}$/.test(reference) && !isCardNumber(reference),
   reportAs('invalid_card_reference'),
 );
 export const barcodeSchema = codeSchema

@@ -43,7 +43,7 @@ export function CartLineRow({line, stock, availableQty}: CartLineRowProps): Reac
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const name = useFormatters().formatProductName(line);
-  const pieceCount = stock && (stock.pieceCountByProductId[line.productId] ?? 0);
+  const pieceCount = stock && (stock.pieceCountByProductId[line.productId ?? ''] ?? 0);
   const {changeQuantity, capMessage} = useLineQuantity(line, pieceCount);
   const [isEditing, setIsEditing] = useState(false);
   const isBulk = line.stockUnitId === null;

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CartLine} from '../../../cart/cart';
@@ -16,7 +17,7 @@ interface EditLineSheetProps {
 export function EditLineSheet({line, onClose}: EditLineSheetProps): ReactNode {
   const {t} = useTranslation();
   const {formatProductName} = useFormatters();
-  const query = useGetStockedProductQuery(line.productId);
+  const query = useGetStockedProductQuery(line.productId ?? skipToken);
   if (query.data) {
     return <QuantitySheet {...query.data} editedLine={line} onSaved={onClose} onClose={onClose} />;
   }

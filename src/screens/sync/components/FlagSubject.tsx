@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Column, Statistic} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed'>> = {
+const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'belowList'>> = {
+  large_reduction: 'belowList',
   sale_voided: 'overpaid',
   sale_has_return: 'overpaid',
   return_exceeds_sale: 'overpaid',

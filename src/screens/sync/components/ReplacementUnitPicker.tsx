@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {SaleLine, StockUnit} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -76,7 +77,8 @@ export function ReplacementUnitPicker({
 }: ReplacementUnitPickerProps): ReactNode {
   const {t} = useTranslation();
   const {formatProductName} = useFormatters();
-  const query = useListInStockUnitsQuery({productId: line.productId, branchId});
+  const {productId} = line;
+  const query = useListInStockUnitsQuery(productId === null ? skipToken : {productId, branchId});
   const [searchText, setSearchText] = useState('');
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   return (

@@ -7,7 +7,7 @@ import {calculateWarrantyUntil} from '../../service/warranty';
 import {defineOperation, type OperationContext} from '../definition';
 import {appendPayments, type PaymentFields} from '../ledger';
 import {createOutcome, type OperationIssue} from '../outcome';
-import {recordMovements} from '../stock/bulkStock';
+import {isBulkStockLine, recordMovements} from '../stock/bulkStock';
 import {markUnitSold} from '../stock/stockUnits';
 import {insertNewRow, type TenantStore} from '../tenantStore';
 import {insertEmiPlan} from './emiPlans';
@@ -64,7 +64,7 @@ async function hasMissingReference(
   lines: SaleLine[],
 ): Promise<boolean> {
   for (const {productId, stockUnitId, hasConflict} of lines) {
-    if (!(await store.hasRow('products', 'id', productId))) {
+    if (productId !== null && !(await store.hasRow('products', 'id', productId))) {
       return true;
     }
     if (
@@ -144,15 +144,13 @@ async function deductStock(
   }
   await recordMovements(
     context,
-    lines
-      .filter(line => line.stockUnitId === null)
-      .map(line => ({
-        productId: line.productId,
-        branchId: sale.branchId,
-        movementType: 'sold',
-        pieceDelta: -line.qty * line.piecesPerUnit,
-        referenceId: sale.id,
-      })),
+    lines.filter(isBulkStockLine).map(line => ({
+      productId: line.productId,
+      branchId: sale.branchId,
+      movementType: 'sold',
+      pieceDelta: -line.qty * line.piecesPerUnit,
+      referenceId: sale.id,
+    })),
   );
 }
 

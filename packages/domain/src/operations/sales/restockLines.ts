@@ -5,7 +5,7 @@ import {LIMITS} from '../../validation/limits';
 import type {OperationContext} from '../definition';
 import {createUnitIssue, describeLineItem} from '../issues';
 import type {OperationIssue} from '../outcome';
-import {recordMovements} from '../stock/bulkStock';
+import {isBulkStockLine, recordMovements, type MovementFields} from '../stock/bulkStock';
 import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import type {TenantStore} from '../tenantStore';
 
@@ -83,18 +83,19 @@ export async function restockLines(
   lines: ReturnedLine[],
   event: RestockEvent,
 ): Promise<OperationIssue[]> {
-  await recordMovements(
-    context,
-    lines
-      .filter(({saleLine, isFaulty}) => saleLine.stockUnitId === null && !isFaulty)
-      .map(({saleLine, qty}) => ({
+  const movements: MovementFields[] = [];
+  for (const {saleLine, qty, isFaulty} of lines) {
+    if (isBulkStockLine(saleLine) && !isFaulty) {
+      movements.push({
         productId: saleLine.productId,
         branchId: source.branchId,
         movementType: event.eventType,
         pieceDelta: qty * saleLine.piecesPerUnit,
         referenceId: event.referenceId,
-      })),
-  );
+      });
+    }
+  }
+  await recordMovements(context, movements);
   const unitLines = lines.filter(
     ({saleLine}) => saleLine.stockUnitId !== null && !saleLine.hasConflict,
   );

@@ -53,7 +53,8 @@ const customerSnapshotSchema = z.object({
 
 const saleLineInputSchema = z
   .object({
-    productId: idSchema,
+    productId: idSchema.nullable(),
+    isService: z.boolean().default(false),
     nameBn: nameTextSchema,
     nameEn: nameTextSchema,
     brand: nameTextSchema.nullable(),
@@ -74,7 +75,9 @@ const saleLineInputSchema = z
   .refine(
     line => line.stockUnitId === null || (line.qty === 1 && line.piecesPerUnit === 1),
     'a line with stockUnitId must have qty 1 and piecesPerUnit 1',
-  );
+  )
+  .refine(line => line.productId !== null || line.isService, 'a null productId requires isService')
+  .refine(line => line.stockUnitId === null || !line.isService, 'isService excludes stockUnitId');
 
 const salePaymentInputSchema = z.intersection(
   z.discriminatedUnion('method', [

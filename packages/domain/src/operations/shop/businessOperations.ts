@@ -4,6 +4,7 @@ import {
   binSchema,
   idSchema,
   nameSchema,
+  ratePctSchema,
   receiptFooterSchema,
   tinSchema,
 } from '../../validation/fields';
@@ -23,7 +24,10 @@ export const updateBusinessOperation = defineOperation({
   requiredRole: 'owner',
   payloadSchema: z.object({
     changes: createChangesSchema(
-      businessFieldsSchema.extend({receiptFooter: receiptFooterSchema.nullable()}),
+      businessFieldsSchema.extend({
+        receiptFooter: receiptFooterSchema.nullable(),
+        reductionLimitPct: ratePctSchema,
+      }),
     ),
   }),
   async applyPayload({store, businessId}, {changes}) {

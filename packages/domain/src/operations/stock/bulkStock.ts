@@ -1,5 +1,6 @@
 import {deriveBulkStockId, deriveChildId} from '../../entities/ids';
 import type {StockMovement} from '../../entities/inventory';
+import type {SaleLine} from '../../entities/sales';
 import type {OperationContext} from '../definition';
 
 export type MovementFields = Pick<
@@ -7,6 +8,10 @@ export type MovementFields = Pick<
   'productId' | 'branchId' | 'movementType' | 'pieceDelta'
 > &
   Partial<Pick<StockMovement, 'id' | 'referenceId' | 'note' | 'totalCostMinor'>>;
+
+export function isBulkStockLine(line: SaleLine): line is SaleLine & {productId: string} {
+  return line.productId !== null && line.stockUnitId === null && !line.isService;
+}
 
 /** Records all the movements of one operation and adds them to the branch totals. */
 export async function recordMovements(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {SELL_UNITS, type Product} from '../../entities/inventory';
-import type {ProductNames} from '../../stock/products';
+import {getStockType, type ProductNames} from '../../stock/products';
 import {
   amountSchema,
   barcodeSchema,
@@ -29,7 +29,7 @@ export const photoUrlsSchema = z
   .array(z.string().regex(/^\/catalog\/images\/[\w-]{1,80}\.(png|jpg)$/))
   .max(LIMITS.photoCount);
 
-/** The editable fields. `serialized` is not one, because it determines how stock is stored. */
+/** The editable fields. `serialized` and `isService` are not, because they determine how stock is stored. */
 export const productFieldsSchema = z.object({
   nameBn: nameTextSchema,
   nameEn: nameTextSchema,
@@ -56,17 +56,21 @@ export function hasProductName({nameBn, nameEn}: ProductNames): boolean {
   return nameBn !== '' || nameEn !== '';
 }
 
-/** A serialized product has no packs, and a pack holds at least two pieces. */
-function hasValidPackSize({
-  serialized,
-  sellUnit,
-  packSize,
-}: Pick<Product, 'serialized' | 'sellUnit' | 'packSize'>): boolean {
-  return packSize === 1 ? sellUnit === 'piece' : !serialized;
+/** Only a bulk product has packs, and a pack holds at least two pieces. */
+function hasValidPackSize(
+  product: Pick<Product, 'serialized' | 'isService' | 'sellUnit' | 'packSize'>,
+): boolean {
+  return product.packSize === 1 ? product.sellUnit === 'piece' : getStockType(product) === 'bulk';
 }
 
 export const productSchema = productFieldsSchema
-  .extend({id: idSchema, catalogItemId: nameSchema.nullable(), serialized: z.boolean()})
+  .extend({
+    id: idSchema,
+    catalogItemId: nameSchema.nullable(),
+    serialized: z.boolean(),
+    isService: z.boolean().default(false),
+  })
+  .refine(product => !(product.serialized && product.isService), 'isService excludes serialized')
   .refine(hasProductName, {...reportAs('required'), path: ['nameEn']})
   .refine(hasValidPackSize, {...reportAs('invalid_pack_size'), path: ['packSize']});
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {UnitEventType, UnitStatus} from '../../entities/inventory';
+import {getStockType, type StockType} from '../../stock/products';
 import {
   amountSchema,
   createIntegerSchema,
@@ -38,10 +39,10 @@ export const unitSerialsSchema = z.object({
 export async function assertStockType(
   store: TenantStore,
   productId: string,
-  stockType: 'serialized' | 'bulk',
+  stockType: StockType,
 ): Promise<void> {
   const product = await store.getRow('products', productId);
-  if (product && product.serialized !== (stockType === 'serialized')) {
+  if (product && getStockType(product) !== stockType) {
     throw new OperationRejectedError(
       'wrong_stock_type',
       `product ${productId} is not ${stockType}`,

@@ -1,7 +1,7 @@
-import {LANGUAGES} from '@torit/domain';
+import {DEFAULT_REDUCTION_LIMIT_PCT, LANGUAGES} from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import {check, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {isoTimestamp} from './columnTypes';
+import {isoTimestamp, percentage} from './columnTypes';
 import {createTenantPolicy} from './tenantPolicy';
 
 /** Has both `businessId` and `id`, so that it is queried like every other tenant table. */
@@ -16,6 +16,7 @@ export const businesses = pgTable(
     tin: text().notNull(),
     language: text({enum: LANGUAGES}).notNull(),
     receiptFooter: text(),
+    reductionLimitPct: percentage().notNull().default(DEFAULT_REDUCTION_LIMIT_PCT),
     createdAt: isoTimestamp().notNull(),
   },
   () => [check('businesses_id_check', sql`id = business_id`), createTenantPolicy()],

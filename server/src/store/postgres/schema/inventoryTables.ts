@@ -20,6 +20,7 @@ export const products = defineTenantTable('products', {
   variant: text(),
   barcode: text(),
   serialized: boolean().notNull(),
+  isService: boolean().notNull().default(false),
   sellUnit: text({enum: SELL_UNITS}).notNull(),
   packSize: integer().notNull(),
   priceMinor: money().notNull(),

@@ -48,7 +48,8 @@ export const saleLines = defineTenantTable(
   {
     saleId: uuid().notNull(),
     lineIndex: integer().notNull(),
-    productId: uuid().notNull(),
+    productId: uuid(),
+    isService: boolean().notNull().default(false),
     nameBn: text().notNull(),
     nameEn: text().notNull(),
     brand: text(),
