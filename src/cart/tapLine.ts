@@ -36,3 +36,11 @@ export function createTapLine(
     ? {...latestLine, id: generateId(), qty: 1}
     : createBulkCartLine(product, sellUnit, 1);
 }
+
+/** Returns `unitPricesMinor` without the price of each unit in the product's `lines`. */
+export function listRemainingPrices(unitPricesMinor: number[], lines: CartLine[]): number[] {
+  return lines.reduce((prices, line) => {
+    const lineIndex = prices.indexOf(line.listPriceMinor);
+    return prices.filter((_price, index) => index !== lineIndex);
+  }, unitPricesMinor);
+}

@@ -218,13 +218,21 @@ describe('the price of a result', () => {
   }
 
   test.each([
-    [['NEW1', 'NEW2'], 9_500_00, false],
-    [['USED1'], 950_00, false],
-    [['NEW1', 'USED1'], 950_00, true],
-  ])('with the units %j is %i', async (serials, lowestPriceMinor, hasPriceRange) => {
+    [
+      ['NEW1', 'NEW2'],
+      [9_500_00, 9_500_00],
+    ],
+    [['USED1'], [950_00]],
+    [
+      ['NEW1', 'USED1'],
+      [950_00, 9_500_00],
+    ],
+  ])('with the units %j is one of %j', async (serials, expectedPrices) => {
     await stockPhones(serials);
 
-    expect(await runSearch('a55')).toMatchObject([{lowestPriceMinor, hasPriceRange}]);
+    const [{unitPricesMinor}] = await runSearch('a55');
+
+    expect([...unitPricesMinor].sort((left, right) => left - right)).toEqual(expectedPrices);
   });
 });
 

@@ -41,10 +41,8 @@ export interface ProductSearchResult extends StockedProduct, MatchDescription {
   prefillQuantity: number | null;
   /** The units whose serial ends with the query. */
   matchedUnits: StockUnit[];
-  /** The lowest price of the branch's in-stock units, or else the product's price. */
-  lowestPriceMinor: number;
-  /** Whether those units differ in price, as a used one does from a new one. */
-  hasPriceRange: boolean;
+  /** The price of each in-stock unit of the branch. Undefined if there is none, as for bulk goods. */
+  unitPricesMinor: number[] | undefined;
 }
 
 interface EntryMatch extends ItemMatch<IndexEntry> {
@@ -159,8 +157,7 @@ export async function searchProducts(
       return {
         product,
         stockCount: stock?.count ?? 0,
-        lowestPriceMinor: stock?.lowestPriceMinor ?? product.priceMinor,
-        hasPriceRange: stock?.lowestPriceMinor !== stock?.highestPriceMinor,
+        unitPricesMinor: stock?.unitPricesMinor,
         prefillQuantity: includesLeadingNumber ? null : quantity,
         matchedUnits: units.filter(unit => unit.productId === product.id),
         correctedQuery,

@@ -6,6 +6,7 @@ import {
   loadCartLines,
   openSell,
   pressTile,
+  submitSearch,
   typeSearch,
 } from '../../../__tests__/support/sellDriver';
 import {
@@ -149,20 +150,38 @@ test('counts packs and pieces apart on the tile and the cart bar', async () => {
   expect(screen.getByText('৳128 · 3 packs + 2 pcs')).toBeVisible();
 });
 
-test.each([
-  ['৳950', []],
-  ['from ৳950', ['NEW1']],
-])('shows %s for a used unit beside the new units %j', async (expectedPrice, newSerials) => {
-  const phone = await stockSerializedProduct(device, newSerials, {priceMinor: 9_500_00});
-  const {branchId} = device.session;
-  await device.commitOperation(
-    'tradeIn.create',
-    buildTradeInPayload({branchId, productId: phone.id, serial: 'USED1', resalePriceMinor: 950_00}),
-  );
+describe('a product at ৳9,500 with a used unit at ৳950', () => {
+  async function openSellWithUnits(newSerials: string[]) {
+    const phone = await stockSerializedProduct(device, newSerials, {priceMinor: 9_500_00});
+    const {branchId} = device.session;
+    await device.commitOperation(
+      'tradeIn.create',
+      buildTradeInPayload({
+        branchId,
+        productId: phone.id,
+        serial: 'USED1',
+        resalePriceMinor: 950_00,
+      }),
+    );
+    await openSell(device);
+  }
 
-  await openSell(device);
+  test.each([
+    ['৳950', []],
+    ['from ৳950', ['NEW1']],
+  ])('shows %s with the new units %j', async (expectedPrice, newSerials) => {
+    await openSellWithUnits(newSerials);
 
-  expect(await screen.findByText(expectedPrice)).toBeVisible();
+    expect(await screen.findByText(expectedPrice)).toBeVisible();
+  });
+
+  test('shows the new price once the used unit is in the cart', async () => {
+    await openSellWithUnits(['NEW1']);
+
+    await submitSearch('USED1');
+
+    expect(await screen.findByText('৳9,500')).toBeVisible();
+  });
 });
 
 test('adds one of the unit and price of the latest line on a tap', async () => {

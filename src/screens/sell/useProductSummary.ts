@@ -4,7 +4,7 @@ import {shallowEqual} from 'react-redux';
 import type {CartLine} from '../../cart/cart';
 import {listProductLines} from '../../cart/cartLines';
 import {formatQuantity} from '../../cart/quantityText';
-import {findLatestLineInUnit, getTapUnit} from '../../cart/tapLine';
+import {findLatestLineInUnit, getTapUnit, listRemainingPrices} from '../../cart/tapLine';
 import {getStockLabel, getStockTone} from '../../components';
 import {selectCart} from '../../features/cartSlice';
 import {useAppSelector} from '../../hooks/useAppStore';
@@ -31,20 +31,27 @@ export interface ProductSummary {
   longPressLabel: string;
 }
 
-function getTapPrice(result: ProductSearchResult, sellUnit: SellUnit, lines: CartLine[]): number {
-  const {product, matchedUnits, lowestPriceMinor} = result;
-  if (!product.serialized) {
-    const cartLine = findLatestLineInUnit(lines, product.id, sellUnit);
-    return cartLine?.unitPriceMinor ?? getListPrice(product, sellUnit);
+/** Returns the prices at which a tap can sell. There is at least one. */
+function listTapPrices(
+  result: ProductSearchResult,
+  sellUnit: SellUnit,
+  lines: CartLine[],
+): number[] {
+  const {product, matchedUnits, unitPricesMinor = []} = result;
+  if (matchedUnits.length === 1) {
+    return [matchedUnits[0].resalePriceMinor ?? product.priceMinor];
   }
-  return matchedUnits.length === 1
-    ? (matchedUnits[0].resalePriceMinor ?? product.priceMinor)
-    : lowestPriceMinor;
+  const remainingPrices = listRemainingPrices(unitPricesMinor, lines);
+  if (remainingPrices.length > 0) {
+    return remainingPrices;
+  }
+  const cartLine = findLatestLineInUnit(lines, product.id, sellUnit);
+  return [cartLine?.unitPriceMinor ?? getListPrice(product, sellUnit)];
 }
 
 /** Selects only the product's own cart lines, so adding a line re-renders no other product. */
 export function useProductSummary(result: ProductSearchResult): ProductSummary {
-  const {product, stockCount, matchedUnits, matchedWords, hasPriceRange} = result;
+  const {product, stockCount, matchedUnits, matchedWords} = result;
   const {t} = useTranslation();
   const {formatNumber, formatPrice, formatProductDetails, formatProductName} = useFormatters();
   const lines = useAppSelector(
@@ -55,11 +62,12 @@ export function useProductSummary(result: ProductSearchResult): ProductSummary {
   const matchedUnit = matchedUnits.length === 1 ? matchedUnits[0] : undefined;
 
   function getPriceText(): string {
-    const price = formatPrice(getTapPrice(result, sellUnit, lines));
+    const pricesMinor = new Set(listTapPrices(result, sellUnit, lines));
+    const price = formatPrice(Math.min(...pricesMinor));
     if (sellUnit === 'pack') {
       return t('sell.pricePerPack', {price});
     }
-    return hasPriceRange && !matchedUnit ? t('sell.priceFrom', {price}) : price;
+    return pricesMinor.size > 1 ? t('sell.priceFrom', {price}) : price;
   }
 
   const name = formatProductName(product);

@@ -5,9 +5,8 @@ import type {SearchFields} from './searchDocument';
 export interface BranchStock {
   /** In-stock units or pieces. */
   count: number;
-  /** The prices of the in-stock units. A bulk product has neither. */
-  lowestPriceMinor?: number;
-  highestPriceMinor?: number;
+  /** The price of each in-stock unit. A bulk product has none. */
+  unitPricesMinor?: number[];
 }
 
 /** What search needs of one product. */
@@ -72,8 +71,7 @@ export async function listProductChanges(
         select json_group_object(branch_id, json(stock)) from (
           select branch_id, json_object(
             'count', count(*),
-            'lowestPriceMinor', min(coalesce(resale_price_minor, products.price_minor)),
-            'highestPriceMinor', max(coalesce(resale_price_minor, products.price_minor))
+            'unitPricesMinor', json_group_array(coalesce(resale_price_minor, products.price_minor))
           ) as stock
           from stock_units
           where product_id = products.id and status = 'in_stock' group by branch_id

@@ -65,7 +65,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.button,
     backgroundColor: colors.inverseSurface,
   },
-  message: {flex: 1, paddingVertical: SPACING.xs},
+  message: {flex: 1, marginVertical: SPACING.xs},
   button: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
