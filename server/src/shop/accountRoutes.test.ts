@@ -10,6 +10,7 @@ import {
   signIn,
   SMS_CREDENTIALS,
 } from '../../../__tests__/support/server';
+import {UNEXPORTED_TABLES} from './readExportPage';
 
 const {getServer, startInstance, dumpTables} = setUpPostgresServer();
 
@@ -74,7 +75,7 @@ describe('POST /export', () => {
     );
   });
 
-  test.each(['sessions', 'gatewayCredentials'])('refuses entityName %s', async entityName => {
+  test.each(Object.keys(UNEXPORTED_TABLES))('refuses entityName %s', async entityName => {
     await expect(exportRecords(entityName)).rejects.toThrow('400 invalid_request');
   });
 });

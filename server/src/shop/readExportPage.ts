@@ -1,7 +1,27 @@
-import type {ExportPage, ExportRequest} from '@torit/domain';
+import type {ExportEntityName, ExportPage, ExportRequest} from '@torit/domain';
 import type {ServerContext} from '../serverContext';
+import type {StoredTableName} from '../store/rows';
 import type {TenantTransaction} from '../store/store';
 import {decryptSellerIdentity} from '../tradeIns/sellerIdentities';
+
+/**
+ * Why each of the server's own tables is not exported. A new one fails the type check until it is
+ * listed here or in `SERVER_ENTITY_NAMES`.
+ */
+export const UNEXPORTED_TABLES: Record<Exclude<StoredTableName, ExportEntityName>, 'secret' | 'internal' | 'exportedOtherwise'> = {
+  sessions: 'secret',
+  gatewayCredentials: 'secret',
+  deviceSignIns: 'internal',
+  formerRoles: 'internal',
+  operationResults: 'internal',
+  deferredOperations: 'internal',
+  documentCounters: 'internal',
+  sellerVerifications: 'internal',
+  photoTotals: 'internal',
+  statementParts: 'internal',
+  photoContents: 'exportedOtherwise',
+  statementContents: 'exportedOtherwise',
+};
 
 function getNextCursor(rows: {id: string}[], limit: number): string | null {
   return rows.length < limit ? null : rows[rows.length - 1].id;
