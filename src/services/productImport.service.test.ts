@@ -1,7 +1,7 @@
 import {LANGUAGES} from '@torit/domain';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {addDevice, sellLines, stockBulkProduct, stockSerializedProduct} from '../../dev/devices';
-import {buildBulkLine} from '../../dev/fixtures';
+import {buildBulkLine, buildServiceProduct} from '../../dev/fixtures';
 import {shareImportTemplate} from '../export/importTemplate';
 import {pickProductFile, previewProductImport, saveProductImport} from './productImport.service';
 
@@ -82,6 +82,15 @@ describe('a first import', () => {
       expect(plan).toMatchObject({newProducts: [{serialized}], errors: expectedErrors});
     },
   );
+
+  test("makes Loyverse's untracked items services, except phones", async () => {
+    await importFile(
+      'Name,Category,Track stock,Price [Mirpur]\nFitting,,N,100\nPixel 9,Phones,N,85000',
+    );
+
+    expect(await findProduct('Fitting')).toMatchObject({isService: true, serialized: false});
+    expect(await findProduct('Pixel 9')).toMatchObject({isService: false, serialized: true});
+  });
 
   test('gives a repeated barcode only to its first product', async () => {
     expect(await previewFile('Name,Price,Barcode\nA,1,880609\nB,1,880609')).toMatchObject({
@@ -175,6 +184,18 @@ describe('a product that was typed in', () => {
     expect(await previewFile('Name,Price,IMEI\nType-C cable,50,SN1')).toMatchObject({
       units: [],
       errors: [{code: 'unexpected_serials'}],
+    });
+  });
+
+  test('takes no quantity if it is a service', async () => {
+    await device.commitOperation(
+      'product.create',
+      buildServiceProduct({nameEn: 'Fitting', variant: null}),
+    );
+
+    expect(await previewFile('Name,Price,Qty\nFitting,100,5')).toMatchObject({
+      openingStocks: [],
+      errors: [{code: 'service_without_stock'}],
     });
   });
 

@@ -8,7 +8,10 @@ import {decryptSellerIdentity} from '../tradeIns/sellerIdentities';
  * Why each of the server's own tables is not exported. A new one fails the type check until it is
  * listed here or in `SERVER_ENTITY_NAMES`.
  */
-export const UNEXPORTED_TABLES: Record<Exclude<StoredTableName, ExportEntityName>, 'secret' | 'internal' | 'exportedOtherwise'> = {
+export const UNEXPORTED_TABLES: Record<
+  Exclude<StoredTableName, ExportEntityName>,
+  'secret' | 'internal' | 'exportedOtherwise'
+> = {
   sessions: 'secret',
   gatewayCredentials: 'secret',
   deviceSignIns: 'internal',

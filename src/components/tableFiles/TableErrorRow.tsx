@@ -6,11 +6,9 @@ import type {tableFile} from '../../i18n/messages';
 
 interface TableErrorRowProps {
   error: TableError<keyof typeof tableFile.en.errors>;
-  /** The row is read in spite of the error. */
-  isWarning?: boolean;
 }
 
-export function TableErrorRow({error, isWarning = false}: TableErrorRowProps): ReactNode {
+export function TableErrorRow({error}: TableErrorRowProps): ReactNode {
   const {t} = useTranslation();
   const {code, rowNumber, value} = error;
   const message = t(`tableFile.errors.${code}`);
@@ -22,7 +20,7 @@ export function TableErrorRow({error, isWarning = false}: TableErrorRowProps): R
       <AppText size="small" isBold>
         {t('tableFile.row', {rowNumber, value: value ?? ''})}
       </AppText>
-      <AppText size="small" color={isWarning ? 'warningText' : 'errorText'}>
+      <AppText size="small" color="errorText">
         {message}
       </AppText>
     </Column>

@@ -72,8 +72,8 @@ export const tableFile = defineMessages({
       repeated_product: 'An earlier row has the same product. Their quantities are added together.',
       first_price_used: 'An earlier row has the same product with another price, which is used.',
       stock_unchanged: 'This product has been stocked before, so its quantity is not added again.',
-      untracked_stock:
-        'The file does not count this product. Receive its stock before you sell it.',
+      service_without_stock:
+        'This is sold as a service, with no stock. To count a new item from Loyverse, set its “Track stock” to Y.',
     },
   },
   bn: {
@@ -143,7 +143,8 @@ export const tableFile = defineMessages({
       repeated_product: 'আগের একটি সারিতে একই পণ্য আছে। দুটির পরিমাণ যোগ করা হবে।',
       first_price_used: 'আগের একটি সারিতে একই পণ্যের অন্য দাম আছে, সেটিই নেওয়া হবে।',
       stock_unchanged: 'এই পণ্যের স্টক আগেই তোলা হয়েছে, তাই পরিমাণ আবার যোগ হবে না।',
-      untracked_stock: 'ফাইলে এই পণ্যের স্টকের হিসাব নেই। বিক্রির আগে স্টক তুলুন।',
+      service_without_stock:
+        'এটি স্টক ছাড়া সার্ভিস হিসেবে বিক্রি হবে। Loyverse-এর নতুন পণ্য গুনে রাখতে চাইলে “Track stock” ঘরে Y লিখুন।',
     },
   },
 });

@@ -38,7 +38,7 @@ type WarningCode =
   | 'repeated_product'
   | 'first_price_used'
   | 'stock_unchanged'
-  | 'untracked_stock';
+  | 'service_without_stock';
 
 export type ImportError = TableError<(typeof SKIP_CODES)[number] | WarningCode>;
 

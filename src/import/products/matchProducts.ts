@@ -1,18 +1,18 @@
-import {deriveId, type Product} from '@torit/domain';
+import {deriveId, type Product, type StockType} from '@torit/domain';
 import type {ImportedProduct} from './parseProductRow';
 import {getIdentityKey, IdentityIndex} from './productIdentity';
 
 /** An imported product with the values that it gets if it is new. */
 export interface ImportCandidate
-  extends ImportedProduct, Pick<Product, 'id' | 'category' | 'serialized'> {}
+  extends ImportedProduct, Pick<Product, 'id' | 'category' | 'serialized' | 'isService'> {}
 
 /** Two devices that import the same file offline create one product. */
 export function deriveProductId(
   businessId: string,
   product: ImportedProduct,
-  serialized: boolean,
+  stockType: StockType,
 ): string {
-  return deriveId(businessId, `product/${serialized}/${getIdentityKey(product)}`);
+  return deriveId(businessId, `product/${stockType}/${getIdentityKey(product)}`);
 }
 
 export function indexByBarcode(products: Product[]): Map<string | null, Product> {

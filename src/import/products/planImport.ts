@@ -3,7 +3,6 @@ import {
   createTableError,
   generateId,
   hasFieldChanges,
-  isSerializedByDefault,
   pickChangedFields,
   type ImportBatch,
   type Product,
@@ -18,7 +17,7 @@ import {
 } from './matchProducts';
 import type {ImportedProduct} from './parseProductRow';
 import type {ParsedProducts} from './parseProducts';
-import {planOpeningStock, planUnits} from './planStock';
+import {inferStockType, planStock, type StoredStock} from './planStock';
 import {getImportedName} from './productIdentity';
 
 /** The values of a new product for which the file has none. */
@@ -26,13 +25,9 @@ export type ImportDefaults = Pick<Product, 'vatRatePct' | 'warrantyMonths'>;
 
 type NewProduct = Omit<Product, keyof ImportDefaults> & Pick<ImportedProduct, keyof ImportDefaults>;
 
-export interface StoredInventory {
+export interface StoredInventory extends StoredStock {
   businessId: string;
   products: Product[];
-  /** Of the counted products that the branch has ever stocked. */
-  pieceCountsByProductId: Map<string, number>;
-  /** Covers at least the serials of the file. */
-  productIdsBySerial: Map<string, string>;
 }
 
 /** Everything that an import would save, and everything that it would not. */
@@ -52,13 +47,13 @@ function listCandidates(
   const resolveCategory = createCategoryResolver(inventory.products.map(({category}) => category));
   return products.map(product => {
     const category = resolveCategory(product.categoryName);
-    const hasStockType = product.quantity > 0 || product.isUntracked;
-    const serialized = product.hasSerials || (!hasStockType && isSerializedByDefault(category));
+    const stockType = inferStockType(product, category);
     return {
       ...product,
-      id: deriveProductId(inventory.businessId, product, serialized),
+      id: deriveProductId(inventory.businessId, product, stockType),
       category,
-      serialized,
+      serialized: stockType === 'serialized',
+      isService: stockType === 'service',
     };
   });
 }
@@ -104,7 +99,7 @@ export function planImport(parsed: ParsedProducts, inventory: StoredInventory): 
   const matches = matchProducts(candidates, inventory.products);
   const storedIds = new Set(inventory.products.map(product => product.id));
   const usedBarcodes = new Set(indexByBarcode(inventory.products).keys());
-  const productIdsBySerial = new Map(inventory.productIdsBySerial);
+  const stock = {...inventory, productIdsBySerial: new Map(inventory.productIdsBySerial)};
 
   for (const candidate of candidates) {
     const reportError: ErrorReporter = (code, value) =>
@@ -131,17 +126,7 @@ export function planImport(parsed: ParsedProducts, inventory: StoredInventory): 
     const product =
       stored ??
       buildNewProduct(storedIds.has(candidate.id) ? {...candidate, id: generateId()} : candidate);
-    const units = product.serialized
-      ? planUnits(candidate, product, productIdsBySerial, errors)
-      : [];
-    const openingStocks = product.serialized
-      ? []
-      : planOpeningStock(
-          candidate,
-          product,
-          inventory.pieceCountsByProductId.get(product.id),
-          reportError,
-        );
+    const {units, openingStocks} = planStock(candidate, product, stock, errors);
     units.forEach(unit => plan.units.push(unit));
     plan.openingStocks.push(...openingStocks);
 

@@ -1,10 +1,13 @@
 import {
   createTableError,
   getPiecesPerUnit,
+  getStockType,
   isSerializedByDefault,
   LIMITS,
   type ImportBatch,
   type Product,
+  type ProductCategory,
+  type StockType,
 } from '@torit/domain';
 import type {ErrorReporter, ImportError} from './importErrors';
 import type {ImportedProduct} from './parseProductRow';
@@ -12,11 +15,29 @@ import {getImportedName} from './productIdentity';
 
 type StockedProduct = Pick<
   Product,
-  'id' | 'category' | 'serialized' | 'sellUnit' | 'packSize' | 'costMinor'
+  'id' | 'category' | 'serialized' | 'isService' | 'sellUnit' | 'packSize' | 'costMinor'
 >;
 
+export interface StoredStock {
+  /** Of the counted products that the branch has ever stocked. */
+  pieceCountsByProductId: Map<string, number>;
+  /** Covers at least the serials of the file. */
+  productIdsBySerial: Map<string, string>;
+}
+
+/** Returns how a new product is stocked. */
+export function inferStockType(
+  {hasSerials, quantity, isUntracked}: ImportedProduct,
+  category: ProductCategory,
+): StockType {
+  if (hasSerials || (quantity === 0 && isSerializedByDefault(category))) {
+    return 'serialized';
+  }
+  return isUntracked && quantity === 0 ? 'service' : 'bulk';
+}
+
 /** Returns the units that the shop does not have, and adds them to `productIdsBySerial`. */
-export function planUnits(
+function planUnits(
   imported: ImportedProduct,
   product: StockedProduct,
   productIdsBySerial: Map<string, string>,
@@ -48,13 +69,13 @@ export function planUnits(
 }
 
 /** A quantity is an opening stock: it applies only if the branch has no `storedPieceCount`. */
-export function planOpeningStock(
+function planOpeningStock(
   imported: ImportedProduct,
   product: StockedProduct,
   storedPieceCount: number | undefined,
   reportError: ErrorReporter,
 ): ImportBatch['openingStocks'] {
-  const {quantity, hasSerials, isUntracked} = imported;
+  const {quantity, hasSerials} = imported;
   const name = getImportedName(imported);
   const pieceCount = quantity * getPiecesPerUnit(product, product.sellUnit);
   const totalCostMinor = quantity * (imported.costMinor ?? product.costMinor);
@@ -68,9 +89,6 @@ export function planOpeningStock(
     return [];
   }
   if (quantity === 0) {
-    if (isUntracked) {
-      reportError('untracked_stock', name);
-    }
     return [];
   }
   if (pieceCount > LIMITS.movementPieceCount || totalCostMinor > LIMITS.amountMinor) {
@@ -81,4 +99,30 @@ export function planOpeningStock(
     reportError('counted_without_serials', name);
   }
   return [{productId: product.id, pieceCount, totalCostMinor}];
+}
+
+/** Returns the stock that `imported` adds to `product`, and appends what it omits to `errors`. */
+export function planStock(
+  imported: ImportedProduct,
+  product: StockedProduct,
+  {pieceCountsByProductId, productIdsBySerial}: StoredStock,
+  errors: ImportError[],
+): Pick<ImportBatch, 'units' | 'openingStocks'> {
+  const reportError: ErrorReporter = (code, value) =>
+    errors.push(createTableError(code, imported.rowNumber, value));
+  const storedPieceCount = pieceCountsByProductId.get(product.id);
+  switch (getStockType(product)) {
+    case 'serialized':
+      return {units: planUnits(imported, product, productIdsBySerial, errors), openingStocks: []};
+    case 'bulk':
+      return {
+        units: [],
+        openingStocks: planOpeningStock(imported, product, storedPieceCount, reportError),
+      };
+    case 'service':
+      if (imported.isUntracked || imported.hasSerials || imported.quantity > 0) {
+        reportError('service_without_stock', getImportedName(imported));
+      }
+      return {units: [], openingStocks: []};
+  }
 }

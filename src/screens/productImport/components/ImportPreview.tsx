@@ -1,17 +1,15 @@
 import {sumBy} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
-import {AppText, Card, Column, DetailRow, FormTextField, Notice} from '../../../components';
-import {TableErrorRow, TableSource, type TableChoice} from '../../../components/tableFiles';
+import {Card, DetailRow, FormTextField, Notice} from '../../../components';
+import {TableSource, type TableChoice} from '../../../components/tableFiles';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {isSkipError} from '../../../import/products/importErrors';
 import type {ImportPlan} from '../../../import/products/planImport';
 import type {ProductField} from '../../../import/products/productLayout';
-import {SPACING} from '../../../theme';
 import {VatRateField} from '../../products/components/VatRateField';
 import type {DefaultsForm} from '../defaultsForm';
+import {ImportErrorsCard} from './ImportErrorsCard';
 
 interface ImportPreviewProps {
   plan: ImportPlan;
@@ -64,8 +62,10 @@ function CountsCard({plan}: {plan: ImportPlan}): ReactNode {
 /** What an import would change, above every row that it would skip or alter. */
 export function ImportPreview({plan, choice, form}: ImportPreviewProps): ReactNode {
   const {t} = useTranslation();
-  const header = (
-    <Column gap="md">
+  const errorCodes = [...new Set(plan.errors.map(error => error.code))];
+  return (
+    <>
+      <TableSource choice={choice} />
       {plan.newProducts.length + plan.changedProductCount === 0 && (
         <Notice tone="accent" message={t('productImport.nothingToSave')} />
       )}
@@ -82,26 +82,9 @@ export function ImportPreview({plan, choice, form}: ImportPreviewProps): ReactNo
           />
         </Card>
       )}
-      <TableSource choice={choice} />
-      {plan.errors.length > 0 && (
-        <AppText role="heading" isBold>
-          {t('productImport.problems')}
-        </AppText>
-      )}
-    </Column>
-  );
-  return (
-    <FlatList
-      data={plan.errors}
-      renderItem={({item}) => <TableErrorRow error={item} isWarning={!isSkipError(item)} />}
-      ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
-      removeClippedSubviews={false}
-      contentContainerStyle={styles.content}
-    />
+      {errorCodes.map(code => (
+        <ImportErrorsCard key={code} errors={plan.errors.filter(error => error.code === code)} />
+      ))}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
-});

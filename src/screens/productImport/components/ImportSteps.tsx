@@ -99,7 +99,6 @@ export function ImportSteps({file, onCloseFile}: ImportStepsProps): ReactNode {
   return (
     <Screen
       {...heading}
-      isScrollable={false}
       headerActions={closeButton}
       footer={
         <SubmitButton
