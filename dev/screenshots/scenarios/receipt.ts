@@ -65,13 +65,14 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await captureScreen('failure-on-sell');
 
   await app.pressButton(t('common.close'));
-  await fillDemoCart(app);
-  await openCart(app);
-  await app.pressButton(t('cart.checkout'));
+  await app.fillField(t('sell.searchPlaceholder'), 'type-c');
+  await app.pressButton(/^(Type-C cable|টাইপ-সি কেবল), /);
+  await pressButtonContaining(app, t('sell.sheet.add', {total: ''}));
+  await app.pressButton(t('sell.pay'));
   await app.pressElement('switch', t('receipt.a4Invoice'));
   await captureScreen('checkout-a4');
   await app.pressButton(t('checkout.confirm'));
-  await app.pressButton(t('receipt.zoomIn'));
+  await app.waitForText(t('documents.form.revenueBoard'));
   await captureScreen('a4-original');
   await app.pressButton(t('receipt.newSale'));
 

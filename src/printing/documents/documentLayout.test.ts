@@ -4,7 +4,7 @@ import {createSampleCopy, SAMPLE_NAMES, type SampleName} from '../../../dev/samp
 import {collectMessages} from '../../i18n';
 import {getSlipText} from '../slip/slip';
 import {formatAmountInWords} from './amountInWords';
-import {buildA4Page, buildSlipBlocks} from './documentLayout';
+import {buildA4Page, buildA4PageHeader, buildSlipBlocks} from './documentLayout';
 import {renderDocumentPdf} from './documentPdf';
 
 async function listSlipLines(sampleName: SampleName, language: Language = 'en') {
@@ -182,6 +182,13 @@ test.each(['58mm', '80mm', 'a4'] as const)('escapes a name in the %s PDF', async
   expect(renderPdf.mock.calls[0][0].html.split('<body>')[1]).toContain(
     '&lt;b&gt;Rafi&lt;/b&gt; &amp; Sons',
   );
+});
+
+test('heads each A4 page with the number and the marks', async () => {
+  expect(buildA4PageHeader(await createSampleCopy('void'), 'en')).toEqual({
+    text: 'Invoice no.: BR1-2026-27-000001 · Void · Duplicate · Page',
+    digits: '0123456789',
+  });
 });
 
 async function collectDocumentText(language: Language) {

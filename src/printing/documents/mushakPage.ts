@@ -134,17 +134,13 @@ function buildSummarySection(
   };
 }
 
-/** Gives each line a row, because a page can break only between rows. */
-function buildParagraphRows(paragraph: string): A4Row[] {
-  return paragraph.split('\n').map(line => [createCell(line)]);
-}
-
 function buildDetailSection({title, amountRows, paragraphs}: TaxDocumentSection): A4Section {
   return {
     rows: [
       [createCell(title, {isBold: true})],
       ...amountRows.map(row => [...buildAmountCells(row), createSpacerCell(50)]),
-      ...paragraphs.flatMap(buildParagraphRows),
+      // A page can break only between rows.
+      ...paragraphs.flatMap(paragraph => paragraph.split('\n')).map(line => [createCell(line)]),
     ],
   };
 }
@@ -163,12 +159,15 @@ function buildSignatureSection({seller}: TaxDocument, {t}: DocumentLocale): A4Se
       [createFieldsCell(fields)],
       [t('documents.form.signature'), t('documents.form.seal')].map(createSigningCell),
       [createCell(t('documents.form.footnote'), {fontSizePoints: 7.5})],
+      // In a section of its own, the footer could be all that shares a page with the signature.
+      ...(seller.receiptFooter?.split('\n') ?? []).map(line => [
+        createCell(line, {alignment: 'center'}),
+      ]),
     ],
   };
 }
 
 export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): A4Page {
-  const {receiptFooter} = document.seller;
   return [
     buildHeading(document, locale),
     ...document.marks.map(mark => ({rows: [buildMarkRow(mark)]})),
@@ -177,7 +176,6 @@ export function buildMushakPage(document: TaxDocument, locale: DocumentLocale): 
     buildMushakTable(document, locale),
     buildSummarySection(document, locale),
     ...document.sections.map(buildDetailSection),
-    ...(receiptFooter ? [{rows: buildParagraphRows(receiptFooter)}] : []),
     buildSignatureSection(document, locale),
   ];
 }

@@ -52,7 +52,8 @@ function findPageStarts(pageHeight: number, pageHeaderHeight: number): HTMLEleme
   let pageBottom = pageHeight;
   fragments.forEach(({element, bottom}, index) => {
     if (index > startIndex && bottom > pageBottom) {
-      const movesPrevious = element.matches('.keep-with-previous') && index - 1 > startIndex;
+      const movesPrevious =
+        element.closest('.keep-with-previous') !== null && index - 1 > startIndex;
       startIndex = movesPrevious ? index - 1 : index;
       pageStarts.push(fragments[startIndex].element);
       pageBottom = fragments[startIndex].top - pageHeaderHeight + pageHeight;
