@@ -31,18 +31,26 @@ const ROLE_PENALTIES: Record<TokenRole, number> = {
   reference: 12,
 };
 const NOT_HEAD_WORD_PENALTY = 1;
+const NOT_CATEGORY_WORD_PENALTY = 2;
 const GAP_PENALTY = 3;
 /** A short term, such as the `c` of `usb c`, means little away from its neighbour. */
 const SHORT_TERM_GAP_PENALTY = 10;
 
-/** The head word ends a name and says what the product is: a mouse pad is a pad. */
-export function calculateTokenPenalty(
-  role: TokenRole,
-  isHeadWord: boolean,
-  nameWordCount: number,
-): number {
-  const contextPenalty = ROLE_PENALTIES[role] + (isHeadWord ? 0 : NOT_HEAD_WORD_PENALTY);
-  return contextPenalty * WEIGHTS.context + nameWordCount * WEIGHTS.nameWord;
+export interface TokenContext {
+  role: TokenRole;
+  /** Whether the word ends a name, and so says what the product is: a mouse pad is a pad. */
+  isHeadWord: boolean;
+  /** Whether the product's category has the word too. */
+  isCategoryWord: boolean;
+  nameWordCount: number;
+}
+
+export function calculateTokenPenalty(context: TokenContext): number {
+  const contextPenalty =
+    ROLE_PENALTIES[context.role] +
+    (context.isHeadWord ? 0 : NOT_HEAD_WORD_PENALTY) +
+    (context.isCategoryWord ? 0 : NOT_CATEGORY_WORD_PENALTY);
+  return contextPenalty * WEIGHTS.context + context.nameWordCount * WEIGHTS.nameWord;
 }
 
 /** Returns the penalty for two consecutive terms that are not adjacent in a name. */

@@ -207,6 +207,12 @@ describe('ranking', () => {
       'Netac N600S 1 TB SATA SSD',
       {...LAPTOP, nameEn: 'HP 15s Core i5 8GB 512GB SSD Laptop'},
     ],
+    [
+      'a member of the category',
+      'camera',
+      {nameEn: 'Sony A7 Mirrorless Camera', category: 'Cameras'},
+      'Door Camera',
+    ],
     ['a whole word', 'pro', 'Wireless Buds Pro', 'Projector'],
     ['a whole model number', 'redmi 13', 'Redmi 13 8/256 GB', 'Redmi 13C'],
     ['the start of a word', 'cab', 'USB data cable', 'Multicable'],

@@ -97,9 +97,11 @@ function createHit<Item>(
   if (token.isCategory && !isWhole && (match.coverage === 'infix' || isShortTerm(term))) {
     return null;
   }
-  const isCodePart =
-    token.isAttached ||
-    (isWhole && token.document.tokens[token.position + match.words.length]?.isAttached);
+  const lastToken =
+    match.words.length === 1
+      ? token
+      : token.document.tokens[token.position + match.words.length - 1];
+  const isCodePart = token.isAttached || (isWhole && lastToken.hasAttachedSuffix);
   let penalty = matchPenalty + token.penalty + (isCodePart ? codePartPenalty : 0);
   let namesDevice = isWhole && !isCodePart && token.role === 'device';
   if (previousHit) {
@@ -151,14 +153,23 @@ function selectBestHits<Item>(
       break;
     }
     const isWhole = candidates.match.coverage === 'whole';
+    const isOneWholeWord = isWhole && candidates.match.words.length === 1;
     const notDevicePenalty = candidates.penalty + notDevice;
+    const codePartPenalty = notDevicePenalty + candidates.codePartPenalty;
     for (const token of candidates.tokens) {
       const previousHit = previousHits?.get(token.documentIndex);
-      const minPenalty =
-        (isWhole && token.role === 'device' ? candidates.penalty : notDevicePenalty) +
-        (token.isAttached ? candidates.codePartPenalty : 0) +
-        (token.penalty + (previousHit?.penalty ?? 0));
-      if (minPenalty > bestHits.maxPenalty || (previousHits && !previousHit)) {
+      let minPenalty = isWhole && token.role === 'device' ? candidates.penalty : notDevicePenalty;
+      if (token.isAttached || (isOneWholeWord && token.hasAttachedSuffix)) {
+        minPenalty = codePartPenalty;
+      } else if (previousHit?.namesDevice === false) {
+        minPenalty = notDevicePenalty;
+      }
+      minPenalty += token.penalty + (previousHit?.penalty ?? 0);
+      if (
+        minPenalty > bestHits.maxPenalty ||
+        (previousHits && !previousHit) ||
+        !bestHits.canAccept(minPenalty, token.document.sortKey)
+      ) {
         continue;
       }
       const hit = createHit(term, candidates, token, previousHit);

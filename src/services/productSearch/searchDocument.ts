@@ -36,6 +36,8 @@ export interface Token<Item> {
   role: TokenRole;
   /** Whether it follows the previous token without a separator, as `55` does in `A55`. */
   isAttached: boolean;
+  /** Whether the next token is attached to it. */
+  hasAttachedSuffix: boolean;
   /** The part of a match's penalty that no query changes. */
   penalty: number;
   isCategory: boolean;
@@ -94,6 +96,9 @@ export function createDocument<Item>(
   const [firstNameWords = []] = wordsByName;
   const productRole = classifyProduct(fields, firstNameWords);
   const specificationRole = productRole === 'device' ? 'description' : productRole;
+  const categoryWords =
+    WORDS_BY_BUILT_IN_CATEGORY.get(fields.category) ?? splitField(fields.category);
+  const categoryTexts = categoryWords.map(word => word.text);
   const document: SearchDocument<Item> = {
     item,
     sortKey: `${names[0]}\0${id}`,
@@ -103,7 +108,15 @@ export function createDocument<Item>(
   function addToken(word: Word, role: TokenRole, {isHeadWord = false, isCategory = false}): void {
     const {text, isAttached} = word;
     const position = document.tokens.length;
-    const penalty = calculateTokenPenalty(role, isHeadWord, firstNameWords.length);
+    const penalty = calculateTokenPenalty({
+      role,
+      isHeadWord,
+      isCategoryWord: categoryTexts.includes(text) || categoryTexts.includes(`${text}s`),
+      nameWordCount: firstNameWords.length,
+    });
+    if (isAttached) {
+      document.tokens[position - 1].hasAttachedSuffix = true;
+    }
     document.tokens.push({
       word: text,
       document,
@@ -112,6 +125,7 @@ export function createDocument<Item>(
       role,
       penalty,
       isAttached,
+      hasAttachedSuffix: false,
       isCategory,
     });
   }
@@ -134,8 +148,7 @@ export function createDocument<Item>(
   addDetail(fields.variant, specificationRole);
   addDetail(fields.brand, productRole);
   addDetail(fields.model, productRole);
-  const {category} = fields;
-  for (const word of WORDS_BY_BUILT_IN_CATEGORY.get(category) ?? splitField(category)) {
+  for (const word of categoryWords) {
     addToken(word, productRole === 'device' ? 'device' : 'category', {isCategory: true});
   }
   return document;

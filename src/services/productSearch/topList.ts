@@ -13,10 +13,16 @@ export class TopList<Value> {
 
   constructor(private readonly limit: number) {}
 
+  canAccept(penalty: number, sortKey: string): boolean {
+    return penalty === this.maxPenalty
+      ? sortKey < this.rows[this.limit - 1].sortKey
+      : penalty < this.maxPenalty;
+  }
+
   /** Of the values with one `sortKey`, only that with the lowest penalty is kept. */
   addValue(value: Value, penalty: number, sortKey: string): void {
-    const {rows, limit, maxPenalty} = this;
-    if (penalty === maxPenalty ? sortKey > rows[limit - 1].sortKey : penalty > maxPenalty) {
+    const {rows, limit} = this;
+    if (!this.canAccept(penalty, sortKey)) {
       return;
     }
     const replacedRow = this.rowsBySortKey.get(sortKey) ?? rows[limit - 1];
