@@ -56,8 +56,8 @@ describe.each([
     runAction: async () => collectInstalment(device, await sellOnEmi(device), 0),
     netMinor: 2_200_00,
     finalNetMinor: 3_200_00,
-    readResult: async () => (await device.listRows('instalments')).filter(row => row.paidAt),
-    expectedResult: [{instalmentIndex: 0}],
+    readResult: () => device.listRows('emiPlans'),
+    expectedResult: [{balanceMinor: 2_200_00}],
   },
   {
     name: 'trade-in',
@@ -133,4 +133,18 @@ describe('on PostgreSQL', () => {
 
     expect(await device.listRows('creditNotes')).toMatchObject([{totalMinor: 43_500_00}]);
   });
+});
+
+test('a collection that was reversed before its rejected sale arrives stays reversed', async () => {
+  ({device} = await setUpStockedShop());
+  const id = await collectInstalment(device, await sellOnEmi(device), 0);
+  await device.commitOperation('collection.reverse', {id, reason: 'Wrong customer'});
+  await syncWithRejection('sale.create');
+  const [rejectedSale] = await listRejectedOperations(device);
+
+  await retryRejectedOperations(device.session, {operationId: rejectedSale.id});
+  await device.syncNow();
+
+  expect(await device.listRows('emiPlans')).toMatchObject([{balanceMinor: 4_400_00}]);
+  expect(await getMoneyFlow(device)).toMatchObject({netMinor: 1_000_00});
 });

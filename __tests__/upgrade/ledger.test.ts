@@ -1,4 +1,4 @@
-import {deriveInstalmentId, deriveSaleLineId, isTrxIdUsed} from '@torit/domain';
+import {deriveEmiPlanId, deriveInstalmentId, deriveSaleLineId, isTrxIdUsed} from '@torit/domain';
 import {openDeviceSession} from '../../dev/devices';
 import {outbox} from '../../src/database/schema';
 import {createSqliteTenantStore} from '../../src/database/sqliteTenantStore';
@@ -91,7 +91,7 @@ describe('an operation on a sale whose rows a rejection has deleted', () => {
       {branchId: RELEASED_IDS.branches.mirpur, payments: [{method: 'cash', amountMinor: 300_00}]},
     ],
     ['sale.return', {refunds: [{method: 'cash', amountMinor: 200_00}]}],
-    ['instalment.collect', {amountMinor: 6_000_00}],
+    ['collection.create', {emiPlanIds: [deriveEmiPlanId(queuedEmi)], amountMinor: 6_000_00}],
   ])('gives %s its money from the payload of the sale', async (operationType, expected) => {
     const {payload} = await findQueuedOperation(device, operationType);
 

@@ -1,7 +1,7 @@
 import {
   addCalendarMonths,
   buildEmiSchedule,
-  deriveInstalmentId,
+  deriveEmiPlanId,
   getDhakaDate,
   getDhakaDayStart,
   type Tender,
@@ -39,21 +39,21 @@ function addShopMonths(timestamp: Date, monthCount: number): Date {
   return addHours(getDhakaDayStart(addCalendarMonths(getDhakaDate(timestamp), monthCount)), 16);
 }
 
-function planCollection(
+export function planCollection(
   {random}: PlanContext,
   sale: PlannedSale,
-  instalmentIndex: number,
+  createdAt: Date,
   amountMinor: number,
 ): PlannedOperation {
   const tender = random.pickItem<Tender>([
     {method: 'cash', trxId: null},
     {method: 'walletA', trxId: generateCode(random)},
   ]);
-  return planAtMirpur('cashier', addShopMonths(sale.createdAt, instalmentIndex + 1), {
-    operationType: 'instalment.collect',
+  return planAtMirpur('cashier', createdAt, {
+    operationType: 'collection.create',
     payload: {
       id: random.generateId(),
-      instalmentId: deriveInstalmentId(sale.payload.id, instalmentIndex),
+      emiPlanIds: [deriveEmiPlanId(sale.payload.id)],
       branchId: sale.payload.branchId,
       tender,
       amountMinor,
@@ -84,7 +84,7 @@ export function planEmiSales(context: PlanContext): PlannedOperation[] {
     const collections = schedule
       .slice(0, paidCount)
       .map(({amountMinor}, instalmentIndex) =>
-        planCollection(context, sale, instalmentIndex, amountMinor),
+        planCollection(context, sale, addShopMonths(createdAt, instalmentIndex + 1), amountMinor),
       );
     return [sale, ...collections];
   });

@@ -1,5 +1,6 @@
 import {planDailySales} from './dailySales';
 import {planDeliveries} from './deliveries';
+import {planDueSales} from './dueSales';
 import {planEmiSales} from './emiSales';
 import type {PlanContext, PlannedOperation} from './plan';
 import {planReturns, planSerialConflict, planVoids} from './saleCorrections';
@@ -17,6 +18,7 @@ export function planOperations(context: PlanContext): PlannedOperation[] {
     ...planSerialConflict(context),
     ...planClaims(context),
     ...planTradeIns(context),
+    ...planDueSales(context),
   ];
   const sales = operations.filter(operation => operation.operationType === 'sale.create');
   return [...operations, ...planDeliveries(context, sales)].sort(

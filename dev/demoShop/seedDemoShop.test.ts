@@ -77,16 +77,21 @@ describe('the demo shop', () => {
   });
 
   test('has overdue instalments and one that is due today', () => {
-    const unpaidInstalments = tables.instalments.filter(
-      ({paidAt, dueDate}) => paidAt === null && dueDate <= '2027-01-07',
+    const plans = tables.emiPlans.filter(
+      ({planType, nextDueDate}) => planType === 'emi' && nextDueDate && nextDueDate <= '2027-01-07',
     );
 
-    expect(listDistinctValues(unpaidInstalments, 'dueDate')).toEqual([
+    expect(listDistinctValues(plans, 'nextDueDate')).toEqual([
       '2026-11-28',
-      '2026-12-28',
       '2026-12-29',
       '2027-01-07',
     ]);
+  });
+
+  test('has an overdue, an upcoming and an undated due', () => {
+    const dues = tables.emiPlans.filter(plan => plan.planType === 'due' && plan.balanceMinor > 0);
+
+    expect(listDistinctValues(dues, 'nextDueDate')).toEqual(['2027-01-02', '2027-01-14', null]);
   });
 
   test('has claims in several states', () => {

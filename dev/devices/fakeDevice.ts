@@ -68,6 +68,8 @@ export function createFakeDevice(server: ApiEndpoint, databaseDirectory?: string
     },
     backgroundTask,
     openAppSettings: async () => undefined,
+    dialPhone: async () => false,
+    composeSms: async () => false,
     camera,
     printer,
     loadSkia,

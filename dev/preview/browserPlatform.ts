@@ -57,6 +57,8 @@ export function createBrowserPlatform(): {platform: Platform; controls: PreviewC
     },
     backgroundTask: createFakeBackgroundTask(),
     openAppSettings: async () => undefined,
+    dialPhone: async () => false,
+    composeSms: async () => false,
     camera,
     printer,
     loadSkia,

@@ -1,4 +1,4 @@
-import type {OperationResult} from '@torit/domain';
+import type {OperationResult, OutboxOp} from '@torit/domain';
 import type {RandomGenerator} from '../fixtures';
 import type {MoneyRecord} from './moneyRecord';
 import type {ServerCluster} from './servers';
@@ -13,5 +13,5 @@ export interface SimulationContext {
   confirmedSaleTotals: Map<string, number>;
   moneyRecord: MoneyRecord;
   /** Every result that a server produced, whether or not a device received it. */
-  serverResults: (OperationResult & {operationType: string})[];
+  serverResults: (OperationResult & Pick<OutboxOp, 'operationType' | 'payload' | 'createdAt'>)[];
 }

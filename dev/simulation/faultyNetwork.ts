@@ -53,6 +53,8 @@ export function createFaultyNetwork(
         ...results.map((result, index) => ({
           ...result,
           operationType: operations[index].operationType,
+          payload: operations[index].payload,
+          createdAt: operations[index].createdAt,
         })),
       );
     }

@@ -23,10 +23,11 @@ export function recordMoney(
   {moneyRecord, device}: {moneyRecord: MoneyRecord; device: SignedInDevice},
   method: TenderMethod,
   amountMinor: number,
+  branchId = device.session.branchId,
 ): void {
   const dhakaTime = new Date(device.clock.getCurrentTime().getTime() + DHAKA_OFFSET_MS);
   const paymentDate = dhakaTime.toISOString().slice(0, 10);
-  addMovement(moneyRecord, {method, branchId: device.session.branchId, paymentDate, amountMinor});
+  addMovement(moneyRecord, {method, branchId, paymentDate, amountMinor});
 }
 
 /** Yields one message for each sum in which the server's ledger differs from `moneyRecord`. */

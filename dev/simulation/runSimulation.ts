@@ -6,6 +6,7 @@ import {
   stockSerializedProduct,
 } from '../devices';
 import {buildBranch, buildCustomer, createRandomGenerator} from '../fixtures';
+import {checkBalances} from './balanceRecord';
 import type {SimulationContext} from './context';
 import {
   checkBulkStock,
@@ -108,6 +109,7 @@ export async function runSimulation(
       ...checkResults(context),
       ...checkSales(serverTables, context.confirmedSaleTotals),
       ...checkLedger(serverTables.payments, context.moneyRecord),
+      ...checkBalances(serverTables, context),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),

@@ -28,6 +28,7 @@ export type CheckoutParamList = {
 export type EmiParamList = {
   EmiPlans: undefined;
   EmiPlanDetail: {emiPlanId: string};
+  CustomerDetail: {customerId: string};
 };
 
 export type HistoryParamList = {

@@ -41,6 +41,10 @@ export interface Platform {
   backgroundTask: BackgroundTask;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Opens the dialler with `phone`. Resolves to false if the device has none. */
+  dialPhone(phone: string): Promise<boolean>;
+  /** Opens the SMS app with a draft, which the user sends. Resolves to false if the device has none. */
+  composeSms(phone: string, text: string): Promise<boolean>;
 
   camera: Camera;
   printer: PrinterTransport;

@@ -8,7 +8,7 @@ export interface FlagReview {
   sale: Sale | null;
   /** The plan of a flagged collection. */
   emiPlanId: string | null;
-  /** A flagged collection and the payments that it duplicates, oldest first. */
+  /** A flagged collection with the others of its plan or transaction ID, oldest first. */
   payments: Payment[];
 }
 
@@ -20,9 +20,11 @@ async function listRelatedPayments(
   if (reason === 'duplicate_trx_id' && collection.trxId !== null) {
     return store.findRows('payments', 'trxId', collection.trxId);
   }
-  return collection.instalmentId === null
-    ? [collection]
-    : store.findRows('payments', 'instalmentId', collection.instalmentId);
+  if (collection.saleId === null) {
+    return [collection];
+  }
+  const saleLedger = await store.findRows('payments', 'saleId', collection.saleId);
+  return saleLedger.filter(payment => payment.collectionId !== null);
 }
 
 export async function describeFlag(orm: Orm, flag: FlaggedOperation): Promise<FlagReview> {
@@ -31,10 +33,12 @@ export async function describeFlag(orm: Orm, flag: FlaggedOperation): Promise<Fl
     return {flag, sale: null, emiPlanId: null, payments: []};
   }
   const store = createSqliteTenantStore(orm);
-  const payment = await store.getRow('payments', referenceId);
+  const payment = (await store.findRows('payments', 'collectionId', referenceId)).find(
+    ({paymentType}) => paymentType === 'collection',
+  );
   const claim = await store.getRow('rmaClaims', referenceId);
   const sale = await store.getRow('sales', payment?.saleId ?? claim?.saleId ?? referenceId);
-  if (payment?.paymentType !== 'collection') {
+  if (!payment) {
     return {flag, sale, emiPlanId: null, payments: []};
   }
   const payments = await listRelatedPayments(store, flag, payment);

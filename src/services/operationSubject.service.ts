@@ -34,12 +34,8 @@ async function describeUnit(store: TenantStore, stockUnitId: string): Promise<Op
   return unit ? {...(await describeProduct(store, unit.productId)), serials: [unit.serial]} : {};
 }
 
-async function describeInstalment(
-  store: TenantStore,
-  instalmentId: string,
-): Promise<OperationSubject> {
-  const instalment = await store.getRow('instalments', instalmentId);
-  const emiPlan = instalment && (await store.getRow('emiPlans', instalment.emiPlanId));
+async function describePlan(store: TenantStore, emiPlanId: string): Promise<OperationSubject> {
+  const emiPlan = await store.getRow('emiPlans', emiPlanId);
   return emiPlan ? describeSale(store, emiPlan.saleId) : {};
 }
 
@@ -69,11 +65,15 @@ export async function getOperationSubject(
         ...(await describeSale(store, payload.saleId)),
         amountMinor: sumTenderPayments(payload.refunds),
       };
-    case 'instalment.collect':
+    case 'collection.create':
       return {
-        ...(await describeInstalment(store, payload.instalmentId)),
+        ...(await describePlan(store, payload.emiPlanIds[0])),
         amountMinor: payload.amountMinor,
       };
+    case 'collection.reverse': {
+      const [payment] = await store.findRows('payments', 'collectionId', payload.id);
+      return payment?.saleId ? describeSale(store, payment.saleId) : {};
+    }
     case 'product.create':
       return {products: [payload]};
     case 'product.update':

@@ -20,6 +20,7 @@ import type {Orm} from '../database/shopDatabase';
 import type {ShopSession} from '../session/shopSession';
 import {commitOperation} from './operation.service';
 import {fetchStatement, fetchStatementSummaries} from './statement.service';
+import {sumColumn} from './totalsQuery';
 
 export interface ReconciliationScope {
   provider: PaymentProvider;
@@ -31,6 +32,8 @@ export interface RecordedPayment
   extends MatchablePayment, Pick<Payment, 'paymentType' | 'referenceId' | 'saleId' | 'reconciled'> {
   /** The final or provisional number of the sale; null if the device has no such sale. */
   receiptNo: string | null;
+  /** The ledger rows, of which a collection has one for each plan that it pays. */
+  paymentIds: string[];
 }
 
 export type ReconciliationEntry = MatchEntry<RecordedPayment>;
@@ -58,7 +61,7 @@ export function sumEntries(entries: ReconciliationEntry[]): {
   };
 }
 
-/** Returns the provider's ledger rows in and near the month. */
+/** Returns the provider's transactions in and near the month. The rows of a collection are one. */
 export function listProviderPayments(
   orm: Orm,
   {provider, month}: ReconciliationScope,
@@ -71,21 +74,27 @@ export function listProviderPayments(
     .where(eq(reversals.reversedPaymentId, payments.id));
   return orm
     .select({
-      id: payments.id,
+      id: sql<string>`min(${payments.id})`,
+      paymentIds: sql`group_concat(${payments.id})`.mapWith((ids: string) => ids.split(',')),
       trxId: payments.trxId,
-      amountMinor: payments.amountMinor,
+      amountMinor: sumColumn(payments.amountMinor),
       paymentDate: payments.paymentDate,
       reconciled: payments.reconciled,
       saleId: payments.saleId,
       paymentType: payments.paymentType,
       referenceId: payments.referenceId,
-      reversedPaymentId: payments.reversedPaymentId,
+      reversedPaymentId: sql<string | null>`min(${payments.reversedPaymentId})`,
       isReversed: exists(paymentReversals).mapWith(Boolean),
       receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
     })
     .from(payments)
     .leftJoin(sales, eq(sales.id, payments.saleId))
     .where(and(between(payments.paymentDate, firstDate, lastDate), eq(payments.method, provider)))
+    .groupBy(
+      sql`coalesce(${payments.collectionId}, ${payments.id})`,
+      payments.paymentType,
+      payments.createdAt,
+    )
     .orderBy(payments.paymentDate, payments.createdAt, payments.id);
 }
 
@@ -96,7 +105,7 @@ async function updateReconciledFlags(
   reconciled: boolean,
 ): Promise<void> {
   const changedIds = entries.flatMap(({payment}) =>
-    payment && payment.reconciled !== reconciled ? [payment.id] : [],
+    payment && payment.reconciled !== reconciled ? payment.paymentIds : [],
   );
   for (let offset = 0; offset < changedIds.length; offset += LIMITS.reconciledPaymentCount) {
     const paymentIds = changedIds.slice(offset, offset + LIMITS.reconciledPaymentCount);

@@ -53,6 +53,14 @@ export async function listSales(
   return listSaleSummaries(orm, condition, pageRange);
 }
 
+export function listCustomerSales(
+  orm: Orm,
+  customerId: string,
+  pageRange: PageRange,
+): Promise<SaleSummary[]> {
+  return listSaleSummaries(orm, eq(sales.customerId, customerId), pageRange);
+}
+
 export async function getSaleDetail(orm: Orm, saleId: string): Promise<SaleDetail> {
   const store = createSqliteTenantStore(orm);
   const record = await getSaleRecord(orm, saleId);

@@ -1,23 +1,15 @@
 import {
   findEmiPlan,
+  listInstalments,
   listSaleLines,
   listSalePayments,
   requireRow,
-  type Instalment,
   type SaleRecord,
 } from '@torit/domain';
 import {eq} from 'drizzle-orm';
-import {creditNotes, instalments} from '../database/schema';
+import {creditNotes} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-
-function listPlanInstalments(orm: Orm, emiPlanId: string): Promise<Instalment[]> {
-  return orm
-    .select()
-    .from(instalments)
-    .where(eq(instalments.emiPlanId, emiPlanId))
-    .orderBy(instalments.instalmentIndex);
-}
 
 export async function getSaleRecord(orm: Orm, saleId: string): Promise<SaleRecord> {
   const store = createSqliteTenantStore(orm);
@@ -27,7 +19,7 @@ export async function getSaleRecord(orm: Orm, saleId: string): Promise<SaleRecor
     lines: await listSaleLines(store, saleId),
     payments: await listSalePayments(store, saleId),
     emiPlan,
-    instalments: emiPlan ? await listPlanInstalments(orm, emiPlan.id) : [],
+    instalments: emiPlan ? await listInstalments(store, saleId) : [],
     creditNotes: await orm
       .select()
       .from(creditNotes)

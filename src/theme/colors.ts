@@ -68,4 +68,5 @@ export const PAYMENT_METHOD_COLORS: Record<PaymentMethod, string> = {
   walletB: '#F97316',
   card: '#6366F1',
   emi: '#0EA5E9',
+  due: '#EAB308',
 };

@@ -1,6 +1,6 @@
 import {
   deriveChildId,
-  deriveInstalmentId,
+  deriveEmiPlanId,
   deriveSaleLineId,
   deriveStockUnitId,
   generateId,
@@ -46,6 +46,7 @@ export async function populateShop(owner: StaffClient) {
   const saleInConflict = buildCableSale({customer: buildCustomer()});
   const tradeIn = buildTradeInPayload({branchId, productId: phone.id});
   const cableRefund = {method: 'cash', amountMinor: cable.priceMinor} as const;
+  const collectionId = generateId();
   const claimId = generateId();
   const unitCorrection = {stockUnitId: deriveStockUnitId(business.id, 'A2'), reason: 'Damaged'};
   const buildUnitReceipt = (serial: string) => ({
@@ -116,13 +117,14 @@ export async function populateShop(owner: StaffClient) {
       branchId,
       lines: [{saleLineId: deriveSaleLineId(saleToReturn.id, 0), qty: 1, isFaulty: false}],
     }),
-    'instalment.collect': {
-      id: generateId(),
-      instalmentId: deriveInstalmentId(emiSale.id, 0),
+    'collection.create': {
+      id: collectionId,
+      emiPlanIds: [deriveEmiPlanId(emiSale.id)],
       branchId,
       tender: {method: 'cash', trxId: null},
       amountMinor: 14_500_00,
     },
+    'collection.reverse': {id: collectionId, reason: 'Wrong customer'},
     'payment.reconcile': {paymentIds: [deriveChildId(saleToReturn.id, 'payment/0')]},
     'rma.create': {
       id: claimId,

@@ -10,7 +10,7 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await captureScreen('no-match');
 
   await app.fillField(t('emi.search'), '');
-  await app.pressButton(new RegExp(t('emi.progress', {paidCount: 1, months: 6})));
+  await app.pressButton(new RegExp(t('emi.progress', {paidCount: 1, instalmentCount: 6})));
   await captureScreen('detail');
 
   await app.pressButton(t('emi.recordPayment'));
@@ -24,4 +24,32 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await app.waitForText(t('emi.paymentRecorded'));
   await app.page.getByText('BK7A2C9D1E').scrollIntoViewIfNeeded();
   await captureScreen('instalments');
+
+  await app.pressLocator(app.page.getByRole('button', {name: t('emi.openSlip')}).first());
+  await captureScreen('slip');
+
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.back'));
+  await app.fillField(t('emi.search'), 'tahmina');
+  await app.pressButton(/Tahmina/);
+  await captureScreen('due');
+
+  await app.pressButton(/Tahmina/);
+  await app.waitForText(t('customers.balance'));
+  await captureScreen('customer');
+
+  await app.pressButton(t('emi.recordPayment'));
+  await app.fillField(t('emi.amount'), '25000');
+  await captureScreen('too-much');
+
+  await app.fillField(t('emi.amount'), '250');
+  await app.pressButton(new RegExp(t('emi.confirmPayment', {amount: '.+'})));
+  await app.selectOption(t('customers.sections.collections'));
+  await app.pressLocator(app.page.getByRole('button', {name: t('emi.reverse.open')}).first());
+  await app.fillField(t('history.reason'), 'Typed 250 for 2,500');
+  await captureScreen('reverse');
+
+  await app.pressButton(t('emi.reverse.confirm'));
+  await app.waitForText(t('emi.reverse.done'));
+  await captureScreen('collections');
 }

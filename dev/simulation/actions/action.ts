@@ -35,7 +35,7 @@ export function pickCandidate<Item>(
 }
 
 /** The ids of these tables are seeded or derived from a seeded id. */
-type SeededTableName = 'products' | 'customers' | 'sales' | 'instalments' | 'rmaClaims';
+type SeededTableName = 'products' | 'customers' | 'sales' | 'emiPlans' | 'rmaClaims';
 
 export async function pickRow<Name extends SeededTableName>(
   context: ActionContext,

@@ -1,11 +1,13 @@
 import {OperationRejectedError} from '@torit/domain';
 import {NoCandidateError, type Action, type ActionContext} from './action';
+import * as collectionActions from './collectionActions';
 import * as saleActions from './saleActions';
 import * as serviceActions from './serviceActions';
 import * as shopActions from './shopActions';
 import * as stockActions from './stockActions';
 
 const ACTIONS = {
+  ...collectionActions,
   ...saleActions,
   ...serviceActions,
   ...shopActions,
@@ -17,10 +19,12 @@ type ActionName = keyof typeof ACTIONS;
 const ACTION_WEIGHTS: Record<ActionName, number> = {
   createSale: 12,
   createEmiSale: 2,
+  createDueSale: 4,
   voidSale: 3,
   returnSale: 3,
   resolveSale: 4,
-  collectInstalment: 2,
+  createCollection: 5,
+  reverseCollection: 2,
   receiveUnits: 4,
   receiveBulk: 1,
   adjustBulk: 1,

@@ -5,7 +5,9 @@ import {
   listSaleLines,
   listSalePayments,
   sumTenderPayments,
+  type PlanType,
   type SaleLineInput,
+  type SalePaymentInput,
   type TenderAmount,
 } from '@torit/domain';
 import {calculateCartTotals, createEmptyCart, type Cart} from '../../../src/cart/cart';
@@ -51,19 +53,26 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
   };
 }
 
-async function sellCart(context: ActionContext, isEmi: boolean): Promise<void> {
-  const cart = await buildCart(context, isEmi);
+async function sellCart(context: ActionContext, planType: PlanType | null): Promise<void> {
+  const {device, random} = context;
+  const cart = await buildCart(context, planType !== null);
   const {totalMinor} = calculateCartTotals(cart);
-  const tender = isEmi ? ({method: 'emi', trxId: null} as const) : generateTender(context);
-  await confirmSale(context.device.session, cart, {
-    payments: [{...tender, amountMinor: totalMinor}],
+  const tender = generateTender(context);
+  const owedMinor = planType === null ? 0 : random.generateInteger(1, totalMinor);
+  const payments: SalePaymentInput[] = [{...tender, amountMinor: totalMinor - owedMinor}];
+  if (planType === 'emi') {
+    payments.push({method: 'emi', trxId: null, amountMinor: owedMinor});
+  } else if (planType === 'due') {
+    const dueDate = random.pickItem([null, '2027-07-15']);
+    payments.push({method: 'due', trxId: null, amountMinor: owedMinor, dueDate});
+  }
+  await confirmSale(device.session, cart, {
+    payments: payments.filter(payment => payment.amountMinor > 0),
     cashTenderedMinor: null,
-    emiTenure: isEmi ? {months: 3, markupPct: 5} : null,
+    emiTenure: planType === 'emi' ? {months: 3, markupPct: 5} : null,
   });
   context.confirmedSaleTotals.set(cart.id, totalMinor);
-  if (tender.method !== 'emi') {
-    recordMoney(context, tender.method, totalMinor);
-  }
+  recordMoney(context, tender.method, totalMinor - owedMinor);
 }
 
 function splitRefund({random}: ActionContext, refundMinor: number): TenderAmount[] {
@@ -81,9 +90,11 @@ function recordRefunds(context: ActionContext, refunds: TenderAmount[]): void {
   }
 }
 
-export const createSale: Action = context => sellCart(context, false);
+export const createSale: Action = context => sellCart(context, null);
 
-export const createEmiSale: Action = context => sellCart(context, true);
+export const createEmiSale: Action = context => sellCart(context, 'emi');
+
+export const createDueSale: Action = context => sellCart(context, 'due');
 
 export const voidSale: Action = async context => {
   const {session} = context.device;
@@ -109,7 +120,10 @@ export const returnSale: Action = async context => {
     branchId: session.branchId,
     lines: lines.map(line => ({
       saleLineId: line.id,
-      qty: emiPlan ? line.qty : random.generateInteger(1, line.qty - line.returnedQty),
+      qty:
+        emiPlan?.planType === 'emi'
+          ? line.qty
+          : random.generateInteger(1, line.qty - line.returnedQty),
       isFaulty: random.generateBoolean(0.3),
     })),
   });
@@ -138,18 +152,4 @@ export const resolveSale: Action = async context => {
       ? [{paymentId: payment.id, trxId: `FIX00000${random.generateInteger(1, 20)}`}]
       : [],
   });
-};
-
-export const collectInstalment: Action = async context => {
-  const {device, random} = context;
-  const instalment = await pickRow(context, 'instalments', ({paidAt}) => paidAt === null);
-  const tender = generateTender(context);
-  await device.commitOperation('instalment.collect', {
-    id: random.generateId(),
-    instalmentId: instalment.id,
-    branchId: device.session.branchId,
-    tender,
-    amountMinor: instalment.amountMinor,
-  });
-  recordMoney(context, tender.method, instalment.amountMinor);
 };

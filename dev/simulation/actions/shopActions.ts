@@ -18,8 +18,12 @@ export const updateProduct: Action = async context => {
   });
 };
 
+/** Few phone numbers, so that two devices often add the same one. */
 export const createCustomer: Action = ({device, random}) =>
-  device.commitOperation('customer.create', buildCustomer({id: random.generateId()}));
+  device.commitOperation(
+    'customer.create',
+    buildCustomer({id: random.generateId(), phone: `0181234567${random.generateInteger(1, 2)}`}),
+  );
 
 export const updateCustomer: Action = async context => {
   await context.device.commitOperation('customer.update', {

@@ -33,7 +33,7 @@ test.each([
 
 test.each([
   ['owner', OPERATION_TYPES],
-  ['cashier', ['customer.create', 'customer.update', 'sale.create', 'instalment.collect']],
+  ['cashier', ['customer.create', 'customer.update', 'sale.create', 'collection.create']],
   [
     'stock_clerk',
     [

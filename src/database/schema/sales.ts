@@ -45,6 +45,9 @@ export const sales = sqliteTable(
     index('sales_seq').on(table.seq),
     index('sales_provisional_no').on(table.provisionalNo),
     index('sales_customer_search').on(table.customerName, table.customerPhone, table.createdAt),
+    index('sales_customer')
+      .on(table.customerId, table.saleDate, table.createdAt)
+      .where(sql`customer_id is not null`),
     index('sales_sync_state').on(table.syncState),
   ],
 );
@@ -92,7 +95,7 @@ export const payments = sqliteTable(
     paymentType: text().$type<PaymentType>().notNull(),
     referenceId: text(),
     saleId: text(),
-    instalmentId: text(),
+    collectionId: text(),
     reversedPaymentId: text(),
     paymentIndex: integer().notNull(),
     branchId: text().notNull(),
@@ -108,7 +111,9 @@ export const payments = sqliteTable(
   },
   table => [
     index('payments_sale').on(table.saleId),
-    index('payments_instalment').on(table.instalmentId),
+    index('payments_collection')
+      .on(table.collectionId)
+      .where(sql`collection_id is not null`),
     index('payments_reversed_payment')
       .on(table.reversedPaymentId)
       .where(sql`reversed_payment_id is not null`),

@@ -5,6 +5,7 @@ import {
   type Language,
   type Role,
 } from '@torit/domain';
+import {sql} from 'drizzle-orm';
 import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
 
@@ -46,8 +47,15 @@ export const customers = sqliteTable(
     phone: text(),
     address: text(),
     bin: text(),
+    mergedIntoId: text(),
   },
-  table => [index('customers_name').on(table.name), index('customers_phone').on(table.phone)],
+  table => [
+    index('customers_name').on(table.name),
+    index('customers_phone').on(table.phone),
+    index('customers_merged')
+      .on(table.mergedIntoId)
+      .where(sql`merged_into_id is not null`),
+  ],
 );
 
 export const flaggedOperations = sqliteTable('flagged_operations', {

@@ -32,8 +32,6 @@ export const history = defineMessages({
     vatIncluded: 'VAT included',
     total: 'Total',
     payments: 'Payments',
-    emiPlan: 'EMI plan',
-    cancelled: 'Cancelled',
     creditNote: 'Credit note · {{amount}}',
     reprint: 'Reprint',
     conflictHint: 'This sale gets its receipt number once the owner has reviewed it.',
@@ -44,6 +42,7 @@ export const history = defineMessages({
       title: 'Void this sale?',
       refund: 'Hand back {{amount}} ({{method}})',
       emiCancelled: 'The EMI plan will be cancelled',
+      dueCancelled: 'The due will be cancelled',
       unitNotRestocked: 'The unit that was not in stock stays as it is',
       effect:
         'Take the goods back; they return to stock. The sale keeps its number and leaves the totals. This cannot be undone.',
@@ -58,6 +57,8 @@ export const history = defineMessages({
       faultyHint: 'Faulty goods stay out of stock',
       emiHint:
         'An EMI sale is returned in full. The plan is cancelled, and the refund is the down payment plus the instalments collected.',
+      dueReduction: 'Taken off the due',
+      dueLeft: 'Still due',
       discountHint: 'The refund is the price paid, after the discount.',
       refundMethod: 'Refund by',
       split: 'Split',
@@ -103,8 +104,6 @@ export const history = defineMessages({
     vatIncluded: 'ভ্যাট (দামের মধ্যে)',
     total: 'সর্বমোট',
     payments: 'পেমেন্ট',
-    emiPlan: 'কিস্তির প্ল্যান',
-    cancelled: 'বাতিল হয়েছে',
     creditNote: 'ক্রেডিট নোট · {{amount}}',
     reprint: 'আবার প্রিন্ট',
     conflictHint: 'মালিক যাচাই করার পর এই বিক্রি রসিদ নম্বর পাবে।',
@@ -115,6 +114,7 @@ export const history = defineMessages({
       title: 'এই বিক্রি বাতিল করবেন?',
       refund: '{{amount}} ফেরত দিন ({{method}})',
       emiCancelled: 'কিস্তির প্ল্যান বাতিল হবে',
+      dueCancelled: 'এই বিক্রির বাকি বাতিল হবে',
       unitNotRestocked: 'যে ইউনিট স্টকে ছিল না, সেটি যেমন আছে তেমনই থাকবে',
       effect:
         'পণ্য ফেরত নিন, সেগুলো আবার স্টকে উঠবে। রসিদ নম্বর থাকবে, তবে বিক্রিটি হিসাব থেকে বাদ যাবে। এটি আর ফেরানো যাবে না।',
@@ -129,6 +129,8 @@ export const history = defineMessages({
       faultyHint: 'নষ্ট পণ্য স্টকে উঠবে না',
       emiHint:
         'কিস্তির বিক্রিতে সব পণ্য একসঙ্গে ফেরত হয়। প্ল্যান বাতিল হবে, আর ডাউন পেমেন্ট ও জমা হওয়া কিস্তি ফেরত দিতে হবে।',
+      dueReduction: 'বাকি থেকে কমবে',
+      dueLeft: 'বাকি থাকবে',
       discountHint: 'ছাড়ের পর ক্রেতা যে দাম দিয়েছেন, সেটাই ফেরত পাবেন।',
       refundMethod: 'টাকা ফেরতের মাধ্যম',
       split: 'ভাগ করে',

@@ -19,7 +19,7 @@ export const home = defineMessages({
     },
     shortcuts: {
       History: 'History',
-      EmiPlans: 'EMI plans',
+      EmiPlans: 'Dues and EMI',
       Reports: 'Reports',
       ReceiveStock: 'Receive stock',
       ProductForm: 'Add product',
@@ -45,7 +45,7 @@ export const home = defineMessages({
     },
     shortcuts: {
       History: 'বিক্রির খাতা',
-      EmiPlans: 'কিস্তি',
+      EmiPlans: 'বাকি ও কিস্তি',
       Reports: 'রিপোর্ট',
       ReceiveStock: 'স্টক তুলুন',
       ProductForm: 'নতুন পণ্য',

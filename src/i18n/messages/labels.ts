@@ -11,7 +11,14 @@ export const labels = defineMessages({
       service_desk: 'Service desk',
       buyer: 'Buyer',
     },
-    paymentMethod: {cash: 'Cash', walletA: 'bKash', walletB: 'Nagad', card: 'Card', emi: 'EMI'},
+    paymentMethod: {
+      cash: 'Cash',
+      walletA: 'bKash',
+      walletB: 'Nagad',
+      card: 'Card',
+      emi: 'EMI',
+      due: 'Due',
+    },
     category: {
       phone: 'Phones',
       laptop: 'Laptops',
@@ -59,6 +66,7 @@ export const labels = defineMessages({
       walletB: 'নগদ (Nagad)',
       card: 'কার্ড',
       emi: 'কিস্তি',
+      due: 'বাকি',
     },
     category: {
       phone: 'ফোন',

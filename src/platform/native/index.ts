@@ -23,6 +23,7 @@ import {createSecureStorage} from './secureStorage';
 import {createFileSharer} from './share';
 import {createSqliteDriver} from './sqliteDriver';
 import {temporaryFiles} from './temporaryFiles';
+import {composeSms, dialPhone} from './phoneApps';
 
 /** Installed by react-native-get-random-values. */
 declare const crypto: {getRandomValues(bytes: Uint8Array): Uint8Array};
@@ -79,6 +80,8 @@ export function createNativePlatform(apiBaseUrl: string): Platform {
     subscribeToForeground,
     backgroundTask,
     openAppSettings: () => Linking.openSettings(),
+    dialPhone,
+    composeSms,
 
     camera,
     printer: createPrinterTransport(),

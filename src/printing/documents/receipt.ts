@@ -44,14 +44,18 @@ function buildSavingRows(
 }
 
 function buildPaymentSection(
-  {sale, payments}: ReceiptRecord,
-  {t, formatAmount}: DocumentLocale,
+  {sale, payments, instalments}: ReceiptRecord,
+  {t, formatAmount, formatNumericDate}: DocumentLocale,
 ): TaxDocumentSection | null {
   if (payments.length === 0) {
     return null;
   }
+  const dueDate = instalments.at(0)?.dueDate;
   const amountRows: DocumentField[] = payments.map(({method, trxId, amountMinor}) => {
-    const methodName = t(`labels.paymentMethod.${method}`);
+    const methodName =
+      method === 'due' && dueDate
+        ? t('emi.dueBy', {date: formatNumericDate(dueDate)})
+        : t(`labels.paymentMethod.${method}`);
     return {
       label: trxId ? `${methodName} ${trxId}` : methodName,
       value: formatAmount(amountMinor),
@@ -71,7 +75,7 @@ function buildEmiSection(
   {sale, emiPlan, instalments}: ReceiptRecord,
   locale: DocumentLocale,
 ): TaxDocumentSection | null {
-  if (!emiPlan) {
+  if (emiPlan?.planType !== 'emi') {
     return null;
   }
   const {t, formatAmount, formatDigits, formatNumericDate, formatPercent} = locale;
@@ -85,7 +89,7 @@ function buildEmiSection(
         value: formatAmount(markupMinor),
       },
       ...instalments.map(({instalmentIndex, dueDate, amountMinor}) => ({
-        label: `${formatDigits(instalmentIndex + 1)}) ${formatNumericDate(dueDate)}`,
+        label: `${formatDigits(instalmentIndex + 1)}) ${dueDate ? formatNumericDate(dueDate) : ''}`,
         value: formatAmount(amountMinor),
       })),
       {

@@ -1,4 +1,4 @@
-import {PAYMENT_METHODS} from '@torit/domain';
+import {TENDER_METHODS} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {calculateCartTotals, type PartialPayment} from '../../cart/cart';
@@ -95,7 +95,7 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
         {remainderMinor > 0 && (
           <>
             <MethodSelector
-              methods={PAYMENT_METHODS}
+              methods={[...TENDER_METHODS, 'emi']}
               value={input.method}
               onChange={method => updateInput({method})}
             />

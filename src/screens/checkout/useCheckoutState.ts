@@ -17,7 +17,7 @@ import {useTenderValidation} from '../../hooks/useTenderValidation';
 
 /** What the cashier has entered. Each method keeps its input while another is selected. */
 export interface PaymentInput {
-  method: PaymentMethod;
+  method: Exclude<PaymentMethod, 'due'>;
   cashEntry: CashEntry;
   trxIdTextByMethod: Partial<Record<PaymentMethod, string>>;
   tenureId: string | null;

@@ -2,9 +2,9 @@ import {
   addressSchema,
   binSchema,
   createOptionalInputSchema,
+  customerPhoneSchema,
   nameSchema,
   normalizeDigitString,
-  phoneSchema,
   type Customer,
 } from '@torit/domain';
 import {z} from 'zod';
@@ -12,7 +12,7 @@ import type {Formatters} from '../../i18n/formatters';
 
 export const customerFormSchema = z.object({
   name: nameSchema,
-  phone: createOptionalInputSchema(phoneSchema),
+  phone: createOptionalInputSchema(customerPhoneSchema),
   address: createOptionalInputSchema(addressSchema),
   bin: createOptionalInputSchema(binSchema),
 });

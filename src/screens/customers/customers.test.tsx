@@ -5,6 +5,7 @@ import {
   renderCheckout,
   setUpShopWithCart,
 } from '../../../__tests__/support/checkoutDriver';
+import {sellWithDue} from '../../../dev/devices';
 import {buildCustomer} from '../../../dev/fixtures';
 
 async function openCustomerSheet() {
@@ -77,6 +78,19 @@ describe('Customers', () => {
 
     expect(await device.listRows('customers')).toMatchObject([{bin: '0009876540202'}]);
     expect(await device.listRows('sales')).toMatchObject([{customerBin: '0009876540202'}]);
+  });
+
+  test('shows the balance of a customer who owes money', async () => {
+    const {device} = await setUpShopWithCart();
+    const customer = buildCustomer();
+    await device.commitOperation('customer.create', customer);
+    await sellWithDue(device, customer, 4_500_00);
+    await renderCheckout(device);
+
+    await pressButton('Add customer');
+    await pressButton(/^Rafi Traders/);
+
+    expect(await screen.findByText('Owes ৳4,500')).toBeOnTheScreen();
   });
 
   test('detaches the customer', async () => {

@@ -1,51 +1,49 @@
-import type {Instalment} from '@torit/domain';
-import {Fragment, useState, type ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Divider, Notice, QueryScreen, Screen} from '../../components';
+import {Card, Divider, Notice, QueryScreen, Screen} from '../../components';
 import {useGetEmiPlanDetailQuery} from '../../features/emiApi';
+import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
 import type {EmiPlanDetail} from '../../services/emiPlan.service';
+import {CollectionRow} from './components/CollectionRow';
 import {InstalmentRow} from './components/InstalmentRow';
 import {PlanSummaryCard} from './components/PlanSummaryCard';
 import {PlanTermsCard} from './components/PlanTermsCard';
-import {RecordPaymentSheet} from './components/RecordPaymentSheet';
+import {RecordPaymentButton} from './components/RecordPaymentButton';
 
-function EmiPlanContent({plan, sale, instalments}: EmiPlanDetail): ReactNode {
+function EmiPlanContent({detail}: {detail: EmiPlanDetail}): ReactNode {
+  const {plan, instalments, collections, overpaidMinor} = detail;
   const {t} = useTranslation();
-  // Held in state, so that a sync cannot move the open sheet to the following instalment.
-  const [selectedInstalment, setSelectedInstalment] = useState<Instalment | null>(null);
-  const nextInstalment = plan.isCancelled
-    ? undefined
-    : instalments.find(instalment => instalment.paidAt === null);
-
+  const {formatMoney} = useFormatters();
   return (
     <Screen
-      title={t('emi.planTitle')}
-      footer={
-        nextInstalment && (
-          <Button
-            label={t('emi.recordPayment')}
-            onPress={() => setSelectedInstalment(nextInstalment)}
-          />
-        )
-      }>
+      title={t(`emi.planTitle.${plan.planType}`)}
+      footer={plan.balanceMinor > 0 && <RecordPaymentButton plans={[plan]} />}>
       {plan.isCancelled && <Notice tone="warning" message={t('emi.cancelledHint')} />}
-      <PlanSummaryCard plan={plan} />
-      <PlanTermsCard plan={plan} sale={sale} />
-      <Card title={t('checkout.emi.schedule')}>
-        {instalments.map(instalment => (
-          <Fragment key={instalment.id}>
-            <Divider />
-            <InstalmentRow instalment={instalment} isCancelled={plan.isCancelled} />
-          </Fragment>
-        ))}
-      </Card>
-      {selectedInstalment && (
-        <RecordPaymentSheet
-          instalment={selectedInstalment}
-          customerName={plan.customerName}
-          onClose={() => setSelectedInstalment(null)}
+      {!plan.isCancelled && overpaidMinor > 0 && (
+        <Notice
+          tone="warning"
+          message={t('emi.overpaidHint', {amount: formatMoney(overpaidMinor)})}
         />
+      )}
+      <PlanSummaryCard plan={plan} collectedMinor={detail.collectedMinor} />
+      <PlanTermsCard detail={detail} />
+      {collections.length > 0 && (
+        <Card isList title={t('emi.collections')}>
+          {collections.map(collection => (
+            <CollectionRow key={collection.id} collection={collection} />
+          ))}
+        </Card>
+      )}
+      {plan.planType === 'emi' && (
+        <Card title={t('checkout.emi.schedule')}>
+          {instalments.map(instalment => (
+            <Fragment key={instalment.id}>
+              <Divider />
+              <InstalmentRow instalment={instalment} isCancelled={plan.isCancelled} />
+            </Fragment>
+          ))}
+        </Card>
       )}
     </Screen>
   );
@@ -55,8 +53,8 @@ export function EmiPlanDetailScreen({route}: RootScreenProps<'EmiPlanDetail'>): 
   const {t} = useTranslation();
   const query = useGetEmiPlanDetailQuery(route.params.emiPlanId);
   return (
-    <QueryScreen query={query} title={t('emi.planTitle')}>
-      {detail => <EmiPlanContent {...detail} />}
+    <QueryScreen query={query} title={t('emi.title')}>
+      {detail => <EmiPlanContent detail={detail} />}
     </QueryScreen>
   );
 }

@@ -1,9 +1,23 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PagedList, Screen, SearchBar} from '../../components';
-import {useListEmiPlansInfiniteQuery} from '../../features/emiApi';
+import {Card, EmptyState, PagedList, Screen, SearchBar, Statistic} from '../../components';
+import {useGetTotalOwedQuery, useListEmiPlansInfiniteQuery} from '../../features/emiApi';
+import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
 import {PlanCard} from './components/PlanCard';
+
+function TotalOwedCard(): ReactNode {
+  const {t} = useTranslation();
+  const {formatMoney} = useFormatters();
+  const {data: totalMinor = 0} = useGetTotalOwedQuery();
+  return (
+    totalMinor > 0 && (
+      <Card>
+        <Statistic label={t('emi.totalOwed')} value={formatMoney(totalMinor)} valueSize="title" />
+      </Card>
+    )
+  );
+}
 
 export function EmiPlansScreen({navigation}: RootScreenProps<'EmiPlans'>): ReactNode {
   const {t} = useTranslation();
@@ -34,6 +48,7 @@ export function EmiPlansScreen({navigation}: RootScreenProps<'EmiPlans'>): React
         key={searchText}
         query={query}
         getKey={plan => plan.id}
+        header={searchText ? undefined : <TotalOwedCard />}
         emptyState={emptyState}
         renderItem={plan => <PlanCard plan={plan} />}
       />

@@ -12,8 +12,14 @@ import {
   openSyncIssuesOffline,
   syncToNewDevice,
 } from '../../../__tests__/support/syncScreens';
-import {addDevice, collectInstalment, voidSale} from '../../../dev/devices';
-import {buildBranch} from '../../../dev/fixtures';
+import {
+  addDevice,
+  collectAmount,
+  collectInstalment,
+  sellWithDue,
+  voidSale,
+} from '../../../dev/devices';
+import {buildBranch, buildCustomer} from '../../../dev/fixtures';
 
 let device;
 
@@ -24,7 +30,7 @@ beforeEach(async () => {
 async function openPlansOffline(shownDevice = device) {
   shownDevice.setConnected(false);
   await renderApp(shownDevice);
-  await pressButton('EMI plans');
+  await pressButton('Dues and EMI');
 }
 
 async function openPlanOffline(shownDevice = device) {
@@ -45,14 +51,28 @@ describe('the list', () => {
 
     await openPlansOffline();
 
-    const badges = await screen.findAllByText(/^(Overdue|Due|Fully paid|Cancelled)/);
+    const badges = await screen.findAllByText(/^(Overdue|Due |Settled|Cancelled)/);
     expect(badges.map(badge => badge.props.children)).toEqual([
       'Overdue since 15 Dec 2026',
       'Due today',
       'Due 20 Jan 2027',
       'Cancelled',
-      'Fully paid',
+      'Settled',
     ]);
+  });
+
+  test('shows a due beside a plan, and the total owed', async () => {
+    const customer = buildCustomer({name: 'Mita Akter', phone: '01898765432'});
+    await device.commitOperation('customer.create', customer);
+    await sellWithDue(device, customer, 4_500_00);
+    await sellOnEmi(device);
+
+    await openPlansOffline();
+
+    expect(
+      await screen.findByRole('button', {name: /Mita Akter.*৳4,500.00.*No date set/}),
+    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Owed to the shop: ৳8,900.00')).toBeOnTheScreen();
   });
 
   test.each(['akter mita', '+880 1898-765432', '৭৬৫৪'])('finds a plan by %s', async searchText => {
@@ -120,7 +140,7 @@ describe('recording a payment', () => {
     await confirmPayment();
 
     const payments = await (await syncToNewDevice(device)).listRows('payments');
-    expect(payments.filter(payment => payment.instalmentId)).toMatchObject([
+    expect(payments.filter(payment => payment.collectionId)).toMatchObject([
       {...expected, amountMinor: 2_200_00},
     ]);
   });
@@ -140,15 +160,29 @@ describe('recording a payment', () => {
     );
   });
 
-  test('stores nothing after Cancel', async () => {
+  test('of any amount leaves an instalment part paid', async () => {
     await sellOnEmi(device);
     await openPlanOffline();
     await pressButton('Record payment');
 
-    await pressButton('Cancel');
+    await fillField('Amount', '৩০০০');
+    await pressButton('Confirm ৳3,000.00');
 
-    expect(screen.queryByRole('button', {name: /^Confirm/})).toBeNull();
-    expect(screen.getByLabelText('Paid: ৳0.00')).toBeVisible();
+    expect(await screen.findByText('Part paid, ৳1,400.00 left')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['4400.01', 'Only ৳4,400.00 is owed'],
+    ['0', /^Enter an amount/],
+  ])('refuses the amount %s beside its field', async (amountText, expectedMessage) => {
+    await sellOnEmi(device);
+    await openPlanOffline();
+    await pressButton('Record payment');
+
+    await fillField('Amount', amountText);
+    await pressButton(/^Confirm/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   test('refuses a transaction ID that has been used', async () => {
@@ -163,20 +197,55 @@ describe('recording a payment', () => {
     expect(await screen.findByText('This transaction ID has already been used')).toBeOnTheScreen();
   });
 
-  test('on two devices keeps both, and Sync issues links to the duplicate', async () => {
+  test('on two devices keeps both, and Sync issues links to the overpaid plan', async () => {
     const saleId = await sellOnEmi(device);
     const cashierDevice = await addDevice(device, {roles: ['cashier']});
-    await collectInstalment(cashierDevice, saleId, 0);
-    await collectInstalment(device, saleId, 0, {method: 'walletB', trxId: 'NG7A2C9D'});
+    await collectAmount(cashierDevice, [saleId], 4_400_00);
+    await collectAmount(device, [saleId], 2_200_00, {method: 'walletB', trxId: 'NG7A2C9D'});
     await cashierDevice.syncNow();
     await device.syncNow();
     await openSyncIssuesOffline(device);
 
-    await pressButton('Open EMI plan');
+    await pressButton('Open payments');
 
-    expect(await screen.findByText('Duplicate payment')).toBeOnTheScreen();
+    expect(await screen.findByText('The customer has paid ৳2,200.00 too much.')).toBeOnTheScreen();
     expect(screen.getByText('Cash')).toBeOnTheScreen();
     expect(screen.getByText('Nagad · NG7A2C9D')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Remaining: ৳2,200.00')).toBeOnTheScreen();
   });
+});
+
+describe('reversing a payment', () => {
+  beforeEach(async () => {
+    await collectInstalment(device, await sellOnEmi(device), 0);
+  });
+
+  test('restores the balance and shows the reason', async () => {
+    await openPlanOffline();
+
+    await pressButton('Reverse');
+    await fillField('Reason', 'Wrong customer');
+    await pressButton('Reverse payment');
+
+    expect(await screen.findByLabelText('Remaining: ৳4,400.00')).toBeOnTheScreen();
+    expect(screen.getByText(/Wrong customer/)).toBeOnTheScreen();
+  });
+
+  test('is not offered to a cashier', async () => {
+    await openPlanOffline(await addDevice(device, {roles: ['cashier']}));
+
+    await screen.findByText('Collections');
+    expect(screen.queryByRole('button', {name: 'Reverse'})).toBeNull();
+  });
+});
+
+test('a return shows what it takes off a due, and refunds nothing', async () => {
+  const customer = buildCustomer();
+  await device.commitOperation('customer.create', customer);
+  await sellWithDue(device, customer, 300_00);
+  await openSaleOffline(device);
+
+  await pressButton('Return');
+
+  expect(await screen.findByLabelText('Taken off the due: ৳300.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Refund: ৳0.00')).toBeOnTheScreen();
 });

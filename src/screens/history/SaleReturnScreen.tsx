@@ -1,6 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {
+  calculateDueBalance,
   calculateRefundDue,
+  calculateReturnValue,
   getReturnableQty,
   getSaleNumber,
   isReturnBlockedByConflict,
@@ -38,6 +40,7 @@ const returnFormSchema = z.object({reason: noteSchema});
 
 function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const {sale, emiPlan, heldUnits} = detail;
+  const isEmi = emiPlan?.planType === 'emi';
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const navigation = useRootNavigation();
@@ -49,9 +52,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   });
   const [refundInput, setRefundInput] = useState<RefundInput>({});
 
-  const [isFullReturnByDefault] = useState(
-    emiPlan !== null || sumBy(detail.lines, getReturnableQty) === 1,
-  );
+  const [isFullReturnByDefault] = useState(isEmi || sumBy(detail.lines, getReturnableQty) === 1);
 
   // Capped on every render, because a pulled return can lower what is returnable.
   function getLineReturn(line: SaleLine): LineReturn {
@@ -66,11 +67,19 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const returnedLines = returnableLines
     .map(line => ({saleLineId: line.id, ...getLineReturn(line)}))
     .filter(({qty}) => qty > 0);
-  const refundMinor = calculateRefundDue(
+  const quantities = returnableLines.map(saleLine => ({
+    saleLine,
+    qty: getLineReturn(saleLine).qty,
+  }));
+  const refundMinor = calculateRefundDue(detail.ledger, quantities);
+  const dueBalanceMinor = calculateDueBalance(detail.ledger);
+  const dueReductionMinor = Math.min(dueBalanceMinor, calculateReturnValue(quantities));
+  const isCoveredByDue = dueBalanceMinor > 0 && refundMinor === 0;
+  const refundSelection = resolveRefundInput(
+    isCoveredByDue ? {} : refundInput,
     detail.ledger,
-    returnableLines.map(saleLine => ({saleLine, qty: getLineReturn(saleLine).qty})),
+    refundMinor,
   );
-  const refundSelection = resolveRefundInput(refundInput, detail.ledger, refundMinor);
   const {refunds, invalidMethods, differenceMinor} = refundSelection;
   const hasInput =
     form.formState.isDirty ||
@@ -98,6 +107,18 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
       subtitle={getSaleNumber(sale)}
       footer={
         <>
+          {dueReductionMinor > 0 && (
+            <>
+              <DetailRow
+                label={t('history.return.dueReduction')}
+                value={formatMoney(dueReductionMinor)}
+              />
+              <DetailRow
+                label={t('history.return.dueLeft')}
+                value={formatMoney(dueBalanceMinor - dueReductionMinor)}
+              />
+            </>
+          )}
           <DetailRow
             isEmphasized
             label={t('history.return.refund')}
@@ -133,8 +154,8 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           />
         </>
       }>
-      {emiPlan && <Notice tone="accent" message={t('history.return.emiHint')} />}
-      {!emiPlan && sale.discountMinor > 0 && (
+      {isEmi && <Notice tone="accent" message={t('history.return.emiHint')} />}
+      {!isEmi && sale.discountMinor > 0 && (
         <Notice tone="accent" message={t('history.return.discountHint')} />
       )}
       {returnableLines.map(line => (
@@ -142,7 +163,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           key={line.id}
           line={line}
           heldUnits={heldUnits}
-          isQtyEditable={!emiPlan}
+          isQtyEditable={!isEmi}
           value={getLineReturn(line)}
           onChange={lineReturn => setReturnsByLineId({...returnsByLineId, [line.id]: lineReturn})}
         />
@@ -153,7 +174,9 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
         label={t('history.reason')}
         autoCapitalize="sentences"
       />
-      <RefundFields input={refundInput} selection={refundSelection} onChange={setRefundInput} />
+      {!isCoveredByDue && (
+        <RefundFields input={refundInput} selection={refundSelection} onChange={setRefundInput} />
+      )}
       <DiscardGuard hasUnsavedInput={hasInput && !returnAction.isPending} />
     </Screen>
   );

@@ -20,7 +20,7 @@ import {
 
 const SHORTCUT_LABELS = [
   'History',
-  'EMI plans',
+  'Dues and EMI',
   'Reports',
   'Receive stock',
   'Add product',
@@ -200,8 +200,8 @@ test('opens the Service tab from the open claims', async () => {
 });
 
 test.each([
-  ['owner', ['History', 'EMI plans', 'Reports', 'Receive stock']],
-  ['cashier', ['History', 'EMI plans']],
+  ['owner', ['History', 'Dues and EMI', 'Reports', 'Receive stock']],
+  ['cashier', ['History', 'Dues and EMI']],
   ['stock_clerk', ['Receive stock', 'Add product']],
   ['service_desk', ['New claim']],
   ['buyer', ['New trade-in']],

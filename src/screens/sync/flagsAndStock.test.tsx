@@ -58,14 +58,14 @@ test('opens the sale of a cashier who was deactivated before it synced', async (
   expect(await screen.findByLabelText('Sold by: Karim Hossain')).toBeOnTheScreen();
 });
 
-test('shows both payments of an instalment that was collected twice', async () => {
+test('shows both payments of a plan that was collected twice', async () => {
   const {device} = await setUpShop();
   const customer = buildCustomer();
   await device.commitOperation('customer.create', customer);
   const saleId = await sellLines(device, [buildBulkLine(await stockBulkProduct(device, 1))], {
     customer,
     payments: [{method: 'emi', trxId: null, amountMinor: 50_00}],
-    emiTenure: {months: 2, markupPct: 0},
+    emiTenure: {months: 1, markupPct: 0},
   });
   const otherDevice = await addDevice(device);
   await collectInstalment(otherDevice, saleId, 0);
@@ -77,7 +77,7 @@ test('shows both payments of an instalment that was collected twice', async () =
 
   expect(await screen.findByText('Cash')).toBeOnTheScreen();
   expect(screen.getByText('bKash · BK7A2C9D1E')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Open EMI plan'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Open payments'})).toBeOnTheScreen();
 });
 
 test('shows the first device the amount, the item and the next step of a double refund', async () => {

@@ -40,6 +40,10 @@ export function deriveSaleLineId(saleId: string, lineIndex: number): string {
   return deriveChildId(saleId, `saleLine/${lineIndex}`);
 }
 
+export function deriveEmiPlanId(saleId: string): string {
+  return deriveChildId(saleId, 'emiPlan');
+}
+
 export function deriveInstalmentId(saleId: string, instalmentIndex: number): string {
   return deriveChildId(saleId, `instalment/${instalmentIndex}`);
 }

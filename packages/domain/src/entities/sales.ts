@@ -1,4 +1,5 @@
 import type {ConflictReason} from '../operations/outcome';
+import {PLAN_TYPES} from './emi';
 import type {SellUnit} from './inventory';
 
 /** `walletA` is bKash and `walletB` is Nagad. Each takes a transaction ID that must be unique. */
@@ -9,7 +10,7 @@ export type WalletMethod = (typeof WALLET_METHODS)[number];
 export const TENDER_METHODS = ['cash', ...WALLET_METHODS, 'card'] as const;
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
-export const PAYMENT_METHODS = [...TENDER_METHODS, 'emi'] as const;
+export const PAYMENT_METHODS = [...TENDER_METHODS, ...PLAN_TYPES] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export function isTenderMethod(method: PaymentMethod): method is TenderMethod {
@@ -50,6 +51,7 @@ export interface Sale {
   receiptNo: string | null;
   provisionalNo: string;
   seller: SellerSnapshot;
+  /** Follows a merge of customers. The other customer fields are a snapshot. */
   customerId: string | null;
   customerName: string | null;
   customerPhone: string | null;
@@ -108,7 +110,14 @@ export interface SaleLine {
   hasConflict: boolean;
 }
 
-export const PAYMENT_TYPES = ['sale', 'collection', 'refund', 'void', 'trade_in_payout'] as const;
+export const PAYMENT_TYPES = [
+  'sale',
+  'collection',
+  'collection_reversal',
+  'refund',
+  'void',
+  'trade_in_payout',
+] as const;
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
 
 /** One row of the append-only money ledger. Its amount, method, branch and time never change. */
@@ -119,8 +128,8 @@ export interface Payment {
   referenceId: string | null;
   /** The sale for which the money was received or paid back, whatever `paymentType` is. */
   saleId: string | null;
-  /** The instalment that a collection pays. */
-  instalmentId: string | null;
+  /** Groups the rows of a collection, which has one per plan that it pays, and of its reversal. */
+  collectionId: string | null;
   /** The row that this one reverses, whose `trxId` is then free again. */
   reversedPaymentId: string | null;
   /** Position among the rows of one operation or among the collections of one instalment, from 0. */

@@ -51,6 +51,11 @@ export interface Customer {
   bin: string | null;
 }
 
+export interface CustomerRow extends Customer {
+  /** Set once another customer has replaced this one. Carts and queued operations can still name it. */
+  mergedIntoId: string | null;
+}
+
 /** Returns whether `roles` grants `requiredRole`. The owner holds every role. */
 export function hasRole(roles: readonly Role[], requiredRole: Role): boolean {
   return roles.includes('owner') || roles.includes(requiredRole);

@@ -3,7 +3,7 @@ import type {FlaggedOperation} from './flaggedOperation';
 import type {BulkStock, Product, StockMovement, StockUnit, UnitEvent} from './inventory';
 import type {CreditNote, CreditNoteLine, Payment, Sale, SaleLine} from './sales';
 import type {RmaClaim, TradeIn} from './service';
-import type {Branch, Business, Customer, Staff} from './shop';
+import type {Branch, Business, CustomerRow, Staff} from './shop';
 
 /**
  * The row type of each synced table. Amounts (`...Minor`) are integer poisha, timestamps
@@ -13,7 +13,7 @@ export interface RowByTableName {
   businesses: Business;
   branches: Branch;
   staff: Staff;
-  customers: Customer;
+  customers: CustomerRow;
   products: Product;
   stockUnits: StockUnit;
   unitEvents: UnitEvent;

@@ -7,7 +7,7 @@ import type {TenantStore} from './tenantStore';
 
 /** What caused a row, and at which branch. */
 type PaymentCause = Pick<Payment, 'paymentType' | 'branchId'> &
-  Partial<Pick<Payment, 'referenceId' | 'saleId' | 'instalmentId' | 'note'>>;
+  Partial<Pick<Payment, 'referenceId' | 'saleId' | 'collectionId' | 'note'>>;
 
 type ReversiblePayment = Pick<Payment, 'id' | 'method' | 'amountMinor'>;
 
@@ -25,7 +25,7 @@ export function appendPayments(
     payments.map((payment, paymentIndex) => ({
       referenceId: null,
       saleId: null,
-      instalmentId: null,
+      collectionId: null,
       reversedPaymentId: null,
       paymentIndex,
       staffId: authorId,

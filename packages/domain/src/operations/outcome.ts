@@ -7,7 +7,11 @@ export const CONFLICT_REASONS = [
   'missing_reference',
   'unit_not_with_customer',
   'claim_already_open',
+  // No handler raises this; flags stored by release 1.0.0 have it.
   'instalment_already_paid',
+  'balance_exceeded',
+  'collection_already_reversed',
+  'later_collection_overpaid',
   'emi_plan_cancelled',
   'sale_voided',
   'sale_has_return',

@@ -2,10 +2,12 @@ import {z} from 'zod';
 import type {Role} from '../entities/shop';
 import type {OperationContext, OperationDefinition} from './definition';
 import {OperationRejectedError, type OperationOutcome} from './outcome';
+import {createCollectionOperation} from './sales/createCollection';
 import {createSaleOperation} from './sales/createSale';
-import {collectInstalmentOperation, reconcilePaymentsOperation} from './sales/paymentOperations';
+import {reconcilePaymentsOperation} from './sales/paymentOperations';
 import {resolveSaleOperation} from './sales/resolveSale';
 import {returnSaleOperation} from './sales/returnSale';
+import {reverseCollectionOperation} from './sales/reverseCollection';
 import {voidSaleOperation} from './sales/voidSale';
 import {createClaimOperation, transitionClaimOperation} from './service/claimOperations';
 import {createTradeInOperation} from './service/tradeInOperations';
@@ -50,7 +52,8 @@ const OPERATION_DEFINITIONS = {
   'sale.void': voidSaleOperation,
   'sale.resolve': resolveSaleOperation,
   'sale.return': returnSaleOperation,
-  'instalment.collect': collectInstalmentOperation,
+  'collection.create': createCollectionOperation,
+  'collection.reverse': reverseCollectionOperation,
   'payment.reconcile': reconcilePaymentsOperation,
   'rma.create': createClaimOperation,
   'rma.transition': transitionClaimOperation,

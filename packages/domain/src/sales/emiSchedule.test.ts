@@ -29,6 +29,14 @@ test('puts all poisha on the last instalment', () => {
   expect(listAmounts({totalMinor: 1_000_50, months: 2})).toEqual([500_00, 500_50]);
 });
 
+test.each([
+  [3_50, [1_00, 1_00, 1_50]],
+  [40, [40]],
+  [0, []],
+])('has no instalment of 0 for totalMinor %i', (totalMinor, expectedAmounts) => {
+  expect(listAmounts({totalMinor})).toEqual(expectedAmounts);
+});
+
 test('computes each due date from the sale date', () => {
   const schedule = buildEmiSchedule({...TERMS, months: 3});
 

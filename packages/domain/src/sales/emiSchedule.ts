@@ -1,5 +1,4 @@
 import {addCalendarMonths} from '../dates/calendarDates';
-import type {Instalment} from '../entities/emi';
 import {calculatePercentage} from '../money/arithmetic';
 import {POISHA_PER_TAKA} from '../money/moneyText';
 
@@ -11,9 +10,15 @@ export interface EmiTerms {
   saleDate: string;
 }
 
-export type ScheduledInstalment = Pick<Instalment, 'dueDate' | 'amountMinor'>;
+export interface ScheduledInstalment {
+  dueDate: string;
+  amountMinor: number;
+}
 
-/** Returns monthly instalments floored to whole taka, with the remainder on the last one. */
+/**
+ * Returns monthly instalments floored to whole taka, with the remainder on the last one. Less than
+ * one taka per month gives fewer instalments, so that none is 0.
+ */
 export function buildEmiSchedule({
   totalMinor,
   downMinor,
@@ -29,10 +34,15 @@ export function buildEmiSchedule({
   }
   const principalMinor = totalMinor - downMinor;
   const financedMinor = principalMinor + calculatePercentage(principalMinor, markupPct);
-  const regularMinor = Math.floor(financedMinor / (months * POISHA_PER_TAKA)) * POISHA_PER_TAKA;
-  const lastMinor = financedMinor - regularMinor * (months - 1);
-  return Array.from({length: months}, (_, index) => ({
+  if (financedMinor === 0) {
+    return [];
+  }
+  const financedTaka = Math.floor(financedMinor / POISHA_PER_TAKA);
+  const instalmentCount = Math.min(months, Math.max(1, financedTaka));
+  const regularMinor = Math.floor(financedTaka / instalmentCount) * POISHA_PER_TAKA;
+  const lastMinor = financedMinor - regularMinor * (instalmentCount - 1);
+  return Array.from({length: instalmentCount}, (_, index) => ({
     dueDate: addCalendarMonths(saleDate, index + 1),
-    amountMinor: index === months - 1 ? lastMinor : regularMinor,
+    amountMinor: index === instalmentCount - 1 ? lastMinor : regularMinor,
   }));
 }

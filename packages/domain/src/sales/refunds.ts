@@ -1,6 +1,7 @@
 import {TENDER_METHODS, type Payment, type SaleLine, type TenderMethod} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
 import {sumPaymentsByMethod, sumTenderPayments} from './payments';
+import {sumCollections} from './planBalance';
 import {calculateLineRefund} from './saleTotals';
 
 export interface TenderAmount {
@@ -16,14 +17,29 @@ export function listHeldAmounts(saleLedger: readonly Payment[]): TenderAmount[] 
   })).filter(({amountMinor}) => amountMinor > 0);
 }
 
-/** Returns the price paid for `lines` or, for an EMI sale, everything that has been collected. */
+type ReturnedQuantities = readonly {saleLine: SaleLine; qty: number}[];
+
+/** Returns the price of `lines` after the sale's discount. */
+export function calculateReturnValue(lines: ReturnedQuantities): number {
+  return sumBy(lines, ({saleLine, qty}) => calculateLineRefund(saleLine, qty).totalMinor);
+}
+
+/** Returns what is still owed of a sale's due; 0 if the sale has none. */
+export function calculateDueBalance(saleLedger: readonly Payment[]): number {
+  return Math.max(0, sumPaymentsByMethod(saleLedger, 'due') - sumCollections(saleLedger));
+}
+
+/**
+ * Returns the price of `lines` less what is still owed for the sale or, for an EMI sale,
+ * everything that has been collected.
+ */
 export function calculateRefundDue(
   saleLedger: readonly Payment[],
-  lines: readonly {saleLine: SaleLine; qty: number}[],
+  lines: ReturnedQuantities,
 ): number {
   return sumPaymentsByMethod(saleLedger, 'emi') > 0
     ? Math.max(0, sumTenderPayments(saleLedger))
-    : sumBy(lines, ({saleLine, qty}) => calculateLineRefund(saleLine, qty).totalMinor);
+    : Math.max(0, calculateReturnValue(lines) - calculateDueBalance(saleLedger));
 }
 
 /** Splits `refundMinor` among the methods that paid for the sale, cash first. */

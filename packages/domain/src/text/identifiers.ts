@@ -44,8 +44,15 @@ export function parsePhone(input: string): string | null {
   return /^(?:\+88|0088|88)?(01[3-9]\d{8})$/.exec(normalizeDigitString(input))?.[1] ?? null;
 }
 
+/** Like `parsePhone`, but also reads a landline or IP phone with its area code. */
+export function parseCustomerPhone(input: string): string | null {
+  const landline = /^(?:\+88|0088|88)?(0[2-9]\d{6,9})$/.exec(normalizeDigitString(input))?.[1];
+  return landline ?? parsePhone(input);
+}
+
+/** Area codes other than 02 vary in length, so those landlines get no dash. */
 export function formatPhone(phone: string): string {
-  return `${phone.slice(0, 5)}-${phone.slice(5)}`;
+  return phone.replace(/^(01\d{3}|02)/, '$1-');
 }
 
 export function formatBin(bin: string): string {

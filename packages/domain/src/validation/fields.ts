@@ -7,6 +7,7 @@ import {
   normalizeCode,
   normalizeDigitString,
   normalizeSerial,
+  parseCustomerPhone,
   parsePhone,
 } from '../text/identifiers';
 import {removeUnpairedSurrogates} from '../text/surrogates';
@@ -85,6 +86,10 @@ export const phoneSchema = z
   .string()
   .overwrite(input => parsePhone(input) ?? input)
   .refine(phone => parsePhone(phone) !== null, reportAs('invalid_phone'));
+export const customerPhoneSchema = z
+  .string()
+  .overwrite(input => parseCustomerPhone(input) ?? input)
+  .refine(phone => parseCustomerPhone(phone) !== null, reportAs('invalid_customer_phone'));
 /** Unlike `phoneSchema`, it keeps the punctuation and accepts landlines and several numbers. */
 export const contactPhoneSchema = z
   .string()

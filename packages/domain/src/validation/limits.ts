@@ -15,6 +15,7 @@ export const LIMITS = {
   movementPieceCount: 1_000_000,
   warrantyMonths: 120,
   emiMonths: 60,
+  collectionPlanCount: 900,
   specCount: 40,
   photoCount: 8,
   photoBytes: 5 * 1024 * 1024,

@@ -20,6 +20,7 @@ export const VALIDATION_CODES = [
   'invalid_tin',
   'invalid_nid',
   'invalid_phone',
+  'invalid_customer_phone',
   'invalid_contact_phone',
   'invalid_branch_code',
   'invalid_trx_id',

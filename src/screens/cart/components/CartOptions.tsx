@@ -5,6 +5,7 @@ import {Button, Column, ListCard} from '../../../components';
 import {replaceCart, selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {CustomerBalance} from '../../customers/components/CustomerBalance';
 import {CustomerSheet} from '../../customers/components/CustomerSheet';
 import {DiscardCartSheet} from './DiscardCartSheet';
 import {DiscountSheet} from './DiscountSheet';
@@ -38,8 +39,9 @@ export function CartOptions(): ReactNode {
         icon={customer ? 'person-outline' : 'person-add-outline'}
         title={customer?.name ?? t('customers.add')}
         subtitle={customer?.phone && formatPhone(customer.phone)}
-        onPress={() => setOpenSheet('customer')}
-      />
+        onPress={() => setOpenSheet('customer')}>
+        {customer && <CustomerBalance customerId={customer.id} />}
+      </ListCard>
       <ListCard
         icon="pricetag-outline"
         title={t(discount ? 'cart.discount.title' : 'cart.discount.add')}

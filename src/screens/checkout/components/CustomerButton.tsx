@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Column, Icon, Touchable} from '../../../components';
 import {createStylesHook, MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {CustomerBalance} from '../../customers/components/CustomerBalance';
 import {CustomerSheet} from '../../customers/components/CustomerSheet';
 
 interface CustomerButtonProps {
@@ -29,6 +30,7 @@ export function CustomerButton({customer, isCompact}: CustomerButtonProps): Reac
           <AppText size={isCompact ? 'small' : 'body'} isBold numberOfLines={2}>
             {customer?.name ?? t('customers.add')}
           </AppText>
+          {customer && <CustomerBalance customerId={customer.id} />}
         </Column>
         {!isCompact && <Icon name="chevron-forward" size={20} />}
       </Touchable>

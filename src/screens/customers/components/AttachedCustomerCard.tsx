@@ -1,35 +1,42 @@
+import type {Customer} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ListCard, Row} from '../../../components';
+import {Card, IconButton, ListRow, Row} from '../../../components';
+import {CustomerBalance} from './CustomerBalance';
 
 interface AttachedCustomerCardProps {
-  name: string;
+  customer: Customer;
+  onOpen(): void;
   onEdit(): void;
   onDetach(): void;
 }
 
 export function AttachedCustomerCard({
-  name,
+  customer,
+  onOpen,
   onEdit,
   onDetach,
 }: AttachedCustomerCardProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <ListCard
-      icon="checkmark-circle"
-      iconTone="success"
-      title={name}
-      subtitle={t('customers.attached')}
-      trailing={
-        <Row>
-          <IconButton icon="create-outline" label={t('customers.edit')} onPress={onEdit} />
-          <IconButton
-            icon="person-remove-outline"
-            label={t('customers.detach')}
-            onPress={onDetach}
-          />
-        </Row>
-      }
-    />
+    <Card isList footer={<ListRow title={t('customers.openPage')} onPress={onOpen} />}>
+      <ListRow
+        icon="checkmark-circle"
+        iconTone="success"
+        title={customer.name}
+        subtitle={t('customers.attached')}
+        trailing={
+          <Row>
+            <IconButton icon="create-outline" label={t('customers.edit')} onPress={onEdit} />
+            <IconButton
+              icon="person-remove-outline"
+              label={t('customers.detach')}
+              onPress={onDetach}
+            />
+          </Row>
+        }>
+        <CustomerBalance customerId={customer.id} />
+      </ListRow>
+    </Card>
   );
 }

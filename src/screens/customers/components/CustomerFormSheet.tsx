@@ -3,7 +3,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {
   generateId,
   hasFieldChanges,
-  parsePhone,
+  parseCustomerPhone,
   pickChangedFields,
   type Customer,
 } from '@torit/domain';
@@ -43,7 +43,7 @@ export function CustomerFormSheet({
   });
   const [id] = useState(() => customer?.id ?? generateId());
 
-  const phone = parsePhone(useWatch({control: form.control, name: 'phone'}));
+  const phone = parseCustomerPhone(useWatch({control: form.control, name: 'phone'}));
   const {currentData: phoneMatch} = useFindCustomerByPhoneQuery(
     phone && phone !== customer?.phone ? phone : skipToken,
   );

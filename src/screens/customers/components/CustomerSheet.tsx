@@ -7,6 +7,7 @@ import {selectCart, setCustomer} from '../../../features/cartSlice';
 import {useSearchCustomersInfiniteQuery} from '../../../features/customerApi';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
 import {SPACING} from '../../../theme';
 import {AttachedCustomerCard} from './AttachedCustomerCard';
@@ -17,6 +18,7 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
   const {formatPhone} = useFormatters();
   const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
   const attachedCustomer = useAppSelector(state => selectCart(state).customer);
   const [searchText, setSearchText] = useState('');
   const [formMode, setFormMode] = useState<'add' | 'edit' | null>(null);
@@ -26,6 +28,11 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
   function selectCustomer(customer: Customer | null): void {
     dispatch(setCustomer(customer));
     onClose();
+  }
+
+  function openCustomer(customerId: string): void {
+    onClose();
+    navigation.navigate('CustomerDetail', {customerId});
   }
 
   function formatContact({phone, address}: Customer): string {
@@ -65,7 +72,8 @@ export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
           header={
             attachedCustomer && !isSearching ? (
               <AttachedCustomerCard
-                name={attachedCustomer.name}
+                customer={attachedCustomer}
+                onOpen={() => openCustomer(attachedCustomer.id)}
                 onEdit={() => setFormMode('edit')}
                 onDetach={() => selectCustomer(null)}
               />

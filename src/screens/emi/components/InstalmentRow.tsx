@@ -1,46 +1,32 @@
-import type {Payment} from '@torit/domain';
+import type {InstalmentBalance} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Column, Row} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {joinDetails} from '../../../i18n/joinDetails';
-import type {InstalmentDetail} from '../../../services/emiPlan.service';
 import {DueDateBadge} from './StatusBadges';
 
 interface InstalmentRowProps {
-  instalment: InstalmentDetail;
+  instalment: InstalmentBalance;
   isCancelled: boolean;
 }
 
-function InstalmentBadge({instalment, isCancelled}: InstalmentRowProps): ReactNode {
+function InstalmentStatus({instalment, isCancelled}: InstalmentRowProps): ReactNode {
   const {t} = useTranslation();
-  if (instalment.isPaidBack) {
-    return <Badge tone="neutral" label={t('emi.voided')} />;
-  }
-  if (instalment.paidAt !== null) {
+  const {formatMoney} = useFormatters();
+  const {dueDate, amountMinor, remainingMinor} = instalment;
+  if (remainingMinor === 0) {
     return <Badge tone="success" icon="checkmark" label={t('emi.paid')} />;
   }
   if (isCancelled) {
     return <Badge tone="neutral" label={t('emi.status.cancelled')} />;
   }
-  return <DueDateBadge dueDate={instalment.dueDate} />;
-}
-
-function PaymentSummary({payment}: {payment: Payment}): ReactNode {
-  const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
-  const methodLabel = t(`labels.paymentMethod.${payment.method}`);
   return (
-    <Column>
-      <Row gap="sm" isWrapping>
-        <AppText size="small">{joinDetails(methodLabel, payment.trxId)}</AppText>
-        {payment.paymentIndex > 0 && <Badge tone="warning" label={t('emi.duplicate')} />}
-        {payment.hasConflict && <Badge tone="warning" label={t('emi.duplicateTrxId')} />}
-      </Row>
-      <AppText size="small" color="textSecondary">
-        {formatDateTime(payment.createdAt)}
-      </AppText>
-    </Column>
+    <>
+      <DueDateBadge dueDate={dueDate} />
+      {remainingMinor < amountMinor && (
+        <AppText size="small">{t('emi.partPaid', {amount: formatMoney(remainingMinor)})}</AppText>
+      )}
+    </>
   );
 }
 
@@ -57,10 +43,7 @@ export function InstalmentRow({instalment, isCancelled}: InstalmentRowProps): Re
         </Column>
         <AppText isBold>{formatMoney(instalment.amountMinor)}</AppText>
       </Row>
-      <InstalmentBadge instalment={instalment} isCancelled={isCancelled} />
-      {instalment.payments.map(payment => (
-        <PaymentSummary key={payment.id} payment={payment} />
-      ))}
+      <InstalmentStatus instalment={instalment} isCancelled={isCancelled} />
     </Column>
   );
 }

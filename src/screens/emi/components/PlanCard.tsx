@@ -1,3 +1,4 @@
+import {getDhakaDate} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, Row, Touchable} from '../../../components';
@@ -8,9 +9,9 @@ import {PlanStatusBadge} from './StatusBadges';
 
 export function PlanCard({plan}: {plan: EmiPlanSummary}): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatPhone} = useFormatters();
+  const {formatDate, formatMoney, formatPhone} = useFormatters();
   const navigation = useRootNavigation();
-  const {customerName, customerPhone, paidCount, months, remainingMinor} = plan;
+  const {customerName, customerPhone, paidCount, instalmentCount, balanceMinor} = plan;
   return (
     <Touchable onPress={() => navigation.navigate('EmiPlanDetail', {emiPlanId: plan.id})}>
       <Card>
@@ -18,7 +19,7 @@ export function PlanCard({plan}: {plan: EmiPlanSummary}): ReactNode {
           <Row gap="md">
             <Column isFlexible>
               <AppText isBold numberOfLines={2}>
-                {customerName ?? t('emi.planTitle')}
+                {customerName ?? t(`emi.planTitle.${plan.planType}`)}
               </AppText>
               {customerPhone !== null && (
                 <AppText size="small" color="textSecondary">
@@ -26,10 +27,10 @@ export function PlanCard({plan}: {plan: EmiPlanSummary}): ReactNode {
                 </AppText>
               )}
             </Column>
-            {remainingMinor > 0 && (
+            {balanceMinor > 0 && (
               <Column>
                 <AppText isBold align="right">
-                  {formatMoney(remainingMinor)}
+                  {formatMoney(balanceMinor)}
                 </AppText>
                 <AppText size="small" color="textSecondary" align="right">
                   {t('emi.remaining')}
@@ -40,7 +41,9 @@ export function PlanCard({plan}: {plan: EmiPlanSummary}): ReactNode {
           <Row gap="sm" isWrapping>
             <PlanStatusBadge plan={plan} />
             <AppText size="small" color="textSecondary">
-              {t('emi.progress', {paidCount, months})}
+              {plan.planType === 'emi' && balanceMinor > 0
+                ? t('emi.progress', {paidCount, instalmentCount})
+                : t('emi.dueSince', {date: formatDate(getDhakaDate(plan.createdAt))})}
             </AppText>
           </Row>
         </Column>

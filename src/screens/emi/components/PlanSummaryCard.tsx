@@ -2,12 +2,19 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow, Statistic, StatisticRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {EmiPlanSummary} from '../../../services/emiPlan.service';
 import {PlanStatusBadge} from './StatusBadges';
 
-export function PlanSummaryCard({plan}: {plan: EmiPlanSummary}): ReactNode {
+interface PlanSummaryCardProps {
+  plan: EmiPlanSummary;
+  collectedMinor: number;
+}
+
+export function PlanSummaryCard({plan, collectedMinor}: PlanSummaryCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatMoney, formatPhone} = useFormatters();
+  const navigation = useRootNavigation();
   return (
     <Card
       isList
@@ -15,20 +22,23 @@ export function PlanSummaryCard({plan}: {plan: EmiPlanSummary}): ReactNode {
         <StatisticRow>
           <Statistic
             label={t('emi.paid')}
-            value={formatMoney(plan.paidMinor)}
+            value={formatMoney(collectedMinor)}
             valueSize="heading"
           />
           <Statistic
             label={t('emi.remaining')}
-            value={formatMoney(plan.remainingMinor)}
+            value={formatMoney(plan.balanceMinor)}
             valueSize="heading"
           />
         </StatisticRow>
       }>
       <ListRow
         icon="person-outline"
-        title={plan.customerName ?? t('emi.planTitle')}
-        subtitle={plan.customerPhone && formatPhone(plan.customerPhone)}>
+        title={plan.customerName ?? t('customers.title')}
+        subtitle={plan.customerPhone && formatPhone(plan.customerPhone)}
+        onPress={() =>
+          navigation.navigate('CustomerDetail', {customerId: plan.customerId}, {pop: true})
+        }>
         <PlanStatusBadge plan={plan} />
       </ListRow>
     </Card>

@@ -1,7 +1,14 @@
-import {generateId, TENDER_METHODS, type Instalment, type TenderMethod} from '@torit/domain';
+import {
+  generateId,
+  LIMITS,
+  parseMoney,
+  sumBy,
+  TENDER_METHODS,
+  type TenderMethod,
+} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FormSheet, SubmitButton} from '../../../components';
+import {FormSheet, SubmitButton, TextField} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
@@ -10,41 +17,51 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {MethodSelector} from '../../../components/payments/MethodSelector';
 import {TenderFields} from '../../../components/payments/TenderFields';
 import {useTenderValidation} from '../../../hooks/useTenderValidation';
+import type {EmiPlanSummary} from '../../../services/emiPlan.service';
 
 interface RecordPaymentSheetProps {
-  instalment: Instalment;
-  customerName: string | null;
+  /** At least one open plan of one customer, oldest first. */
+  plans: EmiPlanSummary[];
   onClose(): void;
 }
 
-export function RecordPaymentSheet({
-  instalment,
-  customerName,
-  onClose,
-}: RecordPaymentSheetProps): ReactNode {
+export function RecordPaymentSheet({plans, onClose}: RecordPaymentSheetProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
+  const {formatMoney, formatMoneyInput} = useFormatters();
   const {branch} = useShopProfile();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
   const [method, setMethod] = useState<TenderMethod>('cash');
-  const [trxIdText, setTrxIdText] = useState('');
+  const [trxIdTexts, setTrxIdTexts] = useState<Partial<Record<TenderMethod, string>>>({});
+  const trxIdText = trxIdTexts[method] ?? '';
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {tender, issue} = useTenderValidation({method, trxIdText});
+  const [suggestedText] = useState(formatMoneyInput(sumBy(plans, plan => plan.nextAmountMinor)));
+  const [amountText, setAmountText] = useState(suggestedText);
+  const amountMinor = parseMoney(amountText) ?? 0;
+  const payablePlans = plans.slice(0, LIMITS.collectionPlanCount);
+  const balanceMinor = sumBy(payablePlans, plan => plan.balanceMinor);
+
+  function getAmountError(): string | undefined {
+    if (amountMinor > balanceMinor) {
+      return t('emi.amountTooLarge', {amount: formatMoney(balanceMinor)});
+    }
+    return isSubmitted && amountMinor === 0 ? t('validation.invalid_amount') : undefined;
+  }
 
   const saveAction = useAsyncAction(async () => {
     setIsSubmitted(true);
-    if (!tender) {
+    if (!tender || amountMinor === 0 || amountMinor > balanceMinor) {
       return;
     }
     await commitOperation({
-      operationType: 'instalment.collect',
+      operationType: 'collection.create',
       payload: {
         id: generateId(),
-        instalmentId: instalment.id,
+        emiPlanIds: payablePlans.map(plan => plan.id),
         branchId: branch.id,
         tender,
-        amountMinor: instalment.amountMinor,
+        amountMinor,
       },
     }).unwrap();
     showToast(t('emi.paymentRecorded'));
@@ -53,31 +70,34 @@ export function RecordPaymentSheet({
 
   return (
     <FormSheet
-      icon="calendar-outline"
-      title={t('emi.instalment', {instalmentNumber: instalment.instalmentIndex + 1})}
-      subtitle={customerName ?? undefined}
-      hasUnsavedInput={method !== 'cash' && trxIdText !== ''}
+      icon="cash-outline"
+      title={t('emi.recordPayment')}
+      subtitle={plans[0].customerName ?? undefined}
+      hasUnsavedInput={amountText !== suggestedText || (method !== 'cash' && trxIdText !== '')}
       onClose={onClose}
       footer={
-        <>
-          <SubmitButton
-            variant="confirm"
-            label={t('emi.confirmPayment', {amount: formatMoney(instalment.amountMinor)})}
-            action={saveAction}
-          />
-          {/* A double tap on Record payment presses the bottom button, and a payment cannot be undone. */}
-          {method === 'cash' && (
-            <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-          )}
-        </>
+        <SubmitButton
+          variant="confirm"
+          label={t('emi.confirmPayment', {amount: formatMoney(amountMinor)})}
+          action={saveAction}
+        />
       }>
+      <TextField
+        inputType="money"
+        selectTextOnFocus
+        label={t('emi.amount')}
+        hint={t('emi.balanceHint', {amount: formatMoney(balanceMinor)})}
+        errorMessage={getAmountError()}
+        value={amountText}
+        onChangeText={setAmountText}
+      />
       <MethodSelector<TenderMethod> methods={TENDER_METHODS} value={method} onChange={setMethod} />
       <TenderFields
         method={method}
         trxIdText={trxIdText}
         issue={issue}
         isSubmitted={isSubmitted}
-        onChangeTrxIdText={setTrxIdText}
+        onChangeTrxIdText={text => setTrxIdTexts({...trxIdTexts, [method]: text})}
       />
     </FormSheet>
   );

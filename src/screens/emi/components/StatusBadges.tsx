@@ -5,10 +5,14 @@ import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {EmiPlanSummary} from '../../../services/emiPlan.service';
 
-export function DueDateBadge({dueDate}: {dueDate: string}): ReactNode {
+export function DueDateBadge({dueDate}: {dueDate: string | null}): ReactNode {
   const {t} = useTranslation();
-  const date = useFormatters().formatDate(dueDate);
+  const {formatDate} = useFormatters();
   const currentDate = useDhakaDate();
+  if (dueDate === null) {
+    return <Badge tone="neutral" label={t('emi.status.undated')} />;
+  }
+  const date = formatDate(dueDate);
   if (dueDate < currentDate) {
     return <Badge tone="error" label={t('emi.status.overdue', {date})} />;
   }
@@ -23,8 +27,8 @@ export function PlanStatusBadge({plan}: {plan: EmiPlanSummary}): ReactNode {
   if (plan.isCancelled) {
     return <Badge tone="neutral" label={t('emi.status.cancelled')} />;
   }
-  if (plan.paidCount === plan.months) {
+  if (plan.balanceMinor === 0) {
     return <Badge tone="success" label={t('emi.status.finished')} />;
   }
-  return plan.nextDueDate !== null && <DueDateBadge dueDate={plan.nextDueDate} />;
+  return <DueDateBadge dueDate={plan.nextDueDate} />;
 }

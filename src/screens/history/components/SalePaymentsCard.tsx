@@ -14,7 +14,7 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
   const navigation = useRootNavigation();
   const {ledger, emiPlan, creditNotes} = detail;
   // The plan lists the collections.
-  const payments = ledger.filter(payment => payment.paymentType !== 'collection');
+  const payments = ledger.filter(payment => payment.collectionId === null);
   if (payments.length === 0 && creditNotes.length === 0) {
     return null;
   }
@@ -39,11 +39,11 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
       {emiPlan && (
         <ListRow
           icon="calendar-outline"
-          title={t('history.emiPlan')}
+          title={t(`emi.planTitle.${emiPlan.planType}`)}
           subtitle={
             emiPlan.isCancelled
-              ? t('history.cancelled')
-              : t('common.monthCount', {count: emiPlan.months})
+              ? t('emi.status.cancelled')
+              : t('customers.owes', {amount: formatMoney(emiPlan.balanceMinor)})
           }
           onPress={() => navigation.navigate('EmiPlanDetail', {emiPlanId: emiPlan.id})}
         />

@@ -37,7 +37,11 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
         />
       ))}
       {detail.emiPlan && (
-        <Notice tone="warning" icon="calendar-outline" message={t('history.void.emiCancelled')} />
+        <Notice
+          tone="warning"
+          icon="calendar-outline"
+          message={t(`history.void.${detail.emiPlan.planType}Cancelled`)}
+        />
       )}
       {detail.lines.some(line => line.hasConflict) && (
         <Notice tone="neutral" message={t('history.void.unitNotRestocked')} />

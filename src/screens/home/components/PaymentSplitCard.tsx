@@ -1,4 +1,4 @@
-import {PAYMENT_METHODS, TENDER_METHODS} from '@torit/domain';
+import {isTenderMethod, PAYMENT_METHODS} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ProgressBar, Row} from '../../../components';
@@ -10,7 +10,9 @@ export function PaymentSplitCard({totals}: {totals: HomeTotals}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {amountsByMethod, grossMinor} = totals;
-  const methods = amountsByMethod.emi === undefined ? TENDER_METHODS : PAYMENT_METHODS;
+  const methods = PAYMENT_METHODS.filter(
+    method => isTenderMethod(method) || method in amountsByMethod,
+  );
   return (
     <Card title={t('home.byPaymentMethod')}>
       {methods.map(method => {

@@ -12,6 +12,8 @@ const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'below
   refund_too_large: 'overpaid',
   refund_too_small: 'owed',
   emi_plan_cancelled: 'owed',
+  balance_exceeded: 'owed',
+  collection_already_reversed: 'overpaid',
 };
 
 function ItemRow({item}: {item: IssueItem}): ReactNode {

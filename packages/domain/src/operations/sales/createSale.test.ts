@@ -118,9 +118,9 @@ describe('an EMI sale', () => {
     const {saleId} = await shop.sellPhoneOnEmi('A1');
 
     expect(await listInstalments(shop.store, saleId)).toMatchObject([
-      {dueDate: '2027-02-07', amountMinor: 11_000_00, paidAt: null},
-      {dueDate: '2027-03-07', amountMinor: 11_000_00, paidAt: null},
-      {dueDate: '2027-04-07', amountMinor: 11_000_00, paidAt: null},
+      {dueDate: '2027-02-07', amountMinor: 11_000_00},
+      {dueDate: '2027-03-07', amountMinor: 11_000_00},
+      {dueDate: '2027-04-07', amountMinor: 11_000_00},
     ]);
   });
 });

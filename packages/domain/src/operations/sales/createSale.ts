@@ -1,12 +1,12 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
 import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
 import {isWalletMethod, type Sale, type SaleLine} from '../../entities/sales';
-import {sumPaymentsByMethod} from '../../sales/payments';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';
 import {defineOperation, type OperationContext} from '../definition';
 import {appendPayments, type PaymentFields} from '../ledger';
 import {createOutcome, type OperationIssue} from '../outcome';
+import {findCurrentCustomer} from '../shop/customerMerge';
 import {isBulkStockLine, recordMovements} from '../stock/bulkStock';
 import {markUnitSold} from '../stock/stockUnits';
 import {insertNewRow, type TenantStore} from '../tenantStore';
@@ -46,7 +46,9 @@ async function buildPayments(store: TenantStore, payload: SalePayload): Promise<
       isWalletMethod(payment.method) &&
       payments.some(({method, trxId}) => method === payment.method && trxId === payment.trxId);
     payments.push({
-      ...payment,
+      method: payment.method,
+      trxId: payment.trxId,
+      amountMinor: payment.amountMinor,
       id: deriveChildId(payload.id, `payment/${paymentIndex}`),
       paymentType: 'sale',
       referenceId: payload.id,
@@ -98,12 +100,14 @@ async function findConflict(
   return conflictingPayment ? {reason: 'duplicate_trx_id', detail: conflictingPayment.trxId} : null;
 }
 
-function buildSale(
-  {authorId, createdAt}: OperationContext,
+async function buildSale(
+  {store, authorId, createdAt}: OperationContext,
   payload: SalePayload,
   totals: SaleTotals,
   conflict: OperationIssue | null,
-): Sale {
+): Promise<Sale> {
+  const currentCustomer =
+    payload.customer && (await findCurrentCustomer(store, payload.customer.id));
   return {
     id: payload.id,
     branchId: payload.branchId,
@@ -113,7 +117,7 @@ function buildSale(
     receiptNo: null,
     provisionalNo: payload.provisionalNo,
     seller: payload.seller,
-    customerId: payload.customer?.id ?? null,
+    customerId: (currentCustomer ?? payload.customer)?.id ?? null,
     customerName: payload.customer?.name ?? null,
     customerPhone: payload.customer?.phone ?? null,
     customerAddress: payload.customer?.address ?? null,
@@ -164,16 +168,13 @@ export const createSaleOperation = defineOperation({
     const lines = await buildLines(context, payload, totals);
     const payments = await buildPayments(store, payload);
     const conflict = await findConflict(store, payload, lines, payments);
-    const sale = buildSale(context, payload, totals, conflict);
+    const sale = await buildSale(context, payload, totals, conflict);
 
     await insertNewRow(store, 'sales', sale);
     await store.insertRows('saleLines', lines);
     await appendPayments(context, payments);
     await deductStock(context, sale, lines);
-    if (payload.emiTenure) {
-      const downMinor = sale.totalMinor - sumPaymentsByMethod(payments, 'emi');
-      await insertEmiPlan(store, sale, payload.emiTenure, downMinor);
-    }
+    await insertEmiPlan(store, sale, payload);
     return createOutcome(conflict ? [conflict] : []);
   },
 });

@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import type {EmiPlan} from '../../entities/emi';
 import {deriveChildId} from '../../entities/ids';
 import {TENDER_METHODS, type Sale, type SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import {sumTenderPayments} from '../../sales/payments';
-import {calculateRefundDue, getReturnableQty} from '../../sales/refunds';
+import {calculateRefundDue, calculateReturnValue, getReturnableQty} from '../../sales/refunds';
 import {idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
@@ -17,7 +18,7 @@ import {
 } from '../outcome';
 import {assertNewRow, type TenantStore} from '../tenantStore';
 import {issueCreditNote} from './creditNotes';
-import {cancelEmiPlan, findEmiPlan} from './emiPlans';
+import {cancelEmiPlan, findEmiPlan, refreshPlan} from './emiPlans';
 import {checkRefundAmount, refundSchema} from './refundRules';
 import {heldUnitIdsSchema, type ReturnedLine} from './restockLines';
 import {provisionalNumberSchema, sellerSnapshotSchema} from './salePayload';
@@ -73,6 +74,31 @@ async function appendRefunds(
   );
 }
 
+/** Takes `reductionMinor` off a due, with a ledger row that moves no money. */
+async function reduceDue(
+  context: OperationContext,
+  {id, saleId, branchId}: ReturnPayload,
+  plan: EmiPlan,
+  reductionMinor: number,
+): Promise<void> {
+  if (reductionMinor <= 0) {
+    return;
+  }
+  await appendPayments(context, [
+    {
+      id: deriveChildId(id, 'dueReduction'),
+      paymentType: 'refund',
+      paymentIndex: TENDER_METHODS.length,
+      referenceId: id,
+      saleId,
+      branchId,
+      method: 'due',
+      amountMinor: -reductionMinor,
+    },
+  ]);
+  await refreshPlan(context.store, plan);
+}
+
 /** Rejects lines that no device could have chosen, whatever other devices did. */
 async function matchReturnedLines(
   store: TenantStore,
@@ -80,7 +106,7 @@ async function matchReturnedLines(
 ): Promise<ReturnedLine[]> {
   const saleLines = await listSaleLines(store, saleId);
   const isPartial = sumBy(lines, line => line.qty) < sumBy(saleLines, line => line.qty);
-  if (isPartial && (await findEmiPlan(store, saleId))) {
+  if (isPartial && (await findEmiPlan(store, saleId))?.planType === 'emi') {
     throw new OperationRejectedError(
       'emi_return_incomplete',
       `lines do not cover all of EMI sale ${saleId}`,
@@ -155,18 +181,26 @@ export const returnSaleOperation = defineOperation({
 
     const lines = await matchReturnedLines(store, payload);
     const {creditedLines, repeatedLines} = splitReturnedLines(sale, lines);
-    const dueMinor = calculateRefundDue(earlierPayments, creditedLines);
+    const plan = await findEmiPlan(store, saleId);
+    let expectedRefundMinor = calculateRefundDue(earlierPayments, creditedLines);
+    if (plan?.planType === 'due') {
+      const valueMinor = calculateReturnValue(creditedLines);
+      await reduceDue(context, payload, plan, valueMinor - refundMinor);
+      // Value that was refunded instead of reducing the due is still owed, so it is no overpayment.
+      expectedRefundMinor = Math.max(expectedRefundMinor, Math.min(refundMinor, valueMinor));
+    } else {
+      await cancelEmiPlan(store, saleId);
+    }
     const issues: OperationIssue[] = [];
     if (repeatedLines.length > 0) {
       issues.push({
         reason: sale.voided ? 'sale_voided' : 'return_exceeds_sale',
-        amountMinor: Math.max(0, refundMinor - dueMinor),
+        amountMinor: Math.max(0, refundMinor - expectedRefundMinor),
         items: repeatedLines.map(describeLineItem),
       });
     } else {
-      issues.push(...checkRefundAmount(refundMinor, dueMinor, lines));
+      issues.push(...checkRefundAmount(refundMinor, expectedRefundMinor, lines));
     }
-    await cancelEmiPlan(store, saleId);
     issues.push(...(await issueCreditNote(context, payload, creditedLines)));
     issues.push(...(await settleConflict(store, sale)));
     const subject = {amountMinor: refundMinor, items: lines.map(describeLineItem)};

@@ -8,12 +8,13 @@ import {
   binSchema,
   branchCodeSchema,
   contactPhoneSchema,
+  customerPhoneSchema,
+  dateSchema,
   idSchema,
   lineQuantitySchema,
   nameTextSchema,
   noteTextSchema,
   packSizeSchema,
-  phoneSchema,
   positiveAmountSchema,
   ratePctSchema,
   receiptFooterSchema,
@@ -46,7 +47,7 @@ export const sellerSnapshotSchema = z.object({
 const customerSnapshotSchema = z.object({
   id: idSchema,
   name: nameTextSchema,
-  phone: phoneSchema.nullable(),
+  phone: customerPhoneSchema.nullable(),
   address: addressTextSchema.nullable(),
   bin: binSchema.nullable(),
 });
@@ -83,6 +84,7 @@ const salePaymentInputSchema = z.intersection(
   z.discriminatedUnion('method', [
     tenderSchema,
     z.object({method: z.literal('emi'), trxId: z.null()}),
+    z.object({method: z.literal('due'), trxId: z.null(), dueDate: dateSchema.nullable()}),
   ]),
   z.object({amountMinor: positiveAmountSchema}),
 );
@@ -110,6 +112,7 @@ function validateSaleConsistency(sale: SalePayload, context: z.RefinementCtx): v
   const paidMinor = sumBy(sale.payments, payment => payment.amountMinor);
   const stockUnitIds = sale.lines.flatMap(line => line.stockUnitId ?? []);
   const hasEmiPayment = sumPaymentsByMethod(sale.payments, 'emi') > 0;
+  const duePaymentCount = sale.payments.filter(payment => payment.method === 'due').length;
 
   if (subtotalMinor > LIMITS.amountMinor) {
     context.addIssue(`subtotalMinor ${subtotalMinor} exceeds ${LIMITS.amountMinor}`);
@@ -128,6 +131,12 @@ function validateSaleConsistency(sale: SalePayload, context: z.RefinementCtx): v
   }
   if (hasEmiPayment && !sale.customer?.phone) {
     context.addIssue('an emi payment requires customer.phone');
+  }
+  if (duePaymentCount > 0 && !sale.customer?.phone) {
+    context.addIssue('a due payment requires customer.phone');
+  }
+  if (duePaymentCount > 1 || (duePaymentCount > 0 && hasEmiPayment)) {
+    context.addIssue('a due payment excludes any other due or emi payment');
   }
 }
 

@@ -1,13 +1,20 @@
 import {z} from 'zod';
-import {addressSchema, binSchema, idSchema, nameSchema, phoneSchema} from '../../validation/fields';
+import {
+  addressSchema,
+  binSchema,
+  customerPhoneSchema,
+  idSchema,
+  nameSchema,
+} from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
-import {APPLIED} from '../outcome';
-import {insertNewRow, requireRow} from '../tenantStore';
+import {APPLIED, OperationRejectedError} from '../outcome';
+import {insertNewRow} from '../tenantStore';
+import {findCurrentCustomer, mergeCustomerByPhone} from './customerMerge';
 
 const customerFieldsSchema = z.object({
   name: nameSchema,
-  phone: phoneSchema.nullable(),
+  phone: customerPhoneSchema.nullable(),
   address: addressSchema.nullable(),
   bin: binSchema.nullable(),
 });
@@ -15,8 +22,10 @@ const customerFieldsSchema = z.object({
 export const createCustomerOperation = defineOperation({
   requiredRole: 'cashier',
   payloadSchema: customerFieldsSchema.extend({id: idSchema}),
-  async applyPayload({store}, customer) {
+  async applyPayload({store}, fields) {
+    const customer = {...fields, mergedIntoId: null};
     await insertNewRow(store, 'customers', customer);
+    await mergeCustomerByPhone(store, customer);
     return APPLIED;
   },
 });
@@ -28,8 +37,12 @@ export const updateCustomerOperation = defineOperation({
     changes: createChangesSchema(customerFieldsSchema),
   }),
   async applyPayload({store}, {id, changes}) {
-    await requireRow(store, 'customers', id);
-    await store.updateRow('customers', id, changes);
+    const customer = await findCurrentCustomer(store, id);
+    if (!customer) {
+      throw new OperationRejectedError('missing_reference', `customers has no row with id ${id}`);
+    }
+    await store.updateRow('customers', customer.id, changes);
+    await mergeCustomerByPhone(store, {...customer, ...changes});
     return APPLIED;
   },
 });

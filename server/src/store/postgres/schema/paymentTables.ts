@@ -1,5 +1,6 @@
-import {PAYMENT_METHODS, PAYMENT_TYPES} from '@torit/domain';
-import {boolean, date, integer, text, uuid} from 'drizzle-orm/pg-core';
+import {PAYMENT_METHODS, PAYMENT_TYPES, PLAN_TYPES} from '@torit/domain';
+import {sql} from 'drizzle-orm';
+import {boolean, date, index, integer, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, money, percentage} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 import {sales} from './saleTables';
@@ -13,13 +14,26 @@ export const emiTenures = defineTenantTable('emi_tenures', {
 export const emiPlans = defineTenantTable(
   'emi_plans',
   {
+    planType: text({enum: PLAN_TYPES}).notNull(),
     saleId: uuid().notNull(),
+    customerId: uuid().notNull(),
     months: integer().notNull(),
     markupPct: percentage().notNull(),
     downMinor: money().notNull(),
     isCancelled: boolean().notNull(),
+    balanceMinor: money().notNull(),
+    nextDueDate: date(),
+    createdAt: isoTimestamp().notNull(),
   },
-  {foreignKeys: [['saleId', sales]]},
+  {
+    indexes: ['customerId'],
+    foreignKeys: [['saleId', sales]],
+    buildExtraConfig: table => [
+      index('emi_plans_open_idx')
+        .on(table.businessId, table.saleId)
+        .where(sql`balance_minor > 0`),
+    ],
+  },
 );
 
 export const instalments = defineTenantTable(
@@ -27,9 +41,8 @@ export const instalments = defineTenantTable(
   {
     emiPlanId: uuid().notNull(),
     instalmentIndex: integer().notNull(),
-    dueDate: date().notNull(),
+    dueDate: date(),
     amountMinor: money().notNull(),
-    paidAt: isoTimestamp(),
   },
   {foreignKeys: [['emiPlanId', emiPlans]]},
 );
@@ -40,7 +53,7 @@ export const payments = defineTenantTable(
     paymentType: text({enum: PAYMENT_TYPES}).notNull(),
     referenceId: uuid(),
     saleId: uuid(),
-    instalmentId: uuid(),
+    collectionId: uuid(),
     reversedPaymentId: uuid(),
     paymentIndex: integer().notNull(),
     branchId: uuid().notNull(),
@@ -55,10 +68,7 @@ export const payments = defineTenantTable(
     hasConflict: boolean().notNull(),
   },
   {
-    indexes: ['trxId', 'reversedPaymentId'],
-    foreignKeys: [
-      ['saleId', sales],
-      ['instalmentId', instalments],
-    ],
+    indexes: ['trxId', 'reversedPaymentId', 'collectionId'],
+    foreignKeys: [['saleId', sales]],
   },
 );

@@ -34,7 +34,7 @@ export const sales = defineTenantTable(
     voidReason: text(),
   },
   {
-    indexes: ['branchId'],
+    indexes: ['branchId', 'customerId'],
     uniqueIndexes: ['receiptNo'],
     checks: {
       total: sql`total_minor = subtotal_minor - discount_minor and total_minor >= 0`,

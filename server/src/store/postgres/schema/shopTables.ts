@@ -39,12 +39,17 @@ export const staff = defineTenantTable(
   },
 );
 
-export const customers = defineTenantTable('customers', {
-  name: text().notNull(),
-  phone: text(),
-  address: text(),
-  bin: text(),
-});
+export const customers = defineTenantTable(
+  'customers',
+  {
+    name: text().notNull(),
+    phone: text(),
+    address: text(),
+    bin: text(),
+    mergedIntoId: uuid(),
+  },
+  {indexes: ['phone']},
+);
 
 export const flaggedOperations = defineTenantTable('flagged_operations', {
   operationType: text().notNull(),

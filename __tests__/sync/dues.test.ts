@@ -1,0 +1,94 @@
+import {addDevice, collectAmount, sellWithDue} from '../../dev/devices';
+import {buildCustomer} from '../../dev/fixtures';
+import {searchCustomers} from '../../src/services/customer.service';
+import {getCustomerDetail} from '../../src/services/customerDetail.service';
+import {FIRST_PAGE} from '../../src/services/pagination';
+import {setUpShop} from '../support/fakeShop';
+import {getMoneyFlow} from '../support/ledger';
+
+const CUSTOMER = buildCustomer();
+
+let firstDevice;
+let secondDevice;
+
+async function syncDevices() {
+  for (const device of [firstDevice, secondDevice, firstDevice]) {
+    await device.syncNow();
+  }
+}
+
+async function getBalance(device, customerId = CUSTOMER.id) {
+  return (await getCustomerDetail(device.session.database.orm, customerId)).balanceMinor;
+}
+
+beforeEach(async () => {
+  ({device: firstDevice} = await setUpShop());
+  secondDevice = await addDevice(firstDevice);
+  await firstDevice.commitOperation('customer.create', CUSTOMER);
+});
+
+describe('two offline devices that add the same phone', () => {
+  const duplicate = buildCustomer({name: 'Rafiq Islam'});
+
+  beforeEach(async () => {
+    await secondDevice.commitOperation('customer.create', duplicate);
+    await sellWithDue(firstDevice, CUSTOMER, 3_000_00);
+    await collectAmount(
+      secondDevice,
+      [await sellWithDue(secondDevice, duplicate, 2_000_00)],
+      500_00,
+    );
+    await syncDevices();
+  });
+
+  test.each(['', '01712345678', 'rafiq islam'])('list one customer for %j', async searchText => {
+    const {orm} = secondDevice.session.database;
+
+    expect(await searchCustomers(orm, searchText, FIRST_PAGE)).toMatchObject([CUSTOMER]);
+  });
+
+  test('have one balance under either id', async () => {
+    expect([await getBalance(firstDevice), await getBalance(secondDevice, duplicate.id)]).toEqual([
+      4_500_00, 4_500_00,
+    ]);
+  });
+});
+
+describe('with two dues of 3,000', () => {
+  let saleIds;
+
+  beforeEach(async () => {
+    saleIds = [
+      await sellWithDue(firstDevice, CUSTOMER, 3_000_00),
+      await sellWithDue(firstDevice, CUSTOMER, 3_000_00),
+    ];
+    await syncDevices();
+  });
+
+  test('a device refuses more than the balance', async () => {
+    await expect(collectAmount(firstDevice, saleIds, 6_000_01)).rejects.toThrow('balance_exceeded');
+  });
+
+  test('two offline collections of 3,000 settle both', async () => {
+    await collectAmount(firstDevice, saleIds, 3_000_00);
+    await collectAmount(secondDevice, saleIds, 3_000_00);
+
+    await syncDevices();
+
+    expect(await getBalance(secondDevice)).toBe(0);
+    expect(await getMoneyFlow(secondDevice)).toMatchObject({netMinor: 6_000_00});
+    expect(await secondDevice.listRows('flaggedOperations')).toEqual([]);
+  });
+
+  test('two offline collections of 4,000 are both kept, with an issue', async () => {
+    await collectAmount(firstDevice, saleIds, 4_000_00);
+    await collectAmount(secondDevice, saleIds, 4_000_00);
+
+    await syncDevices();
+
+    expect(await getMoneyFlow(firstDevice)).toMatchObject({netMinor: 8_000_00});
+    expect(await firstDevice.listRows('flaggedOperations')).toMatchObject([
+      {reason: 'balance_exceeded', amountMinor: 2_000_00},
+    ]);
+  });
+});

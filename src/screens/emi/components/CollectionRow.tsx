@@ -1,0 +1,65 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, Button, ListRow, Row} from '../../../components';
+import {useHasRole} from '../../../context/ShopProfileContext';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
+import type {CollectionSummary} from '../../../services/collection.service';
+import {ReverseCollectionSheet} from './ReverseCollectionSheet';
+
+/** A row for `<Card isList>`, with the collection's slip and, for the owner, its reversal. */
+export function CollectionRow({collection}: {collection: CollectionSummary}): ReactNode {
+  const {method, trxId, amountMinor, totalMinor, reversedMinor} = collection;
+  const {t} = useTranslation();
+  const {formatDateTime, formatMoney} = useFormatters();
+  const navigation = useRootNavigation();
+  const isOwner = useHasRole('owner');
+  const [isReversing, setIsReversing] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={joinDetails(t(`labels.paymentMethod.${method}`), trxId)}
+        subtitle={joinDetails(
+          formatDateTime(collection.createdAt),
+          amountMinor < totalMinor && t('emi.partOfCollection', {amount: formatMoney(totalMinor)}),
+          collection.reversalReason,
+        )}
+        trailing={<AppText isBold>{formatMoney(amountMinor)}</AppText>}>
+        {reversedMinor > 0 ? (
+          <Badge tone="neutral" label={t('emi.reversed', {amount: formatMoney(reversedMinor)})} />
+        ) : (
+          collection.hasConflict && <Badge tone="warning" label={t('emi.duplicateTrxId')} />
+        )}
+      </ListRow>
+      {reversedMinor === 0 && (
+        <Row gap="sm">
+          <Button
+            isFlexible
+            variant="text"
+            icon="receipt-outline"
+            label={t('emi.openSlip')}
+            onPress={() =>
+              navigation.navigate('Slip', {
+                documentType: 'collectionSlip',
+                documentId: collection.id,
+              })
+            }
+          />
+          {isOwner && (
+            <Button
+              isFlexible
+              variant="text"
+              icon="arrow-undo-outline"
+              label={t('emi.reverse.open')}
+              onPress={() => setIsReversing(true)}
+            />
+          )}
+        </Row>
+      )}
+      {isReversing && (
+        <ReverseCollectionSheet collection={collection} onClose={() => setIsReversing(false)} />
+      )}
+    </>
+  );
+}
