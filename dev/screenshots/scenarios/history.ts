@@ -76,7 +76,7 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
 
   await app.fillField(getRefundLabel('walletB'), '2852.23');
   await app.pressButton(t('history.return.confirm'));
-  await app.page.getByText(/-CN0/).first().waitFor();
+  await app.page.getByRole('img', {name: /-CN0/}).waitFor();
   await app.page.mouse.move(180, 400);
   await app.page.mouse.wheel(0, 2_000);
   await captureScreen('credit-note-refunds');
