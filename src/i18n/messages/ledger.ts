@@ -27,7 +27,7 @@ export const ledger = defineMessages({
     title: 'টাকার লেনদেন',
     in: 'এসেছে {{amount}}',
     out: 'গেছে {{amount}}',
-    net: {cash: 'নিট ক্যাশ', walletA: 'নিট বিকাশ', walletB: 'নিট নগদ', card: 'নিট কার্ড'},
+    net: {cash: 'নিট ক্যাশ', walletA: 'নিট বিকাশ', walletB: 'নিট নগদ (Nagad)', card: 'নিট কার্ড'},
     total: {
       sale: 'বিক্রি',
       collection: 'বাকি ও কিস্তি আদায়',
