@@ -14,6 +14,7 @@ export * from './entities/emi';
 export * from './entities/flaggedOperation';
 export * from './entities/ids';
 export * from './entities/inventory';
+export * from './entities/restrictedFields';
 export * from './entities/saleRecord';
 export * from './entities/sales';
 export * from './entities/service';

@@ -1,4 +1,4 @@
-import type {RejectionReason, RowKey} from '@torit/domain';
+import type {FieldGroup, RejectionReason, RowKey} from '@torit/domain';
 import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineIdColumn, defineJsonColumn} from './columns';
 
@@ -7,7 +7,16 @@ export const deviceState = sqliteTable('device_state', {
   deviceId: defineIdColumn(),
   /** Null until the server has registered `deviceId`. */
   deviceNumber: integer(),
+  /** Every change above this version is still to be pulled. Setting it to 0 starts a download. */
   pullCursor: integer().notNull().default(0),
+  /** This and the next two are the `DownloadCursors`. A new database lacks what selling needs. */
+  sellingCursor: text().default('businesses'),
+  restrictedCursor: text(),
+  historyCursor: integer(),
+  /** The groups that pulls leave blank. */
+  withheldFieldGroups: defineJsonColumn<FieldGroup[]>().default([]),
+  /** The groups that pulls now include, and that stay blank in some rows until `restrictedCursor` ends. */
+  pendingFieldGroups: defineJsonColumn<FieldGroup[]>().default([]),
   /** Null until the first download is complete. */
   lastSyncedAt: text(),
   /**

@@ -5,7 +5,8 @@ import {
   UNIT_SOURCES,
   UNIT_STATUSES,
 } from '@torit/domain';
-import {bigint, boolean, date, integer, json, text, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {bigint, boolean, date, index, integer, json, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, money, percentage} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 import {sales} from './saleTables';
@@ -59,6 +60,11 @@ export const stockUnits = defineTenantTable(
     foreignKeys: [
       ['productId', products],
       ['currentSaleId', sales],
+    ],
+    buildExtraConfig: table => [
+      index('stock_units_unsold_idx')
+        .on(table.businessId, table.id)
+        .where(sql`status <> 'sold'`),
     ],
   },
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "stock_units_unsold_idx" ON "stock_units" USING btree ("business_id","id") WHERE status <> 'sold';
