@@ -1,29 +1,30 @@
 import type {Row, TableName, TenantStore} from '@torit/domain';
-import {eq} from 'drizzle-orm';
+import {eq, inArray, type SQL} from 'drizzle-orm';
 import type {Orm} from './shopDatabase';
 import {getSyncedColumn, getSyncedTable} from './syncedTables';
 
 async function selectRows<Name extends TableName>(
   orm: Orm,
   tableName: Name,
-  columnName: PropertyKey,
-  value: string,
+  condition: SQL,
 ): Promise<Row<Name>[]> {
-  const rows: unknown[] = await orm
-    .select()
-    .from(getSyncedTable(tableName))
-    .where(eq(getSyncedColumn(tableName, columnName), value));
+  const rows: unknown[] = await orm.select().from(getSyncedTable(tableName)).where(condition);
   return rows as Row<Name>[];
 }
 
 export function createSqliteTenantStore(orm: Orm): TenantStore {
   return {
     async getRow(tableName, rowId) {
-      const [row] = await selectRows(orm, tableName, 'id', rowId);
+      const [row] = await selectRows(orm, tableName, eq(getSyncedTable(tableName).id, rowId));
       return row ?? null;
     },
+    async getRows(tableName, rowIds) {
+      return rowIds.length === 0
+        ? []
+        : selectRows(orm, tableName, inArray(getSyncedTable(tableName).id, rowIds));
+    },
     findRows(tableName, columnName, value) {
-      return selectRows(orm, tableName, columnName, value);
+      return selectRows(orm, tableName, eq(getSyncedColumn(tableName, columnName), value));
     },
     async hasRow(tableName, columnName, value) {
       const table = getSyncedTable(tableName);

@@ -9,6 +9,8 @@ export type TextColumnName<Name extends TableName> = {
 /** The rows of one business inside a transaction: SQLite on a device, PostgreSQL on the server. */
 export interface TenantStore {
   getRow<Name extends TableName>(tableName: Name, rowId: string): Promise<Row<Name> | null>;
+  /** Returns the rows of `rowIds` that exist, in no defined order. */
+  getRows<Name extends TableName>(tableName: Name, rowIds: string[]): Promise<Row<Name>[]>;
   /** Returns the rows whose `columnName` equals `value`, in no defined order. */
   findRows<Name extends TableName>(
     tableName: Name,
@@ -43,6 +45,7 @@ export function trackChanges(store: TenantStore): ChangeTrackingStore {
   };
   return {
     getRow: (tableName, rowId) => store.getRow(tableName, rowId),
+    getRows: (tableName, rowIds) => store.getRows(tableName, rowIds),
     findRows: (tableName, columnName, value) => store.findRows(tableName, columnName, value),
     hasRow: (tableName, columnName, value) => store.hasRow(tableName, columnName, value),
     insertRows(tableName, rows) {

@@ -1,5 +1,5 @@
 import {deriveBulkStockId, deriveChildId} from '../../entities/ids';
-import type {StockMovement} from '../../entities/inventory';
+import type {BulkStock, StockMovement} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
 import type {OperationContext} from '../definition';
 
@@ -30,13 +30,15 @@ export async function recordMovements(
       ...movement,
     })),
   );
+  const newStocks = new Map<string, BulkStock>();
   for (const {productId, branchId, pieceDelta} of movements) {
     const id = deriveBulkStockId(productId, branchId);
     const bulkStock = await store.getRow('bulkStocks', id);
     if (bulkStock) {
       await store.updateRow('bulkStocks', id, {qty: bulkStock.qty + pieceDelta});
     } else {
-      await store.insertRows('bulkStocks', [{id, productId, branchId, qty: pieceDelta}]);
+      newStocks.set(id, {id, productId, branchId, qty: (newStocks.get(id)?.qty ?? 0) + pieceDelta});
     }
   }
+  await store.insertRows('bulkStocks', [...newStocks.values()]);
 }

@@ -1,14 +1,16 @@
 import {z} from 'zod';
 import {deriveId} from '../../entities/ids';
-import type {Product} from '../../entities/inventory';
+import type {TableName} from '../../entities/tables';
+import type {StockType} from '../../stock/products';
 import {amountSchema, createIntegerSchema, idSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
 import {checkReference, describeStockItem} from '../issues';
 import {createOutcome, deferOperation, type IssueItem, type OperationIssue} from '../outcome';
-import {recordMovements, type MovementFields} from './bulkStock';
+import type {TenantStore} from '../tenantStore';
+import {recordMovements} from './bulkStock';
 import {productSchema, updateProductOperation} from './productOperations';
-import {assertStockType, unitSerialsSchema} from './stockOperations';
+import {assertProductStockType, unitSerialsSchema} from './stockOperations';
 import {findUnitBySerials, insertUnit} from './stockUnits';
 
 const openingStockSchema = z.object({
@@ -27,17 +29,29 @@ const importBatchSchema = z.object({
 });
 export type ImportBatch = z.output<typeof importBatchSchema>;
 
-async function insertMissingProducts(
-  {store}: OperationContext,
-  products: Product[],
+async function omitStoredRows<Entry extends {id: string}>(
+  store: TenantStore,
+  tableName: TableName,
+  entries: Entry[],
+): Promise<Entry[]> {
+  const storedRows = await store.getRows(
+    tableName,
+    entries.map(entry => entry.id),
+  );
+  const storedIds = new Set(storedRows.map(row => row.id));
+  return entries.filter(entry => !storedIds.has(entry.id));
+}
+
+async function assertStockTypes(
+  store: TenantStore,
+  entries: {productId: string}[],
+  stockType: StockType,
 ): Promise<void> {
-  const missingProducts: Product[] = [];
-  for (const product of products) {
-    if (!(await store.hasRow('products', 'id', product.id))) {
-      missingProducts.push(product);
-    }
-  }
-  await store.insertRows('products', missingProducts);
+  const products = await store.getRows(
+    'products',
+    entries.map(entry => entry.productId),
+  );
+  products.forEach(product => assertProductStockType(product, stockType));
 }
 
 /** A product has at most one opening stock in a branch, whichever device imports it first. */
@@ -45,22 +59,16 @@ async function recordOpeningStocks(
   context: OperationContext,
   {branchId, openingStocks}: ImportBatch,
 ): Promise<void> {
-  const movements: MovementFields[] = [];
-  for (const {productId, pieceCount, totalCostMinor} of openingStocks) {
-    await assertStockType(context.store, productId, 'bulk');
-    const id = deriveId(productId, `openingStock/${branchId}`);
-    if (!(await context.store.hasRow('stockMovements', 'id', id))) {
-      movements.push({
-        id,
-        productId,
-        branchId,
-        movementType: 'received',
-        pieceDelta: pieceCount,
-        totalCostMinor,
-      });
-    }
-  }
-  await recordMovements(context, movements);
+  await assertStockTypes(context.store, openingStocks, 'bulk');
+  const movements = openingStocks.map(({productId, pieceCount, totalCostMinor}) => ({
+    id: deriveId(productId, `openingStock/${branchId}`),
+    productId,
+    branchId,
+    movementType: 'received' as const,
+    pieceDelta: pieceCount,
+    totalCostMinor,
+  }));
+  await recordMovements(context, await omitStoredRows(context.store, 'stockMovements', movements));
 }
 
 /** Returns one issue for the serials that belong to another product. */
@@ -69,9 +77,9 @@ async function receiveMissingUnits(
   {branchId, units}: ImportBatch,
 ): Promise<OperationIssue[]> {
   const {store} = context;
+  await assertStockTypes(store, units, 'serialized');
   const items: IssueItem[] = [];
   for (const unit of units) {
-    await assertStockType(store, unit.productId, 'serialized');
     const storedUnit = await findUnitBySerials(store, unit);
     if (!storedUnit) {
       await insertUnit(
@@ -103,12 +111,12 @@ async function findMissingProductId(
     ...[...openingStocks, ...units].map(entry => entry.productId),
   ]);
   newProducts.forEach(product => productIds.delete(product.id));
-  for (const productId of productIds) {
-    if (!(await store.hasRow('products', 'id', productId))) {
-      return productId;
-    }
-  }
-  return null;
+  const [missingProduct] = await omitStoredRows(
+    store,
+    'products',
+    [...productIds].map(id => ({id})),
+  );
+  return missingProduct?.id ?? null;
 }
 
 /** One part of a file. Repeating it, on this device or another, adds no product, piece or unit. */
@@ -120,14 +128,15 @@ export const importProductsOperation = defineOperation({
     if (missingProductId !== null) {
       return deferOperation({tableName: 'products', rowId: missingProductId});
     }
-    await insertMissingProducts(context, batch.newProducts);
+    const {store} = context;
+    await store.insertRows('products', await omitStoredRows(store, 'products', batch.newProducts));
     for (const update of batch.updates) {
       await updateProductOperation.applyPayload(context, update);
     }
     await recordOpeningStocks(context, batch);
     return createOutcome([
       ...(await receiveMissingUnits(context, batch)),
-      ...(await checkReference(context.store, 'branches', batch.branchId, {})),
+      ...(await checkReference(store, 'branches', batch.branchId, {})),
     ]);
   },
 });

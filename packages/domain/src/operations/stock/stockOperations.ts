@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {UnitEventType, UnitStatus} from '../../entities/inventory';
+import type {Product, UnitEventType, UnitStatus} from '../../entities/inventory';
 import {getStockType, type StockType} from '../../stock/products';
 import {
   amountSchema,
@@ -42,10 +42,16 @@ export async function assertStockType(
   stockType: StockType,
 ): Promise<void> {
   const product = await store.getRow('products', productId);
-  if (product && getStockType(product) !== stockType) {
+  if (product) {
+    assertProductStockType(product, stockType);
+  }
+}
+
+export function assertProductStockType(product: Product, stockType: StockType): void {
+  if (getStockType(product) !== stockType) {
     throw new OperationRejectedError(
       'wrong_stock_type',
-      `product ${productId} is not ${stockType}`,
+      `product ${product.id} is not ${stockType}`,
     );
   }
 }
