@@ -3,10 +3,11 @@ import {openReleasedDevice, RELEASED_IDS} from '../support/releasedDevice';
 import {setUpUpgradedShop} from '../support/releasedServer';
 
 const {rafi, rafiq, salma} = RELEASED_IDS.customers;
+const shop = setUpUpgradedShop();
 
 describe.each([
   ['before the first sync', () => openReleasedDevice('ownerDevice')],
-  ['after the first sync', async () => (await setUpUpgradedShop()).cashierDevice],
+  ['after the first sync', () => shop.cashierDevice],
 ])('%s', (_description, getDevice) => {
   let device;
 
