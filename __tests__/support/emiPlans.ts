@@ -11,7 +11,7 @@ export async function sellOnEmi(
   const customer = buildCustomer(customerFields);
   await device.commitOperation('customer.create', customer);
   const product = await stockBulkProduct(device, 1, {priceMinor: 5_000_00});
-  device.clock.setTime(`${saleDate}T05:00:00.000Z`);
+  device.clock.setTime(`${saleDate}T06:00:00.000Z`);
   const saleId = await sellLines(device, [buildBulkLine(product)], {
     customer,
     payments: [

@@ -1,9 +1,9 @@
-import {generateId} from '@torit/domain';
+import {deriveSaleLineId, generateId} from '@torit/domain';
 import type {DocumentCopy} from '../../src/printing/documents/documentLayout';
 import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
 import type {DocumentReference} from '../../src/services/documentRecord.service';
-import {returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
-import {generateImei} from '../fixtures';
+import {collectAmount, returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
+import {buildDuePayments, generateImei} from '../fixtures';
 import {
   addCustomer,
   createSampleShop,
@@ -102,6 +102,39 @@ const sellOnEmi: CreateDocument = async device =>
     emiTenure: {months: 6, markupPct: 10},
   });
 
+const sellOnDue: CreateDocument = async device => {
+  const lines = [
+    await stockBulkLine(device, 6),
+    await stockPhoneLine(device, 1, {priceMinor: 24_200_00}),
+  ];
+  return createReceipt(device, lines, {
+    customer: await addCustomer(device),
+    payments: buildDuePayments(24_500_00, 4_500_00, '2027-01-14'),
+  });
+};
+
+const collectDue: CreateDocument = async device => {
+  const {documentId: saleId} = await sellOnDue(device);
+  const documentId = await collectAmount(device, [saleId], 2_000_00, {
+    method: 'walletB',
+    trxId: '7A2C9D1E',
+  });
+  // A later collection, which must not change the balance on the first slip.
+  device.clock.advanceTime(1_000);
+  await collectAmount(device, [saleId], 2_500_00);
+  return {documentType: 'collectionSlip', documentId};
+};
+
+const returnAgainstDue: CreateDocument = async device => {
+  await sellOnDue(device);
+  const [{id: saleId, seller}] = await device.listRows('sales');
+  const lines = [{saleLineId: deriveSaleLineId(saleId, 0), qty: 6, isFaulty: false}];
+  return {
+    documentType: 'creditNote',
+    documentId: await returnLines(device, saleId, lines, {seller}),
+  };
+};
+
 const voidPrintedSale: CreateDocument = async device => {
   const reference = await sellOneLine(device);
   await device.syncNow();
@@ -157,6 +190,9 @@ const SAMPLES = {
   splitPayment: sellWithSplitPayment,
   reductions: sellWithReductions,
   emi: sellOnEmi,
+  due: sellOnDue,
+  dueCreditNote: returnAgainstDue,
+  collectionSlip: collectDue,
   provisional: sellOneLine,
   void: voidPrintedSale,
   creditNote: returnTwoLines,

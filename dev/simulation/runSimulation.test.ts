@@ -60,3 +60,13 @@ test.each([
     expect.stringMatching(/ out of branch .* but the devices moved -\d+$/),
   );
 });
+
+test('fails when reversals do not restore a balance', async () => {
+  const unlinkReversals = rows =>
+    rows.map(row => (row.paymentType === 'collection_reversal' ? {...row, saleId: null} : row));
+  cluster = await startServerCluster(corruptInserts('payments', unlinkReversals));
+
+  const {violations} = await runSimulation(cluster, 1);
+
+  expect(violations).toContainEqual(expect.stringMatching(/^phone \d+ has balanceMinor /));
+});

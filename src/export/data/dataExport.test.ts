@@ -157,7 +157,7 @@ describe('shareDataExport', () => {
 
     expect(archive.readJson('customers')).toEqual([]);
     expect(archive.readFile('csv/customers.csv').toString()).toBe(
-      '\uFEFFid,name,phone,address,bin\r\n',
+      '\uFEFFid,name,phone,address,bin,mergedIntoId\r\n',
     );
   });
 

@@ -22,7 +22,7 @@ export function buildCreditNote(
   const refundSection = {
     title: t('documents.refund'),
     amountRows: refunds.map(({method, amountMinor}) => ({
-      label: t(`labels.paymentMethod.${method}`),
+      label: t(method === 'due' ? 'history.return.dueReduction' : `labels.paymentMethod.${method}`),
       value: formatAmount(-amountMinor),
     })),
     paragraphs: [],

@@ -65,6 +65,12 @@ describe('slip', () => {
 
   test.each<[SampleName, string[]]>([
     ['provisional', ['Provisional number', 'Invoice no. BR1-2026-27-P1-1']],
+    ['due', ['Cash 20,000.00', 'Due by 14/01/2027 4,500.00']],
+    ['dueCreditNote', ['Taken off the due 300.00']],
+    [
+      'collectionSlip',
+      ['Received ৳2,000.00', 'Paid by Nagad · 7A2C9D1E', 'Balance left ৳2,500.00'],
+    ],
     ['void', ['Void', 'Duplicate', 'Reason for void Wrong model']],
     [
       'emi',

@@ -1,15 +1,24 @@
 import {getSaleNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Column, DetailRow, Row, SaleBadges} from '../../../components';
+import {AppText, Card, Column, DetailRow, ListRow, Row, SaleBadges} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleSummary} from '../../../services/saleHistory.service';
 
 export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime, formatMoney, formatPhone} = useFormatters();
+  const navigation = useRootNavigation();
+  const {customerId} = sale;
+  const customerLink = customerId !== null && (
+    <ListRow
+      title={t('customers.openPage')}
+      onPress={() => navigation.navigate('CustomerDetail', {customerId}, {pop: true})}
+    />
+  );
   return (
-    <Card>
+    <Card footer={customerLink}>
       <Column>
         <AppText selectable isBold color="textSecondary">
           {getSaleNumber(sale)}
