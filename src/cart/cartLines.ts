@@ -89,6 +89,10 @@ export function calculateSubtotal(lines: CartLine[]): number {
   return sumBy(lines, line => line.unitPriceMinor * line.qty);
 }
 
+export function isGift(line: CartLine): boolean {
+  return line.unitPriceMinor === 0 && line.listPriceMinor > 0;
+}
+
 export function countPieces(lines: CartLine[]): number {
   return sumBy(lines, line => line.qty * line.piecesPerUnit);
 }

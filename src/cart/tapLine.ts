@@ -1,6 +1,12 @@
 import {generateId, type Product, type SellUnit} from '@torit/domain';
 import type {CartLine} from './cart';
-import {countPieces, createBulkCartLine, findLatestLine, listProductLines} from './cartLines';
+import {
+  countPieces,
+  createBulkCartLine,
+  findLatestLine,
+  isGift,
+  listProductLines,
+} from './cartLines';
 
 /**
  * Returns the unit that a tap sells: pieces when less than a pack is left beyond `cartLines`, or else
@@ -25,6 +31,11 @@ export function findLatestLineInUnit(
   );
 }
 
+/** Returns the price of one more of `line`. A bargained price repeats, and a gift does not. */
+export function getRepeatPrice(line: CartLine): number {
+  return isGift(line) ? line.listPriceMinor : line.unitPriceMinor;
+}
+
 /** Returns a new line of one `sellUnit`, at its price in `cartLines` or else at the list price. */
 export function createTapLine(
   product: Product,
@@ -33,7 +44,7 @@ export function createTapLine(
 ): CartLine {
   const latestLine = findLatestLineInUnit(cartLines, product.id, sellUnit);
   return latestLine
-    ? {...latestLine, id: generateId(), qty: 1}
+    ? {...latestLine, id: generateId(), qty: 1, unitPriceMinor: getRepeatPrice(latestLine)}
     : createBulkCartLine(product, sellUnit, 1);
 }
 

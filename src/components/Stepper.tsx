@@ -5,6 +5,7 @@ import {TextInput} from 'react-native';
 import {useFormatters} from '../hooks/useFormatters';
 import {useScanRejection} from '../hooks/useScanRejection';
 import {createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, TEXT_SIZES} from '../theme';
+import type {ButtonAction} from './Button';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Touchable} from './Touchable';
@@ -13,12 +14,23 @@ interface StepperProps {
   label: string;
   value: number;
   minimum: number;
+  /** For a row of a list. */
+  isCompact?: boolean;
+  /** Replaces the minus button at `minimum`. */
+  removeAction?: ButtonAction;
   /** Never receives less than `minimum`. The parent applies the maximum, so that it can say why. */
   onChange(value: number): void;
 }
 
 /** An integer that is stepped or typed in either digit set. */
-export function Stepper({label, value, minimum, onChange}: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  minimum,
+  isCompact = false,
+  removeAction,
+  onChange,
+}: StepperProps): ReactNode {
   const {t} = useTranslation();
   const {formatDigits} = useFormatters();
   const styles = useStyles();
@@ -41,16 +53,27 @@ export function Stepper({label, value, minimum, onChange}: StepperProps): ReactN
 
   const fieldText = isBlank ? '' : formatDigits(value);
   const textHandlers = useScanRejection({value: fieldText, onChangeText: handleChangeText});
+  const buttonStyle = [styles.button, !isCompact && styles.filledButton];
 
   return (
-    <Row style={styles.track}>
-      <Touchable
-        aria-label={t('common.decrease', {label})}
-        disabled={value <= minimum}
-        onPress={() => changeValue(value - 1)}
-        style={styles.button}>
-        <Icon name="remove" color={value <= minimum ? 'textSecondary' : 'accentText'} />
-      </Touchable>
+    <Row style={[styles.track, isCompact && styles.compactTrack]}>
+      {removeAction && value <= minimum ? (
+        <Touchable
+          actionKey="remove"
+          aria-label={removeAction.label}
+          onPress={() => removeAction.onPress()}
+          style={buttonStyle}>
+          <Icon name="trash-outline" size={20} color="accentText" />
+        </Touchable>
+      ) : (
+        <Touchable
+          aria-label={t('common.decrease', {label})}
+          disabled={value <= minimum}
+          onPress={() => changeValue(value - 1)}
+          style={buttonStyle}>
+          <Icon name="remove" color={value <= minimum ? 'textSecondary' : 'accentText'} />
+        </Touchable>
+      )}
       <TextInput
         aria-label={label}
         inputMode="numeric"
@@ -60,12 +83,12 @@ export function Stepper({label, value, minimum, onChange}: StepperProps): ReactN
         value={fieldText}
         {...textHandlers}
         onBlur={() => setIsBlank(false)}
-        style={styles.input}
+        style={[styles.input, isCompact && styles.compactInput]}
       />
       <Touchable
         aria-label={t('common.increase', {label})}
         onPress={() => changeValue(value + 1)}
-        style={styles.button}>
+        style={buttonStyle}>
         <Icon name="add" color="accentText" />
       </Touchable>
     </Row>
@@ -74,14 +97,14 @@ export function Stepper({label, value, minimum, onChange}: StepperProps): ReactN
 
 const useStyles = createStylesHook(colors => ({
   track: {padding: 3, borderRadius: RADII.button, backgroundColor: colors.accentTint},
+  compactTrack: {padding: 0},
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.field,
-    backgroundColor: colors.surface,
   },
+  filledButton: {borderRadius: RADII.field, backgroundColor: colors.surface},
   input: {
     width: 64,
     minHeight: MIN_TOUCH_SIZE,
@@ -91,4 +114,5 @@ const useStyles = createStylesHook(colors => ({
     fontSize: TEXT_SIZES.heading.fontSize,
     color: colors.textPrimary,
   },
+  compactInput: {width: MIN_TOUCH_SIZE, fontSize: TEXT_SIZES.body.fontSize},
 }));

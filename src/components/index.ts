@@ -46,6 +46,7 @@ export * from './SearchCorrection';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Snackbar';
 export * from './Statistic';
 export * from './Stepper';
 export * from './StockBadge';

@@ -7,7 +7,7 @@ import {
 } from '@torit/domain';
 import type {Cart, CartLine} from '../cart/cart';
 import {addLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
-import {calculateStockCap} from '../cart/stockCap';
+import {calculateStockCap, isOutOfStock} from '../cart/stockCap';
 import {createTapLine, getTapUnit} from '../cart/tapLine';
 import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
 import {commitOperation} from '../services/operation.service';
@@ -107,7 +107,7 @@ export function addByCode(code: string, quantity = 1): AppThunk<Promise<SellOutc
       return dispatch(addUnit(match));
     }
     const {product, stockCount} = match;
-    if (product.isArchived || stockCount <= 0) {
+    if (product.isArchived || isOutOfStock(product, stockCount)) {
       return {type: 'refused', reason: product.isArchived ? 'archived' : 'outOfStock', product};
     }
     return product.serialized
@@ -179,7 +179,7 @@ export function activateTile(
       // The lookup's refusal says where the unit is.
       return dispatch(addByCode(matchedUnits[0].serial));
     }
-    if (stockCount <= 0) {
+    if (isOutOfStock(product, stockCount)) {
       return {type: 'refused', reason: 'outOfStock', product};
     }
     const latestLine = product.serialized ? undefined : findLatestLine(cartLines, product.id);

@@ -24,6 +24,7 @@ export interface ProductSearch {
   /** True returns only archived products; the default returns only the others. */
   isArchived?: boolean;
   isSerializedOnly?: boolean;
+  excludesServices?: boolean;
   /** Reads a leading number in `query` as a quantity, as the counter does. */
   allowsQuantityPrefix?: boolean;
   /** The products that come first when there is nothing to search for. The rest follow by name. */
@@ -117,8 +118,9 @@ export async function searchProducts(
     isIncluded: entry =>
       entry.isArchived === isArchived &&
       (!category || entry.fields.category === category) &&
+      !(search.excludesServices && entry.isService) &&
       (!isSerializedOnly || entry.fields.serialized),
-    isInStock: entry => (entry.stockByBranchId[branchId]?.count ?? 0) > 0,
+    isInStock: entry => entry.isService || (entry.stockByBranchId[branchId]?.count ?? 0) > 0,
   };
 
   function listMatches(index: ProductIndex, units: StockUnit[]): EntryMatch[] {

@@ -1,5 +1,5 @@
 import {LIMITS} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TenderInput, TenderIssue} from '../../checkout/tenderInput';
 import {TextField} from '..';
@@ -12,7 +12,8 @@ const MESSAGE_KEYS = {
   invalid_card_reference: 'validation.invalid_card_reference',
 } as const satisfies Record<TenderIssue, string>;
 
-interface TenderFieldsProps extends TenderInput {
+/** `children`, such as the amount, appear beside the QR or else above the field. */
+interface TenderFieldsProps extends TenderInput, PropsWithChildren {
   /** From `useTenderValidation`. */
   issue: TenderIssue | null;
   /** Also reports a transaction ID that is empty or still being typed. */
@@ -27,6 +28,7 @@ export function TenderFields({
   issue,
   isSubmitted = false,
   onChangeTrxIdText,
+  children,
 }: TenderFieldsProps): ReactNode {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,7 +40,7 @@ export function TenderFields({
   const isIssueShown = issue !== null && (isSubmitted || !isIncomplete);
   return (
     <>
-      {!isCard && <WalletQr method={method} />}
+      {isCard ? children : <WalletQr method={method}>{children}</WalletQr>}
       <TextField
         inputType="code"
         label={t(isCard ? 'checkout.cardReference' : 'checkout.trxId')}

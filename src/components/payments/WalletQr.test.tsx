@@ -28,20 +28,40 @@ function decodeQrPath({d, strokeWidth}) {
   );
 }
 
+async function renderCheckoutWithQr(walletBQrPayload: string | null) {
+  const {device} = await setUpShopWithCart();
+  await device.commitOperation('branch.update', {
+    id: device.session.branchId,
+    changes: {walletQrPayload: MERCHANT_PAYLOAD, walletBQrPayload},
+  });
+  await renderCheckout(device);
+}
+
 describe('WalletQr', () => {
+  test('names the wallet in a caption', async () => {
+    await renderCheckoutWithQr(null);
+
+    await selectOption('bKash');
+
+    expect(screen.getByText('Scan with bKash')).toBeOnTheScreen();
+  });
+
+  test('does not show the bKash QR for Nagad', async () => {
+    await renderCheckoutWithQr(null);
+
+    await selectOption('Nagad');
+
+    expect(screen.queryByRole('img', {name: /QR code$/})).toBeNull();
+    expect(screen.getByText(/^This branch has no Nagad QR/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['bKash', BENGALI_PAYLOAD, MERCHANT_PAYLOAD],
     ['Nagad', BENGALI_PAYLOAD, BENGALI_PAYLOAD],
-    ['Nagad', null, MERCHANT_PAYLOAD],
   ])(
     'encodes the %s payload unchanged when walletBQrPayload is %j',
     async (wallet, walletBQrPayload, expectedPayload) => {
-      const {device} = await setUpShopWithCart();
-      await device.commitOperation('branch.update', {
-        id: device.session.branchId,
-        changes: {walletQrPayload: MERCHANT_PAYLOAD, walletBQrPayload},
-      });
-      await renderCheckout(device);
+      await renderCheckoutWithQr(walletBQrPayload);
 
       await selectOption(wallet);
 

@@ -1,17 +1,17 @@
 import type {WalletMethod} from '@torit/domain';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {Notice} from '..';
+import {AppText, Column, Notice, Row} from '..';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {createStylesHook, RADII} from '../../theme';
 import {useIsCompactLayout} from '../../hooks/useIsCompactLayout';
 
-const REGULAR_SIZE = 192;
-const COMPACT_SIZE = 140;
-// Scanners need a margin of 4 modules. The smallest symbol, of 21 modules, has the widest ones.
-const QUIET_ZONE_FRACTION = 4 / 21;
+const REGULAR_SIZE = 148;
+const COMPACT_SIZE = 128;
+// Scanners expect a margin of 4 modules. A payload of over 26 bytes is at least 29 modules wide.
+const QUIET_ZONE_FRACTION = 4 / 29;
 
 interface WalletQrImageProps {
   method: WalletMethod;
@@ -34,17 +34,30 @@ export function WalletQrImage({method, payload}: WalletQrImageProps): ReactNode 
   );
 }
 
-/** The merchant QR of the device's branch. */
-export function WalletQr({method}: {method: WalletMethod}): ReactNode {
+/** The branch's merchant QR for `method`, beside its caption and `children`. */
+export function WalletQr({method, children}: PropsWithChildren<{method: WalletMethod}>): ReactNode {
   const {t} = useTranslation();
   const {walletQrPayload, walletBQrPayload} = useShopProfile().branch;
-  const payload = method === 'walletB' ? (walletBQrPayload ?? walletQrPayload) : walletQrPayload;
+  const payload = method === 'walletA' ? walletQrPayload : walletBQrPayload;
   const wallet = t(`labels.paymentMethod.${method}`);
 
   if (payload === null) {
-    return <Notice tone="neutral" icon="qr-code-outline" message={t('checkout.noQr', {wallet})} />;
+    return (
+      <>
+        {children}
+        <Notice tone="neutral" icon="qr-code-outline" message={t('checkout.noQr', {wallet})} />
+      </>
+    );
   }
-  return <WalletQrImage method={method} payload={payload} />;
+  return (
+    <Row gap="md">
+      <WalletQrImage method={method} payload={payload} />
+      <Column isFlexible gap="xs">
+        <AppText isBold>{t('checkout.qrCaption', {wallet})}</AppText>
+        {children}
+      </Column>
+    </Row>
+  );
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -36,8 +36,16 @@ export const settings = defineMessages({
       scanQr: 'Scan {{wallet}} QR',
       qrHints: {
         walletA: 'Scan the counter’s QR sticker, or paste its text',
-        walletB: 'If this is empty, Nagad customers are shown the bKash QR',
+        walletB: 'If this is empty, Nagad customers are shown no QR',
       },
+      sharedQr: 'The bKash QR also takes Nagad',
+      sharedQrHint: 'Only if Nagad’s app can pay to that sticker',
+    },
+    reductionLimit: {
+      title: 'Discount limit',
+      summary: '{{rate}} below the list price',
+      label: 'Limit in percent',
+      hint: 'Lowered prices, gifts and the discount count together. Beyond this, Checkout asks first, and a cashier’s sale is listed for you under Sync issues.',
     },
     staff: {
       title: 'Staff and roles',
@@ -146,8 +154,16 @@ export const settings = defineMessages({
       scanQr: '{{wallet}} QR স্ক্যান করুন',
       qrHints: {
         walletA: 'কাউন্টারের QR স্টিকার স্ক্যান করুন, অথবা এর লেখা পেস্ট করুন',
-        walletB: 'খালি রাখলে নগদ অ্যাপের ক্রেতাকেও বিকাশের QR দেখানো হবে',
+        walletB: 'খালি রাখলে নগদ অ্যাপের ক্রেতাকে কোনো QR দেখানো হবে না',
       },
+      sharedQr: 'বিকাশের QR-এ নগদও চলে',
+      sharedQrHint: 'নগদ অ্যাপ থেকে ওই স্টিকারে টাকা দেওয়া গেলে তবেই চালু করুন',
+    },
+    reductionLimit: {
+      title: 'ছাড়ের সীমা',
+      summary: 'তালিকার দাম থেকে {{rate}} কম',
+      label: 'সীমা কত শতাংশ',
+      hint: 'কমানো দাম, ফ্রি পণ্য ও ছাড় একসঙ্গে ধরা হয়। এর বেশি হলে বিক্রির আগে জিজ্ঞেস করা হবে, আর ক্যাশিয়ারের বিক্রি আপনি সিঙ্কের সমস্যার তালিকায় পাবেন।',
     },
     staff: {
       title: 'কর্মী ও দায়িত্ব',

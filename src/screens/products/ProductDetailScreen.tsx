@@ -24,13 +24,15 @@ const SECTIONS = ['stock', 'details'] as const;
 
 function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
   const {product} = detail;
-  const {id: productId, isArchived} = product;
+  const {id: productId, isArchived, isService} = product;
   const {t} = useTranslation();
   const {formatProductDetails, formatProductName} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('stock');
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>(
+    isService ? 'details' : 'stock',
+  );
   const StockList = product.serialized ? ProductUnitList : ProductMovementList;
 
   async function setArchived(changes: {isArchived: boolean}): Promise<void> {
@@ -55,22 +57,26 @@ function ProductDetailView({detail}: {detail: ProductDetail}): ReactNode {
         />
       }
       toolbar={
-        <SegmentedControl
-          label={t('inventory.product.title')}
-          options={SECTIONS.map(value => ({value, label: t(`inventory.product.${value}`)}))}
-          value={section}
-          onChange={setSection}
-        />
+        !isService && (
+          <SegmentedControl
+            label={t('inventory.product.title')}
+            options={SECTIONS.map(value => ({value, label: t(`inventory.product.${value}`)}))}
+            value={section}
+            onChange={setSection}
+          />
+        )
       }
       footer={
         isArchived ? (
           <SubmitButton action={restoreAction} label={t('inventory.archive.restore')} />
         ) : (
-          <Button
-            icon="download-outline"
-            label={t('common.receiveStock')}
-            onPress={() => navigation.navigate('ReceiveStock', {productId})}
-          />
+          !isService && (
+            <Button
+              icon="download-outline"
+              label={t('common.receiveStock')}
+              onPress={() => navigation.navigate('ReceiveStock', {productId})}
+            />
+          )
         )
       }>
       {section === 'stock' ? (

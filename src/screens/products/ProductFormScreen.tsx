@@ -1,5 +1,6 @@
 import {createDraftProduct, generateId, type Product} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, DiscardGuard, FormTextField, QueryScreen, ScanButton, Screen} from '../../components';
 import {FormPhotoField} from '../../components/photos';
@@ -13,10 +14,11 @@ import {useProductEditor, type EditorMode} from './useProductEditor';
 function ProductFormView({product, mode}: {product: Product; mode: EditorMode}): ReactNode {
   const {t} = useTranslation();
   const {form, saveAction, hasUnsavedInput, barcodeErrorMessage} = useProductEditor(product, mode);
+  const isService = useWatch({control: form.control, name: 'isService'});
   return (
     <Screen
       title={t(mode === 'create' ? 'inventory.addProduct' : 'inventory.editProduct')}
-      footer={<SaveProductButtons saveAction={saveAction} mode={mode} />}>
+      footer={<SaveProductButtons saveAction={saveAction} mode={mode} isService={isService} />}>
       <ProductBasicsCard form={form} mode={mode} />
       <PricingFields form={form} mode={mode} />
       <Card title={t('inventory.product.details')}>

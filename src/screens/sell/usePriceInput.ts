@@ -12,6 +12,8 @@ export interface PriceInput {
   priceMinor: number | undefined;
   errorMessage: string | undefined;
   setText(text: string): void;
+  /** Sets the price to zero or, if it is zero, to the list price. */
+  toggleGift(): void;
   /** Returns to the line's own price. */
   resetText(): void;
   /** Rewrites a valid `text` with its currency sign, digit groups and decimals. */
@@ -22,7 +24,8 @@ export interface PriceInput {
 export function usePriceInput({
   sellUnit,
   unitPriceMinor,
-}: Pick<CartLine, 'sellUnit' | 'unitPriceMinor'>): PriceInput {
+  listPriceMinor,
+}: Pick<CartLine, 'sellUnit' | 'unitPriceMinor' | 'listPriceMinor'>): PriceInput {
   const {formatMoney} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
   const [typedTexts, setTypedTexts] = useState<{piece?: string; pack?: string}>({});
@@ -40,6 +43,7 @@ export function usePriceInput({
     errorMessage: getValidationMessage(error?.issues[0]),
     // A rejected scan restores `defaultText`, which must not count as a typed price.
     setText: nextText => updateTypedText(() => (nextText === defaultText ? undefined : nextText)),
+    toggleGift: () => updateTypedText(() => formatMoney(priceMinor === 0 ? listPriceMinor : 0)),
     resetText: () => updateTypedText(() => undefined),
     formatText: () =>
       updateTypedText(typedText => {

@@ -1,10 +1,16 @@
 import {getListPrice, getPiecesPerUnit, sumBy, type SellUnit} from '@torit/domain';
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import type {CartLine} from '../../cart/cart';
 import {listProductLines} from '../../cart/cartLines';
 import {formatQuantity} from '../../cart/quantityText';
-import {findLatestLineInUnit, getTapUnit, listRemainingPrices} from '../../cart/tapLine';
+import {
+  findLatestLineInUnit,
+  getRepeatPrice,
+  getTapUnit,
+  listRemainingPrices,
+} from '../../cart/tapLine';
 import {getStockLabel, getStockTone} from '../../components';
 import {selectCart} from '../../features/cartSlice';
 import {useAppSelector} from '../../hooks/useAppStore';
@@ -46,7 +52,27 @@ function listTapPrices(
     return remainingPrices;
   }
   const cartLine = findLatestLineInUnit(lines, product.id, sellUnit);
-  return [cartLine?.unitPriceMinor ?? getListPrice(product, sellUnit)];
+  return [cartLine ? getRepeatPrice(cartLine) : getListPrice(product, sellUnit)];
+}
+
+/** `stockLabel` is the longer text for screen readers. */
+function describeStock(
+  t: TFunction,
+  {product, stockCount}: ProductSearchResult,
+  sellUnit: SellUnit,
+): Pick<ProductSummary, 'stockText' | 'stockTone' | 'isOutOfStock'> & {stockLabel: string} {
+  if (product.isService) {
+    const stockLabel = t('sell.service');
+    return {stockLabel, stockText: stockLabel, stockTone: 'accent', isOutOfStock: false};
+  }
+  const count = Math.floor(stockCount / getPiecesPerUnit(product, sellUnit));
+  const stockLabel = getStockLabel(t, {count, sellUnit, serialized: false});
+  return {
+    stockLabel,
+    stockText: count > 0 ? stockLabel : t('sell.noStock'),
+    stockTone: getStockTone(count),
+    isOutOfStock: count <= 0,
+  };
 }
 
 /** Selects only the product's own cart lines, so adding a line re-renders no other product. */
@@ -75,8 +101,7 @@ export function useProductSummary(result: ProductSearchResult): ProductSummary {
   const details = joinDetails(formatProductDetails(product), packText);
   const unitStatus = matchedUnit?.status ?? 'in_stock';
   const priceText = getPriceText();
-  const count = Math.floor(stockCount / getPiecesPerUnit(product, sellUnit));
-  const stockLabel = getStockLabel(t, {count, sellUnit, serialized: false});
+  const {stockLabel, ...stock} = describeStock(t, result, sellUnit);
   const quantity = formatQuantity(t, lines);
   const hasPacks = product.packSize > 1;
   const cartLabel = quantity && t('sell.inCart', {quantity});
@@ -89,9 +114,7 @@ export function useProductSummary(result: ProductSearchResult): ProductSummary {
       unitStatus !== 'in_stock' && t(`labels.unitStatus.${unitStatus}`),
     ),
     priceText,
-    stockText: count > 0 ? stockLabel : t('sell.noStock'),
-    stockTone: getStockTone(count),
-    isOutOfStock: count <= 0,
+    ...stock,
     cartText: quantity && !hasPacks ? formatNumber(sumBy(lines, line => line.qty)) : quantity,
     hasPacks,
     accessibilityLabel: [name, details, priceText, stockLabel, cartLabel]

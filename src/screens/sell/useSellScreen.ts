@@ -28,7 +28,7 @@ export type Feedback = CartChange | Refusal;
 
 type SellSheet =
   | {type: 'quantity'; target: QuantitySheetTarget}
-  | {type: 'editLine'; line: CartLine}
+  | {type: 'editLine' | 'oneOff'; line: CartLine}
   | {type: 'receiveAndSell'; serial: string};
 
 interface SellState {
@@ -42,6 +42,7 @@ interface SellState {
 /** Keeps its identity between renders, so that it never re-renders a memoized component. */
 export interface SellActions {
   openSheet(sheet: SellSheet): void;
+  openOneOffSheet(draftLine: CartLine): void;
   closeSheet(): void;
   /** Closes the sheet and shows what it did. */
   finishSheet(outcome: SellOutcome): void;
@@ -108,6 +109,7 @@ export function useSellScreen(search: SellSearchActions): [SellState, SellAction
 
     return {
       openSheet: setSheet,
+      openOneOffSheet: line => setSheet({type: 'oneOff', line}),
       closeSheet: () => setSheet(null),
       finishSheet,
       showSavedLines: (lines, previousCart) =>

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {fillField, pressButton, runInApp} from '../../../__tests__/support/appDriver';
+import {fillField, pressButton, pressElement, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {openSettings} from '../../../__tests__/support/settingsDriver';
 import {setUpStockedShop} from '../../../__tests__/support/stockedShop';
@@ -81,4 +81,15 @@ test('refuses a QR payload above the limit', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Use at most 512 characters')).toBeVisible();
+});
+
+test('shows the bKash QR for Nagad once the owner says that it takes both', async () => {
+  const device = await openBranchFormOffline(/^Mirpur/);
+
+  await fillField('bKash QR', '000201010211');
+  await pressElement('switch', 'The bKash QR also takes Nagad');
+  await pressButton('Save');
+
+  await screen.findByRole('heading', {name: 'Branches'});
+  expect(await device.listRows('branches')).toMatchObject([{walletBQrPayload: '000201010211'}]);
 });

@@ -14,6 +14,7 @@ export interface IndexEntry {
   productId: string;
   fields: SearchFields;
   barcode: string | null;
+  isService: boolean;
   isArchived: boolean;
   stockByBranchId: Partial<Record<string, BranchStock>>;
 }
@@ -30,6 +31,7 @@ type ChangeRow = [
   productId: string,
   category: string | null,
   serialized: number,
+  isService: number,
   isArchived: number,
   nameEn: string,
   nameBn: string,
@@ -41,7 +43,7 @@ type ChangeRow = [
 ];
 
 function convertToEntry(row: ChangeRow): IndexEntry | null {
-  const [, productId, category, serialized, isArchived, ...textColumns] = row;
+  const [, productId, category, serialized, isService, isArchived, ...textColumns] = row;
   const [nameEn, nameBn, brand, model, variant, barcode, stockJson] = textColumns;
   if (category === null) {
     return null;
@@ -50,6 +52,7 @@ function convertToEntry(row: ChangeRow): IndexEntry | null {
     productId,
     fields: {nameEn, nameBn, brand, model, variant, category, serialized: serialized === 1},
     barcode,
+    isService: isService === 1,
     isArchived: isArchived === 1,
     stockByBranchId: JSON.parse(stockJson),
   };
@@ -65,7 +68,7 @@ export async function listProductChanges(
   limit: number,
 ): Promise<ProductChange[]> {
   const rows = await orm.values<ChangeRow>(sql`
-    select version, product_id, category, serialized, is_archived, name_en, name_bn,
+    select version, product_id, category, serialized, is_service, is_archived, name_en, name_bn,
       brand, model, variant, barcode,
       case when serialized then (
         select json_group_object(branch_id, json(stock)) from (

@@ -8,6 +8,18 @@ interface ProductCardProps extends StockedProduct {
   onPress(): void;
 }
 
+function ProductStockBadge({product, stockCount}: StockedProduct): ReactNode {
+  const {t} = useTranslation();
+  if (product.isService) {
+    return <Badge tone="accent" label={t('sell.service')} />;
+  }
+  return stockCount < 0 ? (
+    <Badge tone="error" label={t('common.pieceCount', {count: stockCount})} />
+  ) : (
+    <StockBadge count={stockCount} sellUnit="piece" serialized={product.serialized} />
+  );
+}
+
 export function ProductCard({product, stockCount, onPress}: ProductCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatPrice, formatProductDetails, formatProductName} = useFormatters();
@@ -30,11 +42,7 @@ export function ProductCard({product, stockCount, onPress}: ProductCardProps): R
           )}
         </Column>
       }>
-      {stockCount < 0 ? (
-        <Badge tone="error" label={t('common.pieceCount', {count: stockCount})} />
-      ) : (
-        <StockBadge count={stockCount} sellUnit="piece" serialized={product.serialized} />
-      )}
+      <ProductStockBadge product={product} stockCount={stockCount} />
     </ListCard>
   );
 }

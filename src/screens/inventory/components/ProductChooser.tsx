@@ -12,7 +12,11 @@ export function ProductChooser({onSelect}: {onSelect(productId: string): void}):
   const {t} = useTranslation();
   const {branch} = useShopProfile();
   const [searchText, setSearchText] = useState('');
-  const query = useSearchProductsInfiniteQuery({query: searchText, branchId: branch.id});
+  const query = useSearchProductsInfiniteQuery({
+    query: searchText,
+    branchId: branch.id,
+    excludesServices: true,
+  });
   return (
     <Screen
       isScrollable={false}

@@ -14,6 +14,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
   const {t} = useTranslation();
   const {language} = useFormatters();
   const isSerialized = useWatch({control: form.control, name: 'serialized'});
+  const isService = useWatch({control: form.control, name: 'isService'});
   const {field: hasPacks} = useController({control: form.control, name: 'hasPacks'});
   const {field: sellUnit} = useController({control: form.control, name: 'sellUnit'});
   const alternateUnit = sellUnit.value === 'pack' ? 'piece' : 'pack';
@@ -49,7 +50,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
           hint={t('inventory.form.priceHint')}
         />
         <VatRateField form={form} name="vatRatePct" />
-        {!isSerialized && (
+        {!isSerialized && !isService && (
           <SwitchRow
             label={t('inventory.form.hasPacks')}
             value={hasPacks.value}

@@ -1,4 +1,11 @@
-import {getDefaultWarrantyMonths, isSerializedByDefault, type ProductCategory} from '@torit/domain';
+import {
+  getDefaultWarrantyMonths,
+  getStockType,
+  isSerializedByDefault,
+  STOCK_TYPES,
+  type ProductCategory,
+  type StockType,
+} from '@torit/domain';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +19,7 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
   const {t} = useTranslation();
   const {language} = useFormatters();
   const {field: serialized} = useController({control: form.control, name: 'serialized'});
+  const {field: isService} = useController({control: form.control, name: 'isService'});
   const nameBn = useWatch({control: form.control, name: 'nameBn'});
   const {isSubmitted} = form.formState;
   // Until the user chooses it, the tracking of a new product follows its category.
@@ -27,20 +35,25 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
   const formatDefaultWarranty = (isSerialized: boolean): string =>
     formatWarrantyInput(getDefaultWarrantyMonths(isSerialized), language);
 
-  function setSerialized(isSerialized: boolean): void {
+  function setStockType(stockType: StockType): void {
+    const isSerialized = stockType === 'serialized';
     // A warranty that the user typed stays.
     if (form.getValues('warrantyMonths') === formatDefaultWarranty(serialized.value)) {
       form.setValue('warrantyMonths', formatDefaultWarranty(isSerialized));
     }
     serialized.onChange(isSerialized);
-    if (isSerialized) {
+    isService.onChange(stockType === 'service');
+    if (stockType !== 'bulk') {
       form.setValue('hasPacks', false);
+    }
+    if (stockType === 'service' && !form.getFieldState('category').isDirty) {
+      form.setValue('category', 'other');
     }
   }
 
   function applyCategoryTracking(category: ProductCategory): void {
     if (!isTrackingChosen) {
-      setSerialized(isSerializedByDefault(category));
+      setStockType(isSerializedByDefault(category) ? 'serialized' : 'bulk');
     }
   }
 
@@ -60,17 +73,19 @@ export function ProductBasicsCard({form, mode}: {form: ProductForm; mode: Editor
       />
       <CategoryField form={form} onChange={applyCategoryTracking} />
       {mode === 'create' && (
-        <Field label={t('inventory.form.tracking')} hint={t('inventory.form.trackingHint')}>
+        <Field
+          label={t('inventory.form.tracking')}
+          hint={t(isService.value ? 'inventory.form.serviceHint' : 'inventory.form.trackingHint')}>
           <SegmentedControl
             label={t('inventory.form.tracking')}
-            options={[
-              {value: true, label: t('inventory.form.bySerial')},
-              {value: false, label: t('inventory.form.byCount')},
-            ]}
-            value={serialized.value}
-            onChange={isSerialized => {
+            options={STOCK_TYPES.map(value => ({
+              value,
+              label: t(`inventory.form.stockTypes.${value}`),
+            }))}
+            value={getStockType({serialized: serialized.value, isService: isService.value})}
+            onChange={stockType => {
               setIsTrackingChosen(true);
-              setSerialized(isSerialized);
+              setStockType(stockType);
             }}
           />
         </Field>

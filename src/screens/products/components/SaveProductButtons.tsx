@@ -6,15 +6,20 @@ import type {EditorMode, ProductEditor} from '../useProductEditor';
 
 interface SaveProductButtonsProps extends Pick<ProductEditor, 'saveAction'> {
   mode: EditorMode;
+  isService?: boolean;
 }
 
-export function SaveProductButtons({saveAction, mode}: SaveProductButtonsProps): ReactNode {
+export function SaveProductButtons({
+  saveAction,
+  mode,
+  isService = false,
+}: SaveProductButtonsProps): ReactNode {
   const {t} = useTranslation();
   const {runAction, isPending, error} = saveAction;
   return (
     <>
       <ErrorNotice error={error} />
-      {mode === 'update' ? (
+      {mode === 'update' || isService ? (
         <Button label={t('common.save')} isBusy={isPending} onPress={() => runAction('back')} />
       ) : (
         <Row gap="sm" style={styles.row}>

@@ -31,6 +31,7 @@ export function BulkSheet({
   editedLine,
   setsQuantity,
   onSaved,
+  onRemove,
   onClose,
 }: QuantitySheetProps): ReactNode {
   const {t} = useTranslation();
@@ -78,14 +79,13 @@ export function BulkSheet({
   const priceInput = usePriceInput(line);
   const stockCap = calculateStockCap(line, cartLines, stockCount);
   const qty = Math.min(requestedQty, stockCap, LIMITS.lineQuantity);
+  const stock = t('common.pieceCount', {count: Math.max(stockCount, 0)});
   const priceLabel = priceInput.priceMinor === undefined ? t('sell.sheet.enterPrice') : undefined;
 
   return (
     <Sheet
       title={formatProductName(product)}
-      subtitle={t('sell.sheet.stock', {
-        stock: t('common.pieceCount', {count: Math.max(stockCount, 0)}),
-      })}
+      subtitle={product.isService ? t('sell.service') : t('sell.sheet.stock', {stock})}
       icon={getCategoryIcon(product.category)}
       onClose={onClose}
       footer={
@@ -94,6 +94,7 @@ export function BulkSheet({
           isEditing={cartLines.some(({id}) => id === line.id)}
           disabledLabel={qty === 0 ? t('common.outOfStock') : priceLabel}
           onSaved={onSaved}
+          onRemove={onRemove}
         />
       }>
       {(product.packSize > 1 || initialUnit === 'pack') && (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {hasCartContent} from '../../../cart/cart';
 import {formatItemCount} from '../../../cart/quantityText';
-import {AppText, Icon, Row, Touchable} from '../../../components';
+import {AppText, Column, Icon, Row, Touchable} from '../../../components';
 import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -26,11 +26,14 @@ function CartBarView({isFloating = false, onNavigate}: CartBarProps): ReactNode 
   const styles = useStyles();
   const navigation = useRootNavigation();
   const cart = useAppSelector(selectCart);
-  const {totalMinor} = useAppSelector(selectCartTotals);
+  const {totalMinor, discountMinor} = useAppSelector(selectCartTotals);
   if (!hasCartContent(cart)) {
     return null;
   }
   const items = formatItemCount(t, cart.lines);
+  const label = t('sell.openCart', {items, total: formatMoney(totalMinor)});
+  const discount =
+    discountMinor > 0 && t('cart.discount.amountOff', {amount: formatPrice(discountMinor)});
 
   function openScreen(routeName: 'Cart' | 'Checkout'): void {
     Keyboard.dismiss();
@@ -41,16 +44,23 @@ function CartBarView({isFloating = false, onNavigate}: CartBarProps): ReactNode 
   return (
     <Row style={[styles.bar, isFloating && styles.floatingBar]}>
       <Touchable
-        aria-label={t('sell.openCart', {items, total: formatMoney(totalMinor)})}
+        aria-label={discount ? `${label}, ${discount}` : label}
         onPress={() => openScreen('Cart')}
         style={styles.summary}>
         <Icon name="cart-outline" color="inverseText" />
-        <AppText isBold color="inverseText" numberOfLines={2} style={styles.total}>
-          {formatPrice(totalMinor)}
-          <AppText size="small" color="inverseText">
-            {` · ${items}`}
+        <Column isFlexible>
+          <AppText isBold color="inverseText" numberOfLines={2}>
+            {formatPrice(totalMinor)}
+            <AppText size="small" color="inverseText">
+              {` · ${items}`}
+            </AppText>
           </AppText>
-        </AppText>
+          {discount && (
+            <AppText size="caption" isBold color="inverseSuccessText">
+              {discount}
+            </AppText>
+          )}
+        </Column>
       </Touchable>
       {cart.lines.length > 0 && (
         <Touchable
@@ -67,8 +77,8 @@ function CartBarView({isFloating = false, onNavigate}: CartBarProps): ReactNode 
 }
 
 /**
- * The total and Pay. It also shows a cart without lines, whose discount, customer or partial
- * payments would otherwise pass unseen to the next sale.
+ * The total and Pay. It also shows a cart without lines, whose customer or partial payments
+ * would otherwise pass unseen to the next sale.
  */
 export const CartBar = memo(CartBarView);
 
@@ -84,7 +94,6 @@ const useStyles = createStylesHook(colors => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  total: {flex: 1},
   payButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,21 +5,27 @@ import type {CartLine} from '../../../cart/cart';
 import {Notice, QueryView, Sheet} from '../../../components';
 import {useGetStockedProductQuery} from '../../../features/productSearchApi';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {OneOffSheet} from './OneOffSheet';
 import {QuantitySheet} from './QuantitySheet';
 
 interface EditLineSheetProps {
   line: CartLine;
+  onRemove?(): void;
   /** Also called after the line has been saved. */
   onClose(): void;
 }
 
-/** The quantity sheet, opened on a line of the cart. */
-export function EditLineSheet({line, onClose}: EditLineSheetProps): ReactNode {
+/** The sheet that changes a line of the cart. */
+export function EditLineSheet({line, onRemove, onClose}: EditLineSheetProps): ReactNode {
   const {t} = useTranslation();
   const {formatProductName} = useFormatters();
   const query = useGetStockedProductQuery(line.productId ?? skipToken);
+  const handlers = {onSaved: onClose, onRemove, onClose};
+  if (line.productId === null) {
+    return <OneOffSheet isEditing line={line} {...handlers} />;
+  }
   if (query.data) {
-    return <QuantitySheet {...query.data} editedLine={line} onSaved={onClose} onClose={onClose} />;
+    return <QuantitySheet {...query.data} editedLine={line} {...handlers} />;
   }
   // No sheet while loading: iOS cannot present a modal while it dismisses another.
   return (

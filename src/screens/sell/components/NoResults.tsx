@@ -1,7 +1,9 @@
-import {parseSearchInput} from '@torit/domain';
+import {parseSearchInput, STANDARD_VAT_RATE_PCT} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../../components';
+import type {CartLine} from '../../../cart/cart';
+import {createOneOffCartLine} from '../../../cart/cartLines';
+import {EmptyState, ListCard} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {convertSearchToPrefill} from '../../products/productForm';
@@ -10,9 +12,22 @@ interface NoResultsProps {
   searchText: string;
   hasCategory: boolean;
   onClearCategory(): void;
+  onAddOneOffLine(draftLine: CartLine): void;
 }
 
-export function NoResults({searchText, hasCategory, onClearCategory}: NoResultsProps): ReactNode {
+function createDraftLine(searchText: string): CartLine {
+  const {quantity, query} = parseSearchInput(searchText);
+  const {initialName: name = ''} = convertSearchToPrefill(query);
+  const line = createOneOffCartLine({name, priceMinor: 0, vatRatePct: STANDARD_VAT_RATE_PCT});
+  return {...line, qty: quantity ?? 1};
+}
+
+export function NoResults({
+  searchText,
+  hasCategory,
+  onClearCategory,
+  onAddOneOffLine,
+}: NoResultsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const canAddProduct = useHasRole('stock_clerk');
@@ -36,11 +51,22 @@ export function NoResults({searchText, hasCategory, onClearCategory}: NoResultsP
       action={action}
     />
   ) : (
-    <EmptyState
-      icon="search-outline"
-      title={t('sell.noMatchTitle', {query})}
-      message={t('sell.noMatchMessage')}
-      action={action}
-    />
+    <>
+      {/* First, so that it stays above the keyboard. */}
+      {!hasCategory && (
+        <ListCard
+          icon="add-circle-outline"
+          title={t('sell.oneOff.add')}
+          subtitle={t('sell.oneOff.hint')}
+          onPress={() => onAddOneOffLine(createDraftLine(searchText))}
+        />
+      )}
+      <EmptyState
+        icon="search-outline"
+        title={t('sell.noMatchTitle', {query})}
+        message={t('sell.noMatchMessage')}
+        action={action}
+      />
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
+import {AppText, Chip, Column, Icon, INPUT_PRESETS, InputBox, Row} from '../../../components';
 import {FONT_FAMILIES, SPACING} from '../../../theme';
 import type {PriceInput} from '../usePriceInput';
 
@@ -8,13 +9,20 @@ import type {PriceInput} from '../usePriceInput';
 const MAX_REGULAR_TEXT_LENGTH = 10;
 
 export function PriceRow({label, priceInput}: {label: string; priceInput: PriceInput}): ReactNode {
-  const {text, errorMessage, setText, formatText} = priceInput;
+  const {t} = useTranslation();
+  const {text, priceMinor, errorMessage, setText, toggleGift, formatText} = priceInput;
   return (
     <Column gap="xs">
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap="sm">
+        <Row isFlexible isWrapping style={styles.labelRow}>
           <AppText isBold>{label}</AppText>
-        </Column>
+          <Chip
+            role="checkbox"
+            label={t('sell.sheet.free')}
+            isSelected={priceMinor === 0}
+            onPress={toggleGift}
+          />
+        </Row>
         <Column style={text.length > MAX_REGULAR_TEXT_LENGTH ? styles.wideField : styles.field}>
           <InputBox
             {...INPUT_PRESETS.money}
@@ -43,6 +51,7 @@ export function PriceRow({label, priceInput}: {label: string; priceInput: PriceI
 }
 
 const styles = StyleSheet.create({
+  labelRow: {justifyContent: 'space-between'},
   // As wide as the stepper above it.
   field: {width: 166},
   wideField: {width: 200},

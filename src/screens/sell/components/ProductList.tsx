@@ -2,6 +2,7 @@ import {parseSearchInput} from '@torit/domain';
 import {memo, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {CartLine} from '../../../cart/cart';
 import {OfflineNotice, QueryView} from '../../../components';
 import type {ProductSearchResult} from '../../../services/productSearch.service';
 import {SPACING} from '../../../theme';
@@ -21,6 +22,7 @@ interface ProductListProps {
   dismissesKeyboardOnDrag: boolean;
   onGesture: TileHandler;
   onClearCategory(): void;
+  onAddOneOffLine(draftLine: CartLine): void;
 }
 
 function ProductListView({
@@ -29,6 +31,7 @@ function ProductListView({
   dismissesKeyboardOnDrag,
   onGesture,
   onClearCategory,
+  onAddOneOffLine,
 }: ProductListProps): ReactNode {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
@@ -71,6 +74,7 @@ function ProductListView({
                 searchText={results.query}
                 hasCategory={results.category !== null}
                 onClearCategory={onClearCategory}
+                onAddOneOffLine={onAddOneOffLine}
               />
             )}
           </QueryView>

@@ -9,6 +9,8 @@ export interface QuantitySheetProps extends QuantitySheetTarget {
   hasKeyboardScanner?: boolean;
   /** Called after the cart has changed. The parent then unmounts the sheet. */
   onSaved: LinesSavedHandler;
+  /** Adds a Remove button to the sheet of a bulk line. */
+  onRemove?(): void;
   onClose(): void;
 }
 

@@ -4,7 +4,7 @@ import type {Cart, CartLine} from '../../../cart/cart';
 import {findExceededLimit} from '../../../cart/cartLimits';
 import {addLine, calculateSubtotal, updateLine} from '../../../cart/cartLines';
 import {formatQuantity} from '../../../cart/quantityText';
-import {Button, Notice} from '../../../components';
+import {Button, Notice, Row} from '../../../components';
 import {selectCart, setLinesWithinLimits} from '../../../features/cartSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -21,6 +21,7 @@ interface SaveLinesButtonProps {
   /** What is missing. It becomes the label of the disabled button. */
   disabledLabel: string | undefined;
   onSaved: LinesSavedHandler;
+  onRemove?(): void;
 }
 
 /** The footer of a quantity sheet: its total, or the limit that the cart would exceed. */
@@ -29,6 +30,7 @@ export function SaveLinesButton({
   isEditing,
   disabledLabel,
   onSaved,
+  onRemove,
 }: SaveLinesButtonProps): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
@@ -55,11 +57,15 @@ export function SaveLinesButton({
   return (
     <>
       {exceededLimit && <Notice tone="error" message={getLimitMessage(exceededLimit)} />}
-      <Button
-        label={disabledLabel ?? t(isEditing ? 'sell.sheet.update' : 'sell.sheet.add', {total})}
-        isDisabled={disabledLabel !== undefined || exceededLimit !== null}
-        onPress={saveLines}
-      />
+      <Row gap="sm">
+        {onRemove && <Button variant="text" label={t('common.remove')} onPress={onRemove} />}
+        <Button
+          isFlexible
+          label={disabledLabel ?? t(isEditing ? 'sell.sheet.update' : 'sell.sheet.add', {total})}
+          isDisabled={disabledLabel !== undefined || exceededLimit !== null}
+          onPress={saveLines}
+        />
+      </Row>
     </>
   );
 }

@@ -49,6 +49,7 @@ export function SearchResults({
         results={results}
         onGesture={handleGesture}
         onClearCategory={clearCategory}
+        onAddOneOffLine={actions.openOneOffSheet}
       />
     </>
   );

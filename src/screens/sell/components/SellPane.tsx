@@ -10,6 +10,7 @@ import {useSellSearch} from '../useSellSearch';
 import {CartBar} from './CartBar';
 import {EditLineSheet} from './EditLineSheet';
 import {FeedbackNotice} from './FeedbackNotice';
+import {OneOffSheet} from './OneOffSheet';
 import {QuantitySheet} from './QuantitySheet';
 import {ReceiveAndSellSheet} from './ReceiveAndSellSheet';
 import {SearchResults} from './SearchResults';
@@ -49,6 +50,17 @@ export function SellPane({width, showsCartBar}: SellPaneProps): ReactNode {
       )}
       {sheet?.type === 'editLine' && (
         <EditLineSheet line={sheet.line} onClose={actions.closeSheet} />
+      )}
+      {sheet?.type === 'oneOff' && (
+        <OneOffSheet
+          line={sheet.line}
+          isEditing={false}
+          onSaved={(lines, previousCart) => {
+            actions.showSavedLines(lines, previousCart);
+            searchActions.setText('');
+          }}
+          onClose={actions.closeSheet}
+        />
       )}
       {sheet?.type === 'receiveAndSell' && (
         <ReceiveAndSellSheet

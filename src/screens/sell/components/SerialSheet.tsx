@@ -44,7 +44,8 @@ export function SerialSheet({
 
   // The field prices the first selected unit and those that cost the same. Others keep their price.
   const unitPriceMinor = firstLine?.unitPriceMinor ?? product.priceMinor;
-  const priceInput = usePriceInput({sellUnit: 'piece', unitPriceMinor});
+  const listPriceMinor = firstLine?.listPriceMinor ?? product.priceMinor;
+  const priceInput = usePriceInput({sellUnit: 'piece', unitPriceMinor, listPriceMinor});
   const pricedLines = selectedLines.filter(line => line.unitPriceMinor === unitPriceMinor);
   const lines = selectedLines.map(line =>
     pricedLines.includes(line) ? {...line, unitPriceMinor: priceInput.priceMinor ?? 0} : line,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {ReductionLimitRow} from './ReductionLimitRow';
 
 export function OwnerSettings(): ReactNode {
   const {t} = useTranslation();
@@ -33,6 +34,7 @@ export function OwnerSettings(): ReactNode {
           title={t('settings.staff.title')}
           onPress={() => navigation.navigate('StaffList')}
         />
+        <ReductionLimitRow />
         <ListRow
           icon="calendar-outline"
           title={t('settings.tenures.title')}

@@ -1,8 +1,8 @@
 import {qrPayloadSchema, type WalletMethod} from '@torit/domain';
 import type {ReactNode} from 'react';
-import {useWatch, type UseFormReturn} from 'react-hook-form';
+import {useController, useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, FormTextField, ScanButton} from '../../../components';
+import {Card, FormTextField, ScanButton, SwitchRow} from '../../../components';
 import {WalletQrImage} from '../../../components/payments/WalletQr';
 import type {BranchFields, BranchFormValues} from '../branchForm';
 
@@ -13,15 +13,14 @@ interface WalletQrCardProps {
   method: WalletMethod;
 }
 
-/** A scanned or pasted QR payload, with the image that Checkout will show. */
-export function WalletQrCard({form, method}: WalletQrCardProps): ReactNode {
+function QrField({form, method}: WalletQrCardProps): ReactNode {
   const {t} = useTranslation();
   const name = FIELD_NAMES[method];
   const wallet = t(`labels.paymentMethod.${method}`);
   const parsedPayload = qrPayloadSchema.safeParse(useWatch({control: form.control, name}));
 
   return (
-    <Card>
+    <>
       <FormTextField
         isOptional
         form={form}
@@ -38,6 +37,32 @@ export function WalletQrCard({form, method}: WalletQrCardProps): ReactNode {
         }
       />
       {parsedPayload.success && <WalletQrImage method={method} payload={parsedPayload.data} />}
+    </>
+  );
+}
+
+/** A scanned or pasted QR payload, with the image that Checkout will show. */
+export function WalletQrCard({form, method}: WalletQrCardProps): ReactNode {
+  const {t} = useTranslation();
+  const {control} = form;
+  const {field: isQrShared} = useController({control, name: 'isQrShared'});
+  const [walletAText, walletBText] = useWatch({
+    control,
+    name: [FIELD_NAMES.walletA, FIELD_NAMES.walletB],
+  });
+  const usesSharedQr = method === 'walletB' && isQrShared.value;
+  const canShareQr = method === 'walletB' && walletAText !== '' && walletBText === '';
+  return (
+    <Card>
+      {!usesSharedQr && <QrField form={form} method={method} />}
+      {(usesSharedQr || canShareQr) && (
+        <SwitchRow
+          label={t('settings.branches.sharedQr')}
+          hint={t('settings.branches.sharedQrHint')}
+          value={isQrShared.value}
+          onChange={isQrShared.onChange}
+        />
+      )}
     </Card>
   );
 }
