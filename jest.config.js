@@ -6,6 +6,7 @@ const MAX_WORKER_COUNT = 4;
 const ESM_PACKAGE_PATTERNS = [
   'react-native[^/]*',
   '@exodus/bytes',
+  '@noble/hashes',
   '@react-native[^/]*',
   '@react-navigation',
   'cookie',

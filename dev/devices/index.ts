@@ -1,4 +1,5 @@
 export * from './fakeDevice';
 export * from './saleActions';
+export * from './sharedDevice';
 export * from './shopActions';
 export * from './signedInDevice';

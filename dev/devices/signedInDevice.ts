@@ -61,7 +61,10 @@ export async function openDeviceSession(device: FakeDevice): Promise<SignedInDev
   };
 }
 
-async function verifyEmail({platform, server}: FakeDevice, email: string): Promise<SignInResult> {
+export async function verifyEmail(
+  {platform, server}: FakeDevice,
+  email: string,
+): Promise<SignInResult> {
   await requestSignInCode(platform, {email, language: 'en'});
   return verifySignInCode(platform, {email, code: await server.getSignInCode(email)});
 }
@@ -100,19 +103,26 @@ export async function signInDevice(
   return openSyncedSession(device);
 }
 
+/** Adds Karim Hossain to the shop's staff with `roles`, and returns his email. */
+export async function createStaffMember(
+  ownerDevice: SignedInDevice,
+  roles: Role[],
+): Promise<string> {
+  const email = `staff.${roles.join('.')}@example.com`;
+  await ownerDevice.session.apiClient.sendRequest('POST', '/staff', {
+    name: 'Karim Hossain',
+    email,
+    roles,
+  });
+  return email;
+}
+
 /** Syncs `ownerDevice`, then signs a new device in as the owner or as a new staff member with `roles`. */
 export async function addDevice(
   ownerDevice: SignedInDevice,
   {roles, branchId = ownerDevice.session.branchId}: {roles?: Role[]; branchId?: string} = {},
 ): Promise<SignedInDevice> {
-  const email = roles ? `staff.${roles.join('.')}@example.com` : OWNER_EMAIL;
-  if (roles) {
-    await ownerDevice.session.apiClient.sendRequest('POST', '/staff', {
-      name: 'Karim Hossain',
-      email,
-      roles,
-    });
-  }
+  const email = roles ? await createStaffMember(ownerDevice, roles) : OWNER_EMAIL;
   await ownerDevice.syncNow();
   return signInDevice(createFakeDevice(ownerDevice.server), {email, branchId});
 }

@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import type {
   RowStore,
   RowVersion,
+  SessionRecord,
   SessionStore,
   Store,
   TenantTransaction,
@@ -42,7 +43,7 @@ function createVersionStore({versions}: Tenant, undoLog: UndoLog): VersionStore 
 }
 
 function createSessionStore(store: RowStore & VersionStore, businessId: string): SessionStore {
-  const findSession: SessionStore['findSession'] = async tokenHash => {
+  async function findSession(tokenHash: string): Promise<SessionRecord | null> {
     const [session] = await store.findRows('sessions', 'tokenHash', tokenHash);
     const staff = session && (await store.getRow('staff', session.staffId));
     const business = await store.getRow('businesses', businessId);
@@ -51,15 +52,23 @@ function createSessionStore(store: RowStore & VersionStore, businessId: string):
     }
     const latestVersion = await store.getLatestVersion();
     return {session, staff, businessSlug: business.slug, latestVersion};
-  };
+  }
+  async function findSessions(tokenHashes: string[]): Promise<SessionRecord[]> {
+    return (await Promise.all(tokenHashes.map(findSession))).filter(record => record !== null);
+  }
   return {
-    findSession,
-    async findSessionAndRecordSync(tokenHash, lastSyncedAt) {
-      const record = await findSession(tokenHash);
+    findSessions,
+    async findSessionsAndRecordSync(tokenHashes, lastSyncedAt) {
+      const record = await findSession(tokenHashes[0]);
       if (record) {
         await store.updateRow('devices', record.session.deviceId, {lastSyncedAt});
       }
-      return record;
+      return findSessions(tokenHashes);
+    },
+    async recordSessionUse(sessionIds, lastUsedAt) {
+      for (const sessionId of sessionIds) {
+        await store.updateRow('sessions', sessionId, {lastUsedAt});
+      }
     },
   };
 }

@@ -2,10 +2,11 @@ import type {Store} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 import {deleteShopData, listStoredTenantKeys} from '../database/databaseFiles';
 import type {Platform, Unsubscribe} from '../platform';
-import {deleteCredentials} from '../session/credentials';
 import {isBusinessDeleted} from '../session/deletedBusinesses';
-import {hasSessionRows, openStoredSession, type ShopSession} from '../session/shopSession';
-import {registerDevice, requestTokenRevocation, type ShopSelection} from '../session/signIn';
+import {listInvalidStaffIds, openStoredSession, type ShopSession} from '../session/shopSession';
+import {deleteSignedOutTokens, revokeSignedOutTokens} from '../session/signedOutTokens';
+import {registerDevice, type ShopSelection} from '../session/signIn';
+import {listQueuedStaffIds} from '../sync/outbox';
 import {reportError} from './api';
 import {createSessionStore, type RootState} from './store';
 
@@ -70,6 +71,7 @@ export class SessionController {
           // A sign-in can finish during the request.
           if (!this.isSignedInTo(businessId)) {
             await deleteShopData(this.platform, businessId);
+            await deleteSignedOutTokens(this.platform, businessId);
           }
         });
       }
@@ -85,11 +87,17 @@ export class SessionController {
     });
   }
 
-  /** Keeps the database with its outbox, unless `reason` is `business_deleted`. */
+  /** Signs everyone out. Keeps the database with its outbox, unless `reason` is `business_deleted`. */
   signOut(reason: SignOutReason): Promise<void> {
     return this.runTransition(async () =>
       this.state.status === 'signedIn' ? this.endSession(this.state.session, reason) : this.state,
     );
+  }
+
+  /** Signs `staffId` out, and ends the session if nobody else is signed in. */
+  signOutStaff(staffId: string): Promise<void> {
+    const session = this.state.status === 'signedIn' ? this.state.session : null;
+    return this.signOutAccounts(session, 'user_request', candidateId => candidateId === staffId);
   }
 
   /** Ends the UI's use of the session and leaves the user signed in. */
@@ -120,9 +128,15 @@ export class SessionController {
 
   private async reopenSession(): Promise<SessionState> {
     await this.closeCurrentSession();
-    const session = await openStoredSession(this.platform, ({code}) => {
-      if (code === 'unauthorized' || code === 'business_deleted') {
-        void this.signOutIfCurrent(session, code);
+    const session = await openStoredSession(this.platform, ({code}, bearerToken) => {
+      if (code === 'business_deleted') {
+        void this.signOutAccounts(session, code, () => true);
+      } else if (code === 'unauthorized') {
+        void this.signOutAccounts(
+          session,
+          code,
+          staffId => staffId === session?.accounts.findStaffId(bearerToken),
+        );
       }
     });
     if (!session) {
@@ -140,38 +154,59 @@ export class SessionController {
     const store = await createSessionStore(session);
     session.database.subscribeToChanges(tableNames => {
       if (tableNames.includes('branches') || tableNames.includes('staff')) {
-        this.signOutIfRowsAreMissing(session).catch(reportError);
+        this.signOutInvalidStaff(session).catch(reportError);
       }
     });
-    this.signOutIfRowsAreMissing(session).catch(reportError);
+    this.signOutInvalidStaff(session).catch(reportError);
     session.syncEngine.startAutomaticSync();
     return {status: 'signedIn', session, store};
   }
 
-  private async signOutIfRowsAreMissing(session: ShopSession): Promise<void> {
-    if (!(await hasSessionRows(session))) {
-      await this.signOutIfCurrent(session, 'unauthorized');
+  private async signOutInvalidStaff(session: ShopSession): Promise<void> {
+    const staffIds = await listInvalidStaffIds(session);
+    if (staffIds.length > 0) {
+      await this.signOutAccounts(session, 'unauthorized', staffId => staffIds.includes(staffId));
     }
   }
 
   /** A transition queued earlier may replace `session`, whose errors must not end its successor. */
-  private signOutIfCurrent(session: ShopSession | null, reason: SignOutReason): Promise<void> {
-    return this.runTransition(async () =>
-      this.state.status === 'signedIn' && this.state.session === session
-        ? this.endSession(session, reason)
-        : this.state,
-    );
+  private signOutAccounts(
+    session: ShopSession | null,
+    reason: SignOutReason,
+    isSelected: (staffId: string) => boolean,
+  ): Promise<void> {
+    return this.runTransition(async () => {
+      if (this.state.status !== 'signedIn' || this.state.session !== session) {
+        return this.state;
+      }
+      const {staffIds} = session.accounts.getState();
+      if (staffIds.every(isSelected)) {
+        return this.endSession(session, reason);
+      }
+      for (const staffId of staffIds.filter(isSelected)) {
+        await session.accounts.removeAccount(staffId);
+      }
+      session.syncEngine.requestSync();
+      return this.state;
+    });
   }
 
   private async endSession(session: ShopSession, reason: SignOutReason): Promise<SessionState> {
+    const {platform} = this;
+    const {businessId, accounts, database} = session;
+    const queuedStaffIds = await listQueuedStaffIds(database.orm);
     await this.closeCurrentSession();
+    await accounts.removeAllAccounts();
     if (reason === 'business_deleted') {
-      await deleteShopData(this.platform, session.businessId);
-    } else if (reason === 'user_request') {
-      await requestTokenRevocation(this.platform);
+      await deleteShopData(platform, businessId);
+      await deleteSignedOutTokens(platform, businessId);
+    } else {
+      // Not awaited, because signing out also works offline.
+      revokeSignedOutTokens(platform, businessId, staffId =>
+        queuedStaffIds.includes(staffId),
+      ).catch(reportError);
     }
-    await deleteCredentials(this.platform);
-    await this.platform.temporaryFiles.deleteAllDirectories();
+    await platform.temporaryFiles.deleteAllDirectories();
     return {status: 'signedOut', reason};
   }
 
@@ -192,6 +227,7 @@ export class SessionController {
       this.setState(await computeNextState());
     } catch (error) {
       reportError(error);
+      await this.closeCurrentSession().catch(reportError);
       this.setState({status: 'failed'});
     }
   }

@@ -1,22 +1,32 @@
 import type {ApiError} from '@torit/domain';
-import {openShopDatabase} from '../database/databaseFiles';
+import {openShopDatabase, type TenantKey} from '../database/databaseFiles';
 import {getDeviceState} from '../database/deviceState';
 import type {ShopDatabase} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {Platform} from '../platform';
 import {createApiClient, type ApiClient} from '../sync/apiClient';
+import {listQueuedStaffIds} from '../sync/outbox';
 import {PhotoUploader} from '../sync/photoUpload';
+import {pushOutbox} from '../sync/push';
 import {SessionClock} from '../sync/sessionClock';
 import {SyncEngine} from '../sync/syncEngine';
-import {loadCredentials, type SessionCredentials} from './credentials';
+import {loadCredentials} from './credentials';
+import {listSignedOutTokens, revokeSignedOutTokens} from './signedOutTokens';
+import {StaffAccounts} from './staffAccounts';
 
-/** One staff member's use of one business on this device. Services take it as a parameter. */
-export interface ShopSession extends Omit<SessionCredentials, 'token'> {
+/** The use of one business on this device. Services take it as a parameter. */
+export interface ShopSession extends TenantKey {
+  /** The branch that this device is in. */
+  branchId: string;
+  /** The active staff member. It changes when staff switch. */
+  readonly staffId: string;
+  accounts: StaffAccounts;
   deviceNumber: number;
   platform: Platform;
   /** The time of everything dated. `platform.clock` can be wrong. */
   clock: SessionClock;
   database: ShopDatabase;
+  /** Acts as the active staff member, and proves the others who are signed in. */
   apiClient: ApiClient;
   syncEngine: SyncEngine;
   photoUploader: PhotoUploader;
@@ -27,14 +37,15 @@ export interface ShopSession extends Omit<SessionCredentials, 'token'> {
 /** Opens the session of the stored credentials, offline too. Returns null if nobody is signed in. */
 export async function openStoredSession(
   platform: Platform,
-  onApiError?: (error: ApiError) => void,
+  onApiError?: (error: ApiError, bearerToken: string) => void,
 ): Promise<ShopSession | null> {
   const credentials = await loadCredentials(platform);
   if (!credentials) {
     return null;
   }
-  const {token, ...identity} = credentials;
-  const database = await openShopDatabase(platform, identity);
+  const {businessId, slug, branchId} = credentials;
+  const tenantKey = {businessId, slug};
+  const database = await openShopDatabase(platform, tenantKey);
   const {deviceNumber, ...deviceState} = await getDeviceState(database.orm).catch(async error => {
     await database.closeDatabase();
     throw error;
@@ -46,15 +57,40 @@ export async function openStoredSession(
   }
 
   const abortController = new AbortController();
-  const apiClient = createApiClient(platform, {
-    token,
-    tenantKey: identity,
-    signal: abortController.signal,
-    onApiError,
-  });
+  const accounts = new StaffAccounts(platform, credentials);
+
+  /** The first of `listTokens` is the bearer token. They are read again for each request. */
+  function createSessionClient(listTokens: () => Promise<string[]>): ApiClient {
+    return {
+      async sendRequest(...request) {
+        const [token, ...staffTokens] = await listTokens();
+        return createApiClient(platform, {
+          token,
+          staffTokens,
+          tenantKey,
+          signal: abortController.signal,
+          onApiError: error => onApiError?.(error, token),
+        }).sendRequest(...request);
+      },
+    };
+  }
+
+  const apiClient = createSessionClient(async () => accounts.listTokens());
+  const pushClient = createSessionClient(async () => [
+    ...accounts.listTokens(),
+    ...(await listSignedOutTokens(platform, businessId)).map(({token}) => token),
+  ]);
+
+  async function deliverOutbox(): Promise<void> {
+    await pushOutbox(database, pushClient);
+    await revokeSignedOutTokens(platform, businessId, async staffId =>
+      (await listQueuedStaffIds(database.orm)).includes(staffId),
+    );
+  }
+
   const clock = new SessionClock(platform.clock, deviceState);
   const unsubscribeFromForeground = platform.subscribeToForeground(() => clock.notifyListeners());
-  const syncEngine = new SyncEngine(platform, database, apiClient, clock);
+  const syncEngine = new SyncEngine(platform, database, apiClient, clock, deliverOutbox);
   const photoUploader = new PhotoUploader(platform.clock, database, apiClient);
   syncEngine.subscribeToEvents(event => {
     if (event.type === 'succeeded') {
@@ -62,7 +98,12 @@ export async function openStoredSession(
     }
   });
   return {
-    ...identity,
+    ...tenantKey,
+    branchId,
+    get staffId() {
+      return accounts.getState().activeStaffId;
+    },
+    accounts,
     deviceNumber,
     platform,
     clock,
@@ -81,10 +122,21 @@ export async function openStoredSession(
   };
 }
 
-/** Returns false if a pull has deleted the session's branch or staff member. A sale needs both. */
-export function hasSessionRows({database, branchId, staffId}: ShopSession): Promise<boolean> {
+/** Returns the signed-in staff whom a pull has deactivated or deleted, or all if it deleted the branch. */
+export function listInvalidStaffIds({
+  database,
+  branchId,
+  accounts,
+}: ShopSession): Promise<string[]> {
   return database.runTransaction(async orm => {
     const store = createSqliteTenantStore(orm);
-    return (await store.hasRow('branches', 'id', branchId)) && store.hasRow('staff', 'id', staffId);
+    const hasBranch = await store.hasRow('branches', 'id', branchId);
+    const invalidStaffIds: string[] = [];
+    for (const staffId of accounts.getState().staffIds) {
+      if (!hasBranch || !(await store.getRow('staff', staffId))?.active) {
+        invalidStaffIds.push(staffId);
+      }
+    }
+    return invalidStaffIds;
   });
 }

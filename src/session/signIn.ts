@@ -6,19 +6,23 @@ import type {
   RegisteredDevice,
   SignInResult,
 } from '@torit/domain';
-import {openShopDatabase} from '../database/databaseFiles';
+import {openShopDatabase, type TenantKey} from '../database/databaseFiles';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {branches, businesses} from '../database/schema';
 import {replaceRows} from '../database/serverRows';
-import type {Orm} from '../database/shopDatabase';
+import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import type {Platform} from '../platform';
 import {createApiClient} from '../sync/apiClient';
-import {loadCredentials, saveCredentials} from './credentials';
+import {createCredentials, saveCredentials} from './credentials';
+import type {ShopSession} from './shopSession';
 
-/** The business and branch that the holder of a verified `token` has chosen. */
-export interface ShopSelection {
+/** A membership, with the token that its holder got for an email code. */
+export interface VerifiedMembership {
   token: string;
   membership: Membership;
+}
+
+export interface ShopSelection extends VerifiedMembership {
   branchId: string;
 }
 
@@ -48,36 +52,51 @@ async function saveMembership(orm: Orm, membership: Membership): Promise<void> {
   await replaceRows(orm, 'staff', [membership.staff]);
 }
 
-/** Registers the business's local database and stores the credentials for `openStoredSession`. */
-export async function registerDevice(
+function getTenantKey({business}: Membership): TenantKey {
+  return {businessId: business.id, slug: business.slug};
+}
+
+/** Has the server bind `token` to the device of `database`. */
+async function bindToken(
   platform: Platform,
+  database: ShopDatabase,
   {token, membership, branchId}: ShopSelection,
 ): Promise<void> {
-  const tenantKey = {businessId: membership.business.id, slug: membership.business.slug};
+  const {deviceId} = await getDeviceState(database.orm);
+  const apiClient = createApiClient(platform, {token, tenantKey: getTenantKey(membership)});
+  const {deviceNumber} = await apiClient.sendRequest<RegisteredDevice>('POST', '/devices', {
+    deviceId,
+    branchId,
+  });
+  await database.runTransaction(async orm => {
+    await updateDeviceState(orm, {deviceNumber});
+    await saveMembership(orm, membership);
+  });
+}
+
+/** Registers the business's local database and stores its first account for `openStoredSession`. */
+export async function registerDevice(platform: Platform, selection: ShopSelection): Promise<void> {
+  const {token, membership, branchId} = selection;
+  const tenantKey = getTenantKey(membership);
   const database = await openShopDatabase(platform, tenantKey);
   try {
-    const {deviceId} = await getDeviceState(database.orm);
-    const apiClient = createApiClient(platform, {token, tenantKey});
-    const {deviceNumber} = await apiClient.sendRequest<RegisteredDevice>('POST', '/devices', {
-      deviceId,
-      branchId,
-    });
-    await database.runTransaction(async orm => {
-      await updateDeviceState(orm, {deviceNumber});
-      await saveMembership(orm, membership);
-    });
+    await bindToken(platform, database, selection);
   } finally {
     await database.closeDatabase();
   }
-  await saveCredentials(platform, {...tenantKey, token, staffId: membership.staff.id, branchId});
+  await saveCredentials(
+    platform,
+    createCredentials({...tenantKey, branchId, staffId: membership.staff.id, token}),
+  );
 }
 
-/** Asks the server to revoke the stored token, without waiting: signing out also works offline. */
-export async function requestTokenRevocation(platform: Platform): Promise<void> {
-  const credentials = await loadCredentials(platform);
-  if (credentials) {
-    createApiClient(platform, {token: credentials.token, tenantKey: credentials})
-      .sendRequest('POST', '/auth/sign-out')
-      .catch(() => undefined);
-  }
+/** Signs a staff member of the session's business in beside the others, and switches to them. */
+export async function addStaffAccount(
+  {platform, database, branchId, accounts, syncEngine}: ShopSession,
+  {token, membership}: VerifiedMembership,
+  pin: string | null,
+): Promise<void> {
+  await bindToken(platform, database, {token, membership, branchId});
+  await accounts.addAccount(membership.staff.id, token, pin);
+  syncEngine.requestSync();
 }

@@ -6,6 +6,7 @@ import {
   isApiErrorCode,
   PAYLOAD_VERSION,
   PAYLOAD_VERSION_HEADER,
+  STAFF_TOKENS_HEADER,
   type ApiErrorBody,
 } from '@torit/domain';
 import type {TenantKey} from '../database/databaseFiles';
@@ -40,6 +41,8 @@ export interface ApiClient {
 
 interface ApiClientOptions {
   token?: string;
+  /** The tokens of other staff members of the same device. */
+  staffTokens?: string[];
   tenantKey?: TenantKey;
   /** Aborts the client's current and future requests. */
   signal?: AbortSignal;
@@ -56,13 +59,14 @@ interface HttpResponse {
 }
 
 function buildHeaders(
-  {token, tenantKey}: ApiClientOptions,
+  {token, staffTokens = [], tenantKey}: ApiClientOptions,
   hasBody: boolean,
 ): Record<string, string> {
   return {
     [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION),
     ...(hasBody && {'content-type': 'application/json'}),
     ...(token && {authorization: `Bearer ${token}`}),
+    ...(staffTokens.length > 0 && {[STAFF_TOKENS_HEADER]: staffTokens.join(',')}),
     ...(tenantKey && {
       [BUSINESS_ID_HEADER]: tenantKey.businessId,
       [BUSINESS_SLUG_HEADER]: tenantKey.slug,

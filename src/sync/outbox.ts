@@ -26,6 +26,12 @@ export async function isOutboxEmpty(orm: Orm): Promise<boolean> {
   return rows.length === 0;
 }
 
+/** Returns the staff members whose proof the queued operations need. */
+export async function listQueuedStaffIds(orm: Orm): Promise<string[]> {
+  const rows = await orm.selectDistinct({authorId: outbox.authorId}).from(outbox);
+  return rows.map(row => row.authorId);
+}
+
 /** Returns the oldest operations that fit in one request. An oversized one is returned alone. */
 export async function readNextBatch(
   orm: Orm,

@@ -4,7 +4,6 @@ import type {Platform, Unsubscribe} from '../platform';
 import type {ApiClient} from './apiClient';
 import {calculatePullTimeout, calculateRetryDelay} from './backoff';
 import {pullNextPage, type PullProgress} from './pull';
-import {pushOutbox} from './push';
 import type {SessionClock} from './sessionClock';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -24,6 +23,7 @@ export class SyncEngine {
   private readonly database: ShopDatabase;
   private readonly apiClient: ApiClient;
   private readonly clock: SessionClock;
+  private readonly deliverOutbox: () => Promise<void>;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<(event: SyncEvent) => void>();
   private platformSubscriptions: Unsubscribe[] = [];
@@ -39,11 +39,13 @@ export class SyncEngine {
     database: ShopDatabase,
     apiClient: ApiClient,
     clock: SessionClock,
+    deliverOutbox: () => Promise<void>,
   ) {
     this.platform = platform;
     this.database = database;
     this.apiClient = apiClient;
     this.clock = clock;
+    this.deliverOutbox = deliverOutbox;
   }
 
   /** Syncs on each reconnect, on entering the foreground, on `requestSync` and periodically. */
@@ -115,7 +117,7 @@ export class SyncEngine {
     try {
       let progress: PullProgress;
       do {
-        await pushOutbox(this.database, this.apiClient);
+        await this.deliverOutbox();
         progress = await pullNextPage(
           this.database,
           this.apiClient,

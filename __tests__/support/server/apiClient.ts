@@ -3,6 +3,7 @@ import {
   BUSINESS_SLUG_HEADER,
   PAYLOAD_VERSION,
   PAYLOAD_VERSION_HEADER,
+  STAFF_TOKENS_HEADER,
   type Business,
 } from '@torit/domain';
 import type {FakeServer} from '../../../dev/fakeServer';
@@ -14,12 +15,13 @@ export type ApiServer = Pick<FakeServer, 'baseUrl' | 'sendHttpRequest'> & {
 export interface ApiClient {
   server: ApiServer;
   token?: string;
+  staffTokens?: string[];
   business?: Pick<Business, 'id' | 'slug'>;
 }
 
 /** `route` is a method and a path, such as `GET /devices`. */
 export async function sendRequest(
-  {server, token, business}: ApiClient,
+  {server, token, staffTokens, business}: ApiClient,
   route: string,
   body?: unknown,
 ) {
@@ -30,6 +32,7 @@ export async function sendRequest(
       [PAYLOAD_VERSION_HEADER]: String(PAYLOAD_VERSION),
       ...(body !== undefined && {'content-type': 'application/json'}),
       ...(token && {authorization: `Bearer ${token}`}),
+      ...(staffTokens && {[STAFF_TOKENS_HEADER]: staffTokens.join(',')}),
       ...(business && {[BUSINESS_ID_HEADER]: business.id, [BUSINESS_SLUG_HEADER]: business.slug}),
     },
     body: JSON.stringify(body),

@@ -1,13 +1,32 @@
-import {ApiError, BUSINESS_ID_HEADER, BUSINESS_SLUG_HEADER, idSchema} from '@torit/domain';
+import {
+  ApiError,
+  BUSINESS_ID_HEADER,
+  BUSINESS_SLUG_HEADER,
+  idSchema,
+  STAFF_TOKENS_HEADER,
+} from '@torit/domain';
 import type {FastifyRequest} from 'fastify';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SignInToken} from '../store/signInStore';
 import type {TenantTransaction} from '../store/store';
 
+const MAX_STAFF_TOKEN_COUNT = 100;
+
 /** A request without a bearer token gets a hash that matches no stored token. */
 export function getTokenHash({cipher}: ServerContext, request: FastifyRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   return cipher.hashSecret(token ?? '');
+}
+
+export function listStaffTokenHashes({cipher}: ServerContext, {headers}: FastifyRequest): string[] {
+  const tokens = String(headers[STAFF_TOKENS_HEADER] ?? '').match(/[^,\s]+/g) ?? [];
+  if (tokens.length > MAX_STAFF_TOKEN_COUNT) {
+    throw new ApiError(
+      'invalid_request',
+      `header ${STAFF_TOKENS_HEADER} has ${tokens.length} tokens, more than ${MAX_STAFF_TOKEN_COUNT}`,
+    );
+  }
+  return tokens.map(token => cipher.hashSecret(token));
 }
 
 /** Returns the request's token if it is valid and not yet bound to a business. */

@@ -2,13 +2,14 @@ import {ApiError, BUSINESS_SLUG_HEADER, hasRole, type Role, type Staff} from '@t
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SessionRow} from '../store/rows';
-import type {SessionRecord} from '../store/store';
+import type {SessionRecord, TenantTransaction} from '../store/store';
 import {assertCurrentPayloadVersion, getPayloadVersion} from '../sync/payloadVersion';
 import {
   assertBusinessNotDeleted,
   createUnauthorizedError,
   getBusinessId,
   getTokenHash,
+  listStaffTokenHashes,
 } from './requestCredentials';
 
 const IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
@@ -17,7 +18,10 @@ const LAST_USE_RESOLUTION_MS = 60 * 60 * 1000;
 
 export interface Session extends SessionRow {
   businessId: string;
+  /** The holder of the bearer token, whose roles decide which routes the request may call. */
   staff: Staff;
+  /** `staff`, and each holder of a token in `STAFF_TOKENS_HEADER` that is valid on the same device. */
+  provenStaff: Staff[];
   /** The business version when the request was authenticated. */
   latestVersion: number;
 }
@@ -47,6 +51,18 @@ function isValidSession(
   );
 }
 
+async function renewSessions(
+  {clock}: ServerContext,
+  transaction: TenantTransaction,
+  records: SessionRecord[],
+): Promise<void> {
+  const renewalThreshold = getTimestamp(clock, -LAST_USE_RESOLUTION_MS);
+  if (records.some(({session}) => session.lastUsedAt <= renewalThreshold)) {
+    const sessionIds = records.map(({session}) => session.id);
+    await transaction.recordSessionUse(sessionIds, getTimestamp(clock));
+  }
+}
+
 /** Returns the request's session and records its use, or throws `business_deleted` or `unauthorized`. */
 export function authenticateRequest(
   context: ServerContext,
@@ -54,20 +70,25 @@ export function authenticateRequest(
 ): Promise<Session> {
   const {store, clock} = context;
   const businessId = getBusinessId(request);
-  const tokenHash = getTokenHash(context, request);
+  const bearerTokenHash = getTokenHash(context, request);
+  const tokenHashes = [bearerTokenHash, ...listStaffTokenHashes(context, request)];
   return store.runTransaction(businessId, async transaction => {
-    const record = request.routeOptions.config.recordsSync
-      ? await transaction.findSessionAndRecordSync(tokenHash, getTimestamp(clock))
-      : await transaction.findSession(tokenHash);
-    if (!record || !isValidSession(context, request, record)) {
+    const records = request.routeOptions.config.recordsSync
+      ? await transaction.findSessionsAndRecordSync(tokenHashes, getTimestamp(clock))
+      : await transaction.findSessions(tokenHashes);
+    const validRecords = records.filter(record => isValidSession(context, request, record));
+    const bearerRecord = validRecords.find(record => record.session.tokenHash === bearerTokenHash);
+    if (!bearerRecord) {
       await assertBusinessNotDeleted(transaction);
       throw createUnauthorizedError();
     }
-    const {session, staff, latestVersion} = record;
-    if (session.lastUsedAt <= getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
-      await transaction.updateRow('sessions', session.id, {lastUsedAt: getTimestamp(clock)});
-    }
-    return {...session, businessId, staff, latestVersion};
+    const {session, staff, latestVersion} = bearerRecord;
+    const deviceRecords = validRecords.filter(
+      record => record.session.deviceId === session.deviceId,
+    );
+    await renewSessions(context, transaction, deviceRecords);
+    const provenStaff = deviceRecords.map(record => record.staff);
+    return {...session, businessId, staff, provenStaff, latestVersion};
   });
 }
 

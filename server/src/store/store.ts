@@ -72,11 +72,13 @@ export interface SessionRecord {
   latestVersion: number;
 }
 
-/** Each method is one statement, because every request calls one. */
+/** Each method is one statement, because they run on every request, however many tokens it has. */
 export interface SessionStore {
-  findSession(tokenHash: string): Promise<SessionRecord | null>;
-  /** Also sets `lastSyncedAt` of the session's device. */
-  findSessionAndRecordSync(tokenHash: string, lastSyncedAt: string): Promise<SessionRecord | null>;
+  /** Returns the records of `tokenHashes` that exist, in any order. */
+  findSessions(tokenHashes: string[]): Promise<SessionRecord[]>;
+  /** Also sets `lastSyncedAt` of the device of the first of `tokenHashes`. */
+  findSessionsAndRecordSync(tokenHashes: string[], lastSyncedAt: string): Promise<SessionRecord[]>;
+  recordSessionUse(sessionIds: string[], lastUsedAt: string): Promise<void>;
 }
 
 /** A transaction that can reach the rows of one business only. */

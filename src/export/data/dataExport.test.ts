@@ -19,7 +19,6 @@ import {createFakeServer} from '../../../dev/fakeServer';
 import {buildBulkLine, buildCustomer, SAMPLE_JPEG_BASE64} from '../../../dev/fixtures';
 import {saveGatewayCredentials} from '../../services/gatewayCredentials.service';
 import {loadPhoto} from '../../services/photo.service';
-import {loadCredentials} from '../../session/credentials';
 import {shareDataExport} from './dataExport';
 
 async function exportArchive(device) {
@@ -137,7 +136,7 @@ describe('the export of the demo shop', () => {
   });
 
   test('has no token and no gateway credential', async () => {
-    const {token} = await loadCredentials(device.platform);
+    const [token] = device.session.accounts.listTokens();
     const content = Buffer.concat(archive.filePaths.map(archive.readFile));
 
     const secrets = [token, 'merchant-7731', 'gateway-key', 'gateway-secret'];

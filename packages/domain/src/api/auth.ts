@@ -14,6 +14,9 @@ import {
 export const BUSINESS_ID_HEADER = 'x-business-id';
 export const BUSINESS_SLUG_HEADER = 'x-business-slug';
 
+/** The comma-separated tokens of the device's other staff members. Each proves its holder. */
+export const STAFF_TOKENS_HEADER = 'x-staff-tokens';
+
 /** The body of `POST /auth/otp/request`. */
 export const codeRequestSchema = z.object({
   email: emailSchema,

@@ -12,6 +12,8 @@ const LATEST_VERSION = sql`(
   where ${matchBusiness(rowVersions)}
 )`.mapWith(Number);
 
+const ANY_TOKEN_HASH = sql`any(${sql.placeholder('tokenHashes')}::text[])`;
+
 export function createPostgresSessionStore(
   {database, executePrepared}: Connection,
   businessId: string,
@@ -28,7 +30,7 @@ export function createPostgresSessionStore(
       .from(sessions)
       .innerJoin(staff, and(matchBusiness(staff), eq(staff.id, sessions.staffId)))
       .innerJoin(businesses, matchBusiness(businesses))
-      .where(matchColumn(sessions, 'tokenHash'));
+      .where(and(matchBusiness(sessions), eq(sessions.tokenHash, ANY_TOKEN_HASH)));
   }
 
   function buildDeviceUpdate(): WithSubquery {
@@ -46,18 +48,22 @@ export function createPostgresSessionStore(
   }
 
   return {
-    async findSession(tokenHash) {
-      const values = {businessId, value: tokenHash};
-      const [record] = await executePrepared('findSession', values, () => buildSessionQuery());
-      return record ?? null;
+    findSessions(tokenHashes) {
+      return executePrepared('findSessions', {businessId, tokenHashes}, () => buildSessionQuery());
     },
 
-    async findSessionAndRecordSync(tokenHash, lastSyncedAt) {
-      const values = {businessId, value: tokenHash, lastSyncedAt};
-      const [record] = await executePrepared('findSessionAndRecordSync', values, () =>
+    findSessionsAndRecordSync(tokenHashes, lastSyncedAt) {
+      const values = {businessId, tokenHashes, value: tokenHashes[0], lastSyncedAt};
+      return executePrepared('findSessionsAndRecordSync', values, () =>
         buildSessionQuery(buildDeviceUpdate()),
       );
-      return record ?? null;
+    },
+
+    async recordSessionUse(sessionIds, lastUsedAt) {
+      await database
+        .update(sessions)
+        .set({lastUsedAt})
+        .where(and(eq(sessions.businessId, businessId), inArray(sessions.id, sessionIds)));
     },
   };
 }

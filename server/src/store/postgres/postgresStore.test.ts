@@ -1,4 +1,5 @@
 import {
+  addStaffClient,
   createShopOnServer,
   pullPage,
   pushOps,
@@ -66,6 +67,16 @@ describe('an idle poll', () => {
     advanceClock(elapsedMs);
 
     expect(await countStatements(() => pullPage(owner, cursor))).toBe(expectedCount);
+  });
+
+  test('of a shared device renews every token within 5 statements', async () => {
+    const cashier = await addStaffClient(owner, ['cashier'], owner.deviceId);
+    const buyer = await addStaffClient(owner, ['buyer'], owner.deviceId);
+    const client = {...owner, staffTokens: [cashier.token, buyer.token]};
+    const {cursor} = await pullPage(client);
+    advanceClock(3_600_000);
+
+    expect(await countStatements(() => pullPage(client, cursor))).toBe(5);
   });
 
   test("updates the device's lastSyncedAt", async () => {
