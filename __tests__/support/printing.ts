@@ -11,7 +11,11 @@ export function choosePrinter({platform}: FakeDevice, settings: Partial<PrinterS
 }
 
 export async function renderWholeRaster(slip: Slip): Promise<Raster> {
+  // A render yields to the timers of a mounted app, whose updates are expected, as in `waitFor`.
+  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const rasters = await renderSlipRasters(nodeGraphics, slip);
+  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
   const {widthDots} = rasters[0];
   const bytes = concatenateBytes(rasters.map(raster => raster.bytes));
   return {widthDots, heightDots: (8 * bytes.length) / widthDots, bytes};

@@ -90,7 +90,7 @@ test('shares the slip as an image', async () => {
 
   await pressButton('Share image');
 
-  await screen.findByText('Any further copy is marked as a duplicate.');
+  await screen.findByText('Further copies say Duplicate.');
   expect(device.files.sharedFiles).toMatchObject([
     {fileName: 'BR1-2026-27-000001.png', mimeType: 'image/png'},
   ]);
