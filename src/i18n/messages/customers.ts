@@ -55,7 +55,7 @@ export const customers = defineMessages({
     balance: 'মোট বাকি',
     openPage: 'বাকি ও কেনাকাটা দেখুন',
     call: 'ফোন করুন',
-    remind: 'এসএমএসে তাগাদা',
+    remind: 'তাগাদা দিন',
     reminderText:
       'প্রিয় {{name}}, {{shopName}}-এ আপনার মোট বাকি {{amount}} টাকা। সময়মতো পরিশোধের অনুরোধ রইল। ধন্যবাদ।',
     noApp: 'এই ফোনে এর জন্য কোনো অ্যাপ নেই।',

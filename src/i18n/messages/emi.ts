@@ -53,7 +53,7 @@ export const emi = defineMessages({
       open: 'Reverse',
       title: 'Reverse {{amount}}?',
       effect:
-        'The customer owes this again, and it counts as money out today. This cannot be undone.',
+        'It no longer counts as paid, and it shows as money out today. This cannot be undone.',
       confirm: 'Reverse payment',
       done: 'Payment reversed',
     },
@@ -110,7 +110,7 @@ export const emi = defineMessages({
       open: 'বাতিল করুন',
       title: '{{amount}} জমা বাতিল করবেন?',
       effect:
-        'এই টাকা আবার ক্রেতার বাকিতে যোগ হবে, আর আজকের হিসাব থেকে বাদ যাবে। এটি আর ফেরানো যাবে না।',
+        'এই টাকা আর জমা হিসেবে ধরা হবে না, এবং আজকের হিসাব থেকে বাদ যাবে। এটি আর ফেরানো যাবে না।',
       confirm: 'জমা বাতিল করুন',
       done: 'জমা বাতিল হয়েছে',
     },

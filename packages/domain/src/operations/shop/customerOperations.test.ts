@@ -82,6 +82,18 @@ describe('a customer who is added with a phone that exists', () => {
     });
   });
 
+  test('is separated again by a correction of the phone', async () => {
+    await shop.runOperation('customer.update', {id: duplicate.id, changes: {phone: '01712345679'}});
+
+    expect(await findCurrentCustomer(shop.store, duplicate.id)).toMatchObject({
+      ...duplicate,
+      phone: '01712345679',
+    });
+    expect(await findCurrentCustomer(shop.store, shop.customer.id)).toMatchObject({
+      phone: '01712345678',
+    });
+  });
+
   test('passes a later edit on', async () => {
     await shop.runOperation('customer.update', {id: duplicate.id, changes: {address: 'Uttara'}});
 

@@ -8,8 +8,8 @@ import {
 } from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
-import {APPLIED, OperationRejectedError} from '../outcome';
-import {insertNewRow} from '../tenantStore';
+import {APPLIED} from '../outcome';
+import {insertNewRow, requireRow} from '../tenantStore';
 import {findCurrentCustomer, mergeCustomerByPhone} from './customerMerge';
 
 const customerFieldsSchema = z.object({
@@ -37,11 +37,13 @@ export const updateCustomerOperation = defineOperation({
     changes: createChangesSchema(customerFieldsSchema),
   }),
   async applyPayload({store}, {id, changes}) {
-    const customer = await findCurrentCustomer(store, id);
-    if (!customer) {
-      throw new OperationRejectedError('missing_reference', `customers has no row with id ${id}`);
-    }
-    await store.updateRow('customers', customer.id, changes);
+    const namedCustomer = await requireRow(store, 'customers', id);
+    const currentCustomer = (await findCurrentCustomer(store, id)) ?? namedCustomer;
+    // A device that did not know of a merge may be correcting the mistyped phone that caused it.
+    // That separates the customers again, so that the other one keeps their phone.
+    const isPhoneChanged = changes.phone !== undefined && changes.phone !== currentCustomer.phone;
+    const customer = isPhoneChanged ? namedCustomer : currentCustomer;
+    await store.updateRow('customers', customer.id, {...changes, mergedIntoId: null});
     await mergeCustomerByPhone(store, {...customer, ...changes});
     return APPLIED;
   },
