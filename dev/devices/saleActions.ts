@@ -2,7 +2,9 @@ import {
   deriveEmiPlanId,
   deriveInstalmentId,
   generateId,
+  listSalePayments,
   requireRow,
+  tenderSchema,
   type Customer,
   type OperationPayload,
   type Tender,
@@ -21,6 +23,25 @@ export function voidSale(
   reason = 'Wrong item',
 ): Promise<void> {
   return commitVoid(device.session, {saleId, reason});
+}
+
+export async function correctPayment(
+  device: SignedInDevice,
+  saleId: string,
+  tender: Tender,
+  paymentIndex = 0,
+): Promise<void> {
+  const payments = await listSalePayments(
+    createSqliteTenantStore(device.session.database.orm),
+    saleId,
+  );
+  const previousTender = tenderSchema.parse(payments[paymentIndex]);
+  await device.commitOperation('sale.correctPayment', {
+    saleId,
+    paymentIndex,
+    previousTender,
+    tender,
+  });
 }
 
 /** Returns `lines`, by default for the suggested refund, and resolves to the credit note's id. */

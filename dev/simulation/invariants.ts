@@ -179,6 +179,27 @@ export function* checkReturns({sales, saleLines, creditNoteLines}: Tables): Viol
   }
 }
 
+/** A credit never exceeds its issued value, and the owner is told of every poisha used beyond it. */
+export function* checkCredits({payments, flaggedOperations}: Tables): Violations {
+  const creditRows = payments.filter(payment => payment.method === 'credit');
+  let overdrawnMinor = 0;
+  for (const issuingRow of creditRows.filter(row => row.id === row.creditId)) {
+    const usedMinor = sumBy(creditRows, row =>
+      row.creditId === issuingRow.id && row !== issuingRow ? row.amountMinor : 0,
+    );
+    if (usedMinor < 0) {
+      yield `credit ${issuingRow.id} has usedMinor ${usedMinor}`;
+    }
+    overdrawnMinor += Math.max(0, usedMinor + issuingRow.amountMinor);
+  }
+  const flaggedMinor = sumBy(flaggedOperations, ({reason, amountMinor}) =>
+    reason === 'credit_exceeded' ? (amountMinor ?? 0) : 0,
+  );
+  if (flaggedMinor < overdrawnMinor) {
+    yield `credits have overdrawnMinor ${overdrawnMinor}, but flaggedMinor is ${flaggedMinor}`;
+  }
+}
+
 export function* checkConvergence(serverTables: Tables, deviceTables: Tables[]): Violations {
   for (const [deviceIndex, tables] of deviceTables.entries()) {
     for (const tableName of TABLE_NAMES) {

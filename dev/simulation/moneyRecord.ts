@@ -1,7 +1,8 @@
 // The simulated staff's own record of the money that they took and paid out. It uses no ledger row
 // and none of the app's date code.
-import {isTenderMethod, type Payment, type TenderMethod} from '@torit/domain';
+import {isTenderMethod, parseOperation, type LedgerMethod, type Payment} from '@torit/domain';
 import type {SignedInDevice} from '../devices';
+import type {SimulationContext} from './context';
 
 const DHAKA_OFFSET_MS = 6 * 60 * 60_000;
 
@@ -10,31 +11,70 @@ export type MoneyRecord = Map<string, number>;
 
 type MoneyMovement = Pick<Payment, 'method' | 'branchId' | 'paymentDate' | 'amountMinor'>;
 
+function formatDhakaDate(time: Date): string {
+  return new Date(time.getTime() + DHAKA_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** Ignores a method that moves no money. */
 function addMovement(
   record: MoneyRecord,
   {method, branchId, paymentDate, amountMinor}: MoneyMovement,
+  isInflow = amountMinor > 0,
 ): void {
-  const key = `${method} ${amountMinor < 0 ? 'out of' : 'into'} branch ${branchId} on ${paymentDate}`;
-  record.set(key, (record.get(key) ?? 0) + amountMinor);
+  if (isTenderMethod(method)) {
+    const key = `${method} ${isInflow ? 'into' : 'out of'} branch ${branchId} on ${paymentDate}`;
+    record.set(key, (record.get(key) ?? 0) + amountMinor);
+  }
 }
 
 /** Records money that `device` has just received or, if `amountMinor` is negative, paid out. */
 export function recordMoney(
   {moneyRecord, device}: {moneyRecord: MoneyRecord; device: SignedInDevice},
-  method: TenderMethod,
+  method: LedgerMethod,
   amountMinor: number,
   branchId = device.session.branchId,
 ): void {
-  const dhakaTime = new Date(device.clock.getCurrentTime().getTime() + DHAKA_OFFSET_MS);
-  const paymentDate = dhakaTime.toISOString().slice(0, 10);
+  const paymentDate = formatDhakaDate(device.clock.getCurrentTime());
   addMovement(moneyRecord, {method, branchId, paymentDate, amountMinor});
 }
 
-/** Yields one message for each sum in which the server's ledger differs from `moneyRecord`. */
-export function* checkLedger(payments: Payment[], moneyRecord: MoneyRecord): Generator<string> {
+/** Returns `moneyRecord` with each corrected payment under the method that synced last. */
+function applyCorrections({moneyRecord, serverResults}: SimulationContext): MoneyRecord {
+  const record = new Map(moneyRecord);
+  const committedResults = serverResults.filter(result => result.status !== 'rejected');
+  const results = [
+    ...new Map(committedResults.map(result => [result.operationId, result])).values(),
+  ];
+  const corrections = results
+    .map(parseOperation)
+    .filter(operation => operation.operationType === 'sale.correctPayment')
+    .map(operation => operation.payload);
+  for (const result of results) {
+    const {operationType, payload} = parseOperation(result);
+    if (operationType !== 'sale.create') {
+      continue;
+    }
+    const paymentDate = formatDhakaDate(new Date(result.createdAt));
+    for (const [index, payment] of payload.payments.entries()) {
+      const correction = corrections.findLast(
+        ({saleId, paymentIndex}) => saleId === payload.id && paymentIndex === index,
+      );
+      if (correction) {
+        const movement = {...payment, branchId: payload.branchId, paymentDate};
+        addMovement(record, {...movement, amountMinor: -payment.amountMinor}, true);
+        addMovement(record, {...movement, method: correction.tender.method});
+      }
+    }
+  }
+  return record;
+}
+
+/** Yields one message for each sum in which the server's ledger differs from the staff's record. */
+export function* checkLedger(payments: Payment[], context: SimulationContext): Generator<string> {
+  const moneyRecord = applyCorrections(context);
   const ledgerSums: MoneyRecord = new Map();
-  for (const payment of payments.filter(({method}) => isTenderMethod(method))) {
-    addMovement(ledgerSums, payment);
+  for (const payment of payments) {
+    addMovement(ledgerSums, payment, payment.amountMinor > 0 || payment.paymentType === 'sale');
   }
   for (const key of new Set([...ledgerSums.keys(), ...moneyRecord.keys()])) {
     const [ledgerMinor, recordedMinor] = [ledgerSums.get(key) ?? 0, moneyRecord.get(key) ?? 0];

@@ -11,6 +11,7 @@ import type {SimulationContext} from './context';
 import {
   checkBulkStock,
   checkConvergence,
+  checkCredits,
   checkResults,
   checkReturns,
   checkSales,
@@ -108,12 +109,13 @@ export async function runSimulation(
     violations: [
       ...checkResults(context),
       ...checkSales(serverTables, context.confirmedSaleTotals),
-      ...checkLedger(serverTables.payments, context.moneyRecord),
+      ...checkLedger(serverTables.payments, context),
       ...checkBalances(serverTables, context),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),
       ...checkReturns(serverTables),
+      ...checkCredits(serverTables),
       ...checkConvergence(serverTables, deviceTables),
     ],
     events: [...context.events, ...listResultEvents(context)],

@@ -1,4 +1,4 @@
-import type {PaymentMethod} from '@torit/domain';
+import type {LedgerMethod} from '@torit/domain';
 import {and, count, eq, type SQL} from 'drizzle-orm';
 import {creditNotes, payments, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -15,7 +15,7 @@ import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
 
 export interface HomeTotals extends SalesTotals {
   /** The payments of the day's sales, which add up to `grossMinor`. */
-  amountsByMethod: Partial<Record<PaymentMethod, number>>;
+  amountsByMethod: Partial<Record<LedgerMethod, number>>;
   openClaimCount: number;
 }
 

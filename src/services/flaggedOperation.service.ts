@@ -37,7 +37,8 @@ export async function describeFlag(orm: Orm, flag: FlaggedOperation): Promise<Fl
     ({paymentType}) => paymentType === 'collection',
   );
   const claim = await store.getRow('rmaClaims', referenceId);
-  const sale = await store.getRow('sales', payment?.saleId ?? claim?.saleId ?? referenceId);
+  const creditRow = await store.getRow('payments', referenceId);
+  const sale = await store.getRow('sales', (payment ?? claim ?? creditRow)?.saleId ?? referenceId);
   if (!payment) {
     return {flag, sale, emiPlanId: null, payments: []};
   }

@@ -7,13 +7,15 @@ import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
 
 /** The source of every figure about money received or paid out. `sumMoneyFlow` adds its rows up. */
 export function sumLedger(orm: Orm, filter: TotalsFilter): Promise<LedgerTotal[]> {
+  // The reversal in a correction paid nothing out: it lowers the money received.
+  const isInflow = sql`${payments.amountMinor} > 0 or ${payments.paymentType} = 'sale'`;
   return orm
     .select({
       date: payments.paymentDate,
       method: sql<TenderMethod>`${payments.method}`,
       paymentType: payments.paymentType,
-      inMinor: sumColumn(sql`max(${payments.amountMinor}, 0)`),
-      outMinor: sumColumn(sql`max(-${payments.amountMinor}, 0)`),
+      inMinor: sumColumn(sql`iif(${isInflow}, ${payments.amountMinor}, 0)`),
+      outMinor: sumColumn(sql`iif(${isInflow}, 0, -${payments.amountMinor})`),
     })
     .from(payments)
     .where(

@@ -53,7 +53,12 @@ export async function getOperationSubject(
         serials: payload.lines.flatMap(line => line.serial ?? []),
         amountMinor: sumBy(payload.payments, payment => payment.amountMinor),
       };
+    case 'credit.payOut':
+      return {amountMinor: payload.amountMinor};
     case 'sale.resolve':
+    case 'sale.correctPayment':
+    case 'sale.addCustomer':
+    case 'sale.changeUnit':
       return describeSale(store, payload.saleId);
     case 'sale.void':
       return {
@@ -63,7 +68,7 @@ export async function getOperationSubject(
     case 'sale.return':
       return {
         ...(await describeSale(store, payload.saleId)),
-        amountMinor: sumTenderPayments(payload.refunds),
+        amountMinor: sumBy(payload.refunds, refund => refund.amountMinor),
       };
     case 'collection.create':
       return {

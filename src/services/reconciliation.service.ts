@@ -13,7 +13,7 @@ import {
   type StatementRow,
   type StatementSummary,
 } from '@torit/domain';
-import {and, between, eq, exists, sql} from 'drizzle-orm';
+import {and, between, eq, exists, not, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {payments, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -68,10 +68,16 @@ export function listProviderPayments(
 ): Promise<RecordedPayment[]> {
   const {firstDate, lastDate} = getMatchingRange(month);
   const reversals = alias(payments, 'reversals');
-  const paymentReversals = orm
-    .select({id: reversals.id})
-    .from(reversals)
-    .where(eq(reversals.reversedPaymentId, payments.id));
+  const hasReversal = (condition?: SQL): SQL =>
+    exists(
+      orm
+        .select({id: reversals.id})
+        .from(reversals)
+        .where(and(eq(reversals.reversedPaymentId, payments.id), condition)),
+    );
+  // A corrected payment and its reversal were never transactions.
+  const isCorrected = hasReversal(eq(reversals.paymentType, 'sale'));
+  const isCorrectionReversal = sql`(${payments.paymentType} = 'sale' and ${payments.amountMinor} < 0)`;
   return orm
     .select({
       id: sql<string>`min(${payments.id})`,
@@ -84,12 +90,19 @@ export function listProviderPayments(
       paymentType: payments.paymentType,
       referenceId: payments.referenceId,
       reversedPaymentId: sql<string | null>`min(${payments.reversedPaymentId})`,
-      isReversed: exists(paymentReversals).mapWith(Boolean),
+      isReversed: hasReversal().mapWith(Boolean),
       receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
     })
     .from(payments)
     .leftJoin(sales, eq(sales.id, payments.saleId))
-    .where(and(between(payments.paymentDate, firstDate, lastDate), eq(payments.method, provider)))
+    .where(
+      and(
+        between(payments.paymentDate, firstDate, lastDate),
+        eq(payments.method, provider),
+        not(isCorrected),
+        not(isCorrectionReversal),
+      ),
+    )
     .groupBy(
       sql`coalesce(${payments.collectionId}, ${payments.id})`,
       payments.paymentType,

@@ -1,4 +1,5 @@
 import {
+  CLOSED_CLAIM_STATUSES,
   requireRow,
   type ClaimStatus,
   type Product,
@@ -6,7 +7,7 @@ import {
   type Sale,
   type StockUnit,
 } from '@torit/domain';
-import {and, desc, eq, ne, type SQL} from 'drizzle-orm';
+import {and, desc, eq, notInArray, type SQL} from 'drizzle-orm';
 import {products, rmaClaims, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
@@ -42,7 +43,7 @@ export interface ClaimCandidate {
   openClaimId: string | null;
 }
 
-const IS_OPEN_CONDITION = ne(rmaClaims.status, 'returned_to_customer');
+const IS_OPEN_CONDITION = notInArray(rmaClaims.status, CLOSED_CLAIM_STATUSES);
 
 function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
   if (statusFilter === 'all') {

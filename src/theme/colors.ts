@@ -1,4 +1,4 @@
-import type {PaymentMethod} from '@torit/domain';
+import type {LedgerMethod} from '@torit/domain';
 
 export const LIGHT_COLORS = {
   screenBackground: '#F8FAFC',
@@ -62,11 +62,12 @@ export const TONE_COLOR_NAMES: Record<Tone, {text: ColorName; tint: ColorName}> 
   neutral: {text: 'textSecondary', tint: 'surfaceVariant'},
 };
 
-export const PAYMENT_METHOD_COLORS: Record<PaymentMethod, string> = {
+export const PAYMENT_METHOD_COLORS: Record<LedgerMethod, string> = {
   cash: '#10B981',
   walletA: '#E2136E',
   walletB: '#F97316',
   card: '#6366F1',
   emi: '#0EA5E9',
   due: '#EAB308',
+  credit: '#A855F7',
 };

@@ -1,6 +1,7 @@
 import {OperationRejectedError} from '@torit/domain';
 import {NoCandidateError, type Action, type ActionContext} from './action';
 import * as collectionActions from './collectionActions';
+import * as correctionActions from './correctionActions';
 import * as saleActions from './saleActions';
 import * as serviceActions from './serviceActions';
 import * as shopActions from './shopActions';
@@ -8,6 +9,7 @@ import * as stockActions from './stockActions';
 
 const ACTIONS = {
   ...collectionActions,
+  ...correctionActions,
   ...saleActions,
   ...serviceActions,
   ...shopActions,
@@ -23,6 +25,9 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   voidSale: 3,
   returnSale: 3,
   resolveSale: 4,
+  correctPayment: 4,
+  addSaleCustomer: 1,
+  changeSaleUnit: 3,
   createCollection: 5,
   reverseCollection: 2,
   receiveUnits: 4,

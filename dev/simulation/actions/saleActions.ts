@@ -5,6 +5,7 @@ import {
   listSaleLines,
   listSalePayments,
   sumTenderPayments,
+  type OperationPayload,
   type PlanType,
   type SaleLineInput,
   type SalePaymentInput,
@@ -26,6 +27,8 @@ import {
   type Action,
   type ActionContext,
 } from './action';
+
+type Refunds = OperationPayload<'sale.return'>['refunds'];
 
 async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<Cart> {
   const {device, random} = context;
@@ -84,7 +87,15 @@ function splitRefund({random}: ActionContext, refundMinor: number): TenderAmount
   return refunds.filter(refund => refund.amountMinor > 0);
 }
 
-function recordRefunds(context: ActionContext, refunds: TenderAmount[]): void {
+function chooseRefunds(context: ActionContext, suggestedRefunds: Refunds): Refunds {
+  const amountMinor = sumTenderPayments(suggestedRefunds);
+  if (amountMinor > 0 && context.random.generateBoolean(0.3)) {
+    return [{method: 'credit', amountMinor}];
+  }
+  return context.random.generateBoolean(0.3) ? splitRefund(context, amountMinor) : suggestedRefunds;
+}
+
+function recordRefunds(context: ActionContext, refunds: Refunds): void {
   for (const {method, amountMinor} of refunds) {
     recordMoney(context, method, -amountMinor);
   }
@@ -127,9 +138,7 @@ export const returnSale: Action = async context => {
       isFaulty: random.generateBoolean(0.3),
     })),
   });
-  const refunds = random.generateBoolean(0.3)
-    ? splitRefund(context, sumTenderPayments(payload.refunds))
-    : payload.refunds;
+  const refunds = chooseRefunds(context, payload.refunds);
   await commitPreparedOperation(session, async (orm, createdAt) => {
     const header = await issueDocumentHeader(orm, session, 'creditNote', createdAt);
     return {operationType: 'sale.return', payload: {...payload, ...header, refunds}};

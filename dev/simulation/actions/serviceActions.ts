@@ -1,4 +1,4 @@
-import {NEXT_CLAIM_STATUSES, TENDER_METHODS} from '@torit/domain';
+import {isClaimOpen, NEXT_CLAIM_STATUSES, TENDER_METHODS} from '@torit/domain';
 import {buildTradeInPayload} from '../../fixtures';
 import {recordMoney} from '../moneyRecord';
 import {generateSerial, pickProduct, pickRow, pickUnit, type Action} from './action';
@@ -17,7 +17,7 @@ export const createClaim: Action = async context => {
 };
 
 export const transitionClaim: Action = async context => {
-  const claim = await pickRow(context, 'rmaClaims', row => row.status !== 'returned_to_customer');
+  const claim = await pickRow(context, 'rmaClaims', isClaimOpen);
   const status = context.random.pickItem(NEXT_CLAIM_STATUSES[claim.status]);
   await context.device.commitOperation('rma.transition', {
     id: claim.id,
@@ -32,7 +32,7 @@ export const createTradeIn: Action = async context => {
     id: random.generateId(),
     branchId: device.session.branchId,
     productId: (await pickProduct(context, 'serialized')).id,
-    payoutMethod: random.pickItem(TENDER_METHODS),
+    payoutMethod: random.generateBoolean(0.4) ? 'credit' : random.pickItem(TENDER_METHODS),
     serial: random.generateBoolean(0.5)
       ? (await pickUnit(context, ['sold'])).serial
       : generateSerial(context),

@@ -20,7 +20,12 @@ function getReferenceId({operationType, payload}: Operation): string | null {
   switch (operationType) {
     case 'sale.void':
     case 'sale.return':
+    case 'sale.correctPayment':
+    case 'sale.addCustomer':
+    case 'sale.changeUnit':
       return payload.saleId;
+    case 'credit.payOut':
+      return payload.creditId;
     case 'stock.writeOffUnit':
     case 'stock.restockUnit':
       return payload.stockUnitId;
@@ -81,6 +86,29 @@ export function buildArrivalFlags(
     .map(reason => buildFlag(outboxOp, operation, {reason, detail}));
 }
 
+/** Returns one flag unless an owner made the operation. */
+async function buildStaffFlags(
+  transaction: TenantTransaction,
+  outboxOp: OutboxOp,
+  operation: Operation,
+  fields: FlagFields,
+): Promise<FlaggedOperation[]> {
+  const author = await requireRow(transaction, 'staff', outboxOp.authorId);
+  return author.roles.includes('owner') ? [] : [buildFlag(outboxOp, operation, fields)];
+}
+
+/** Returns one flag if `operation` corrects a sale and no owner made it. */
+export async function buildCorrectionFlags(
+  transaction: TenantTransaction,
+  outboxOp: OutboxOp,
+  operation: Operation,
+): Promise<FlaggedOperation[]> {
+  const {operationType} = operation;
+  return operationType === 'sale.correctPayment' || operationType === 'sale.addCustomer'
+    ? buildStaffFlags(transaction, outboxOp, operation, {reason: 'staff_correction'})
+    : [];
+}
+
 /** Returns one flag if `operation` is a sale with a large reduction that no owner made. */
 export async function buildReductionFlags(
   transaction: TenantTransaction,
@@ -97,9 +125,8 @@ export async function buildReductionFlags(
   if (!reduction) {
     return [];
   }
-  const author = await requireRow(transaction, 'staff', outboxOp.authorId);
   const fields: FlagFields = {reason: 'large_reduction', amountMinor: reduction.reductionMinor};
-  return author.roles.includes('owner') ? [] : [buildFlag(outboxOp, operation, fields)];
+  return buildStaffFlags(transaction, outboxOp, operation, fields);
 }
 
 /** Returns one flag for each issue. A conflicting sale records its own conflict instead. */
@@ -108,7 +135,10 @@ export function buildIssueFlags(
   operation: Operation,
   outcome: OperationOutcome,
 ): FlaggedOperation[] {
-  return outcome.status === 'conflict' && operation.operationType !== 'sale.create'
-    ? outcome.issues.map((issue, issueIndex) => buildFlag(outboxOp, operation, issue, issueIndex))
-    : [];
+  if (outcome.status === 'applied') {
+    return [];
+  }
+  return outcome.issues
+    .filter(({reason}) => operation.operationType !== 'sale.create' || reason === 'credit_exceeded')
+    .map((issue, issueIndex) => buildFlag(outboxOp, operation, issue, issueIndex));
 }

@@ -7,7 +7,7 @@ import {
 } from '@torit/domain';
 import {z} from 'zod';
 import {authorizeAuthor, type Author} from './authorizeAuthor';
-import {buildArrivalFlags, buildReductionFlags} from './buildFlags';
+import {buildArrivalFlags, buildCorrectionFlags, buildReductionFlags} from './buildFlags';
 import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
 
 /** What the operations of one push share. */
@@ -36,6 +36,7 @@ export async function executeOperation(
   const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
   const flags = [
     ...buildArrivalFlags(outboxOp, operation, authorization, serverTime),
+    ...(await buildCorrectionFlags(transaction, outboxOp, operation)),
     ...(await buildReductionFlags(transaction, outboxOp, operation)),
   ];
   await transaction.insertRows('flaggedOperations', flags);

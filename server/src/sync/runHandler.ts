@@ -56,9 +56,10 @@ export async function runHandler(
   }
 
   if ('saleId' in operation.payload) {
-    changedKeys.push(
-      ...(await listUnnumberedCreditNoteKeys(transaction, operation.payload.saleId)),
-    );
+    // A change of unit can also end the conflict of another sale than `payload.saleId`.
+    for (const {rowId} of changedKeys.filter(key => key.tableName === 'sales')) {
+      changedKeys.push(...(await listUnnumberedCreditNoteKeys(transaction, rowId)));
+    }
   }
   let finalNumber: FinalNumber | null = null;
   for (const key of changedKeys) {

@@ -1,7 +1,8 @@
 import type {
   ConflictReason,
-  PaymentMethod,
+  LedgerMethod,
   PaymentType,
+  SaleCorrection,
   SellerSnapshot,
   SellUnit,
   SyncState,
@@ -37,6 +38,7 @@ export const sales = sqliteTable(
     conflictReason: text().$type<ConflictReason>(),
     voided: defineBooleanColumn(),
     voidReason: text(),
+    corrections: defineJsonColumn<SaleCorrection[]>().default([]),
   },
   table => [
     index('sales_branch_date').on(table.branchId, table.saleDate, table.createdAt),
@@ -48,6 +50,10 @@ export const sales = sqliteTable(
     index('sales_customer')
       .on(table.customerId, table.saleDate, table.createdAt)
       .where(sql`customer_id is not null`),
+    index('sales_total').on(table.totalMinor, table.createdAt),
+    index('sales_corrections')
+      .on(table.corrections)
+      .where(sql`corrections <> '[]'`),
     index('sales_sync_state').on(table.syncState),
   ],
 );
@@ -84,6 +90,7 @@ export const saleLines = sqliteTable(
   },
   table => [
     index('sale_lines_sale').on(table.saleId),
+    index('sale_lines_product').on(table.productId, table.saleId),
     index('sale_lines_unit').on(table.stockUnitId),
   ],
 );
@@ -96,11 +103,12 @@ export const payments = sqliteTable(
     referenceId: text(),
     saleId: text(),
     collectionId: text(),
+    creditId: text(),
     reversedPaymentId: text(),
     paymentIndex: integer().notNull(),
     branchId: text().notNull(),
     staffId: text(),
-    method: text().$type<PaymentMethod>().notNull(),
+    method: text().$type<LedgerMethod>().notNull(),
     amountMinor: integer().notNull(),
     trxId: text(),
     note: text(),
@@ -114,6 +122,9 @@ export const payments = sqliteTable(
     index('payments_collection')
       .on(table.collectionId)
       .where(sql`collection_id is not null`),
+    index('payments_credit')
+      .on(table.creditId, table.method, table.amountMinor, table.branchId)
+      .where(sql`credit_id is not null`),
     index('payments_reversed_payment')
       .on(table.reversedPaymentId)
       .where(sql`reversed_payment_id is not null`),

@@ -1,8 +1,8 @@
 import type {
   ClaimHistoryEntry,
   ClaimStatus,
+  PayoutMethod,
   PhoneVerificationMethod,
-  TenderMethod,
   TradeInGrade,
 } from '@torit/domain';
 import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
@@ -25,6 +25,7 @@ export const rmaClaims = sqliteTable(
   },
   table => [
     index('rma_claims_unit').on(table.stockUnitId),
+    index('rma_claims_sale').on(table.saleId),
     index('rma_claims_branch').on(table.branchId, table.status),
   ],
 );
@@ -42,7 +43,7 @@ export const tradeIns = sqliteTable(
     photoIds: defineJsonColumn<string[]>(),
     grade: text().$type<TradeInGrade>().notNull(),
     priceMinor: integer().notNull(),
-    payoutMethod: text().$type<TenderMethod>().notNull(),
+    payoutMethod: text().$type<PayoutMethod>().notNull(),
     createdAt: text().notNull(),
     tradeInDate: text().notNull(),
   },

@@ -95,6 +95,14 @@ export const sync = defineMessages({
       },
       reason: {
         large_reduction: 'This was sold for less than the shop’s discount limit allows.',
+        staff_correction: 'A cashier corrected this sale after saving it.',
+        payment_already_changed: 'Two phones changed this sale’s payment, or one voided the sale.',
+        corrected_trx_id_used:
+          'The payment was not changed, because another payment has this transaction ID.',
+        sale_has_customer: 'This customer was not added, because another phone had added another.',
+        unit_not_changed:
+          'The sale was not changed to this unit, because another phone had changed the sale or the unit.',
+        credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
         dated_in_future: 'The phone’s clock was wrong: this is dated in the future.',
         backdated: 'The phone’s clock was wrong: this is dated earlier than it happened.',
@@ -128,6 +136,14 @@ export const sync = defineMessages({
       nextStep: {
         large_reduction:
           'Open the sale to compare its prices with the list, and ask the cashier why.',
+        staff_correction:
+          'Open the sale to see what changed. If it is the payment, check the cash drawer and the wallet’s messages.',
+        payment_already_changed:
+          'Open the sale, and compare its payments with the cash drawer and the wallet’s messages.',
+        corrected_trx_id_used: 'Search for this ID in History, and correct the sale that is wrong.',
+        sale_has_customer: 'Open the sale, and ask both staff members who the buyer was.',
+        unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
+        credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
         former_role: 'Ask them about it, and check the money and the goods.',
         dated_in_future:
           'Correct that phone’s date and time. Check the dates on the receipt and the warranty.',
@@ -186,10 +202,14 @@ export const sync = defineMessages({
       sale: {
         create: 'Sale',
         void: 'Void of a sale',
+        correctPayment: 'Payment changed',
+        addCustomer: 'Customer added to a sale',
+        changeUnit: 'Unit of a sale changed',
         resolve: 'Correction of a sale',
         return: 'Return',
       },
       collection: {create: 'Payment collected', reverse: 'Collection reversed'},
+      credit: {payOut: 'Exchange credit paid out'},
       payment: {reconcile: 'Payments reconciled'},
       rma: {create: 'Warranty claim', transition: 'Claim status changed'},
       tradeIn: {create: 'Trade-in'},
@@ -284,6 +304,13 @@ export const sync = defineMessages({
       },
       reason: {
         large_reduction: 'এই বিক্রিতে দোকানের সীমার চেয়ে বেশি ছাড় দেওয়া হয়েছে।',
+        staff_correction: 'বিক্রি সেভ করার পর ক্যাশিয়ার এটি সংশোধন করেছেন।',
+        payment_already_changed:
+          'দুই ফোন থেকে এই বিক্রির পেমেন্ট বদলানো হয়েছে, অথবা একটি থেকে বিক্রি বাতিল হয়েছে।',
+        corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে, তাই পেমেন্ট বদলানো হয়নি।',
+        sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
+        unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা ইউনিটটি আগেই বদলেছে, তাই বিক্রিতে এই ইউনিট বসেনি।',
+        credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
         dated_in_future: 'ফোনের ঘড়ি ভুল ছিল: এতে ভবিষ্যতের সময় বসেছে।',
         backdated: 'ফোনের ঘড়ি ভুল ছিল: এতে আসল সময়ের আগের সময় বসেছে।',
@@ -313,6 +340,13 @@ export const sync = defineMessages({
       nextStep: {
         large_reduction:
           'বিক্রিটি খুলে তালিকার দামের সঙ্গে মিলিয়ে দেখুন, আর ক্যাশিয়ারের কাছে কারণ জানুন।',
+        staff_correction:
+          'কী বদলেছে বিক্রিটি খুলে দেখুন। পেমেন্ট বদলালে ক্যাশ ও ওয়ালেটের মেসেজ মিলিয়ে নিন।',
+        payment_already_changed: 'বিক্রিটি খুলে পেমেন্টের সঙ্গে ক্যাশ ও ওয়ালেটের মেসেজ মিলিয়ে নিন।',
+        corrected_trx_id_used: 'বিক্রির খাতায় এই আইডি খুঁজুন, আর যে বিক্রিতে ভুল আছে সেটি ঠিক করুন।',
+        sale_has_customer: 'বিক্রিটি খুলে দেখুন, আর দুই কর্মীকে জিজ্ঞেস করুন ক্রেতা কে ছিলেন।',
+        unit_not_changed: 'ক্রেতার কাছে কোন ইউনিট আছে জেনে নিন, দরকার হলে আবার বদলান।',
+        credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',
         former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         dated_in_future: 'ওই ফোনের তারিখ ও সময় ঠিক করুন। রসিদ ও ওয়ারেন্টির তারিখ দেখে নিন।',
         backdated:
@@ -364,8 +398,17 @@ export const sync = defineMessages({
         writeOffUnit: 'ইউনিট স্টক থেকে বাদ',
         restockUnit: 'ইউনিট আবার স্টকে তোলা',
       },
-      sale: {create: 'বিক্রি', void: 'বিক্রি বাতিল', resolve: 'বিক্রি ঠিক করা', return: 'পণ্য ফেরত'},
+      sale: {
+        create: 'বিক্রি',
+        void: 'বিক্রি বাতিল',
+        correctPayment: 'পেমেন্ট বদল',
+        addCustomer: 'বিক্রিতে ক্রেতা যোগ',
+        changeUnit: 'বিক্রির ইউনিট বদল',
+        resolve: 'বিক্রি ঠিক করা',
+        return: 'পণ্য ফেরত',
+      },
       collection: {create: 'টাকা জমা', reverse: 'জমা বাতিল'},
+      credit: {payOut: 'এক্সচেঞ্জের টাকা দেওয়া'},
       payment: {reconcile: 'পেমেন্ট মেলানো'},
       rma: {create: 'ওয়ারেন্টি ক্লেইম', transition: 'ক্লেইমের অবস্থা বদল'},
       tradeIn: {create: 'পুরোনো পণ্য কেনা'},

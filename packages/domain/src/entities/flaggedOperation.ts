@@ -5,9 +5,15 @@ import type {ConflictReason, IssueItem} from '../operations/outcome';
  * `dated_in_future`: its time is after the server's.
  * `backdated`: its time is before a server time that the device had already received.
  * `large_reduction`: someone other than an owner sold beyond `Business.reductionLimitPct`.
+ * `staff_correction`: someone other than an owner corrected a sale.
  */
 export type FlagReason =
-  ConflictReason | 'former_role' | 'dated_in_future' | 'backdated' | 'large_reduction';
+  | ConflictReason
+  | 'former_role'
+  | 'dated_in_future'
+  | 'backdated'
+  | 'large_reduction'
+  | 'staff_correction';
 
 /**
  * An operation that the server committed and that the owner should review. The conflict of a

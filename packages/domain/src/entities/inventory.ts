@@ -31,6 +31,7 @@ export const UNIT_EVENT_TYPES = [
   'traded_in',
   'sold',
   'sale_voided',
+  'sale_corrected',
   'returned',
   'claim_opened',
   'claim_closed',

@@ -1,4 +1,5 @@
 import type {EmiPlan, Instalment} from './emi';
+import type {Product} from './inventory';
 import type {CreditNote, Payment, Sale, SaleLine} from './sales';
 
 /** A sale with all of its rows. */
@@ -9,4 +10,14 @@ export interface SaleRecord {
   emiPlan: EmiPlan | null;
   instalments: Instalment[];
   creditNotes: CreditNote[];
+}
+
+/** The return or trade-in that issued a credit. A field is null if the device lacks its row. */
+export interface CreditSource {
+  sourceType: 'creditNote' | 'tradeIn';
+  /** The number of the credit note, or the serial of the old device. */
+  identifier: string | null;
+  /** The old device's product. */
+  product: Product | null;
+  customerName: string | null;
 }

@@ -10,14 +10,21 @@ export type WalletMethod = (typeof WALLET_METHODS)[number];
 export const TENDER_METHODS = ['cash', ...WALLET_METHODS, 'card'] as const;
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
+/** How a return or trade-in is paid. `credit` keeps its value for a new sale, as an exchange. */
+export const PAYOUT_METHODS = [...TENDER_METHODS, 'credit'] as const;
+export type PayoutMethod = (typeof PAYOUT_METHODS)[number];
+
 export const PAYMENT_METHODS = [...TENDER_METHODS, ...PLAN_TYPES] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export function isTenderMethod(method: PaymentMethod): method is TenderMethod {
+export const LEDGER_METHODS = [...PAYMENT_METHODS, 'credit'] as const;
+export type LedgerMethod = (typeof LEDGER_METHODS)[number];
+
+export function isTenderMethod(method: LedgerMethod): method is TenderMethod {
   return TENDER_METHODS.some(tenderMethod => tenderMethod === method);
 }
 
-export function isWalletMethod(method: PaymentMethod): method is WalletMethod {
+export function isWalletMethod(method: LedgerMethod): method is WalletMethod {
   return WALLET_METHODS.some(walletMethod => walletMethod === method);
 }
 
@@ -39,6 +46,15 @@ export interface SellerSnapshot {
   /** Unless the device was online, every copy also names the provisional number. */
   wasOnline?: boolean;
 }
+
+export type PaymentKey = Pick<Payment, 'method' | 'trxId'>;
+
+export type SaleChange =
+  | {correctionType: 'payment'; previousTender: PaymentKey; tender: PaymentKey}
+  | {correctionType: 'customer'; customerName: string}
+  | {correctionType: 'unit'; previousUnitId: string; previousSerial: string; serial: string};
+
+export type SaleCorrection = SaleChange & {staffId: string; createdAt: string};
 
 export interface Sale {
   /** Equal to the id of the cart, so that a cart cannot be sold twice. */
@@ -72,6 +88,8 @@ export interface Sale {
   conflictReason: ConflictReason | null;
   voided: boolean;
   voidReason: string | null;
+  /** Oldest first. None changes the number or the total. */
+  corrections: SaleCorrection[];
 }
 
 export interface SaleLine {
@@ -120,7 +138,10 @@ export const PAYMENT_TYPES = [
 ] as const;
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
 
-/** One row of the append-only money ledger. Its amount, method, branch and time never change. */
+/**
+ * One row of the append-only money ledger. Its amount, method, branch and time never change. The
+ * correction of a payment is two more `sale` rows: its reversal and its replacement.
+ */
 export interface Payment {
   id: string;
   paymentType: PaymentType;
@@ -130,6 +151,8 @@ export interface Payment {
   saleId: string | null;
   /** Groups the rows of a collection, which has one per plan that it pays, and of its reversal. */
   collectionId: string | null;
+  /** Groups the rows that issue, spend and pay out a credit. It is the id of the issuing row. */
+  creditId: string | null;
   /** The row that this one reverses, whose `trxId` is then free again. */
   reversedPaymentId: string | null;
   /** Position among the rows of one operation or among the collections of one instalment, from 0. */
@@ -139,14 +162,14 @@ export interface Payment {
   /** Null for a collection or void whose author was not stored. */
   staffId: string | null;
   /** A method that is not a `TenderMethod` settles a sale without moving money. */
-  method: PaymentMethod;
+  method: LedgerMethod;
   /** Positive if the shop received it, and negative if the shop paid it out. */
   amountMinor: number;
   /** A wallet's transaction ID or a card's optional reference. */
   trxId: string | null;
   note: string | null;
   createdAt: string;
-  /** The Dhaka date of `createdAt`. */
+  /** The Dhaka date of `createdAt` or, for a correction, of the corrected payment. */
   paymentDate: string;
   reconciled: boolean;
   /** Whether an earlier payment already holds `trxId`. */

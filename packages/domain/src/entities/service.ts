@@ -1,4 +1,4 @@
-import type {TenderMethod} from './sales';
+import type {PayoutMethod} from './sales';
 
 export const CLAIM_STATUSES = [
   'received',
@@ -8,8 +8,12 @@ export const CLAIM_STATUSES = [
   'replaced',
   'rejected',
   'returned_to_customer',
+  // Set by a void or return of the claimed goods, never by a transition.
+  'refunded',
 ] as const;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
+
+export const CLOSED_CLAIM_STATUSES: ClaimStatus[] = ['returned_to_customer', 'refunded'];
 
 export const TRADE_IN_GRADES = ['A', 'B', 'C', 'D'] as const;
 export type TradeInGrade = (typeof TRADE_IN_GRADES)[number];
@@ -50,7 +54,7 @@ export interface TradeIn {
   photoIds: string[];
   grade: TradeInGrade;
   priceMinor: number;
-  payoutMethod: TenderMethod;
+  payoutMethod: PayoutMethod;
   createdAt: string;
   /** The Dhaka date of `createdAt`. */
   tradeInDate: string;

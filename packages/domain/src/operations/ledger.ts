@@ -7,13 +7,19 @@ import type {TenantStore} from './tenantStore';
 
 /** What caused a row, and at which branch. */
 type PaymentCause = Pick<Payment, 'paymentType' | 'branchId'> &
-  Partial<Pick<Payment, 'referenceId' | 'saleId' | 'collectionId' | 'note'>>;
+  Partial<
+    Pick<
+      Payment,
+      'referenceId' | 'saleId' | 'collectionId' | 'note' | 'paymentIndex' | 'paymentDate'
+    >
+  >;
 
-type ReversiblePayment = Pick<Payment, 'id' | 'method' | 'amountMinor'>;
+type ReversiblePayment = Pick<Payment, 'id' | 'method' | 'amountMinor'> &
+  Partial<Pick<Payment, 'creditId'>>;
 
 export type PaymentFields = PaymentCause &
   ReversiblePayment &
-  Partial<Pick<Payment, 'trxId' | 'hasConflict' | 'paymentIndex' | 'reversedPaymentId'>>;
+  Partial<Pick<Payment, 'trxId' | 'hasConflict' | 'reversedPaymentId'>>;
 
 /** Appends rows with the author and the time of the operation. */
 export function appendPayments(
@@ -26,6 +32,7 @@ export function appendPayments(
       referenceId: null,
       saleId: null,
       collectionId: null,
+      creditId: null,
       reversedPaymentId: null,
       paymentIndex,
       staffId: authorId,
@@ -54,13 +61,14 @@ export async function reversePayments(
   cause: PaymentCause,
 ): Promise<void> {
   const reversals: PaymentFields[] = [];
-  for (const {id, method, amountMinor} of payments) {
+  for (const {id, method, amountMinor, creditId = null} of payments) {
     const isRepeated = await isPaymentReversed(context.store, id);
     reversals.push({
       ...cause,
       id: isRepeated ? deriveChildId(context.operationId, `reversal/${id}`) : deriveReversalId(id),
       reversedPaymentId: id,
       method,
+      creditId,
       amountMinor: -amountMinor,
     });
   }

@@ -22,6 +22,11 @@ export const CONFLICT_REASONS = [
   'invalid_unit_status',
   'invalid_claim_transition',
   'surplus_replacement',
+  'payment_already_changed',
+  'corrected_trx_id_used',
+  'sale_has_customer',
+  'unit_not_changed',
+  'credit_exceeded',
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 

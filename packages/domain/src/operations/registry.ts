@@ -1,7 +1,11 @@
 import {z} from 'zod';
 import type {Role} from '../entities/shop';
+import {payOutCreditOperation} from './credits';
 import type {OperationContext, OperationDefinition} from './definition';
 import {OperationRejectedError, type OperationOutcome} from './outcome';
+import {addSaleCustomerOperation} from './sales/addSaleCustomer';
+import {changeSaleUnitOperation} from './sales/changeSaleUnit';
+import {correctPaymentOperation} from './sales/correctPayment';
 import {createCollectionOperation} from './sales/createCollection';
 import {createSaleOperation} from './sales/createSale';
 import {reconcilePaymentsOperation} from './sales/paymentOperations';
@@ -51,9 +55,13 @@ const OPERATION_DEFINITIONS = {
   'sale.create': createSaleOperation,
   'sale.void': voidSaleOperation,
   'sale.resolve': resolveSaleOperation,
+  'sale.correctPayment': correctPaymentOperation,
+  'sale.addCustomer': addSaleCustomerOperation,
+  'sale.changeUnit': changeSaleUnitOperation,
   'sale.return': returnSaleOperation,
   'collection.create': createCollectionOperation,
   'collection.reverse': reverseCollectionOperation,
+  'credit.payOut': payOutCreditOperation,
   'payment.reconcile': reconcilePaymentsOperation,
   'rma.create': createClaimOperation,
   'rma.transition': transitionClaimOperation,

@@ -1,11 +1,11 @@
-import {isTenderMethod, type Payment, type PaymentMethod} from '../entities/sales';
+import {isTenderMethod, type Payment, type PaymentKey, type LedgerMethod} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
 
 type PaymentAmount = Pick<Payment, 'method' | 'amountMinor'>;
 
 export function sumPaymentsByMethod(
   payments: readonly PaymentAmount[],
-  method: PaymentMethod,
+  method: LedgerMethod,
 ): number {
   return sumBy(payments, payment => (payment.method === method ? payment.amountMinor : 0));
 }
@@ -21,4 +21,22 @@ export function calculateChange(
   cashTenderedMinor: number | null,
 ): number {
   return cashTenderedMinor === null ? 0 : cashTenderedMinor - sumPaymentsByMethod(payments, 'cash');
+}
+
+/** Returns the money and exchange credit that the shop holds for a sale. */
+export function sumHeldValue(saleLedger: readonly PaymentAmount[]): number {
+  return Math.max(0, sumTenderPayments(saleLedger) + sumPaymentsByMethod(saleLedger, 'credit'));
+}
+
+/** Returns the payments that settled a sale, as corrected, in the order in which they were taken. */
+export function selectSalePayments(saleLedger: readonly Payment[]): Payment[] {
+  const saleRows = saleLedger.filter(payment => payment.paymentType === 'sale');
+  const replacedIds = new Set(saleRows.map(payment => payment.reversedPaymentId));
+  return saleRows
+    .filter(({id, reversedPaymentId}) => reversedPaymentId === null && !replacedIds.has(id))
+    .sort((left, right) => left.paymentIndex - right.paymentIndex);
+}
+
+export function isSameTender(left: PaymentKey, right: PaymentKey): boolean {
+  return left.method === right.method && left.trxId === right.trxId;
 }

@@ -1,6 +1,6 @@
 import {TENDER_METHODS, type Payment, type SaleLine, type TenderMethod} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
-import {sumPaymentsByMethod, sumTenderPayments} from './payments';
+import {sumHeldValue, sumPaymentsByMethod, sumTenderPayments} from './payments';
 import {sumCollections} from './planBalance';
 import {calculateLineRefund} from './saleTotals';
 
@@ -38,7 +38,7 @@ export function calculateRefundDue(
   lines: ReturnedQuantities,
 ): number {
   return sumPaymentsByMethod(saleLedger, 'emi') > 0
-    ? Math.max(0, sumTenderPayments(saleLedger))
+    ? sumHeldValue(saleLedger)
     : Math.max(0, calculateReturnValue(lines) - calculateDueBalance(saleLedger));
 }
 

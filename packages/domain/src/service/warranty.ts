@@ -1,5 +1,5 @@
 import {addCalendarMonths} from '../dates/calendarDates';
-import type {ClaimStatus} from '../entities/service';
+import {CLOSED_CLAIM_STATUSES, type ClaimStatus} from '../entities/service';
 
 export const NEXT_CLAIM_STATUSES: Record<ClaimStatus, readonly ClaimStatus[]> = {
   received: ['diagnosing', 'sent_to_vendor', 'rejected'],
@@ -9,7 +9,12 @@ export const NEXT_CLAIM_STATUSES: Record<ClaimStatus, readonly ClaimStatus[]> = 
   replaced: ['returned_to_customer'],
   rejected: ['returned_to_customer'],
   returned_to_customer: [],
+  refunded: [],
 };
+
+export function isClaimOpen({status}: {status: ClaimStatus}): boolean {
+  return !CLOSED_CLAIM_STATUSES.includes(status);
+}
 
 /** Returns the last date of the warranty, or null when `warrantyMonths` is 0. */
 export function calculateWarrantyUntil(saleDate: string, warrantyMonths: number): string | null {

@@ -9,6 +9,7 @@ export const LIMITS = {
   cartLineCount: 200,
   lineQuantity: 999,
   paymentCount: 10,
+  saleCreditCount: 5,
   amountMinor: 99_99_99_999_99,
   packSize: 1_000,
   receivedUnitCount: 500,

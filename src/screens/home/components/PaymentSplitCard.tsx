@@ -1,4 +1,4 @@
-import {isTenderMethod, PAYMENT_METHODS} from '@torit/domain';
+import {isTenderMethod, LEDGER_METHODS} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ProgressBar, Row} from '../../../components';
@@ -10,7 +10,7 @@ export function PaymentSplitCard({totals}: {totals: HomeTotals}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {amountsByMethod, grossMinor} = totals;
-  const methods = PAYMENT_METHODS.filter(
+  const methods = LEDGER_METHODS.filter(
     method => isTenderMethod(method) || method in amountsByMethod,
   );
   return (

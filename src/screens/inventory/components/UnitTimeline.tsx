@@ -11,6 +11,7 @@ const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {
   traded_in: {icon: 'repeat-outline', tone: 'success'},
   sold: {icon: 'cart-outline', tone: 'accent'},
   sale_voided: {icon: 'close-circle-outline', tone: 'error'},
+  sale_corrected: {icon: 'create-outline', tone: 'warning'},
   returned: {icon: 'arrow-undo-outline', tone: 'warning'},
   claim_opened: {icon: 'construct-outline', tone: 'warning'},
   claim_closed: {icon: 'checkmark-done-outline', tone: 'neutral'},

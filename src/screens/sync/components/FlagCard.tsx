@@ -12,7 +12,7 @@ import {FlagSubject} from './FlagSubject';
 import {OperationHeader} from './OperationHeader';
 
 /** Opens the record that the flagged operation made, if it has a screen. */
-function RecordLink({review: {flag, emiPlanId}}: {review: FlagReview}): ReactNode {
+function RecordLink({review: {flag, sale, emiPlanId}}: {review: FlagReview}): ReactNode {
   const {t} = useTranslation();
   const {navigate} = useRootNavigation();
   const {operationType, referenceId} = flag;
@@ -30,9 +30,18 @@ function RecordLink({review: {flag, emiPlanId}}: {review: FlagReview}): ReactNod
     case 'sale.create':
     case 'sale.void':
     case 'sale.return':
+    case 'sale.correctPayment':
+    case 'sale.addCustomer':
+    case 'sale.changeUnit':
       return renderLink(t('sync.flag.openSale'), () =>
         navigate('SaleDetail', {saleId: referenceId}),
       );
+    case 'credit.payOut':
+      return sale
+        ? renderLink(t('sync.flag.openSale'), () => navigate('SaleDetail', {saleId: sale.id}))
+        : renderLink(t('sync.flag.openTradeIn'), () =>
+            navigate('TradeInDetail', {tradeInId: referenceId}),
+          );
     case 'stock.writeOffUnit':
     case 'stock.restockUnit':
       return renderLink(t('sync.flag.openUnit'), () =>

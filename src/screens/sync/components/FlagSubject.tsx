@@ -9,6 +9,7 @@ const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'below
   sale_voided: 'overpaid',
   sale_has_return: 'overpaid',
   return_exceeds_sale: 'overpaid',
+  credit_exceeded: 'overpaid',
   refund_too_large: 'overpaid',
   refund_too_small: 'owed',
   emi_plan_cancelled: 'owed',

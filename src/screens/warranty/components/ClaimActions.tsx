@@ -8,7 +8,7 @@ import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {ReplacementSheet} from './ReplacementSheet';
 
-type NextStatus = Exclude<ClaimStatus, 'received'>;
+type NextStatus = Exclude<ClaimStatus, 'received' | 'refunded'>;
 
 interface ClaimActionsProps {
   claim: RmaClaim;
@@ -21,7 +21,9 @@ export function ClaimActions({claim, unit}: ClaimActionsProps): ReactNode {
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
   const [statusToConfirm, setStatusToConfirm] = useState<Exclude<NextStatus, 'diagnosing'>>();
-  const nextStatuses = NEXT_CLAIM_STATUSES[claim.status].filter(status => status !== 'received');
+  const nextStatuses = NEXT_CLAIM_STATUSES[claim.status].filter(
+    status => status !== 'received' && status !== 'refunded',
+  );
   const defaultVariant = nextStatuses.length === 1 ? 'primary' : 'secondary';
   const closeSheet = (): void => setStatusToConfirm(undefined);
 

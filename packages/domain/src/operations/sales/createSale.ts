@@ -3,6 +3,7 @@ import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
 import {isWalletMethod, type Sale, type SaleLine} from '../../entities/sales';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';
+import {appendCreditPayout, checkCreditBalances, deriveCreditPayoutId} from '../credits';
 import {defineOperation, type OperationContext} from '../definition';
 import {appendPayments, type PaymentFields} from '../ledger';
 import {createOutcome, type OperationIssue} from '../outcome';
@@ -49,6 +50,7 @@ async function buildPayments(store: TenantStore, payload: SalePayload): Promise<
       method: payment.method,
       trxId: payment.trxId,
       amountMinor: payment.amountMinor,
+      creditId: payment.method === 'credit' ? payment.creditId : null,
       id: deriveChildId(payload.id, `payment/${paymentIndex}`),
       paymentType: 'sale',
       referenceId: payload.id,
@@ -133,6 +135,7 @@ async function buildSale(
     conflictReason: conflict?.reason ?? null,
     voided: false,
     voidReason: null,
+    corrections: [],
   };
 }
 
@@ -158,6 +161,25 @@ async function deductStock(
   );
 }
 
+/** Pays out the rest of the sale's credits, and reports each that another device has also used. */
+async function settleCredits(
+  context: OperationContext,
+  {id, branchId, payments, creditPayouts = []}: SalePayload,
+): Promise<OperationIssue[]> {
+  for (const payout of creditPayouts) {
+    await appendCreditPayout(context, {
+      ...payout,
+      id: deriveCreditPayoutId(id, payout.creditId),
+      branchId,
+    });
+  }
+  const creditUses = [...payments.filter(payment => payment.method === 'credit'), ...creditPayouts];
+  return checkCreditBalances(
+    context.store,
+    creditUses.map(({creditId}) => creditId),
+  );
+}
+
 /** The customer has paid, so a well-formed sale is stored whole even when it conflicts. */
 export const createSaleOperation = defineOperation({
   requiredRole: 'cashier',
@@ -175,6 +197,7 @@ export const createSaleOperation = defineOperation({
     await appendPayments(context, payments);
     await deductStock(context, sale, lines);
     await insertEmiPlan(store, sale, payload);
-    return createOutcome(conflict ? [conflict] : []);
+    const creditIssues = await settleCredits(context, payload);
+    return createOutcome(conflict ? [conflict, ...creditIssues] : creditIssues);
   },
 });

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {isWalletMethod, WALLET_METHODS, type Payment} from '../../entities/sales';
+import {isWalletMethod, WALLET_METHODS, type Payment, type PaymentKey} from '../../entities/sales';
 import {cardReferenceSchema, trxIdSchema} from '../../validation/fields';
 import {isPaymentReversed} from '../ledger';
 import type {TenantStore} from '../tenantStore';
@@ -13,12 +13,10 @@ export const tenderSchema = z.discriminatedUnion('method', [
 
 export type Tender = z.output<typeof tenderSchema>;
 
-type TrxIdKey = Pick<Payment, 'method' | 'trxId'>;
-
 /** Returns the unreversed payment of the same wallet that holds `trxId`. Card references may repeat. */
 export async function findTrxIdPayment(
   store: TenantStore,
-  {method, trxId}: TrxIdKey,
+  {method, trxId}: PaymentKey,
 ): Promise<Payment | null> {
   if (!isWalletMethod(method) || trxId === null) {
     return null;
@@ -35,6 +33,6 @@ export async function findTrxIdPayment(
   return null;
 }
 
-export async function isTrxIdUsed(store: TenantStore, key: TrxIdKey): Promise<boolean> {
+export async function isTrxIdUsed(store: TenantStore, key: PaymentKey): Promise<boolean> {
   return (await findTrxIdPayment(store, key)) !== null;
 }

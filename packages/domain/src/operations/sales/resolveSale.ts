@@ -1,11 +1,13 @@
 import {z} from 'zod';
-import type {Payment, SaleLine} from '../../entities/sales';
+import type {Payment, Sale, SaleLine} from '../../entities/sales';
 import {idSchema, trxIdSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
 import {APPLIED, OperationRejectedError} from '../outcome';
-import {markUnitSold, requireInStockUnit} from '../stock/stockUnits';
-import {requireRow, type TenantStore} from '../tenantStore';
+import {requireInStockUnit} from '../stock/stockUnits';
+import {requireRow} from '../tenantStore';
+import {assignLineUnit} from './changeSaleUnit';
+import {replacePayment} from './correctPayment';
 import {isTrxIdUsed} from './paymentRules';
 import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
 
@@ -23,6 +25,7 @@ type Resolution = z.output<typeof resolutionSchema>;
 
 async function replaceLineUnit(
   context: OperationContext,
+  sale: Sale,
   line: SaleLine,
   {unitReplacements}: Resolution,
 ): Promise<void> {
@@ -35,27 +38,13 @@ async function replaceLineUnit(
     );
   }
   const unit = await requireInStockUnit(context.store, replacement.stockUnitId);
-  if (unit.productId !== line.productId) {
-    throw new OperationRejectedError(
-      'invalid_operation',
-      `unit ${unit.id} is not of product ${line.productId}`,
-      unit.serial,
-    );
-  }
-  await markUnitSold(context, unit.id, line);
-  await context.store.updateRow('saleLines', line.id, {
-    stockUnitId: unit.id,
-    serial: unit.serial,
-    secondarySerial: unit.secondarySerial,
-    isUsed: unit.source === 'trade_in',
-    hasConflict: false,
-  });
+  await assignLineUnit(context, sale, line, unit);
 }
 
 async function correctTrxId(
-  store: TenantStore,
+  context: OperationContext,
   payment: Payment,
-  {trxIdCorrections}: Resolution,
+  {saleId, trxIdCorrections}: Resolution,
 ): Promise<void> {
   const trxId = trxIdCorrections.find(({paymentId}) => paymentId === payment.id)?.trxId;
   if (!trxId) {
@@ -65,14 +54,15 @@ async function correctTrxId(
       payment.trxId,
     );
   }
-  if (await isTrxIdUsed(store, {method: payment.method, trxId})) {
+  const tender = {method: payment.method, trxId};
+  if (await isTrxIdUsed(context.store, tender)) {
     throw new OperationRejectedError(
       'duplicate_trx_id',
       `another ${payment.method} payment has trxId ${trxId}`,
       trxId,
     );
   }
-  await store.updateRow('payments', payment.id, {trxId, hasConflict: false});
+  await replacePayment(context, saleId, payment, tender);
 }
 
 /**
@@ -93,12 +83,12 @@ export const resolveSaleOperation = defineOperation({
     }
     for (const line of await listSaleLines(store, sale.id)) {
       if (line.hasConflict) {
-        await replaceLineUnit(context, line, resolution);
+        await replaceLineUnit(context, sale, line, resolution);
       }
     }
     for (const payment of await listSalePayments(store, sale.id)) {
       if (payment.hasConflict) {
-        await correctTrxId(store, payment, resolution);
+        await correctTrxId(context, payment, resolution);
       }
     }
     await endSaleConflict(store, sale);

@@ -1,10 +1,12 @@
 import {z} from 'zod';
+import type {StockUnit} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
 import {idSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import type {OperationContext} from '../definition';
 import {createUnitIssue, describeLineItem} from '../issues';
 import type {OperationIssue} from '../outcome';
+import {closeRefundedClaims, listOpenClaims, selectUnitClaims} from '../service/openClaims';
 import {isBulkStockLine, recordMovements, type MovementFields} from '../stock/bulkStock';
 import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import type {TenantStore} from '../tenantStore';
@@ -36,6 +38,11 @@ export async function listHeldUnitIds(store: TenantStore, saleId: string): Promi
   return units.map(unit => unit.id);
 }
 
+/** Returns the status of a unit that is taken back. One under a claim stays out of stock. */
+export function getRestockStatus(unit: StockUnit, isFaulty: boolean): 'returned' | 'in_stock' {
+  return isFaulty || unit.status === 'rma' ? 'returned' : 'in_stock';
+}
+
 async function releaseUnits(
   context: OperationContext,
   {saleId, branchId, heldUnitIds}: RestockSource,
@@ -44,6 +51,7 @@ async function releaseUnits(
 ): Promise<OperationIssue[]> {
   // Selected by currentSaleId, which excludes a unit that a conflicting sale holds.
   const heldUnits = await context.store.findRows('stockUnits', 'currentSaleId', saleId);
+  const openClaims = await listOpenClaims(context.store, saleId);
   const issues: OperationIssue[] = [];
   for (const line of lines) {
     const {saleLine, isFaulty} = line;
@@ -57,8 +65,9 @@ async function releaseUnits(
         items: [describeLineItem(line)],
       });
     } else if (unit.id === saleLine.stockUnitId || heldUnitIds.includes(unit.id)) {
-      const status = isFaulty || unit.status === 'rma' ? 'returned' : 'in_stock';
+      const status = getRestockStatus(unit, isFaulty);
       await updateUnit(context, unit.id, {...NO_SALE_LINK, status, branchId}, event);
+      await closeRefundedClaims(context, selectUnitClaims(openClaims, unit.id));
     } else {
       // The device did not know of this replacement, so the customer still has it.
       await updateUnit(

@@ -1,9 +1,8 @@
 import {z} from 'zod';
 import type {EmiPlan} from '../../entities/emi';
 import {deriveChildId} from '../../entities/ids';
-import {TENDER_METHODS, type Sale, type SaleLine} from '../../entities/sales';
+import {PAYOUT_METHODS, TENDER_METHODS, type Sale, type SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
-import {sumTenderPayments} from '../../sales/payments';
 import {calculateRefundDue, calculateReturnValue, getReturnableQty} from '../../sales/refunds';
 import {idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
@@ -22,7 +21,7 @@ import {cancelEmiPlan, findEmiPlan, refreshPlan} from './emiPlans';
 import {checkRefundAmount, refundSchema} from './refundRules';
 import {heldUnitIdsSchema, type ReturnedLine} from './restockLines';
 import {provisionalNumberSchema, sellerSnapshotSchema} from './salePayload';
-import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
+import {endSaleConflict, listSaleLines, listSalePayments, needsResolution} from './saleRows';
 
 const returnPayloadSchema = z.object({
   id: idSchema,
@@ -31,7 +30,13 @@ const returnPayloadSchema = z.object({
   provisionalNo: provisionalNumberSchema,
   seller: sellerSnapshotSchema,
   reason: noteSchema,
-  refunds: z.array(refundSchema).max(TENDER_METHODS.length),
+  refunds: z
+    .array(refundSchema.extend({method: z.enum(PAYOUT_METHODS)}))
+    .max(TENDER_METHODS.length)
+    .refine(
+      refunds => refunds.length === 1 || refunds.every(({method}) => method !== 'credit'),
+      'a credit excludes any other refund',
+    ),
   heldUnitIds: heldUnitIdsSchema,
   lines: z
     .array(z.object({saleLineId: idSchema, qty: lineQuantitySchema, isFaulty: z.boolean()}))
@@ -69,6 +74,7 @@ async function appendRefunds(
       saleId: sale?.id ?? null,
       branchId,
       method,
+      creditId: method === 'credit' ? id : null,
       amountMinor: -amountMinor,
     })),
   );
@@ -149,10 +155,7 @@ async function settleConflict(store: TenantStore, sale: Sale): Promise<Operation
   }
   const lines = await listSaleLines(store, sale.id);
   const payments = await listSalePayments(store, sale.id);
-  const needsOwner =
-    sale.conflictReason === 'missing_reference' ||
-    [...lines, ...payments].some(row => row.hasConflict);
-  if (needsOwner && sumBy(lines, getReturnableQty) > 0) {
+  if ((await needsResolution(store, sale)) && sumBy(lines, getReturnableQty) > 0) {
     return [];
   }
   await endSaleConflict(store, sale);
@@ -168,7 +171,7 @@ export const returnSaleOperation = defineOperation({
   async applyPayload(context, payload) {
     const {store} = context;
     const {saleId, branchId} = payload;
-    const refundMinor = sumTenderPayments(payload.refunds);
+    const refundMinor = sumBy(payload.refunds, refund => refund.amountMinor);
     const sale = await store.getRow('sales', saleId);
     const earlierPayments = await listSaleLedger(store, saleId);
     await appendRefunds(context, payload, sale);

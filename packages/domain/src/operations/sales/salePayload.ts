@@ -23,6 +23,7 @@ import {
   warrantyMonthsSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
+import {creditPayoutSchema} from '../credits';
 import {emiTenureFieldsSchema} from '../shop/emiTenureOperations';
 import {tenderSchema} from './paymentRules';
 
@@ -44,7 +45,7 @@ export const sellerSnapshotSchema = z.object({
   wasOnline: z.boolean().optional(),
 });
 
-const customerSnapshotSchema = z.object({
+export const customerSnapshotSchema = z.object({
   id: idSchema,
   name: nameTextSchema,
   phone: customerPhoneSchema.nullable(),
@@ -84,6 +85,7 @@ const salePaymentInputSchema = z.intersection(
   z.discriminatedUnion('method', [
     tenderSchema,
     z.object({method: z.literal('emi'), trxId: z.null()}),
+    z.object({method: z.literal('credit'), trxId: z.null(), creditId: idSchema}),
     z.object({method: z.literal('due'), trxId: z.null(), dueDate: dateSchema.nullable()}),
   ]),
   z.object({amountMinor: positiveAmountSchema}),
@@ -97,7 +99,9 @@ const saleFieldsSchema = z.object({
   customer: customerSnapshotSchema.nullable(),
   lines: z.array(saleLineInputSchema).min(1).max(LIMITS.cartLineCount),
   discountMinor: amountSchema,
-  payments: z.array(salePaymentInputSchema).max(LIMITS.paymentCount),
+  payments: z.array(salePaymentInputSchema).max(LIMITS.paymentCount + LIMITS.saleCreditCount),
+  /** What the sale leaves of its credits, which is handed over with it. */
+  creditPayouts: z.array(creditPayoutSchema).max(LIMITS.saleCreditCount).optional(),
   cashTenderedMinor: amountSchema.nullable(),
   emiTenure: emiTenureFieldsSchema.nullable(),
 });

@@ -1,6 +1,8 @@
-import type {Payment, Sale, SaleLine} from '../../entities/sales';
+import type {Payment, Sale, SaleChange, SaleLine} from '../../entities/sales';
+import {selectSalePayments} from '../../sales/payments';
+import type {OperationContext} from '../definition';
 import {listSaleLedger} from '../ledger';
-import type {TenantStore} from '../tenantStore';
+import {requireRow, type TenantStore} from '../tenantStore';
 
 /** Returns the lines of a sale in the order in which they were sold. */
 export async function listSaleLines(store: TenantStore, saleId: string): Promise<SaleLine[]> {
@@ -8,10 +10,8 @@ export async function listSaleLines(store: TenantStore, saleId: string): Promise
   return lines.sort((left, right) => left.lineIndex - right.lineIndex);
 }
 
-/** Returns the payments that settled a sale at the counter, in the order in which they were taken. */
 export async function listSalePayments(store: TenantStore, saleId: string): Promise<Payment[]> {
-  const payments = await listSaleLedger(store, saleId);
-  return payments.filter(payment => payment.paymentType === 'sale');
+  return selectSalePayments(await listSaleLedger(store, saleId));
 }
 
 /** Lets the server number a sale that was in conflict. */
@@ -19,4 +19,30 @@ export async function endSaleConflict(store: TenantStore, sale: Sale): Promise<v
   if (sale.syncState === 'conflict') {
     await store.updateRow('sales', sale.id, {syncState: 'local', conflictReason: null});
   }
+}
+
+/** Returns whether a sale in conflict still has something that the owner must correct or accept. */
+export async function needsResolution(store: TenantStore, sale: Sale): Promise<boolean> {
+  const rows = [
+    ...(await listSaleLines(store, sale.id)),
+    ...(await listSalePayments(store, sale.id)),
+  ];
+  return sale.conflictReason === 'missing_reference' || rows.some(row => row.hasConflict);
+}
+
+export async function endConflictIfResolved(store: TenantStore, sale: Sale): Promise<void> {
+  if (sale.syncState === 'conflict' && !(await needsResolution(store, sale))) {
+    await endSaleConflict(store, sale);
+  }
+}
+
+export async function recordCorrection(
+  {store, authorId, createdAt}: OperationContext,
+  saleId: string,
+  change: SaleChange,
+): Promise<void> {
+  const {corrections} = await requireRow(store, 'sales', saleId);
+  await store.updateRow('sales', saleId, {
+    corrections: [...corrections, {...change, staffId: authorId, createdAt}],
+  });
 }

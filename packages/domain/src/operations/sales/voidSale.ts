@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import {deriveChildId} from '../../entities/ids';
-import {isTenderMethod, type Sale, type SaleLine} from '../../entities/sales';
-import {sumTenderPayments} from '../../sales/payments';
+import {isTenderMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
+import {selectSalePayments, sumHeldValue, sumTenderPayments} from '../../sales/payments';
 import {getReturnableQty} from '../../sales/refunds';
 import {idSchema, noteSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
@@ -107,6 +107,34 @@ async function creditRemainingLines(
   return issueCreditNote(context, fields, selectLines(saleLines, getReturnableQty));
 }
 
+/** Returns `payments` with the id of the replacement for each that another device has corrected. */
+function followCorrections(
+  payments: VoidPayload['payments'],
+  saleLedger: Payment[],
+): VoidPayload['payments'] {
+  const salePayments = selectSalePayments(saleLedger);
+  return payments.map(payment => {
+    const row = saleLedger.find(({id, paymentType}) => id === payment.id && paymentType === 'sale');
+    const currentRow = salePayments.find(({paymentIndex}) => paymentIndex === row?.paymentIndex);
+    return {...payment, id: currentRow?.id ?? payment.id};
+  });
+}
+
+/** Returns the sale's credit payments, up to the value that the shop holds after `refundMinor`. */
+function listRestoredCredits(saleLedger: Payment[], refundMinor: number): Payment[] {
+  let remainingMinor = sumHeldValue(saleLedger) - refundMinor;
+  const credits: Payment[] = [];
+  for (const payment of selectSalePayments(saleLedger)) {
+    const isRestored = saleLedger.some(({reversedPaymentId}) => reversedPaymentId === payment.id);
+    const amountMinor = Math.min(payment.amountMinor, remainingMinor);
+    if (payment.method === 'credit' && !isRestored && amountMinor > 0) {
+      credits.push({...payment, amountMinor});
+      remainingMinor -= amountMinor;
+    }
+  }
+  return credits;
+}
+
 /** The money has been paid back, so it is always stored. Each piece is restocked once. */
 export const voidSaleOperation = defineOperation({
   requiredRole: 'owner',
@@ -115,9 +143,12 @@ export const voidSaleOperation = defineOperation({
     const {store, createdAt} = context;
     const {saleId, branchId} = payload;
     const refundMinor = sumTenderPayments(payload.payments);
-    const dueMinor = Math.max(0, sumTenderPayments(await listSaleLedger(store, saleId)));
+    const saleLedger = await listSaleLedger(store, saleId);
+    const payments = followCorrections(payload.payments, saleLedger);
+    const credits = listRestoredCredits(saleLedger, refundMinor);
+    const dueMinor = sumHeldValue(saleLedger) - sumHeldValue(credits);
     const sale = await store.getRow('sales', saleId);
-    await reversePayments(context, payload.payments, {
+    await reversePayments(context, [...payments, ...credits], {
       paymentType: 'void',
       referenceId: saleId,
       saleId: sale?.id ?? null,
@@ -146,6 +177,9 @@ export const voidSaleOperation = defineOperation({
       }
       issues.push(...checkRefundAmount(refundMinor, dueMinor, lines));
       issues.push(...(await markSaleVoided(context, payload, lines)));
+    }
+    if (payments.some(({id}, index) => id !== payload.payments[index].id)) {
+      issues.push({reason: 'payment_already_changed', amountMinor: refundMinor});
     }
     await cancelEmiPlan(store, saleId);
     await endSaleConflict(store, sale);

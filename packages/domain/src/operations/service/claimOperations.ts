@@ -1,13 +1,14 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import {CLAIM_STATUSES, type ClaimStatus, type RmaClaim} from '../../entities/service';
-import {isWarrantyValid, NEXT_CLAIM_STATUSES} from '../../service/warranty';
+import {isClaimOpen, isWarrantyValid, NEXT_CLAIM_STATUSES} from '../../service/warranty';
 import {idSchema, noteSchema, photoIdsSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {checkReference, createUnitIssue} from '../issues';
 import {createOutcome, deferOperation, type OperationIssue} from '../outcome';
 import {updateUnit} from '../stock/stockUnits';
 import {insertNewRow, requireRow} from '../tenantStore';
+import {listOpenClaims} from './openClaims';
 import {issueReplacement} from './replacements';
 
 export const createClaimOperation = defineOperation({
@@ -56,10 +57,9 @@ export const createClaimOperation = defineOperation({
 
 /** Two offline devices can each open a claim for one unit of one sale. */
 async function hasOtherOpenClaim({store}: OperationContext, claim: RmaClaim): Promise<boolean> {
-  const unitClaims = await store.findRows('rmaClaims', 'stockUnitId', claim.stockUnitId);
-  return unitClaims.some(
-    ({id, saleId, status}) =>
-      id !== claim.id && saleId === claim.saleId && status !== 'returned_to_customer',
+  const openClaims = await listOpenClaims(store, claim.saleId);
+  return openClaims.some(
+    ({id, stockUnitId}) => id !== claim.id && stockUnitId === claim.stockUnitId,
   );
 }
 
@@ -82,9 +82,7 @@ async function releaseClaimedUnit(context: OperationContext, claim: RmaClaim): P
 /** A step that handed a unit over is recorded in any order, but never reopens a closed claim. */
 function isStepRecorded(claim: RmaClaim, status: ClaimStatus): boolean {
   const isHandover = status === 'replaced' || status === 'returned_to_customer';
-  return isHandover
-    ? claim.status !== 'returned_to_customer'
-    : NEXT_CLAIM_STATUSES[claim.status].includes(status);
+  return isHandover ? isClaimOpen(claim) : NEXT_CLAIM_STATUSES[claim.status].includes(status);
 }
 
 export const transitionClaimOperation = defineOperation({
@@ -92,6 +90,7 @@ export const transitionClaimOperation = defineOperation({
   payloadSchema: z
     .object({id: idSchema, status: z.enum(CLAIM_STATUSES), replacementUnitId: idSchema.nullable()})
     .refine(({status}) => status !== 'received', 'status must not be received')
+    .refine(({status}) => status !== 'refunded', 'status must not be refunded')
     .refine(
       ({status, replacementUnitId}) => (status === 'replaced') === (replacementUnitId !== null),
       'status replaced and replacementUnitId require each other',
@@ -107,7 +106,9 @@ export const transitionClaimOperation = defineOperation({
         : createOutcome(issues);
     }
     const isRepeated = claim.history.some(entry => entry.status === status);
-    if (isRepeated) {
+    // After a refund, only a unit that left the shop needs the owner's attention.
+    const isObsolete = claim.status === 'refunded' && status !== 'returned_to_customer';
+    if (isRepeated || isObsolete) {
       return createOutcome(issues);
     }
     if (!NEXT_CLAIM_STATUSES[claim.status].includes(status)) {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import type {StockUnit} from '../../entities/inventory';
-import {TENDER_METHODS} from '../../entities/sales';
+import {PAYOUT_METHODS} from '../../entities/sales';
 import {PHONE_VERIFICATION_METHODS, TRADE_IN_GRADES} from '../../entities/service';
 import {normalizeSerial} from '../../text/identifiers';
 import {
@@ -47,7 +47,7 @@ export const tradeInPayloadSchema = unitSerialsSchema.extend({
   sellerPhone: phoneSchema,
   phoneVerified: z.enum(PHONE_VERIFICATION_METHODS),
   priceMinor: positiveAmountSchema,
-  payoutMethod: z.enum(TENDER_METHODS),
+  payoutMethod: z.enum(PAYOUT_METHODS),
   resalePriceMinor: amountSchema,
   resaleWarrantyMonths: warrantyMonthsSchema,
 });
@@ -128,6 +128,7 @@ async function appendPayout(
       referenceId: id,
       branchId,
       method: payoutMethod,
+      creditId: payoutMethod === 'credit' ? id : null,
       amountMinor: -priceMinor,
     },
   ]);

@@ -54,6 +54,7 @@ export const payments = defineTenantTable(
     referenceId: uuid(),
     saleId: uuid(),
     collectionId: uuid(),
+    creditId: uuid(),
     reversedPaymentId: uuid(),
     paymentIndex: integer().notNull(),
     branchId: uuid().notNull(),
@@ -68,7 +69,7 @@ export const payments = defineTenantTable(
     hasConflict: boolean().notNull(),
   },
   {
-    indexes: ['trxId', 'reversedPaymentId', 'collectionId'],
+    indexes: ['trxId', 'reversedPaymentId', 'collectionId', 'creditId'],
     foreignKeys: [['saleId', sales]],
   },
 );

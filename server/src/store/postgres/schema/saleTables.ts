@@ -1,6 +1,12 @@
 // A sale is stored even if its product, unit, customer or branch is missing, so no table here
 // has a foreign key to one of those.
-import {CONFLICT_REASONS, SELL_UNITS, SYNC_STATES, type SellerSnapshot} from '@torit/domain';
+import {
+  CONFLICT_REASONS,
+  SELL_UNITS,
+  SYNC_STATES,
+  type SaleCorrection,
+  type SellerSnapshot,
+} from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import {boolean, date, integer, json, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, money, percentage} from './columnTypes';
@@ -32,6 +38,7 @@ export const sales = defineTenantTable(
     conflictReason: text({enum: CONFLICT_REASONS}),
     voided: boolean().notNull(),
     voidReason: text(),
+    corrections: json().$type<SaleCorrection[]>().notNull().default([]),
   },
   {
     indexes: ['branchId', 'customerId'],
@@ -73,6 +80,7 @@ export const saleLines = defineTenantTable(
     hasConflict: boolean().notNull(),
   },
   {
+    indexes: ['stockUnitId'],
     foreignKeys: [['saleId', sales]],
     checks: {qty: sql`qty > 0 and returned_qty between 0 and qty`},
   },

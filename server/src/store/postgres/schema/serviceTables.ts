@@ -1,7 +1,7 @@
 import {
   CLAIM_STATUSES,
+  PAYOUT_METHODS,
   PHONE_VERIFICATION_METHODS,
-  TENDER_METHODS,
   TRADE_IN_GRADES,
   type ClaimHistoryEntry,
 } from '@torit/domain';
@@ -45,7 +45,7 @@ export const tradeIns = defineTenantTable(
     photoIds: uuid().array().notNull(),
     grade: text({enum: TRADE_IN_GRADES}).notNull(),
     priceMinor: money().notNull(),
-    payoutMethod: text({enum: TENDER_METHODS}).notNull(),
+    payoutMethod: text({enum: PAYOUT_METHODS}).notNull(),
     createdAt: isoTimestamp().notNull(),
     tradeInDate: date().notNull(),
   },

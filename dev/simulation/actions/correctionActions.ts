@@ -1,0 +1,42 @@
+import {isTenderMethod} from '@torit/domain';
+import {getSaleRecord} from '../../../src/services/saleRecord.service';
+import {correctPayment as commitCorrection} from '../../devices';
+import {pickCandidate, pickRow, pickUnit, type Action} from './action';
+
+export const correctPayment: Action = async context => {
+  const {device, random} = context;
+  const sale = await pickRow(context, 'sales', ({voided}) => !voided);
+  const {payments} = await getSaleRecord(device.session.database.orm, sale.id);
+  const tenders = payments.filter(({method}) => isTenderMethod(method));
+  const {paymentIndex} = pickCandidate(context, tenders, payment => String(payment.paymentIndex));
+  // Unique, so that the server applies every correction, as `applyCorrections` assumes.
+  const trxId = `COR${random.generateInteger(1_000_000, 9_999_999)}`;
+  const method = random.pickItem(['cash', 'walletA', 'walletB'] as const);
+  await commitCorrection(
+    device,
+    sale.id,
+    method === 'cash' ? {method, trxId: null} : {method, trxId},
+    paymentIndex,
+  );
+};
+
+export const addSaleCustomer: Action = async context => {
+  const sale = await pickRow(context, 'sales', ({customerId}) => customerId === null);
+  await context.device.commitOperation('sale.addCustomer', {
+    saleId: sale.id,
+    customer: await pickRow(context, 'customers'),
+  });
+};
+
+export const changeSaleUnit: Action = async context => {
+  const previousUnit = await pickUnit(context, ['sold']);
+  const lines = await context.device.listRows('saleLines');
+  const heldLines = lines.filter(({id}) => id === previousUnit.currentSaleLineId);
+  const line = pickCandidate(context, heldLines, ({id}) => id);
+  await context.device.commitOperation('sale.changeUnit', {
+    saleId: line.saleId,
+    saleLineId: line.id,
+    previousUnitId: previousUnit.id,
+    stockUnitId: (await pickUnit(context, ['in_stock'])).id,
+  });
+};

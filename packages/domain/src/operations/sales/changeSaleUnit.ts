@@ -1,0 +1,145 @@
+import {z} from 'zod';
+import {deriveChildId} from '../../entities/ids';
+import type {StockUnit} from '../../entities/inventory';
+import type {Sale, SaleLine} from '../../entities/sales';
+import {calculateWarrantyUntil} from '../../service/warranty';
+import {idSchema} from '../../validation/fields';
+import {defineOperation, type OperationContext} from '../definition';
+import {createUnitIssue} from '../issues';
+import {APPLIED, createOutcome, deferOperation, OperationRejectedError} from '../outcome';
+import {markUnitSold, NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
+import {requireRow, type TenantStore} from '../tenantStore';
+import {endConflictIfResolved, recordCorrection} from './saleRows';
+
+/** A line keeps its unit once that has a claim or has been replaced, returned or bought back. */
+export function canChangeUnit(line: SaleLine, heldUnits: readonly StockUnit[]): boolean {
+  return heldUnits.some(
+    ({id, currentSaleLineId, status}) =>
+      id === line.stockUnitId && currentSaleLineId === line.id && status === 'sold',
+  );
+}
+
+/** A used unit has its own warranty and none of the new model's terms. */
+async function getLineWarranty(
+  store: TenantStore,
+  {saleDate}: Sale,
+  line: SaleLine,
+  unit: StockUnit,
+): Promise<Pick<SaleLine, 'isUsed' | 'warrantyUntil' | 'warrantyTermsText'>> {
+  const isUsed = unit.source === 'trade_in';
+  if (!isUsed && !line.isUsed) {
+    return {isUsed, warrantyUntil: line.warrantyUntil, warrantyTermsText: line.warrantyTermsText};
+  }
+  const product = await requireRow(store, 'products', unit.productId);
+  const warrantyMonths = unit.resaleWarrantyMonths ?? product.warrantyMonths;
+  return {
+    isUsed,
+    warrantyUntil: calculateWarrantyUntil(saleDate, warrantyMonths),
+    warrantyTermsText: isUsed ? '' : product.warrantyTermsText,
+  };
+}
+
+/** Sells the in-stock `unit` on `line`, at the line's price. It does not release the previous unit. */
+export async function assignLineUnit(
+  context: OperationContext,
+  sale: Sale,
+  line: SaleLine,
+  unit: StockUnit,
+): Promise<void> {
+  if (unit.productId !== line.productId) {
+    throw new OperationRejectedError(
+      'invalid_operation',
+      `unit ${unit.id} is not of product ${line.productId}`,
+      unit.serial,
+    );
+  }
+  const changes = {
+    ...(await getLineWarranty(context.store, sale, line, unit)),
+    stockUnitId: unit.id,
+    serial: unit.serial,
+    secondarySerial: unit.secondarySerial,
+    hasConflict: false,
+  };
+  await markUnitSold(context, unit.id, {...line, ...changes});
+  await context.store.updateRow('saleLines', line.id, changes);
+  if (line.stockUnitId !== null && line.stockUnitId !== unit.id) {
+    await recordCorrection(context, sale.id, {
+      correctionType: 'unit',
+      previousUnitId: line.stockUnitId,
+      previousSerial: line.serial ?? '',
+      serial: unit.serial,
+    });
+  }
+}
+
+/** Gives a released unit to the oldest sale that is in conflict because it also sold the unit. */
+async function settleUnitConflict(context: OperationContext, unit: StockUnit): Promise<void> {
+  const {store} = context;
+  const candidates: {sale: Sale; line: SaleLine}[] = [];
+  for (const line of await store.findRows('saleLines', 'stockUnitId', unit.id)) {
+    const sale = await store.getRow('sales', line.saleId);
+    const isSameCondition = line.isUsed === (unit.source === 'trade_in');
+    if (line.hasConflict && isSameCondition && sale?.syncState === 'conflict') {
+      candidates.push({sale, line});
+    }
+  }
+  const oldest = candidates
+    .sort((left, right) => left.sale.createdAt.localeCompare(right.sale.createdAt))
+    .at(0);
+  if (oldest) {
+    // The id of a unit event derives from operationId, and this is the unit's second event.
+    const operationId = deriveChildId(context.operationId, 'settlement');
+    await markUnitSold({...context, operationId}, unit.id, oldest.line);
+    await store.updateRow('saleLines', oldest.line.id, {hasConflict: false});
+    await endConflictIfResolved(store, oldest.sale);
+  }
+}
+
+export const changeSaleUnitOperation = defineOperation({
+  requiredRole: 'owner',
+  payloadSchema: z.object({
+    saleId: idSchema,
+    saleLineId: idSchema,
+    /** The line's unit as the device knew it. */
+    previousUnitId: idSchema,
+    stockUnitId: idSchema,
+  }),
+  async applyPayload(context, {saleId, saleLineId, previousUnitId, stockUnitId}) {
+    const {store} = context;
+    const unit = await store.getRow('stockUnits', stockUnitId);
+    if (!unit) {
+      return deferOperation({tableName: 'stockUnits', rowId: stockUnitId});
+    }
+    const sale = await store.getRow('sales', saleId);
+    if (!sale) {
+      return deferOperation({tableName: 'sales', rowId: saleId}, {detail: unit.serial});
+    }
+    const line = await requireRow(store, 'saleLines', saleLineId);
+    if (line.stockUnitId === stockUnitId && unit.currentSaleLineId === saleLineId) {
+      return APPLIED;
+    }
+    const heldUnits = await store.findRows('stockUnits', 'currentSaleId', saleId);
+    // The device may not have known that its own sale is in conflict.
+    const isLineInConflict = line.hasConflict && sale.syncState === 'conflict';
+    const isLineChangeable =
+      line.saleId === saleId &&
+      line.stockUnitId === previousUnitId &&
+      (isLineInConflict || canChangeUnit(line, heldUnits));
+    if (!isLineChangeable || unit.status !== 'in_stock') {
+      return createOutcome([await createUnitIssue(store, 'unit_not_changed', unit)]);
+    }
+    await assignLineUnit(context, sale, line, unit);
+    await endConflictIfResolved(store, sale);
+    const previousUnit = heldUnits.find(({currentSaleLineId}) => currentSaleLineId === saleLineId);
+    if (previousUnit) {
+      await updateUnit(
+        context,
+        previousUnit.id,
+        {...NO_SALE_LINK, status: 'in_stock'},
+        {eventType: 'sale_corrected', referenceId: saleId},
+      );
+      await settleUnitConflict(context, previousUnit);
+    }
+    return APPLIED;
+  },
+});
