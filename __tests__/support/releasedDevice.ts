@@ -27,6 +27,7 @@ export function getFixtureName(groupName: keyof typeof RELEASED_IDS, id: string)
 export async function restoreReleasedDevice(
   deviceName: ReleasedDeviceName,
   server = UNREACHABLE_SERVER,
+  transformSql = (sql: string) => sql,
 ) {
   const device = createFakeDevice(server);
   const {database, ...entriesByStorage} = JSON.parse(readFixture(`${deviceName}.json`));
@@ -36,7 +37,9 @@ export async function restoreReleasedDevice(
     }
   }
   const connection = await device.sqlite.openDatabase(database.fileName, database.encryptionKey);
-  for (const statement of readFixture(`${deviceName}.sql`).trim().split('\n')) {
+  for (const statement of transformSql(readFixture(`${deviceName}.sql`))
+    .trim()
+    .split('\n')) {
     await connection.executeStatement(statement, []);
   }
   await connection.closeConnection();

@@ -32,7 +32,7 @@ async function createUnprivilegedUrl(databaseUrl: string) {
 }
 
 /** Gives a test file this build's server over the released database, migrated. Returns its getter. */
-export function setUpUpgradedServer() {
+export function setUpUpgradedServer(transformSql = (sql: string) => sql) {
   let database;
   let store;
   let server: FakeServer;
@@ -40,7 +40,7 @@ export function setUpUpgradedServer() {
   beforeAll(async () => {
     database = await createEmptyTestDatabase();
     const unprivilegedUrl = await createUnprivilegedUrl(database.url);
-    await queryDatabase(unprivilegedUrl, readFixture('server.sql'));
+    await queryDatabase(unprivilegedUrl, transformSql(readFixture('server.sql')));
     await migrateDatabase(unprivilegedUrl);
     store = createPostgresStore(database.url);
     await store.assertEncryptionKey(DEV_SERVER_OPTIONS.encryptionKey);

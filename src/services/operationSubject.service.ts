@@ -10,7 +10,7 @@ import {
 /** What an operation concerned, in terms that the owner can recognize. */
 export interface OperationSubject {
   documentNo?: string;
-  /** Of a customer, seller or branch. */
+  /** Of a customer, seller or branch, or the note of a cash movement. */
   name?: string | null;
   products?: ProductNames[];
   serials?: string[];
@@ -79,6 +79,10 @@ export async function getOperationSubject(
       const [payment] = await store.findRows('payments', 'collectionId', payload.id);
       return payment?.saleId ? describeSale(store, payment.saleId) : {};
     }
+    case 'drawer.moveCash':
+      return {name: payload.note, amountMinor: payload.amountMinor};
+    case 'drawer.closeDay':
+      return {amountMinor: payload.countedMinor};
     case 'product.create':
       return {products: [payload]};
     case 'product.update':

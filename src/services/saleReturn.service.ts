@@ -1,5 +1,6 @@
 import {
   generateId,
+  getReturnVatIdentity,
   isReturnBlockedByConflict,
   listHeldUnitIds,
   listSaleLines,
@@ -28,10 +29,11 @@ export async function returnSale(session: ShopSession, request: ReturnRequest): 
       throw new OperationRejectedError('sale_in_conflict', `sale ${saleId} has syncState conflict`);
     }
     const header = await issueDocumentHeader(orm, session, 'creditNote', createdAt);
+    const seller = {...header.seller, ...getReturnVatIdentity(sale.seller, header.seller)};
     const heldUnitIds = await listHeldUnitIds(store, saleId);
     return {
       operationType: 'sale.return',
-      payload: {...header, ...request, id: creditNoteId, heldUnitIds},
+      payload: {...header, ...request, id: creditNoteId, seller, heldUnitIds},
     };
   });
   return creditNoteId;

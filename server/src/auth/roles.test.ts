@@ -33,7 +33,17 @@ test.each([
 
 test.each([
   ['owner', OPERATION_TYPES],
-  ['cashier', ['customer.create', 'customer.update', 'sale.create', 'collection.create']],
+  [
+    'cashier',
+    [
+      'customer.create',
+      'customer.update',
+      'sale.create',
+      'collection.create',
+      'drawer.moveCash',
+      'drawer.closeDay',
+    ],
+  ],
   [
     'stock_clerk',
     [

@@ -1,5 +1,9 @@
 import type {Business} from '@torit/domain';
-import {createDocumentLocale, type DocumentField} from '../../printing/documents/documentText';
+import {
+  buildOptionalField,
+  createDocumentLocale,
+  type DocumentField,
+} from '../../printing/documents/documentText';
 import {shareTemporaryFiles} from '../../printing/fileSharing';
 import {assertNotAborted} from '../abortSignal';
 import {getShopProfile} from '../../services/shop.service';
@@ -18,7 +22,7 @@ function buildHeaderFields(
   const {t, formatBin, formatMonth, formatDateTime} = createDocumentLocale(language);
   return [
     {label: t('reports.worksheet.businessName'), value: business.name},
-    {label: t('reports.worksheet.bin'), value: formatBin(business.bin)},
+    ...buildOptionalField(t('reports.worksheet.bin'), business.bin && formatBin(business.bin)),
     {label: t('reports.worksheet.month'), value: formatMonth(month)},
     {label: t('reports.worksheet.createdAt'), value: formatDateTime(createdAt.toISOString())},
   ];

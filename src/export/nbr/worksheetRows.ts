@@ -3,10 +3,12 @@ import {
   formatPhone,
   getCreditNoteNumber,
   getSaleNumber,
+  isVatRegistered,
   type Language,
   type Sale,
 } from '@torit/domain';
 import {getTranslator} from '../../i18n';
+import {joinDetails} from '../../i18n/joinDetails';
 import {
   createDocumentLocale,
   describeProduct,
@@ -31,6 +33,8 @@ export interface DocumentEntry {
   rows: WorksheetRow[];
   /** The lines that count in the month's totals. */
   countedLines: RatedAmounts[];
+  /** The value of a cash memo or return note, which has no `countedLines`. */
+  memoMinor?: number;
 }
 
 function buildAmountCells({totalMinor, vatMinor}: VatAmounts): WorksheetRow {
@@ -57,6 +61,12 @@ function buildOtherMonthEntry(
   return {rows: [{...cells, remarks}], countedLines: []};
 }
 
+/** A cash memo or return note is listed because it has a number of the series, but with no tax. */
+function buildMemoEntry(rows: WorksheetRow[], remarks: string, memoMinor: number): DocumentEntry {
+  const memoCells = {taxableMinor: null, vatRatePct: null, vatMinor: null, remarks};
+  return {rows: rows.map(row => ({...row, ...memoCells})), countedLines: [], memoMinor};
+}
+
 function getSaleStatus({
   voided,
   syncState,
@@ -81,6 +91,7 @@ export function buildSaleEntry(
   }
   const locale = createDocumentLocale(language);
   const status = getSaleStatus(sale);
+  const remarks = status && locale.t(`labels.${status}`);
   const rows = lines.map(line => ({
     ...invoiceCells,
     description: describeProduct(line, locale),
@@ -90,9 +101,13 @@ export function buildSaleEntry(
     qty: sale.voided ? 0 : line.qty,
     discountMinor: sale.voided ? 0 : line.discountMinor,
     vatRatePct: line.vatRatePct,
-    remarks: status && locale.t(`labels.${status}`),
+    remarks,
     ...buildAmountCells(sale.voided ? {totalMinor: 0, vatMinor: 0} : line),
   }));
+  if (!isVatRegistered(sale.seller)) {
+    const memoRemarks = joinDetails(locale.t('documents.memo.title'), remarks);
+    return buildMemoEntry(rows, memoRemarks, sale.voided ? 0 : sale.totalMinor);
+  }
   return {rows, countedLines: sale.voided ? [] : lines};
 }
 
@@ -123,11 +138,16 @@ export function buildCreditNoteEntry(
     reason: creditNote.reason,
     ...buildAmountCells(line),
   }));
+  if (!isVatRegistered(sale.seller)) {
+    const remarks = getTranslator(language)('documents.memo.returnTitle');
+    return buildMemoEntry(rows, remarks, creditNote.totalMinor);
+  }
   return {rows, countedLines};
 }
 
 export function isLargeInvoice(sale: Sale, month: string): boolean {
   return (
+    isVatRegistered(sale.seller) &&
     !sale.voided &&
     getMonthOfDate(sale.saleDate) === month &&
     sale.totalMinor > LARGE_INVOICE_THRESHOLD_MINOR

@@ -1,4 +1,4 @@
-import {getMonthRange} from '@torit/domain';
+import {getMonthRange, sumBy} from '@torit/domain';
 import type {Orm} from '../../database/shopDatabase';
 import {getTranslator} from '../../i18n';
 import {waitForDuration} from '../../platform/timers';
@@ -57,9 +57,10 @@ async function writeRegister(
   saleIds: string[],
   options: SectionOptions,
 ): Promise<RegisterSummary> {
-  const totalLabel = getTranslator(options.language)('reports.worksheet.total');
+  const t = getTranslator(options.language);
   const largeInvoiceRows: WorksheetRow[] = [];
   let saleTotals: RatedAmounts[] = [];
+  let memoMinor = 0;
 
   await writer.startSection('register');
   await processInPages(saleIds, options, async pageIds => {
@@ -68,9 +69,15 @@ async function writeRegister(
     const largeSales = sales.filter(({sale}) => isLargeInvoice(sale, options.month));
     largeInvoiceRows.push(...largeSales.map(({sale}) => buildLargeInvoiceRow(sale)));
     saleTotals = sumAmountsByRate([...saleTotals, ...entries.flatMap(entry => entry.countedLines)]);
+    memoMinor += sumBy(entries, entry => entry.memoMinor ?? 0);
     await writer.appendRows(entries.flatMap(entry => entry.rows));
   });
-  await writer.appendRows(buildTotalRows({invoiceNo: totalLabel}, saleTotals));
+  await writer.appendRows(buildTotalRows({invoiceNo: t('reports.worksheet.total')}, saleTotals));
+  if (memoMinor > 0) {
+    await writer.appendRows([
+      {invoiceNo: t('reports.worksheet.memoTotal'), totalMinor: memoMinor, isTotal: true},
+    ]);
+  }
   return {saleTotals, largeInvoiceRows};
 }
 

@@ -13,6 +13,8 @@ export const ledger = defineMessages({
       refund: 'Refunds',
       void: 'Voided sales',
       trade_in_payout: 'Trade-ins',
+      cash_in: 'Cash in',
+      cash_out: 'Cash out',
     },
     row: {
       sale: 'Sale',
@@ -21,6 +23,8 @@ export const ledger = defineMessages({
       refund: 'Refund',
       void: 'Handed back',
       trade_in_payout: 'Trade-in',
+      cash_in: 'Cash in',
+      cash_out: 'Cash out',
     },
   },
   bn: {
@@ -35,6 +39,8 @@ export const ledger = defineMessages({
       refund: 'টাকা ফেরত',
       void: 'বাতিল বিক্রি',
       trade_in_payout: 'পুরোনো ডিভাইস কেনা',
+      cash_in: 'ক্যাশ জমা',
+      cash_out: 'ক্যাশ খরচ',
     },
     row: {
       sale: 'বিক্রি',
@@ -43,6 +49,8 @@ export const ledger = defineMessages({
       refund: 'টাকা ফেরত',
       void: 'বাতিলে ফেরত',
       trade_in_payout: 'পুরোনো ডিভাইস কেনা',
+      cash_in: 'ক্যাশ জমা',
+      cash_out: 'ক্যাশ খরচ',
     },
   },
 });

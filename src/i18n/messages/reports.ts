@@ -55,6 +55,7 @@ export const reports = defineMessages({
       netTotal: 'Net total',
       sales: 'Sales',
       returns: 'Less credit notes',
+      memoTotal: 'Cash memos, not in the total',
       otherMonth: 'Counted in {{month}}',
       sections: {
         register: 'Sales register',
@@ -139,6 +140,7 @@ export const reports = defineMessages({
       netTotal: 'নিট মোট',
       sales: 'বিক্রয়',
       returns: 'বাদ: ক্রেডিট নোট',
+      memoTotal: 'ক্যাশ মেমো, সর্বমোটের বাইরে',
       otherMonth: '{{month}} মাসের হিসাবে ধরা',
       sections: {
         register: 'বিক্রয় রেজিস্টার',

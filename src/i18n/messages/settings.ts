@@ -20,6 +20,8 @@ export const settings = defineMessages({
     identity: {
       title: 'Name and VAT identity',
       hint: 'New receipts print these details. Earlier receipts stay as they were.',
+      registrationHint:
+        'Sales will be Mushak-6.3 invoices, with VAT included in your prices. Check each product’s VAT rate. Other phones print cash memos until they sync.',
     },
     branches: {
       title: 'Branches',
@@ -138,6 +140,8 @@ export const settings = defineMessages({
     identity: {
       title: 'নাম ও ভ্যাটের তথ্য',
       hint: 'নতুন রসিদে এই তথ্য ছাপা হবে। আগের রসিদ যেমন ছিল তেমনই থাকবে।',
+      registrationHint:
+        'এখন থেকে বিক্রিতে মূসক-৬.৩ চালান হবে, দামের ভেতরেই ভ্যাট ধরা থাকবে। প্রতিটি পণ্যের ভ্যাটের হার দেখে নিন। সিঙ্ক না হওয়া পর্যন্ত অন্য ফোনে ক্যাশ মেমো ছাপা হবে।',
     },
     branches: {
       title: 'শাখা',

@@ -1,4 +1,4 @@
-import {getSaleNumber} from '@torit/domain';
+import {getSaleNumber, isVatRegistered, scaleAmount} from '@torit/domain';
 import {getDocumentNumbers, type CopyState, type CreditNoteRecord} from './documentRecord';
 import {buildBuyerFields, type DocumentLocale} from './documentText';
 import {
@@ -10,7 +10,21 @@ import {
   type TaxDocument,
 } from './taxDocument';
 
-/** Builds the Mushak 6.7 credit note. */
+const MUSHAK_LABEL_KEYS = {
+  title: 'documents.creditNoteTitle',
+  number: 'documents.creditNoteNo',
+  saleNumber: 'documents.originalInvoiceNo',
+  saleDate: 'documents.originalInvoiceDate',
+} as const;
+
+const RETURN_NOTE_LABEL_KEYS = {
+  title: 'documents.memo.returnTitle',
+  number: 'documents.memo.returnNumber',
+  saleNumber: 'documents.memo.number',
+  saleDate: 'documents.memo.date',
+} as const;
+
+/** Builds the Mushak 6.7 credit note, or the return note of a cash memo. */
 export function buildCreditNote(
   record: CreditNoteRecord,
   copyState: CopyState,
@@ -27,24 +41,27 @@ export function buildCreditNote(
     })),
     paragraphs: [],
   };
+  const isMushak = isVatRegistered(creditNote.seller);
+  const labelKeys = isMushak ? MUSHAK_LABEL_KEYS : RETURN_NOTE_LABEL_KEYS;
   return {
-    title: t('documents.creditNoteTitle'),
-    formName: t('documents.creditNoteForm'),
+    title: t(labelKeys.title),
+    formName: isMushak ? t('documents.creditNoteForm') : null,
     ruleReference: null,
     seller: creditNote.seller,
     marks: buildMarks(numbers, copyState, locale),
-    numberFields: buildNumberFields(t('documents.creditNoteNo'), numbers, copyState, locale),
+    numberFields: buildNumberFields(t(labelKeys.number), numbers, copyState, locale),
     issuedAt: creditNote.createdAt,
     referenceFields: [
-      {label: t('documents.originalInvoiceNo'), value: getSaleNumber(sale)},
-      {label: t('documents.originalInvoiceDate'), value: formatNumericDate(sale.saleDate)},
+      {label: t(labelKeys.saleNumber), value: getSaleNumber(sale)},
+      {label: t(labelKeys.saleDate), value: formatNumericDate(sale.saleDate)},
     ],
     buyerFields: buildBuyerFields(sale, locale),
     lines: lines.map(line => ({
       ...describeLine(line, locale),
+      unitPriceMinor: scaleAmount(line.totalMinor, 1, line.qty),
       priceRow: {label: formatQuantity(line, locale), value: formatAmount(line.totalMinor)},
     })),
-    summaryRows: buildVatRows(lines, locale),
+    summaryRows: isMushak ? buildVatRows(lines, locale) : [],
     totalMinor: creditNote.totalMinor,
     vatMinor: creditNote.vatMinor,
     rowsAfterTotal: [],

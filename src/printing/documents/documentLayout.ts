@@ -5,7 +5,9 @@ import type {SlipBlock} from '../slip/slip';
 import {buildCreditNote} from './creditNote';
 import type {CopyState, DocumentRecord} from './documentRecord';
 import {createDocumentLocale, type DocumentLocale} from './documentText';
-import {buildMushakPage, buildMushakPageHeader} from './mushakPage';
+import {buildMemoPage} from './memoPage';
+import {buildMushakPage} from './mushakPage';
+import {buildPageHeader} from './pageSections';
 import {buildReceipt} from './receipt';
 import type {TaxDocument} from './taxDocument';
 import {buildTaxSlip} from './taxSlip';
@@ -46,10 +48,13 @@ export function buildSlipBlocks(copy: DocumentCopy, language: Language): SlipBlo
 
 export function buildA4Page(copy: DocumentCopy, language: Language): A4Page {
   const locale = createDocumentLocale(language);
-  return buildMushakPage(buildTaxDocument(copy, locale), locale);
+  const document = buildTaxDocument(copy, locale);
+  return document.formName === null
+    ? buildMemoPage(document, locale)
+    : buildMushakPage(document, locale);
 }
 
 export function buildA4PageHeader(copy: DocumentCopy, language: Language): A4PageHeader {
   const locale = createDocumentLocale(language);
-  return buildMushakPageHeader(buildTaxDocument(copy, locale), locale);
+  return buildPageHeader(buildTaxDocument(copy, locale), locale);
 }

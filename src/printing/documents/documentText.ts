@@ -2,12 +2,15 @@ import {
   formatAmount,
   getDhakaDate,
   getDhakaTime,
+  getSaleNumber,
   hasImeiFormat,
+  isVatRegistered,
   omitIfContained,
   type Language,
   type Sale,
   type SaleLine,
   type SellerSnapshot,
+  type VatIdentity,
 } from '@torit/domain';
 import type {TFunction} from 'i18next';
 import {getTranslator} from '../../i18n';
@@ -85,13 +88,38 @@ export function describeSerials(
 }
 
 export function buildBuyerFields(
-  {customerName, customerPhone, customerBin, customerAddress}: Sale,
+  {customerName, customerPhone, customerBin, customerAddress, seller}: Sale,
   {t, formatPhone, formatBin}: DocumentLocale,
 ): DocumentField[] {
+  const binField = {
+    label: t('documents.buyerBin'),
+    value: customerBin ? formatBin(customerBin) : '',
+  };
   return [
     {label: t('documents.buyerName'), value: customerName ?? ''},
     ...buildOptionalField(t('documents.buyerPhone'), customerPhone && formatPhone(customerPhone)),
-    {label: t('documents.buyerBin'), value: customerBin ? formatBin(customerBin) : ''},
+    ...(isVatRegistered(seller) ? [binField] : []),
     {label: t('documents.buyerAddress'), value: customerAddress ?? ''},
   ];
+}
+
+export function buildVatIdentityFields(
+  {bin, tin}: VatIdentity,
+  binLabel: string,
+  {t, formatBin, formatDigits}: DocumentLocale,
+): DocumentField[] {
+  if (bin === null) {
+    return [];
+  }
+  return [
+    {label: binLabel, value: formatBin(bin)},
+    ...buildOptionalField(t('documents.tin'), tin && formatDigits(tin)),
+  ];
+}
+
+export function buildSaleNumberField(sale: Sale, {t}: DocumentLocale): DocumentField {
+  return {
+    label: t(isVatRegistered(sale.seller) ? 'documents.invoiceNo' : 'documents.memo.number'),
+    value: getSaleNumber(sale),
+  };
 }

@@ -1,8 +1,15 @@
-import {calculateChange, calculatePercentage, sumBy, type SaleLine} from '@torit/domain';
+import {
+  calculateChange,
+  calculatePercentage,
+  isVatRegistered,
+  sumBy,
+  type SaleLine,
+} from '@torit/domain';
 import {getDocumentNumbers, type CopyState, type ReceiptRecord} from './documentRecord';
 import {
   buildBuyerFields,
   buildOptionalField,
+  buildSaleNumberField,
   type DocumentField,
   type DocumentLocale,
 } from './documentText';
@@ -111,7 +118,7 @@ function buildWarrantySection(
     : null;
 }
 
-/** Builds the Mushak 6.3 tax invoice from the sale's own snapshot. */
+/** Builds the Mushak 6.3 tax invoice or the cash memo from the sale's own snapshot. */
 export function buildReceipt(
   record: ReceiptRecord,
   copyState: CopyState,
@@ -121,23 +128,32 @@ export function buildReceipt(
   const {sale, lines} = record;
   const numbers = getDocumentNumbers(record);
   const referencesByText = numberWarrantyTerms(lines, locale);
+  const isMushak = isVatRegistered(sale.seller);
   return {
-    title: t('documents.invoiceTitle'),
-    formName: t('documents.invoiceForm'),
-    ruleReference: t('documents.invoiceRule'),
+    title: t(isMushak ? 'documents.invoiceTitle' : 'documents.memo.title'),
+    formName: isMushak ? t('documents.invoiceForm') : null,
+    ruleReference: isMushak ? t('documents.invoiceRule') : null,
     seller: sale.seller,
     marks: [
       ...(sale.voided ? [t('documents.voidMark')] : []),
       ...buildMarks(numbers, copyState, locale),
     ],
-    numberFields: buildNumberFields(t('documents.invoiceNo'), numbers, copyState, locale),
+    numberFields: buildNumberFields(
+      buildSaleNumberField(sale, locale).label,
+      numbers,
+      copyState,
+      locale,
+    ),
     issuedAt: sale.createdAt,
     referenceFields: buildOptionalField(t('documents.voidReason'), sale.voidReason),
     buyerFields: buildBuyerFields(sale, locale),
     lines: lines.map(line =>
       buildReceiptLine(line, referencesByText.get(line.warrantyTermsText), locale),
     ),
-    summaryRows: [...buildDiscountRows(record, locale), ...buildVatRows(lines, locale)],
+    summaryRows: [
+      ...buildDiscountRows(record, locale),
+      ...(isMushak ? buildVatRows(lines, locale) : []),
+    ],
     totalMinor: sale.totalMinor,
     vatMinor: sale.vatMinor,
     rowsAfterTotal: buildSavingRows(record, locale),

@@ -1,12 +1,4 @@
-import {
-  getSaleNumber,
-  type Branch,
-  type Business,
-  type Product,
-  type Sale,
-  type SellerSnapshot,
-  type StockUnit,
-} from '@torit/domain';
+import type {Branch, Business, Product, Sale, SellerSnapshot, StockUnit} from '@torit/domain';
 import {
   createCenteredBlock,
   createTextBlock,
@@ -16,6 +8,7 @@ import {
 } from '../slip/slip';
 import {
   buildBuyerFields,
+  buildSaleNumberField,
   describeProduct,
   describeSerials,
   formatBranchAddress,
@@ -66,7 +59,7 @@ export function buildFooterBlocks({receiptFooter}: ShopDetails): SlipBlock[] {
 /** Names the invoice and the buyer that a slip refers to. */
 export function buildSaleBlocks(sale: Sale, locale: DocumentLocale): SlipBlock[] {
   return [
-    createRowBlock({label: locale.t('documents.invoiceNo'), value: getSaleNumber(sale)}),
+    createRowBlock(buildSaleNumberField(sale, locale)),
     ...buildFieldBlocks(buildBuyerFields(sale, locale)),
   ];
 }

@@ -17,6 +17,8 @@ export interface TaxDocumentLine extends Pick<
   details: string[];
   unitName: string;
   isFree: boolean;
+  /** The price of one unit in `priceRow`. */
+  unitPriceMinor: number;
   /** The quantity and its price with VAT, as a slip shows them. */
   priceRow: DocumentField;
 }
@@ -32,7 +34,8 @@ export interface TaxDocumentSection {
 /** A receipt or credit note in one language. The slip and the A4 page are both built from it. */
 export interface TaxDocument {
   title: string;
-  formName: string;
+  /** Null for a cash memo or return note, which is no Mushak form and shows no VAT. */
+  formName: string | null;
   ruleReference: string | null;
   seller: SellerSnapshot;
   /** Void, Provisional and Duplicate. */
@@ -84,10 +87,11 @@ export function describeLine(
   locale: DocumentLocale,
 ): Omit<TaxDocumentLine, 'priceRow'> {
   const {t} = locale;
-  const {qty, totalMinor, vatRatePct, vatMinor} = line;
+  const {qty, unitPriceMinor, totalMinor, vatRatePct, vatMinor} = line;
   const productDescription = describeProduct(line, locale);
   return {
     qty,
+    unitPriceMinor,
     totalMinor,
     vatRatePct,
     vatMinor,

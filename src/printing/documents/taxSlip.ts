@@ -1,14 +1,15 @@
+import {joinDetails} from '../../i18n/joinDetails';
 import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK, type SlipBlock} from '../slip/slip';
-import type {DocumentField, DocumentLocale} from './documentText';
+import {buildVatIdentityFields, type DocumentField, type DocumentLocale} from './documentText';
 import {buildFieldBlocks, buildFooterBlocks, buildShopBlocks, createRowBlock} from './slipBlocks';
-import type {TaxDocument, TaxDocumentLine, TaxDocumentSection} from './taxDocument';
+import type {TaxDocument, TaxDocumentSection} from './taxDocument';
 
 function buildRowBlocks(fields: DocumentField[]): SlipBlock[] {
   return fields.map(field => createRowBlock(field));
 }
 
 function buildLineBlocks(
-  lines: TaxDocumentLine[],
+  {lines, formName}: TaxDocument,
   {t, formatPercent, formatAmount}: DocumentLocale,
 ): SlipBlock[] {
   return lines.flatMap(line => {
@@ -17,7 +18,7 @@ function buildLineBlocks(
       amount: formatAmount(line.vatMinor),
     });
     // The summary directly below an only line states the same rate and amount.
-    const showsVat = lines.length > 1 && line.totalMinor > 0;
+    const showsVat = formName !== null && lines.length > 1 && line.totalMinor > 0;
     return [
       createTextBlock(line.description, 'strong'),
       ...line.details.map(detail => createTextBlock(detail)),
@@ -42,13 +43,14 @@ function buildSectionBlocks({
 }
 
 export function buildTaxSlip(document: TaxDocument, locale: DocumentLocale): SlipBlock[] {
-  const {t, formatBin, formatDigits, formatMoney, formatNumericDateTime} = locale;
+  const {t, formatMoney, formatNumericDateTime} = locale;
   const {seller} = document;
   return [
     ...buildShopBlocks(seller, locale),
-    createCenteredBlock(`${t('documents.bin')} ${formatBin(seller.bin)}`),
-    createCenteredBlock(`${t('documents.tin')} ${formatDigits(seller.tin)}`),
-    createCenteredBlock(`${document.title} · ${document.formName}`, 'strong'),
+    ...buildVatIdentityFields(seller, t('documents.bin'), locale).map(({label, value}) =>
+      createCenteredBlock(`${label} ${value}`),
+    ),
+    createCenteredBlock(joinDetails(document.title, document.formName), 'strong'),
     ...document.marks.map((text): SlipBlock => ({type: 'mark', text})),
     DIVIDER_BLOCK,
     ...buildRowBlocks([
@@ -59,7 +61,7 @@ export function buildTaxSlip(document: TaxDocument, locale: DocumentLocale): Sli
     ]),
     ...buildFieldBlocks(document.buyerFields),
     DIVIDER_BLOCK,
-    ...buildLineBlocks(document.lines, locale),
+    ...buildLineBlocks(document, locale),
     DIVIDER_BLOCK,
     ...buildRowBlocks(document.summaryRows),
     createRowBlock({label: t('documents.total'), value: formatMoney(document.totalMinor)}, 'title'),

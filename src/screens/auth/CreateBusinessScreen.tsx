@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {newBusinessSchema, type Membership} from '@torit/domain';
+import {newBusinessSchema, NO_VAT_IDENTITY, type Membership} from '@torit/domain';
 import {useRef, type ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
@@ -12,6 +12,7 @@ import {
   Screen,
   SubmitButton,
 } from '../../components';
+import {VatIdentityCard, vatIdentityInputSchema} from '../../components/VatIdentityCard';
 import {usePlatform} from '../../context/PlatformContext';
 import {usePreferences} from '../../context/PreferencesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -19,14 +20,15 @@ import type {AuthScreenProps} from '../../navigation/types';
 import {createBusiness} from '../../session/signIn';
 import {useEnterShop} from './useEnterShop';
 
-const formSchema = newBusinessSchema.omit({language: true});
+const formSchema = newBusinessSchema
+  .omit({language: true, bin: true, tin: true})
+  .extend({vatIdentity: vatIdentityInputSchema});
 
 const DEFAULT_VALUES = {
   name: '',
   slug: '',
   ownerName: '',
-  bin: '',
-  tin: '',
+  vatIdentity: {isUnregistered: false, bin: '', tin: ''},
   branchName: '',
   branchAddress: '',
 };
@@ -38,12 +40,14 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
   const {language} = usePreferences();
   const enterShop = useEnterShop();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: DEFAULT_VALUES});
+  const isUnregistered = useWatch({control: form.control, name: 'vatIdentity.isUnregistered'});
   // Kept so that a retry after a failed device registration does not create the business again.
   const membership = useRef<Membership | null>(null);
 
   const submission = useAsyncAction(
-    form.handleSubmit(async values => {
-      membership.current ??= await createBusiness(platform, token, {...values, language});
+    form.handleSubmit(async ({vatIdentity, ...values}) => {
+      const newBusiness = {...values, ...(vatIdentity ?? NO_VAT_IDENTITY), language};
+      membership.current ??= await createBusiness(platform, token, newBusiness);
       await enterShop(token, membership.current);
     }),
   );
@@ -68,7 +72,7 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
         <FormTextField
           form={form}
           name="ownerName"
-          nextName="bin"
+          nextName={isUnregistered ? 'branchName' : 'vatIdentity.bin'}
           inputType="personName"
           label={t('auth.ownerName')}
         />
@@ -76,24 +80,9 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
           <LanguageSwitch />
         </Field>
       </Card>
-      <Card title={t('auth.vatSection')}>
-        <FormTextField
-          form={form}
-          name="bin"
-          nextName="tin"
-          inputType="digits"
-          label={t('auth.bin')}
-          hint={t('auth.binHint')}
-        />
-        <FormTextField
-          form={form}
-          name="tin"
-          nextName="branchName"
-          inputType="digits"
-          label={t('auth.tin')}
-          hint={t('auth.tinHint')}
-        />
-      </Card>
+      <FormProvider {...form}>
+        <VatIdentityCard nextName="branchName" />
+      </FormProvider>
       <Card title={t('auth.branchSection')}>
         <FormTextField
           form={form}

@@ -1,16 +1,25 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {businessFieldsSchema, hasFieldChanges, pickChangedFields} from '@torit/domain';
+import {
+  businessFieldsSchema,
+  hasFieldChanges,
+  isVatRegistered,
+  pickChangedFields,
+  type Business,
+} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {Card, DetailRow, FormTextField, Notice} from '../../components';
+import {VatIdentityCard, vatIdentityInputSchema} from '../../components/VatIdentityCard';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useCommitOperationMutation} from '../../features/operationApi';
 import {useFormatters} from '../../hooks/useFormatters';
 import {SettingsForm} from './components/SettingsForm';
 
-const formSchema = businessFieldsSchema.omit({language: true});
+const formSchema = businessFieldsSchema
+  .pick({name: true})
+  .extend({vatIdentity: vatIdentityInputSchema});
 
 export function ShopIdentityScreen(): ReactNode {
   const {t} = useTranslation();
@@ -22,13 +31,21 @@ export function ShopIdentityScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: business.name,
-      bin: formatBin(business.bin),
-      tin: formatDigits(business.tin),
+      vatIdentity: {
+        isUnregistered: !isVatRegistered(business),
+        bin: business.bin ? formatBin(business.bin) : '',
+        tin: formatDigits(business.tin ?? ''),
+      },
     },
   });
+  const isUnregistered = useWatch({control: form.control, name: 'vatIdentity.isUnregistered'});
 
-  async function saveIdentity(fields: z.output<typeof formSchema>): Promise<void> {
-    const changes = pickChangedFields(business, fields);
+  async function saveIdentity({name, vatIdentity}: z.output<typeof formSchema>): Promise<void> {
+    // An unregistered shop can have a TIN, so that is kept.
+    const changes = pickChangedFields<Partial<Business>>(business, {
+      name,
+      ...(vatIdentity ?? {bin: null}),
+    });
     if (hasFieldChanges(changes)) {
       await commitOperation({operationType: 'business.update', payload: {changes}}).unwrap();
     }
@@ -37,26 +54,20 @@ export function ShopIdentityScreen(): ReactNode {
   return (
     <SettingsForm title={t('settings.identity.title')} form={form} onSave={saveIdentity}>
       <Card>
-        <FormTextField form={form} name="name" nextName="bin" label={t('auth.businessName')} />
+        <FormTextField
+          form={form}
+          name="name"
+          nextName={isUnregistered ? undefined : 'vatIdentity.bin'}
+          label={t('auth.businessName')}
+        />
         <DetailRow label={t('auth.slug')} value={business.slug} />
       </Card>
-      <Card title={t('auth.vatSection')}>
-        <FormTextField
-          form={form}
-          name="bin"
-          nextName="tin"
-          inputType="digits"
-          label={t('auth.bin')}
-          hint={t('auth.binHint')}
-        />
-        <FormTextField
-          form={form}
-          name="tin"
-          inputType="digits"
-          label={t('auth.tin')}
-          hint={t('auth.tinHint')}
-        />
-      </Card>
+      <FormProvider {...form}>
+        <VatIdentityCard />
+      </FormProvider>
+      {!isUnregistered && !isVatRegistered(business) && (
+        <Notice tone="accent" message={t('settings.identity.registrationHint')} />
+      )}
       <Notice tone="neutral" message={t('settings.identity.hint')} />
     </SettingsForm>
   );

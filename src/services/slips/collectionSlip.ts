@@ -1,6 +1,7 @@
 import {getSaleNumber, requireRow, sumBy, type Sale} from '@torit/domain';
 import {createSqliteTenantStore} from '../../database/sqliteTenantStore';
 import {joinDetails} from '../../i18n/joinDetails';
+import {buildSaleNumberField} from '../../printing/documents/documentText';
 import {createRowBlock} from '../../printing/documents/slipBlocks';
 import {
   createCenteredBlock,
@@ -38,7 +39,8 @@ export const collectionSlip: SlipDefinition = {
     return {
       branchId,
       identifier: getSaleNumber(sales[0]),
-      buildBlocks({t, formatMoney, formatNumericDateTime, formatPhone}) {
+      buildBlocks(locale) {
+        const {t, formatMoney, formatNumericDateTime, formatPhone} = locale;
         const marks: SlipBlock[] = isReversed
           ? [{type: 'mark', text: t('documents.voidMark')}]
           : [];
@@ -48,9 +50,7 @@ export const collectionSlip: SlipDefinition = {
           DIVIDER_BLOCK,
           createRowBlock({label: t('history.time'), value: formatNumericDateTime(createdAt)}),
           ...(staff ? [createRowBlock({label: t('emi.slip.receivedBy'), value: staff.name})] : []),
-          ...sales.map(sale =>
-            createRowBlock({label: t('documents.invoiceNo'), value: getSaleNumber(sale)}),
-          ),
+          ...sales.map(sale => createRowBlock(buildSaleNumberField(sale, locale))),
           createTextBlock(
             joinDetails(customer.name, customer.phone && formatPhone(customer.phone)),
           ),

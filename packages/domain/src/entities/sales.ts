@@ -35,8 +35,9 @@ export type SyncState = (typeof SYNC_STATES)[number];
 /** The seller's details when a document was issued. Later edits never change a reprint. */
 export interface SellerSnapshot {
   businessName: string;
-  bin: string;
-  tin: string;
+  /** Null on a cash memo and a return note. */
+  bin: string | null;
+  tin: string | null;
   branchName: string;
   branchCode: string;
   branchAddress: string;
@@ -128,6 +129,10 @@ export interface SaleLine {
   hasConflict: boolean;
 }
 
+/** Cash put into or taken out of the drawer for a reason that only a note records. */
+export const CASH_MOVEMENT_TYPES = ['cash_in', 'cash_out'] as const;
+export type CashMovementType = (typeof CASH_MOVEMENT_TYPES)[number];
+
 export const PAYMENT_TYPES = [
   'sale',
   'collection',
@@ -135,6 +140,7 @@ export const PAYMENT_TYPES = [
   'refund',
   'void',
   'trade_in_payout',
+  ...CASH_MOVEMENT_TYPES,
 ] as const;
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
 

@@ -9,10 +9,10 @@ export interface Business {
   name: string;
   /** Reusable after deletion, so the tenant key is the pair of `slug` and `id`. */
   slug: string;
-  /** Business Identification Number: 13 digits, stored without its dash. */
-  bin: string;
+  /** Business Identification Number: 13 digits, stored without its dash. Null if unregistered. */
+  bin: string | null;
   /** Taxpayer Identification Number: 12 digits. */
-  tin: string;
+  tin: string | null;
   language: Language;
   /** The shop's own text at the end of each receipt, such as its return policy. */
   receiptFooter: string | null;

@@ -1,3 +1,4 @@
+import type {DayClose} from './dayClose';
 import type {EmiPlan, EmiTenure, Instalment} from './emi';
 import type {FlaggedOperation} from './flaggedOperation';
 import type {BulkStock, Product, StockMovement, StockUnit, UnitEvent} from './inventory';
@@ -27,6 +28,7 @@ export interface RowByTableName {
   payments: Payment;
   creditNotes: CreditNote;
   creditNoteLines: CreditNoteLine;
+  dayCloses: DayClose;
   rmaClaims: RmaClaim;
   tradeIns: TradeIn;
   flaggedOperations: FlaggedOperation;
@@ -51,6 +53,7 @@ export const TABLE_NAMES = [
   'payments',
   'creditNotes',
   'creditNoteLines',
+  'dayCloses',
   'rmaClaims',
   'tradeIns',
   'flaggedOperations',

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {Role} from '../entities/shop';
 import {payOutCreditOperation} from './credits';
 import type {OperationContext, OperationDefinition} from './definition';
+import {closeDayOperation, moveCashOperation} from './drawerOperations';
 import {OperationRejectedError, type OperationOutcome} from './outcome';
 import {addSaleCustomerOperation} from './sales/addSaleCustomer';
 import {changeSaleUnitOperation} from './sales/changeSaleUnit';
@@ -63,6 +64,8 @@ const OPERATION_DEFINITIONS = {
   'collection.reverse': reverseCollectionOperation,
   'credit.payOut': payOutCreditOperation,
   'payment.reconcile': reconcilePaymentsOperation,
+  'drawer.moveCash': moveCashOperation,
+  'drawer.closeDay': closeDayOperation,
   'rma.create': createClaimOperation,
   'rma.transition': transitionClaimOperation,
   'tradeIn.create': createTradeInOperation,

@@ -109,3 +109,6 @@ export function isCardNumber(input: string): boolean {
     .split(/\D+/)
     .some(digitString => /^\d{13,19}$/.test(digitString) && passesLuhnCheck(digitString));
 }
+
+/** Release 1.0.0 required a BIN, so its invoices from unregistered shops have this one. */
+export const ZERO_BIN = '0000000000000';

@@ -9,6 +9,7 @@ import {
   normalizeSerial,
   parseCustomerPhone,
   parsePhone,
+  ZERO_BIN,
 } from '../text/identifiers';
 import {removeUnpairedSurrogates} from '../text/surrogates';
 import {LIMITS} from './limits';
@@ -79,7 +80,9 @@ export const slugSchema = z
   .toLowerCase()
   .regex(/^[a-z0-9][a-z0-9-]{1,38}[a-z0-9]$/, reportAs('invalid_slug'));
 export const oneTimeCodeSchema = createDigitStringSchema(/^\d{6}$/, 'invalid_code');
+/** Accepts `ZERO_BIN`, which stored customers and queued documents can have. */
 export const binSchema = createDigitStringSchema(/^\d{13}$/, 'invalid_bin');
+export const binInputSchema = binSchema.refine(bin => bin !== ZERO_BIN, reportAs('zero_bin'));
 export const tinSchema = createDigitStringSchema(/^\d{12}$/, 'invalid_tin');
 export const nidSchema = createDigitStringSchema(/^(\d{10}|\d{13}|\d{17})$/, 'invalid_nid');
 export const phoneSchema = z

@@ -17,6 +17,7 @@ export const VALIDATION_CODES = [
   'invalid_code',
   'invalid_slug',
   'invalid_bin',
+  'zero_bin',
   'invalid_tin',
   'invalid_nid',
   'invalid_phone',
@@ -27,6 +28,7 @@ export const VALIDATION_CODES = [
   'invalid_card_reference',
   'invalid_pack_size',
   'serial_is_retail_barcode',
+  'retained_exceeds_counted',
   'too_few_photos',
   'too_many_photos',
 ] as const;

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {SELL_UNITS} from '../../entities/inventory';
 import {sumBy} from '../../money/arithmetic';
 import {calculateChange, sumPaymentsByMethod} from '../../sales/payments';
+import {isVatRegistered} from '../../sales/vatIdentity';
 import {
   addressTextSchema,
   amountSchema,
@@ -34,8 +35,8 @@ export const provisionalNumberSchema = z
 // Snapshot text may be empty: no sale is refused for a name that was sanitized away.
 export const sellerSnapshotSchema = z.object({
   businessName: nameTextSchema,
-  bin: binSchema,
-  tin: tinSchema,
+  bin: binSchema.nullable(),
+  tin: tinSchema.nullable(),
   branchName: nameTextSchema,
   branchCode: branchCodeSchema,
   branchAddress: addressTextSchema,
@@ -144,4 +145,13 @@ function validateSaleConsistency(sale: SalePayload, context: z.RefinementCtx): v
   }
 }
 
-export const salePayloadSchema = saleFieldsSchema.superRefine(validateSaleConsistency);
+/** A product keeps its rate while the shop is unregistered, but a cash memo does not charge it. */
+function clearMemoVatRates(sale: SalePayload): SalePayload {
+  return isVatRegistered(sale.seller)
+    ? sale
+    : {...sale, lines: sale.lines.map(line => ({...line, vatRatePct: 0}))};
+}
+
+export const salePayloadSchema = saleFieldsSchema
+  .superRefine(validateSaleConsistency)
+  .transform(clearMemoVatRates);

@@ -4,6 +4,7 @@ import {deriveChildId} from '../../entities/ids';
 import {isTenderMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
 import {selectSalePayments, sumHeldValue, sumTenderPayments} from '../../sales/payments';
 import {getReturnableQty} from '../../sales/refunds';
+import {getReturnVatIdentity} from '../../sales/vatIdentity';
 import {idSchema, noteSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {checkReference, describeLineItem} from '../issues';
@@ -98,6 +99,7 @@ async function creditRemainingLines(
     provisionalNo: '',
     seller: {
       ...seller,
+      ...getReturnVatIdentity(seller),
       branchName: branch?.name ?? seller.branchName,
       branchCode: branch?.code ?? seller.branchCode,
       branchAddress: branch?.address ?? seller.branchAddress,

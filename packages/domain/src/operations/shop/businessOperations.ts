@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../../entities/shop';
 import {
-  binSchema,
+  binInputSchema,
   idSchema,
   nameSchema,
   ratePctSchema,
@@ -15,8 +15,8 @@ import {requireRow} from '../tenantStore';
 
 export const businessFieldsSchema = z.object({
   name: nameSchema,
-  bin: binSchema,
-  tin: tinSchema,
+  bin: binInputSchema.nullable(),
+  tin: tinSchema.nullable(),
   language: z.enum(LANGUAGES),
 });
 

@@ -73,3 +73,18 @@ export const payments = defineTenantTable(
     foreignKeys: [['saleId', sales]],
   },
 );
+
+export const dayCloses = defineTenantTable('day_closes', {
+  branchId: uuid().notNull(),
+  staffId: uuid().notNull(),
+  previousCloseId: uuid(),
+  isRecount: boolean().notNull(),
+  openingMinor: money().notNull(),
+  expectedMinor: money().notNull(),
+  saleCount: integer().notNull(),
+  countedMinor: money().notNull(),
+  retainedMinor: money().notNull(),
+  note: text(),
+  createdAt: isoTimestamp().notNull(),
+  closeDate: date().notNull(),
+});
