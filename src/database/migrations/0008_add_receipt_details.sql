@@ -8,4 +8,5 @@ CREATE TABLE `unfinished_print_jobs` (
 );
 --> statement-breakpoint
 ALTER TABLE `branches` ADD `phone` text;--> statement-breakpoint
-ALTER TABLE `businesses` ADD `receipt_footer` text;
+ALTER TABLE `businesses` ADD `receipt_footer` text;--> statement-breakpoint
+UPDATE device_state SET pull_cursor = 0;
