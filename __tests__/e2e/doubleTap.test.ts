@@ -119,7 +119,7 @@ describe.each([60, 150, 300])('with %d ms between taps', intervalMs => {
   test('a double tap that opens a sheet does not close it through the backdrop', async () => {
     await openCartFromBar(app, 2);
 
-    await tapRepeatedly(app.getElement('button', /^Type-C cable.*each/), 2);
+    await tapRepeatedly(app.getElement('button', /^Type-C cable ৳50$/), 2);
 
     expect(await countButtons('Close')).toBe(1);
   });

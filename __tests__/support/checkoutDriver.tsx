@@ -3,7 +3,7 @@ import {stockBulkProduct, type SignedInDevice} from '../../dev/devices';
 import {buildBulkLine} from '../../dev/fixtures';
 import type {Cart} from '../../src/cart/cart';
 import {saveActiveCart} from '../../src/services/cart.service';
-import {fillField, openTab, pressButton, renderApp, runInApp} from './appDriver';
+import {openTab, pressButton, renderApp, runInApp, selectOption} from './appDriver';
 import {buildCart} from './carts';
 import {setUpShop} from './fakeShop';
 import {findPreviewText} from './receiptDriver';
@@ -51,13 +51,27 @@ export async function pressDigitKeys(digitString: string) {
   }
 }
 
-/** Fills and submits the open partial payment sheet. */
-export async function submitPartialPayment(method: string, valuesByLabel: Record<string, string>) {
+export async function openSplitSheet(method = 'bKash') {
+  await selectOption(method);
+  await pressButton('Split');
+}
+
+export async function selectSheetMethod(method: string) {
   // Checkout, behind the sheet, has an option of the same name.
   const [, sheetOption] = screen.getAllByRole('radio', {name: method});
   await runInApp(() => fireEvent.press(sheetOption));
+}
+
+/** Checkout, behind the sheet, can have a field of the same label. */
+export function getSheetField(label: string) {
+  return screen.getAllByLabelText(label).at(-1);
+}
+
+/** Fills and submits the open partial payment sheet. */
+export async function submitPartialPayment(method: string, valuesByLabel: Record<string, string>) {
+  await selectSheetMethod(method);
   for (const [label, text] of Object.entries(valuesByLabel)) {
-    await fillField(label, text);
+    await runInApp(() => fireEvent.changeText(getSheetField(label), text));
   }
   await pressButton('Add payment');
 }

@@ -1,3 +1,4 @@
+import {localizeDigits} from '@torit/domain';
 import type {Locator} from 'playwright-core';
 import {pressButtonContaining} from '../screenshots/cartSteps';
 import type {AppPage} from './appPage';
@@ -21,16 +22,23 @@ export function openCartFromBar(app: AppPage, itemCount: number): Promise<void> 
   return pressButtonContaining(app, app.t('sell.itemCount', {count: itemCount}));
 }
 
-/** Returns the bin of each line of the open cart. */
+/** Returns the bin of each line of the open cart whose quantity is 1. */
 export function getRemoveLineButtons(app: AppPage): Locator {
   return app.page.getByRole('button', {name: app.t('cart.line.remove', {name: ''})});
 }
 
-/** Types a part payment in cash at Checkout, and returns the button that adds it. */
+/** Types a part payment by card at Checkout, and returns the button that adds it. */
 export async function enterPartialPayment(app: AppPage, amount: string): Promise<Locator> {
+  await app.selectOption(app.t('labels.paymentMethod.card'));
   await app.pressButton(app.t('checkout.split.action'));
   await app.fillField(app.t('checkout.split.amount'), amount);
   return app.getElement('button', app.t('checkout.split.add'));
+}
+
+export async function typeCash(app: AppPage, digitString: string): Promise<void> {
+  for (const digit of localizeDigits(digitString, app.language)) {
+    await app.pressButton(digit);
+  }
 }
 
 /** Selects EMI at Checkout, types a new customer, and returns the button that saves it. */

@@ -9,6 +9,7 @@ import {launchChromium} from './chromium';
 import type {TestBackend} from './testBackend';
 
 export const SCREEN_SIZES = {
+  short: {width: 360, height: 568},
   small: {width: 360, height: 640},
   phone: {width: 390, height: 844},
   tablet: {width: 1024, height: 768},

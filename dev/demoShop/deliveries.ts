@@ -62,7 +62,7 @@ function planSoldStock(
     .flatMap(sale => sale.payload.lines);
   return products.flatMap(({product}) => {
     const lines = soldLines.filter(line => line.productId === product.id);
-    if (lines.length === 0) {
+    if (lines.length === 0 || product.isService) {
       return [];
     }
     const serials = new Set(lines.flatMap(line => line.serial ?? []));

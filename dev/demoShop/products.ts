@@ -8,7 +8,12 @@ import {
   type Product,
 } from '@torit/domain';
 import Papa from 'papaparse';
-import {buildBulkProduct, generateImei, type RandomGenerator} from '../fixtures';
+import {
+  buildBulkProduct,
+  buildServiceProduct,
+  generateImei,
+  type RandomGenerator,
+} from '../fixtures';
 import type {DemoProduct, PlanContext} from './plan';
 
 const DEVICE_WARRANTY_TERMS =
@@ -58,11 +63,13 @@ export function readDemoProducts(
 ): DemoProduct[] {
   const csvText = readFileSync(path.join(__dirname, 'products.csv'), 'utf8');
   const {data} = Papa.parse<Record<string, string>>(csvText, {header: true, skipEmptyLines: true});
-  return data.map(row => ({
+  const goods = data.map(row => ({
     product: parseProduct(row, random.generateId(), catalogItems),
     stockCount: Number(row.stockCount),
     salesWeight: Number(row.salesWeight),
   }));
+  const service = buildServiceProduct({id: random.generateId()});
+  return [...goods, {product: service, stockCount: 0, salesWeight: 6}];
 }
 
 export function getProduct({products}: PlanContext, nameEn: string): Product {

@@ -21,8 +21,8 @@ export async function fillDemoCart(app: AppPage): Promise<void> {
 }
 
 /** Opens the cart of `fillDemoCart`. On a tablet, Sell already shows it. */
-export async function openCart(app: AppPage): Promise<void> {
+export async function openCart(app: AppPage, itemCount = 4): Promise<void> {
   if ((await app.page.evaluate(() => window.innerWidth)) < TABLET_MIN_WIDTH) {
-    await pressButtonContaining(app, app.t('sell.itemCount', {count: 4}));
+    await pressButtonContaining(app, app.t('sell.itemCount', {count: itemCount}));
   }
 }

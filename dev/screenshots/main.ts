@@ -11,7 +11,7 @@ const optionsSchema = z.object({
   scenario: z.array(z.string()).optional(),
   language: z.array(z.enum(LANGUAGES)).default([...LANGUAGES]),
   theme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
-  size: z.array(z.enum(['small', 'phone', 'tablet'])).default(['small', 'tablet']),
+  size: z.array(z.enum(['short', 'small', 'phone', 'tablet'])).default(['small', 'tablet']),
   scale: z.coerce.number().positive().default(1),
   'font-scale': z.coerce.number().positive().default(1),
   keyboard: z.boolean().default(false),

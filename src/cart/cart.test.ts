@@ -41,3 +41,24 @@ describe('calculateCartTotals', () => {
     ).toBe(350_00);
   });
 });
+
+describe('a total agreed at 24,500', () => {
+  const [phone] = buildLines(1, 24_999_00);
+  const cover = {...buildLines(1, 250_00)[0], unitPriceMinor: 0};
+  const [cables] = buildLines(1, 150_00, 2);
+  const [fitting] = buildLines(1, 50_00);
+  const discount = {type: 'total', totalMinor: 24_500_00, subtotalMinor: 25_349_00};
+
+  test.each([
+    ['with the agreed lines', [phone, cover, cables, fitting], 849_00, 24_500_00],
+    ['after a phone is added', [phone, phone, cover, cables, fitting], 849_00, 49_499_00],
+    ['after a gift', [phone, cover, cables, {...fitting, unitPriceMinor: 0}], 799_00, 24_500_00],
+    ['after the cables are removed', [phone, cover, fitting], 549_00, 24_500_00],
+    ['after the phone is removed', [cover, cables, fitting], 0, 350_00],
+  ])('%s', (_title, lines, discountMinor, totalMinor) => {
+    expect(calculateCartTotals(buildCart(lines, {discount}))).toMatchObject({
+      discountMinor,
+      totalMinor,
+    });
+  });
+});

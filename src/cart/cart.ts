@@ -10,13 +10,18 @@ import {
 } from '@torit/domain';
 import {calculateSubtotal} from './cartLines';
 
-/** A snapshot of the product when it was added, so that a pull never changes the total. */
+/** A snapshot of the product, so that a pull never changes the total during a sale. */
 export interface CartLine extends SaleLineInput {
   id: string;
+  /** The price that `refreshLine` replaced, until the cashier has seen the change. */
+  previousPriceMinor?: number;
 }
 
 export type CartDiscount =
-  {type: 'amount'; amountMinor: number} | {type: 'percent'; ratePct: number};
+  | {type: 'amount'; amountMinor: number}
+  | {type: 'percent'; ratePct: number}
+  /** An agreed total. `subtotalMinor` is the cart's subtotal at the time of the agreement. */
+  | {type: 'total'; totalMinor: number; subtotalMinor: number};
 
 /** One part of a split payment or of an EMI down payment. */
 export interface PartialPayment {
@@ -50,22 +55,36 @@ export function createEmptyCart(): Cart {
 }
 
 /** Returns whether `cart` holds anything that discarding it would lose. */
-export function hasCartContent({lines, customer, discount, partialPayments}: Cart): boolean {
-  return lines.length > 0 || partialPayments.length > 0 || customer !== null || discount !== null;
+export function hasCartContent({lines, customer, partialPayments}: Cart): boolean {
+  return lines.length > 0 || partialPayments.length > 0 || customer !== null;
 }
 
-/** An amount is capped at `subtotalMinor`, which can fall below it when a line is removed. */
-function calculateDiscount(discount: CartDiscount | null, subtotalMinor: number): number {
-  if (discount === null) {
-    return 0;
+/** Returns `cart` with `lines`. The discount ends with the last line. */
+export function replaceCartLines(cart: Cart, lines: CartLine[]): Cart {
+  return {...cart, lines, discount: lines.length > 0 ? cart.discount : null};
+}
+
+/** Returns the agreed total if the subtotal has changed since the agreement, or else null. */
+export function findOutdatedAgreedTotal({lines, discount}: Cart): number | null {
+  return discount?.type === 'total' && discount.subtotalMinor !== calculateSubtotal(lines)
+    ? discount.totalMinor
+    : null;
+}
+
+function calculateDiscount(discount: CartDiscount, subtotalMinor: number): number {
+  switch (discount.type) {
+    case 'percent':
+      return calculatePercentage(subtotalMinor, discount.ratePct);
+    case 'amount':
+      return Math.min(discount.amountMinor, subtotalMinor);
+    case 'total':
+      // Added lines are charged in full. Removed lines and gifts reduce the discount first.
+      return Math.max(Math.min(subtotalMinor, discount.subtotalMinor) - discount.totalMinor, 0);
   }
-  return discount.type === 'percent'
-    ? calculatePercentage(subtotalMinor, discount.ratePct)
-    : Math.min(discount.amountMinor, subtotalMinor);
 }
 
 export function calculateCartTotals({lines, discount, partialPayments}: Cart): CartTotals {
-  const discountMinor = calculateDiscount(discount, calculateSubtotal(lines));
+  const discountMinor = discount ? calculateDiscount(discount, calculateSubtotal(lines)) : 0;
   const saleTotals = calculateSaleTotals(lines, discountMinor);
   const paidMinor = sumBy(partialPayments, payment => payment.amountMinor);
   return {

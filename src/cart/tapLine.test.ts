@@ -19,3 +19,9 @@ test.each([
 test('takes the price of the cart line in the same unit', () => {
   expect(createTapLine(PINS, 'piece', [ONE_PIECE, TWO_PACKS]).unitPriceMinor).toBe(3_00);
 });
+
+test('a tap after a gift sells at the list price', () => {
+  const giftLine = {...ONE_PIECE, unitPriceMinor: 0};
+
+  expect(createTapLine(PINS, 'piece', [giftLine]).unitPriceMinor).toBe(4_00);
+});

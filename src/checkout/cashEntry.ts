@@ -21,7 +21,7 @@ export type KeypadKey = (typeof KEYPAD_ROWS)[number][number];
 const LARGEST_NOTE_MINOR = 1_000_00;
 const NOTE_AMOUNTS_MINOR = [100_00, 500_00, LARGEST_NOTE_MINOR];
 const BUNDLE_AMOUNTS_MINOR = [5_000_00, 10_000_00];
-const MAX_LIKELY_AMOUNT_COUNT = 3;
+const LIKELY_AMOUNT_COUNT = 3;
 
 export function getTenderedAmount(entry: CashEntry, dueMinor: number): number {
   switch (entry.type) {
@@ -56,18 +56,19 @@ function roundUpToMultiple(amountMinor: number, multipleMinor: number): number {
   return Math.ceil(amountMinor / multipleMinor) * multipleMinor;
 }
 
-/** Returns up to three round amounts above `dueMinor`, in ascending order. */
+/** Returns three round amounts above `dueMinor`, within the limit and in ascending order. */
 export function listLikelyAmounts(dueMinor: number): number[] {
   const multiples =
     dueMinor > LARGEST_NOTE_MINOR
       ? [...NOTE_AMOUNTS_MINOR, ...BUNDLE_AMOUNTS_MINOR]
       : NOTE_AMOUNTS_MINOR;
+  const nextNoteMinor = roundUpToMultiple(dueMinor + 1, LARGEST_NOTE_MINOR);
   const amounts = new Set([
     ...multiples.map(multipleMinor => roundUpToMultiple(dueMinor, multipleMinor)),
-    roundUpToMultiple(dueMinor + 1, LARGEST_NOTE_MINOR),
+    ...[0, 1, 2].map(noteCount => nextNoteMinor + noteCount * LARGEST_NOTE_MINOR),
   ]);
   return [...amounts]
     .filter(amountMinor => amountMinor > dueMinor && amountMinor <= LIMITS.amountMinor)
-    .sort((left, right) => left - right)
-    .slice(0, MAX_LIKELY_AMOUNT_COUNT);
+    .slice(0, LIKELY_AMOUNT_COUNT)
+    .sort((left, right) => left - right);
 }

@@ -7,6 +7,8 @@ describe('createDiscountSchema', () => {
     ['amount', '১,২৫০.৫০', {type: 'amount', amountMinor: 1_250_50}],
     ['amount', '1300', {type: 'amount', amountMinor: 1_300_00}],
     ['percent', '৭.৫', {type: 'percent', ratePct: 7.5}],
+    ['total', '1200', {type: 'total', totalMinor: 1_200_00, subtotalMinor: 1_300_00}],
+    ['total', '1300', null],
     ['amount', '', null],
     ['percent', '0', null],
   ])('parses the %s %j', (type, value, expected) => {
@@ -15,6 +17,8 @@ describe('createDiscountSchema', () => {
 
   test.each([
     ['amount', '1300.01', 'discount_exceeds_subtotal'],
+    ['total', '1300.01', 'discount_exceeds_subtotal'],
+    ['total', '', 'required'],
     ['amount', '-5', 'invalid_amount'],
     ['percent', '100.01', 'invalid_rate'],
     ['percent', '7.555', 'invalid_rate'],

@@ -15,13 +15,14 @@ export interface DiscountInput {
 
 export const DISCOUNT_EXCEEDS_SUBTOTAL = 'discount_exceeds_subtotal';
 
-/** A blank or zero `value` parses to null, which is no discount. */
+/** Parses to null if `value` takes nothing off. Only an agreed total must not be blank. */
 export function createDiscountSchema(
   subtotalMinor: number,
 ): z.ZodType<CartDiscount | null, DiscountInput> {
   const cappedAmountSchema = amountSchema.max(subtotalMinor, DISCOUNT_EXCEEDS_SUBTOTAL);
   return z
     .discriminatedUnion('type', [
+      z.object({type: z.literal('total'), value: createMoneyInputSchema(cappedAmountSchema)}),
       z.object({
         type: z.literal('amount'),
         value: createOptionalInputSchema(createMoneyInputSchema(cappedAmountSchema)),
@@ -32,6 +33,9 @@ export function createDiscountSchema(
       }),
     ])
     .transform(({type, value}): CartDiscount | null => {
+      if (type === 'total') {
+        return value === subtotalMinor ? null : {type, totalMinor: value, subtotalMinor};
+      }
       if (value === null || value === 0) {
         return null;
       }

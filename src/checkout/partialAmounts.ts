@@ -2,6 +2,7 @@ import {
   amountSchema,
   createMoneyInputSchema,
   createOptionalInputSchema,
+  generateId,
   LIMITS,
   positiveAmountSchema,
 } from '@torit/domain';
@@ -36,4 +37,39 @@ export function createPartialAmountsSchema(
       path: ['cashReceived'],
       error: CASH_BELOW_AMOUNT,
     });
+}
+
+/** Returns `payments` with `amountMinor` more in cash, which joins an earlier cash payment. */
+export function addCashPayment(payments: PartialPayment[], amountMinor: number): PartialPayment[] {
+  const cashPayment = payments.find(({tender}) => tender.method === 'cash');
+  if (!cashPayment) {
+    const tender = {method: 'cash', trxId: null} as const;
+    return [...payments, {id: generateId(), tender, amountMinor, changeMinor: 0}];
+  }
+  return payments.map(payment =>
+    payment === cashPayment
+      ? {...payment, amountMinor: payment.amountMinor + amountMinor}
+      : payment,
+  );
+}
+
+/**
+ * Returns `payments` with up to `excessMinor` of their cash converted to change. A wallet or card
+ * payment stays whole, because it must match the provider's statement.
+ */
+export function convertExcessToChange(
+  payments: PartialPayment[],
+  excessMinor: number,
+): PartialPayment[] {
+  let remainingMinor = excessMinor;
+  return payments.map(payment => {
+    const {tender, amountMinor, changeMinor} = payment;
+    const convertedMinor = tender.method === 'cash' ? Math.min(amountMinor, remainingMinor) : 0;
+    remainingMinor -= convertedMinor;
+    return {
+      ...payment,
+      amountMinor: amountMinor - convertedMinor,
+      changeMinor: changeMinor + convertedMinor,
+    };
+  });
 }

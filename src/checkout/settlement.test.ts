@@ -18,6 +18,7 @@ const BLANK_WALLET_DRAFT = {
   validation: {tender: null, issue: 'missing_trx_id'},
 };
 const EMI_DRAFT = {type: 'emi', tenure: {months: 6, markupPct: 10}};
+const DUE_DRAFT = {type: 'due', dueDate: '2027-01-14'};
 
 function buildCashDraft(amountMinor) {
   return {type: 'cash', entry: {type: 'preset', amountMinor}};
@@ -56,6 +57,22 @@ describe('buildSettlement', () => {
     );
   });
 
+  test('returns as change the cash that exceeds a lowered total', () => {
+    const partialPayments = [
+      buildPartialPayment(500_00, {tender: WALLET_TENDER}),
+      buildPartialPayment(400_00),
+    ];
+    const cart = buildPricedCart(850_00, {partialPayments});
+
+    expect(buildSettlement(cart, EXACT_CASH_DRAFT).settlement).toMatchObject({
+      payments: [
+        {method: 'walletA', amountMinor: 500_00},
+        {method: 'cash', amountMinor: 350_00},
+      ],
+      cashTenderedMinor: 400_00,
+    });
+  });
+
   test('finances the total less the down payment, without the markup', () => {
     const partialPayments = [buildPartialPayment(10_000_00)];
     const cart = buildPricedCart(50_000_00, {customer: buildCustomer(), partialPayments});
@@ -82,7 +99,17 @@ describe('buildSettlement', () => {
   test.each([
     [{reason: 'insufficient_cash', shortfallMinor: 350_00}, {}, buildCashDraft(500_00)],
     [{reason: 'missing_trx_id'}, {}, BLANK_WALLET_DRAFT],
-    [{reason: 'overpaid'}, {partialPayments: [buildPartialPayment(850_01)]}, EXACT_CASH_DRAFT],
+    [
+      {reason: 'overpaid', excessMinor: 1},
+      {partialPayments: [buildPartialPayment(850_01, {tender: WALLET_TENDER})]},
+      EXACT_CASH_DRAFT,
+    ],
+    [
+      {reason: 'too_many_payments'},
+      {partialPayments: Array(10).fill(buildPartialPayment(1_00))},
+      WALLET_DRAFT,
+    ],
+    [{reason: 'missing_due_customer'}, {customer: null}, DUE_DRAFT],
     [{reason: 'missing_tenure'}, {customer: buildCustomer()}, {type: 'emi', tenure: null}],
     [{reason: 'missing_customer_phone'}, {customer: null}, EMI_DRAFT],
     [{reason: 'missing_customer_phone'}, {customer: buildCustomer({phone: null})}, EMI_DRAFT],
@@ -97,6 +124,7 @@ describe('buildSettlement', () => {
       buildCashDraft(2_00_000_00),
       WALLET_DRAFT,
       EMI_DRAFT,
+      DUE_DRAFT,
     );
 
     fc.assert(

@@ -2,7 +2,7 @@ import type {StockUnit} from '@torit/domain';
 import type {CartLine} from '../cart/cart';
 
 export interface CartStockKeys {
-  bulkProductIds: string[];
+  productIds: string[];
   stockUnitIds: string[];
 }
 
@@ -10,13 +10,12 @@ export interface CartStockKeys {
 export interface CartStock {
   pieceCountByProductId: Partial<Record<string, number>>;
   inStockUnits: StockUnit[];
+  archivedProductIds: string[];
 }
 
 export function collectStockKeys(lines: readonly CartLine[]): CartStockKeys {
   return {
-    bulkProductIds: lines
-      .filter(line => line.stockUnitId === null)
-      .flatMap(line => line.productId ?? []),
+    productIds: lines.flatMap(line => line.productId ?? []),
     stockUnitIds: lines.flatMap(line => line.stockUnitId ?? []),
   };
 }
@@ -30,6 +29,10 @@ export function isUnitLineOutdated(line: CartLine, {inStockUnits}: CartStock): b
       line.listPriceMinor !== (unit.resalePriceMinor ?? line.listPriceMinor) ||
       line.warrantyMonths !== (unit.resaleWarrantyMonths ?? line.warrantyMonths))
   );
+}
+
+export function isLineArchived(line: CartLine, {archivedProductIds}: CartStock): boolean {
+  return archivedProductIds.some(productId => productId === line.productId);
 }
 
 function isUnitAvailable(line: CartLine, stock: CartStock): boolean {
@@ -65,4 +68,14 @@ export function findStockShortages(
     }
   }
   return availableQtyByLineId;
+}
+
+export type StockIssue = 'archived_product' | 'stock_shortage';
+
+/** Returns why `lines` cannot be sold, or null. */
+export function findStockIssue(lines: readonly CartLine[], stock: CartStock): StockIssue | null {
+  if (lines.some(line => isLineArchived(line, stock))) {
+    return 'archived_product';
+  }
+  return findStockShortages(lines, stock).size > 0 ? 'stock_shortage' : null;
 }

@@ -4,6 +4,7 @@ import {
   deleteHeldCart,
   getCartStock,
   listHeldCarts,
+  refreshCart,
   swapActiveCart,
   type HeldCart,
 } from '../services/cart.service';
@@ -21,15 +22,16 @@ export const {useListHeldCartsQuery, useDeleteHeldCartMutation, useGetCartStockQ
       deleteHeldCart: builder.mutation<void, string>({queryFn: createQueryFn(deleteHeldCart)}),
       getCartStock: builder.query<CartStock, CartStockKeys>({
         queryFn: createQueryFn(getCartStock),
-        providesTags: ['bulkStocks', 'stockUnits'],
+        providesTags: ['products', 'bulkStocks', 'stockUnits'],
       }),
     }),
   });
 
-/** Holds the active cart and continues with `nextCart`. If the write fails, nothing changes. */
+/** Holds the active cart and continues with `nextCart`, refreshed. A failure changes nothing. */
 export function switchToCart(nextCart: Cart): AppThunk<Promise<void>> {
   return async (dispatch, getState, session) => {
-    await swapActiveCart(session, selectCart(getState()), nextCart);
-    dispatch(replaceCart(nextCart));
+    const refreshedCart = await refreshCart(session.database.orm, nextCart);
+    await swapActiveCart(session, selectCart(getState()), refreshedCart);
+    dispatch(replaceCart(refreshedCart));
   };
 }

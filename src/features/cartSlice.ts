@@ -3,11 +3,14 @@ import type {Customer} from '@torit/domain';
 import {
   calculateCartTotals,
   createEmptyCart,
+  replaceCartLines,
   type Cart,
   type CartDiscount,
   type CartLine,
+  type PartialPayment,
 } from '../cart/cart';
 import {findExceededLimit, type CartLimit} from '../cart/cartLimits';
+import {resolvePriceChange, type PriceChoice} from '../cart/lineRefresh';
 import type {AppThunk} from './store';
 
 /** The active cart. The store saves each change to the database. */
@@ -17,7 +20,14 @@ export const cartSlice = createSlice({
   reducers: {
     replaceCart: (_cart, action: PayloadAction<Cart>) => action.payload,
     removeLine(cart, action: PayloadAction<string>) {
-      cart.lines = cart.lines.filter(line => line.id !== action.payload);
+      const lines = cart.lines.filter(line => line.id !== action.payload);
+      return replaceCartLines(cart, lines);
+    },
+    resolvePriceChanges(cart, action: PayloadAction<PriceChoice>) {
+      cart.lines = cart.lines.map(line => resolvePriceChange(line, action.payload));
+    },
+    setPartialPayments(cart, action: PayloadAction<PartialPayment[]>) {
+      cart.partialPayments = action.payload;
     },
     setCustomer(cart, action: PayloadAction<Customer | null>) {
       cart.customer = action.payload;
@@ -28,7 +38,14 @@ export const cartSlice = createSlice({
   },
 });
 
-export const {replaceCart, removeLine, setCustomer, setDiscount} = cartSlice.actions;
+export const {
+  replaceCart,
+  removeLine,
+  resolvePriceChanges,
+  setPartialPayments,
+  setCustomer,
+  setDiscount,
+} = cartSlice.actions;
 
 export const selectCart = cartSlice.selectSlice;
 export const selectCartTotals = createSelector(selectCart, calculateCartTotals);
@@ -38,7 +55,7 @@ export function setLinesWithinLimits(lines: CartLine[]): AppThunk<CartLimit | nu
   return (dispatch, getState) => {
     const exceededLimit = findExceededLimit(lines);
     if (exceededLimit === null) {
-      dispatch(replaceCart({...selectCart(getState()), lines}));
+      dispatch(replaceCart(replaceCartLines(selectCart(getState()), lines)));
     }
     return exceededLimit;
   };

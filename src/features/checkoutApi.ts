@@ -10,7 +10,7 @@ export const {useIsTenderUsedQuery} = api.injectEndpoints({
   endpoints: builder => ({
     isTenderUsed: builder.query<boolean, Tender>({
       queryFn: createQueryFn(isTenderUsed),
-      providesTags: ['payments'],
+      providesTags: ['payments', 'carts'],
     }),
   }),
 });

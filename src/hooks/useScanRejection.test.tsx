@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {fillField, pressButton} from '../../__tests__/support/appDriver';
+import {fillField, pressButton, selectOption} from '../../__tests__/support/appDriver';
 import {renderCheckout, setUpShopWithCart} from '../../__tests__/support/checkoutDriver';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {openInventoryOffline, openReceiveStock} from '../../__tests__/support/inventoryDriver';
@@ -11,7 +11,8 @@ const BARCODE = '8806095467306';
 test('a scan leaves the cash of a part payment unchanged', async () => {
   const {device} = await setUpShopWithCart();
   await renderCheckout(device);
-  await pressButton('Split');
+  await selectOption('Due');
+  await pressButton('Take part now');
   await fillField('Cash received', '500');
 
   await sendKeys('Cash received', BARCODE, 20);

@@ -7,18 +7,27 @@ import {
 } from '../checkout/tenderInput';
 import {useIsTenderUsedQuery} from '../features/checkoutApi';
 
-/** Validates `input`, and refuses a transaction ID in `partialPayments` or a stored payment. */
+/**
+ * Validates `input`, and refuses a transaction ID in `partialPayments`, a stored cart or a stored
+ * payment. Returns null if there is no `input`.
+ */
 export function useTenderValidation(
   input: TenderInput,
+  partialPayments?: readonly PartialPayment[],
+): TenderValidation;
+export function useTenderValidation(
+  input: TenderInput | null,
+  partialPayments: readonly PartialPayment[],
+): TenderValidation | null;
+export function useTenderValidation(
+  input: TenderInput | null,
   partialPayments: readonly PartialPayment[] = [],
-): TenderValidation {
-  const validation = validateTenderInput(
-    input,
-    partialPayments.map(payment => payment.tender),
-  );
+): TenderValidation | null {
+  const otherTenders = partialPayments.map(payment => payment.tender);
+  const validation = input && validateTenderInput(input, otherTenders);
   // The operation repeats this check, so a pending or failed query need not block the save.
   const {currentData: isUsed} = useIsTenderUsedQuery(
-    validation.tender?.trxId ? validation.tender : skipToken,
+    validation?.tender?.trxId ? validation.tender : skipToken,
   );
   return isUsed ? {tender: null, issue: 'duplicate_trx_id'} : validation;
 }

@@ -1,8 +1,9 @@
 import {buildCart} from '../../__tests__/support/carts';
 import {setUpShop} from '../../__tests__/support/fakeShop';
-import {buildBulkLine, buildBulkProduct} from '../../dev/fixtures';
+import {stockBulkProduct} from '../../dev/devices';
+import {buildBulkLine, buildBulkProduct, buildCustomer} from '../../dev/fixtures';
 import {createEmptyCart} from '../cart/cart';
-import {listHeldCarts, saveActiveCart, swapActiveCart} from './cart.service';
+import {listHeldCarts, loadActiveCart, saveActiveCart, swapActiveCart} from './cart.service';
 
 const CART = buildCart([buildBulkLine(buildBulkProduct())]);
 
@@ -24,5 +25,40 @@ describe('swapActiveCart', () => {
     await saveActiveCart(session, nextCart);
 
     expect(await listHeldCarts(session)).toMatchObject([{cart: CART}]);
+  });
+});
+
+describe('loadActiveCart', () => {
+  test("uses the customer's current name and BIN", async () => {
+    const {device} = await setUpShop();
+    const customer = buildCustomer();
+    const changes = {name: 'Rafi Telecom', bin: '0009876540303'};
+    await device.commitOperation('customer.create', customer);
+    await saveActiveCart(device.session, {...CART, customer});
+
+    await device.commitOperation('customer.update', {id: customer.id, changes});
+
+    expect((await loadActiveCart(device.session)).customer).toMatchObject(changes);
+  });
+
+  test("uses the product's current VAT rate", async () => {
+    const {device} = await setUpShop();
+    const product = await stockBulkProduct(device, 1);
+    await saveActiveCart(device.session, buildCart([buildBulkLine(product)]));
+
+    await device.commitOperation('product.update', {id: product.id, changes: {vatRatePct: 5}});
+
+    expect((await loadActiveCart(device.session)).lines).toMatchObject([{vatRatePct: 5}]);
+  });
+
+  test('removes the discount of a stored cart without lines', async () => {
+    const {session} = (await setUpShop()).device;
+
+    await saveActiveCart(
+      session,
+      buildCart([], {discount: {type: 'amount', amountMinor: 1_500_00}}),
+    );
+
+    expect((await loadActiveCart(session)).discount).toBeNull();
   });
 });

@@ -1,8 +1,17 @@
+import {findCurrentCustomer} from '@torit/domain';
 import {and, desc, eq, inArray, isNotNull, isNull, sql, type SQL} from 'drizzle-orm';
-import {createEmptyCart, hasCartContent, type Cart} from '../cart/cart';
+import {
+  createEmptyCart,
+  hasCartContent,
+  replaceCartLines,
+  type Cart,
+  type CartLine,
+} from '../cart/cart';
+import {refreshLine} from '../cart/lineRefresh';
 import type {CartStock, CartStockKeys} from '../checkout/stockShortages';
-import {bulkStocks, carts, sales, stockUnits} from '../database/schema';
+import {bulkStocks, carts, products, sales, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 
 export interface HeldCart {
@@ -14,7 +23,19 @@ function matchActiveCart(branchId: string): SQL | undefined {
   return and(eq(carts.branchId, branchId), isNull(carts.heldAt));
 }
 
-/** Returns the branch's stored cart, or an empty one if there is none or it has been sold. */
+/** Returns a stored `cart` with the current details of its customer and products. */
+export async function refreshCart(orm: Orm, cart: Cart): Promise<Cart> {
+  const store = createSqliteTenantStore(orm);
+  const lines: CartLine[] = [];
+  for (const line of cart.lines) {
+    const product = line.productId === null ? null : await store.getRow('products', line.productId);
+    lines.push(product ? refreshLine(line, product) : line);
+  }
+  const customer = cart.customer && (await findCurrentCustomer(store, cart.customer.id));
+  return {...replaceCartLines(cart, lines), customer: customer ?? cart.customer};
+}
+
+/** Returns the branch's stored cart, refreshed, or an empty one if it is missing or has been sold. */
 export async function loadActiveCart({database, branchId}: ShopSession): Promise<Cart> {
   const row = await database.orm
     .select({cart: carts.cart})
@@ -22,7 +43,7 @@ export async function loadActiveCart({database, branchId}: ShopSession): Promise
     .leftJoin(sales, eq(sales.id, carts.id))
     .where(and(matchActiveCart(branchId), isNull(sales.id)))
     .get();
-  return row?.cart ?? createEmptyCart();
+  return row ? refreshCart(database.orm, row.cart) : createEmptyCart();
 }
 
 async function writeActiveCart(orm: Orm, branchId: string, cart: Cart): Promise<void> {
@@ -69,12 +90,16 @@ export async function deleteHeldCart({database}: ShopSession, cartId: string): P
 
 export async function getCartStock(
   {database, branchId}: ShopSession,
-  {bulkProductIds, stockUnitIds}: CartStockKeys,
+  {productIds, stockUnitIds}: CartStockKeys,
 ): Promise<CartStock> {
-  const bulkRows = await database.orm
-    .select()
-    .from(bulkStocks)
-    .where(and(inArray(bulkStocks.productId, bulkProductIds), eq(bulkStocks.branchId, branchId)));
+  const productRows = await database.orm
+    .select({id: products.id, isArchived: products.isArchived, qty: bulkStocks.qty})
+    .from(products)
+    .leftJoin(
+      bulkStocks,
+      and(eq(bulkStocks.productId, products.id), eq(bulkStocks.branchId, branchId)),
+    )
+    .where(inArray(products.id, productIds));
   const inStockUnits = await database.orm
     .select()
     .from(stockUnits)
@@ -86,7 +111,8 @@ export async function getCartStock(
       ),
     );
   return {
-    pieceCountByProductId: Object.fromEntries(bulkRows.map(row => [row.productId, row.qty])),
+    pieceCountByProductId: Object.fromEntries(productRows.map(row => [row.id, row.qty ?? 0])),
     inStockUnits,
+    archivedProductIds: productRows.filter(row => row.isArchived).map(row => row.id),
   };
 }

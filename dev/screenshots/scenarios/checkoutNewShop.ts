@@ -61,11 +61,8 @@ export async function runScenario({
   await captureScreen('print-on');
 
   await pressButtonContaining(app, t('checkout.totalDue'));
-  await app.pressButton(t('cart.discount.add'));
-  await app.selectOption(t('cart.discount.types.percent'));
-  await app.fillField(t('cart.discount.fields.percent'), '100');
-  await app.pressButton(t('cart.discount.apply'));
-  await openCheckout();
+  await app.fillField(t('cart.discount.fields.total'), '0');
+  await app.pressButton(t('cart.discount.applyTotal'));
   await app.pressElement('switch', t('checkout.printReceipt'));
   await captureScreen('nothing-to-pay-print-off');
 }

@@ -18,7 +18,10 @@ export function CartScreen({navigation}: RootScreenProps<'Cart'>): ReactNode {
       isScrollable={false}
       headerActions={<HoldCartButton onHeld={returnToSell} />}
       footer={
-        hasLines ? <CartSummary /> : <Button label={t('cart.addProducts')} onPress={returnToSell} />
+        <>
+          <CartSummary />
+          {!hasLines && <Button label={t('cart.addProducts')} onPress={returnToSell} />}
+        </>
       }>
       <CartContents />
     </Screen>

@@ -1,7 +1,18 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, pressButton, renderApp, restartApp} from '../../../__tests__/support/appDriver';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  runInApp,
+} from '../../../__tests__/support/appDriver';
 import {buildCart} from '../../../__tests__/support/carts';
-import {openCart, renderCart, setUpShopWithCart} from '../../../__tests__/support/checkoutDriver';
+import {
+  openCart,
+  openCheckout,
+  renderCart,
+  setUpShopWithCart,
+} from '../../../__tests__/support/checkoutDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {sellUnit, stockSerializedProduct} from '../../../dev/devices';
 import {buildSerializedLine, buildTradeInPayload} from '../../../dev/fixtures';
@@ -73,5 +84,41 @@ describe('Held carts', () => {
     await pressButton('Discard');
 
     expect(screen.queryByRole('button', {name: / held$/})).toBeNull();
+  });
+});
+
+describe('A cart whose product changed while it was held', () => {
+  async function resumeAndPay(changes) {
+    const device = await holdThreeCables();
+    const [{id}] = await device.listRows('products');
+    await runInApp(() => device.commitOperation('product.update', {id, changes}));
+    await pressButton('1 held');
+    await pressButton('Resume');
+    await openCheckout();
+  }
+
+  test('shows the changed price before Confirm', async () => {
+    await resumeAndPay({priceMinor: 55_00});
+
+    expect(screen.getByText('Price changed from ৳50')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Confirm sale'})).toBeNull();
+  });
+
+  test.each([
+    ['Use new prices · ৳165', 'Total due: ৳165.00'],
+    ['Keep old prices · ৳150', 'Total due: ৳150.00'],
+  ])('continues after %s', async (buttonName, expectedLabel) => {
+    await resumeAndPay({priceMinor: 55_00});
+
+    await pressButton(buttonName);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('blocks an archived product', async () => {
+    await resumeAndPay({isArchived: true});
+
+    expect(await screen.findByText('An item in the cart has been archived')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Confirm sale'})).toBeDisabled();
   });
 });

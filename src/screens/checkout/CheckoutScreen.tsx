@@ -1,51 +1,33 @@
-import {TENDER_METHODS} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {calculateCartTotals, type PartialPayment} from '../../cart/cart';
-import {EXACT_CASH} from '../../checkout/cashEntry';
-import {Button, DiscardGuard, EmptyState, Screen} from '../../components';
-import {replaceCart} from '../../features/cartSlice';
-import {useAppDispatch} from '../../hooks/useAppStore';
+import {hasPriceChange} from '../../cart/lineRefresh';
+import {DiscardGuard, EmptyState, Screen} from '../../components';
+import {MethodSelector} from '../../components/payments/MethodSelector';
 import type {RootScreenProps} from '../../navigation/types';
+import {DiscountSheet} from '../cart/components/DiscountSheet';
+import {CustomerSheet} from '../customers/components/CustomerSheet';
 import {CheckoutFooter} from './components/CheckoutFooter';
 import {CheckoutScrollView} from './components/CheckoutScrollView';
+import {CustomerButton} from './components/CustomerButton';
 import {MethodPanel} from './components/MethodPanel';
-import {MethodSelector} from '../../components/payments/MethodSelector';
-import {PartialPaymentList} from './components/PartialPaymentList';
+import {PaidPanel} from './components/PaidPanel';
+import {PartialPaymentListSheet} from './components/PartialPaymentList';
 import {PartialPaymentSheet} from './components/PartialPaymentSheet';
+import {PriceChangeReview} from './components/PriceChangeReview';
 import {TotalCard} from './components/TotalCard';
-import {useCheckoutState} from './useCheckoutState';
+import {useCheckoutActions} from './useCheckoutActions';
+import {CHECKOUT_METHODS, useCheckoutState} from './useCheckoutState';
 import {useSaleConfirmation} from './useSaleConfirmation';
 
 export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): ReactNode {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const [liveState, updateInput] = useCheckoutState();
+  const [liveState, setInput] = useCheckoutState();
+  const [sheet, actions] = useCheckoutActions(liveState, setInput);
   const {confirmAction, submittedState} = useSaleConfirmation(liveState);
-  const [isSplitting, setIsSplitting] = useState(false);
   const state = submittedState ?? liveState;
   const isSubmitted = submittedState !== null;
-  const {cart, input, result} = state;
+  const {cart, totals, input} = state;
   const hasTrxIdText = Object.values(input.trxIdTextByMethod).some(text => text !== '');
-  const totals = calculateCartTotals(cart);
-  const {totalMinor, remainderMinor} = totals;
-  const openSplitSheet = (): void => setIsSplitting(true);
-
-  function setPartialPayments(partialPayments: PartialPayment[]): void {
-    dispatch(replaceCart({...cart, partialPayments}));
-  }
-
-  function addPartialPayment(payment: PartialPayment): void {
-    const {method} = payment.tender;
-    setPartialPayments([...cart.partialPayments, payment]);
-    // The method's input has become this payment, so it must not also pay the remainder.
-    updateInput(
-      method === 'cash'
-        ? {cashEntry: EXACT_CASH}
-        : {trxIdTextByMethod: {...input.trxIdTextByMethod, [method]: ''}},
-    );
-    setIsSplitting(false);
-  }
 
   if (cart.lines.length === 0) {
     return (
@@ -61,68 +43,55 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
       </Screen>
     );
   }
+  if (cart.lines.some(hasPriceChange)) {
+    return <PriceChangeReview cart={cart} />;
+  }
   return (
     <Screen
       title={t('checkout.title')}
       isScrollable={false}
       headerActions={
-        remainderMinor > 0 && (
-          <Button
-            variant="text"
-            label={t('checkout.split.action')}
-            isDisabled={isSubmitted}
-            onPress={openSplitSheet}
-          />
-        )
+        <CustomerButton
+          customer={cart.customer}
+          totalMinor={totals.totalMinor}
+          isDisabled={isSubmitted}
+          onOpenSheet={actions.openSheet}
+        />
       }
       footer={
         <CheckoutFooter
-          result={result}
+          state={state}
+          actions={actions}
           confirmAction={confirmAction}
           isSubmitted={isSubmitted}
-          hasBuyerBin={Boolean(cart.customer?.bin)}
         />
       }>
       <CheckoutScrollView isDisabled={isSubmitted}>
-        <TotalCard totalMinor={totalMinor} customer={cart.customer} />
-        {cart.partialPayments.length > 0 && (
-          <PartialPaymentList
-            payments={cart.partialPayments}
-            remainderMinor={remainderMinor}
-            onChange={setPartialPayments}
-          />
-        )}
-        {remainderMinor > 0 && (
+        <TotalCard cart={cart} totals={totals} onOpenSheet={actions.openSheet} />
+        {totals.remainderMinor > 0 ? (
           <>
             <MethodSelector
-              methods={[...TENDER_METHODS, 'emi']}
+              methods={CHECKOUT_METHODS}
               value={input.method}
-              onChange={method => updateInput({method})}
+              onChange={actions.selectMethod}
             />
-            <MethodPanel
-              state={state}
-              totals={totals}
-              onChange={updateInput}
-              onAddDownPayment={openSplitSheet}
-            />
+            <MethodPanel state={state} actions={actions} />
           </>
-        )}
-        {remainderMinor === 0 && (
-          <EmptyState
-            icon="checkmark-circle-outline"
-            tone="success"
-            title={t(totalMinor === 0 ? 'checkout.nothingToPay' : 'checkout.paidInFull')}
-            message={t('checkout.confirmToFinish')}
-          />
+        ) : (
+          <PaidPanel state={state} />
         )}
       </CheckoutScrollView>
-      {isSplitting && (
+      {sheet === 'customer' && <CustomerSheet onClose={actions.closeSheet} />}
+      {sheet === 'total' && <DiscountSheet isAgreedTotal onClose={actions.closeSheet} />}
+      {sheet === 'split' && (
         <PartialPaymentSheet
           state={state}
-          remainderMinor={remainderMinor}
-          onAdd={addPartialPayment}
-          onClose={() => setIsSplitting(false)}
+          onAdd={actions.addPartialPayment}
+          onClose={actions.closeSheet}
         />
+      )}
+      {sheet === 'partialPayments' && (
+        <PartialPaymentListSheet payments={cart.partialPayments} onClose={actions.closeSheet} />
       )}
       <DiscardGuard hasUnsavedInput={hasTrxIdText && !isSubmitted} />
     </Screen>

@@ -32,14 +32,14 @@ describe('Cash', () => {
     expect(screen.getByLabelText('Change: ৳150.00')).toBeOnTheScreen();
   });
 
-  test('disables Confirm and shows the shortfall', async () => {
+  test('shows the shortfall instead of Confirm', async () => {
     const {device} = await setUpShopWithCart();
     await renderCheckout(device);
 
     await pressDigitKeys('500');
 
-    expect(screen.getByLabelText('Short by: ৳350.00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Confirm sale'})).toBeDisabled();
+    expect(screen.getByLabelText('Still to pay: ৳350.00')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Confirm sale'})).toBeNull();
   });
 
   test('recalculates the change when the total changes', async () => {
@@ -48,10 +48,10 @@ describe('Cash', () => {
     await pressDigitKeys('2000');
 
     await pressButton('Total due: ৳850.00');
-    await pressButton('Increase Type-C cable quantity');
-    await pressButton('Checkout');
+    await fillField('The customer pays', '800');
+    await pressButton('Set total');
 
-    expect(screen.getByLabelText('Change: ৳300.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Change: ৳1,200.00')).toBeOnTheScreen();
   });
 });
 
@@ -70,6 +70,38 @@ describe('Wallets and card', () => {
       'This transaction ID has already been used',
     );
     expect(screen.getByRole('button', {name: 'Confirm sale'})).toBeDisabled();
+  });
+
+  test.each([
+    ['Pay another way', pressButton],
+    ['bKash', selectOption],
+  ])('keeps short cash as a part payment after a tap on %s', async (name, pressControl) => {
+    const {device} = await setUpShopWithCart({priceMinor: 43_500_00});
+    await renderCheckout(device);
+
+    await pressDigitKeys('10000');
+    await pressControl(name);
+    await screen.findByLabelText('Amount to pay: ৳33,500.00');
+    await fillField('Transaction ID', 'ABCD1234');
+    await completeSale();
+
+    expect(await device.listRows('payments')).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({method: 'cash', amountMinor: 10_000_00}),
+        expect.objectContaining({method: 'walletA', amountMinor: 33_500_00}),
+      ]),
+    );
+  });
+
+  test('does not carry a bKash ID over to Nagad', async () => {
+    const {device} = await setUpShopWithCart();
+    await renderCheckout(device);
+    await selectOption('bKash');
+    await fillField('Transaction ID', 'ABCD1234');
+
+    await selectOption('Nagad');
+
+    expect(screen.getByLabelText('Transaction ID')).toHaveDisplayValue('');
   });
 
   test('keeps the transaction ID when a customer is attached', async () => {

@@ -8,9 +8,12 @@ import {
 import {buildCart, buildPartialPayment} from '../../../__tests__/support/carts';
 import {
   completeSale,
+  getSheetField,
   openCheckout,
+  openSplitSheet,
   pressDigitKeys,
   renderCheckout,
+  selectSheetMethod,
   setUpShopWithCart,
   submitPartialPayment,
 } from '../../../__tests__/support/checkoutDriver';
@@ -27,7 +30,7 @@ describe('Split payment', () => {
   async function addWalletPayment() {
     const {device} = await setUpShopWithCart();
     await renderCheckout(device);
-    await pressButton('Split');
+    await openSplitSheet();
     await submitPartialPayment('bKash', {Amount: '500', 'Transaction ID': 'ABCD1234'});
     return device;
   }
@@ -49,12 +52,13 @@ describe('Split payment', () => {
     await restartApp(device);
     await openCheckout();
 
-    expect(screen.getByLabelText('Remaining: ৳350.00')).toBeOnTheScreen();
+    expect(screen.getByText('৳350 remaining')).toBeOnTheScreen();
   });
 
   test('removes a partial payment', async () => {
     await addWalletPayment();
 
+    await pressButton('Paid · bKash: ৳500.00');
     await pressButton('Remove bKash ৳500.00');
 
     expect(screen.getByLabelText('Cash received: ৳850')).toBeOnTheScreen();
@@ -71,20 +75,22 @@ describe('Split payment', () => {
     );
   });
 
-  test('starts from the cash typed on the keypad', async () => {
+  test('does not carry a bKash ID over to Nagad', async () => {
     const {device} = await setUpShopWithCart();
     await renderCheckout(device);
+    await selectOption('bKash');
+    await fillField('Transaction ID', 'ABCD1234');
+    await openSplitSheet();
 
-    await pressDigitKeys('300');
-    await pressButton('Split');
+    await selectSheetMethod('Nagad');
 
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300');
+    expect(getSheetField('Transaction ID')).toHaveDisplayValue('');
   });
 
   test('refuses an amount above the remainder', async () => {
     await addWalletPayment();
 
-    await pressButton('Split');
+    await openSplitSheet();
     await submitPartialPayment('Card', {Amount: '351'});
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter at most ৳350.00');
@@ -95,7 +101,7 @@ describe('Split payment', () => {
     const {device} = await setUpShopWithCart({partialPayments});
     await renderCheckout(device);
 
-    await pressButton('Split');
+    await openSplitSheet();
 
     expect(screen.getByText('A sale takes at most 10 payments')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Add payment'})).toBeDisabled();
@@ -122,6 +128,21 @@ describe('EMI', () => {
     expect(screen.getAllByText('৳7,333.00')).toHaveLength(5);
     expect(screen.getByText('৳7,335.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Markup (10%): ৳4,000.00')).toBeOnTheScreen();
+  });
+
+  test('takes the cash that was typed as the down payment', async () => {
+    const device = await selectEmi();
+    await selectOption('Cash');
+
+    await pressDigitKeys('10000');
+    await selectOption('EMI');
+    await screen.findByLabelText('On EMI: ৳40,000.00');
+    await completeSale();
+
+    expect(await listPayments(device)).toMatchObject([
+      {method: 'cash', amountMinor: 10_000_00},
+      {method: 'emi', amountMinor: 40_000_00},
+    ]);
   });
 
   test('takes a down payment in two methods', async () => {

@@ -1,6 +1,7 @@
-import type {EmiTenure, PaymentMethod} from '@torit/domain';
-import {useState} from 'react';
-import type {Cart} from '../../cart/cart';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {PLAN_TYPES, TENDER_METHODS, type EmiTenure} from '@torit/domain';
+import {useState, type Dispatch, type SetStateAction} from 'react';
+import type {Cart, CartTotals} from '../../cart/cart';
 import {EXACT_CASH, type CashEntry} from '../../checkout/cashEntry';
 import {
   buildSettlement,
@@ -8,68 +9,85 @@ import {
   type PaymentDraft,
   type SettlementResult,
 } from '../../checkout/settlement';
-import type {TenderIssue} from '../../checkout/tenderInput';
-import {selectCart} from '../../features/cartSlice';
+import {collectStockKeys, findStockIssue} from '../../checkout/stockShortages';
+import type {TenderInput, TenderIssue, TenderValidation} from '../../checkout/tenderInput';
+import {useGetCartStockQuery} from '../../features/cartApi';
+import {selectCart, selectCartTotals} from '../../features/cartSlice';
 import {useListEmiTenuresQuery} from '../../features/shopApi';
 import {useAppSelector} from '../../hooks/useAppStore';
-import {useCartStock} from '../cart/useCartStock';
 import {useTenderValidation} from '../../hooks/useTenderValidation';
+
+/** The methods that can pay a cart's remainder. */
+export const CHECKOUT_METHODS = [...TENDER_METHODS, ...PLAN_TYPES] as const;
+export type CheckoutMethod = (typeof CHECKOUT_METHODS)[number];
 
 /** What the cashier has entered. Each method keeps its input while another is selected. */
 export interface PaymentInput {
-  method: Exclude<PaymentMethod, 'due'>;
+  method: CheckoutMethod;
   cashEntry: CashEntry;
-  trxIdTextByMethod: Partial<Record<PaymentMethod, string>>;
+  trxIdTextByMethod: Partial<Record<CheckoutMethod, string>>;
   tenureId: string | null;
+  dueDate: string | null;
 }
 
 /** Everything that Checkout renders. */
 export interface CheckoutState {
   cart: Cart;
+  totals: CartTotals;
   input: PaymentInput;
-  /** Of the selected method. */
-  trxIdText: string;
   tenderIssue: TenderIssue | null;
   tenure: EmiTenure | null;
   result: SettlementResult;
 }
 
-export type UpdatePaymentInput = (changes: Partial<PaymentInput>) => void;
+export type SetPaymentInput = Dispatch<SetStateAction<PaymentInput>>;
 
 const INITIAL_INPUT: PaymentInput = {
   method: 'cash',
   cashEntry: EXACT_CASH,
   trxIdTextByMethod: {},
   tenureId: null,
+  dueDate: null,
 };
 
-export function useCheckoutState(): [CheckoutState, UpdatePaymentInput] {
-  const cart = useAppSelector(selectCart);
-  const [input, setInput] = useState(INITIAL_INPUT);
-  const {method} = input;
-  const {shortages} = useCartStock(cart.lines);
-  const {data: tenures = []} = useListEmiTenuresQuery();
-  const tenure = tenures.find(({id}) => id === input.tenureId) ?? tenures.at(0) ?? null;
-  const trxIdText = input.trxIdTextByMethod[method] ?? '';
-  const validation = useTenderValidation(
-    // Like cash, EMI has no transaction ID to validate.
-    {method: method === 'emi' ? 'cash' : method, trxIdText},
-    cart.partialPayments,
-  );
+/** Returns null unless the selected method takes a transaction ID or a reference. */
+function getTenderInput({method, trxIdTextByMethod}: PaymentInput): TenderInput | null {
+  return method === 'cash' || method === 'emi' || method === 'due'
+    ? null
+    : {method, trxIdText: trxIdTextByMethod[method] ?? ''};
+}
 
-  function buildDraft(): PaymentDraft {
-    if (method === 'cash') {
-      return {type: 'cash', entry: input.cashEntry};
-    }
-    return method === 'emi' ? {type: 'emi', tenure} : {type: 'walletOrCard', validation};
+function buildDraft(
+  {method, cashEntry, dueDate}: PaymentInput,
+  validation: TenderValidation | null,
+  tenure: EmiTenure | null,
+): PaymentDraft {
+  if (validation) {
+    return {type: 'walletOrCard', validation};
   }
+  if (method === 'emi') {
+    return {type: 'emi', tenure};
+  }
+  return method === 'due' ? {type: 'due', dueDate} : {type: 'cash', entry: cashEntry};
+}
 
-  const result =
-    shortages.size > 0
-      ? createBlockedResult({reason: 'stock_shortage'})
-      : buildSettlement(cart, buildDraft());
-  return [
-    {cart, input, trxIdText, tenderIssue: validation.issue, tenure, result},
-    changes => setInput(previousInput => ({...previousInput, ...changes})),
-  ];
+export function useCheckoutState(): [CheckoutState, SetPaymentInput] {
+  const cart = useAppSelector(selectCart);
+  const totals = useAppSelector(selectCartTotals);
+  const [input, setInput] = useState(INITIAL_INPUT);
+  // Selects only the issue, so that sufficient stock arrives without a render.
+  const {stockIssue} = useGetCartStockQuery(collectStockKeys(cart.lines), {
+    selectFromResult: ({currentData: stock}) => ({
+      stockIssue: stock ? findStockIssue(cart.lines, stock) : null,
+    }),
+  });
+  const {data: tenures = []} = useListEmiTenuresQuery(
+    input.method === 'emi' ? undefined : skipToken,
+  );
+  const tenure = tenures.find(({id}) => id === input.tenureId) ?? tenures.at(0) ?? null;
+  const validation = useTenderValidation(getTenderInput(input), cart.partialPayments);
+  const result = stockIssue
+    ? createBlockedResult({reason: stockIssue})
+    : buildSettlement(cart, buildDraft(input, validation, tenure));
+  return [{cart, totals, input, tenderIssue: validation?.issue ?? null, tenure, result}, setInput];
 }

@@ -1,5 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../../__tests__/support/appDriver';
+import {fillField, pressButton} from '../../../__tests__/support/appDriver';
+import {
+  completeSale,
+  pressDigitKeys,
+  renderCheckout,
+  setUpShopWithCart,
+} from '../../../__tests__/support/checkoutDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {
   openSell,
@@ -8,6 +14,7 @@ import {
   typeSearch,
 } from '../../../__tests__/support/sellDriver';
 import {stockBulkProduct, stockSerializedProduct} from '../../../dev/devices';
+import {buildCustomer} from '../../../dev/fixtures';
 
 test('reaches the receipt in 4 taps after typing "3 cable"', async () => {
   const {device} = await setUpShop();
@@ -35,4 +42,32 @@ test('reaches the receipt in 3 taps for a phone by camera', async () => {
 
   expect(await screen.findByRole('button', {name: 'New sale'})).toBeVisible();
   expect(await device.listRows('saleLines')).toMatchObject([{serial: '490154203237518'}]);
+});
+
+test('an agreed total adds 2 taps between Pay and Confirm', async () => {
+  const {device} = await setUpShopWithCart({priceMinor: 25_349_00});
+  await renderCheckout(device);
+
+  await pressButton('Total due: ৳25,349.00');
+  expect(screen.getByLabelText('The customer pays')).toHaveProp('autoFocus', true);
+  await fillField('The customer pays', '24500');
+  await pressButton('Set total');
+  await completeSale();
+
+  expect(await device.listRows('sales')).toMatchObject([{discountMinor: 849_00}]);
+});
+
+test('a due for a known customer adds 2 taps between Pay and Confirm', async () => {
+  const {device} = await setUpShopWithCart({priceMinor: 24_500_00});
+  await device.commitOperation('customer.create', buildCustomer());
+  await renderCheckout(device);
+  await pressDigitKeys('20000');
+
+  await pressButton('Keep as due');
+  await pressButton(/^Rafi Traders/);
+  await completeSale();
+
+  expect(await device.listRows('instalments')).toMatchObject([
+    {amountMinor: 4_500_00, dueDate: null},
+  ]);
 });

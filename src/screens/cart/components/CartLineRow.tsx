@@ -1,16 +1,14 @@
-import {useState, type ReactNode} from 'react';
+import type {TFunction} from 'i18next';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
-import {isUnitLineOutdated, type CartStock} from '../../../checkout/stockShortages';
-import {Badge, Column, IconButton, Notice, Row, Stepper} from '../../../components';
-import {removeLine} from '../../../features/cartSlice';
-import {useAppDispatch} from '../../../hooks/useAppStore';
+import {isLineArchived, isUnitLineOutdated, type CartStock} from '../../../checkout/stockShortages';
+import {IconButton, Notice, Row, Stepper} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {SPACING} from '../../../theme';
-import {EditLineSheet} from '../../sell/components/EditLineSheet';
+import {createStylesHook, SPACING} from '../../../theme';
 import {useLineQuantity} from '../useLineQuantity';
-import {CartLineHeader} from './CartLineHeader';
+import {CartLineSummary} from './CartLineSummary';
 
 interface CartLineRowProps {
   line: CartLine;
@@ -18,77 +16,72 @@ interface CartLineRowProps {
   stock: CartStock | undefined;
   /** Set when the line exceeds the stock. */
   availableQty: number | undefined;
+  onEdit(): void;
+  onRemove(): void;
 }
 
-function ShortageNotice({
-  line,
-  stock,
-  availableQty,
-}: CartLineRowProps & {availableQty: number}): ReactNode {
-  const {t} = useTranslation();
-
-  function getMessage(): string {
-    if (stock && isUnitLineOutdated(line, stock)) {
-      return t('cart.line.tradedIn');
-    }
-    return availableQty === 0
-      ? t('cart.line.outOfStock')
-      : t('cart.line.shortage', {stock: t(`common.${line.sellUnit}Count`, {count: availableQty})});
+/** Returns why the line cannot be sold, or null. */
+function getErrorMessage(
+  t: TFunction,
+  {line, stock, availableQty}: CartLineRowProps,
+): string | null {
+  if (stock && isLineArchived(line, stock)) {
+    return t('cart.line.archived');
   }
-
-  return <Notice tone="error" message={getMessage()} />;
+  if (stock && isUnitLineOutdated(line, stock)) {
+    return t('cart.line.tradedIn');
+  }
+  if (availableQty === undefined) {
+    return null;
+  }
+  return availableQty === 0
+    ? t('cart.line.outOfStock')
+    : t('cart.line.shortage', {stock: t(`common.${line.sellUnit}Count`, {count: availableQty})});
 }
 
-export function CartLineRow({line, stock, availableQty}: CartLineRowProps): ReactNode {
+export function CartLineRow(props: CartLineRowProps): ReactNode {
+  const {line, stock, onEdit, onRemove} = props;
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const styles = useStyles();
   const name = useFormatters().formatProductName(line);
-  const pieceCount = stock && (stock.pieceCountByProductId[line.productId ?? ''] ?? 0);
+  const pieceCount = line.productId === null ? 0 : stock?.pieceCountByProductId[line.productId];
   const {changeQuantity, capMessage} = useLineQuantity(line, pieceCount);
-  const [isEditing, setIsEditing] = useState(false);
-  const isBulk = line.stockUnitId === null;
+  const errorMessage = getErrorMessage(t, props);
+  const message = errorMessage ?? capMessage;
+  const removeAction = {label: t('cart.line.remove', {name}), onPress: onRemove};
+  const isUnsellable = props.availableQty === 0 || (stock && isLineArchived(line, stock));
   return (
-    <Column style={(isBulk || availableQty !== undefined) && styles.bottomPadding}>
-      <CartLineHeader line={line} onPress={() => setIsEditing(true)} />
-      <Column gap="sm">
-        <Row style={[styles.controls, isBulk && styles.stepperControls]}>
-          <Row isFlexible isWrapping gap="sm">
-            {isBulk && (
-              <Stepper
-                label={t('cart.line.quantity', {name})}
-                value={line.qty}
-                minimum={1}
-                onChange={changeQuantity}
-              />
-            )}
-            {line.isUsed && <Badge tone="warning" label={t('labels.used')} />}
-            {line.warrantyMonths > 0 && (
-              <Badge
-                tone="success"
-                label={t('common.warrantyMonths', {count: line.warrantyMonths})}
-              />
-            )}
-          </Row>
-          <IconButton
-            icon="trash-outline"
-            label={t('cart.line.remove', {name})}
-            onPress={() => dispatch(removeLine(line.id))}
+    <View style={styles.row}>
+      <Row gap="sm">
+        <CartLineSummary line={line} onPress={onEdit} />
+        {line.stockUnitId !== null || isUnsellable ? (
+          <IconButton icon="trash-outline" {...removeAction} />
+        ) : (
+          <Stepper
+            isCompact
+            label={t('cart.line.quantity', {name})}
+            value={line.qty}
+            minimum={1}
+            removeAction={removeAction}
+            onChange={changeQuantity}
           />
-        </Row>
-        {availableQty !== undefined && (
-          <ShortageNotice line={line} stock={stock} availableQty={availableQty} />
         )}
-        {availableQty === undefined && capMessage !== null && (
-          <Notice tone="warning" message={capMessage} />
-        )}
-      </Column>
-      {isEditing && <EditLineSheet line={line} onClose={() => setIsEditing(false)} />}
-    </Column>
+      </Row>
+      {message !== null && (
+        <View style={styles.notice}>
+          <Notice tone={errorMessage ? 'error' : 'warning'} message={message} />
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bottomPadding: {paddingBottom: SPACING.lg},
-  controls: {marginRight: -SPACING.md},
-  stepperControls: {marginTop: SPACING.sm},
-});
+const useStyles = createStylesHook(colors => ({
+  row: {
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  notice: {paddingBottom: SPACING.sm},
+}));

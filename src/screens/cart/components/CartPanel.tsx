@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {hasCartContent} from '../../../cart/cart';
 import {Column} from '../../../components';
 import {selectCart} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
@@ -10,11 +11,11 @@ import {CartSummary} from './CartSummary';
 /** The whole cart in one column, for the space beside the tiles on a tablet. */
 export function CartPanel(): ReactNode {
   const styles = useStyles();
-  const hasLines = useAppSelector(state => selectCart(state).lines.length > 0);
+  const hasContent = useAppSelector(state => hasCartContent(selectCart(state)));
   return (
     <Column isFlexible>
       <CartContents />
-      {hasLines && (
+      {hasContent && (
         <View style={styles.footer}>
           <CartSummary />
         </View>

@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {calculateCartTotals, type CartDiscount} from '../../../cart/cart';
+import {calculateCartTotals, type Cart, type CartDiscount} from '../../../cart/cart';
 import {
   createDiscountSchema,
   DISCOUNT_EXCEEDS_SUBTOTAL,
@@ -15,14 +15,24 @@ import type {Formatters} from '../../../i18n/formatters';
 
 const DISCOUNT_TYPES = ['amount', 'percent'] as const;
 
-function convertToInput(discount: CartDiscount | null, formatters: Formatters): DiscountInput {
-  if (discount?.type === 'percent') {
-    return {type: 'percent', value: formatters.formatDigits(discount.ratePct)};
+function convertToInput(cart: Cart, formatters: Formatters): DiscountInput {
+  if (cart.discount?.type === 'percent') {
+    return {type: 'percent', value: formatters.formatDigits(cart.discount.ratePct)};
   }
-  return {type: 'amount', value: discount ? formatters.formatMoneyInput(discount.amountMinor) : ''};
+  const {discountMinor} = calculateCartTotals(cart);
+  return {
+    type: 'amount',
+    value: discountMinor > 0 ? formatters.formatMoneyInput(discountMinor) : '',
+  };
 }
 
-export function DiscountSheet({onClose}: {onClose(): void}): ReactNode {
+interface DiscountSheetProps {
+  /** Asks for the total that the customer pays, from which the discount follows. */
+  isAgreedTotal?: boolean;
+  onClose(): void;
+}
+
+export function DiscountSheet({isAgreedTotal = false, onClose}: DiscountSheetProps): ReactNode {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {getValidationMessage} = useErrorMessages();
@@ -30,10 +40,12 @@ export function DiscountSheet({onClose}: {onClose(): void}): ReactNode {
   const cart = useAppSelector(selectCart);
   const {subtotalMinor} = useAppSelector(selectCartTotals);
   const schema = useMemo(() => createDiscountSchema(subtotalMinor), [subtotalMinor]);
-  const [input, setInput] = useState(() => convertToInput(cart.discount, formatters));
+  const [input, setInput] = useState<DiscountInput>(() =>
+    isAgreedTotal ? {type: 'total', value: ''} : convertToInput(cart, formatters),
+  );
   const result = schema.safeParse(input);
-  const issue = result.error?.issues[0];
-  const {totalMinor} = calculateCartTotals({...cart, discount: result.data ?? null});
+  const issue = input.value === '' ? undefined : result.error?.issues[0];
+  const {totalMinor, discountMinor} = calculateCartTotals({...cart, discount: result.data ?? null});
   const subtotal = formatters.formatMoney(subtotalMinor);
 
   function applyDiscount(discount: CartDiscount | null): void {
@@ -49,46 +61,60 @@ export function DiscountSheet({onClose}: {onClose(): void}): ReactNode {
 
   return (
     <Sheet
-      icon="pricetag-outline"
-      title={t('cart.discount.title')}
+      title={t(isAgreedTotal ? 'cart.discount.agreedTotal' : 'cart.discount.title')}
       subtitle={t('cart.discount.subtotal', {subtotal})}
       onClose={onClose}
       footer={
         <Row gap="sm">
           {cart.discount && (
-            <Button variant="text" label={t('common.remove')} onPress={() => applyDiscount(null)} />
+            <Button
+              variant="text"
+              label={t(isAgreedTotal ? 'cart.discount.fullPrice' : 'common.remove')}
+              onPress={() => applyDiscount(null)}
+            />
           )}
           <Button
             isFlexible
-            label={t('cart.discount.apply')}
+            label={t(isAgreedTotal ? 'cart.discount.applyTotal' : 'cart.discount.apply')}
             isDisabled={!result.success}
             onPress={submitInput}
           />
         </Row>
       }>
-      <SegmentedControl
-        label={t('cart.discount.type')}
-        options={DISCOUNT_TYPES.map(type => ({
-          value: type,
-          label: t(`cart.discount.types.${type}`),
-        }))}
-        value={input.type}
-        onChange={type => setInput({...input, type})}
-      />
+      {!isAgreedTotal && (
+        <SegmentedControl
+          label={t('cart.discount.type')}
+          options={DISCOUNT_TYPES.map(type => ({
+            value: type,
+            label: t(`cart.discount.types.${type}`),
+          }))}
+          value={input.type}
+          onChange={type => setInput({...input, type})}
+        />
+      )}
       <TextField
         autoFocus
         inputType={input.type === 'amount' ? 'money' : 'decimal'}
         label={t(`cart.discount.fields.${input.type}`)}
         errorMessage={
           issue?.message === DISCOUNT_EXCEEDS_SUBTOTAL
-            ? t('cart.discount.exceedsSubtotal', {subtotal})
+            ? t(
+                isAgreedTotal
+                  ? 'cart.discount.totalExceedsSubtotal'
+                  : 'cart.discount.exceedsSubtotal',
+                {subtotal},
+              )
             : getValidationMessage(issue)
         }
         value={input.value}
         onChangeText={value => setInput({...input, value})}
         onSubmitEditing={submitInput}
       />
-      <DetailRow label={t('cart.discount.newTotal')} value={formatters.formatMoney(totalMinor)} />
+      {isAgreedTotal ? (
+        <DetailRow label={t('cart.discount.title')} value={formatters.formatMoney(discountMinor)} />
+      ) : (
+        <DetailRow label={t('cart.discount.newTotal')} value={formatters.formatMoney(totalMinor)} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {groupDigits} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   applyKeypadKey,
   EXACT_CASH,
@@ -8,76 +9,85 @@ import {
   getTenderedAmount,
   listLikelyAmounts,
   type CashEntry,
+  type KeypadKey,
 } from '../../../checkout/cashEntry';
-import {AppText, ChipGroup, Column, Row, type ChoiceProps} from '../../../components';
+import {AppText} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
-import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
-import {Keypad} from './Keypad';
+import {EntryKeys, PresetKeys} from './Keypad';
 
 interface CashPanelProps {
   dueMinor: number;
+  /** True when `dueMinor` differs from the total above the panel. */
+  showsDueAmount: boolean;
   entry: CashEntry;
-  onChange(entry: CashEntry): void;
+  /** Must keep its identity between renders, or each key press renders the whole keypad. */
+  onUpdate(update: (entry: CashEntry) => CashEntry): void;
 }
 
-export function CashPanel({dueMinor, entry, onChange}: CashPanelProps): ReactNode {
+export function CashPanel({dueMinor, showsDueAmount, entry, onUpdate}: CashPanelProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDigits} = useFormatters();
+  const {formatDigits, formatPrice} = useFormatters();
   const styles = useStyles();
-  const isCompact = useIsCompactLayout();
-
-  function formatEntry(cashEntry: CashEntry): string {
-    return `৳${formatDigits(groupDigits(getCashText(cashEntry, dueMinor)))}`;
-  }
-
-  const presets: ChoiceProps<number> = {
-    label: t('checkout.likelyAmounts'),
-    options: [
-      {value: dueMinor, label: t('checkout.exact')},
-      ...listLikelyAmounts(dueMinor).map(amountMinor => ({
-        value: amountMinor,
-        label: formatEntry({type: 'preset', amountMinor}),
-      })),
-    ],
-    value: getTenderedAmount(entry, dueMinor),
-    onChange: amountMinor =>
-      onChange(amountMinor === dueMinor ? EXACT_CASH : {type: 'preset', amountMinor}),
-  };
+  const cashText = `৳${formatDigits(groupDigits(getCashText(entry, dueMinor)))}`;
+  const presetAmounts = useMemo(() => [dueMinor, ...listLikelyAmounts(dueMinor)], [dueMinor]);
+  const pressKey = useCallback(
+    (key: KeypadKey) => onUpdate(previousEntry => applyKeypadKey(previousEntry, key)),
+    [onUpdate],
+  );
+  const selectPreset = useCallback(
+    (amountMinor: number) =>
+      onUpdate(() => (amountMinor === dueMinor ? EXACT_CASH : {type: 'preset', amountMinor})),
+    [dueMinor, onUpdate],
+  );
 
   return (
-    <Column gap="sm" style={styles.panel}>
-      <Row
+    <View style={styles.panel}>
+      <View
         accessible
-        aria-label={`${t('checkout.cashReceived')}: ${formatEntry(entry)}`}
+        aria-label={`${t('checkout.cashReceived')}: ${cashText}`}
         aria-live="polite"
-        gap="sm"
-        style={[styles.display, isCompact && styles.compactDisplay]}>
-        <Column isFlexible>
+        style={styles.display}>
+        <View style={styles.labels}>
           <AppText color="textSecondary">{t('checkout.cashReceived')}</AppText>
-        </Column>
+          {showsDueAmount && (
+            <AppText size="caption" isBold color="accentText">
+              {t('checkout.split.remainderOf', {amount: formatPrice(dueMinor)})}
+            </AppText>
+          )}
+        </View>
         <AppText size="title" isBold>
-          {formatEntry(entry)}
+          {cashText}
         </AppText>
-      </Row>
-      {!isCompact && <ChipGroup isScrollable {...presets} />}
-      <Keypad
-        presets={isCompact ? presets : undefined}
-        onKeyPress={key => onChange(applyKeypadKey(entry, key))}
-      />
-    </Column>
+      </View>
+      <View style={styles.keypad}>
+        <EntryKeys onKeyPress={pressKey} />
+        <PresetKeys
+          amounts={presetAmounts}
+          selectedIndex={presetAmounts.indexOf(getTenderedAmount(entry, dueMinor))}
+          onSelect={selectPreset}
+        />
+      </View>
+    </View>
   );
 }
 
+// The display and the keys share the height that is left.
 const useStyles = createStylesHook(colors => ({
-  panel: {flexGrow: 1},
+  panel: {flexGrow: 1, gap: SPACING.sm},
   display: {
-    minHeight: 56,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 44,
+    maxHeight: 72,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderColor: colors.accentText,
     borderRadius: RADII.field,
     backgroundColor: colors.surface,
   },
-  compactDisplay: {minHeight: 40},
+  labels: {flex: 1},
+  keypad: {flexGrow: 6, flexDirection: 'row', gap: SPACING.xs, maxHeight: 360},
 }));

@@ -1,53 +1,66 @@
 import type {Customer} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Column, Icon, Touchable} from '../../../components';
-import {createStylesHook, MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {StyleSheet} from 'react-native';
+import {BUYER_DETAILS_THRESHOLD_TAKA, findMissingBuyerDetail} from '../../../checkout/buyerDetails';
+import {AppText, Icon, Row, Touchable} from '../../../components';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {CustomerBalance} from '../../customers/components/CustomerBalance';
-import {CustomerSheet} from '../../customers/components/CustomerSheet';
 
 interface CustomerButtonProps {
   customer: Customer | null;
-  isCompact: boolean;
+  totalMinor: number;
+  isDisabled: boolean;
+  onOpenSheet(sheet: 'customer'): void;
 }
 
-/** Names the sale's customer and opens the picker. */
-export function CustomerButton({customer, isCompact}: CustomerButtonProps): ReactNode {
+function CustomerButtonView({
+  customer,
+  totalMinor,
+  isDisabled,
+  onOpenSheet,
+}: CustomerButtonProps): ReactNode {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const missingDetail = findMissingBuyerDetail(totalMinor, customer);
   return (
-    <>
-      <Touchable
-        onPress={() => setIsSheetOpen(true)}
-        style={[styles.button, isCompact && styles.compactButton]}>
+    <Touchable disabled={isDisabled} onPress={() => onOpenSheet('customer')} style={styles.button}>
+      <Row gap="xs" style={styles.row}>
         <Icon
           name={customer ? 'person-outline' : 'person-add-outline'}
-          size={20}
+          size={16}
           color="accentText"
         />
-        <Column isFlexible>
-          <AppText size={isCompact ? 'small' : 'body'} isBold numberOfLines={2}>
-            {customer?.name ?? t('customers.add')}
+        <AppText isBold color="accentText" numberOfLines={1} style={styles.text}>
+          {customer?.name ?? t('customers.add')}
+        </AppText>
+      </Row>
+      <Row gap="xs" style={styles.row}>
+        {missingDetail && (
+          <AppText
+            size="caption"
+            color="warningText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.text}>
+            {t(`checkout.buyerHints.${missingDetail}`, {threshold: BUYER_DETAILS_THRESHOLD_TAKA})}
           </AppText>
-          {customer && <CustomerBalance customerId={customer.id} />}
-        </Column>
-        {!isCompact && <Icon name="chevron-forward" size={20} />}
-      </Touchable>
-      {isSheetOpen && <CustomerSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+        )}
+        {customer && <CustomerBalance customerId={customer.id} />}
+      </Row>
+    </Touchable>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+/** Names the sale's customer in the header, where its hints take no height from the keypad. */
+export const CustomerButton = memo(CustomerButtonView);
+
+const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    maxWidth: '50%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 2,
-    backgroundColor: colors.surfaceVariant,
+    justifyContent: 'center',
+    paddingRight: SPACING.md,
   },
-  compactButton: {flex: 1, paddingLeft: SPACING.md, paddingRight: SPACING.sm},
-}));
+  row: {justifyContent: 'flex-end'},
+  text: {flexShrink: 1},
+});

@@ -1,20 +1,20 @@
 import type {EmiTenure} from '@torit/domain';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ChipGroup, EmptyState, QueryView} from '../../../components';
+import {ChipGroup, EmptyState, QueryView} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
 import {useListEmiTenuresQuery} from '../../../features/shopApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {EmiScheduleCard} from './EmiScheduleCard';
 
-interface EmiPanelProps {
+/** `children` appear above the tenures, if the shop has any. */
+interface EmiPanelProps extends PropsWithChildren {
   totalMinor: number;
   downMinor: number;
   /** Null when the shop has no tenure. */
   tenure: EmiTenure | null;
   onSelectTenure(tenureId: string): void;
-  onAddDownPayment(): void;
 }
 
 function NoTenuresState(): ReactNode {
@@ -40,7 +40,7 @@ export function EmiPanel({
   downMinor,
   tenure,
   onSelectTenure,
-  onAddDownPayment,
+  children,
 }: EmiPanelProps): ReactNode {
   const {t} = useTranslation();
   const {formatPercent} = useFormatters();
@@ -50,6 +50,7 @@ export function EmiPanel({
   }
   return (
     <>
+      {children}
       <ChipGroup
         isScrollable
         label={t('checkout.emi.tenure')}
@@ -59,12 +60,6 @@ export function EmiPanel({
         }))}
         value={tenure.id}
         onChange={onSelectTenure}
-      />
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('checkout.emi.addDownPayment')}
-        onPress={onAddDownPayment}
       />
       <EmiScheduleCard
         totalMinor={totalMinor}

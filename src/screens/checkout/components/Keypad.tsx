@@ -1,17 +1,12 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {KEYPAD_ROWS, type KeypadKey} from '../../../checkout/cashEntry';
-import {AppText, Column, Icon, Row, Touchable, type ChoiceProps} from '../../../components';
+import {AppText, Icon, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {createStylesHook, MIN_TOUCH_SIZE, RADII} from '../../../theme';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 
-interface KeypadProps {
-  /** Shown as a fourth column, which saves the height of a row of chips. */
-  presets?: ChoiceProps<number>;
-  onKeyPress(key: KeypadKey): void;
-}
-
-function EntryKey({value, onPress}: {value: KeypadKey; onPress(): void}): ReactNode {
+function EntryKeysView({onKeyPress}: {onKeyPress(key: KeypadKey): void}): ReactNode {
   const {t} = useTranslation();
   const {formatDigits} = useFormatters();
   const styles = useStyles();
@@ -20,31 +15,57 @@ function EntryKey({value, onPress}: {value: KeypadKey; onPress(): void}): ReactN
     backspace: t('checkout.deleteDigit'),
   };
   return (
-    <Touchable tapGroup="keypad" aria-label={labels[value]} onPress={onPress} style={styles.key}>
-      {value === 'backspace' ? (
-        <Icon name="backspace-outline" size={24} color="textPrimary" />
-      ) : (
-        <AppText size="title" isBold>
-          {formatDigits(value)}
-        </AppText>
-      )}
-    </Touchable>
+    <View style={styles.entryKeys}>
+      {KEYPAD_ROWS.map((keys, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {keys.map(key => (
+            <Touchable
+              key={key}
+              tapGroup="keypad"
+              aria-label={labels[key]}
+              onPress={() => onKeyPress(key)}
+              style={styles.key}>
+              {key === 'backspace' ? (
+                <Icon name="backspace-outline" size={24} color="textPrimary" />
+              ) : (
+                <AppText size="title" isBold>
+                  {formatDigits(key)}
+                </AppText>
+              )}
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
-function PresetKeys({label, options, value, onChange}: ChoiceProps<number>): ReactNode {
+/** The keypad's digits, decimal point and backspace. */
+export const EntryKeys = memo(EntryKeysView);
+
+interface PresetKeysProps {
+  /** In poisha. The first is the exact amount. */
+  amounts: number[];
+  /** -1 while another amount is entered. */
+  selectedIndex: number;
+  onSelect(amountMinor: number): void;
+}
+
+function PresetKeysView({amounts, selectedIndex, onSelect}: PresetKeysProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatPrice} = useFormatters();
   const styles = useStyles();
   return (
-    <Column role="radiogroup" aria-label={label} gap="xs" style={styles.presetKeys}>
-      {options.map(option => {
-        const isSelected = option.value === value;
+    <View role="radiogroup" aria-label={t('checkout.likelyAmounts')} style={styles.presetKeys}>
+      {amounts.map((amountMinor, index) => {
+        const isSelected = index === selectedIndex;
         return (
           <Touchable
-            key={option.value}
+            key={amountMinor}
             tapGroup="keypad"
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => onSelect(amountMinor)}
             style={[styles.key, isSelected ? styles.selectedPresetKey : styles.presetKey]}>
             <AppText
               size="small"
@@ -52,38 +73,21 @@ function PresetKeys({label, options, value, onChange}: ChoiceProps<number>): Rea
               color={isSelected ? 'textOnFill' : 'textPrimary'}
               numberOfLines={1}
               adjustsFontSizeToFit>
-              {option.label}
+              {index === 0 ? t('checkout.exact') : formatPrice(amountMinor)}
             </AppText>
           </Touchable>
         );
       })}
-    </Column>
+    </View>
   );
 }
 
-/** The cash keypad. Its rows grow to fill the height that is left. */
-export function Keypad({presets, onKeyPress}: KeypadProps): ReactNode {
-  const styles = useStyles();
-  const gap = presets ? 'xs' : 'sm';
-  return (
-    <Row gap={gap} style={[styles.row, styles.keypad]}>
-      <Column isFlexible gap={gap}>
-        {KEYPAD_ROWS.map((keys, rowIndex) => (
-          <Row key={rowIndex} gap={gap} style={styles.row}>
-            {keys.map(key => (
-              <EntryKey key={key} value={key} onPress={() => onKeyPress(key)} />
-            ))}
-          </Row>
-        ))}
-      </Column>
-      {presets && <PresetKeys {...presets} />}
-    </Row>
-  );
-}
+/** The keypad's column of likely amounts. */
+export const PresetKeys = memo(PresetKeysView);
 
 const useStyles = createStylesHook(colors => ({
-  keypad: {maxHeight: 360},
-  row: {flexGrow: 1, alignItems: 'stretch'},
+  entryKeys: {flex: 1, gap: SPACING.xs},
+  row: {flexGrow: 1, flexDirection: 'row', gap: SPACING.xs},
   key: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -94,7 +98,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
-  presetKeys: {width: '31%'},
+  presetKeys: {width: '31%', gap: SPACING.xs},
   presetKey: {backgroundColor: colors.surfaceVariant},
   selectedPresetKey: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
 }));

@@ -1,16 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {PartialPayment} from '../../../cart/cart';
-import {AppText, Card, Column, DetailRow, IconButton, Row} from '../../../components';
+import {AppText, Card, Column, IconButton, Row, Sheet} from '../../../components';
+import {setPartialPayments} from '../../../features/cartSlice';
+import {useAppDispatch} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
-
-interface PartialPaymentListProps {
-  payments: PartialPayment[];
-  remainderMinor: number;
-  onChange(payments: PartialPayment[]): void;
-}
 
 function PaymentRow({payment, onRemove}: {payment: PartialPayment; onRemove(): void}): ReactNode {
   const {t} = useTranslation();
@@ -40,38 +36,43 @@ function PaymentRow({payment, onRemove}: {payment: PartialPayment; onRemove(): v
   );
 }
 
-export function PartialPaymentList({
-  payments,
-  remainderMinor,
-  onChange,
-}: PartialPaymentListProps): ReactNode {
-  const {t} = useTranslation();
-  const {formatMoney} = useFormatters();
+interface PartialPaymentListProps {
+  payments: PartialPayment[];
+  onRemoved?(): void;
+}
+
+export function PartialPaymentList({payments, onRemoved}: PartialPaymentListProps): ReactNode {
+  const dispatch = useAppDispatch();
+
+  function removePayment(payment: PartialPayment): void {
+    dispatch(setPartialPayments(payments.filter(({id}) => id !== payment.id)));
+    onRemoved?.();
+  }
+
   return (
-    <Card
-      isList
-      footer={
-        <View style={styles.remainder}>
-          <DetailRow
-            isEmphasized
-            label={t('checkout.split.remainder')}
-            value={formatMoney(remainderMinor)}
-            valueColor={remainderMinor < 0 ? 'errorText' : 'accentText'}
-          />
-        </View>
-      }>
+    <Card isList>
       {payments.map(payment => (
-        <PaymentRow
-          key={payment.id}
-          payment={payment}
-          onRemove={() => onChange(payments.filter(({id}) => id !== payment.id))}
-        />
+        <PaymentRow key={payment.id} payment={payment} onRemove={() => removePayment(payment)} />
       ))}
     </Card>
   );
 }
 
+export function PartialPaymentListSheet({
+  payments,
+  onClose,
+}: {
+  payments: PartialPayment[];
+  onClose(): void;
+}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={t('cart.alreadyPaid')} onClose={onClose}>
+      <PartialPaymentList payments={payments} onRemoved={onClose} />
+    </Sheet>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {marginRight: -SPACING.md},
-  remainder: {paddingVertical: SPACING.xs},
 });

@@ -1,4 +1,4 @@
-import {generateId, LIMITS, TENDER_METHODS, type TenderMethod} from '@torit/domain';
+import {generateId, isTenderMethod, LIMITS, TENDER_METHODS, type TenderMethod} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PartialPayment} from '../../../cart/cart';
@@ -8,7 +8,6 @@ import {
   createPartialAmountsSchema,
   MAX_PARTIAL_PAYMENT_COUNT,
 } from '../../../checkout/partialAmounts';
-import {getCashText} from '../../../checkout/cashEntry';
 import {Button, DetailRow, FormSheet, Notice, TextField} from '../../../components';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -18,9 +17,8 @@ import {MethodSelector} from '../../../components/payments/MethodSelector';
 import {TenderFields} from '../../../components/payments/TenderFields';
 
 interface PartialPaymentSheetProps {
-  /** The sheet starts from the method, transaction ID and insufficient cash entered in Checkout. */
+  /** The sheet starts from the method and the transaction IDs entered in Checkout. */
   state: CheckoutState;
-  remainderMinor: number;
   onAdd(payment: PartialPayment): void;
   onClose(): void;
 }
@@ -29,37 +27,40 @@ interface PartialPaymentValues {
   method: TenderMethod;
   amount: string;
   cashReceived: string;
-  trxIdText: string;
 }
 
 /** Takes one part of a split payment or of an EMI down payment. */
 export function PartialPaymentSheet({
-  state: {cart, input, trxIdText, result},
-  remainderMinor,
+  state: {
+    cart,
+    input,
+    totals: {remainderMinor},
+  },
   onAdd,
   onClose,
 }: PartialPaymentSheetProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDigits, formatMoney} = useFormatters();
+  const {formatMoney} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
   const [values, setValues] = useState<PartialPaymentValues>({
-    method: input.method === 'emi' ? 'cash' : input.method,
-    amount:
-      result.blocker?.reason === 'insufficient_cash'
-        ? formatDigits(getCashText(input.cashEntry, remainderMinor))
-        : '',
+    method: isTenderMethod(input.method) ? input.method : 'cash',
+    amount: '',
     cashReceived: '',
-    trxIdText,
   });
+  const [trxIdTextByMethod, setTrxIdTextByMethod] = useState(input.trxIdTextByMethod);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const trxIdText = trxIdTextByMethod[values.method] ?? '';
   const isCash = values.method === 'cash';
-  const {tender, issue: tenderIssue} = useTenderValidation(values, cart.partialPayments);
+  const {tender, issue: tenderIssue} = useTenderValidation(
+    {method: values.method, trxIdText},
+    cart.partialPayments,
+  );
   const amounts = createPartialAmountsSchema(remainderMinor).safeParse({
     amount: values.amount,
     cashReceived: isCash ? values.cashReceived : '',
   });
   const isAtLimit = cart.partialPayments.length >= MAX_PARTIAL_PAYMENT_COUNT;
-  const hasInput = values.amount !== '' || values.trxIdText !== '';
+  const hasInput = values.amount !== '' || trxIdTextByMethod !== input.trxIdTextByMethod;
   const remainder = formatMoney(remainderMinor);
 
   function getErrorMessage(fieldName: 'amount' | 'cashReceived'): string | undefined {
@@ -127,10 +128,12 @@ export function PartialPaymentSheet({
       )}
       <TenderFields
         method={values.method}
-        trxIdText={values.trxIdText}
+        trxIdText={trxIdText}
         issue={tenderIssue}
         isSubmitted={isSubmitted}
-        onChangeTrxIdText={text => setValues({...values, trxIdText: text})}
+        onChangeTrxIdText={text =>
+          setTrxIdTextByMethod({...trxIdTextByMethod, [values.method]: text})
+        }
       />
     </FormSheet>
   );

@@ -1,74 +1,114 @@
-import type {Customer} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {BUYER_DETAILS_THRESHOLD_TAKA, findMissingBuyerDetail} from '../../../checkout/buyerDetails';
-import {AppText, Touchable} from '../../../components';
+import {findOutdatedAgreedTotal, type Cart, type CartTotals} from '../../../cart/cart';
+import {AppText, Column, Icon, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
-import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
-import {CustomerButton} from './CustomerButton';
+import {EditableTotal} from '../../cart/components/EditableTotal';
 
 interface TotalCardProps {
-  totalMinor: number;
-  customer: Customer | null;
+  cart: Cart;
+  totals: CartTotals;
+  onOpenSheet(sheet: 'total' | 'partialPayments'): void;
 }
 
-/** The total, which opens the cart, with the customer below it or, when compact, beside it. */
-export function TotalCard({totalMinor, customer}: TotalCardProps): ReactNode {
+function PaidButton({cart, totals, onOpenSheet}: TotalCardProps): ReactNode {
   const {t} = useTranslation();
+  const {formatMoney, formatPrice} = useFormatters();
   const styles = useStyles();
-  const navigation = useRootNavigation();
-  const isCompact = useIsCompactLayout();
-  const total = useFormatters().formatMoney(totalMinor);
-  const missingDetail = findMissingBuyerDetail(totalMinor, customer);
+  const methodLabels = cart.partialPayments.map(({tender}) =>
+    t(`labels.paymentMethod.${tender.method}`),
+  );
+  const label = t('checkout.split.paidBy', {methods: [...new Set(methodLabels)].join(', ')});
   return (
-    <View style={[styles.card, isCompact && styles.compactCard]}>
-      <View style={isCompact && styles.row}>
-        <Touchable
-          aria-label={`${t('checkout.totalDue')}: ${total}`}
-          accessibilityHint={t('checkout.openCart')}
-          onPress={() => navigation.navigate('Cart')}
-          style={isCompact ? styles.compactTotal : styles.total}>
-          <AppText size={isCompact ? 'caption' : 'small'} color="textSecondary">
-            {t('checkout.totalDue')}
-          </AppText>
-          <AppText
-            size={isCompact ? 'title' : 'display'}
-            isBold
-            numberOfLines={1}
-            adjustsFontSizeToFit>
-            {total}
-          </AppText>
-        </Touchable>
-        <CustomerButton customer={customer} isCompact={isCompact} />
-      </View>
-      {missingDetail && (
-        <AppText size="caption" color="warningText" align="center" style={styles.buyerHint}>
-          {t(`checkout.buyerHints.${missingDetail}`, {threshold: BUYER_DETAILS_THRESHOLD_TAKA})}
+    <Touchable
+      aria-label={`${label}: ${formatMoney(totals.paidMinor)}`}
+      onPress={() => onOpenSheet('partialPayments')}
+      style={[styles.button, styles.paidButton]}>
+      <Column isFlexible>
+        <AppText size="caption" color="successText" numberOfLines={1}>
+          {label}
         </AppText>
-      )}
+        <AppText size="heading" isBold color="successText" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPrice(totals.paidMinor)}
+        </AppText>
+      </Column>
+      <Icon name="chevron-forward" size={16} color="successText" />
+    </Touchable>
+  );
+}
+
+function TotalCardView(props: TotalCardProps): ReactNode {
+  const {cart, totals, onOpenSheet} = props;
+  const {t} = useTranslation();
+  const {formatMoney, formatPrice} = useFormatters();
+  const styles = useStyles();
+  const {totalMinor, discountMinor, paidMinor} = totals;
+  const outdatedTotalMinor = findOutdatedAgreedTotal(cart);
+  const caption =
+    outdatedTotalMinor === null
+      ? t('checkout.totalDue')
+      : t('checkout.outdatedTotal', {total: formatPrice(outdatedTotalMinor)});
+  const captionColor = outdatedTotalMinor === null ? 'textSecondary' : 'warningText';
+  const discount =
+    discountMinor > 0 && t('checkout.afterDiscount', {amount: formatPrice(discountMinor)});
+  const label = `${t('checkout.totalDue')}: ${formatMoney(totalMinor)}`;
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={discount ? `${label}, ${discount}` : label}
+        accessibilityHint={t('cart.discount.totalHint')}
+        onPress={() => onOpenSheet('total')}
+        style={styles.button}>
+        {paidMinor > 0 ? (
+          <Column isFlexible>
+            <AppText size="caption" color={captionColor} numberOfLines={1} adjustsFontSizeToFit>
+              {discount
+                ? t('checkout.discountedTotal', {amount: formatPrice(discountMinor)})
+                : caption}
+            </AppText>
+            <EditableTotal size="heading" text={formatPrice(totalMinor)} />
+          </Column>
+        ) : (
+          <>
+            <AppText
+              size="small"
+              color={captionColor}
+              numberOfLines={2}
+              adjustsFontSizeToFit
+              style={styles.caption}>
+              {discount ? `${caption}\n${discount}` : caption}
+            </AppText>
+            <EditableTotal text={formatMoney(totalMinor)} />
+          </>
+        )}
+      </Touchable>
+      {paidMinor > 0 && <PaidButton {...props} />}
     </View>
   );
 }
 
+/** The total and any money already taken, in one row so that the keypad keeps its height. */
+export const TotalCard = memo(TotalCardView);
+
 const useStyles = createStylesHook(colors => ({
   card: {
+    flexDirection: 'row',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: RADII.card,
+    borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
-  compactCard: {borderRadius: RADII.button},
-  row: {flexDirection: 'row'},
-  buyerHint: {padding: 2, backgroundColor: colors.warningTint},
-  total: {alignItems: 'center', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
-  compactTotal: {
-    maxWidth: '65%',
-    justifyContent: 'center',
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 52,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.xs,
   },
+  paidButton: {backgroundColor: colors.successTint},
+  caption: {flex: 1},
 }));

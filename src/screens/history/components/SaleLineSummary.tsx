@@ -19,6 +19,9 @@ export function SaleLineSummary({line, heldUnits}: SaleLineSummaryProps): ReactN
   );
   const captions = [
     `${t(`common.${line.sellUnit}Count`, {count: line.qty})} × ${formatMoney(line.unitPriceMinor)}`,
+    line.unitPriceMinor === line.listPriceMinor
+      ? null
+      : t('cart.line.listPrice', {price: formatMoney(line.listPriceMinor)}),
     serial && t(hasImeiFormat(serial) ? 'history.imei' : 'history.serial', {serial}),
     secondarySerial && t('history.secondImei', {serial: secondarySerial}),
     replacementUnit && t('history.replacedWith', {serial: replacementUnit.serial}),

@@ -1,4 +1,4 @@
-import type {SaleLine, StockUnit} from '@torit/domain';
+import {calculateReduction, type SaleLine, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, DetailRow, Divider, Row} from '../../../components';
@@ -32,6 +32,7 @@ function SaleLineItem({line, heldUnits}: {line: SaleLine; heldUnits: StockUnit[]
 export function SaleLinesCard({detail: {sale, lines, heldUnits}}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
+  const {listValueMinor} = calculateReduction({lines, discountMinor: sale.discountMinor});
   return (
     <Card>
       {lines.map(line => (
@@ -39,6 +40,12 @@ export function SaleLinesCard({detail: {sale, lines, heldUnits}}: {detail: SaleD
       ))}
       <Divider />
       <Column gap="xs">
+        {listValueMinor !== sale.subtotalMinor && (
+          <DetailRow
+            label={t('checkout.reduction.listValue')}
+            value={formatMoney(listValueMinor)}
+          />
+        )}
         {sale.discountMinor > 0 && (
           <>
             <DetailRow label={t('history.subtotal')} value={formatMoney(sale.subtotalMinor)} />
