@@ -1,4 +1,10 @@
-import {ADDED_STAFF_PIN, FIRST_STAFF_PIN, shareDevice, switchStaff} from '../../dev/devices';
+import {
+  ADDED_STAFF_PIN,
+  answerApprovalRequests,
+  FIRST_STAFF_PIN,
+  shareDevice,
+  switchStaff,
+} from '../../dev/devices';
 import {setUpStockedShop} from './stockedShop';
 
 export const OWNER_PIN = FIRST_STAFF_PIN;
@@ -16,6 +22,7 @@ export async function setUpSharedShop() {
     ...shop,
     ownerId,
     cashierId,
+    approveRequests: () => answerApprovalRequests(device, ownerId, OWNER_PIN),
     switchToOwner: () => switchStaff(device, ownerId, OWNER_PIN),
     switchToCashier: () => switchStaff(device, cashierId, CASHIER_PIN),
   };

@@ -41,6 +41,16 @@ async function buildSampleShop() {
       isReviewed: false,
     },
   ]);
+  await store.insertRows('approvals', [
+    {
+      id: generateId(),
+      operationType: 'sale.void',
+      referenceId: null,
+      staffId,
+      approverId: staffId,
+      createdAt,
+    },
+  ]);
   shop.currentTime = '2027-01-07T18:30:00.120Z';
   await shop.runOperation('emiTenure.save', {months: 3, markupPct: 7.25});
   const emiSale = await shop.sellPhoneOnEmi('A1');

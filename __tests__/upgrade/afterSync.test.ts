@@ -84,13 +84,14 @@ test('keeps the unresolved conflict', async () => {
   expect(await listSaleNames(sale => sale.conflictReason !== null)).toEqual(['trxIdConflict']);
 });
 
-test('keeps the flags, with the queued review', async () => {
+test("keeps the flags, with the queued review, and flags the signed-out cashier's sale", async () => {
   const flags = await device.listRows('flaggedOperations');
 
   expect(flags.map(flag => [flag.reason, flag.isReviewed]).sort()).toEqual([
     ['instalment_already_paid', false],
     ['return_exceeds_sale', false],
     ['serial_already_exists', true],
+    ['unverified_author', false],
   ]);
 });
 

@@ -28,27 +28,37 @@ interface DemoShopOptions extends DemoServer {
   seed?: number;
 }
 
+interface DemoStaff {
+  idsByRole: Record<Role, string>;
+  /** Of everyone but the owner. */
+  tokens: string[];
+}
+
 /** Each member signs in on the device, because the server accepts no other author from it. */
 async function createStaff(
   server: DemoServer,
   owner: Membership,
   ownerClient: ApiClient,
   registration: DeviceRegistration,
-): Promise<Record<Role, string>> {
+): Promise<DemoStaff> {
+  const tokens: string[] = [];
+
   async function createMember(role: Role): Promise<string> {
     const newStaff = {...DEMO_LOGINS[role], roles: [role]};
     const staff = await ownerClient.sendRequest<Staff>('POST', '/staff', newStaff);
-    await registerDemoDevice(server, owner.business, role, registration);
+    const {token} = await registerDemoDevice(server, owner.business, role, registration);
+    tokens.push(token);
     return staff.id;
   }
 
-  return {
+  const idsByRole = {
     owner: owner.staff.id,
     cashier: await createMember('cashier'),
     stock_clerk: await createMember('stock_clerk'),
     service_desk: await createMember('service_desk'),
     buyer: await createMember('buyer'),
   };
+  return {idsByRole, tokens};
 }
 
 /** Returns the owner's client of each device. */
@@ -60,19 +70,20 @@ async function uploadHistory(
   const {branchesByDevice, random} = context;
   const plannedOperations = planOperations(context);
   const clients: ApiClient[] = [];
-  let staffIds: Record<Role, string> | undefined;
+  let staff: DemoStaff | undefined;
   for (const deviceName of DEVICE_SYNC_ORDER) {
     const registration = {deviceId: random.generateId(), branchId: branchesByDevice[deviceName].id};
-    const {client, deviceNumber} = await registerDemoDevice(
+    const {token, client, deviceNumber} = await registerDemoDevice(
       server,
       owner.business,
       'owner',
       registration,
     );
-    staffIds ??= await createStaff(server, owner, client, registration);
+    staff ??= await createStaff(server, owner, client, registration);
     const operations = plannedOperations.filter(operation => operation.deviceName === deviceName);
-    const outbox = buildOutbox(operations, deviceNumber, staffIds, random);
-    await uploadOutbox(client, outbox, deviceName === 'ownerPhone' ? 'conflict' : 'applied');
+    const outbox = buildOutbox(operations, deviceNumber, staff.idsByRole, random);
+    const pushClient = createClient(server, token, owner.business, staff.tokens);
+    await uploadOutbox(pushClient, outbox, deviceName === 'ownerPhone' ? 'conflict' : 'applied');
     await uploadPhotos(client, operations);
     // Only a pull marks the device as synced, which the monthly export checks.
     await client.sendRequest('GET', '/sync/changes?cursor=0');

@@ -16,6 +16,7 @@ export interface DemoServer {
 }
 
 interface DeviceSession {
+  token: string;
   client: ApiClient;
   deviceNumber: number;
 }
@@ -24,9 +25,10 @@ export function createClient(
   {baseUrl, sendHttpRequest}: DemoServer,
   token?: string,
   business?: Business,
+  staffTokens?: string[],
 ): ApiClient {
   const tenantKey = business && {businessId: business.id, slug: business.slug};
-  return createApiClient({apiBaseUrl: baseUrl, sendHttpRequest}, {token, tenantKey});
+  return createApiClient({apiBaseUrl: baseUrl, sendHttpRequest}, {token, staffTokens, tenantKey});
 }
 
 export async function signInAsRole(server: DemoServer, role: Role): Promise<SignInResult> {
@@ -46,5 +48,5 @@ export async function registerDemoDevice(
   const {token} = await signInAsRole(server, role);
   const client = createClient(server, token, business);
   const device = await client.sendRequest<RegisteredDevice>('POST', '/devices', registration);
-  return {client, deviceNumber: device.deviceNumber};
+  return {token, client, deviceNumber: device.deviceNumber};
 }

@@ -1,4 +1,5 @@
 import type {Role} from '@torit/domain';
+import type {ApprovalRequest} from '../../src/session/approvalPrompt';
 import {addStaffAccount} from '../../src/session/signIn';
 import {createStaffMember, verifyEmail, type SignedInDevice} from './signedInDevice';
 
@@ -34,4 +35,28 @@ export async function switchStaff(
   if (!(await session.accounts.unlockAccount(staffId, pin))) {
     throw new Error(`pin ${pin} did not unlock staffId ${staffId}`);
   }
+}
+
+/** Enters `pin` at each approval prompt, and cancels if it is refused. The result grows with each request. */
+export function answerApprovalRequests(
+  {session: {approvalPrompt}}: SignedInDevice,
+  approverId: string,
+  pin: string,
+): ApprovalRequest[] {
+  const requests: ApprovalRequest[] = [];
+
+  async function answerRequest(request: ApprovalRequest): Promise<void> {
+    requests.push(request);
+    if (!(await approvalPrompt.submitPin(approverId, pin))) {
+      approvalPrompt.closePrompt();
+    }
+  }
+
+  approvalPrompt.subscribeToRequest(() => {
+    const request = approvalPrompt.getRequest();
+    if (request) {
+      void answerRequest(request);
+    }
+  });
+  return requests;
 }

@@ -6,6 +6,7 @@ import {
 } from '@torit/domain';
 import {isStorageFullError} from '../database/storageErrors';
 import {PrinterError, type PrinterErrorCode} from '../platform/printer';
+import {ApprovalRequiredError} from '../session/approvalPrompt';
 import {ConnectionError} from '../sync/apiClient';
 import {ClockUnconfirmedError} from '../sync/sessionClock';
 
@@ -15,6 +16,7 @@ export type AppErrorCode =
   | `printer_${PrinterErrorCode}`
   | 'needs_connection'
   | 'clock_unconfirmed'
+  | 'approval_required'
   | 'storage_full'
   | 'unexpected';
 
@@ -53,6 +55,9 @@ export function convertToAppError(error: unknown): AppError {
   }
   if (error instanceof ClockUnconfirmedError) {
     return {code: 'clock_unconfirmed', detail: null};
+  }
+  if (error instanceof ApprovalRequiredError) {
+    return {code: 'approval_required', detail: null};
   }
   return isAppError(error) ? error : {code: 'unexpected', detail: null};
 }

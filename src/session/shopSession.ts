@@ -10,6 +10,7 @@ import {PhotoUploader} from '../sync/photoUpload';
 import {pushOutbox} from '../sync/push';
 import {SessionClock} from '../sync/sessionClock';
 import {SyncEngine} from '../sync/syncEngine';
+import {ApprovalPrompt} from './approvalPrompt';
 import {loadCredentials} from './credentials';
 import {listSignedOutTokens, revokeSignedOutTokens} from './signedOutTokens';
 import {StaffAccounts} from './staffAccounts';
@@ -21,6 +22,7 @@ export interface ShopSession extends TenantKey {
   /** The active staff member. It changes when staff switch. */
   readonly staffId: string;
   accounts: StaffAccounts;
+  approvalPrompt: ApprovalPrompt;
   deviceNumber: number;
   platform: Platform;
   /** The time of everything dated. `platform.clock` can be wrong. */
@@ -58,6 +60,7 @@ export async function openStoredSession(
 
   const abortController = new AbortController();
   const accounts = new StaffAccounts(platform, credentials);
+  const approvalPrompt = new ApprovalPrompt(accounts);
 
   /** The first of `listTokens` is the bearer token. They are read again for each request. */
   function createSessionClient(listTokens: () => Promise<string[]>): ApiClient {
@@ -104,6 +107,7 @@ export async function openStoredSession(
       return accounts.getState().activeStaffId;
     },
     accounts,
+    approvalPrompt,
     deviceNumber,
     platform,
     clock,
@@ -115,6 +119,7 @@ export async function openStoredSession(
       abortController.abort();
       unsubscribeFromForeground();
       clock.closePrompt();
+      approvalPrompt.closePrompt();
       await syncEngine.stopAutomaticSync();
       await photoUploader.waitUntilIdle();
       await database.closeDatabase();

@@ -14,7 +14,7 @@ export interface AccountsState {
   staffIds: string[];
   activeStaffId: string;
   isShared: boolean;
-  /** While true, nobody may read or write as `activeStaffId`. Syncing continues. */
+  /** While true, the UI accepts only a PIN. Syncing and work that has begun continue. */
   isLocked: boolean;
 }
 

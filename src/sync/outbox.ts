@@ -28,8 +28,12 @@ export async function isOutboxEmpty(orm: Orm): Promise<boolean> {
 
 /** Returns the staff members whose proof the queued operations need. */
 export async function listQueuedStaffIds(orm: Orm): Promise<string[]> {
-  const rows = await orm.selectDistinct({authorId: outbox.authorId}).from(outbox);
-  return rows.map(row => row.authorId);
+  const rows = await orm
+    .selectDistinct({authorId: outbox.authorId, approverId: outbox.approverId})
+    .from(outbox);
+  return rows
+    .flatMap(({authorId, approverId}) => [authorId, approverId])
+    .filter(staffId => staffId !== null);
 }
 
 /** Returns the oldest operations that fit in one request. An oversized one is returned alone. */

@@ -63,7 +63,7 @@ export async function populateShop(owner: StaffClient) {
     ...[emiSale, saleToVoid, saleToReturn, saleInConflict].map(sale =>
       buildOp(owner, 'sale.create', sale),
     ),
-    buildOp(owner, 'tradeIn.create', tradeIn),
+    buildOp(owner, 'tradeIn.create', tradeIn, {approverId: owner.staff.id}),
     buildOp(owner, 'stock.receiveUnits', buildUnitReceipt('A3')),
   ]);
   await callApi(owner, 'PUT /credentials/sms', SMS_CREDENTIALS);

@@ -59,6 +59,7 @@ export function createBusiness(
     language,
     receiptFooter: null,
     reductionLimitPct: DEFAULT_REDUCTION_LIMIT_PCT,
+    requiresReductionApproval: false,
     createdAt: getTimestamp(clock),
   };
   return store.runTransaction(id, async transaction => {

@@ -6,6 +6,7 @@ import {
   pullRows,
   pushOp,
   pushOps,
+  sendRequest,
   setUpPostgresServer,
   signInOnDevice,
   stockShop,
@@ -50,7 +51,7 @@ test('remembers a role across several changes', async () => {
 });
 
 test.each([{roles: ['cashier']}, {active: false}])(
-  'rejects an owner-only operation after the change %j',
+  'rejects a change of settings after the change %j',
   async changes => {
     const formerOwner = await addStaffClient(owner, ['owner'], owner.deviceId);
     await callApi(owner, `PATCH /staff/${formerOwner.staff.id}`, changes);
@@ -93,4 +94,51 @@ test('does not flag the conflict of a sale', async () => {
   await pushOp(owner, 'sale.create', stock.buildPhoneSale('A1'));
 
   expect(await pullRows(owner, 'flaggedOperations')).toEqual([]);
+});
+
+describe("a cashier's push in the name of an owner of the same device", () => {
+  let cashier;
+
+  const buildQrChange = () =>
+    buildOp(owner, 'branch.update', {id: owner.branchId, changes: {walletQrPayload: 'other-qr'}});
+
+  beforeEach(async () => {
+    cashier = await addStaffClient(owner, ['cashier'], owner.deviceId);
+  });
+
+  test("changes the wallet QR with the owner's token", async () => {
+    const results = await pushOps({...cashier, staffTokens: [owner.token]}, [buildQrChange()]);
+
+    expect(results).toMatchObject([{status: 'applied'}]);
+  });
+
+  test.each([
+    ['no token', async () => []],
+    ['a token of another device', async () => [(await signInOnDevice(owner)).token]],
+    ['a revoked token', () => callApi(owner, 'POST /auth/sign-out').then(() => [owner.token])],
+  ])('does not change the wallet QR with %s', async (_description, listTokens) => {
+    const results = await pushOps({...cashier, staffTokens: await listTokens()}, [buildQrChange()]);
+
+    expect(results).toMatchObject([{status: 'rejected', reason: 'unverified_author'}]);
+  });
+
+  test("does not let an approval stand in for an owner's change of settings", async () => {
+    const operation = {...buildQrChange(), authorId: cashier.staff.id, approverId: owner.staff.id};
+
+    const results = await pushOps({...cashier, staffTokens: [owner.token]}, [operation]);
+
+    expect(results).toMatchObject([{status: 'rejected', reason: 'role_required'}]);
+  });
+
+  test("cannot call an owner's route with the owner's token beside the bearer token", async () => {
+    const {status} = await sendRequest({...cashier, staffTokens: [owner.token]}, 'DELETE /account');
+
+    expect(status).toBe(403);
+  });
+
+  test('is refused with more than 100 staff tokens', async () => {
+    const client = {...cashier, staffTokens: Array(101).fill('token')};
+
+    await expect(pushOps(client, [])).rejects.toThrow('400 invalid_request');
+  });
 });

@@ -3,7 +3,9 @@ import {
   CLOCK_TOLERANCE_MS,
   deriveId,
   findLargeReduction,
+  getReferenceId,
   requireRow,
+  sumTenderPayments,
   type FlaggedOperation,
   type FlagReason,
   type Operation,
@@ -12,27 +14,8 @@ import {
   type OutboxOp,
 } from '@torit/domain';
 import type {TenantTransaction} from '../store/store';
-import type {Authorization} from './authorizeAuthor';
 
 type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
-
-function getReferenceId({operationType, payload}: Operation): string | null {
-  switch (operationType) {
-    case 'sale.void':
-    case 'sale.return':
-    case 'sale.correctPayment':
-    case 'sale.addCustomer':
-    case 'sale.changeUnit':
-      return payload.saleId;
-    case 'credit.payOut':
-      return payload.creditId;
-    case 'stock.writeOffUnit':
-    case 'stock.restockUnit':
-      return payload.stockUnitId;
-    default:
-      return 'id' in payload ? payload.id : null;
-  }
-}
 
 /** `issueIndex` distinguishes the flags of one operation that have the same reason. */
 function buildFlag(
@@ -72,18 +55,29 @@ function findClockFlagReason(
     : null;
 }
 
+function describeOperation({operationType, payload}: Operation): Omit<FlagFields, 'reason'> {
+  switch (operationType) {
+    case 'sale.create':
+      return {detail: payload.provisionalNo};
+    case 'sale.void':
+      return {amountMinor: sumTenderPayments(payload.payments)};
+    case 'sale.return':
+      return {amountMinor: sumTenderPayments(payload.refunds)};
+    default:
+      return {};
+  }
+}
+
 /** Returns the flags about who sent an operation and when, whatever its handler finds. */
 export function buildArrivalFlags(
   outboxOp: OutboxOp,
   operation: Operation,
-  authorization: Authorization,
+  authorizationFlagReason: FlagReason | null,
   serverTime: Date,
 ): FlaggedOperation[] {
-  const detail = operation.operationType === 'sale.create' ? operation.payload.provisionalNo : null;
-  const roleReason = authorization === 'former_role' ? authorization : null;
-  return [roleReason, findClockFlagReason(outboxOp, serverTime)]
+  return [authorizationFlagReason, findClockFlagReason(outboxOp, serverTime)]
     .filter(reason => reason !== null)
-    .map(reason => buildFlag(outboxOp, operation, {reason, detail}));
+    .map(reason => buildFlag(outboxOp, operation, {...describeOperation(operation), reason}));
 }
 
 /** Returns one flag unless an owner made the operation. */
@@ -109,7 +103,7 @@ export async function buildCorrectionFlags(
     : [];
 }
 
-/** Returns one flag if `operation` is a sale with a large reduction that no owner made. */
+/** Returns one flag if `operation` is a sale with a large reduction that no owner made or approved. */
 export async function buildReductionFlags(
   transaction: TenantTransaction,
   outboxOp: OutboxOp,
@@ -122,7 +116,7 @@ export async function buildReductionFlags(
   }
   const business = await requireRow(transaction, 'businesses', transaction.businessId);
   const reduction = findLargeReduction(payload, business.reductionLimitPct);
-  if (!reduction) {
+  if (!reduction || outboxOp.approverId) {
     return [];
   }
   const fields: FlagFields = {reason: 'large_reduction', amountMinor: reduction.reductionMinor};

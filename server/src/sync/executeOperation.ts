@@ -31,11 +31,11 @@ export async function executeOperation(
 ): Promise<ExecutedOperation> {
   const outboxOp = parseOutboxOp(input);
   const operation = parseOperation(outboxOp);
-  const authorization = authorizeAuthor(deviceAuthors, outboxOp.authorId, operation.operationType);
+  const flagReason = authorizeAuthor(deviceAuthors, outboxOp, operation.operationType);
 
   const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
   const flags = [
-    ...buildArrivalFlags(outboxOp, operation, authorization, serverTime),
+    ...buildArrivalFlags(outboxOp, operation, flagReason, serverTime),
     ...(await buildCorrectionFlags(transaction, outboxOp, operation)),
     ...(await buildReductionFlags(transaction, outboxOp, operation)),
   ];

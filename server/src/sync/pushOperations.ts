@@ -59,14 +59,14 @@ function rejectOperation(
 /** Applies `inputs` in order in one transaction, and returns one result for each. */
 export function pushOperations(
   {store, cipher, clock}: ServerContext,
-  {businessId, deviceId}: Session,
+  session: Session,
   inputs: OperationInput[],
   log: FastifyBaseLogger,
 ): Promise<OperationResult[]> {
   inputs.forEach(assertSupportedVersion);
-  return runWithBusinessLock(store, businessId, async lockedTransaction => {
+  return runWithBusinessLock(store, session.businessId, async lockedTransaction => {
     const transaction = cacheRows(lockedTransaction);
-    const deviceAuthors = await listDeviceAuthors(transaction, deviceId);
+    const deviceAuthors = await listDeviceAuthors(transaction, session);
     const serverTime = clock.getCurrentTime();
     const committedResults = await readStoredResults(transaction, inputs);
     const newResults: OperationResult[] = [];

@@ -34,11 +34,11 @@ export async function runHandler(
   outboxOp: OutboxOp,
   operation: Operation,
 ): Promise<ExecutedOperation> {
-  const {id: operationId, authorId, createdAt} = outboxOp;
+  const {id: operationId, authorId, approverId, createdAt} = outboxOp;
   const {businessId} = transaction;
   const store = trackChanges(transaction);
   const outcome = await applyOperation(
-    {store, businessId, operationId, authorId, createdAt},
+    {store, businessId, operationId, authorId, approverId, createdAt},
     operation,
   );
   await store.insertRows('flaggedOperations', buildIssueFlags(outboxOp, operation, outcome));

@@ -18,6 +18,7 @@ export const businesses = sqliteTable('businesses', {
   language: text().$type<Language>().notNull(),
   receiptFooter: text(),
   reductionLimitPct: real().notNull().default(DEFAULT_REDUCTION_LIMIT_PCT),
+  requiresReductionApproval: defineBooleanColumn().default(false),
   createdAt: text().notNull(),
 });
 
@@ -70,3 +71,16 @@ export const flaggedOperations = sqliteTable('flagged_operations', {
   createdAt: text().notNull(),
   isReviewed: defineBooleanColumn(),
 });
+
+export const approvals = sqliteTable(
+  'approvals',
+  {
+    id: defineIdColumn(),
+    operationType: text().notNull(),
+    referenceId: text(),
+    staffId: text().notNull(),
+    approverId: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  table => [index('approvals_reference').on(table.referenceId)],
+);

@@ -39,6 +39,7 @@ const operationColumns = {
   payloadVersion: integer().notNull(),
   payload: defineJsonColumn<unknown>(),
   authorId: text().notNull(),
+  approverId: text(),
   createdAt: text().notNull(),
   /** The last server time that the device had received when it wrote the operation. */
   lastServerTime: text(),

@@ -103,6 +103,9 @@ export const sync = defineMessages({
         unit_not_changed:
           'The sale was not changed to this unit, because another phone had changed the sale or the unit.',
         credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
+        unverified_author:
+          'This is in the name of someone who was no longer signed in on that phone.',
+        unverified_approver: 'The owner’s approval of this could not be confirmed.',
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
         dated_in_future: 'The phone’s clock was wrong: this is dated in the future.',
         backdated: 'The phone’s clock was wrong: this is dated earlier than it happened.',
@@ -144,6 +147,8 @@ export const sync = defineMessages({
         sale_has_customer: 'Open the sale, and ask both staff members who the buyer was.',
         unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
         credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
+        unverified_author: 'Ask whether they did it, and check the money and the goods.',
+        unverified_approver: 'Ask who approved it, and check the money and the goods.',
         former_role: 'Ask them about it, and check the money and the goods.',
         dated_in_future:
           'Correct that phone’s date and time. Check the dates on the receipt and the warranty.',
@@ -312,6 +317,8 @@ export const sync = defineMessages({
         sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
         unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা ইউনিটটি আগেই বদলেছে, তাই বিক্রিতে এই ইউনিট বসেনি।',
         credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
+        unverified_author: 'যাঁর নামে এটি এসেছে, তিনি তখন ওই ফোনে সাইন ইন করা ছিলেন না।',
+        unverified_approver: 'এতে মালিকের অনুমোদন নিশ্চিত করা যায়নি।',
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
         dated_in_future: 'ফোনের ঘড়ি ভুল ছিল: এতে ভবিষ্যতের সময় বসেছে।',
         backdated: 'ফোনের ঘড়ি ভুল ছিল: এতে আসল সময়ের আগের সময় বসেছে।',
@@ -348,6 +355,8 @@ export const sync = defineMessages({
         sale_has_customer: 'বিক্রিটি খুলে দেখুন, আর দুই কর্মীকে জিজ্ঞেস করুন ক্রেতা কে ছিলেন।',
         unit_not_changed: 'ক্রেতার কাছে কোন ইউনিট আছে জেনে নিন, দরকার হলে আবার বদলান।',
         credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',
+        unverified_author: 'তিনিই করেছেন কি না জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
+        unverified_approver: 'কে অনুমোদন করেছেন জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         dated_in_future: 'ওই ফোনের তারিখ ও সময় ঠিক করুন। রসিদ ও ওয়ারেন্টির তারিখ দেখে নিন।',
         backdated:

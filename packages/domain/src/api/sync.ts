@@ -15,6 +15,8 @@ export const outboxOpSchema = z.object({
   payloadVersion: z.int().positive(),
   payload: z.unknown(),
   authorId: idSchema,
+  /** The owner who approved the operation by PIN. */
+  approverId: idSchema.nullish(),
   createdAt: timestampSchema,
   /** The last `serverTime` that the device had received when it wrote the operation. */
   lastServerTime: timestampSchema.nullish(),

@@ -2,6 +2,8 @@ import type {ConflictReason, IssueItem} from '../operations/outcome';
 
 /**
  * `former_role`: the author was demoted or deactivated before the operation arrived.
+ * `unverified_author`: the push had no token of the author.
+ * `unverified_approver`: the push had no token of the approver, or they are no longer an owner.
  * `dated_in_future`: its time is after the server's.
  * `backdated`: its time is before a server time that the device had already received.
  * `large_reduction`: someone other than an owner sold beyond `Business.reductionLimitPct`.
@@ -10,6 +12,8 @@ import type {ConflictReason, IssueItem} from '../operations/outcome';
 export type FlagReason =
   | ConflictReason
   | 'former_role'
+  | 'unverified_author'
+  | 'unverified_approver'
   | 'dated_in_future'
   | 'backdated'
   | 'large_reduction'

@@ -18,6 +18,8 @@ export interface Business {
   receiptFooter: string | null;
   /** A sale further below its list value than this is a large reduction. */
   reductionLimitPct: number;
+  /** Whether a sale beyond `reductionLimitPct` needs an owner's PIN. */
+  requiresReductionApproval: boolean;
   createdAt: string;
 }
 

@@ -1,3 +1,4 @@
+import type {Approval} from './approval';
 import type {DayClose} from './dayClose';
 import type {EmiPlan, EmiTenure, Instalment} from './emi';
 import type {FlaggedOperation} from './flaggedOperation';
@@ -32,6 +33,7 @@ export interface RowByTableName {
   rmaClaims: RmaClaim;
   tradeIns: TradeIn;
   flaggedOperations: FlaggedOperation;
+  approvals: Approval;
 }
 
 /** The synced tables. This is not a dependency order: a row can reference a later table. */
@@ -57,6 +59,7 @@ export const TABLE_NAMES = [
   'rmaClaims',
   'tradeIns',
   'flaggedOperations',
+  'approvals',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];

@@ -36,6 +36,7 @@ export type RejectionReason =
   | 'processing_failed'
   | 'payload_too_large'
   | 'unknown_author'
+  | 'unverified_author'
   | 'role_required'
   | 'already_exists'
   | 'branch_code_taken'

@@ -4,6 +4,7 @@ import {payOutCreditOperation} from './credits';
 import type {OperationContext, OperationDefinition} from './definition';
 import {closeDayOperation, moveCashOperation} from './drawerOperations';
 import {OperationRejectedError, type OperationOutcome} from './outcome';
+import {getReferenceId} from './referenceId';
 import {addSaleCustomerOperation} from './sales/addSaleCustomer';
 import {changeSaleUnitOperation} from './sales/changeSaleUnit';
 import {correctPaymentOperation} from './sales/correctPayment';
@@ -88,8 +89,34 @@ export function isOperationType(value: string): value is OperationType {
   return OPERATION_TYPES.some(operationType => operationType === value);
 }
 
-export function getRequiredRole(operationType: OperationType): Role {
-  return OPERATION_DEFINITIONS[operationType].requiredRole;
+function getDefinition(operationType: OperationType): OperationDefinition {
+  return OPERATION_DEFINITIONS[operationType];
+}
+
+/** Returns the role that the author needs, which an owner's approval can lower. */
+export function getRequiredRole(operationType: OperationType, {isApproved = false} = {}): Role {
+  const definition = getDefinition(operationType);
+  return isApproved && definition.requiredRole === 'owner'
+    ? (definition.roleWithApproval ?? 'owner')
+    : definition.requiredRole;
+}
+
+/** Returns whether the server rejects the operation unless a current owner's token proves it. */
+export function requiresVerifiedOwner(operationType: OperationType): boolean {
+  const definition = getDefinition(operationType);
+  return definition.requiredRole === 'owner' && !definition.movesMoneyOrGoods;
+}
+
+/** Returns whether an author who is no owner needs an owner's PIN for the operation. */
+export async function requiresApproval(
+  context: OperationContext,
+  {operationType, payload}: Operation,
+): Promise<boolean> {
+  const definition = getDefinition(operationType);
+  return (
+    definition.requiredRole === 'owner' ||
+    (definition.requiresApproval?.(context, payload) ?? false)
+  );
 }
 
 /** Validates and normalizes `payload`, or throws `OperationRejectedError`. */
@@ -117,10 +144,17 @@ export function parseOperation({
 }
 
 /** Runs the handler of a parsed operation. The caller owns the transaction and the role check. */
-export function applyOperation(
+export async function applyOperation(
   context: OperationContext,
-  {operationType, payload}: Operation,
+  operation: Operation,
 ): Promise<OperationOutcome> {
-  const definition: OperationDefinition = OPERATION_DEFINITIONS[operationType];
-  return definition.applyPayload(context, payload);
+  const {store, operationId, authorId, approverId, createdAt} = context;
+  const {operationType, payload} = operation;
+  if (approverId) {
+    const referenceId = getReferenceId(operation);
+    await store.insertRows('approvals', [
+      {id: operationId, operationType, referenceId, staffId: authorId, approverId, createdAt},
+    ]);
+  }
+  return getDefinition(operationType).applyPayload(context, payload);
 }

@@ -97,6 +97,7 @@ async function settleUnitConflict(context: OperationContext, unit: StockUnit): P
 
 export const changeSaleUnitOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: true,
   payloadSchema: z.object({
     saleId: idSchema,
     saleLineId: idSchema,

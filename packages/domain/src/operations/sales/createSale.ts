@@ -1,6 +1,7 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
 import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
 import {isWalletMethod, type Sale, type SaleLine} from '../../entities/sales';
+import {findLargeReduction} from '../../sales/reduction';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';
 import {appendCreditPayout, checkCreditBalances, deriveCreditPayoutId} from '../credits';
@@ -10,7 +11,7 @@ import {createOutcome, type OperationIssue} from '../outcome';
 import {findCurrentCustomer} from '../shop/customerMerge';
 import {isBulkStockLine, recordMovements} from '../stock/bulkStock';
 import {markUnitSold} from '../stock/stockUnits';
-import {insertNewRow, type TenantStore} from '../tenantStore';
+import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 import {insertEmiPlan} from './emiPlans';
 import {isTrxIdUsed} from './paymentRules';
 import {salePayloadSchema, type SalePayload} from './salePayload';
@@ -184,6 +185,13 @@ async function settleCredits(
 export const createSaleOperation = defineOperation({
   requiredRole: 'cashier',
   payloadSchema: salePayloadSchema,
+  async requiresApproval({store, businessId}, payload) {
+    const business = await requireRow(store, 'businesses', businessId);
+    return (
+      business.requiresReductionApproval &&
+      findLargeReduction(payload, business.reductionLimitPct) !== null
+    );
+  },
   async applyPayload(context, payload) {
     const {store} = context;
     const totals = calculateSaleTotals(payload.lines, payload.discountMinor);

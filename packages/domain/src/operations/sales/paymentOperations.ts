@@ -6,6 +6,7 @@ import {APPLIED} from '../outcome';
 
 export const reconcilePaymentsOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: z.object({
     paymentIds: z.array(idSchema).min(1).max(LIMITS.reconciledPaymentCount),
     /** False clears the flag of payments that no longer match a statement. Defaults to true. */

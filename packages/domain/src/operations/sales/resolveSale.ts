@@ -71,6 +71,7 @@ async function correctTrxId(
  */
 export const resolveSaleOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: resolutionSchema,
   async applyPayload(context, resolution) {
     const {store} = context;

@@ -167,6 +167,8 @@ async function settleConflict(store: TenantStore, sale: Sale): Promise<Operation
 /** The refund has been paid, so it is always stored. Each piece is credited and restocked once. */
 export const returnSaleOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: true,
+  roleWithApproval: 'cashier',
   payloadSchema: returnPayloadSchema,
   async applyPayload(context, payload) {
     const {store} = context;

@@ -45,6 +45,7 @@ async function checkUnusableExcess(
  */
 export const reverseCollectionOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: true,
   payloadSchema: z.object({id: idSchema, reason: noteSchema}),
   async applyPayload(context, {id, reason}) {
     const {store} = context;

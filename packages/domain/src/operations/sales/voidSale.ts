@@ -140,6 +140,8 @@ function listRestoredCredits(saleLedger: Payment[], refundMinor: number): Paymen
 /** The money has been paid back, so it is always stored. Each piece is restocked once. */
 export const voidSaleOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: true,
+  roleWithApproval: 'cashier',
   payloadSchema: voidPayloadSchema,
   async applyPayload(context, payload) {
     const {store, createdAt} = context;

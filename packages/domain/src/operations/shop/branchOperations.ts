@@ -61,6 +61,7 @@ async function assertNoDocuments(store: TenantStore, branchId: string): Promise<
 
 export const createBranchOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: branchFieldsSchema.extend({id: idSchema}),
   async applyPayload({store}, branch) {
     await assertCodeUnused(store, branch.code);
@@ -71,6 +72,7 @@ export const createBranchOperation = defineOperation({
 
 export const updateBranchOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: z.object({
     id: idSchema,
     changes: createChangesSchema(branchFieldsSchema),

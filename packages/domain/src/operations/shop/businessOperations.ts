@@ -22,11 +22,13 @@ export const businessFieldsSchema = z.object({
 
 export const updateBusinessOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: z.object({
     changes: createChangesSchema(
       businessFieldsSchema.extend({
         receiptFooter: receiptFooterSchema.nullable(),
         reductionLimitPct: ratePctSchema,
+        requiresReductionApproval: z.boolean(),
       }),
     ),
   }),
@@ -38,6 +40,7 @@ export const updateBusinessOperation = defineOperation({
 
 export const reviewFlagOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: z.object({id: idSchema}),
   async applyPayload({store}, {id}) {
     await requireRow(store, 'flaggedOperations', id);

@@ -10,6 +10,7 @@ export const emiTenureFieldsSchema = z.object({months: emiMonthsSchema, markupPc
 /** Adds the tenure of `months`, or replaces its markup. Existing plans keep their own terms. */
 export const saveEmiTenureOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: emiTenureFieldsSchema,
   async applyPayload({store, businessId}, {months, markupPct}) {
     const id = deriveId(businessId, `emiTenure/${months}`);
@@ -24,6 +25,7 @@ export const saveEmiTenureOperation = defineOperation({
 
 export const archiveEmiTenureOperation = defineOperation({
   requiredRole: 'owner',
+  movesMoneyOrGoods: false,
   payloadSchema: z.object({id: idSchema}),
   async applyPayload({store}, {id}) {
     await requireRow(store, 'emiTenures', id);

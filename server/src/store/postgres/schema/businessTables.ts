@@ -1,6 +1,6 @@
 import {DEFAULT_REDUCTION_LIMIT_PCT, LANGUAGES} from '@torit/domain';
 import {sql} from 'drizzle-orm';
-import {check, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, check, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {isoTimestamp, percentage} from './columnTypes';
 import {createTenantPolicy} from './tenantPolicy';
 
@@ -17,6 +17,7 @@ export const businesses = pgTable(
     language: text({enum: LANGUAGES}).notNull(),
     receiptFooter: text(),
     reductionLimitPct: percentage().notNull().default(DEFAULT_REDUCTION_LIMIT_PCT),
+    requiresReductionApproval: boolean().notNull().default(false),
     createdAt: isoTimestamp().notNull(),
   },
   () => [check('businesses_id_check', sql`id = business_id`), createTenantPolicy()],

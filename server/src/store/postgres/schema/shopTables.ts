@@ -62,3 +62,11 @@ export const flaggedOperations = defineTenantTable('flagged_operations', {
   createdAt: isoTimestamp().notNull(),
   isReviewed: boolean().notNull(),
 });
+
+export const approvals = defineTenantTable('approvals', {
+  operationType: text().notNull(),
+  referenceId: uuid(),
+  staffId: uuid().notNull(),
+  approverId: uuid().notNull(),
+  createdAt: isoTimestamp().notNull(),
+});

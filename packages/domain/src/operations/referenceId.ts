@@ -1,0 +1,20 @@
+import type {Operation} from './registry';
+
+/** Returns the id of the record that a flag or an approval of the operation links to. */
+export function getReferenceId({operationType, payload}: Operation): string | null {
+  switch (operationType) {
+    case 'sale.void':
+    case 'sale.return':
+    case 'sale.correctPayment':
+    case 'sale.addCustomer':
+    case 'sale.changeUnit':
+      return payload.saleId;
+    case 'credit.payOut':
+      return payload.creditId;
+    case 'stock.writeOffUnit':
+    case 'stock.restockUnit':
+      return payload.stockUnitId;
+    default:
+      return 'id' in payload ? payload.id : null;
+  }
+}
