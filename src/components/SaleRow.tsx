@@ -20,18 +20,32 @@ interface SaleRowProps {
 /** A row for `<Card isList>` that opens the sale. */
 export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
   const {t} = useTranslation();
-  const {formatMoney, formatTime, formatDateTime} = useFormatters();
+  const {formatPrice, formatProductName, formatTime, formatDateTime} = useFormatters();
   const navigation = useRootNavigation();
+  const goodsNames = sale.lines.map(line =>
+    line.qty === 1
+      ? formatProductName(line)
+      : t('history.goodsWithQty', {name: formatProductName(line), qty: line.qty}),
+  );
+  const methodNames = sale.paymentMethods.map(method => t(`labels.paymentMethod.${method}`));
   return (
     <Touchable
       onPress={() => navigation.navigate('SaleDetail', {saleId: sale.id})}
       style={styles.row}>
       <Row gap="md">
         <Column isFlexible>
-          <AppText numberOfLines={1}>{sale.customerName ?? t('common.walkInCustomer')}</AppText>
+          <AppText numberOfLines={2}>{goodsNames.join(', ')}</AppText>
         </Column>
         <AppText isBold style={sale.voided && styles.voidedAmount}>
-          {formatMoney(sale.totalMinor)}
+          {formatPrice(sale.totalMinor)}
+        </AppText>
+      </Row>
+      <Row isWrapping style={styles.details}>
+        <AppText size="small" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          {sale.customerName ?? t('common.walkInCustomer')}
+        </AppText>
+        <AppText size="small" color="textSecondary">
+          {methodNames.join(' + ')}
         </AppText>
       </Row>
       <Row gap="xs" isWrapping>
@@ -47,6 +61,7 @@ export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: SPACING.sm},
+  details: {columnGap: SPACING.md},
   subtitle: {flexGrow: 1, flexShrink: 1},
   voidedAmount: {textDecorationLine: 'line-through'},
 });

@@ -36,7 +36,7 @@ export const {
       queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
         listCustomerSales(database.orm, queryArg, pageParam),
       ),
-      providesTags: ['sales', 'creditNotes'],
+      providesTags: ['sales', 'saleLines', 'payments'],
     }),
     listCustomerCollections: builder.infiniteQuery<CollectionSummary[], string, PageRange>({
       infiniteQueryOptions: OFFSET_PAGINATION,

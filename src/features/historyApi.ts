@@ -1,13 +1,17 @@
 import type {PageRange} from '../services/pagination';
+import {copySaleToCart} from '../services/saleCopy.service';
 import {
   getSaleDetail,
   listSales,
   type SaleDetail,
+  type SaleFilter,
   type SaleSummary,
 } from '../services/saleHistory.service';
 import {returnSale, type ReturnRequest} from '../services/saleReturn.service';
 import {voidSale, type VoidRequest} from '../services/saleVoid.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
+import {switchToCart} from './cartApi';
+import type {AppThunk} from './store';
 
 export const {
   useListSalesInfiniteQuery,
@@ -17,18 +21,26 @@ export const {
   useVoidSaleMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
-    listSales: builder.infiniteQuery<SaleSummary[], string, PageRange>({
+    listSales: builder.infiniteQuery<SaleSummary[], SaleFilter, PageRange>({
       infiniteQueryOptions: OFFSET_PAGINATION,
-      queryFn: createQueryFn(({database, branchId}, {queryArg, pageParam}) =>
-        listSales(database.orm, {branchId, searchText: queryArg}, pageParam),
+      queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
+        listSales(database.orm, queryArg, pageParam),
       ),
-      providesTags: ['sales', 'creditNotes', 'saleLines', 'payments', 'stockUnits', 'rmaClaims'],
+      providesTags: [
+        'sales',
+        'creditNotes',
+        'products',
+        'saleLines',
+        'payments',
+        'stockUnits',
+        'rmaClaims',
+      ],
     }),
     listLatestSales: builder.query<SaleSummary[], number>({
       queryFn: createQueryFn(({database, branchId}, saleCount) =>
         listSales(database.orm, {branchId}, {offset: 0, limit: saleCount}),
       ),
-      providesTags: ['sales', 'creditNotes'],
+      providesTags: ['sales', 'saleLines', 'payments'],
     }),
     getSaleDetail: builder.query<SaleDetail, string>({
       queryFn: createQueryFn(({database}, saleId) => getSaleDetail(database.orm, saleId)),
@@ -40,9 +52,16 @@ export const {
         'instalments',
         'creditNotes',
         'stockUnits',
+        'rmaClaims',
       ],
     }),
     returnSale: builder.mutation<string, ReturnRequest>({queryFn: createQueryFn(returnSale)}),
     voidSale: builder.mutation<void, VoidRequest>({queryFn: createQueryFn(voidSale)}),
   }),
 });
+
+/** Holds the active cart and continues with a copy of the sale. */
+export function switchToSaleCopy(saleId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {database}) =>
+    dispatch(switchToCart(await copySaleToCart(database.orm, saleId)));
+}

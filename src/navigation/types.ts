@@ -32,7 +32,8 @@ export type EmiParamList = {
 };
 
 export type HistoryParamList = {
-  History: undefined;
+  /** Opens on one date. A null `branchId` lists every branch. */
+  History: {date: string; branchId: string | null} | undefined;
   SaleDetail: {saleId: string};
   SaleReturn: {saleId: string};
   SyncStatus: undefined;

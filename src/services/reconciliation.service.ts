@@ -29,7 +29,12 @@ export interface ReconciliationScope {
 }
 
 export interface RecordedPayment
-  extends MatchablePayment, Pick<Payment, 'paymentType' | 'referenceId' | 'saleId' | 'reconciled'> {
+  extends
+    MatchablePayment,
+    Pick<
+      Payment,
+      'method' | 'paymentIndex' | 'paymentType' | 'referenceId' | 'saleId' | 'reconciled'
+    > {
   /** The final or provisional number of the sale; null if the device has no such sale. */
   receiptNo: string | null;
   /** The ledger rows, of which a collection has one for each plan that it pays. */
@@ -82,6 +87,8 @@ export function listProviderPayments(
     .select({
       id: sql<string>`min(${payments.id})`,
       paymentIds: sql`group_concat(${payments.id})`.mapWith((ids: string) => ids.split(',')),
+      method: payments.method,
+      paymentIndex: payments.paymentIndex,
       trxId: payments.trxId,
       amountMinor: sumColumn(payments.amountMinor),
       paymentDate: payments.paymentDate,

@@ -118,6 +118,10 @@ test.each([
   ['a serial suffix', '37518', PHONE_SALE_NO],
   ['IMEI 2', '356938035643809', PHONE_SALE_NO],
   ['the serial of a warranty replacement', 'spare-77001', PHONE_SALE_NO],
+  ['a product name', 'galaxy a5', PHONE_SALE_NO],
+  ['a Bengali product name', 'গ্যালাক্সি', PHONE_SALE_NO],
+  ['a total', '43500', PHONE_SALE_NO],
+  ['a total as the app shows it', '৳৪৩,৫০০', PHONE_SALE_NO],
   ['a transaction ID', 'bk7a2c9d1e', PHONE_SALE_NO],
   ['the transaction ID of an instalment', 'NG55AA66', EMI_SALE_NO],
 ])('finds a sale by %s', async (_description, searchText, expectedReceiptNo) => {

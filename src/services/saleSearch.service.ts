@@ -1,7 +1,7 @@
-import {normalizeDigitString, normalizeCode} from '@torit/domain';
-import {and, desc, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
+import {normalizeDigitString, normalizeCode, parseMoney} from '@torit/domain';
+import {and, desc, eq, inArray, isNull, or, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
-import {creditNotes, payments, rmaClaims, saleLines, sales} from '../database/schema';
+import {creditNotes, payments, products, rmaClaims, saleLines, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {findUnitsBySerial} from './stockUnit.service';
 import {matchSearchTerm} from './textSearch';
@@ -11,6 +11,24 @@ export const SALE_ROWID = sql<number>`${sales}.rowid`;
 
 /** `48`, `2-48` or text that ends in `P2-48`. Other input skips the scan of provisional numbers. */
 const PROVISIONAL_SUFFIX_PATTERN = /(^|^\d+-|P\d+-)[1-9]\d{0,5}$/;
+
+/**
+ * A sale has the id of its cart, which can be older than the sale. Lines are ordered by that id,
+ * so this many further sales are read in order to find the newest.
+ */
+const ID_ORDER_MARGIN = 1_000;
+
+interface SaleSearch {
+  /** Normalized, and not blank. */
+  searchText: string;
+  date: string | undefined;
+  /** How many of the newest matches the caller needs. */
+  rowCount: number;
+}
+
+export function matchSaleDate(date: string | undefined): SQL | undefined {
+  return date === undefined ? undefined : eq(sales.saleDate, date);
+}
 
 function matchSuffix(column: SQLiteColumn, suffix: string): SQL {
   return sql`substr(${column}, ${-suffix.length}) = ${suffix}`;
@@ -46,11 +64,16 @@ function matchDocumentNumbers(orm: Orm, code: string): SQL | undefined {
   );
 }
 
-function matchCustomerName(searchText: string): SQL | undefined {
-  return and(...searchText.split(' ').map(term => matchSearchTerm(sales.customerName, term)));
+/** Holds if each term of `searchText` is in one of `columns`. */
+function matchAllTerms(columns: SQLiteColumn[], searchText: string): SQL | undefined {
+  return and(
+    ...searchText
+      .split(' ')
+      .map(term => or(...columns.map(column => matchSearchTerm(column, term)))),
+  );
 }
 
-/** A part of a phone number needs five digits; fewer would bury a receipt number among phones. */
+/** A part of a phone number needs five digits; fewer would match too many phones for a receipt number. */
 function matchCustomerPhone(searchText: string): SQL | undefined {
   const digitString = normalizeDigitString(searchText).replace(/^(\+|00)?88(?=01)/, '');
   return /^\d{5,}$/.test(digitString)
@@ -58,19 +81,79 @@ function matchCustomerPhone(searchText: string): SQL | undefined {
     : undefined;
 }
 
-/** A common name matches thousands of sales, of which only the newest `rowCount` are read. */
-function matchCustomer(orm: Orm, searchText: string, rowCount: number): SQL {
-  // The range makes SQLite use the customer index and skip the sales without a customer.
-  const hasCustomer = sql`${sales.customerName} > ''`;
+/** A common name or amount matches thousands of sales, of which only the newest are read. */
+function matchNewestSales(orm: Orm, {date, rowCount}: SaleSearch, condition: SQL | undefined): SQL {
   return inArray(
     SALE_ROWID,
     orm
       .select({rowid: SALE_ROWID})
       .from(sales)
-      .where(and(hasCustomer, matchCustomerPhone(searchText) ?? matchCustomerName(searchText)))
+      .where(and(condition, matchSaleDate(date)))
       .orderBy(desc(sales.createdAt), desc(SALE_ROWID))
       .limit(rowCount),
   );
+}
+
+function matchCustomer(orm: Orm, search: SaleSearch): SQL {
+  // The range makes SQLite use the customer index and skip the sales without a customer.
+  const hasCustomer = sql`${sales.customerName} > ''`;
+  const {searchText} = search;
+  const condition =
+    matchCustomerPhone(searchText) ?? matchAllTerms([sales.customerName], searchText);
+  return matchNewestSales(orm, search, and(hasCustomer, condition));
+}
+
+function matchTotal(orm: Orm, search: SaleSearch): SQL | undefined {
+  const totalMinor = parseMoney(search.searchText);
+  return totalMinor === null
+    ? undefined
+    : matchNewestSales(orm, search, eq(sales.totalMinor, totalMinor));
+}
+
+function matchLines(orm: Orm, {date, rowCount}: SaleSearch, condition: SQL | undefined): SQL {
+  const query = orm.selectDistinct({saleId: saleLines.saleId});
+  // A cross join makes SQLite start from the few sales of the date.
+  const saleIds =
+    date === undefined
+      ? query
+          .from(saleLines)
+          .where(condition)
+          .orderBy(desc(saleLines.saleId))
+          .limit(rowCount + ID_ORDER_MARGIN)
+      : query
+          .from(sales)
+          .crossJoin(saleLines)
+          .where(and(matchSaleDate(date), eq(saleLines.saleId, sales.id), condition));
+  return inArray(sales.id, saleIds);
+}
+
+/** Text without a letter is a number or an amount, which would match too many model names. */
+function matchGoods(orm: Orm, search: SaleSearch): SQL | undefined {
+  const {searchText} = search;
+  if (!/\p{L}/u.test(searchText)) {
+    return undefined;
+  }
+  const {id, nameBn, nameEn, brand, model, variant} = products;
+  const productIds = orm
+    .select({id})
+    .from(products)
+    .where(matchAllTerms([nameBn, nameEn, brand, model, variant], searchText));
+  const oneOffCondition = and(
+    isNull(saleLines.productId),
+    matchAllTerms([saleLines.nameBn, saleLines.nameEn], searchText),
+  );
+  return or(
+    matchLines(orm, search, inArray(saleLines.productId, productIds)),
+    matchLines(orm, search, oneOffCondition),
+  );
+}
+
+function matchPreviousUnits(orm: Orm, unitIds: string[]): SQL {
+  // The literal selects the partial index, which holds only the corrected sales.
+  const condition = sql`${sales.corrections} <> '[]' and exists (
+    select 1 from json_each(${sales.corrections}) where value ->> 'previousUnitId' in ${unitIds}
+  )`;
+  return inArray(SALE_ROWID, orm.select({rowid: SALE_ROWID}).from(sales).where(condition));
 }
 
 async function matchSerial(orm: Orm, code: string): Promise<SQL | undefined> {
@@ -86,7 +169,10 @@ async function matchSerial(orm: Orm, code: string): Promise<SQL | undefined> {
     .select({saleId: rmaClaims.saleId})
     .from(rmaClaims)
     .where(inArray(rmaClaims.replacementUnitId, unitIds));
-  return inArray(sales.id, saleIds.unionAll(replacementSaleIds));
+  return or(
+    inArray(sales.id, saleIds.unionAll(replacementSaleIds)),
+    matchPreviousUnits(orm, unitIds),
+  );
 }
 
 function matchTrxId(orm: Orm, code: string): SQL {
@@ -97,18 +183,19 @@ function matchTrxId(orm: Orm, code: string): SQL {
 }
 
 /**
- * Returns a condition on `sales` that holds for at least the newest `rowCount` matches of the
- * normalized `searchText`. It reads only indexes of `sales`, as a table scan would delay a sale.
+ * Returns a condition on `sales` that holds for at least the newest `search.rowCount` matches. It
+ * reads only indexes of `sales` and `sale_lines`, as a table scan would delay a sale.
  */
 export async function buildSaleSearchCondition(
   orm: Orm,
-  searchText: string,
-  rowCount: number,
+  search: SaleSearch,
 ): Promise<SQL | undefined> {
-  const code = normalizeCode(searchText);
+  const code = normalizeCode(search.searchText);
   return or(
     matchDocumentNumbers(orm, code),
-    matchCustomer(orm, searchText, rowCount),
+    matchCustomer(orm, search),
+    matchTotal(orm, search),
+    matchGoods(orm, search),
     await matchSerial(orm, code),
     matchTrxId(orm, code),
   );

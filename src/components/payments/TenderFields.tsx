@@ -18,6 +18,7 @@ interface TenderFieldsProps extends TenderInput, PropsWithChildren {
   issue: TenderIssue | null;
   /** Also reports a transaction ID that is empty or still being typed. */
   isSubmitted?: boolean;
+  isQrShown?: boolean;
   onChangeTrxIdText(text: string): void;
 }
 
@@ -27,6 +28,7 @@ export function TenderFields({
   trxIdText,
   issue,
   isSubmitted = false,
+  isQrShown = true,
   onChangeTrxIdText,
   children,
 }: TenderFieldsProps): ReactNode {
@@ -40,7 +42,7 @@ export function TenderFields({
   const isIssueShown = issue !== null && (isSubmitted || !isIncomplete);
   return (
     <>
-      {isCard ? children : <WalletQr method={method}>{children}</WalletQr>}
+      {isCard || !isQrShown ? children : <WalletQr method={method}>{children}</WalletQr>}
       <TextField
         inputType="code"
         label={t(isCard ? 'checkout.cardReference' : 'checkout.trxId')}

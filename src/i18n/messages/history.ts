@@ -3,7 +3,7 @@ import {defineMessages} from '../defineMessages';
 export const history = defineMessages({
   en: {
     title: 'History',
-    search: 'Receipt, customer or IMEI',
+    search: 'Product, receipt, name, IMEI',
     allBranches: 'All branches',
     today: 'Today',
     noSales: 'No sales yet',
@@ -11,9 +11,14 @@ export const history = defineMessages({
     startSale: 'Start a sale',
     noMatch: 'No sale found',
     searchHint:
-      'Try a receipt or credit note number, a customer’s name or phone, a whole transaction ID, or the last 5 characters of a serial.',
+      'Try a product’s name, the total, a receipt or credit note number, a customer’s name or phone, a whole transaction ID, or the last 5 characters of a serial.',
     saleTitle: 'Sale',
-    hasReturn: 'Returned',
+    chooseDate: 'Choose a date',
+    allDates: 'All dates',
+    noSalesOnDateHint: 'Choose another date, or all dates.',
+    goodsWithQty: '{{name}} × {{qty, number}}',
+    returned: 'Returned',
+    partReturned: 'Part returned',
     voidReason: 'Void reason',
     time: 'Time',
     branch: 'Branch',
@@ -37,6 +42,31 @@ export const history = defineMessages({
     conflictHint: 'This sale gets its receipt number once the owner has reviewed it.',
     review: 'Review',
     reason: 'Reason',
+    correct: {
+      title: 'Correct a mistake',
+      listTitle: 'Corrections',
+      saved: 'Sale corrected',
+      changed: 'Changed from {{previous}} to {{next}}',
+      payment: 'Change the payment',
+      paymentHint: 'How did the customer really pay?',
+      customer: 'Add a customer',
+      customerTitle: 'Add {{name}} to this sale?',
+      customerHint: 'Reprints will carry this name. It cannot be changed afterwards.',
+      customerConfirm: 'Add to the sale',
+      customerAdded: 'Customer added: {{name}}',
+      unit: 'Change the unit',
+      usedUnitWarning:
+        'This is a used unit, priced at {{usedPrice}}. The warranty becomes {{warranty}}, but the price stays {{price}}. To change the price, void or return the sale instead.',
+      newUnitWarning:
+        'This unit is new, and gets the new model’s warranty. The price stays {{price}}. To change the price, void or return the sale instead.',
+      otherSaleHint: 'If the mistake is in the other sale, open that one and correct it.',
+    },
+    openClaim: {
+      returned:
+        '{{serial}} has an open claim: {{fault}} ({{status}}). The claim will be closed, and the unit stays out of stock as faulty.',
+      in_stock:
+        '{{serial}} has an open claim: {{fault}} ({{status}}). The claim will be closed, and the unit returns to stock.',
+    },
     void: {
       open: 'Void',
       title: 'Void this sale?',
@@ -47,6 +77,7 @@ export const history = defineMessages({
       effect:
         'Take the goods back; they return to stock. The sale keeps its number and leaves the totals. This cannot be undone.',
       confirm: 'Void sale',
+      confirmAndCopy: 'Void and copy to the cart',
       done: 'Sale voided',
     },
     return: {
@@ -75,7 +106,7 @@ export const history = defineMessages({
   },
   bn: {
     title: 'বিক্রির খাতা',
-    search: 'রসিদ, ক্রেতা বা IMEI',
+    search: 'পণ্য, রসিদ, ক্রেতা বা IMEI',
     allBranches: 'সব শাখা',
     today: 'আজ',
     noSales: 'এখনো বিক্রি হয়নি',
@@ -83,9 +114,14 @@ export const history = defineMessages({
     startSale: 'বিক্রি শুরু করুন',
     noMatch: 'কোনো বিক্রি পাওয়া যায়নি',
     searchHint:
-      'রসিদ বা ক্রেডিট নোটের নম্বর, ক্রেতার নাম বা মোবাইল, পুরো ট্রানজেকশন আইডি, অথবা সিরিয়ালের শেষ ৫ অক্ষর লিখুন।',
+      'পণ্যের নাম, মোট টাকা, রসিদ বা ক্রেডিট নোটের নম্বর, ক্রেতার নাম বা মোবাইল, পুরো ট্রানজেকশন আইডি, অথবা সিরিয়ালের শেষ ৫ অক্ষর লিখুন।',
     saleTitle: 'বিক্রির বিবরণ',
-    hasReturn: 'ফেরত আছে',
+    chooseDate: 'তারিখ বাছুন',
+    allDates: 'সব তারিখ',
+    noSalesOnDateHint: 'অন্য তারিখ বাছুন, অথবা সব তারিখ দেখুন।',
+    goodsWithQty: '{{name}} {{qty, number}}টি',
+    returned: 'পুরো ফেরত',
+    partReturned: 'আংশিক ফেরত',
     voidReason: 'বাতিলের কারণ',
     time: 'সময়',
     branch: 'শাখা',
@@ -109,6 +145,31 @@ export const history = defineMessages({
     conflictHint: 'মালিক যাচাই করার পর এই বিক্রি রসিদ নম্বর পাবে।',
     review: 'যাচাই করুন',
     reason: 'কারণ',
+    correct: {
+      title: 'ভুল ঠিক করুন',
+      listTitle: 'সংশোধন',
+      saved: 'বিক্রি সংশোধন হয়েছে',
+      changed: '{{previous}} বদলে {{next}}',
+      payment: 'পেমেন্ট বদলান',
+      paymentHint: 'ক্রেতা আসলে কীভাবে টাকা দিয়েছেন?',
+      customer: 'ক্রেতা যোগ করুন',
+      customerTitle: 'এই বিক্রির ক্রেতা {{name}}?',
+      customerHint: 'আবার প্রিন্ট করলে রসিদে এই নাম থাকবে। পরে আর বদলানো যাবে না।',
+      customerConfirm: 'বিক্রিতে যোগ করুন',
+      customerAdded: 'ক্রেতা যোগ হয়েছে: {{name}}',
+      unit: 'ইউনিট বদলান',
+      usedUnitWarning:
+        'এটি পুরোনো ইউনিট, দাম {{usedPrice}}। ওয়ারেন্টি হবে {{warranty}}, কিন্তু বিক্রির দাম {{price}} থেকে যাবে। দাম বদলাতে হলে বিক্রি বাতিল করুন বা ফেরত নিন।',
+      newUnitWarning:
+        'এটি নতুন ইউনিট, নতুন মডেলের ওয়ারেন্টি পাবে। বিক্রির দাম {{price}} থেকে যাবে। দাম বদলাতে হলে বিক্রি বাতিল করুন বা ফেরত নিন।',
+      otherSaleHint: 'ভুলটি অন্য বিক্রিতে হলে সেটি খুলে ঠিক করুন।',
+    },
+    openClaim: {
+      returned:
+        '{{serial}}-এর ক্লেইম চলছে: {{fault}} ({{status}})। ক্লেইমটি বন্ধ হবে, আর ইউনিটটি নষ্ট হিসেবে স্টকের বাইরে থাকবে।',
+      in_stock:
+        '{{serial}}-এর ক্লেইম চলছে: {{fault}} ({{status}})। ক্লেইমটি বন্ধ হবে, আর ইউনিটটি আবার স্টকে উঠবে।',
+    },
     void: {
       open: 'বিক্রি বাতিল',
       title: 'এই বিক্রি বাতিল করবেন?',
@@ -119,6 +180,7 @@ export const history = defineMessages({
       effect:
         'পণ্য ফেরত নিন, সেগুলো আবার স্টকে উঠবে। রসিদ নম্বর থাকবে, তবে বিক্রিটি হিসাব থেকে বাদ যাবে। এটি আর ফেরানো যাবে না।',
       confirm: 'বিক্রি বাতিল করুন',
+      confirmAndCopy: 'বাতিল করে কার্টে নিন',
       done: 'বিক্রি বাতিল হয়েছে',
     },
     return: {

@@ -5,6 +5,8 @@ import {
   Card,
   Column,
   EmptyState,
+  IconButton,
+  Notice,
   PagedList,
   SaleRow,
   ScannerModal,
@@ -12,19 +14,26 @@ import {
   SearchBar,
 } from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
+import {useListBranchesQuery} from '../../features/shopApi';
 import {useDhakaDate} from '../../hooks/useDhakaDate';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
+import {DateFilterSheet} from './components/DateFilterSheet';
 import {useSaleSearch} from './useSaleSearch';
 
-export function HistoryScreen({navigation}: RootScreenProps<'History'>): ReactNode {
+export function HistoryScreen({navigation, route}: RootScreenProps<'History'>): ReactNode {
   const {t} = useTranslation();
-  const {formatDateWithWeekday} = useFormatters();
+  const {formatDate, formatDateWithWeekday} = useFormatters();
   const {branch} = useShopProfile();
   const currentDate = useDhakaDate();
   const [inputText, setInputText] = useState('');
   const [isScannerOpen, setIsScannerOpen] = useState(false);
-  const {searchText, query} = useSaleSearch(inputText.trim());
+  const [date, setDate] = useState(route.params?.date);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const branchId = route.params ? route.params.branchId : branch.id;
+  const {searchText, query} = useSaleSearch(inputText.trim(), {branchId, date});
+  const {data: branches = [branch]} = useListBranchesQuery();
+  const listedBranch = searchText ? undefined : branches.find(({id}) => id === branchId);
 
   const emptyState = searchText ? (
     <EmptyState
@@ -47,21 +56,48 @@ export function HistoryScreen({navigation}: RootScreenProps<'History'>): ReactNo
   return (
     <Screen
       title={t('history.title')}
-      subtitle={searchText ? t('history.allBranches') : branch.name}
+      subtitle={listedBranch?.name ?? t('history.allBranches')}
+      headerActions={
+        <IconButton
+          icon="calendar-outline"
+          label={t('history.chooseDate')}
+          onPress={() => setIsDateSheetOpen(true)}
+        />
+      }
       isScrollable={false}
       toolbar={
-        <SearchBar
-          placeholder={t('history.search')}
-          value={inputText}
-          onChangeText={setInputText}
-          onScanPress={() => setIsScannerOpen(true)}
-        />
+        <>
+          <SearchBar
+            placeholder={t('history.search')}
+            value={inputText}
+            onChangeText={setInputText}
+            onScanPress={() => setIsScannerOpen(true)}
+          />
+          {date !== undefined && (
+            <Notice
+              tone="accent"
+              icon="calendar-outline"
+              message={formatDate(date)}
+              action={{label: t('history.allDates'), onPress: () => setDate(undefined)}}
+            />
+          )}
+        </>
       }>
       <PagedList
-        key={searchText}
+        key={`${date} ${searchText}`}
         query={query}
         getKey={sale => sale.id}
-        emptyState={emptyState}
+        emptyState={
+          date === undefined ? (
+            emptyState
+          ) : (
+            <EmptyState
+              icon="calendar-outline"
+              title={t('history.noMatch')}
+              message={t('history.noSalesOnDateHint')}
+            />
+          )
+        }
         renderItem={(sale, previousSale) => (
           <Column gap="sm">
             {sale.saleDate !== previousSale?.saleDate && (
@@ -77,6 +113,9 @@ export function HistoryScreen({navigation}: RootScreenProps<'History'>): ReactNo
           </Column>
         )}
       />
+      {isDateSheetOpen && (
+        <DateFilterSheet date={date} onSelect={setDate} onClose={() => setIsDateSheetOpen(false)} />
+      )}
       {isScannerOpen && (
         <ScannerModal
           onClose={() => setIsScannerOpen(false)}

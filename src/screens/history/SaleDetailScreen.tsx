@@ -4,6 +4,8 @@ import {Notice, QueryView, Screen} from '../../components';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import type {RootScreenProps} from '../../navigation/types';
+import {CorrectionActionsCard} from './components/CorrectionActionsCard';
+import {CorrectionListCard} from './components/CorrectionListCard';
 import {SaleActions} from './components/SaleActions';
 import {SaleLinesCard} from './components/SaleLinesCard';
 import {SalePaymentsCard} from './components/SalePaymentsCard';
@@ -31,9 +33,11 @@ export function SaleDetailScreen({navigation, route}: RootScreenProps<'SaleDetai
                 action={isOwner ? reviewAction : undefined}
               />
             )}
-            <SaleSummaryCard sale={{...detail.sale, hasReturn: detail.creditNotes.length > 0}} />
+            <SaleSummaryCard detail={detail} />
             <SaleLinesCard detail={detail} />
             <SalePaymentsCard detail={detail} />
+            <CorrectionActionsCard detail={detail} />
+            <CorrectionListCard corrections={detail.sale.corrections} />
           </>
         )}
       </QueryView>

@@ -163,6 +163,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           key={line.id}
           line={line}
           heldUnits={heldUnits}
+          openClaims={detail.openClaims}
           isQtyEditable={!isEmi}
           value={getLineReturn(line)}
           onChange={lineReturn => setReturnsByLineId({...returnsByLineId, [line.id]: lineReturn})}

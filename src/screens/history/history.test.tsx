@@ -1,9 +1,16 @@
 import {setTimeout} from 'node:timers/promises';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {fillField, pressButton, renderApp, runInApp} from '../../../__tests__/support/appDriver';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  runInApp,
+  selectOption,
+} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {findPreviewText} from '../../../__tests__/support/receiptDriver';
+import {returnFirstLine} from '../../../__tests__/support/reportShop';
 import {openSaleOffline} from '../../../__tests__/support/syncScreens';
 import {
   addDevice,
@@ -84,6 +91,44 @@ describe('History', () => {
     expect(headings).toEqual(['History', 'Today', 'Wed, 6 Jan 2027']);
   });
 
+  test('names the goods, the total and the payment method in a row', async () => {
+    await openHistory();
+
+    expect(screen.getByRole('button', {name: /Rafi Traders/})).toHaveTextContent(
+      /^Galaxy A55৳43,500Rafi TradersbKash/,
+    );
+  });
+
+  test('marks a sale of which one piece of two came back', async () => {
+    const {device} = await setUpShop();
+    const lines = [buildBulkLine(await stockBulkProduct(device, 2), {qty: 2})];
+    await returnFirstLine(device, await sellLines(device, lines));
+
+    await openSaleOffline(device);
+
+    expect(await screen.findByText('Part returned')).toBeOnTheScreen();
+  });
+
+  test('narrows the list to a chosen date', async () => {
+    await openHistory();
+
+    await pressButton('Choose a date');
+    await selectOption('06');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', {name: /BR1/})).toHaveTextContent(/Rafi Traders/),
+    );
+  });
+
+  test('opens on the day that was pressed in Reports', async () => {
+    await renderApp(await setUpSales());
+
+    await pressButton('Reports');
+    await pressButton(/Wed, 6 Jan 2027/);
+
+    expect(await screen.findByRole('button', {name: /BR1/})).toHaveTextContent(/Rafi Traders/);
+  });
+
   test('loads the next page at the end of the list', async () => {
     const {device} = await setUpShop();
     const lines = [buildBulkLine(await stockBulkProduct(device, 41))];
@@ -104,7 +149,7 @@ describe('History', () => {
   test('narrows the list to a typed phone number', async () => {
     await openHistory();
 
-    await fillField('Receipt, customer or IMEI', '+880 1712-345678');
+    await fillField('Product, receipt, name, IMEI', '+880 1712-345678');
 
     await waitFor(() =>
       expect(screen.getByRole('button', {name: /BR1/})).toHaveTextContent(/Rafi Traders/),
@@ -128,11 +173,11 @@ describe('History', () => {
     await renderApp(device);
     await pressButton('History');
 
-    await fillField('Receipt, customer or IMEI', 'first');
+    await fillField('Product, receipt, name, IMEI', 'first');
     await waitFor(() => expect(parameters).toContain('FIRST'));
-    await fillField('Receipt, customer or IMEI', 'second');
+    await fillField('Product, receipt, name, IMEI', 'second');
     await runInApp(() => setTimeout(2 * SEARCH_DEBOUNCE_MS));
-    await fillField('Receipt, customer or IMEI', 'third');
+    await fillField('Product, receipt, name, IMEI', 'third');
     await runInApp(releaseStatements);
 
     await waitFor(() => expect(parameters).toContain('%third%'));
@@ -142,7 +187,7 @@ describe('History', () => {
   test('says when nothing matches', async () => {
     await openHistory();
 
-    await fillField('Receipt, customer or IMEI', 'nobody');
+    await fillField('Product, receipt, name, IMEI', 'nobody');
 
     expect(await screen.findByText('No sale found')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import {useEffect, useState, type ComponentProps} from 'react';
 import type {PagedList} from '../../components';
 import {useListSalesInfiniteQuery} from '../../features/historyApi';
-import type {SaleSummary} from '../../services/saleHistory.service';
+import type {SaleFilter, SaleSummary} from '../../services/saleHistory.service';
 
 export const SEARCH_DEBOUNCE_MS = 150;
 
@@ -11,9 +11,12 @@ type SalesQuery = ComponentProps<typeof PagedList<SaleSummary>>['query'];
  * Searches for `inputText` once typing has paused and the previous search has ended. The database
  * has one connection, so queued searches would delay a sale.
  */
-export function useSaleSearch(inputText: string): {searchText: string; query: SalesQuery} {
+export function useSaleSearch(
+  inputText: string,
+  filter: Omit<SaleFilter, 'searchText'>,
+): {searchText: string; query: SalesQuery} {
   const [searchText, setSearchText] = useState(inputText);
-  const query = useListSalesInfiniteQuery(searchText);
+  const query = useListSalesInfiniteQuery({...filter, searchText});
   // A refetch does not count, because the first download causes one after another.
   const isSearching = query.isFetching && query.currentData === undefined;
 

@@ -107,6 +107,17 @@ test('a sale that is voided from Only in Torit leaves the group', async () => {
   expect(await screen.findByText('No transactions here')).toBeOnTheScreen();
 });
 
+test('a payment that is corrected from Only in Torit leaves the group', async () => {
+  await uploadFile();
+  await pressButton(/^Only in Torit/);
+
+  await pressButton('Change the payment');
+  await selectOption('Cash');
+  await pressButton('Save');
+
+  expect(await screen.findByText('No transactions here')).toBeOnTheScreen();
+});
+
 test('uploading a file twice changes nothing', async () => {
   await uploadFile();
 

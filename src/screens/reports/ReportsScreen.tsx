@@ -55,7 +55,11 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
               <MonthTotalsCard totals={sumSalesTotals(days)} />
               <SalesChartCard month={month} days={days} />
               {days.map(day => (
-                <DayCard key={day.date} day={day} />
+                <DayCard
+                  key={day.date}
+                  day={day}
+                  onPress={() => navigation.navigate('History', {date: day.date, branchId})}
+                />
               ))}
             </>
           )

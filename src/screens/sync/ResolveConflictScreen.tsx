@@ -11,6 +11,7 @@ import {
   QueryScreen,
   Screen,
 } from '../../components';
+import {ReplacementUnitPicker} from '../../components/stock/ReplacementUnitPicker';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
@@ -18,7 +19,6 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
-import {ReplacementUnitPicker} from './components/ReplacementUnitPicker';
 import {useResolveSale} from './useResolveSale';
 
 const correctionsSchema = resolutionSchema.omit({saleId: true});
@@ -93,6 +93,9 @@ function ResolutionForm({detail}: {detail: SaleDetail}): ReactNode {
           key={line.id}
           line={line}
           branchId={sale.branchId}
+          excludedUnitIds={unitReplacements
+            .filter(({saleLineId}) => saleLineId !== line.id)
+            .map(({stockUnitId}) => stockUnitId)}
           selectedUnitId={unitReplacements[index].stockUnitId}
           onSelect={stockUnitId =>
             form.setValue(`unitReplacements.${index}.stockUnitId`, stockUnitId, {shouldDirty: true})

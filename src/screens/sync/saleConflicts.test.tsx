@@ -1,5 +1,5 @@
-import {screen} from '@testing-library/react-native';
-import {fillField, pressButton, selectOption} from '../../../__tests__/support/appDriver';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {fillField, pressButton, runInApp, selectOption} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {
   openSyncIssuesOffline,
@@ -8,11 +8,12 @@ import {
 } from '../../../__tests__/support/syncScreens';
 import {
   addDevice,
+  sellLines,
   sellUnit,
   stockSerializedProduct,
   type SignedInDevice,
 } from '../../../dev/devices';
-import {buildCustomer} from '../../../dev/fixtures';
+import {buildCustomer, buildSerializedLine} from '../../../dev/fixtures';
 import {replaceRows} from '../../database/serverRows';
 import {getSaleRecord} from '../../services/saleRecord.service';
 
@@ -63,6 +64,26 @@ test('another unit resolves a serial that was sold twice', async () => {
     sale: {receiptNo: 'BR1-2026-27-000002'},
     lines: [{serial: 'A2'}],
   });
+});
+
+test('a unit that is chosen for one line is not offered for another', async () => {
+  const {device} = await setUpShop();
+  const phone = await stockSerializedProduct(device, ['A1', 'A2', 'A3']);
+  const otherDevice = await addDevice(device);
+  const lines = ['A1', 'A2'].map(serial =>
+    buildSerializedLine(phone, device.session.businessId, serial),
+  );
+  await sellLines(otherDevice, lines);
+  await sellLines(device, lines);
+  await otherDevice.syncNow();
+  await device.syncNow();
+  await openSyncIssuesOffline(device);
+  await pressButton('Choose another unit');
+  const [option] = await screen.findAllByRole('radio', {name: 'A3'});
+
+  await runInApp(() => fireEvent.press(option));
+
+  expect(screen.getAllByRole('radio', {name: 'A3'})).toHaveLength(1);
 });
 
 test('a corrected transaction ID resolves a duplicate', async () => {

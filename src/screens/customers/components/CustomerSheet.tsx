@@ -1,106 +1,20 @@
-import type {Customer} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, ListCard, PagedList, SearchBar, Sheet} from '../../../components';
+import type {ReactNode} from 'react';
 import {selectCart, setCustomer} from '../../../features/cartSlice';
-import {useSearchCustomersInfiniteQuery} from '../../../features/customerApi';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {joinDetails} from '../../../i18n/joinDetails';
-import {SPACING} from '../../../theme';
-import {AttachedCustomerCard} from './AttachedCustomerCard';
-import {CustomerFormSheet} from './CustomerFormSheet';
+import {CustomerPickerSheet} from './CustomerPickerSheet';
 
-/** Finds, adds, edits or detaches the customer of the active cart. */
+/** Chooses the customer of the active cart. */
 export function CustomerSheet({onClose}: {onClose(): void}): ReactNode {
-  const {t} = useTranslation();
-  const {formatPhone} = useFormatters();
   const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
   const attachedCustomer = useAppSelector(state => selectCart(state).customer);
-  const [searchText, setSearchText] = useState('');
-  const [formMode, setFormMode] = useState<'add' | 'edit' | null>(null);
-  const query = useSearchCustomersInfiniteQuery(searchText);
-  const isSearching = searchText.trim() !== '';
-
-  function selectCustomer(customer: Customer | null): void {
-    dispatch(setCustomer(customer));
-    onClose();
-  }
-
-  function openCustomer(customerId: string): void {
-    onClose();
-    navigation.navigate('CustomerDetail', {customerId});
-  }
-
-  function formatContact({phone, address}: Customer): string {
-    return joinDetails(phone && formatPhone(phone), address);
-  }
-
   return (
-    <Sheet
-      title={t('customers.title')}
-      isScrollable={false}
+    <CustomerPickerSheet
+      attachedCustomer={attachedCustomer}
+      onSelect={customer => {
+        dispatch(setCustomer(customer));
+        onClose();
+      }}
       onClose={onClose}
-      footer={
-        <Button
-          variant="secondary"
-          icon="person-add-outline"
-          label={t('customers.new')}
-          onPress={() => setFormMode('add')}
-        />
-      }>
-      <SearchBar
-        placeholder={t('customers.searchPlaceholder')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <View style={styles.list}>
-        <PagedList
-          query={query}
-          getKey={customer => customer.id}
-          renderItem={customer => (
-            <ListCard
-              icon="person-outline"
-              title={customer.name}
-              subtitle={formatContact(customer)}
-              onPress={() => selectCustomer(customer)}
-            />
-          )}
-          header={
-            attachedCustomer && !isSearching ? (
-              <AttachedCustomerCard
-                customer={attachedCustomer}
-                onOpen={() => openCustomer(attachedCustomer.id)}
-                onEdit={() => setFormMode('edit')}
-                onDetach={() => selectCustomer(null)}
-              />
-            ) : undefined
-          }
-          emptyState={
-            <EmptyState
-              icon="people-outline"
-              title={t(isSearching ? 'customers.noMatch' : 'customers.empty')}
-              message={t('customers.emptyMessage')}
-            />
-          }
-        />
-      </View>
-      {formMode && (
-        <CustomerFormSheet
-          customer={formMode === 'edit' ? attachedCustomer : null}
-          searchText={searchText}
-          onSelect={selectCustomer}
-          onClose={() => setFormMode(null)}
-        />
-      )}
-    </Sheet>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // A set height keeps the search bar still while the number of results changes.
-  list: {height: 360, flexShrink: 1, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm},
-});

@@ -1,8 +1,9 @@
-import {getReturnableQty, type SaleLine, type StockUnit} from '@torit/domain';
+import {getReturnableQty, type RmaClaim, type SaleLine, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, Row, Stepper, SwitchRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {OpenClaimNotices} from './OpenClaimNotices';
 import {SaleLineSummary} from './SaleLineSummary';
 
 /** What the customer brings back of one line. A `qty` of 0 leaves the line out. */
@@ -14,6 +15,7 @@ export interface LineReturn {
 interface ReturnLineCardProps {
   line: SaleLine;
   heldUnits: StockUnit[];
+  openClaims: RmaClaim[];
   isQtyEditable: boolean;
   value: LineReturn;
   onChange(value: LineReturn): void;
@@ -22,6 +24,7 @@ interface ReturnLineCardProps {
 export function ReturnLineCard({
   line,
   heldUnits,
+  openClaims,
   isQtyEditable,
   value,
   onChange,
@@ -54,6 +57,13 @@ export function ReturnLineCard({
           hint={t('history.return.faultyHint')}
           value={value.isFaulty}
           onChange={isFaulty => onChange({...value, isFaulty})}
+        />
+      )}
+      {value.qty > 0 && (
+        <OpenClaimNotices
+          units={heldUnits.filter(unit => unit.currentSaleLineId === line.id)}
+          openClaims={openClaims}
+          isFaulty={value.isFaulty}
         />
       )}
     </Card>

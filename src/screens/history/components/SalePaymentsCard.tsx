@@ -14,7 +14,10 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
   const navigation = useRootNavigation();
   const {ledger, emiPlan, creditNotes} = detail;
   // The plan lists the collections.
-  const payments = ledger.filter(payment => payment.collectionId === null);
+  const payments = [
+    ...detail.payments,
+    ...ledger.filter(row => row.paymentType !== 'sale' && row.collectionId === null),
+  ];
   if (payments.length === 0 && creditNotes.length === 0) {
     return null;
   }

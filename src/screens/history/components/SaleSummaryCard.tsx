@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, DetailRow, ListRow, Row, SaleBadges} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import type {SaleSummary} from '../../../services/saleHistory.service';
+import type {SaleDetail} from '../../../services/saleHistory.service';
 
-export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
+export function SaleSummaryCard({detail: {sale, lines}}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime, formatMoney, formatPhone} = useFormatters();
   const navigation = useRootNavigation();
@@ -27,7 +27,7 @@ export function SaleSummaryCard({sale}: {sale: SaleSummary}): ReactNode {
           {formatMoney(sale.totalMinor)}
         </AppText>
         <Row gap="xs" isWrapping>
-          <SaleBadges sale={sale} />
+          <SaleBadges sale={{...sale, lines}} />
         </Row>
       </Column>
       <Column gap="xs">

@@ -6,17 +6,25 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
   AppText,
+  Button,
+  ErrorNotice,
   FormSheet,
   FormTextField,
   Notice,
   QueryView,
-  SubmitButton,
 } from '../../../components';
 import {useShowToast} from '../../../context/ToastContext';
-import {useGetSaleDetailQuery, useVoidSaleMutation} from '../../../features/historyApi';
+import {
+  switchToSaleCopy,
+  useGetSaleDetailQuery,
+  useVoidSaleMutation,
+} from '../../../features/historyApi';
+import {useAppDispatch} from '../../../hooks/useAppStore';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleDetail} from '../../../services/saleHistory.service';
+import {OpenClaimNotices} from './OpenClaimNotices';
 
 const voidFormSchema = z.object({reason: noteSchema});
 
@@ -43,6 +51,7 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
           message={t(`history.void.${detail.emiPlan.planType}Cancelled`)}
         />
       )}
+      <OpenClaimNotices units={detail.heldUnits} openClaims={detail.openClaims} />
       {detail.lines.some(line => line.hasConflict) && (
         <Notice tone="neutral" message={t('history.void.unitNotRestocked')} />
       )}
@@ -56,15 +65,22 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
 export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): void}): ReactNode {
   const {t} = useTranslation();
   const showToast = useShowToast();
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
   const query = useGetSaleDetailQuery(saleId);
   const [voidSale] = useVoidSaleMutation();
   const form = useForm({resolver: zodResolver(voidFormSchema), defaultValues: {reason: ''}});
-  const voidAction = useAsyncAction(
+  const {error, isPending, runAction} = useAsyncAction(({isCopied}: {isCopied: boolean}) =>
     form.handleSubmit(async ({reason}) => {
       await voidSale({saleId, reason}).unwrap();
       showToast(t('history.void.done'));
+      if (isCopied) {
+        await dispatch(switchToSaleCopy(saleId));
+        navigation.popTo('Tabs', {screen: 'Sell'});
+        navigation.navigate('Cart');
+      }
       onClose();
-    }),
+    })(),
   );
 
   return (
@@ -74,7 +90,22 @@ export function VoidSaleSheet({saleId, onClose}: {saleId: string; onClose(): voi
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <SubmitButton action={voidAction} variant="danger" label={t('history.void.confirm')} />
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            variant="secondaryDanger"
+            icon="cart-outline"
+            label={t('history.void.confirmAndCopy')}
+            isDisabled={isPending}
+            onPress={() => runAction({isCopied: true})}
+          />
+          <Button
+            variant="danger"
+            label={t('history.void.confirm')}
+            isBusy={isPending}
+            onPress={() => runAction({isCopied: false})}
+          />
+        </>
       }>
       <QueryView query={query}>{detail => <VoidEffects detail={detail} />}</QueryView>
       <FormTextField

@@ -1,12 +1,40 @@
 import type {StatementRow} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, ListCard} from '../../../components';
+import {AppText, Badge, Button, Card, ListCard, ListRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {ReconciliationEntry, RecordedPayment} from '../../../services/reconciliation.service';
+import {CorrectPaymentSheet} from '../../history/components/CorrectPaymentSheet';
 import {AmountComparison} from './AmountComparison';
+
+function CorrectionButton({
+  saleId,
+  payment,
+}: {
+  saleId: string;
+  payment: RecordedPayment;
+}): ReactNode {
+  const {t} = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="text"
+        label={t('history.correct.payment')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <CorrectPaymentSheet
+          saleId={saleId}
+          payment={payment}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 function PaymentCard({
   payment,
@@ -20,6 +48,7 @@ function PaymentCard({
   const navigation = useRootNavigation();
   const {paymentType, referenceId, saleId, amountMinor, receiptNo} = payment;
   const isAmountDifferent = row !== null && row.amountMinor !== amountMinor;
+  const isCorrectable = row === null && paymentType === 'sale' && !payment.isReversed;
 
   function openRecord(): void {
     if (paymentType === 'collection' && referenceId !== null) {
@@ -32,17 +61,22 @@ function PaymentCard({
   }
 
   return (
-    <ListCard
-      title={payment.trxId ?? t('reconciliation.noReference')}
-      subtitle={joinDetails(formatDate(payment.paymentDate), receiptNo)}
-      onPress={openRecord}>
-      {isAmountDifferent ? (
-        <AmountComparison recordedMinor={amountMinor} statementMinor={row.amountMinor} />
-      ) : (
-        <AppText isBold>{formatMoney(amountMinor)}</AppText>
+    <Card isList>
+      <ListRow
+        title={payment.trxId ?? t('reconciliation.noReference')}
+        subtitle={joinDetails(formatDate(payment.paymentDate), receiptNo)}
+        onPress={openRecord}>
+        {isAmountDifferent ? (
+          <AmountComparison recordedMinor={amountMinor} statementMinor={row.amountMinor} />
+        ) : (
+          <AppText isBold>{formatMoney(amountMinor)}</AppText>
+        )}
+        {paymentType !== 'sale' && <Badge tone="accent" label={t(`ledger.row.${paymentType}`)} />}
+      </ListRow>
+      {isCorrectable && saleId !== null && (
+        <CorrectionButton key={payment.id} saleId={saleId} payment={payment} />
       )}
-      {paymentType !== 'sale' && <Badge tone="accent" label={t(`ledger.row.${paymentType}`)} />}
-    </ListCard>
+    </Card>
   );
 }
 

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Divider, ListRow} from '../../../components';
+import {AppText, Card, Divider, Icon, ListRow, Row} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {DailyTotals} from '../../../reports/salesTotals';
 import {TotalsStatistics} from './TotalsStatistics';
 
-export function DayCard({day}: {day: DailyTotals}): ReactNode {
+export function DayCard({day, onPress}: {day: DailyTotals; onPress(): void}): ReactNode {
   const {t} = useTranslation();
   const {formatDateWithWeekday, formatMoney} = useFormatters();
   return (
@@ -14,10 +14,14 @@ export function DayCard({day}: {day: DailyTotals}): ReactNode {
         title={formatDateWithWeekday(day.date)}
         subtitle={t('reports.saleCount', {count: day.saleCount})}
         trailing={
-          <AppText size="heading" isBold>
-            {formatMoney(day.grossMinor)}
-          </AppText>
+          <Row gap="xs">
+            <AppText size="heading" isBold>
+              {formatMoney(day.grossMinor)}
+            </AppText>
+            <Icon name="chevron-forward" size={20} />
+          </Row>
         }
+        onPress={onPress}
       />
       <Divider />
       <TotalsStatistics totals={day} areReturnsShown={day.returnedMinor > 0} />

@@ -61,6 +61,11 @@ export function ConflictCard({conflict}: {conflict: SaleConflict}): ReactNode {
       {otherSales.map(otherSale => (
         <LabelledSaleRow key={otherSale.id} label={t('sync.conflict.otherSale')} sale={otherSale} />
       ))}
+      {otherSales.length > 0 && (
+        <AppText size="small" color="textSecondary">
+          {t('history.correct.otherSaleHint')}
+        </AppText>
+      )}
       <Column gap="sm">
         {needsCorrection ? (
           <Button
@@ -79,7 +84,7 @@ export function ConflictCard({conflict}: {conflict: SaleConflict}): ReactNode {
             label={t('sync.conflict.accept')}
           />
         )}
-        {sale.hasReturn ? (
+        {sale.lines.some(line => line.returnedQty > 0) ? (
           <Button
             variant="secondaryDanger"
             label={t('sync.conflict.returnRest')}

@@ -54,7 +54,7 @@ export const customerSnapshotSchema = z.object({
   bin: binSchema.nullable(),
 });
 
-const saleLineInputSchema = z
+export const saleLineInputSchema = z
   .object({
     productId: idSchema.nullable(),
     isService: z.boolean().default(false),

@@ -1,19 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {SaleLine, StockUnit} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Column,
-  Notice,
-  OptionCard,
-  QueryView,
-  ScannerModal,
-  SearchBar,
-} from '../../../components';
-import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {filterUnitsBySerial} from '../../../services/stockUnit.service';
+import {AppText, Column, Notice, OptionCard, QueryView, ScannerModal, SearchBar} from '..';
+import {useListInStockUnitsQuery} from '../../features/stockUnitApi';
+import {useFormatters} from '../../hooks/useFormatters';
+import {filterUnitsBySerial} from '../../services/stockUnit.service';
 
 const MAX_LISTED_UNIT_COUNT = 8;
 
@@ -23,11 +15,18 @@ interface UnitSelection {
 }
 
 interface UnitOptionsProps extends UnitSelection {
+  line: SaleLine;
   units: StockUnit[];
   searchText: string;
 }
 
-function UnitOptions({units, searchText, selectedUnitId, onSelect}: UnitOptionsProps): ReactNode {
+function UnitOptions({
+  line,
+  units,
+  searchText,
+  selectedUnitId,
+  onSelect,
+}: UnitOptionsProps): ReactNode {
   const {t} = useTranslation();
   const matchingUnits = filterUnitsBySerial(units, searchText);
   const firstMatches = matchingUnits.slice(0, MAX_LISTED_UNIT_COUNT);
@@ -44,19 +43,21 @@ function UnitOptions({units, searchText, selectedUnitId, onSelect}: UnitOptionsP
         />
       )}
       {listedUnits.map(unit => (
-        <OptionCard
-          key={unit.id}
-          role="radio"
-          label={unit.serial}
-          isSelected={unit.id === selectedUnitId}
-          onPress={() => onSelect(unit.id)}>
-          <AppText>{unit.serial}</AppText>
-          {unit.source === 'trade_in' && (
-            <AppText size="small" color="warningText">
-              {t('labels.used')}
-            </AppText>
-          )}
-        </OptionCard>
+        <Fragment key={unit.id}>
+          <OptionCard
+            role="radio"
+            label={unit.serial}
+            isSelected={unit.id === selectedUnitId}
+            onPress={() => onSelect(unit.id)}>
+            <AppText>{unit.serial}</AppText>
+            {unit.source === 'trade_in' && (
+              <AppText size="small" color="warningText">
+                {t('labels.used')}
+              </AppText>
+            )}
+          </OptionCard>
+          {unit.id === selectedUnitId && <UsedUnitNotice line={line} unit={unit} />}
+        </Fragment>
       ))}
       {matchingUnits.length > firstMatches.length && (
         <Notice tone="neutral" message={t('sync.conflict.moreUnits')} />
@@ -65,14 +66,37 @@ function UnitOptions({units, searchText, selectedUnitId, onSelect}: UnitOptionsP
   );
 }
 
+/** Warns that the sale keeps its price although `unit` has another price and warranty. */
+function UsedUnitNotice({line, unit}: {line: SaleLine; unit: StockUnit}): ReactNode {
+  const {t} = useTranslation();
+  const {formatPrice} = useFormatters();
+  const price = formatPrice(line.unitPriceMinor);
+  if (unit.source !== 'trade_in') {
+    return (
+      line.isUsed && (
+        <Notice tone="warning" message={t('history.correct.newUnitWarning', {price})} />
+      )
+    );
+  }
+  const message = t('history.correct.usedUnitWarning', {
+    price,
+    usedPrice: formatPrice(unit.resalePriceMinor ?? line.listPriceMinor),
+    warranty: t('common.monthCount', {count: unit.resaleWarrantyMonths ?? 0}),
+  });
+  return <Notice tone="warning" message={message} />;
+}
+
 interface ReplacementUnitPickerProps extends UnitSelection {
   line: SaleLine;
   branchId: string;
+  /** The units chosen for other lines. */
+  excludedUnitIds?: string[];
 }
 
 export function ReplacementUnitPicker({
   line,
   branchId,
+  excludedUnitIds = [],
   ...selection
 }: ReplacementUnitPickerProps): ReactNode {
   const {t} = useTranslation();
@@ -96,7 +120,14 @@ export function ReplacementUnitPicker({
         onScanPress={() => setIsScannerOpen(true)}
       />
       <QueryView query={query}>
-        {units => <UnitOptions {...selection} units={units} searchText={searchText} />}
+        {units => (
+          <UnitOptions
+            {...selection}
+            line={line}
+            units={units.filter(unit => !excludedUnitIds.includes(unit.id))}
+            searchText={searchText}
+          />
+        )}
       </QueryView>
       {isScannerOpen && (
         <ScannerModal

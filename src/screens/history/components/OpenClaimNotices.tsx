@@ -1,0 +1,34 @@
+import {getRestockStatus, selectUnitClaims, type RmaClaim, type StockUnit} from '@torit/domain';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../../components';
+
+interface OpenClaimNoticesProps {
+  /** The units that a void or return takes back. */
+  units: StockUnit[];
+  openClaims: RmaClaim[];
+  isFaulty?: boolean;
+}
+
+/** Names each claim that will be closed, and says where its unit goes. */
+export function OpenClaimNotices({
+  units,
+  openClaims,
+  isFaulty = false,
+}: OpenClaimNoticesProps): ReactNode {
+  const {t} = useTranslation();
+  return units.flatMap(unit =>
+    selectUnitClaims(openClaims, unit.id).map(claim => (
+      <Notice
+        key={claim.id}
+        tone="warning"
+        icon="construct-outline"
+        message={t(`history.openClaim.${getRestockStatus(unit, isFaulty)}`, {
+          serial: unit.serial,
+          fault: claim.fault,
+          status: t(`labels.claimStatus.${claim.status}`),
+        })}
+      />
+    )),
+  );
+}
