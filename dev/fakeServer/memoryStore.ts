@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
 import type {
+  DownloadStore,
   RowStore,
   RowVersion,
   SessionRecord,
@@ -34,10 +35,32 @@ function createVersionStore({versions}: Tenant, undoLog: UndoLog): VersionStore 
         .sort((left, right) => left.version - right.version)
         .slice(0, limit);
     },
+    async listEarlierVersions(maxVersion, limit) {
+      return [...versions.values()]
+        .filter(entry => entry.version <= maxVersion)
+        .sort((left, right) => right.version - left.version)
+        .slice(0, limit);
+    },
     async upsertVersions(entries) {
       for (const entry of entries) {
         undoLog.setEntry(versions, `${entry.tableName}/${entry.rowId}`, entry);
       }
+    },
+  };
+}
+
+function createDownloadStore(store: RowStore): DownloadStore {
+  return {
+    async listUnsoldUnits({afterId, limit}) {
+      return (await store.listRows('stockUnits'))
+        .filter(unit => unit.status !== 'sold' && unit.id > (afterId ?? ''))
+        .slice(0, limit);
+    },
+    async listOpenPlans({afterId, limit}) {
+      return (await store.listRows('emiPlans'))
+        .filter(plan => plan.balanceMinor > 0 && plan.saleId > (afterId ?? ''))
+        .sort((left, right) => (left.saleId < right.saleId ? -1 : 1))
+        .slice(0, limit);
     },
   };
 }
@@ -85,6 +108,7 @@ function createTransaction(
   };
   return {
     ...store,
+    ...createDownloadStore(store),
     ...createSessionStore(store, businessId),
     businessId,
     runInSavepoint: undoLog.runAtomically,

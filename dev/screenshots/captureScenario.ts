@@ -1,4 +1,4 @@
-import type {Language} from '@torit/domain';
+import {isDownloadRunning, type Language} from '@torit/domain';
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import type {AppPage} from '../browser/appPage';
@@ -27,7 +27,7 @@ async function signInToDemoShop(app: AppPage, email: string): Promise<void> {
   await app.signInWithEmail(email);
   const lastPage = app.page.waitForResponse(async response => {
     const page = response.url().includes('/sync/changes') && (await response.json());
-    return page && page.cursor === page.latestVersion;
+    return page && page.cursor === page.latestVersion && !isDownloadRunning(page.downloadCursors);
   });
   await app.pressButton(/BR1/);
   await lastPage;

@@ -20,7 +20,9 @@ export const {
 } = api.injectEndpoints({
   endpoints: builder => ({
     countSyncIssues: builder.query<SyncIssueCounts, void>({
-      queryFn: createQueryFn(({database}) => countSyncIssues(database.orm)),
+      queryFn: createQueryFn(({database, deviceNumber}) =>
+        countSyncIssues(database.orm, deviceNumber),
+      ),
       providesTags: ['sales', 'rejectedOperations', 'flaggedOperations', 'bulkStocks'],
     }),
     listSyncIssues: builder.infiniteQuery<SyncIssue[], void, PageRange>({

@@ -6,16 +6,13 @@ import {reportError} from './api';
 export interface SyncStatus {
   isConnected: boolean;
   isSyncing: boolean;
-  /** How much of the server's data this device has downloaded, from 0 to 1. */
-  completedFraction: number;
-  /** Why the latest sync failed; null after a success. */
+  /** Why the latest sync failed; null once a later one has stored a page. */
   lastError: AppError | null;
 }
 
 const initialState: SyncStatus = {
   isConnected: true,
   isSyncing: false,
-  completedFraction: 0,
   lastError: null,
 };
 
@@ -43,8 +40,8 @@ export function convertToStatusChanges(event: SyncEvent): Partial<SyncStatus> {
       return {isConnected: event.isConnected};
     case 'started':
       return {isSyncing: true};
-    case 'progressed':
-      return {completedFraction: event.completedFraction};
+    case 'pageStored':
+      return {lastError: null};
     case 'succeeded':
       return {isSyncing: false, lastError: null};
     case 'failed':

@@ -6,6 +6,7 @@ import {InventoryScreen} from '../screens/inventory/InventoryScreen';
 import {SellScreen} from '../screens/sell/SellScreen';
 import {ServiceScreen} from '../screens/service/ServiceScreen';
 import {TabBar} from './components/TabBar';
+import {renderDownloadLayout} from './downloadLayout';
 import type {TabParamList} from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -19,7 +20,10 @@ export function MainTabs(): ReactNode {
   const canManageStock = useHasRole('stock_clerk');
   const canOpenService = useHasRole('service_desk', 'buyer');
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator
+      screenLayout={renderDownloadLayout}
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       {canSell && <Tabs.Screen name="Sell" component={SellScreen} />}
       {canManageStock && <Tabs.Screen name="Inventory" component={InventoryScreen} />}

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hasRole} from '@torit/domain';
 import type {ComponentType, ReactNode} from 'react';
 import {useShopProfile} from '../context/ShopProfileContext';
+import {renderDownloadLayout} from './downloadLayout';
 import {MainTabs} from './MainTabs';
 import {CHECKOUT_SCREENS} from './routes/checkoutRoutes';
 import {EMI_SCREENS} from './routes/emiRoutes';
@@ -35,7 +36,7 @@ export function RootStack(): ReactNode {
     ([, {allowedRoles}]) => allowedRoles?.some(role => hasRole(staff.roles, role)) ?? true,
   );
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenLayout={renderDownloadLayout} screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       {allowedScreens.map(([name, {component}]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />

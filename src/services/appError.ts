@@ -9,6 +9,7 @@ import {PrinterError, type PrinterErrorCode} from '../platform/printer';
 import {ApprovalRequiredError} from '../session/approvalPrompt';
 import {ConnectionError} from '../sync/apiClient';
 import {ClockUnconfirmedError} from '../sync/sessionClock';
+import {DownloadIncompleteError} from '../sync/withheldFields';
 
 export type AppErrorCode =
   | RejectionReason
@@ -17,6 +18,7 @@ export type AppErrorCode =
   | 'needs_connection'
   | 'clock_unconfirmed'
   | 'approval_required'
+  | 'download_incomplete'
   | 'storage_full'
   | 'unexpected';
 
@@ -58,6 +60,9 @@ export function convertToAppError(error: unknown): AppError {
   }
   if (error instanceof ApprovalRequiredError) {
     return {code: 'approval_required', detail: null};
+  }
+  if (error instanceof DownloadIncompleteError) {
+    return {code: 'download_incomplete', detail: null};
   }
   return isAppError(error) ? error : {code: 'unexpected', detail: null};
 }

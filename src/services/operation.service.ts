@@ -23,6 +23,7 @@ import {ApprovalRequiredError, type ApprovalRequest} from '../session/approvalPr
 import type {ShopSession} from '../session/shopSession';
 import {getCorrectedTime} from '../sync/clockState';
 import {appendToOutbox} from '../sync/outbox';
+import {assertRestrictedFieldsStored} from '../sync/withheldFields';
 import {getOperationSubject} from './operationSubject.service';
 
 /** Makes the operation's other local writes through `orm`. It runs again after an approval. */
@@ -66,6 +67,7 @@ async function applyAndEnqueue(
   if (header.approverId) {
     await requireStaffWithRole(store, header.approverId, 'owner');
   }
+  await assertRestrictedFieldsStored(orm, getRequiredRole(operation.operationType));
   const operationId = generateId();
   const context = {...header, store, businessId, operationId};
   const outcome = await applyOperation(context, operation);

@@ -1,5 +1,5 @@
 import type {BulkStock, FlaggedOperation, Product} from '@torit/domain';
-import {desc, eq, lt} from 'drizzle-orm';
+import {and, desc, eq, like, lt} from 'drizzle-orm';
 import {bulkStocks, flaggedOperations, rejectedOperations, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
@@ -17,6 +17,8 @@ export interface SyncIssueCounts {
   /** All issues, rejected operations included. */
   issueCount: number;
   rejectedOperationCount: number;
+  /** The conflicting sales that this device made. */
+  deviceConflictCount: number;
 }
 
 export interface NegativeStock {
@@ -39,7 +41,13 @@ type IssueSource =
   | {issueType: 'flag'; row: FlaggedOperation}
   | {issueType: 'negativeStock'; row: BulkStock};
 
-export async function countSyncIssues(orm: Orm): Promise<SyncIssueCounts> {
+/** A provisional number ends with `-P<deviceNumber>-<deviceSeq>`. */
+function countDeviceConflicts(orm: Orm, deviceNumber: number): Promise<number> {
+  const isFromDevice = like(sales.provisionalNo, `%-P${deviceNumber}-%`);
+  return orm.$count(sales, and(IS_SALE_IN_CONFLICT, isFromDevice));
+}
+
+export async function countSyncIssues(orm: Orm, deviceNumber: number): Promise<SyncIssueCounts> {
   const rejectedOperationCount = await orm.$count(rejectedOperations);
   const conflictCount = await orm.$count(sales, IS_SALE_IN_CONFLICT);
   const flagCount = await orm.$count(flaggedOperations, IS_FLAG_UNREVIEWED);
@@ -47,6 +55,7 @@ export async function countSyncIssues(orm: Orm): Promise<SyncIssueCounts> {
   return {
     issueCount: rejectedOperationCount + conflictCount + flagCount + negativeStockCount,
     rejectedOperationCount,
+    deviceConflictCount: await countDeviceConflicts(orm, deviceNumber),
   };
 }
 

@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {getDeviceState} from '../database/deviceState';
-import {outbox, photos} from '../database/schema';
+import {outbox, photos, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 
 export interface SyncSummary {
@@ -8,6 +8,8 @@ export interface SyncSummary {
   pendingOperationCount: number;
   pendingSaleCount: number;
   pendingPhotoCount: number;
+  /** Sales with neither a number nor a conflict. A pushed sale's conflict arrives with a pull. */
+  undecidedSaleCount: number;
   /** Null until the first download is complete. */
   lastSyncedAt: string | null;
 }
@@ -18,6 +20,7 @@ export async function getSyncSummary(orm: Orm): Promise<SyncSummary> {
     pendingOperationCount: await orm.$count(outbox),
     pendingSaleCount: await orm.$count(outbox, eq(outbox.operationType, 'sale.create')),
     pendingPhotoCount: await orm.$count(photos, eq(photos.isUploaded, false)),
+    undecidedSaleCount: await orm.$count(sales, eq(sales.syncState, 'local')),
     lastSyncedAt,
   };
 }

@@ -96,7 +96,7 @@ export async function openStoredSession(
   const syncEngine = new SyncEngine(platform, database, apiClient, clock, deliverOutbox);
   const photoUploader = new PhotoUploader(platform.clock, database, apiClient);
   syncEngine.subscribeToEvents(event => {
-    if (event.type === 'succeeded') {
+    if (event.type === 'pageStored') {
       photoUploader.requestUpload();
     }
   });

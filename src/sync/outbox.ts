@@ -1,5 +1,5 @@
 import {LIMITS, OperationRejectedError, outboxOpSchema, type OutboxOp} from '@torit/domain';
-import {gt} from 'drizzle-orm';
+import {gt, max} from 'drizzle-orm';
 import {z} from 'zod';
 import {outbox} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -34,6 +34,12 @@ export async function listQueuedStaffIds(orm: Orm): Promise<string[]> {
   return rows
     .flatMap(({authorId, approverId}) => [authorId, approverId])
     .filter(staffId => staffId !== null);
+}
+
+/** Returns 0 if the outbox is empty. */
+export async function getLastQueueIndex(orm: Orm): Promise<number> {
+  const [{queueIndex}] = await orm.select({queueIndex: max(outbox.queueIndex)}).from(outbox);
+  return queueIndex ?? 0;
 }
 
 /** Returns the oldest operations that fit in one request. An oversized one is returned alone. */

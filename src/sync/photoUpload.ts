@@ -44,7 +44,7 @@ export class PhotoUploader {
         this.isUploadQueued = false;
         return this.uploadDuePhotos(this.clock.getCurrentTime().getTime());
       })
-      // The photos stay pending, and the next successful sync requests another upload.
+      // The photos stay pending, and the next pulled page requests another upload.
       .catch(() => undefined);
   }
 

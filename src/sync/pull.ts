@@ -1,15 +1,29 @@
-import {ApiError, PAYLOAD_VERSION, TABLE_NAMES, type ChangesPage} from '@torit/domain';
+import {
+  ApiError,
+  isDownloadRunning,
+  PAYLOAD_VERSION,
+  TABLE_NAMES,
+  type ChangesPage,
+  type TableChanges,
+} from '@torit/domain';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
+import {outbox} from '../database/schema';
 import {deleteRows, replaceRows} from '../database/serverRows';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import type {ApiClient} from './apiClient';
+import {advanceDownload, type DownloadState} from './downloadState';
 import {isOutboxEmpty} from './outbox';
 import type {SessionClock} from './sessionClock';
+import {dropFieldGroups} from './withheldFields';
 
-export interface PullProgress {
-  isComplete: boolean;
-  /** The device's cursor over the server's latest version, from 0 to 1. */
-  completedFraction: number;
+/** A request from cursor 0 has no download cursors, because its response decides whether to start one. */
+function formatChangesPath(state: DownloadState): string {
+  const {pullCursor: cursor, sellingCursor, restrictedCursor, historyCursor} = state;
+  const query = cursor === 0 ? {cursor} : {cursor, sellingCursor, restrictedCursor, historyCursor};
+  const parameters = Object.entries(query)
+    .filter(([, value]) => value !== null)
+    .map(([name, value]) => `${name}=${value}`);
+  return `/sync/changes?${parameters.join('&')}`;
 }
 
 /** A server of payload version 1 ignores the version header, and its rows lack later columns. */
@@ -22,49 +36,57 @@ function assertCurrentPage({payloadVersion}: ChangesPage): void {
   }
 }
 
-async function applyChanges(orm: Orm, page: ChangesPage): Promise<void> {
+/**
+ * Skips the rows that queued operations have changed. Pushing an operation gives those rows new
+ * versions, whatever its result, so a later page brings them.
+ */
+async function applyChanges(orm: Orm, changes: TableChanges[]): Promise<void> {
+  const operations = await orm.select({changedKeys: outbox.changedKeys}).from(outbox);
+  const queuedKeys = operations.flatMap(operation => operation.changedKeys);
   // A newer server may send tables that this build lacks.
-  for (const {tableName, rows, deletedIds} of page.changes.filter(changes =>
-    TABLE_NAMES.includes(changes.tableName),
-  )) {
-    await replaceRows(orm, tableName, rows);
-    await deleteRows(orm, tableName, deletedIds);
+  const knownChanges = changes.filter(({tableName}) => TABLE_NAMES.includes(tableName));
+  for (const {tableName, rows, deletedIds} of knownChanges) {
+    const queuedIds = new Set(
+      queuedKeys.filter(key => key.tableName === tableName).map(key => key.rowId),
+    );
+    await replaceRows(
+      orm,
+      tableName,
+      rows.filter(row => !queuedIds.has(row.id)),
+    );
+    await deleteRows(
+      orm,
+      tableName,
+      deletedIds.filter(rowId => !queuedIds.has(rowId)),
+    );
   }
 }
 
-/**
- * Downloads the next page and stores it with its cursor. A page that arrives after a new local
- * write is discarded, because it could overwrite that write; the caller pushes and asks again.
- */
+/** Stores the next page with its cursors. `isComplete` means that nothing is left to pull or push. */
 export async function pullNextPage(
   database: ShopDatabase,
   apiClient: ApiClient,
   clock: SessionClock,
   timeoutMs: number,
-): Promise<PullProgress> {
-  const {pullCursor, lastSyncedAt} = await getDeviceState(database.orm);
+): Promise<{isComplete: boolean}> {
+  const path = formatChangesPath(await getDeviceState(database.orm));
   const page = await clock.measureRequest(() =>
-    apiClient.sendRequest<ChangesPage>(
-      'GET',
-      `/sync/changes?cursor=${pullCursor}`,
-      undefined,
-      timeoutMs,
-    ),
+    apiClient.sendRequest<ChangesPage>('GET', path, undefined, timeoutMs),
   );
 
   assertCurrentPage(page);
 
   return database.runTransaction(async orm => {
+    const nextState = advanceDownload(await getDeviceState(orm), page);
+    const isLastPage = nextState.pullCursor >= page.latestVersion && !isDownloadRunning(nextState);
     await clock.saveState(orm);
-    if (!(await isOutboxEmpty(orm))) {
-      return {isComplete: false, completedFraction: pullCursor / page.latestVersion};
-    }
-    const isComplete = page.cursor >= page.latestVersion;
-    await applyChanges(orm, page);
+    await dropFieldGroups(orm, page.withheldFieldGroups);
+    await applyChanges(orm, page.changes);
     await updateDeviceState(orm, {
-      pullCursor: page.cursor,
-      lastSyncedAt: isComplete ? page.serverTime : lastSyncedAt,
+      ...nextState,
+      withheldFieldGroups: page.withheldFieldGroups,
+      ...(isLastPage && {lastSyncedAt: page.serverTime}),
     });
-    return {isComplete, completedFraction: page.cursor / page.latestVersion};
+    return {isComplete: isLastPage && (await isOutboxEmpty(orm))};
   });
 }

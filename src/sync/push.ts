@@ -10,7 +10,7 @@ import {outbox, rejectedOperations, sales} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import {ignoreStorageFullError, isStorageFullError} from '../database/storageErrors';
 import type {ApiClient} from './apiClient';
-import {readNextBatch, type QueuedOperation} from './outbox';
+import {getLastQueueIndex, readNextBatch, type QueuedOperation} from './outbox';
 
 async function saveResult(
   orm: Orm,
@@ -94,16 +94,18 @@ async function pushBatch(
 }
 
 /**
- * Sends the outbox in order until it is empty. A failed request leaves its operations queued. A
- * proxy's body limit can be lower than the server's, so a 413 halves the batch. On a full disk every
- * batch is still sent, but stays queued; the storage error is thrown after the last one.
+ * Sends the operations that are queued now, in order. Waiting for later ones could keep a busy device
+ * from ever pulling. A failed request leaves its operations queued. A proxy's body limit can be lower
+ * than the server's, so a 413 halves the batch. On a full disk every batch is still sent, but stays
+ * queued; the storage error is thrown after the last one.
  */
 export async function pushOutbox(database: ShopDatabase, apiClient: ApiClient): Promise<void> {
+  const lastQueueIndex = await getLastQueueIndex(database.orm);
   let maxOperationCount: number = LIMITS.pushOperationCount;
   let afterQueueIndex = 0;
   let storageError: unknown = null;
   let batch = await readNextBatch(database.orm, maxOperationCount);
-  while (batch.length > 0) {
+  while (batch.length > 0 && batch[0].queueIndex <= lastQueueIndex) {
     try {
       await pushBatch(database, apiClient, batch);
     } catch (error) {

@@ -152,6 +152,21 @@ describe('backoff', () => {
     expect(await runScheduledSyncs(1)).toEqual([2_000]);
   });
 
+  test('does not grow while each sync stores a page', async () => {
+    let requestCount = 0;
+    interceptRequests(device, 'GET /sync/changes', async sendRequest => {
+      requestCount += 1;
+      if (requestCount % 2 === 0) {
+        throw new TypeError('Network request failed');
+      }
+      const page = await (await sendRequest()).json();
+      return Response.json({...page, latestVersion: page.cursor + 1});
+    });
+    await runUntilSyncEnds(() => syncEngine.requestSync());
+
+    expect(await runScheduledSyncs(3)).toEqual([2_000, 2_000, 2_000]);
+  });
+
   test('extends the timeout until a page that takes 100 s arrives', async () => {
     const {sendHttpRequest} = shop.server;
     shop.server.sendHttpRequest = (url, init) => {

@@ -3,7 +3,7 @@ import type {ShopDatabase} from '../database/shopDatabase';
 import type {Platform, Unsubscribe} from '../platform';
 import type {ApiClient} from './apiClient';
 import {calculatePullTimeout, calculateRetryDelay} from './backoff';
-import {pullNextPage, type PullProgress} from './pull';
+import {pullNextPage} from './pull';
 import type {SessionClock} from './sessionClock';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 30_000;
 export type SyncEvent =
   | {type: 'connectivityChanged'; isConnected: boolean}
   | {type: 'started'}
-  | {type: 'progressed'; completedFraction: number}
+  | {type: 'pageStored'}
   | {type: 'succeeded'}
   | {type: 'failed'; error: unknown};
 
@@ -114,22 +114,21 @@ export class SyncEngine {
   private async runSync(): Promise<void> {
     clearTimeout(this.timeoutId);
     this.emitEvent({type: 'started'});
+    let hasStoredPage = false;
     try {
-      let progress: PullProgress;
-      do {
+      let isComplete = false;
+      while (!isComplete) {
         await this.deliverOutbox();
-        progress = await pullNextPage(
-          this.database,
-          this.apiClient,
-          this.clock,
-          calculatePullTimeout(this.failureCount),
-        );
-        this.emitEvent({type: 'progressed', completedFraction: progress.completedFraction});
-      } while (!progress.isComplete);
+        const timeoutMs = calculatePullTimeout(this.failureCount);
+        ({isComplete} = await pullNextPage(this.database, this.apiClient, this.clock, timeoutMs));
+        hasStoredPage = true;
+        this.emitEvent({type: 'pageStored'});
+      }
       this.failureCount = 0;
       this.emitEvent({type: 'succeeded'});
     } catch (error) {
-      this.failureCount += 1;
+      // Otherwise each interruption of a long download would double the delay before the rest.
+      this.failureCount = hasStoredPage ? Math.max(this.failureCount, 1) : this.failureCount + 1;
       this.emitEvent({type: 'failed', error});
       throw error;
     } finally {

@@ -10,7 +10,7 @@ export async function runScenario({app, t, captureScreen}: ScenarioContext): Pro
   });
   await app.signInWithEmail(DEMO_LOGINS.owner.email);
   await app.pressButton(/BR1/);
-  await app.waitForText(t('home.download.title'));
+  await app.waitForText(t('download.title'));
   await captureScreen('downloading');
 
   await app.page.route(PULL_URL_PATTERN, route => route.abort());

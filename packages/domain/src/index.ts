@@ -2,6 +2,7 @@ export * from './api/administration';
 export * from './api/auth';
 export * from './api/catalog';
 export * from './api/dataExport';
+export * from './api/download';
 export * from './api/errors';
 export * from './api/photos';
 export * from './api/sellerData';

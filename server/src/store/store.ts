@@ -1,7 +1,12 @@
 // A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
-import type {Business, RowKey, Staff} from '@torit/domain';
+import type {Business, EmiPlan, RowKey, Staff, StockUnit} from '@torit/domain';
 import type {SessionRow, StoredRow, StoredTableName} from './rows';
 import type {SignInStore} from './signInStore';
+
+export interface IdPage {
+  afterId: string | null;
+  limit: number;
+}
 
 /** A `TenantStore` that also covers the server's own tables. */
 export interface RowStore {
@@ -27,7 +32,7 @@ export interface RowStore {
   /** Returns rows in ascending id order: all of them, or those of `page`. */
   listRows<Name extends StoredTableName>(
     tableName: Name,
-    page?: {afterId: string | null; limit: number},
+    page?: IdPage,
   ): Promise<StoredRow<Name>[]>;
   insertRows<Name extends StoredTableName>(tableName: Name, rows: StoredRow<Name>[]): Promise<void>;
   /** Inserts `row`, or replaces the row that has its id. */
@@ -50,8 +55,18 @@ export interface VersionStore {
   getLatestVersion(): Promise<number>;
   /** Returns the lowest `limit` versions above `afterVersion`, in ascending order. */
   listVersions(afterVersion: number, limit: number): Promise<RowVersion[]>;
+  /** Returns the highest `limit` versions up to `maxVersion`, in descending order. */
+  listEarlierVersions(maxVersion: number, limit: number): Promise<RowVersion[]>;
   /** `rowVersions` repeats no key. */
   upsertVersions(rowVersions: RowVersion[]): Promise<void>;
+}
+
+/** The current rows of tables that also hold history. */
+export interface DownloadStore {
+  /** Returns the units whose status is not `sold`, in ascending id order. */
+  listUnsoldUnits(page: IdPage): Promise<StockUnit[]>;
+  /** Returns the plans with a balance. The order and `page.afterId` refer to `saleId`. */
+  listOpenPlans(page: IdPage): Promise<EmiPlan[]>;
 }
 
 export interface BusinessStore {
@@ -82,7 +97,8 @@ export interface SessionStore {
 }
 
 /** A transaction that can reach the rows of one business only. */
-export interface TenantTransaction extends RowStore, VersionStore, BusinessStore, SessionStore {
+export interface TenantTransaction
+  extends RowStore, VersionStore, DownloadStore, BusinessStore, SessionStore {
   businessId: string;
   /** Rolls back the writes of `callback` if it throws. The transaction stays usable. */
   runInSavepoint<Result>(callback: () => Promise<Result>): Promise<Result>;

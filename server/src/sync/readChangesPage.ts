@@ -1,44 +1,81 @@
 import {
+  isDownloadRunning,
+  listWithheldFieldGroups,
   PAYLOAD_VERSION,
-  TABLE_NAMES,
   type ChangesPage,
+  type ChangesQuery,
+  type EmiPlan,
+  type FieldGroup,
   type TableChanges,
-  type TableName,
 } from '@torit/domain';
+import type {Session} from '../auth/sessions';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {TenantTransaction} from '../store/store';
+import {readDownloadPage} from './readDownloadPage';
+import {readKeyChanges, readPlanDetails, withholdFields} from './tableChanges';
 
-async function readTableChanges(
-  transaction: TenantTransaction,
-  tableName: TableName,
-  rowIds: string[],
-): Promise<TableChanges> {
-  const rows = await transaction.getRows(tableName, rowIds);
-  const existingIds = new Set(rows.map(row => row.id));
-  return {tableName, rows, deletedIds: rowIds.filter(rowId => !existingIds.has(rowId))};
+type PageContent = Pick<ChangesPage, 'changes' | 'cursor' | 'latestVersion' | 'downloadCursors'>;
+
+function listOpenPlans(changes: TableChanges[]): EmiPlan[] {
+  return changes
+    .flatMap(({tableName, rows}) => (tableName === 'emiPlans' ? (rows as EmiPlan[]) : []))
+    .filter(plan => plan.balanceMinor > 0);
 }
 
-/** `transaction` must be a snapshot, so that the rows are those of the listed versions. */
-export async function readChangesPage(
-  {clock, pageSize}: ServerContext,
+/**
+ * Returns the changes after `cursor`, and fills the rest of the page with the rows of a download.
+ * `transaction` must be a snapshot, so that the rows are those of the listed versions.
+ */
+async function readPageContent(
   transaction: TenantTransaction,
-  cursor: number,
-): Promise<ChangesPage> {
+  {cursor, ...downloadCursors}: ChangesQuery,
+  pageSize: number,
+  withheldFieldGroups: FieldGroup[],
+): Promise<PageContent> {
   const latestVersion = await transaction.getLatestVersion();
   // A cursor can exceed the latest version only after a restore from backup. Everything is resent.
   const afterVersion = cursor > latestVersion ? 0 : cursor;
   const entries = await transaction.listVersions(afterVersion, pageSize);
-  const changes: TableChanges[] = [];
-  for (const tableName of TABLE_NAMES) {
-    const rowIds = entries.filter(entry => entry.tableName === tableName).map(entry => entry.rowId);
-    if (rowIds.length > 0) {
-      changes.push(await readTableChanges(transaction, tableName, rowIds));
-    }
-  }
-  return {
-    changes,
+  const content: PageContent = {
+    changes: await readKeyChanges(transaction, entries),
     cursor: entries.at(-1)?.version ?? afterVersion,
     latestVersion,
+    downloadCursors,
+  };
+  if (!isDownloadRunning(downloadCursors)) {
+    return content;
+  }
+  // A reversal can reopen a plan whose other rows the download has not reached.
+  content.changes.push(...(await readPlanDetails(transaction, listOpenPlans(content.changes))));
+  const limit = pageSize - entries.length;
+  if (limit > 0) {
+    const page = await readDownloadPage(transaction, downloadCursors, limit, withheldFieldGroups);
+    content.changes.push(...page.changes);
+    content.downloadCursors = page.cursors;
+  }
+  return content;
+}
+
+export async function readChangesPage(
+  {store, clock, pageSize}: ServerContext,
+  {businessId, latestVersion, provenStaff}: Session,
+  query: ChangesQuery,
+): Promise<ChangesPage> {
+  const {cursor, ...downloadCursors} = query;
+  const withheldFieldGroups = listWithheldFieldGroups(provenStaff.flatMap(staff => staff.roles));
+  // Most polls find no change, and need no second transaction.
+  const isIdle = cursor === latestVersion && !isDownloadRunning(downloadCursors);
+  const content: PageContent = isIdle
+    ? {changes: [], cursor, latestVersion, downloadCursors}
+    : await store.readSnapshot(businessId, transaction =>
+        readPageContent(transaction, query, pageSize, withheldFieldGroups),
+      );
+  return {
+    ...content,
+    changes: content.changes
+      .filter(({rows, deletedIds}) => rows.length > 0 || deletedIds.length > 0)
+      .map(changes => withholdFields(changes, withheldFieldGroups)),
+    withheldFieldGroups,
     serverTime: getTimestamp(clock),
     payloadVersion: PAYLOAD_VERSION,
   };

@@ -5,6 +5,8 @@ export const errors = defineMessages({
   en: {
     needs_connection: 'Needs connection',
     clock_unconfirmed: 'Nothing was saved. Try again, and confirm the date and time',
+    download_incomplete:
+      'This phone is still downloading the shop’s data. Stay online and try again',
     storage_full: 'This phone is full. Delete some videos or other apps, then try again',
     unexpected: 'That did not work. Try again',
     invalid_request: 'Some details are not valid. Check them and try again',
@@ -80,6 +82,7 @@ export const errors = defineMessages({
   bn: {
     needs_connection: 'ইন্টারনেট লাগবে',
     clock_unconfirmed: 'কিছু সেভ হয়নি। আবার চেষ্টা করে তারিখ ও সময় নিশ্চিত করুন',
+    download_incomplete: 'দোকানের তথ্য এখনো ডাউনলোড হচ্ছে। ইন্টারনেট চালু রেখে আবার চেষ্টা করুন',
     storage_full: 'ফোনে জায়গা নেই। কিছু ভিডিও বা অন্য অ্যাপ মুছে আবার চেষ্টা করুন',
     unexpected: 'কাজটি হয়নি। আবার চেষ্টা করুন',
     invalid_request: 'কিছু তথ্য ঠিক নেই। দেখে আবার চেষ্টা করুন',

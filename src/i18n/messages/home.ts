@@ -13,10 +13,6 @@ export const home = defineMessages({
     latestSales: 'Latest sales',
     noSales: 'No sales today',
     noSalesMessage: 'Each sale will show here.',
-    download: {
-      title: 'Downloading the shop’s data',
-      message: 'Today’s totals show when it is complete.',
-    },
     shortcuts: {
       History: 'History',
       EmiPlans: 'Dues and EMI',
@@ -39,10 +35,6 @@ export const home = defineMessages({
     latestSales: 'সর্বশেষ বিক্রি',
     noSales: 'আজ কোনো বিক্রি হয়নি',
     noSalesMessage: 'বিক্রি হলেই এখানে দেখা যাবে।',
-    download: {
-      title: 'দোকানের তথ্য ডাউনলোড হচ্ছে',
-      message: 'শেষ হলে আজকের হিসাব দেখা যাবে।',
-    },
     shortcuts: {
       History: 'বিক্রির খাতা',
       EmiPlans: 'বাকি ও কিস্তি',

@@ -7,6 +7,7 @@ export * from './clock';
 export * from './common';
 export * from './customers';
 export * from './documents';
+export * from './download';
 export * from './emi';
 export * from './errors';
 export * from './history';

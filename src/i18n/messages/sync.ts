@@ -41,6 +41,8 @@ export const sync = defineMessages({
       'The server did not accept {{count, number}} change. Show this phone to the owner.',
     showOwner_other:
       'The server did not accept {{count, number}} changes. Show this phone to the owner.',
+    tellOwner_one: '{{count, number}} sale from this phone needs review. Tell the owner.',
+    tellOwner_other: '{{count, number}} sales from this phone need review. Tell the owner.',
     noIssuesHint: 'When two phones disagree about a sale or stock, it appears here.',
     conflict: {
       title: 'Sales to resolve',
@@ -258,6 +260,8 @@ export const sync = defineMessages({
     noIssues: 'যাচাই করার কিছু নেই',
     showOwner_one: 'সার্ভার {{count, number}}টি পরিবর্তন নেয়নি। ফোনটি মালিককে দেখান।',
     showOwner_other: 'সার্ভার {{count, number}}টি পরিবর্তন নেয়নি। ফোনটি মালিককে দেখান।',
+    tellOwner_one: 'এই ফোনের {{count, number}}টি বিক্রি যাচাই করতে হবে। মালিককে জানান।',
+    tellOwner_other: 'এই ফোনের {{count, number}}টি বিক্রি যাচাই করতে হবে। মালিককে জানান।',
     noIssuesHint: 'বিক্রি বা স্টকের হিসাব দুই ফোনে না মিললে এখানে দেখা যাবে।',
     conflict: {
       title: 'যেসব বিক্রি ঠিক করতে হবে',

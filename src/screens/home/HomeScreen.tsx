@@ -1,17 +1,19 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {IconButton, QueryView, Screen} from '../../components';
+import {IconButton, Screen} from '../../components';
+import {DownloadGate} from '../../components/download/DownloadGate';
 import {useShopProfile} from '../../context/ShopProfileContext';
-import {useGetSyncSummaryQuery, useSyncNowMutation} from '../../features/syncApi';
+import {useSyncNowMutation} from '../../features/syncApi';
 import {useDhakaDate} from '../../hooks/useDhakaDate';
+import {useDownloadProgress} from '../../hooks/useDownloadProgress';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useTheme} from '../../theme';
 import {ClockWarning} from '../clock/ClockWarning';
 import {SyncBadge} from '../sync/components/SyncBadge';
 import {DaySummary} from './components/DaySummary';
-import {DownloadProgressCard} from './components/DownloadProgressCard';
+import {Shortcuts} from './components/Shortcuts';
 
 export function HomeScreen(): ReactNode {
   const {t} = useTranslation();
@@ -20,7 +22,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useRootNavigation();
   const {business, branch} = useShopProfile();
   const date = useDhakaDate();
-  const syncSummaryQuery = useGetSyncSummaryQuery();
+  const downloadProgress = useDownloadProgress('history');
   const [syncNow, {isLoading: isRefreshing}] = useSyncNowMutation();
 
   // The sync badge reports a failure.
@@ -51,18 +53,11 @@ export function HomeScreen(): ReactNode {
           progressBackgroundColor={colors.surface}
         />
       }>
-      <QueryView query={syncSummaryQuery}>
-        {({lastSyncedAt}) => (
-          <>
-            <ClockWarning />
-            {lastSyncedAt === null ? (
-              <DownloadProgressCard onRetry={startSync} />
-            ) : (
-              <DaySummary date={date} />
-            )}
-          </>
-        )}
-      </QueryView>
+      <ClockWarning />
+      <DownloadGate requiredData="history">
+        <DaySummary date={date} />
+      </DownloadGate>
+      {downloadProgress?.stage === 'history' && <Shortcuts />}
     </Screen>
   );
 }

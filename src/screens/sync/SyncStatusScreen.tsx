@@ -13,7 +13,11 @@ export function SyncStatusScreen({navigation}: RootScreenProps<'SyncStatus'>): R
   const isOwner = useHasRole('owner');
   const isConnected = useIsConnected();
   const summaryQuery = useGetSyncSummaryQuery();
-  const {issueCount = 0, rejectedOperationCount = 0} = useCountSyncIssuesQuery().data ?? {};
+  const {
+    issueCount = 0,
+    rejectedOperationCount = 0,
+    deviceConflictCount = 0,
+  } = useCountSyncIssuesQuery().data ?? {};
   const [syncNow, {isLoading: isSyncRequested}] = useSyncNowMutation();
 
   return (
@@ -33,6 +37,9 @@ export function SyncStatusScreen({navigation}: RootScreenProps<'SyncStatus'>): R
       }>
       {!isOwner && rejectedOperationCount > 0 && (
         <Notice tone="error" message={t('sync.showOwner', {count: rejectedOperationCount})} />
+      )}
+      {!isOwner && deviceConflictCount > 0 && (
+        <Notice tone="error" message={t('sync.tellOwner', {count: deviceConflictCount})} />
       )}
       <QueryView query={summaryQuery}>
         {summary => (

@@ -1,6 +1,7 @@
 import type {IconName} from '../../components';
 import type {SyncStatus} from '../../features/syncStatusSlice';
 import type {SyncSummary} from '../../services/syncSummary.service';
+import type {DownloadProgress} from '../../sync/downloadState';
 import type {Tone} from '../../theme';
 
 type SyncPhase = 'offline' | 'outdated' | 'failed' | 'downloading' | 'pending' | 'synced';
@@ -18,15 +19,19 @@ export function countPendingUploads(summary: SyncSummary): number {
   return summary.pendingOperationCount + summary.pendingPhotoCount;
 }
 
-export function getSyncPhase(status: SyncStatus, summary: SyncSummary): SyncPhase {
+export function getSyncPhase(
+  status: SyncStatus,
+  summary: SyncSummary,
+  downloadProgress: DownloadProgress | null,
+): SyncPhase {
   if (!status.isConnected) {
     return 'offline';
   }
   if (status.lastError) {
     return status.lastError.code === 'app_outdated' ? 'outdated' : 'failed';
   }
-  if (summary.lastSyncedAt === null) {
+  if (downloadProgress) {
     return 'downloading';
   }
-  return countPendingUploads(summary) > 0 ? 'pending' : 'synced';
+  return countPendingUploads(summary) > 0 || summary.undecidedSaleCount > 0 ? 'pending' : 'synced';
 }

@@ -1,8 +1,10 @@
 import {z} from 'zod';
+import type {FieldGroup} from '../entities/restrictedFields';
 import {TABLE_NAMES, type Row, type TableName} from '../entities/tables';
 import type {ConflictSummary, RejectionReason} from '../operations/outcome';
 import {idSchema, timestampSchema} from '../validation/fields';
 import {LIMITS} from '../validation/limits';
+import type {DownloadCursors} from './download';
 
 /** Carries the `PAYLOAD_VERSION` of the build that sends a request. */
 export const PAYLOAD_VERSION_HEADER = 'x-payload-version';
@@ -59,13 +61,17 @@ export interface TableChanges<Name extends TableName = TableName> {
   deletedIds: string[];
 }
 
-/** The response of `GET /sync/changes?cursor=`. */
+/** The response of `GET /sync/changes`. */
 export interface ChangesPage {
   changes: TableChanges[];
-  /** The business version up to which the device is complete after applying this page. */
+  /** The version of the last change in this page. */
   cursor: number;
   /** The current business version. Another page follows while `cursor` is below it. */
   latestVersion: number;
+  /** The request's download cursors, after this page. */
+  downloadCursors: DownloadCursors;
+  /** The groups whose fields are blank in `changes`. */
+  withheldFieldGroups: FieldGroup[];
   serverTime: string;
   /** The server's `PAYLOAD_VERSION`, which determines the shape of the rows. */
   payloadVersion: number;

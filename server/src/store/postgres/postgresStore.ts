@@ -7,6 +7,7 @@ import type {Store, TransactionCallback} from '../store';
 import {assertEncryptionKey} from './assertEncryptionKey';
 import {createDatabase} from './connection';
 import {createPostgresBusinessStore} from './postgresBusinessStore';
+import {createPostgresDownloadStore} from './postgresDownloadStore';
 import {createPostgresRowStore} from './postgresRowStore';
 import {createPostgresSessionStore} from './postgresSessionStore';
 import {createPostgresSignInStore} from './postgresSignInStore';
@@ -79,6 +80,7 @@ export function createPostgresStore(
         callback({
           ...createPostgresRowStore(connection, businessId),
           ...createPostgresVersionStore(connection, businessId),
+          ...createPostgresDownloadStore(connection, businessId),
           ...createPostgresBusinessStore(connection, businessId),
           ...createPostgresSessionStore(connection, businessId),
           businessId,

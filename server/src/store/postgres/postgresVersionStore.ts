@@ -1,4 +1,4 @@
-import {and, desc, gt, sql} from 'drizzle-orm';
+import {and, desc, gt, lte, sql} from 'drizzle-orm';
 import type {VersionStore} from '../store';
 import type {Connection} from './connection';
 import {matchBusiness} from './rowQueries';
@@ -29,6 +29,17 @@ export function createPostgresVersionStore(
           .from(rowVersions)
           .where(and(matchBusiness(rowVersions), gt(version, sql.placeholder('afterVersion'))))
           .orderBy(version)
+          .limit(sql.placeholder('limit')),
+      );
+    },
+
+    listEarlierVersions(maxVersion, limit) {
+      return executePrepared('listEarlierVersions', {businessId, maxVersion, limit}, () =>
+        database
+          .select({tableName, rowId, version})
+          .from(rowVersions)
+          .where(and(matchBusiness(rowVersions), lte(version, sql.placeholder('maxVersion'))))
+          .orderBy(desc(version))
           .limit(sql.placeholder('limit')),
       );
     },

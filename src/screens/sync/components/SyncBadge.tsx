@@ -7,58 +7,58 @@ import {useGetSyncSummaryQuery} from '../../../features/syncApi';
 import {useCountSyncIssuesQuery} from '../../../features/syncIssueApi';
 import {selectSyncStatus} from '../../../features/syncStatusSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
+import {useDownloadProgress} from '../../../hooks/useDownloadProgress';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {MIN_TOUCH_SIZE} from '../../../theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {countPendingUploads, getSyncPhase, SYNC_PHASE_APPEARANCES} from '../syncPhase';
 
-function SyncStatusLink(badgeProps: ComponentProps<typeof Badge>): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useRootNavigation();
-  return (
-    <Touchable
-      aria-label={`${t('sync.title')}: ${badgeProps.label}`}
-      onPress={() => navigation.navigate('SyncStatus')}
-      style={styles.touchTarget}>
-      <Badge {...badgeProps} />
-    </Touchable>
-  );
-}
-
-/** Summarizes the sync state and opens Sync status. Pending uploads take precedence over issues. */
+/** Summarizes the sync state and the issues, and opens Sync status. */
 export function SyncBadge(): ReactNode {
   const {t} = useTranslation();
+  const navigation = useRootNavigation();
   const isOwner = useHasRole('owner');
   const status = useAppSelector(selectSyncStatus);
+  const downloadProgress = useDownloadProgress('all');
   const {data: summary} = useGetSyncSummaryQuery();
   const {data: issueCounts} = useCountSyncIssuesQuery();
   if (!summary || !issueCounts) {
     return null;
   }
 
-  const phase = getSyncPhase(status, summary);
+  const phase = getSyncPhase(status, summary, downloadProgress);
   const pendingCount = countPendingUploads(summary);
-  // A rejected operation exists only on this device, so every role must notice it.
-  const issueCount = isOwner ? issueCounts.issueCount : issueCounts.rejectedOperationCount;
-  if (phase === 'outdated') {
-    return <SyncStatusLink {...SYNC_PHASE_APPEARANCES.outdated} label={t('sync.phase.outdated')} />;
+  // Every role must notice the issues with this device's own work.
+  const issueCount = isOwner
+    ? issueCounts.issueCount
+    : issueCounts.rejectedOperationCount + issueCounts.deviceConflictCount;
+  const badges: ComponentProps<typeof Badge>[] = [];
+  if (phase !== 'synced' || issueCount === 0) {
+    const showsCount = pendingCount > 0 && phase !== 'outdated';
+    const label = showsCount ? t('sync.toSync', {pendingCount}) : t(`sync.phase.${phase}`);
+    badges.push({...SYNC_PHASE_APPEARANCES[phase], label});
   }
-  if (pendingCount === 0 && issueCount > 0) {
-    return (
-      <SyncStatusLink
-        tone="error"
-        icon="alert-circle-outline"
-        label={t('sync.issueCount', {count: issueCount})}
-      />
-    );
+  if (issueCount > 0) {
+    const label = t('sync.issueCount', {count: issueCount});
+    badges.push({tone: 'error', icon: 'alert-circle-outline', label});
   }
   return (
-    <SyncStatusLink
-      {...SYNC_PHASE_APPEARANCES[phase]}
-      label={pendingCount > 0 ? t('sync.toSync', {pendingCount}) : t(`sync.phase.${phase}`)}
-    />
+    <Touchable
+      aria-label={`${t('sync.title')}: ${badges.map(badge => badge.label).join(', ')}`}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={styles.touchTarget}>
+      {badges.map(badge => (
+        <Badge key={badge.icon} {...badge} />
+      ))}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, DetailRow, ListRow, Notice, ProgressBar} from '../../../components';
 import {selectSyncStatus} from '../../../features/syncStatusSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
+import {useDownloadProgress} from '../../../hooks/useDownloadProgress';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {SyncSummary} from '../../../services/syncSummary.service';
@@ -13,7 +14,8 @@ export function SyncPhaseCard({summary}: {summary: SyncSummary}): ReactNode {
   const {formatDateTime, formatPercent} = useFormatters();
   const {getErrorMessage} = useErrorMessages();
   const status = useAppSelector(selectSyncStatus);
-  const phase = getSyncPhase(status, summary);
+  const downloadProgress = useDownloadProgress('all');
+  const phase = getSyncPhase(status, summary, downloadProgress);
   const {icon, tone} = SYNC_PHASE_APPEARANCES[phase];
   return (
     <Card>
@@ -23,15 +25,16 @@ export function SyncPhaseCard({summary}: {summary: SyncSummary}): ReactNode {
         title={t(`sync.phase.${phase}`)}
         subtitle={t(`sync.phaseHint.${phase}`)}
       />
-      {summary.lastSyncedAt === null ? (
+      {downloadProgress && (
         <>
           <DetailRow
             label={t('sync.downloaded')}
-            value={formatPercent(Math.floor(status.completedFraction * 100))}
+            value={formatPercent(Math.floor(downloadProgress.completedFraction * 100))}
           />
-          <ProgressBar label={t('sync.downloaded')} fraction={status.completedFraction} />
+          <ProgressBar label={t('sync.downloaded')} fraction={downloadProgress.completedFraction} />
         </>
-      ) : (
+      )}
+      {summary.lastSyncedAt !== null && (
         <DetailRow label={t('sync.lastSynced')} value={formatDateTime(summary.lastSyncedAt)} />
       )}
       {phase === 'failed' && (
