@@ -35,18 +35,20 @@ export function createBulkCartLine(product: Product, sellUnit: SellUnit, qty: nu
   };
 }
 
-/** Returns a new line for `unit`. A used unit has its own price and warranty. */
+/** Returns a new line for `unit`. A used unit has its own price and warranty, without the model's terms. */
 export function createUnitCartLine(product: Product, unit: StockUnit): CartLine {
   const listPriceMinor = unit.resalePriceMinor ?? product.priceMinor;
+  const isUsed = unit.source === 'trade_in';
   return {
     ...createBulkCartLine(product, 'piece', 1),
     stockUnitId: unit.id,
     serial: unit.serial,
     secondarySerial: unit.secondarySerial,
-    isUsed: unit.source === 'trade_in',
+    isUsed,
     listPriceMinor,
     unitPriceMinor: listPriceMinor,
     warrantyMonths: unit.resaleWarrantyMonths ?? product.warrantyMonths,
+    warrantyTermsText: isUsed ? '' : product.warrantyTermsText,
   };
 }
 

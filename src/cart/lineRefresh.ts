@@ -28,7 +28,7 @@ export function refreshLine(line: CartLine, product: Product): CartLine {
     variant: product.variant,
     vatRatePct: product.vatRatePct,
     warrantyMonths: line.isUsed ? line.warrantyMonths : product.warrantyMonths,
-    warrantyTermsText: product.warrantyTermsText,
+    warrantyTermsText: line.isUsed ? '' : product.warrantyTermsText,
     listPriceMinor,
     unitPriceMinor,
     previousPriceMinor: previousPriceMinor === unitPriceMinor ? undefined : previousPriceMinor,

@@ -31,6 +31,7 @@ export const documents = defineMessages({
     imei: 'IMEI',
     serial: 'Serial',
     warrantyUntil: 'Warranty until {{date}}',
+    noWarranty: 'No warranty',
     warrantyTerms: 'Warranty terms',
     listPrice: 'List price {{amount}}',
     free: 'Free',
@@ -111,7 +112,6 @@ export const documents = defineMessages({
       replacedAt: 'Replaced on',
       oldUnit: 'Taken back',
       newUnit: 'Given in its place',
-      noWarranty: 'No warranty',
       note: 'Keep this slip with the invoice.',
     },
     test: {
@@ -149,6 +149,7 @@ export const documents = defineMessages({
     imei: 'IMEI',
     serial: 'সিরিয়াল',
     warrantyUntil: 'ওয়ারেন্টি {{date}} পর্যন্ত',
+    noWarranty: 'ওয়ারেন্টি নেই',
     warrantyTerms: 'ওয়ারেন্টির শর্ত',
     listPrice: 'নির্ধারিত দাম {{amount}}',
     free: 'ফ্রি',
@@ -229,7 +230,6 @@ export const documents = defineMessages({
       replacedAt: 'বদলের সময়',
       oldUnit: 'ফেরত নেওয়া হলো',
       newUnit: 'বদলে দেওয়া হলো',
-      noWarranty: 'ওয়ারেন্টি নেই',
       note: 'স্লিপটি চালানপত্রের সঙ্গে রাখুন।',
     },
     test: {

@@ -3,7 +3,7 @@ import type {DocumentField, DocumentLocale} from './documentText';
 import {describeLine, formatQuantity, type TaxDocumentLine} from './taxDocument';
 
 function describeWarranty(
-  {warrantyUntil}: SaleLine,
+  {warrantyUntil, isUsed}: SaleLine,
   termsReference: string | undefined,
   {t, formatNumericDate}: DocumentLocale,
 ): string[] {
@@ -12,7 +12,11 @@ function describeWarranty(
   if (termsReference) {
     return [`${expiry ?? t('documents.warrantyTerms')} ${termsReference}`];
   }
-  return expiry ? [expiry] : [];
+  if (expiry) {
+    return [expiry];
+  }
+  // The buyer of a used unit could otherwise assume the warranty of a new one.
+  return isUsed ? [t('documents.noWarranty')] : [];
 }
 
 /** Returns how far the line is below its list value, before the sale's discount. */

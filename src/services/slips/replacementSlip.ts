@@ -34,7 +34,7 @@ export const replacementSlip: SlipDefinition = {
         const {t, formatNumericDate, formatNumericDateTime} = locale;
         const warrantyText = warrantyUntil
           ? t('documents.warrantyUntil', {date: formatNumericDate(warrantyUntil)})
-          : t('documents.replacement.noWarranty');
+          : t('documents.noWarranty');
         return [
           createCenteredBlock(t('documents.replacement.title'), 'strong'),
           DIVIDER_BLOCK,
