@@ -5,7 +5,7 @@ import {text} from 'node:stream/consumers';
 
 const HOST = '127.0.0.1';
 
-/** The form fields of one request: `api_key`, `to`, `msg` and `sender_id`. */
+/** The form fields of one request: `api_key`, `to`, `msg` and, optionally, `sender_id`. */
 type ReceivedSms = Record<string, string>;
 
 interface LocalSmsServer {

@@ -23,6 +23,15 @@ test('posts the message as a form', async () => {
   ]);
 });
 
+test('omits sender_id when senderId is null', async () => {
+  const messages = [];
+  smsServer = await startSmsServer({onMessage: sms => messages.push(sms)});
+
+  await createHttpSmsGateway(smsServer.url).sendSms({...MESSAGE, senderId: null});
+
+  expect(Object.keys(messages[0])).toEqual(['api_key', 'to', 'msg']);
+});
+
 test.each([
   [200, '{"error": 405, "msg": "secret-key is invalid"}', 'HTTP 200 with error 405'],
   [200, 'secret-key', 'HTTP 200 with error null'],

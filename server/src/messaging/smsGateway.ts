@@ -4,7 +4,8 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 
 export interface SmsMessage {
   apiKey: string;
-  senderId: string;
+  /** Null sends from the gateway's own number. The gateway refuses an id that it has not approved. */
+  senderId: string | null;
   /** In the form `01XXXXXXXXX`. */
   phone: string;
   text: string;
@@ -23,6 +24,7 @@ async function readErrorCode(response: Response): Promise<number | null> {
   return replySchema.safeParse(body).data?.error ?? null;
 }
 
+/** Follows the `sendsms` API of Alpha SMS (sms.net.bd). */
 export function createHttpSmsGateway(
   gatewayUrl: string,
   timeoutMs = DEFAULT_TIMEOUT_MS,
@@ -35,7 +37,7 @@ export function createHttpSmsGateway(
           api_key: apiKey,
           to: `88${phone}`,
           msg: text,
-          sender_id: senderId,
+          ...(senderId !== null && {sender_id: senderId}),
         }),
         // Following a redirect would send the API key to another address.
         redirect: 'error',

@@ -72,6 +72,16 @@ test('replaces credentials', async () => {
   ]);
 });
 
+test('saves the SMS gateway without a sender ID', async () => {
+  await openGateways();
+  await pressButton(/^SMS gateway/);
+  await fillField('API key', 'sms-key');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', {name: /Configured/})).toHaveTextContent(/SMS gateway/);
+});
+
 test('removes credentials', async () => {
   await openGateways();
   await saveBkashKey('first-key');
@@ -92,7 +102,7 @@ test('SMS set up from a trade-in verifies the seller', async () => {
 
   await pressButton('Set up');
   await pressButton(/^SMS gateway/);
-  await fillField('Sender ID', 'NodiGadgets');
+  await fillField(/^Sender ID/, 'NodiGadgets');
   await fillField('API key', 'sms-key');
   await pressButton('Save');
   await screen.findByText('Configured');

@@ -26,8 +26,8 @@ export type Gateway = (typeof GATEWAYS)[number];
 
 /** The body of `PUT /credentials/:gateway`. No route returns these values. */
 export const gatewayCredentialsSchema = z.object({
-  /** The merchant id of a payment provider, or the sender id of the SMS gateway. */
-  accountId: nameSchema,
+  /** The merchant id of a payment provider, or the optional sender id of the SMS gateway. */
+  accountId: nameSchema.nullable(),
   apiKey: noteSchema,
   apiSecret: noteSchema.nullable(),
 });

@@ -21,9 +21,12 @@ import {
   saveGatewayCredentials,
 } from '../../../services/gatewayCredentials.service';
 
-const formSchema = gatewayCredentialsSchema.extend({
-  apiSecret: createOptionalInputSchema(gatewayCredentialsSchema.shape.apiSecret.unwrap()),
+const {accountId, apiSecret} = gatewayCredentialsSchema.shape;
+const smsFormSchema = gatewayCredentialsSchema.extend({
+  accountId: createOptionalInputSchema(accountId.unwrap()),
+  apiSecret: createOptionalInputSchema(apiSecret.unwrap()),
 });
+const paymentFormSchema = smsFormSchema.extend({accountId: accountId.unwrap()});
 
 interface CredentialsSheetProps {
   gateway: Gateway;
@@ -45,7 +48,7 @@ export function CredentialsSheet({
   const gatewayType = gateway === 'sms' ? 'sms' : 'payment';
   const hasApiSecret = gatewayType === 'payment';
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(gatewayType === 'sms' ? smsFormSchema : paymentFormSchema),
     defaultValues: {accountId: '', apiKey: '', apiSecret: ''},
   });
 
@@ -87,6 +90,8 @@ export function CredentialsSheet({
         name="accountId"
         nextName="apiKey"
         inputType="literal"
+        isOptional={gatewayType === 'sms'}
+        hint={gatewayType === 'sms' ? t('settings.gateways.senderIdHint') : undefined}
         label={t(`settings.gateways.${gatewayType}.accountId`)}
       />
       <FormTextField
