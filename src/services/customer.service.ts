@@ -1,15 +1,10 @@
-import {
-  normalizeDigitString,
-  normalizeSearchText,
-  parseCustomerPhone,
-  type Customer,
-} from '@torit/domain';
-import {and, eq, inArray, isNotNull, isNull, or, sql, type SQL} from 'drizzle-orm';
+import {normalizeSearchText, parseCustomerPhone, type Customer} from '@torit/domain';
+import {and, eq, inArray, isNotNull, isNull, or, type SQL} from 'drizzle-orm';
 import {alias, type SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {customers} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {PageRange} from './pagination';
-import {matchSearchTerm} from './textSearch';
+import {matchPhoneSubstring, matchSearchTerm} from './textSearch';
 
 interface CustomerColumns {
   name: SQLiteColumn;
@@ -17,11 +12,7 @@ interface CustomerColumns {
 }
 
 function matchNameOrPhone({name, phone}: CustomerColumns, term: string): SQL | undefined {
-  const digitString = normalizeDigitString(term).replace(/^\+88/, '');
-  return or(
-    /^\d+$/.test(digitString) ? sql`instr(${phone}, ${digitString}) > 0` : undefined,
-    matchSearchTerm(name, term),
-  );
+  return or(matchPhoneSubstring(phone, term), matchSearchTerm(name, term));
 }
 
 /** Holds if every term of `searchText` is in the name or the phone. */

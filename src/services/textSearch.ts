@@ -1,4 +1,4 @@
-import {localizeDigits, normalizeSearchText} from '@torit/domain';
+import {localizeDigits, normalizeDigitString, normalizeSearchText} from '@torit/domain';
 import {or, sql, type SQL} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 
@@ -26,4 +26,10 @@ export function matchSearchTerm(column: SQLiteColumn, term: string): SQL | undef
   return or(
     ...digitSetPatterns.map(likePattern => sql`${normalizedText} like ${likePattern} escape '!'`),
   );
+}
+
+/** Holds if the phone number in `column` contains `searchText`, which may have the country code. */
+export function matchPhoneSubstring(column: SQLiteColumn, searchText: string): SQL | undefined {
+  const digitString = normalizeDigitString(searchText).replace(/^(\+88|(00)?88(?=01\d{4}))/, '');
+  return /^\d+$/.test(digitString) ? sql`instr(${column}, ${digitString})` : undefined;
 }

@@ -1,6 +1,5 @@
 import {
   findUnitBySerials,
-  normalizeDigitString,
   normalizeSerial,
   requireRow,
   type Product,
@@ -11,13 +10,14 @@ import {
   type StockUnit,
   type TradeIn,
 } from '@torit/domain';
-import {desc, eq, or, sql, type SQL} from 'drizzle-orm';
+import {desc, eq, or, type SQL} from 'drizzle-orm';
 import {products, stockUnits, tradeIns} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import type {PageRange} from './pagination';
 import {matchSerialSubstring} from './stockUnit.service';
+import {matchPhoneSubstring} from './textSearch';
 
 export interface TradeInFilter {
   branchId: string;
@@ -51,10 +51,9 @@ export interface SerialCheck {
 }
 
 function matchSearchText(searchText: string): SQL | undefined {
-  const digitString = normalizeDigitString(searchText);
   return or(
     matchSerialSubstring(searchText),
-    digitString === '' ? undefined : sql`instr(${tradeIns.sellerPhone}, ${digitString})`,
+    matchPhoneSubstring(tradeIns.sellerPhone, searchText),
   );
 }
 

@@ -23,15 +23,18 @@ export function buildTradeInOperation(
   values: IntakeValues,
 ): OperationWithPhotos {
   const {device, condition, price} = values;
-  const {nidPhotos, ...sellerFields} = values.seller;
+  const {nidPhotos, sellerName, sellerNid, sellerPhone, phoneVerified} = values.seller;
   const newProduct = buildNewProduct(values);
   return {
     operation: {
       operationType: 'tradeIn.create',
       payload: {
         ...ids,
-        ...sellerFields,
         ...price,
+        sellerName,
+        sellerNid,
+        sellerPhone,
+        phoneVerified,
         newProduct,
         productId: newProduct?.id ?? device.productId,
         serial: device.serial,

@@ -50,6 +50,8 @@ export const sellerSchema = z.object({
   sellerNid: payloadFields.sellerNid,
   nidPhotos: photoDraftsSchema.length(1, reportAs('required')),
   sellerPhone: payloadFields.sellerPhone,
+  /** The phone to which an SMS code was last sent. */
+  codeRecipient: z.string().nullable(),
   /** Null until `sellerPhone` is verified. */
   phoneVerified: payloadFields.phoneVerified.nullable().pipe(payloadFields.phoneVerified),
 });

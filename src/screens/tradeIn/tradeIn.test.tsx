@@ -237,6 +237,17 @@ describe('going back', () => {
     expect(screen.getByRole('button', {name: 'NID photo'})).toBeVisible();
   });
 
+  test('keeps the SMS code field', async () => {
+    await fillThroughSellerStep(SMS_AVAILABLE);
+    await pressButton('Send SMS code');
+    await screen.findByLabelText('SMS code');
+
+    await pressButton('Back');
+    await pressButton('Next');
+
+    expect(await screen.findByLabelText('SMS code')).toBeVisible();
+  });
+
   test('leaves the first step only after the input is discarded', async () => {
     await fillThroughSellerStep();
     await pressButton('Back');

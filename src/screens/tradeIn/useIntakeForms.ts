@@ -38,6 +38,7 @@ export function useIntakeForms(): {[Name in StepName]: StepForm<Name>} {
         sellerNid: '',
         nidPhotos: [],
         sellerPhone: '',
+        codeRecipient: null,
         phoneVerified: null,
       },
     }),

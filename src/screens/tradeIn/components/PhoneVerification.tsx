@@ -15,6 +15,8 @@ import {SellerCodeForm} from './SellerCodeForm';
 interface PhoneVerificationProps {
   tradeInId: string;
   phone: string;
+  isCodeSent: boolean;
+  onCodeSent(): void;
   onVerified(method: PhoneVerificationMethod): void;
 }
 
@@ -22,6 +24,8 @@ interface PhoneVerificationProps {
 export function PhoneVerification({
   tradeInId,
   phone,
+  isCodeSent,
+  onCodeSent,
   onVerified,
 }: PhoneVerificationProps): ReactNode {
   const {t} = useTranslation();
@@ -33,12 +37,11 @@ export function PhoneVerification({
   const isOwner = useHasRole('owner');
   const [requestSellerCode, {error: requestError, reset: clearRequestError}] =
     useRequestSellerCodeMutation();
-  const [isCodeSent, setIsCodeSent] = useState(false);
   const [isConfirmingManually, setIsConfirmingManually] = useState(false);
 
   const codeRequest = useAsyncAction(async () => {
     await requestSellerCode({tradeInId, phone, language}).unwrap();
-    setIsCodeSent(true);
+    onCodeSent();
     showToast(t('tradeIn.verification.codeSent'));
   });
   const canConfirmManually = !isConnected || isCodeSent || codeRequest.error !== null;

@@ -18,6 +18,7 @@ export function SellerPhoneCard({form, tradeInId}: SellerPhoneCardProps): ReactN
   const {getValidationMessage} = useErrorMessages();
   const {field, fieldState} = useController({control: form.control, name: 'sellerPhone'});
   const verification = useController({control: form.control, name: 'phoneVerified'});
+  const codeRecipient = useController({control: form.control, name: 'codeRecipient'}).field;
   const phone = parsePhone(field.value);
   const unverifiedMessage = verification.fieldState.error && t('tradeIn.verification.required');
 
@@ -53,6 +54,8 @@ export function SellerPhoneCard({form, tradeInId}: SellerPhoneCardProps): ReactN
           key={phone}
           tradeInId={tradeInId}
           phone={phone}
+          isCodeSent={codeRecipient.value === phone}
+          onCodeSent={() => codeRecipient.onChange(phone)}
           onVerified={recordVerification}
         />
       )}
