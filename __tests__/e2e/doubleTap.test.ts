@@ -113,7 +113,9 @@ describe.each([60, 150, 300])('with %d ms between taps', intervalMs => {
   test('a double tap on a phone’s tile selects no serial', async () => {
     await tapRepeatedly(getProductTile(app, 'Galaxy A55'), 2);
 
-    expect(await app.page.getByRole('checkbox', {checked: false}).count()).toBe(4);
+    expect(await app.page.getByRole('checkbox', {name: /^\d{15}$/, checked: false}).count()).toBe(
+      4,
+    );
   });
 
   test('a double tap that opens a sheet does not close it through the backdrop', async () => {
@@ -127,7 +129,7 @@ describe.each([60, 150, 300])('with %d ms between taps', intervalMs => {
   test('every tap on a tile counts', async () => {
     await tapRepeatedly(getProductTile(app, 'Type-C cable'), 3);
 
-    expect(await readText(app, /^\d+ items$/)).toBe('5 items');
+    expect(await countButtons('Cart, 5 items, ৳500.00')).toBe(1);
   });
 
   test('every tap on a stepper counts', async () => {

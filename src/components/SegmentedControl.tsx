@@ -1,9 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII} from '../theme';
 import {AppText} from './AppText';
 import type {ChoiceProps} from './choice';
 import {Touchable} from './Touchable';
+
+/** More options than this fit a small phone only up to `LIMITED_FONT_SCALE`. */
+const MAX_SCALING_OPTION_COUNT = 3;
+const LIMITED_FONT_SCALE = 1.3;
 
 export function SegmentedControl<Value>({
   label,
@@ -22,13 +26,16 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}>
+            style={[styles.touchTarget, option.label.includes(' ') && styles.wrappingTarget]}>
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 size="small"
                 isBold={isSelected}
                 color={isSelected ? 'textOnFill' : 'textPrimary'}
-                align="center">
+                align="center"
+                maxFontSizeMultiplier={
+                  options.length > MAX_SCALING_OPTION_COUNT ? LIMITED_FONT_SCALE : undefined
+                }>
                 {option.label}
               </AppText>
             </View>
@@ -49,15 +56,16 @@ const useStyles = createStylesHook(colors => ({
   },
   touchTarget: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     padding: 3,
   },
+  // A label of one word does not shrink, because it would break inside the word.
+  wrappingTarget: {flexShrink: 1},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 1,
     borderRadius: RADII.field,
   },
   selectedSegment: {backgroundColor: colors.accentFill},

@@ -1,13 +1,14 @@
 import type {WalletMethod} from '@torit/domain';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {AppText, Column, Notice, Row} from '..';
 import {useShopProfile} from '../../context/ShopProfileContext';
-import {createStylesHook, RADII} from '../../theme';
+import {createStylesHook, RADII, TABLET_MIN_WIDTH} from '../../theme';
 import {useIsCompactLayout} from '../../hooks/useIsCompactLayout';
 
+const TABLET_SIZE = 200;
 const REGULAR_SIZE = 148;
 const COMPACT_SIZE = 128;
 // Scanners expect a margin of 4 modules. A payload of over 26 bytes is at least 29 modules wide.
@@ -22,7 +23,8 @@ interface WalletQrImageProps {
 export function WalletQrImage({method, payload}: WalletQrImageProps): ReactNode {
   const {t} = useTranslation();
   const styles = useStyles();
-  const size = useIsCompactLayout() ? COMPACT_SIZE : REGULAR_SIZE;
+  const phoneSize = useIsCompactLayout() ? COMPACT_SIZE : REGULAR_SIZE;
+  const size = useWindowDimensions().width >= TABLET_MIN_WIDTH ? TABLET_SIZE : phoneSize;
   return (
     <View
       accessible
