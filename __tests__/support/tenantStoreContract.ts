@@ -1,6 +1,6 @@
 import {generateId, TABLE_NAMES, type TenantStore} from '@torit/domain';
 import {createMemoryTables, createMemoryTenantStore} from '../../dev/fakeServer/memoryTenantStore';
-import {buildCustomer, buildNewBusiness, createShopInStore} from '../../dev/fixtures';
+import {buildBranch, buildCustomer, buildNewBusiness, createShopInStore} from '../../dev/fixtures';
 
 /** Calls `callback` with a store that has no rows and belongs to `businessId`. */
 type RunWithEmptyStore = (
@@ -59,6 +59,15 @@ async function buildSampleShop() {
   const walletSale = await shop.sellPhoneByWallet('A2', '0012345678');
   await shop.returnFirstLine(walletSale.saleId);
   await shop.buyUsedPhone('U1');
+  const otherBranch = buildBranch({code: 'BR2'});
+  await shop.runOperation('branch.create', otherBranch);
+  await shop.runOperation('stock.transfer', {
+    sourceBranchId: shop.branchId,
+    targetBranchId: otherBranch.id,
+    units: [],
+    quantities: [{productId: shop.cable.id, pieceCount: 1}],
+  });
+  await shop.runOperation('product.update', {id: shop.cable.id, changes: {priceMinor: 60_00}});
   return {shop, tables};
 }
 

@@ -148,3 +148,26 @@ test('a collection that was reversed before its rejected sale arrives stays reve
   expect(await device.listRows('emiPlans')).toMatchObject([{balanceMinor: 4_400_00}]);
   expect(await getMoneyFlow(device)).toMatchObject({netMinor: 1_000_00});
 });
+
+describe.each(['stock.receiveUnits', 'product.create'])(
+  'retrying a rejected %s whose unit was sold',
+  rejectedType => {
+    let saleId;
+
+    beforeEach(async () => {
+      ({device} = await setUpStockedShop());
+      saleId = await sellUnit(device, await stockSerializedProduct(device, ['B1']), 'B1');
+      await syncWithRejection(rejectedType);
+      await retryRejectedOperations(device.session, {});
+      await device.syncNow();
+    });
+
+    test('leaves the unit sold', async () => {
+      expect(await getUnit(device, 'B1')).toMatchObject({status: 'sold', currentSaleId: saleId});
+    });
+
+    test('numbers the sale', async () => {
+      expect(await device.listRows('sales')).toMatchObject([{receiptNo: 'BR1-2026-27-000001'}]);
+    });
+  },
+);

@@ -46,6 +46,12 @@ export function createMemoryTenantStore(
     async hasRow(tableName, columnName, value) {
       return [...tables[tableName].values()].some(row => row[columnName] === value);
     },
+    async listLaterMovements({productId, branchId, createdAt}) {
+      return [...tables.stockMovements.values()].filter(
+        row =>
+          row.productId === productId && row.branchId === branchId && row.createdAt > createdAt,
+      );
+    },
     async listRows(tableName, page) {
       return [...tables[tableName].values()]
         .filter(row => row.id > (page?.afterId ?? ''))

@@ -1,5 +1,6 @@
 import type {Row, TableName, TenantStore} from '@torit/domain';
-import {eq, inArray, type SQL} from 'drizzle-orm';
+import {and, eq, gt, inArray, type SQL} from 'drizzle-orm';
+import {stockMovements} from './schema';
 import type {Orm} from './shopDatabase';
 import {getSyncedColumn, getSyncedTable} from './syncedTables';
 
@@ -34,6 +35,18 @@ export function createSqliteTenantStore(orm: Orm): TenantStore {
         .where(eq(getSyncedColumn(tableName, columnName), value))
         .limit(1);
       return rows.length > 0;
+    },
+    listLaterMovements({productId, branchId, createdAt}) {
+      return orm
+        .select()
+        .from(stockMovements)
+        .where(
+          and(
+            eq(stockMovements.productId, productId),
+            eq(stockMovements.branchId, branchId),
+            gt(stockMovements.createdAt, createdAt),
+          ),
+        );
     },
     async insertRows(tableName, rows) {
       if (rows.length > 0) {

@@ -95,7 +95,20 @@ export async function getOperationSubject(
     case 'stock.receiveBulk':
       return {...(await describeProduct(store, payload.productId)), pieceCount: payload.pieceCount};
     case 'stock.adjustBulk':
-      return {...(await describeProduct(store, payload.productId)), pieceCount: payload.pieceDelta};
+      return {
+        ...(await describeProduct(store, payload.productId)),
+        pieceCount: payload.countedPieceCount,
+      };
+    case 'stock.transfer':
+      return {
+        name: (await store.getRow('branches', payload.targetBranchId))?.name,
+        products: await store.getRows(
+          'products',
+          payload.quantities.map(({productId}) => productId),
+        ),
+        serials: payload.units.map(unit => unit.serial),
+      };
+    case 'stock.correctUnit':
     case 'stock.writeOffUnit':
     case 'stock.restockUnit':
     case 'rma.create':

@@ -47,6 +47,20 @@ export async function populateShop(owner: StaffClient) {
   const tradeIn = buildTradeInPayload({branchId, productId: phone.id});
   const cableRefund = {method: 'cash', amountMinor: cable.priceMinor} as const;
   const collectionId = generateId();
+  const otherBranch = buildBranch({name: 'Uttara', code: 'UTT'});
+  const bulkReceipt = {
+    productId: cable.id,
+    branchId,
+    supplier: null,
+    totalCostMinor: 30_00,
+    pieceCount: 1,
+  };
+  const transfer = {
+    sourceBranchId: branchId,
+    targetBranchId: otherBranch.id,
+    units: [],
+    quantities: [{productId: cable.id, pieceCount: 1}],
+  };
   const claimId = generateId();
   const unitCorrection = {stockUnitId: deriveStockUnitId(business.id, 'A2'), reason: 'Damaged'};
   const buildUnitReceipt = (serial: string) => ({
@@ -60,6 +74,10 @@ export async function populateShop(owner: StaffClient) {
   await pushOps(owner, [
     buildOp(owner, 'customer.create', customer),
     buildOp(owner, 'emiTenure.save', emiTenure),
+    buildOp(owner, 'branch.create', otherBranch),
+    buildOp(owner, 'product.update', {id: phone.id, changes: {priceMinor: 44_000_00}}),
+    buildOp(owner, 'stock.receiveBulk', bulkReceipt),
+    buildOp(owner, 'stock.transfer', transfer),
     ...[emiSale, saleToVoid, saleToReturn, saleInConflict].map(sale =>
       buildOp(owner, 'sale.create', sale),
     ),
@@ -92,14 +110,13 @@ export async function populateShop(owner: StaffClient) {
       units: [],
     },
     'stock.receiveUnits': buildUnitReceipt('A4'),
-    'stock.receiveBulk': {
-      productId: cable.id,
-      branchId,
-      supplier: null,
-      totalCostMinor: 0,
-      pieceCount: 1,
+    'stock.receiveBulk': bulkReceipt,
+    'stock.adjustBulk': {productId: cable.id, branchId, countedPieceCount: 9, reason: 'Lost'},
+    'stock.transfer': transfer,
+    'stock.correctUnit': {
+      stockUnitId: unitCorrection.stockUnitId,
+      changes: {secondarySerial: 'A2B'},
     },
-    'stock.adjustBulk': {productId: cable.id, branchId, pieceDelta: -1, reason: 'Lost'},
     'stock.writeOffUnit': unitCorrection,
     'stock.restockUnit': unitCorrection,
     'sale.create': buildPhoneSale('A3'),

@@ -33,7 +33,7 @@ export const adjustBulk: Action = async context => {
   await device.commitOperation('stock.adjustBulk', {
     productId: (await pickProduct(context, 'bulk')).id,
     branchId: device.session.branchId,
-    pieceDelta: random.pickItem([-2, -1, 1, 2]),
+    countedPieceCount: random.generateInteger(0, 20),
     reason: 'Stock count',
   });
 };

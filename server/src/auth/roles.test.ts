@@ -53,6 +53,8 @@ test.each([
       'stock.receiveUnits',
       'stock.receiveBulk',
       'stock.adjustBulk',
+      'stock.transfer',
+      'stock.correctUnit',
       'stock.writeOffUnit',
       'stock.restockUnit',
     ],

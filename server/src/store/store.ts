@@ -1,5 +1,5 @@
 // A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
-import type {Business, EmiPlan, RowKey, Staff, StockUnit} from '@torit/domain';
+import type {Business, EmiPlan, RowKey, Staff, StockUnit, TenantStore} from '@torit/domain';
 import type {SessionRow, StoredRow, StoredTableName} from './rows';
 import type {SignInStore} from './signInStore';
 
@@ -29,6 +29,7 @@ export interface RowStore {
     columnName: keyof StoredRow<Name>,
     value: string,
   ): Promise<boolean>;
+  listLaterMovements: TenantStore['listLaterMovements'];
   /** Returns rows in ascending id order: all of them, or those of `page`. */
   listRows<Name extends StoredTableName>(
     tableName: Name,

@@ -15,6 +15,9 @@ import {
 } from '@torit/domain';
 import type {TenantTransaction} from '../store/store';
 
+/** These issues do not put a sale in conflict. */
+const FLAGGED_SALE_REASONS: FlagReason[] = ['credit_exceeded', 'sold_unit_changed'];
+
 type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
 
 /** `issueIndex` distinguishes the flags of one operation that have the same reason. */
@@ -133,6 +136,9 @@ export function buildIssueFlags(
     return [];
   }
   return outcome.issues
-    .filter(({reason}) => operation.operationType !== 'sale.create' || reason === 'credit_exceeded')
+    .filter(
+      ({reason}) =>
+        operation.operationType !== 'sale.create' || FLAGGED_SALE_REASONS.includes(reason),
+    )
     .map((issue, issueIndex) => buildFlag(outboxOp, operation, issue, issueIndex));
 }

@@ -13,7 +13,6 @@ import {runHandler, type ExecutedOperation, type HandlerContext} from './runHand
 /** What the operations of one push share. */
 interface BatchContext extends HandlerContext {
   deviceAuthors: Author[];
-  serverTime: Date;
 }
 
 function parseOutboxOp(input: unknown): OutboxOp {
@@ -33,7 +32,11 @@ export async function executeOperation(
   const operation = parseOperation(outboxOp);
   const flagReason = authorizeAuthor(deviceAuthors, outboxOp, operation.operationType);
 
-  const {result, changedKeys} = await runHandler({transaction, cipher}, outboxOp, operation);
+  const {result, changedKeys} = await runHandler(
+    {transaction, cipher, serverTime},
+    outboxOp,
+    operation,
+  );
   const flags = [
     ...buildArrivalFlags(outboxOp, operation, flagReason, serverTime),
     ...(await buildCorrectionFlags(transaction, outboxOp, operation)),

@@ -99,7 +99,9 @@ export function pushOperations(
       results.push(committedResults.get(input.id) ?? (await executeInSavepoint(input)));
       changedKeys.push(...readDeviceKeys(input));
     }
-    changedKeys.push(...(await replayDeferredOperations({transaction, cipher}, handleError)));
+    changedKeys.push(
+      ...(await replayDeferredOperations({transaction, cipher, serverTime}, handleError)),
+    );
     await transaction.insertRows(
       'operationResults',
       newResults.map(result => ({id: result.operationId, result})),

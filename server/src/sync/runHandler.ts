@@ -20,6 +20,7 @@ import {buildIssueFlags} from './buildFlags';
 export interface HandlerContext {
   transaction: TenantTransaction;
   cipher: DataCipher;
+  serverTime: Date;
 }
 
 export interface ExecutedOperation {
@@ -30,15 +31,16 @@ export interface ExecutedOperation {
 
 /** Applies an authorized operation, flags its issues and numbers its documents. */
 export async function runHandler(
-  {transaction, cipher}: HandlerContext,
+  {transaction, cipher, serverTime}: HandlerContext,
   outboxOp: OutboxOp,
   operation: Operation,
 ): Promise<ExecutedOperation> {
   const {id: operationId, authorId, approverId, createdAt} = outboxOp;
   const {businessId} = transaction;
   const store = trackChanges(transaction);
+  const serverTimes = {lastSyncedAt: outboxOp.lastServerTime, receivedAt: serverTime.toISOString()};
   const outcome = await applyOperation(
-    {store, businessId, operationId, authorId, approverId, createdAt},
+    {store, businessId, operationId, authorId, approverId, createdAt, serverTimes},
     operation,
   );
   await store.insertRows('flaggedOperations', buildIssueFlags(outboxOp, operation, outcome));
@@ -55,8 +57,8 @@ export async function runHandler(
     await recordSellerIdentity(cipher, transaction, operation.payload);
   }
 
-  if ('saleId' in operation.payload) {
-    // A change of unit can also end the conflict of another sale than `payload.saleId`.
+  if (operation.operationType !== 'sale.create') {
+    // Any operation that puts a unit into stock can end the conflict of a sale.
     for (const {rowId} of changedKeys.filter(key => key.tableName === 'sales')) {
       changedKeys.push(...(await listUnnumberedCreditNoteKeys(transaction, rowId)));
     }

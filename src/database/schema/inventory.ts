@@ -1,11 +1,15 @@
-import type {
-  MovementType,
-  ProductCategory,
-  SellUnit,
-  UnitEventType,
-  UnitSource,
-  UnitStatus,
+import {
+  DEFAULT_LOW_STOCK_THRESHOLD,
+  type CorrectableUnitFields,
+  type IssueItem,
+  type MovementType,
+  type ProductCategory,
+  type SellUnit,
+  type UnitEventType,
+  type UnitSource,
+  type UnitStatus,
 } from '@torit/domain';
+import {sql} from 'drizzle-orm';
 import {index, integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineBooleanColumn, defineIdColumn, defineJsonColumn} from './columns';
 
@@ -31,6 +35,7 @@ export const products = sqliteTable(
     vatRatePct: real().notNull(),
     warrantyMonths: integer().notNull(),
     warrantyTermsText: text().notNull(),
+    lowStockThreshold: integer().notNull().default(DEFAULT_LOW_STOCK_THRESHOLD),
     specs: defineJsonColumn<Record<string, string>>(),
     photoUrls: defineJsonColumn<string[]>(),
     photoIds: defineJsonColumn<string[]>(),
@@ -65,6 +70,9 @@ export const stockUnits = sqliteTable(
       table.status,
       table.receivedAt,
     ),
+    index('stock_units_in_stock')
+      .on(table.branchId, table.costMinor)
+      .where(sql`status = 'in_stock'`),
     index('stock_units_serial').on(table.serial),
     index('stock_units_secondary_serial').on(table.secondarySerial),
     index('stock_units_current_sale').on(table.currentSaleId),
@@ -80,6 +88,7 @@ export const unitEvents = sqliteTable(
     eventType: text().$type<UnitEventType>().notNull(),
     referenceId: text(),
     note: text(),
+    previousFields: text({mode: 'json'}).$type<Partial<CorrectableUnitFields>>(),
     staffId: text().notNull(),
     createdAt: text().notNull(),
   },
@@ -93,6 +102,7 @@ export const bulkStocks = sqliteTable(
     productId: text().notNull(),
     branchId: text().notNull(),
     qty: integer().notNull(),
+    countedAt: text(),
   },
   table => [index('bulk_stocks_product').on(table.productId, table.branchId)],
 );
@@ -108,8 +118,42 @@ export const stockMovements = sqliteTable(
     referenceId: text(),
     note: text(),
     totalCostMinor: integer(),
+    countedPieceCount: integer(),
     staffId: text().notNull(),
     createdAt: text().notNull(),
   },
   table => [index('stock_movements_product').on(table.productId, table.branchId, table.createdAt)],
+);
+
+export const stockTransfers = sqliteTable(
+  'stock_transfers',
+  {
+    id: defineIdColumn(),
+    sourceBranchId: text().notNull(),
+    targetBranchId: text().notNull(),
+    items: defineJsonColumn<IssueItem[]>(),
+    staffId: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  table => [index('stock_transfers_time').on(table.createdAt, table.id)],
+);
+
+export const deliveryTotals = sqliteTable('delivery_totals', {
+  id: defineIdColumn(),
+  pieceCount: integer().notNull(),
+  totalCostMinor: integer().notNull(),
+});
+
+export const priceChanges = sqliteTable(
+  'price_changes',
+  {
+    id: defineIdColumn(),
+    productId: text().notNull(),
+    sellUnit: text().$type<SellUnit>().notNull(),
+    previousPriceMinor: integer().notNull(),
+    priceMinor: integer().notNull(),
+    staffId: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  table => [index('price_changes_product').on(table.productId, table.createdAt)],
 );

@@ -84,6 +84,7 @@ export const saleLines = sqliteTable(
     totalMinor: integer().notNull(),
     vatRatePct: real().notNull(),
     vatMinor: integer().notNull(),
+    costMinor: integer(),
     warrantyUntil: text(),
     warrantyTermsText: text().notNull(),
     hasConflict: defineBooleanColumn(),

@@ -84,3 +84,8 @@ export const approvals = sqliteTable(
   },
   table => [index('approvals_reference').on(table.referenceId)],
 );
+
+export const editTimes = sqliteTable('edit_times', {
+  id: defineIdColumn(),
+  timesByFieldName: defineJsonColumn<Partial<Record<string, string>>>(),
+});

@@ -65,6 +65,8 @@ export const errors = defineMessages({
     corrected_trx_id_used: 'Another payment has this transaction ID',
     sale_has_customer: 'This sale already has a customer',
     unit_not_changed: 'The sale or the unit has just changed. Check the sale again',
+    sold_unit_changed:
+      'This unit has just been sold, moved or corrected. Remove it and scan it again',
     credit_exceeded: 'This exchange credit has already been used or paid out',
     surplus_replacement: 'The claimed unit has already been replaced, refunded or bought back',
     emi_return_incomplete: 'An EMI sale can only be returned in full',
@@ -139,6 +141,8 @@ export const errors = defineMessages({
     corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে',
     sale_has_customer: 'এই বিক্রিতে আগেই ক্রেতার নাম আছে',
     unit_not_changed: 'বিক্রি বা ইউনিটটি এইমাত্র বদলে গেছে। বিক্রিটি আবার দেখুন',
+    sold_unit_changed:
+      'ইউনিটটি এইমাত্র বিক্রি হয়েছে, বা এর শাখা বা তথ্য বদলেছে। বাদ দিয়ে আবার স্ক্যান করুন',
     credit_exceeded: 'এক্সচেঞ্জের এই টাকা আগেই ব্যবহার করা বা দিয়ে দেওয়া হয়েছে',
     surplus_replacement: 'ক্লেইমের ইউনিটটি আগেই বদলে দেওয়া, ফেরত নেওয়া বা কিনে নেওয়া হয়েছে',
     emi_return_incomplete: 'কিস্তির বিক্রিতে সব পণ্য একসঙ্গে ফেরত নিতে হয়',

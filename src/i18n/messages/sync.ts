@@ -104,6 +104,7 @@ export const sync = defineMessages({
         sale_has_customer: 'This customer was not added, because another phone had added another.',
         unit_not_changed:
           'The sale was not changed to this unit, because another phone had changed the sale or the unit.',
+        sold_unit_changed: 'One phone sold this unit while another moved or corrected it.',
         credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
         unverified_author:
           'This is in the name of someone who was no longer signed in on that phone.',
@@ -148,6 +149,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'Search for this ID in History, and correct the sale that is wrong.',
         sale_has_customer: 'Open the sale, and ask both staff members who the buyer was.',
         unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
+        sold_unit_changed:
+          'Compare the model and serial on the receipt with the unit’s history, and check that it is on no branch’s shelf.',
         credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
         unverified_author: 'Ask whether they did it, and check the money and the goods.',
         unverified_approver: 'Ask who approved it, and check the money and the goods.',
@@ -203,6 +206,8 @@ export const sync = defineMessages({
         receiveUnits: 'Units received',
         receiveBulk: 'Stock received',
         adjustBulk: 'Stock adjusted',
+        transfer: 'Stock moved to another branch',
+        correctUnit: 'Unit corrected',
         writeOffUnit: 'Unit written off',
         restockUnit: 'Unit restocked',
       },
@@ -320,6 +325,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে, তাই পেমেন্ট বদলানো হয়নি।',
         sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
         unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা ইউনিটটি আগেই বদলেছে, তাই বিক্রিতে এই ইউনিট বসেনি।',
+        sold_unit_changed:
+          'এক ফোন থেকে ইউনিটটি বিক্রি হয়েছে, আর অন্য ফোন থেকে এর শাখা বা তথ্য বদলানো হয়েছে।',
         credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
         unverified_author: 'যাঁর নামে এটি এসেছে, তিনি তখন ওই ফোনে সাইন ইন করা ছিলেন না।',
         unverified_approver: 'এতে মালিকের অনুমোদন নিশ্চিত করা যায়নি।',
@@ -358,6 +365,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'বিক্রির খাতায় এই আইডি খুঁজুন, আর যে বিক্রিতে ভুল আছে সেটি ঠিক করুন।',
         sale_has_customer: 'বিক্রিটি খুলে দেখুন, আর দুই কর্মীকে জিজ্ঞেস করুন ক্রেতা কে ছিলেন।',
         unit_not_changed: 'ক্রেতার কাছে কোন ইউনিট আছে জেনে নিন, দরকার হলে আবার বদলান।',
+        sold_unit_changed:
+          'রসিদের মডেল ও সিরিয়াল ইউনিটের ইতিহাসের সঙ্গে মিলিয়ে নিন। কোনো শাখার তাকে এটি রয়ে গেছে কি না দেখুন।',
         credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',
         unverified_author: 'তিনিই করেছেন কি না জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         unverified_approver: 'কে অনুমোদন করেছেন জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
@@ -409,6 +418,8 @@ export const sync = defineMessages({
         receiveUnits: 'ইউনিট স্টকে তোলা',
         receiveBulk: 'স্টক তোলা',
         adjustBulk: 'স্টক ঠিক করা',
+        transfer: 'অন্য শাখায় স্টক পাঠানো',
+        correctUnit: 'ইউনিটের তথ্য ঠিক করা',
         writeOffUnit: 'ইউনিট স্টক থেকে বাদ',
         restockUnit: 'ইউনিট আবার স্টকে তোলা',
       },

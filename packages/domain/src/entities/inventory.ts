@@ -1,3 +1,5 @@
+import type {IssueItem} from '../operations/outcome';
+
 export const PRODUCT_CATEGORIES = [
   'phone',
   'laptop',
@@ -39,10 +41,20 @@ export const UNIT_EVENT_TYPES = [
   'issued_as_replacement',
   'written_off',
   'restocked',
+  'transferred',
+  'corrected',
 ] as const;
 export type UnitEventType = (typeof UNIT_EVENT_TYPES)[number];
 
-export const MOVEMENT_TYPES = ['received', 'sold', 'sale_voided', 'returned', 'adjusted'] as const;
+export const MOVEMENT_TYPES = [
+  'received',
+  'sold',
+  'sale_voided',
+  'returned',
+  'adjusted',
+  'transferred_out',
+  'transferred_in',
+] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
 
 export interface Product {
@@ -72,6 +84,8 @@ export interface Product {
   vatRatePct: number;
   warrantyMonths: number;
   warrantyTermsText: string;
+  /** A branch with at most this many pieces or units is low on stock. */
+  lowStockThreshold: number;
   specs: Record<string, string>;
   /** Catalog pictures, as paths on the API server. */
   photoUrls: string[];
@@ -81,7 +95,7 @@ export interface Product {
 }
 
 export interface StockUnit {
-  /** Derived from the business id and `serial`; see `deriveStockUnitId`. */
+  /** Derived from the serial with which the unit was received. A correction keeps it. */
   id: string;
   productId: string;
   branchId: string;
@@ -103,6 +117,16 @@ export interface StockUnit {
   warrantyUntil: string | null;
 }
 
+export type CorrectableUnitFields = Pick<
+  StockUnit,
+  | 'productId'
+  | 'serial'
+  | 'secondarySerial'
+  | 'costMinor'
+  | 'resalePriceMinor'
+  | 'resaleWarrantyMonths'
+>;
+
 /** One entry of a unit's append-only timeline. */
 export interface UnitEvent {
   id: string;
@@ -110,9 +134,11 @@ export interface UnitEvent {
   /** Position in the timeline, from 0. Device clocks differ, so `createdAt` cannot order it. */
   eventIndex: number;
   eventType: UnitEventType;
-  /** The id of the sale, credit note, claim or trade-in that caused the event. */
+  /** The id of the sale, credit note, claim, trade-in or transfer that caused the event. */
   referenceId: string | null;
   note: string | null;
+  /** The values that a `corrected` event replaced. */
+  previousFields: Partial<CorrectableUnitFields> | null;
   staffId: string;
   createdAt: string;
 }
@@ -125,6 +151,8 @@ export interface BulkStock {
   branchId: string;
   /** In pieces. Negative when devices sold the same pieces offline. */
   qty: number;
+  /** The time of the latest count. */
+  countedAt: string | null;
 }
 
 export interface StockMovement {
@@ -133,12 +161,41 @@ export interface StockMovement {
   branchId: string;
   movementType: MovementType;
   pieceDelta: number;
-  /** The id of the sale or credit note that caused the movement. */
+  /** The id of the sale, credit note or transfer that caused the movement. */
   referenceId: string | null;
-  /** The supplier of a `received` movement or the reason of an `adjusted` one. */
+  /** The supplier, the reason of a count, or the other branch of a transfer. */
   note: string | null;
   /** Cost of all the pieces of a `received` movement. */
   totalCostMinor: number | null;
+  /** Set for a count, whose `pieceDelta` changes when an earlier movement syncs after it. */
+  countedPieceCount: number | null;
+  staffId: string;
+  createdAt: string;
+}
+
+/** The sum of a bulk product's deliveries that have a cost, in all branches. */
+export interface DeliveryTotal {
+  /** The product's id. */
+  id: string;
+  pieceCount: number;
+  totalCostMinor: number;
+}
+
+export interface PriceChange {
+  id: string;
+  productId: string;
+  sellUnit: SellUnit;
+  previousPriceMinor: number;
+  priceMinor: number;
+  staffId: string;
+  createdAt: string;
+}
+
+export interface StockTransfer {
+  id: string;
+  sourceBranchId: string;
+  targetBranchId: string;
+  items: IssueItem[];
   staffId: string;
   createdAt: string;
 }

@@ -18,6 +18,9 @@ const FIELD_GROUP_DEFINITIONS: Record<FieldGroup, FieldGroupDefinition> = {
       products: {costMinor: 0},
       stockUnits: {costMinor: 0},
       stockMovements: {totalCostMinor: null},
+      deliveryTotals: {totalCostMinor: 0},
+      unitEvents: {previousFields: null},
+      saleLines: {costMinor: null},
     },
   },
   tradeIns: {

@@ -123,6 +123,8 @@ export interface SaleLine {
   totalMinor: number;
   vatRatePct: number;
   vatMinor: number;
+  /** The cost of the whole line when it was sold, or null if none was known. */
+  costMinor: number | null;
   warrantyUntil: string | null;
   warrantyTermsText: string;
   /** Whether `stockUnitId` or its replacement was unavailable, so that the line holds no unit. */

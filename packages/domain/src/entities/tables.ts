@@ -1,8 +1,18 @@
 import type {Approval} from './approval';
 import type {DayClose} from './dayClose';
+import type {EditTimes} from './editTimes';
 import type {EmiPlan, EmiTenure, Instalment} from './emi';
 import type {FlaggedOperation} from './flaggedOperation';
-import type {BulkStock, Product, StockMovement, StockUnit, UnitEvent} from './inventory';
+import type {
+  BulkStock,
+  DeliveryTotal,
+  PriceChange,
+  Product,
+  StockMovement,
+  StockTransfer,
+  StockUnit,
+  UnitEvent,
+} from './inventory';
 import type {CreditNote, CreditNoteLine, Payment, Sale, SaleLine} from './sales';
 import type {RmaClaim, TradeIn} from './service';
 import type {Branch, Business, CustomerRow, Staff} from './shop';
@@ -21,6 +31,10 @@ export interface RowByTableName {
   unitEvents: UnitEvent;
   bulkStocks: BulkStock;
   stockMovements: StockMovement;
+  stockTransfers: StockTransfer;
+  deliveryTotals: DeliveryTotal;
+  priceChanges: PriceChange;
+  editTimes: EditTimes;
   sales: Sale;
   saleLines: SaleLine;
   emiTenures: EmiTenure;
@@ -47,6 +61,10 @@ export const TABLE_NAMES = [
   'unitEvents',
   'bulkStocks',
   'stockMovements',
+  'stockTransfers',
+  'deliveryTotals',
+  'priceChanges',
+  'editTimes',
   'sales',
   'saleLines',
   'emiTenures',

@@ -17,6 +17,8 @@ export interface OperationContext {
   approverId?: string | null;
   /** The device's time when the change was made. */
   createdAt: string;
+  /** The server's clock before and after the change. Absent on a device. */
+  serverTimes?: {lastSyncedAt?: string | null; receivedAt: string};
 }
 
 interface StaffAccessRule {

@@ -27,6 +27,7 @@ export const CONFLICT_REASONS = [
   'sale_has_customer',
   'unit_not_changed',
   'credit_exceeded',
+  'sold_unit_changed',
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 

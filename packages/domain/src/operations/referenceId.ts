@@ -11,6 +11,7 @@ export function getReferenceId({operationType, payload}: Operation): string | nu
       return payload.saleId;
     case 'credit.payOut':
       return payload.creditId;
+    case 'stock.correctUnit':
     case 'stock.writeOffUnit':
     case 'stock.restockUnit':
       return payload.stockUnitId;

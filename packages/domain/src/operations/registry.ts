@@ -21,6 +21,7 @@ import {createBranchOperation, updateBranchOperation} from './shop/branchOperati
 import {reviewFlagOperation, updateBusinessOperation} from './shop/businessOperations';
 import {createCustomerOperation, updateCustomerOperation} from './shop/customerOperations';
 import {archiveEmiTenureOperation, saveEmiTenureOperation} from './shop/emiTenureOperations';
+import {correctUnitOperation} from './stock/correctUnit';
 import {importProductsOperation} from './stock/importProducts';
 import {createProductOperation, updateProductOperation} from './stock/productOperations';
 import {
@@ -30,6 +31,7 @@ import {
   restockUnitOperation,
   writeOffUnitOperation,
 } from './stock/stockOperations';
+import {transferStockOperation} from './stock/transferStock';
 
 /**
  * The app and the server sync only while theirs are equal. Increment it once in a release that
@@ -52,6 +54,8 @@ const OPERATION_DEFINITIONS = {
   'stock.receiveUnits': receiveUnitsOperation,
   'stock.receiveBulk': receiveBulkOperation,
   'stock.adjustBulk': adjustBulkOperation,
+  'stock.transfer': transferStockOperation,
+  'stock.correctUnit': correctUnitOperation,
   'stock.writeOffUnit': writeOffUnitOperation,
   'stock.restockUnit': restockUnitOperation,
   'sale.create': createSaleOperation,

@@ -1,3 +1,4 @@
+import type {StockMovement} from '../entities/inventory';
 import type {Row, RowKey, TableName} from '../entities/tables';
 import {OperationRejectedError} from './outcome';
 
@@ -23,6 +24,10 @@ export interface TenantStore {
     columnName: TextColumnName<Name>,
     value: string,
   ): Promise<boolean>;
+  /** Returns the movements of a product in a branch after `createdAt`, in no defined order. */
+  listLaterMovements(
+    start: Pick<StockMovement, 'productId' | 'branchId' | 'createdAt'>,
+  ): Promise<StockMovement[]>;
   /** Throws if an id exists. Does nothing when `rows` is empty. */
   insertRows<Name extends TableName>(tableName: Name, rows: Row<Name>[]): Promise<void>;
   /** `changes` has at least one field. Does nothing when `rowId` does not exist. */
@@ -48,6 +53,7 @@ export function trackChanges(store: TenantStore): ChangeTrackingStore {
     getRows: (tableName, rowIds) => store.getRows(tableName, rowIds),
     findRows: (tableName, columnName, value) => store.findRows(tableName, columnName, value),
     hasRow: (tableName, columnName, value) => store.hasRow(tableName, columnName, value),
+    listLaterMovements: start => store.listLaterMovements(start),
     insertRows(tableName, rows) {
       rows.forEach(row => recordChange(tableName, row.id));
       return store.insertRows(tableName, rows);

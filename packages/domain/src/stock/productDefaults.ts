@@ -2,6 +2,7 @@ import type {Product, ProductCategory} from '../entities/inventory';
 import type {ProductNames} from './products';
 
 export const STANDARD_VAT_RATE_PCT = 15;
+export const DEFAULT_LOW_STOCK_THRESHOLD = 2;
 const STANDARD_WARRANTY_MONTHS = 12;
 const BENGALI_LETTER_PATTERN = /[অ-হ]/;
 const SERIALIZED_CATEGORIES = ['phone', 'laptop', 'tablet', 'wearable'];
@@ -49,6 +50,7 @@ export function createDraftProduct(
     vatRatePct: STANDARD_VAT_RATE_PCT,
     warrantyMonths: STANDARD_WARRANTY_MONTHS,
     warrantyTermsText: '',
+    lowStockThreshold: DEFAULT_LOW_STOCK_THRESHOLD,
     specs: {},
     photoUrls: [],
     photoIds: [],

@@ -1,5 +1,6 @@
-import type {Product, SellUnit} from '../entities/inventory';
+import type {DeliveryTotal, Product, SellUnit} from '../entities/inventory';
 import type {Language} from '../entities/shop';
+import {scaleAmount} from '../money/arithmetic';
 
 export type ProductNames = Pick<Product, 'nameBn' | 'nameEn'>;
 type ProductPricing = Pick<
@@ -36,4 +37,23 @@ export function getListPrice(product: ProductPricing, sellUnit: SellUnit): numbe
   return sellUnit === 'pack'
     ? product.priceMinor * product.packSize
     : Math.ceil(product.priceMinor / product.packSize);
+}
+
+/** `stockCount` is in pieces or units. A product that is out of stock is also low. */
+export function isLowOnStock(
+  product: Pick<Product, 'isService' | 'lowStockThreshold'>,
+  stockCount: number,
+): boolean {
+  return !product.isService && stockCount <= product.lowStockThreshold;
+}
+
+/** Values pieces at their average received cost or, without `deliveryTotal`, at the product's cost. */
+export function calculatePiecesCost(
+  product: Pick<Product, 'costMinor' | 'sellUnit' | 'packSize'>,
+  pieceCount: number,
+  deliveryTotal: Omit<DeliveryTotal, 'id'> | null = null,
+): number {
+  return deliveryTotal
+    ? scaleAmount(deliveryTotal.totalCostMinor, pieceCount, deliveryTotal.pieceCount)
+    : scaleAmount(product.costMinor, pieceCount, getPiecesPerUnit(product, product.sellUnit));
 }

@@ -126,6 +126,7 @@ export const ratePctSchema = z
   .max(100, reportAs('invalid_rate'))
   .multipleOf(0.01, reportAs('invalid_rate'));
 export const lineQuantitySchema = createIntegerSchema(1, LIMITS.lineQuantity);
+export const pieceCountSchema = createIntegerSchema(0, LIMITS.movementPieceCount);
 export const packSizeSchema = createIntegerSchema(1, LIMITS.packSize);
 export const warrantyMonthsSchema = createIntegerSchema(0, LIMITS.warrantyMonths);
 export const emiMonthsSchema = createIntegerSchema(1, LIMITS.emiMonths);

@@ -13,6 +13,7 @@ export const LIMITS = {
   amountMinor: 99_99_99_999_99,
   packSize: 1_000,
   receivedUnitCount: 500,
+  transferItemCount: 200,
   movementPieceCount: 1_000_000,
   warrantyMonths: 120,
   emiMonths: 60,

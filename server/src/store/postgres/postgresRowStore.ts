@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import type {StoredRow, StoredTableName} from '../rows';
 import type {RowStore} from '../store';
 import type {Connection} from './connection';
@@ -11,6 +11,7 @@ import {
   matchLaterIds,
 } from './rowQueries';
 import {getTable} from './schema';
+import {stockMovements} from './schema/inventoryTables';
 
 /** Drizzle cannot infer the rows of a table chosen at run time. The schema checks their types. */
 function castRows<Name extends StoredTableName>(rows: unknown[]): StoredRow<Name>[] {
@@ -75,6 +76,23 @@ export function createPostgresRowStore(
             .limit(1),
       );
       return rows.length > 0;
+    },
+
+    async listLaterMovements(start) {
+      const rows = await executePrepared('listLaterMovements', {...start, businessId}, () =>
+        database
+          .select(getRowColumns(stockMovements))
+          .from(stockMovements)
+          .where(
+            and(
+              matchBusiness(stockMovements),
+              eq(stockMovements.productId, sql.placeholder('productId')),
+              eq(stockMovements.branchId, sql.placeholder('branchId')),
+              gt(stockMovements.createdAt, sql.placeholder('createdAt')),
+            ),
+          ),
+      );
+      return castRows<'stockMovements'>(rows);
     },
 
     async listRows(tableName, page) {

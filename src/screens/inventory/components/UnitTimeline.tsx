@@ -18,6 +18,8 @@ const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {
   replaced: {icon: 'swap-horizontal-outline', tone: 'warning'},
   issued_as_replacement: {icon: 'swap-horizontal-outline', tone: 'accent'},
   written_off: {icon: 'trash-outline', tone: 'error'},
+  transferred: {icon: 'storefront-outline', tone: 'accent'},
+  corrected: {icon: 'create-outline', tone: 'warning'},
   restocked: {icon: 'refresh-outline', tone: 'success'},
 };
 

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {createIntegerSchema, createNumberInputSchema, LIMITS, noteSchema} from '@torit/domain';
+import {createNumberInputSchema, noteSchema, pieceCountSchema} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +12,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import type {ProductDetail} from '../../../services/product.service';
 
 const adjustmentSchema = z.object({
-  countedPieceCount: createNumberInputSchema(createIntegerSchema(0, LIMITS.movementPieceCount)),
+  countedPieceCount: createNumberInputSchema(pieceCountSchema),
   reason: noteSchema,
 });
 
@@ -33,14 +33,13 @@ export function AdjustCountSheet({detail, onClose}: AdjustCountSheetProps): Reac
   });
   const saveAction = useAsyncAction(
     form.handleSubmit(async ({countedPieceCount, reason}) => {
-      const pieceDelta = countedPieceCount - storedPieceCount;
-      if (pieceDelta !== 0) {
-        await commitOperation({
-          operationType: 'stock.adjustBulk',
-          payload: {productId: detail.product.id, branchId: branch.id, pieceDelta, reason},
-        }).unwrap();
-      }
-      showToast(t(pieceDelta === 0 ? 'inventory.adjust.unchanged' : 'common.saved'));
+      // A count that matches is saved too, because this device may lack earlier sales.
+      await commitOperation({
+        operationType: 'stock.adjustBulk',
+        payload: {productId: detail.product.id, branchId: branch.id, countedPieceCount, reason},
+      }).unwrap();
+      const isUnchanged = countedPieceCount === storedPieceCount;
+      showToast(t(isUnchanged ? 'inventory.adjust.unchanged' : 'common.saved'));
       onClose();
     }),
   );

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {deriveChildId} from '../../entities/ids';
 import type {StockUnit} from '../../entities/inventory';
 import type {Sale, SaleLine} from '../../entities/sales';
 import {calculateWarrantyUntil} from '../../service/warranty';
@@ -7,7 +6,8 @@ import {idSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
 import {APPLIED, createOutcome, deferOperation, OperationRejectedError} from '../outcome';
-import {markUnitSold, NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
+import {getUnitCost} from '../stock/stockCosts';
+import {markUnitSold, NO_SALE_LINK, settleUnitConflict, updateUnit} from '../stock/stockUnits';
 import {requireRow, type TenantStore} from '../tenantStore';
 import {endConflictIfResolved, recordCorrection} from './saleRows';
 
@@ -58,6 +58,7 @@ export async function assignLineUnit(
     stockUnitId: unit.id,
     serial: unit.serial,
     secondarySerial: unit.secondarySerial,
+    costMinor: getUnitCost(unit),
     hasConflict: false,
   };
   await markUnitSold(context, unit.id, {...line, ...changes});
@@ -69,29 +70,6 @@ export async function assignLineUnit(
       previousSerial: line.serial ?? '',
       serial: unit.serial,
     });
-  }
-}
-
-/** Gives a released unit to the oldest sale that is in conflict because it also sold the unit. */
-async function settleUnitConflict(context: OperationContext, unit: StockUnit): Promise<void> {
-  const {store} = context;
-  const candidates: {sale: Sale; line: SaleLine}[] = [];
-  for (const line of await store.findRows('saleLines', 'stockUnitId', unit.id)) {
-    const sale = await store.getRow('sales', line.saleId);
-    const isSameCondition = line.isUsed === (unit.source === 'trade_in');
-    if (line.hasConflict && isSameCondition && sale?.syncState === 'conflict') {
-      candidates.push({sale, line});
-    }
-  }
-  const oldest = candidates
-    .sort((left, right) => left.sale.createdAt.localeCompare(right.sale.createdAt))
-    .at(0);
-  if (oldest) {
-    // The id of a unit event derives from operationId, and this is the unit's second event.
-    const operationId = deriveChildId(context.operationId, 'settlement');
-    await markUnitSold({...context, operationId}, unit.id, oldest.line);
-    await store.updateRow('saleLines', oldest.line.id, {hasConflict: false});
-    await endConflictIfResolved(store, oldest.sale);
   }
 }
 

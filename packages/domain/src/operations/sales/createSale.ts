@@ -6,15 +6,18 @@ import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';
 import {appendCreditPayout, checkCreditBalances, deriveCreditPayoutId} from '../credits';
 import {defineOperation, type OperationContext} from '../definition';
+import {createUnitIssue} from '../issues';
 import {appendPayments, type PaymentFields} from '../ledger';
 import {createOutcome, type OperationIssue} from '../outcome';
 import {findCurrentCustomer} from '../shop/customerMerge';
 import {isBulkStockLine, recordMovements} from '../stock/bulkStock';
-import {markUnitSold} from '../stock/stockUnits';
+import {calculateLineCost, getUnitCost} from '../stock/stockCosts';
+import {markUnitSold, resolveUnit} from '../stock/stockUnits';
 import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 import {insertEmiPlan} from './emiPlans';
 import {isTrxIdUsed} from './paymentRules';
 import {salePayloadSchema, type SalePayload} from './salePayload';
+import {hasMissingReference} from './saleRows';
 
 async function buildLines(
   {store, createdAt}: OperationContext,
@@ -23,8 +26,7 @@ async function buildLines(
 ): Promise<SaleLine[]> {
   const lines: SaleLine[] = [];
   for (const [lineIndex, {warrantyMonths, ...line}] of payload.lines.entries()) {
-    const unit =
-      line.stockUnitId === null ? null : await store.getRow('stockUnits', line.stockUnitId);
+    const unit = await resolveUnit(store, line);
     // A unit that was sold and bought back meanwhile is not the new unit that the line describes.
     const isAvailable = unit?.status === 'in_stock' && (line.isUsed || unit.source !== 'trade_in');
     lines.push({
@@ -33,7 +35,10 @@ async function buildLines(
       id: deriveSaleLineId(payload.id, lineIndex),
       saleId: payload.id,
       lineIndex,
+      stockUnitId: unit?.id ?? line.stockUnitId,
       returnedQty: 0,
+      costMinor:
+        line.stockUnitId === null ? await calculateLineCost(store, line) : getUnitCost(unit),
       warrantyUntil: calculateWarrantyUntil(getDhakaDate(createdAt), warrantyMonths),
       hasConflict: line.stockUnitId !== null && !isAvailable,
     });
@@ -63,36 +68,14 @@ async function buildPayments(store: TenantStore, payload: SalePayload): Promise<
   return payments;
 }
 
-async function hasMissingReference(
-  store: TenantStore,
-  {branchId, customer}: SalePayload,
-  lines: SaleLine[],
-): Promise<boolean> {
-  for (const {productId, stockUnitId, hasConflict} of lines) {
-    if (productId !== null && !(await store.hasRow('products', 'id', productId))) {
-      return true;
-    }
-    if (
-      hasConflict &&
-      stockUnitId !== null &&
-      !(await store.hasRow('stockUnits', 'id', stockUnitId))
-    ) {
-      return true;
-    }
-  }
-  if (customer && !(await store.hasRow('customers', 'id', customer.id))) {
-    return true;
-  }
-  return !(await store.hasRow('branches', 'id', branchId));
-}
-
 async function findConflict(
   store: TenantStore,
   payload: SalePayload,
   lines: SaleLine[],
   payments: PaymentFields[],
 ): Promise<OperationIssue | null> {
-  if (await hasMissingReference(store, payload, lines)) {
+  const customerId = payload.customer?.id ?? null;
+  if (await hasMissingReference(store, {branchId: payload.branchId, customerId}, lines)) {
     return {reason: 'missing_reference'};
   }
   const conflictingLine = lines.find(line => line.hasConflict);
@@ -138,6 +121,29 @@ async function buildSale(
     voidReason: null,
     corrections: [],
   };
+}
+
+/** Reports each unit that was transferred or corrected after it was put in the cart. */
+async function checkChangedUnits(
+  store: TenantStore,
+  {branchId}: Sale,
+  lines: SaleLine[],
+): Promise<OperationIssue[]> {
+  const issues: OperationIssue[] = [];
+  for (const {stockUnitId, productId, serial, hasConflict} of lines) {
+    if (stockUnitId === null || hasConflict) {
+      continue;
+    }
+    const unit = await requireRow(store, 'stockUnits', stockUnitId);
+    if (unit.branchId === branchId && unit.productId === productId && unit.serial === serial) {
+      continue;
+    }
+    const events = await store.findRows('unitEvents', 'stockUnitId', stockUnitId);
+    if (events.some(({eventType}) => eventType === 'transferred' || eventType === 'corrected')) {
+      issues.push(await createUnitIssue(store, 'sold_unit_changed', unit));
+    }
+  }
+  return issues;
 }
 
 async function deductStock(
@@ -205,7 +211,10 @@ export const createSaleOperation = defineOperation({
     await appendPayments(context, payments);
     await deductStock(context, sale, lines);
     await insertEmiPlan(store, sale, payload);
-    const creditIssues = await settleCredits(context, payload);
-    return createOutcome(conflict ? [conflict, ...creditIssues] : creditIssues);
+    const issues = [
+      ...(await settleCredits(context, payload)),
+      ...(await checkChangedUnits(store, sale, lines)),
+    ];
+    return createOutcome(conflict ? [conflict, ...issues] : issues);
   },
 });

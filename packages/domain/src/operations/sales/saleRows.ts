@@ -21,13 +21,36 @@ export async function endSaleConflict(store: TenantStore, sale: Sale): Promise<v
   }
 }
 
+export async function hasMissingReference(
+  store: TenantStore,
+  {branchId, customerId}: Pick<Sale, 'branchId' | 'customerId'>,
+  lines: SaleLine[],
+): Promise<boolean> {
+  for (const {productId, stockUnitId, hasConflict} of lines) {
+    if (productId !== null && !(await store.hasRow('products', 'id', productId))) {
+      return true;
+    }
+    if (
+      hasConflict &&
+      stockUnitId !== null &&
+      !(await store.hasRow('stockUnits', 'id', stockUnitId))
+    ) {
+      return true;
+    }
+  }
+  if (customerId !== null && !(await store.hasRow('customers', 'id', customerId))) {
+    return true;
+  }
+  return !(await store.hasRow('branches', 'id', branchId));
+}
+
 /** Returns whether a sale in conflict still has something that the owner must correct or accept. */
 export async function needsResolution(store: TenantStore, sale: Sale): Promise<boolean> {
-  const rows = [
-    ...(await listSaleLines(store, sale.id)),
-    ...(await listSalePayments(store, sale.id)),
-  ];
-  return sale.conflictReason === 'missing_reference' || rows.some(row => row.hasConflict);
+  const lines = await listSaleLines(store, sale.id);
+  const payments = await listSalePayments(store, sale.id);
+  return (
+    [...lines, ...payments].some(row => row.hasConflict) || hasMissingReference(store, sale, lines)
+  );
 }
 
 export async function endConflictIfResolved(store: TenantStore, sale: Sale): Promise<void> {

@@ -9,6 +9,7 @@ import {
 } from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
+import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED, OperationRejectedError} from '../outcome';
 import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 
@@ -77,8 +78,13 @@ export const updateBranchOperation = defineOperation({
     id: idSchema,
     changes: createChangesSchema(branchFieldsSchema),
   }),
-  async applyPayload({store}, {id, changes}) {
+  async applyPayload(context, {id, changes: requestedChanges}) {
+    const {store} = context;
     const branch = await requireRow(store, 'branches', id);
+    const changes = await acceptLatestChanges(context, id, requestedChanges);
+    if (!changes) {
+      return APPLIED;
+    }
     if (changes.code !== undefined && changes.code !== branch.code) {
       await assertNoDocuments(store, id);
       await assertCodeUnused(store, changes.code);

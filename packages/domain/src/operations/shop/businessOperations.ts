@@ -10,6 +10,7 @@ import {
 } from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
+import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED} from '../outcome';
 import {requireRow} from '../tenantStore';
 
@@ -32,8 +33,12 @@ export const updateBusinessOperation = defineOperation({
       }),
     ),
   }),
-  async applyPayload({store, businessId}, {changes}) {
-    await store.updateRow('businesses', businessId, changes);
+  async applyPayload(context, payload) {
+    const {store, businessId} = context;
+    const changes = await acceptLatestChanges(context, businessId, payload.changes);
+    if (changes) {
+      await store.updateRow('businesses', businessId, changes);
+    }
     return APPLIED;
   },
 });

@@ -8,6 +8,7 @@ import {
 } from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
+import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
 import {findCurrentCustomer, mergeCustomerByPhone} from './customerMerge';
@@ -36,15 +37,19 @@ export const updateCustomerOperation = defineOperation({
     id: idSchema,
     changes: createChangesSchema(customerFieldsSchema),
   }),
-  async applyPayload({store}, {id, changes}) {
+  async applyPayload(context, {id, changes}) {
+    const {store} = context;
     const namedCustomer = await requireRow(store, 'customers', id);
     const currentCustomer = (await findCurrentCustomer(store, id)) ?? namedCustomer;
     // A device that did not know of a merge may be correcting the mistyped phone that caused it.
     // That separates the customers again, so that the other one keeps their phone.
     const isPhoneChanged = changes.phone !== undefined && changes.phone !== currentCustomer.phone;
     const customer = isPhoneChanged ? namedCustomer : currentCustomer;
-    await store.updateRow('customers', customer.id, {...changes, mergedIntoId: null});
-    await mergeCustomerByPhone(store, {...customer, ...changes});
+    const latestChanges = await acceptLatestChanges(context, customer.id, changes);
+    if (latestChanges) {
+      await store.updateRow('customers', customer.id, {...latestChanges, mergedIntoId: null});
+      await mergeCustomerByPhone(store, {...customer, ...latestChanges});
+    }
     return APPLIED;
   },
 });

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {deriveId} from '../../entities/ids';
 import {emiMonthsSchema, idSchema, ratePctSchema} from '../../validation/fields';
 import {defineOperation} from '../definition';
+import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED} from '../outcome';
 import {requireRow} from '../tenantStore';
 
@@ -12,12 +13,14 @@ export const saveEmiTenureOperation = defineOperation({
   requiredRole: 'owner',
   movesMoneyOrGoods: false,
   payloadSchema: emiTenureFieldsSchema,
-  async applyPayload({store, businessId}, {months, markupPct}) {
+  async applyPayload(context, {months, markupPct}) {
+    const {store, businessId} = context;
     const id = deriveId(businessId, `emiTenure/${months}`);
-    if (await store.getRow('emiTenures', id)) {
-      await store.updateRow('emiTenures', id, {markupPct, isArchived: false});
-    } else {
+    const changes = await acceptLatestChanges(context, id, {markupPct, isArchived: false});
+    if (!(await store.hasRow('emiTenures', 'id', id))) {
       await store.insertRows('emiTenures', [{id, months, markupPct, isArchived: false}]);
+    } else if (changes) {
+      await store.updateRow('emiTenures', id, changes);
     }
     return APPLIED;
   },
@@ -27,9 +30,13 @@ export const archiveEmiTenureOperation = defineOperation({
   requiredRole: 'owner',
   movesMoneyOrGoods: false,
   payloadSchema: z.object({id: idSchema}),
-  async applyPayload({store}, {id}) {
+  async applyPayload(context, {id}) {
+    const {store} = context;
     await requireRow(store, 'emiTenures', id);
-    await store.updateRow('emiTenures', id, {isArchived: true});
+    const changes = await acceptLatestChanges(context, id, {isArchived: true});
+    if (changes) {
+      await store.updateRow('emiTenures', id, changes);
+    }
     return APPLIED;
   },
 });

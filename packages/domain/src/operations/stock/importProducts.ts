@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {deriveId} from '../../entities/ids';
+import {deriveChildId, deriveId} from '../../entities/ids';
 import type {TableName} from '../../entities/tables';
 import type {StockType} from '../../stock/products';
 import {amountSchema, createIntegerSchema, idSchema} from '../../validation/fields';
@@ -130,8 +130,9 @@ export const importProductsOperation = defineOperation({
     }
     const {store} = context;
     await store.insertRows('products', await omitStoredRows(store, 'products', batch.newProducts));
-    for (const update of batch.updates) {
-      await updateProductOperation.applyPayload(context, update);
+    for (const [index, update] of batch.updates.entries()) {
+      const operationId = deriveChildId(context.operationId, `update/${index}`);
+      await updateProductOperation.applyPayload({...context, operationId}, update);
     }
     await recordOpeningStocks(context, batch);
     return createOutcome([

@@ -1,6 +1,8 @@
 import {z} from 'zod';
+import {deriveChildId} from '../../entities/ids';
 import {SELL_UNITS, type Product} from '../../entities/inventory';
-import {getStockType, type ProductNames} from '../../stock/products';
+import {DEFAULT_LOW_STOCK_THRESHOLD} from '../../stock/productDefaults';
+import {getListPrice, getStockType, type ProductNames} from '../../stock/products';
 import {
   amountSchema,
   barcodeSchema,
@@ -10,13 +12,15 @@ import {
   noteTextSchema,
   packSizeSchema,
   photoIdsSchema,
+  pieceCountSchema,
   ratePctSchema,
   warrantyMonthsSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {reportAs} from '../../validation/validationCodes';
-import {defineOperation} from '../definition';
+import {defineOperation, type OperationContext} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
+import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED, OperationRejectedError} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
 
@@ -46,10 +50,20 @@ export const productFieldsSchema = z.object({
   vatRatePct: ratePctSchema,
   warrantyMonths: warrantyMonthsSchema,
   warrantyTermsText: noteTextSchema,
+  lowStockThreshold: pieceCountSchema.default(DEFAULT_LOW_STOCK_THRESHOLD),
   specs: specsSchema,
   photoUrls: photoUrlsSchema,
   photoIds: photoIdsSchema,
   isArchived: z.boolean(),
+});
+
+/** The amounts, with the fields that determine their unit. */
+export const productPricingSchema = productFieldsSchema.pick({
+  sellUnit: true,
+  packSize: true,
+  priceMinor: true,
+  alternateUnitPriceMinor: true,
+  costMinor: true,
 });
 
 export function hasProductName({nameBn, nameEn}: ProductNames): boolean {
@@ -83,21 +97,60 @@ export const createProductOperation = defineOperation({
   },
 });
 
+async function recordPriceChanges(
+  {store, operationId, authorId, createdAt}: OperationContext,
+  product: Product,
+  editedProduct: Product,
+): Promise<void> {
+  const keepsPacks = product.packSize > 1 && editedProduct.packSize > 1;
+  const priceChanges = SELL_UNITS.filter(sellUnit => sellUnit === 'piece' || keepsPacks)
+    .filter(sellUnit => getListPrice(editedProduct, sellUnit) !== getListPrice(product, sellUnit))
+    .map(sellUnit => ({
+      id: deriveChildId(operationId, `priceChange/${sellUnit}`),
+      productId: product.id,
+      sellUnit,
+      previousPriceMinor: getListPrice(product, sellUnit),
+      priceMinor: getListPrice(editedProduct, sellUnit),
+      staffId: authorId,
+      createdAt,
+    }));
+  await store.insertRows('priceChanges', priceChanges);
+}
+
 export const updateProductOperation = defineOperation({
   requiredRole: 'stock_clerk',
   payloadSchema: z.object({
     id: idSchema,
     changes: createChangesSchema(productFieldsSchema),
+    /** The whole pricing as the author left it, if `changes` has a part of it. */
+    pricing: productPricingSchema.optional(),
   }),
-  async applyPayload({store}, {id, changes}) {
-    const editedProduct = {...(await requireRow(store, 'products', id)), ...changes};
+  async applyPayload(context, {id, changes, pricing}) {
+    const {store} = context;
+    const product = await requireRow(store, 'products', id);
+    const {sellUnit, packSize} = {...product, ...pricing, ...changes};
+    // Merging amounts in different units by field could sell a pack at the price of a piece.
+    const latestChanges =
+      sellUnit === product.sellUnit && packSize === product.packSize
+        ? await acceptLatestChanges(context, id, changes)
+        : await acceptLatestChanges(
+            context,
+            id,
+            {...pricing, ...changes},
+            Object.keys(productPricingSchema.shape),
+          );
+    if (!latestChanges) {
+      return APPLIED;
+    }
+    const editedProduct = {...product, ...latestChanges};
     if (!hasProductName(editedProduct) || !hasValidPackSize(editedProduct)) {
       throw new OperationRejectedError(
         'invalid_operation',
         `changes leave product ${id} without a name or a valid packSize`,
       );
     }
-    await store.updateRow('products', id, changes);
+    await store.updateRow('products', id, latestChanges);
+    await recordPriceChanges(context, product, editedProduct);
     return APPLIED;
   },
 });

@@ -85,7 +85,7 @@ describe('stock.receiveUnits', () => {
 
 describe.each([
   ['stock.receiveBulk', {pieceCount: 5, supplier: null, totalCostMinor: 150_00}, 25],
-  ['stock.adjustBulk', {pieceDelta: -3, reason: 'Damaged'}, 17],
+  ['stock.adjustBulk', {countedPieceCount: 17, reason: 'Damaged'}, 17],
 ])('%s', (operationType, fields, expectedCount) => {
   function changeStock(overrides = {}) {
     return shop.runOperation(operationType, {
@@ -128,7 +128,7 @@ test('an adjustment is recorded as a movement with its reason', async () => {
   await shop.runOperation('stock.adjustBulk', {
     productId,
     branchId: shop.branchId,
-    pieceDelta: -3,
+    countedPieceCount: 17,
     reason: 'Damaged',
   });
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   nameSchema,
   noteSchema,
+  pieceCountSchema,
   serialSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
@@ -21,14 +22,14 @@ import {
   type OperationOutcome,
 } from '../outcome';
 import type {TenantStore} from '../tenantStore';
-import {recordMovements, type MovementFields} from './bulkStock';
+import {getRecordedPieceCount, recordMovements, type MovementFields} from './bulkStock';
 import {findUnitBySerials, insertUnit, updateUnit} from './stockUnits';
 
 export const WRITE_OFF_SOURCE_STATUSES: UnitStatus[] = ['in_stock', 'returned'];
 export const RESTOCK_SOURCE_STATUSES: UnitStatus[] = ['returned', 'written_off'];
 
 const stockKeySchema = z.object({productId: idSchema, branchId: idSchema});
-const unitCorrectionSchema = z.object({stockUnitId: idSchema, reason: noteSchema});
+const statusChangeSchema = z.object({stockUnitId: idSchema, reason: noteSchema});
 
 export const unitSerialsSchema = z.object({
   serial: serialSchema,
@@ -72,17 +73,17 @@ async function moveBulkStock(
   ]);
 }
 
-interface UnitCorrection {
+interface UnitStatusChange {
   sourceStatuses: UnitStatus[];
   status: UnitStatus;
   eventType: UnitEventType;
 }
 
-/** Leaves a unit unchanged if a customer holds it or another device made the same correction. */
-async function correctUnit(
+/** Leaves a unit unchanged if a customer holds it or another device made the same change. */
+async function changeUnitStatus(
   context: OperationContext,
-  {stockUnitId, reason}: z.output<typeof unitCorrectionSchema>,
-  {sourceStatuses, status, eventType}: UnitCorrection,
+  {stockUnitId, reason}: z.output<typeof statusChangeSchema>,
+  {sourceStatuses, status, eventType}: UnitStatusChange,
 ): Promise<OperationOutcome> {
   const unit = await context.store.getRow('stockUnits', stockUnitId);
   if (!unit) {
@@ -161,22 +162,25 @@ export const receiveBulkOperation = defineOperation({
     }),
 });
 
-/** Takes a difference and not a count, so that other devices' offline sales still apply. */
+/** States the stock at the operation's time, in whatever order the other movements sync. */
 export const adjustBulkOperation = defineOperation({
   requiredRole: 'stock_clerk',
-  payloadSchema: stockKeySchema.extend({
-    pieceDelta: createIntegerSchema(-LIMITS.movementPieceCount, LIMITS.movementPieceCount),
-    reason: noteSchema,
-  }),
-  applyPayload: (context, {pieceDelta, reason, ...stockKey}) =>
-    moveBulkStock(context, {...stockKey, movementType: 'adjusted', pieceDelta, note: reason}),
+  payloadSchema: stockKeySchema.extend({countedPieceCount: pieceCountSchema, reason: noteSchema}),
+  applyPayload: async (context, {countedPieceCount, reason, ...stockKey}) =>
+    moveBulkStock(context, {
+      ...stockKey,
+      movementType: 'adjusted',
+      pieceDelta: countedPieceCount - (await getRecordedPieceCount(context, stockKey)),
+      countedPieceCount,
+      note: reason,
+    }),
 });
 
 export const writeOffUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
-  payloadSchema: unitCorrectionSchema,
+  payloadSchema: statusChangeSchema,
   applyPayload: (context, payload) =>
-    correctUnit(context, payload, {
+    changeUnitStatus(context, payload, {
       sourceStatuses: WRITE_OFF_SOURCE_STATUSES,
       status: 'written_off',
       eventType: 'written_off',
@@ -186,9 +190,9 @@ export const writeOffUnitOperation = defineOperation({
 /** A serial cannot be received twice, so a repaired or recovered unit is restocked instead. */
 export const restockUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
-  payloadSchema: unitCorrectionSchema,
+  payloadSchema: statusChangeSchema,
   applyPayload: (context, payload) =>
-    correctUnit(context, payload, {
+    changeUnitStatus(context, payload, {
       sourceStatuses: RESTOCK_SOURCE_STATUSES,
       status: 'in_stock',
       eventType: 'restocked',

@@ -1,16 +1,19 @@
 // Every write to a unit goes through this module, so that its timeline is complete.
-import {deriveChildId, deriveStockUnitId} from '../../entities/ids';
-import type {StockUnit, UnitEventType} from '../../entities/inventory';
-import type {SaleLine} from '../../entities/sales';
+import {deriveChildId, deriveId, deriveStockUnitId} from '../../entities/ids';
+import type {StockUnit, UnitEvent, UnitEventType} from '../../entities/inventory';
+import type {Sale, SaleLine} from '../../entities/sales';
 import {listSerialForms, normalizeSerial} from '../../text/identifiers';
 import type {OperationContext} from '../definition';
 import {OperationRejectedError} from '../outcome';
+import {endConflictIfResolved} from '../sales/saleRows';
 import {requireRow, type TenantStore} from '../tenantStore';
+import {getUnitCost} from './stockCosts';
 
 export interface UnitEventFields {
   eventType: UnitEventType;
   referenceId?: string;
   note?: string | null;
+  previousFields?: UnitEvent['previousFields'];
 }
 
 type SaleLink = Pick<StockUnit, 'currentSaleId' | 'currentSaleLineId' | 'warrantyUntil'>;
@@ -58,6 +61,24 @@ export async function findUnitBySerials(
   return unit ?? null;
 }
 
+/**
+ * Returns the unit that a device knew by `stockUnitId` and `serial`. After a correction the two can
+ * name different units. The serial then decides, because it is what the user saw.
+ */
+export async function resolveUnit(
+  store: TenantStore,
+  {stockUnitId, serial}: Pick<SaleLine, 'stockUnitId' | 'serial'>,
+): Promise<StockUnit | null> {
+  if (stockUnitId === null) {
+    return null;
+  }
+  const unit = await store.getRow('stockUnits', stockUnitId);
+  if (serial === null || unit?.serial === serial) {
+    return unit;
+  }
+  return (await findUnitBySerial(store, serial)) ?? unit;
+}
+
 export async function requireInStockUnit(
   store: TenantStore,
   stockUnitId: string,
@@ -77,7 +98,7 @@ async function insertUnitEvent(
   {store, operationId, authorId, createdAt}: OperationContext,
   stockUnitId: string,
   eventIndex: number,
-  {eventType, referenceId, note}: UnitEventFields,
+  {eventType, referenceId, note, previousFields}: UnitEventFields,
 ): Promise<void> {
   await store.insertRows('unitEvents', [
     {
@@ -87,10 +108,23 @@ async function insertUnitEvent(
       eventType,
       referenceId: referenceId ?? null,
       note: note ?? null,
+      previousFields: previousFields ?? null,
       staffId: authorId,
       createdAt,
     },
   ]);
+}
+
+/** A unit whose serial was corrected keeps the id of the old serial, so that id can be taken. */
+async function deriveUnusedUnitId(
+  {store, businessId}: OperationContext,
+  serial: string,
+): Promise<string> {
+  let id = deriveStockUnitId(businessId, serial);
+  while (await store.hasRow('stockUnits', 'id', id)) {
+    id = deriveId(id, serial);
+  }
+  return id;
 }
 
 /** Inserts an in-stock unit with the first event of its timeline, and returns its id. */
@@ -100,21 +134,22 @@ export async function insertUnit(
   event: UnitEventFields,
 ): Promise<string> {
   // Later operations in the same outbox refer to the id of the serial as it was written.
-  const id = deriveStockUnitId(context.businessId, fields.serial);
+  const id = await deriveUnusedUnitId(context, fields.serial);
   const serial = normalizeSerial(fields.serial);
   const secondarySerial = fields.secondarySerial && normalizeSerial(fields.secondarySerial);
-  await context.store.insertRows('stockUnits', [
-    {
-      ...fields,
-      ...NO_SALE_LINK,
-      id,
-      serial,
-      secondarySerial: secondarySerial === serial ? null : secondarySerial,
-      status: 'in_stock',
-      receivedAt: context.createdAt,
-    },
-  ]);
+  const unit: StockUnit = {
+    ...fields,
+    ...NO_SALE_LINK,
+    id,
+    serial,
+    secondarySerial: secondarySerial === serial ? null : secondarySerial,
+    status: 'in_stock',
+    receivedAt: context.createdAt,
+  };
+  await context.store.insertRows('stockUnits', [unit]);
   await insertUnitEvent(context, id, 0, event);
+  // The unit's sale arrives first if this operation was rejected and is now retried.
+  await settleUnitConflict(context, unit);
   return id;
 }
 
@@ -146,4 +181,33 @@ export function markUnitSold(
     },
     {eventType: 'sold', referenceId: line.saleId},
   );
+}
+
+/** Gives an in-stock unit to the oldest sale that is in conflict because it sold the unit. */
+export async function settleUnitConflict(
+  context: OperationContext,
+  unit: StockUnit,
+): Promise<void> {
+  const {store} = context;
+  const candidates: {sale: Sale; line: SaleLine}[] = [];
+  for (const line of await store.findRows('saleLines', 'stockUnitId', unit.id)) {
+    const sale = await store.getRow('sales', line.saleId);
+    const isSameCondition = line.isUsed === (unit.source === 'trade_in');
+    if (line.hasConflict && isSameCondition && sale?.syncState === 'conflict') {
+      candidates.push({sale, line});
+    }
+  }
+  const oldest = candidates
+    .sort((left, right) => left.sale.createdAt.localeCompare(right.sale.createdAt))
+    .at(0);
+  if (oldest) {
+    // The id of a unit event derives from operationId, and this is the unit's second event.
+    const operationId = deriveChildId(context.operationId, 'settlement');
+    await markUnitSold({...context, operationId}, unit.id, oldest.line);
+    await store.updateRow('saleLines', oldest.line.id, {
+      hasConflict: false,
+      costMinor: getUnitCost(unit),
+    });
+    await endConflictIfResolved(store, oldest.sale);
+  }
 }

@@ -1,9 +1,12 @@
 import {
+  DEFAULT_LOW_STOCK_THRESHOLD,
   MOVEMENT_TYPES,
   SELL_UNITS,
   UNIT_EVENT_TYPES,
   UNIT_SOURCES,
   UNIT_STATUSES,
+  type CorrectableUnitFields,
+  type IssueItem,
 } from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import {bigint, boolean, date, index, integer, json, text, uuid} from 'drizzle-orm/pg-core';
@@ -30,6 +33,7 @@ export const products = defineTenantTable('products', {
   vatRatePct: percentage().notNull(),
   warrantyMonths: integer().notNull(),
   warrantyTermsText: text().notNull(),
+  lowStockThreshold: integer().notNull().default(DEFAULT_LOW_STOCK_THRESHOLD),
   // jsonb would reorder the lines of the spec sheet.
   specs: json().$type<Record<string, string>>().notNull(),
   photoUrls: text().array().notNull(),
@@ -77,6 +81,7 @@ export const unitEvents = defineTenantTable(
     eventType: text({enum: UNIT_EVENT_TYPES}).notNull(),
     referenceId: uuid(),
     note: text(),
+    previousFields: json().$type<Partial<CorrectableUnitFields>>(),
     staffId: uuid().notNull(),
     createdAt: isoTimestamp().notNull(),
   },
@@ -88,16 +93,50 @@ export const bulkStocks = defineTenantTable('bulk_stocks', {
   productId: uuid().notNull(),
   branchId: uuid().notNull(),
   qty: bigint({mode: 'number'}).notNull(),
+  countedAt: isoTimestamp(),
 });
 
-export const stockMovements = defineTenantTable('stock_movements', {
+export const stockMovements = defineTenantTable(
+  'stock_movements',
+  {
+    productId: uuid().notNull(),
+    branchId: uuid().notNull(),
+    movementType: text({enum: MOVEMENT_TYPES}).notNull(),
+    pieceDelta: integer().notNull(),
+    referenceId: uuid(),
+    note: text(),
+    totalCostMinor: money(),
+    countedPieceCount: integer(),
+    staffId: uuid().notNull(),
+    createdAt: isoTimestamp().notNull(),
+  },
+  {
+    buildExtraConfig: table => [
+      index('stock_movements_time_idx')
+        .on(table.businessId, table.productId, table.branchId, table.createdAt)
+        .where(sql`product_id is not null`),
+    ],
+  },
+);
+
+export const stockTransfers = defineTenantTable('stock_transfers', {
+  sourceBranchId: uuid().notNull(),
+  targetBranchId: uuid().notNull(),
+  items: json().$type<IssueItem[]>().notNull(),
+  staffId: uuid().notNull(),
+  createdAt: isoTimestamp().notNull(),
+});
+
+export const deliveryTotals = defineTenantTable('delivery_totals', {
+  pieceCount: bigint({mode: 'number'}).notNull(),
+  totalCostMinor: money().notNull(),
+});
+
+export const priceChanges = defineTenantTable('price_changes', {
   productId: uuid().notNull(),
-  branchId: uuid().notNull(),
-  movementType: text({enum: MOVEMENT_TYPES}).notNull(),
-  pieceDelta: integer().notNull(),
-  referenceId: uuid(),
-  note: text(),
-  totalCostMinor: money(),
+  sellUnit: text({enum: SELL_UNITS}).notNull(),
+  previousPriceMinor: money().notNull(),
+  priceMinor: money().notNull(),
   staffId: uuid().notNull(),
   createdAt: isoTimestamp().notNull(),
 });

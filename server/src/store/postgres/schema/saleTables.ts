@@ -75,6 +75,7 @@ export const saleLines = defineTenantTable(
     totalMinor: money().notNull(),
     vatRatePct: percentage().notNull(),
     vatMinor: money().notNull(),
+    costMinor: money(),
     warrantyUntil: date(),
     warrantyTermsText: text().notNull(),
     hasConflict: boolean().notNull(),

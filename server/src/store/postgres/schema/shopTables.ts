@@ -70,3 +70,7 @@ export const approvals = defineTenantTable('approvals', {
   approverId: uuid().notNull(),
   createdAt: isoTimestamp().notNull(),
 });
+
+export const editTimes = defineTenantTable('edit_times', {
+  timesByFieldName: json().$type<Partial<Record<string, string>>>().notNull(),
+});
