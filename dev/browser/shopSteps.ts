@@ -3,7 +3,7 @@ import {pressButtonContaining} from '../screenshots/cartSteps';
 
 export const NEW_OWNER_EMAIL = 'rahim@example.com';
 
-export async function createShop(app: AppPage): Promise<void> {
+export async function fillShopForm(app: AppPage): Promise<void> {
   const {t} = app;
   await app.signInWithEmail(NEW_OWNER_EMAIL);
   await app.fillField(t('auth.businessName'), 'রহিম টেলিকম');
@@ -13,8 +13,12 @@ export async function createShop(app: AppPage): Promise<void> {
   await app.fillField(t('auth.tin'), '123456789012');
   await app.fillField(t('auth.branchName'), 'মিরপুর');
   await app.fillField(t('auth.branchAddress'), 'মিরপুর ১০, ঢাকা');
-  await app.pressButton(t('auth.createShop'));
-  await app.waitForText(t('home.noSales'));
+}
+
+export async function createShop(app: AppPage): Promise<void> {
+  await fillShopForm(app);
+  await app.pressButton(app.t('auth.createShop'));
+  await app.waitForText(app.t('home.noSales'));
 }
 
 /** Adopts the Galaxy A55 from the catalog at 43,500.00 and receives `serials` by camera. */

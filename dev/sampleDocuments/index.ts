@@ -1,7 +1,8 @@
-import {deriveSaleLineId, generateId} from '@torit/domain';
+import {deriveSaleLineId, generateId, NO_VAT_IDENTITY} from '@torit/domain';
 import type {DocumentCopy} from '../../src/printing/documents/documentLayout';
 import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
 import type {DocumentReference} from '../../src/services/documentRecord.service';
+import {closeDay} from '../../src/services/drawer.service';
 import {collectAmount, returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
 import {buildDuePayments, generateImei} from '../fixtures';
 import {
@@ -183,6 +184,33 @@ const replaceUnit: CreateDocument = async device => {
   return {documentType: 'replacementSlip', documentId: id};
 };
 
+function createWithoutBin(createDocument: CreateDocument): CreateDocument {
+  return async device => {
+    await device.commitOperation('business.update', {changes: NO_VAT_IDENTITY});
+    return createDocument(device);
+  };
+}
+
+const closeSampleDay: CreateDocument = async device => {
+  await returnTwoLines(device);
+  await sellWithReductions(device);
+  await device.commitOperation('drawer.moveCash', {
+    id: generateId(),
+    branchId: device.session.branchId,
+    paymentType: 'cash_out',
+    amountMinor: 120_00,
+    note: 'চা-নাস্তা',
+  });
+  const documentId = await closeDay(device.session, {
+    openingMinor: 45_000_00,
+    countedMinor: 45_000_00,
+    retainedMinor: 6_700_00,
+    note: null,
+    isRecount: false,
+  });
+  return {documentType: 'dayCloseSlip', documentId};
+};
+
 const SAMPLES = {
   oneLine: sellOneLine,
   sixtyLines: sellSixtyLines,
@@ -196,6 +224,9 @@ const SAMPLES = {
   provisional: sellOneLine,
   void: voidPrintedSale,
   creditNote: returnTwoLines,
+  cashMemo: createWithoutBin(sellWithReductions),
+  returnNote: createWithoutBin(returnTwoLines),
+  dayCloseSlip: closeSampleDay,
   claimSlip: openClaim,
   replacementSlip: replaceUnit,
 };

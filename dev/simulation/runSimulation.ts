@@ -7,6 +7,7 @@ import {
 } from '../devices';
 import {buildBranch, buildCustomer, createRandomGenerator} from '../fixtures';
 import {checkBalances} from './balanceRecord';
+import {checkCloses} from './closeInvariant';
 import type {SimulationContext} from './context';
 import {
   checkBulkStock,
@@ -111,6 +112,7 @@ export async function runSimulation(
       ...checkSales(serverTables, context.confirmedSaleTotals),
       ...checkLedger(serverTables.payments, context),
       ...checkBalances(serverTables, context),
+      ...(await checkCloses(serverTables, await devices[0].syncWithoutFaults())),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),

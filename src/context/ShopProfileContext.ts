@@ -1,4 +1,4 @@
-import {hasRole, type Role} from '@torit/domain';
+import {hasRole, isVatRegistered, type Role} from '@torit/domain';
 import {createContext} from 'react';
 import type {ShopProfile} from '../services/shop.service';
 import {useRequiredContext} from './useRequiredContext';
@@ -13,4 +13,8 @@ export function useShopProfile(): ShopProfile {
 export function useHasRole(...roles: Role[]): boolean {
   const {staff} = useShopProfile();
   return roles.some(role => hasRole(staff.roles, role));
+}
+
+export function useIsVatRegistered(): boolean {
+  return isVatRegistered(useShopProfile().business);
 }

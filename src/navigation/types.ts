@@ -74,6 +74,10 @@ export type ReportParamList = {
   Reports: undefined;
   /** `month` is the `yyyy-MM` month that is selected at first. */
   NbrExport: {month: string};
+  /** A null `branchId` selects all branches. */
+  DayCloses: {month: string; branchId: string | null};
+  CashDrawer: undefined;
+  CloseDay: undefined;
 };
 
 export type ServiceParamList = {

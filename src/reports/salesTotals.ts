@@ -39,6 +39,10 @@ export function calculateNetSales(totals: DocumentTotals): number {
   return totals.grossMinor - totals.returnedMinor;
 }
 
+export function hasVat(totals: DocumentTotals): boolean {
+  return totals.vatMinor > 0 || totals.returnedVatMinor > 0;
+}
+
 export function calculateNetVat(totals: DocumentTotals): number {
   return totals.vatMinor - totals.returnedVatMinor;
 }

@@ -1,12 +1,12 @@
 import {TENDER_METHODS, type TenderMethod} from '@torit/domain';
-import {and, inArray, sql} from 'drizzle-orm';
+import {and, inArray, sql, type SQL} from 'drizzle-orm';
 import {payments} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {LedgerTotal} from '../reports/ledgerTotals';
 import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
 
 /** The source of every figure about money received or paid out. `sumMoneyFlow` adds its rows up. */
-export function sumLedger(orm: Orm, filter: TotalsFilter): Promise<LedgerTotal[]> {
+export function sumLedger(orm: Orm, filter: TotalsFilter, condition?: SQL): Promise<LedgerTotal[]> {
   // The reversal in a correction paid nothing out: it lowers the money received.
   const isInflow = sql`${payments.amountMinor} > 0 or ${payments.paymentType} = 'sale'`;
   return orm
@@ -22,6 +22,7 @@ export function sumLedger(orm: Orm, filter: TotalsFilter): Promise<LedgerTotal[]
       and(
         matchTotalsFilter(filter, payments.paymentDate, payments.branchId),
         inArray(payments.method, TENDER_METHODS),
+        condition,
       ),
     )
     .groupBy(payments.paymentDate, payments.method, payments.paymentType);

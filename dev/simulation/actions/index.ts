@@ -2,6 +2,7 @@ import {OperationRejectedError} from '@torit/domain';
 import {NoCandidateError, type Action, type ActionContext} from './action';
 import * as collectionActions from './collectionActions';
 import * as correctionActions from './correctionActions';
+import * as drawerActions from './drawerActions';
 import * as saleActions from './saleActions';
 import * as serviceActions from './serviceActions';
 import * as shopActions from './shopActions';
@@ -10,6 +11,7 @@ import * as stockActions from './stockActions';
 const ACTIONS = {
   ...collectionActions,
   ...correctionActions,
+  ...drawerActions,
   ...saleActions,
   ...serviceActions,
   ...shopActions,
@@ -30,6 +32,8 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   changeSaleUnit: 3,
   createCollection: 5,
   reverseCollection: 2,
+  moveCash: 2,
+  closeDay: 3,
   receiveUnits: 4,
   receiveBulk: 1,
   adjustBulk: 1,

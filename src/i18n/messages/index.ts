@@ -8,6 +8,7 @@ export * from './common';
 export * from './customers';
 export * from './documents';
 export * from './download';
+export * from './drawer';
 export * from './emi';
 export * from './errors';
 export * from './history';

@@ -8,7 +8,7 @@ export const productImport = defineMessages({
     introduction: {
       formats: 'Choose an Excel (.xlsx) or CSV file. Loyverse’s item export works as it is.',
       columns:
-        'Each row needs a name and a price with VAT. Quantity, IMEI, barcode, cost and more are optional.',
+        'Each row needs a name and the price the customer pays. Quantity, IMEI, barcode, cost and more are optional.',
       preview: 'You see what will change before anything is saved.',
       repeat: 'Importing a file again updates prices and adds nothing twice.',
     },
@@ -54,7 +54,7 @@ export const productImport = defineMessages({
     introduction: {
       formats: 'এক্সেল (.xlsx) বা CSV ফাইল বাছুন। Loyverse থেকে নামানো পণ্যের ফাইলও চলবে।',
       columns:
-        'প্রতি সারিতে নাম আর ভ্যাটসহ দাম লাগবে। চাইলে পরিমাণ, IMEI, বারকোড, কেনা দামও দিতে পারেন।',
+        'প্রতি সারিতে নাম আর ক্রেতা যে দাম দেন তা লাগবে। চাইলে পরিমাণ, IMEI, বারকোড, কেনা দামও দিতে পারেন।',
       preview: 'সেভ হওয়ার আগে দেখতে পাবেন কী কী বদলাবে।',
       repeat: 'একই ফাইল আবার দিলে দাম আপডেট হয়, কিছুই দুবার যোগ হয় না।',
     },

@@ -1,6 +1,6 @@
 import {
   addressSchema,
-  binSchema,
+  binInputSchema,
   createOptionalInputSchema,
   customerPhoneSchema,
   nameSchema,
@@ -14,7 +14,7 @@ export const customerFormSchema = z.object({
   name: nameSchema,
   phone: createOptionalInputSchema(customerPhoneSchema),
   address: createOptionalInputSchema(addressSchema),
-  bin: createOptionalInputSchema(binSchema),
+  bin: createOptionalInputSchema(binInputSchema),
 });
 
 type CustomerFormValues = z.input<typeof customerFormSchema>;

@@ -1,12 +1,20 @@
 import {getMonthRange} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, MonthSelector, QueryView, Row, Screen} from '../../components';
-import {useShopProfile} from '../../context/ShopProfileContext';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  MonthSelector,
+  QueryView,
+  Row,
+  Screen,
+} from '../../components';
+import {useIsVatRegistered, useShopProfile} from '../../context/ShopProfileContext';
 import {useListDailyTotalsQuery} from '../../features/reportApi';
 import {useDhakaMonth} from '../../hooks/useDhakaMonth';
 import type {RootScreenProps} from '../../navigation/types';
-import {sumSalesTotals} from '../../reports/salesTotals';
+import {hasVat, sumSalesTotals} from '../../reports/salesTotals';
 import {BranchSelector} from './components/BranchSelector';
 import {DayCard} from './components/DayCard';
 import {MonthTotalsCard} from './components/MonthTotalsCard';
@@ -14,6 +22,7 @@ import {SalesChartCard} from './components/SalesChartCard';
 
 export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {branch} = useShopProfile();
   const currentMonth = useDhakaMonth();
   const [month, setMonth] = useState(currentMonth);
@@ -26,12 +35,14 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
       toolbar={<MonthSelector month={month} onChange={setMonth} />}
       footer={
         <Row gap="sm">
-          <Button
-            variant="secondary"
-            label={t('reports.nbr.title')}
-            isFlexible
-            onPress={() => navigation.navigate('NbrExport', {month})}
-          />
+          {(isVatRegistered || daysQuery.currentData?.some(hasVat)) && (
+            <Button
+              variant="secondary"
+              label={t('reports.nbr.title')}
+              isFlexible
+              onPress={() => navigation.navigate('NbrExport', {month})}
+            />
+          )}
           <Button
             variant="secondary"
             label={t('reports.reconciliation')}
@@ -41,6 +52,11 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
         </Row>
       }>
       <BranchSelector branchId={branchId} onChange={setBranchId} />
+      <ListCard
+        icon="cash-outline"
+        title={t('drawer.closes')}
+        onPress={() => navigation.navigate('DayCloses', {month, branchId})}
+      />
       {/* `data` would show the previous selection's figures while the next ones load. */}
       <QueryView query={{...daysQuery, data: daysQuery.currentData}}>
         {days =>

@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findOutdatedAgreedTotal, hasCartContent, type CartTotals} from '../../../cart/cart';
 import {AppText, Button, Column, DetailRow, Row, Touchable} from '../../../components';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {selectCart, selectCartTotals} from '../../../features/cartSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -16,6 +17,7 @@ import {OptionButton} from './OptionButton';
 
 function TotalRow({totals, onPress}: {totals: CartTotals; onPress(): void}): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {formatMoney} = useFormatters();
   const styles = useStyles();
   const total = formatMoney(totals.totalMinor);
@@ -26,12 +28,14 @@ function TotalRow({totals, onPress}: {totals: CartTotals; onPress(): void}): Rea
         <AppText size="heading" isBold>
           {t('cart.total')}
         </AppText>
-        <AppText
-          aria-label={`${t('cart.vatIncluded')}: ${vat}`}
-          size="caption"
-          color="textSecondary">
-          {`${t('cart.vatIncluded')} ${vat}`}
-        </AppText>
+        {isVatRegistered && (
+          <AppText
+            aria-label={`${t('cart.vatIncluded')}: ${vat}`}
+            size="caption"
+            color="textSecondary">
+            {`${t('cart.vatIncluded')} ${vat}`}
+          </AppText>
+        )}
       </Column>
       <Touchable
         aria-label={`${t('cart.total')}: ${total}`}

@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, ErrorNotice, Row} from '../../../components';
-import {useShopProfile} from '../../../context/ShopProfileContext';
+import {useIsVatRegistered, useShopProfile} from '../../../context/ShopProfileContext';
 import {useGetPrinterSettingsQuery} from '../../../features/printerApi';
 import {getDefaultFirstCopy, type FirstCopy} from '../../../printing/firstCopy';
 import {DEFAULT_PRINTER_SETTINGS} from '../../../printing/printerSettings';
@@ -27,12 +27,14 @@ export function CheckoutFooter({
   isSubmitted,
 }: CheckoutFooterProps): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {reductionLimitPct} = useShopProfile().business;
   const {data: printerSettings = DEFAULT_PRINTER_SETTINGS} = useGetPrinterSettingsQuery();
   const [chosenFirstCopy, setFirstCopy] = useState<FirstCopy | null>(null);
   const [isReviewingReduction, setIsReviewingReduction] = useState(false);
   const firstCopy =
-    chosenFirstCopy ?? getDefaultFirstCopy(printerSettings, Boolean(cart.customer?.bin));
+    chosenFirstCopy ??
+    getDefaultFirstCopy(printerSettings, isVatRegistered && Boolean(cart.customer?.bin));
   const reduction = findLargeReduction(
     {lines: cart.lines, discountMinor: totals.discountMinor},
     reductionLimitPct,

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BUYER_DETAILS_THRESHOLD_TAKA, findMissingBuyerDetail} from '../../../checkout/buyerDetails';
 import {AppText, Icon, Row, Touchable} from '../../../components';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {CustomerBalance} from '../../customers/components/CustomerBalance';
 
@@ -21,7 +22,8 @@ function CustomerButtonView({
   onOpenSheet,
 }: CustomerButtonProps): ReactNode {
   const {t} = useTranslation();
-  const missingDetail = findMissingBuyerDetail(totalMinor, customer);
+  const isVatRegistered = useIsVatRegistered();
+  const missingDetail = isVatRegistered ? findMissingBuyerDetail(totalMinor, customer) : null;
   return (
     <Touchable disabled={isDisabled} onPress={() => onOpenSheet('customer')} style={styles.button}>
       <Row gap="xs" style={styles.row}>

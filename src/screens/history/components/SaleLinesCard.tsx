@@ -1,4 +1,4 @@
-import {calculateReduction, type SaleLine, type StockUnit} from '@torit/domain';
+import {calculateReduction, isVatRegistered, type SaleLine, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, DetailRow, Divider, Row} from '../../../components';
@@ -52,7 +52,9 @@ export function SaleLinesCard({detail: {sale, lines, heldUnits}}: {detail: SaleD
             <DetailRow label={t('history.discount')} value={formatMoney(-sale.discountMinor)} />
           </>
         )}
-        <DetailRow label={t('history.vatIncluded')} value={formatMoney(sale.vatMinor)} />
+        {isVatRegistered(sale.seller) && (
+          <DetailRow label={t('history.vatIncluded')} value={formatMoney(sale.vatMinor)} />
+        )}
         <DetailRow isEmphasized label={t('history.total')} value={formatMoney(sale.totalMinor)} />
       </Column>
     </Card>

@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Statistic, StatisticRow} from '../../../components';
-import {useHasRole} from '../../../context/ShopProfileContext';
+import {useHasRole, useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {HomeTotals} from '../../../services/dailyTotals.service';
 
 export function TodayCard({totals}: {totals: HomeTotals}): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {formatMoney, formatNumber} = useFormatters();
   const navigation = useRootNavigation();
   const canOpenClaims = useHasRole('service_desk');
@@ -18,7 +19,9 @@ export function TodayCard({totals}: {totals: HomeTotals}): ReactNode {
       footer={
         <StatisticRow>
           <Statistic label={t('home.saleCount')} value={formatNumber(totals.saleCount)} />
-          <Statistic label={t('home.vat')} value={formatMoney(totals.vatMinor)} />
+          {(isVatRegistered || totals.vatMinor > 0) && (
+            <Statistic label={t('home.vat')} value={formatMoney(totals.vatMinor)} />
+          )}
           <Statistic
             label={t('home.openClaims')}
             value={formatNumber(totals.openClaimCount)}

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Field, FormTextField, SegmentedControl, SwitchRow} from '../../../components';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {convertPricing} from '../convertPricing';
 import type {ProductForm} from '../productForm';
@@ -12,6 +13,7 @@ import {VatRateField} from './VatRateField';
 /** The terms on which the shop sells a product: price, VAT, packs, cost and warranty. */
 export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode}): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {language} = useFormatters();
   const isSerialized = useWatch({control: form.control, name: 'serialized'});
   const isService = useWatch({control: form.control, name: 'isService'});
@@ -47,7 +49,7 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
               ? `inventory.product.pricePer.${sellUnit.value}`
               : 'inventory.product.price',
           )}
-          hint={t('inventory.form.priceHint')}
+          hint={isVatRegistered ? t('inventory.form.priceHint') : undefined}
         />
         <VatRateField form={form} name="vatRatePct" />
         {!isSerialized && !isService && (

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, DetailRow, ListRow, Row} from '../../../components';
 import {PhotoGallery} from '../../../components/photos';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {ProductDetail} from '../../../services/product.service';
@@ -13,6 +14,7 @@ const IDENTITY_FIELD_NAMES = ['brand', 'model', 'variant', 'barcode'] as const;
 
 function PricingCard({product}: {product: Product}): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {formatMoney, formatNumber, formatPercent} = useFormatters();
   const {packSize, warrantyMonths, warrantyTermsText} = product;
   return (
@@ -37,7 +39,12 @@ function PricingCard({product}: {product: Product}): ReactNode {
         )}
         value={formatMoney(product.costMinor)}
       />
-      <DetailRow label={t('inventory.product.vatRate')} value={formatPercent(product.vatRatePct)} />
+      {isVatRegistered && (
+        <DetailRow
+          label={t('inventory.product.vatRate')}
+          value={formatPercent(product.vatRatePct)}
+        />
+      )}
       <DetailRow
         label={t('inventory.product.warranty')}
         value={

@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppText, ChipGroup, Field, INPUT_PRESETS, InputBox} from '../../../components';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 
@@ -20,12 +21,16 @@ interface VatRateFieldProps<Values extends FieldValues, Output> {
   name: FieldPathByValue<Values, string>;
 }
 
-/** Sets the text of a rate from a preset, or lets the user type any other rate. */
+/**
+ * Sets the text of a rate from a preset, or lets the user type any other rate. An unregistered shop
+ * is not asked, and the form keeps its initial rate.
+ */
 export function VatRateField<Values extends FieldValues, Output>({
   form,
   name,
 }: VatRateFieldProps<Values, Output>): ReactNode {
   const {t} = useTranslation();
+  const isVatRegistered = useIsVatRegistered();
   const {formatDigits, formatPercent} = useFormatters();
   const {getValidationMessage} = useErrorMessages();
   const {field, fieldState} = useController({control: form.control, name});
@@ -40,6 +45,9 @@ export function VatRateField<Values extends FieldValues, Output>({
     }
   }
 
+  if (!isVatRegistered) {
+    return null;
+  }
   return (
     <Field
       label={t('inventory.product.vatRate')}

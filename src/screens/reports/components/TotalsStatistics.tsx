@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Statistic, StatisticRow} from '../../../components';
+import {useIsVatRegistered} from '../../../context/ShopProfileContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {sumMoneyFlow} from '../../../reports/ledgerTotals';
 import {
   calculateNetCash,
   calculateNetSales,
   calculateNetVat,
+  hasVat,
   type SalesTotals,
 } from '../../../reports/salesTotals';
 
@@ -18,6 +20,7 @@ interface TotalsStatisticsProps {
 
 export function TotalsStatistics({totals, areReturnsShown}: TotalsStatisticsProps): ReactNode {
   const {t} = useTranslation();
+  const isVatShown = useIsVatRegistered() || hasVat(totals);
   const {formatMoney} = useFormatters();
   const refundMinor = sumMoneyFlow(totals.ledgerTotals, {paymentType: 'refund'}).outMinor;
   const renderAmount = (label: string, amountMinor: number): ReactNode => (
@@ -26,13 +29,13 @@ export function TotalsStatistics({totals, areReturnsShown}: TotalsStatisticsProp
   return (
     <>
       <StatisticRow>
-        {renderAmount(t('home.vat'), totals.vatMinor)}
+        {isVatShown && renderAmount(t('home.vat'), totals.vatMinor)}
         {renderAmount(t('reports.refunds'), refundMinor)}
         {renderAmount(t('home.netCash'), calculateNetCash(totals))}
       </StatisticRow>
       {areReturnsShown && (
         <StatisticRow>
-          {renderAmount(t('reports.netVat'), calculateNetVat(totals))}
+          {isVatShown && renderAmount(t('reports.netVat'), calculateNetVat(totals))}
           {renderAmount(t('reports.returned'), totals.returnedMinor)}
           {renderAmount(t('reports.netSales'), calculateNetSales(totals))}
         </StatisticRow>
