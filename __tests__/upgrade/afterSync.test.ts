@@ -1,3 +1,4 @@
+import {getBlankFields} from '@torit/domain';
 import {SAMPLE_JPEG_BASE64} from '../../dev/fixtures';
 import {readTables} from '../../dev/simulation/tables';
 import {rejectedOperations} from '../../src/database/schema';
@@ -46,10 +47,17 @@ test('has no rejection besides the setting that the released server rejected', a
   ]);
 });
 
-test.each(['ownerDevice', 'cashierDevice'])("%s has the server's rows", async deviceName => {
+test.each([
+  ['ownerDevice', []],
+  ['cashierDevice', ['costs', 'tradeIns']],
+])("%s has the server's rows without the field groups %j", async (deviceName, fieldGroups) => {
   const serverTables = await shop.server.store.readSnapshot(RELEASED_IDS.businessId, readTables);
+  const expectedTables = await readTables({
+    listRows: async tableName =>
+      serverTables[tableName].map(row => ({...row, ...getBlankFields(tableName, fieldGroups)})),
+  });
 
-  expect(await readTables(shop[deviceName])).toEqual(serverTables);
+  expect(await readTables(shop[deviceName])).toEqual(expectedTables);
 });
 
 test('has every sale of both phones', async () => {

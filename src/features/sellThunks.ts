@@ -3,16 +3,17 @@ import {
   hasImeiFormat,
   normalizeSerial,
   parseSearchInput,
+  requireRow,
   type StockUnit,
 } from '@torit/domain';
 import type {Cart, CartLine} from '../cart/cart';
 import {addLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
 import {calculateStockCap, isOutOfStock} from '../cart/stockCap';
 import {createTapLine, getTapUnit} from '../cart/tapLine';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
-import {commitOperation} from '../services/operation.service';
+import {commitPreparedOperation} from '../services/operation.service';
 import {
-  getStockedProduct,
   searchProducts,
   type ProductSearchResult,
   type StockedProduct,
@@ -122,19 +123,20 @@ export function receiveAndAddUnit(
   serial: string,
 ): AppThunk<Promise<SellOutcome>> {
   return async (dispatch, _getState, session) => {
-    const {database, branchId} = session;
     // The unit can have been received, here or on another device, since it was scanned.
     if ((await findCodeMatch(session, serial)) === null) {
-      const stockedProduct = await getStockedProduct(database, productId, branchId);
-      await commitOperation(session, {
-        operationType: 'stock.receiveUnits',
-        payload: {
-          productId,
-          branchId,
-          units: [{serial, secondarySerial: null}],
-          supplier: null,
-          unitCostMinor: stockedProduct?.product.costMinor ?? 0,
-        },
+      await commitPreparedOperation(session, async orm => {
+        const product = await requireRow(createSqliteTenantStore(orm), 'products', productId);
+        return {
+          operationType: 'stock.receiveUnits',
+          payload: {
+            productId,
+            branchId: session.branchId,
+            units: [{serial, secondarySerial: null}],
+            supplier: null,
+            unitCostMinor: product.costMinor,
+          },
+        };
       });
     }
     return dispatch(addByCode(serial));

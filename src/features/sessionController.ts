@@ -3,6 +3,7 @@ import {Mutex} from 'async-mutex';
 import {deleteShopData, listStoredTenantKeys} from '../database/databaseFiles';
 import type {Platform, Unsubscribe} from '../platform';
 import {isBusinessDeleted} from '../session/deletedBusinesses';
+import {updateFieldAccess} from '../session/fieldAccess';
 import {listInvalidStaffIds, openStoredSession, type ShopSession} from '../session/shopSession';
 import {deleteSignedOutTokens, revokeSignedOutTokens} from '../session/signedOutTokens';
 import {registerDevice, type ShopSelection} from '../session/signIn';
@@ -158,6 +159,9 @@ export class SessionController {
       }
     });
     this.signOutInvalidStaff(session).catch(reportError);
+    session.accounts.subscribeToState(() => {
+      updateFieldAccess(session, session.accounts.getState().staffIds).catch(reportError);
+    });
     session.syncEngine.startAutomaticSync();
     return {status: 'signedIn', session, store};
   }
@@ -195,6 +199,8 @@ export class SessionController {
     const {platform} = this;
     const {businessId, accounts, database} = session;
     const queuedStaffIds = await listQueuedStaffIds(database.orm);
+    // A full disk must not prevent a sign-out. The next pull erases the fields in that case.
+    await updateFieldAccess(session, []).catch(reportError);
     await this.closeCurrentSession();
     await accounts.removeAllAccounts();
     if (reason === 'business_deleted') {

@@ -1,5 +1,4 @@
 import {getDhakaDayStart, getMonthRange, type RegisteredDevice} from '@torit/domain';
-import {min} from 'date-fns/min';
 import type {ShopSession} from '../../session/shopSession';
 import {shiftMonth} from '../../reports/months';
 
@@ -12,15 +11,13 @@ export async function fetchOtherDevices({
   return devices.filter(device => device.deviceNumber !== deviceNumber);
 }
 
-/** Returns the devices that have not synced since `month` ended or, until it ends, on `currentDate`. */
+/** Returns the devices that have not synced since `month` ended. Until it ends, that is all of them. */
 export function findUnsyncedDevices(
   devices: RegisteredDevice[],
   month: string,
-  currentDate: string,
 ): RegisteredDevice[] {
   const monthEnd = getDhakaDayStart(getMonthRange(shiftMonth(month, 1)).firstDate);
-  const cutoffTime = min([monthEnd, getDhakaDayStart(currentDate)]);
   return devices.filter(
-    ({lastSyncedAt}) => lastSyncedAt === null || new Date(lastSyncedAt) < cutoffTime,
+    ({lastSyncedAt}) => lastSyncedAt === null || new Date(lastSyncedAt) < monthEnd,
   );
 }

@@ -13,6 +13,13 @@ export const home = defineMessages({
     latestSales: 'Latest sales',
     noSales: 'No sales today',
     noSalesMessage: 'Each sale will show here.',
+    stock: {
+      title: 'Stock in this branch',
+      units: 'With a serial',
+      pieces: 'Other pieces',
+      returned: 'Returned, to check',
+    },
+    tradeIns: {count: 'Today’s trade-ins', paid: 'Paid to sellers'},
     shortcuts: {
       History: 'History',
       EmiPlans: 'Dues and EMI',
@@ -35,6 +42,13 @@ export const home = defineMessages({
     latestSales: 'সর্বশেষ বিক্রি',
     noSales: 'আজ কোনো বিক্রি হয়নি',
     noSalesMessage: 'বিক্রি হলেই এখানে দেখা যাবে।',
+    stock: {
+      title: 'এই শাখার স্টক',
+      units: 'সিরিয়ালওয়ালা',
+      pieces: 'অন্যান্য পিস',
+      returned: 'ফেরত, দেখা বাকি',
+    },
+    tradeIns: {count: 'আজ কেনা পুরোনো ডিভাইস', paid: 'বিক্রেতাদের দেওয়া'},
     shortcuts: {
       History: 'বিক্রির খাতা',
       EmiPlans: 'বাকি ও কিস্তি',

@@ -34,6 +34,7 @@ export const reports = defineMessages({
       conflictsHint:
         'Until it is reviewed, a sale is listed under its provisional number and counts in the totals.',
       checkingDevices: 'Checking the shop’s other devices',
+      otherDevices: 'Last sync of the other devices',
       devicesSynced: 'All other devices have synced.',
       unsyncedDevices_one: '{{count, number}} device has not synced',
       unsyncedDevices_other: '{{count, number}} devices have not synced',
@@ -119,6 +120,7 @@ export const reports = defineMessages({
       conflicts_other: '{{count, number}}টি বিক্রি যাচাই করা দরকার',
       conflictsHint: 'যাচাই না হওয়া পর্যন্ত বিক্রি অস্থায়ী নম্বরে থাকে, আর মোট হিসাবে ধরা হয়।',
       checkingDevices: 'দোকানের অন্য ডিভাইসগুলো দেখা হচ্ছে',
+      otherDevices: 'অন্য ডিভাইসগুলোর শেষ সিঙ্ক',
       devicesSynced: 'অন্য সব ডিভাইস সিঙ্ক হয়েছে।',
       unsyncedDevices_one: '{{count, number}}টি ডিভাইস সিঙ্ক হয়নি',
       unsyncedDevices_other: '{{count, number}}টি ডিভাইস সিঙ্ক হয়নি',

@@ -1,8 +1,9 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPriceChange} from '../../cart/lineRefresh';
 import {DiscardGuard, EmptyState, Screen} from '../../components';
 import {MethodSelector} from '../../components/payments/MethodSelector';
+import {useSession} from '../../context/SessionContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {DiscountSheet} from '../cart/components/DiscountSheet';
 import {CustomerSheet} from '../customers/components/CustomerSheet';
@@ -21,6 +22,7 @@ import {useSaleConfirmation} from './useSaleConfirmation';
 
 export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): ReactNode {
   const {t} = useTranslation();
+  const {syncEngine} = useSession();
   const [liveState, setInput] = useCheckoutState();
   const [sheet, actions] = useCheckoutActions(liveState, setInput);
   const {confirmAction, submittedState} = useSaleConfirmation(liveState);
@@ -28,6 +30,9 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
   const isSubmitted = submittedState !== null;
   const {cart, totals, input} = state;
   const hasTrxIdText = Object.values(input.trxIdTextByMethod).some(text => text !== '');
+
+  // Another device may have sold one of the cart's units since the last poll.
+  useEffect(() => syncEngine.requestSync(), [syncEngine]);
 
   if (cart.lines.length === 0) {
     return (

@@ -1,6 +1,7 @@
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Notice, QueryScreen, Screen} from '../../components';
+import {ScreenDownloadGate} from '../../components/download/DownloadGate';
 import {useGetEmiPlanDetailQuery} from '../../features/emiApi';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RootScreenProps} from '../../navigation/types';
@@ -54,7 +55,11 @@ export function EmiPlanDetailScreen({route}: RootScreenProps<'EmiPlanDetail'>): 
   const query = useGetEmiPlanDetailQuery(route.params.emiPlanId);
   return (
     <QueryScreen query={query} title={t('emi.title')}>
-      {detail => <EmiPlanContent detail={detail} />}
+      {detail => (
+        <ScreenDownloadGate requiredData={detail.plan.balanceMinor > 0 ? 'selling' : 'history'}>
+          <EmiPlanContent detail={detail} />
+        </ScreenDownloadGate>
+      )}
     </QueryScreen>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 import {IconButton, Screen} from '../../components';
 import {DownloadGate} from '../../components/download/DownloadGate';
-import {useShopProfile} from '../../context/ShopProfileContext';
+import {useHasRole, useShopProfile} from '../../context/ShopProfileContext';
 import {useSyncNowMutation} from '../../features/syncApi';
 import {useDhakaDate} from '../../hooks/useDhakaDate';
 import {useDownloadProgress} from '../../hooks/useDownloadProgress';
@@ -13,6 +13,7 @@ import {useTheme} from '../../theme';
 import {ClockWarning} from '../clock/ClockWarning';
 import {SyncBadge} from '../sync/components/SyncBadge';
 import {DaySummary} from './components/DaySummary';
+import {RoleSummary} from './components/RoleSummary';
 import {Shortcuts} from './components/Shortcuts';
 
 export function HomeScreen(): ReactNode {
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const {formatDateWithWeekday} = useFormatters();
   const navigation = useRootNavigation();
   const {business, branch} = useShopProfile();
+  const canSell = useHasRole('cashier');
   const date = useDhakaDate();
   const downloadProgress = useDownloadProgress('history');
   const [syncNow, {isLoading: isRefreshing}] = useSyncNowMutation();
@@ -54,10 +56,10 @@ export function HomeScreen(): ReactNode {
         />
       }>
       <ClockWarning />
-      <DownloadGate requiredData="history">
-        <DaySummary date={date} />
+      <DownloadGate requiredData={canSell ? 'history' : 'all'}>
+        {canSell ? <DaySummary date={date} /> : <RoleSummary date={date} />}
       </DownloadGate>
-      {downloadProgress?.stage === 'history' && <Shortcuts />}
+      {canSell && downloadProgress?.stage === 'history' && <Shortcuts />}
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {
   stockSerializedProduct,
   voidSale,
 } from '../../../dev/devices';
+import {buildTradeInPayload} from '../../../dev/fixtures';
 
 const SHORTCUT_LABELS = [
   'History',
@@ -208,8 +209,30 @@ test.each([
 ])('offers the %s role %j', async (role, expectedLabels) => {
   await renderApp(await addDevice(device, {roles: [role]}));
 
-  await screen.findByText('No sales today');
+  await screen.findByRole('button', {name: expectedLabels[0]});
   expect(SHORTCUT_LABELS.filter(name => screen.queryByRole('button', {name}))).toEqual(
     expectedLabels,
   );
+});
+
+test.each([
+  ['stock_clerk', 'With a serial: 2'],
+  ['service_desk', 'Open claims: 0'],
+  ['buyer', 'Paid to sellers: ৳9,000.00'],
+])('shows the %s role "%s" instead of the takings', async (role, expectedLabel) => {
+  const phone = await stockSerializedProduct(device, ['A1', 'A2']);
+  await sellUnit(device, phone, 'A1');
+  await device.commitOperation(
+    'tradeIn.create',
+    buildTradeInPayload({
+      branchId: device.session.branchId,
+      productId: phone.id,
+      priceMinor: 9_000_00,
+    }),
+  );
+
+  await renderApp(await addDevice(device, {roles: [role]}));
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  expect(screen.queryByText(/43,500/)).not.toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton, renderApp, runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {interceptRequests} from '../../../__tests__/support/interceptRequests';
 import {openSyncStatus} from '../../../__tests__/support/syncScreens';
 import {addDevice, sellUnit, stockSerializedProduct} from '../../../dev/devices';
 import {buildCustomer} from '../../../dev/fixtures';
 import {updateDeviceState} from '../../database/deviceState';
+import {pushOutbox} from '../../sync/push';
 
 async function setUpPendingSales() {
   const {device, server} = await setUpShop();
@@ -33,6 +35,47 @@ test('the badge says Offline when nothing is pending', async () => {
   await renderApp(device);
 
   expect(await screen.findByRole('button', {name: 'Sync status: Offline'})).toBeOnTheScreen();
+});
+
+describe("after a cashier's sale of a unit that was already sold", () => {
+  let cashierDevice;
+
+  beforeEach(async () => {
+    const {device} = await setUpShop();
+    const phone = await stockSerializedProduct(device, ['A1']);
+    cashierDevice = await addDevice(device, {roles: ['cashier']});
+    for (const seller of [device, cashierDevice]) {
+      await sellUnit(seller, phone, 'A1');
+      await pushOutbox(seller.session.database, seller.session.apiClient);
+    }
+  });
+
+  test.each([
+    ['1 issue', true],
+    ['Offline, 1 issue', false],
+  ])('the badge says "%s"', async (expectedLabel, isConnected) => {
+    await cashierDevice.syncNow();
+    cashierDevice.setConnected(isConnected);
+
+    await renderApp(cashierDevice);
+
+    expect(
+      await screen.findByRole('button', {name: `Sync status: ${expectedLabel}`}),
+    ).toBeOnTheScreen();
+  });
+
+  test('the badge says Syncing until the conflict is pulled', async () => {
+    let releasePull;
+    const release = new Promise(resolve => {
+      releasePull = resolve;
+    });
+    interceptRequests(cashierDevice, 'GET /sync/changes', sendRequest => release.then(sendRequest));
+
+    await renderApp(cashierDevice);
+
+    expect(await screen.findByRole('button', {name: 'Sync status: Syncing'})).toBeOnTheScreen();
+    await runInApp(releasePull);
+  });
 });
 
 test('counts sales apart from other changes', async () => {

@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Button, ListRow, Row} from '../../../components';
 import {useHasRole} from '../../../context/ShopProfileContext';
+import {useDownloadProgress} from '../../../hooks/useDownloadProgress';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
@@ -15,6 +16,8 @@ export function CollectionRow({collection}: {collection: CollectionSummary}): Re
   const {formatDateTime, formatMoney} = useFormatters();
   const navigation = useRootNavigation();
   const isOwner = useHasRole('owner');
+  // A collection can also have paid closed plans, whose rows come with the history.
+  const hasHistory = useDownloadProgress('history') === null;
   const [isReversing, setIsReversing] = useState(false);
   return (
     <>
@@ -32,7 +35,7 @@ export function CollectionRow({collection}: {collection: CollectionSummary}): Re
           collection.hasConflict && <Badge tone="warning" label={t('emi.duplicateTrxId')} />
         )}
       </ListRow>
-      {reversedMinor === 0 && (
+      {reversedMinor === 0 && hasHistory && (
         <Row gap="sm">
           <Button
             isFlexible

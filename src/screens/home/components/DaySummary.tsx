@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {QueryView} from '../../../components';
-import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
+import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
 import {ImportOffer} from './ImportOffer';
@@ -15,26 +15,20 @@ const LATEST_SALE_COUNT = 3;
 
 export function DaySummary({date}: {date: string}): ReactNode {
   const {branch} = useShopProfile();
-  const canSell = useHasRole('cashier');
   const totalsQuery = useGetHomeTotalsQuery({branchId: branch.id, date});
-  const salesQuery = useListLatestSalesQuery(LATEST_SALE_COUNT, {skip: !canSell});
+  const salesQuery = useListLatestSalesQuery(LATEST_SALE_COUNT);
   return (
     <QueryView query={totalsQuery}>
       {totals => (
         <>
           <ImportOffer />
-          {!canSell && <Shortcuts />}
           <TodayCard totals={totals} />
           {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}
-          {canSell && (
-            <>
-              <Shortcuts />
-              <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
-              <QueryView query={salesQuery}>
-                {sales => <LatestSalesCard sales={sales} currentDate={date} />}
-              </QueryView>
-            </>
-          )}
+          <Shortcuts />
+          <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
+          <QueryView query={salesQuery}>
+            {sales => <LatestSalesCard sales={sales} currentDate={date} />}
+          </QueryView>
         </>
       )}
     </QueryView>

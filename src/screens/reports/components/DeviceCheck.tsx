@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow, Notice} from '../../../components';
 import {useListOtherDevicesQuery} from '../../../features/reportApi';
 import {useListBranchesQuery} from '../../../features/shopApi';
-import {useDhakaDate} from '../../../hooks/useDhakaDate';
+import {useDhakaMonth} from '../../../hooks/useDhakaMonth';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../i18n/joinDetails';
@@ -17,7 +17,7 @@ export function DeviceCheck({month}: {month: string}): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const {getErrorMessage} = useErrorMessages();
-  const currentDate = useDhakaDate();
+  const hasMonthEnded = month < useDhakaMonth();
   const {data: branches} = useListBranchesQuery();
   const {data, error, refetch} = useListOtherDevicesQuery(undefined, {
     pollingInterval: POLL_INTERVAL_MS,
@@ -30,19 +30,26 @@ export function DeviceCheck({month}: {month: string}): ReactNode {
   if (!data) {
     return <Notice tone="neutral" message={t('reports.nbr.checkingDevices')} />;
   }
-  const devices = findUnsyncedDevices(data, month, currentDate);
+  if (data.length === 0) {
+    return null;
+  }
+  const devices = findUnsyncedDevices(data, month);
   if (devices.length === 0) {
     return <Notice tone="success" message={t('reports.nbr.devicesSynced')} />;
   }
   return (
     <HintedListCard
-      title={t('reports.nbr.unsyncedDevices', {count: devices.length})}
+      title={
+        hasMonthEnded
+          ? t('reports.nbr.unsyncedDevices', {count: devices.length})
+          : t('reports.nbr.otherDevices')
+      }
       hint={t('reports.nbr.unsyncedDevicesHint')}>
       {devices.map(({id, deviceNumber, branchId, lastSyncedAt}) => (
         <ListRow
           key={id}
           icon="phone-portrait-outline"
-          iconTone="warning"
+          iconTone={hasMonthEnded ? 'warning' : 'neutral'}
           title={joinDetails(
             t('reports.nbr.device', {deviceNumber}),
             branches?.find(branch => branch.id === branchId)?.name,
