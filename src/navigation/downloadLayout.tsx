@@ -34,6 +34,8 @@ const REQUIRED_DATA_BY_ROUTE: Partial<Record<RouteName, RequiredData | 'none'>> 
   SaleReturn: 'history',
   CreditNote: 'history',
   CustomerDetail: 'history',
+  CashDrawer: 'history',
+  CloseDay: 'history',
   SyncIssues: 'history',
   ResolveConflict: 'history',
 };

@@ -3,6 +3,7 @@ import {QueryView} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
+import {CashDrawerCard} from './CashDrawerCard';
 import {ImportOffer} from './ImportOffer';
 import {LatestSalesCard} from './LatestSalesCard';
 import {MoneyFlowCard} from './MoneyFlowCard';
@@ -25,6 +26,7 @@ export function DaySummary({date}: {date: string}): ReactNode {
           <TodayCard totals={totals} />
           {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}
           <Shortcuts />
+          <CashDrawerCard />
           <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
           <QueryView query={salesQuery}>
             {sales => <LatestSalesCard sales={sales} currentDate={date} />}
