@@ -4,7 +4,7 @@ import {getNextCopy, issueCopy} from '../../src/services/documentCopy.service';
 import type {DocumentReference} from '../../src/services/documentRecord.service';
 import {closeDay} from '../../src/services/drawer.service';
 import {collectAmount, returnLines, sellLines, voidSale, type SignedInDevice} from '../devices';
-import {buildDuePayments, generateImei} from '../fixtures';
+import {buildDuePayments, buildTradeInPayload, generateImei} from '../fixtures';
 import {
   addCustomer,
   createSampleShop,
@@ -156,6 +156,45 @@ const returnTwoLines: CreateDocument = async device => {
   };
 };
 
+const exchangeOldDevice: CreateDocument = async device => {
+  const line = await stockPhoneLine(device, 1, {priceMinor: 24_500_00});
+  const tradeIn = buildTradeInPayload({
+    branchId: device.session.branchId,
+    productId: (await device.listRows('products'))[0].id,
+    serial: generateImei(2),
+    priceMinor: 9_000_00,
+    payoutMethod: 'credit',
+  });
+  await device.commitOperation('tradeIn.create', tradeIn);
+  return createReceipt(device, [line], {
+    payments: [
+      {method: 'credit', trxId: null, creditId: tradeIn.id, amountMinor: 9_000_00},
+      {method: 'cash', trxId: null, amountMinor: 15_500_00},
+    ],
+  });
+};
+
+const returnForCredit: CreateDocument = async device => {
+  const saleId = await sellLines(device, [await stockBulkLine(device, 1, {priceMinor: 850_00})]);
+  const [{seller}] = await device.listRows('sales');
+  const lines = [{saleLineId: deriveSaleLineId(saleId, 0), qty: 1, isFaulty: false}];
+  return {
+    documentType: 'creditNote',
+    documentId: await returnLines(device, saleId, lines, {
+      seller,
+      refunds: [{method: 'credit', amountMinor: 850_00}],
+    }),
+  };
+};
+
+const exchangeReturnedGoods: CreateDocument = async device => {
+  const {documentId: creditId} = await returnForCredit(device);
+  return createReceipt(device, [await stockBulkLine(device, 1, {priceMinor: 600_00})], {
+    payments: [{method: 'credit', trxId: null, creditId, amountMinor: 600_00}],
+    creditPayouts: [{creditId, method: 'cash', amountMinor: 250_00}],
+  });
+};
+
 const openClaim: CreateDocument = async device => {
   const {documentId: saleId} = await sellOneLine(device);
   const [{id: stockUnitId, branchId}] = await device.listRows('stockUnits');
@@ -227,6 +266,9 @@ const SAMPLES = {
   cashMemo: createWithoutBin(sellWithReductions),
   returnNote: createWithoutBin(returnTwoLines),
   dayCloseSlip: closeSampleDay,
+  exchangeCreditNote: returnForCredit,
+  exchangeOfReturn: exchangeReturnedGoods,
+  exchangeOfTradeIn: exchangeOldDevice,
   claimSlip: openClaim,
   replacementSlip: replaceUnit,
 };

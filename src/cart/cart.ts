@@ -32,6 +32,12 @@ export interface PartialPayment {
   changeMinor: number;
 }
 
+/** The balance of a return's or trade-in's credit. The ledger owns it, and this is a copy. */
+export interface CartCredit {
+  creditId: string;
+  amountMinor: number;
+}
+
 export interface Cart {
   /** Becomes the id of the sale. */
   id: string;
@@ -40,23 +46,31 @@ export interface Cart {
   discount: CartDiscount | null;
   /** Money already taken, so it is stored and held with the cart. */
   partialPayments: PartialPayment[];
+  credits: CartCredit[];
 }
 
 export interface CartTotals extends SaleTotals {
   discountMinor: number;
-  /** The sum of the partial payments. */
+  /** The sum of the partial payments and credits. */
   paidMinor: number;
   /** Negative when the total has fallen below `paidMinor`. */
   remainderMinor: number;
 }
 
 export function createEmptyCart(): Cart {
-  return {id: generateId(), lines: [], customer: null, discount: null, partialPayments: []};
+  return {
+    id: generateId(),
+    lines: [],
+    customer: null,
+    discount: null,
+    partialPayments: [],
+    credits: [],
+  };
 }
 
 /** Returns whether `cart` holds anything that discarding it would lose. */
-export function hasCartContent({lines, customer, partialPayments}: Cart): boolean {
-  return lines.length > 0 || partialPayments.length > 0 || customer !== null;
+export function hasCartContent({lines, customer, partialPayments, credits}: Cart): boolean {
+  return lines.length > 0 || partialPayments.length > 0 || credits.length > 0 || customer !== null;
 }
 
 /** Returns `cart` with `lines`. The discount ends with the last line. */
@@ -83,10 +97,10 @@ function calculateDiscount(discount: CartDiscount, subtotalMinor: number): numbe
   }
 }
 
-export function calculateCartTotals({lines, discount, partialPayments}: Cart): CartTotals {
+export function calculateCartTotals({lines, discount, partialPayments, credits}: Cart): CartTotals {
   const discountMinor = discount ? calculateDiscount(discount, calculateSubtotal(lines)) : 0;
   const saleTotals = calculateSaleTotals(lines, discountMinor);
-  const paidMinor = sumBy(partialPayments, payment => payment.amountMinor);
+  const paidMinor = sumBy([...partialPayments, ...credits], payment => payment.amountMinor);
   return {
     ...saleTotals,
     discountMinor,

@@ -1,17 +1,21 @@
 import {
+  calculateChange,
   LIMITS,
   sumBy,
   sumPaymentsByMethod,
   type SalePayload,
   type SalePaymentInput,
 } from '@torit/domain';
-import {calculateCartTotals, type Cart, type PartialPayment} from '../cart/cart';
+import {calculateCartTotals, type Cart, type CartCredit} from '../cart/cart';
 import {getTenderedAmount, type CashEntry} from './cashEntry';
 import {convertExcessToChange} from './partialAmounts';
 import type {StockIssue} from './stockShortages';
 import type {TenderIssue, TenderValidation} from './tenderInput';
 
-export type SaleSettlement = Pick<SalePayload, 'payments' | 'cashTenderedMinor' | 'emiTenure'>;
+export type SaleSettlement = Pick<
+  SalePayload,
+  'payments' | 'cashTenderedMinor' | 'emiTenure' | 'creditPayouts'
+>;
 
 /** How the cart's remainder is paid. It holds no amount due, so it stays right when that changes. */
 export type PaymentDraft =
@@ -40,6 +44,7 @@ interface FinalPayment {
   payment?: SalePaymentInput;
   changeMinor?: number;
   emiTenure?: SalePayload['emiTenure'];
+  creditPayouts?: SalePayload['creditPayouts'];
 }
 
 export function createBlockedResult(blocker: CheckoutBlocker): SettlementResult {
@@ -47,8 +52,8 @@ export function createBlockedResult(blocker: CheckoutBlocker): SettlementResult 
 }
 
 function createSettledResult(
-  partialPayments: PartialPayment[],
-  {payment, changeMinor = 0, emiTenure = null}: FinalPayment,
+  {partialPayments, credits}: Pick<Cart, 'partialPayments' | 'credits'>,
+  {payment, changeMinor = 0, emiTenure = null, creditPayouts}: FinalPayment,
 ): SettlementResult {
   const payments: SalePaymentInput[] = [
     ...partialPayments.map(({tender, amountMinor}) => ({...tender, amountMinor})),
@@ -60,25 +65,69 @@ function createSettledResult(
   const totalChangeMinor = changeMinor + sumBy(partialPayments, partial => partial.changeMinor);
   const cashTenderedMinor =
     totalChangeMinor === 0 ? null : sumPaymentsByMethod(payments, 'cash') + totalChangeMinor;
-  return {settlement: {payments, cashTenderedMinor, emiTenure}, blocker: null};
+  const creditPayments = credits
+    .filter(({amountMinor}) => amountMinor > 0)
+    .map<SalePaymentInput>(credit => ({...credit, method: 'credit', trxId: null}));
+  return {
+    settlement: {
+      payments: [...creditPayments, ...payments],
+      cashTenderedMinor,
+      emiTenure,
+      creditPayouts,
+    },
+    blocker: null,
+  };
 }
 
-/** `excessMinor` is above zero if the total was lowered after `partialPayments` were taken. */
-function settlePaidCart(partialPayments: PartialPayment[], excessMinor: number): SettlementResult {
+/** Splits each credit into a used part and a rest. The rests add up to at most `excessMinor`. */
+function splitCredits(
+  credits: CartCredit[],
+  excessMinor: number,
+): {usedCredits: CartCredit[]; rests: CartCredit[]} {
+  const usedCredits: CartCredit[] = [];
+  const rests: CartCredit[] = [];
+  let remainingMinor = excessMinor;
+  for (const {creditId, amountMinor} of credits) {
+    const restMinor = Math.min(amountMinor, remainingMinor);
+    remainingMinor -= restMinor;
+    usedCredits.push({creditId, amountMinor: amountMinor - restMinor});
+    if (restMinor > 0) {
+      rests.push({creditId, amountMinor: restMinor});
+    }
+  }
+  return {usedCredits, rests};
+}
+
+/** What was paid beyond the total becomes change, and then a cash payout of the credits. */
+function settlePaidCart({partialPayments, credits}: Cart, excessMinor: number): SettlementResult {
   const cashMinor = sumBy(partialPayments, ({tender, amountMinor}) =>
     tender.method === 'cash' ? amountMinor : 0,
   );
-  return excessMinor > cashMinor
-    ? createBlockedResult({reason: 'overpaid', excessMinor: excessMinor - cashMinor})
-    : createSettledResult(convertExcessToChange(partialPayments, excessMinor), {});
+  const {usedCredits, rests} = splitCredits(credits, Math.max(0, excessMinor - cashMinor));
+  const returnableMinor = cashMinor + sumBy(rests, rest => rest.amountMinor);
+  if (excessMinor > returnableMinor) {
+    return createBlockedResult({reason: 'overpaid', excessMinor: excessMinor - returnableMinor});
+  }
+  return createSettledResult(
+    {partialPayments: convertExcessToChange(partialPayments, excessMinor), credits: usedCredits},
+    rests.length > 0 ? {creditPayouts: rests.map(rest => ({...rest, method: 'cash'}))} : {},
+  );
+}
+
+/** Returns the cash that the customer gets back: the change and the rest of any credit. */
+export function calculateCashReturned({
+  payments,
+  cashTenderedMinor,
+  creditPayouts = [],
+}: SaleSettlement): number {
+  return calculateChange(payments, cashTenderedMinor) + sumPaymentsByMethod(creditPayouts, 'cash');
 }
 
 /** Returns the payments that settle `cart`, or the reason that it cannot be confirmed yet. */
 export function buildSettlement(cart: Cart, draft: PaymentDraft): SettlementResult {
-  const {partialPayments} = cart;
   const {remainderMinor: amountMinor} = calculateCartTotals(cart);
   if (amountMinor <= 0) {
-    return settlePaidCart(partialPayments, Math.abs(amountMinor));
+    return settlePaidCart(cart, Math.abs(amountMinor));
   }
   switch (draft.type) {
     case 'cash': {
@@ -86,7 +135,7 @@ export function buildSettlement(cart: Cart, draft: PaymentDraft): SettlementResu
       if (changeMinor < 0) {
         return createBlockedResult({reason: 'insufficient_cash', shortfallMinor: -changeMinor});
       }
-      return createSettledResult(partialPayments, {
+      return createSettledResult(cart, {
         payment: {method: 'cash', trxId: null, amountMinor},
         changeMinor,
       });
@@ -96,7 +145,7 @@ export function buildSettlement(cart: Cart, draft: PaymentDraft): SettlementResu
       if (tender === null) {
         return createBlockedResult({reason: issue});
       }
-      return createSettledResult(partialPayments, {payment: {...tender, amountMinor}});
+      return createSettledResult(cart, {payment: {...tender, amountMinor}});
     }
     case 'emi': {
       if (draft.tenure === null) {
@@ -106,7 +155,7 @@ export function buildSettlement(cart: Cart, draft: PaymentDraft): SettlementResu
         return createBlockedResult({reason: 'missing_customer_phone'});
       }
       const {months, markupPct} = draft.tenure;
-      return createSettledResult(partialPayments, {
+      return createSettledResult(cart, {
         payment: {method: 'emi', trxId: null, amountMinor},
         emiTenure: {months, markupPct},
       });
@@ -115,7 +164,7 @@ export function buildSettlement(cart: Cart, draft: PaymentDraft): SettlementResu
       if (!cart.customer?.phone) {
         return createBlockedResult({reason: 'missing_due_customer'});
       }
-      return createSettledResult(partialPayments, {
+      return createSettledResult(cart, {
         payment: {method: 'due', trxId: null, amountMinor, dueDate: draft.dueDate},
       });
   }

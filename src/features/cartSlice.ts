@@ -5,6 +5,7 @@ import {
   createEmptyCart,
   replaceCartLines,
   type Cart,
+  type CartCredit,
   type CartDiscount,
   type CartLine,
   type PartialPayment,
@@ -29,6 +30,9 @@ export const cartSlice = createSlice({
     setPartialPayments(cart, action: PayloadAction<PartialPayment[]>) {
       cart.partialPayments = action.payload;
     },
+    setCredits(cart, action: PayloadAction<CartCredit[]>) {
+      cart.credits = action.payload;
+    },
     setCustomer(cart, action: PayloadAction<Customer | null>) {
       cart.customer = action.payload;
     },
@@ -43,6 +47,7 @@ export const {
   removeLine,
   resolvePriceChanges,
   setPartialPayments,
+  setCredits,
   setCustomer,
   setDiscount,
 } = cartSlice.actions;

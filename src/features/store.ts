@@ -11,6 +11,7 @@ import {loadActiveCart, saveActiveCart} from '../services/cart.service';
 import type {ShopSession} from '../session/shopSession';
 import {api, reportError} from './api';
 import {cartSlice} from './cartSlice';
+import {refreshCartCredits} from './creditApi';
 import {loadPrintQueue, printQueueSlice} from './printQueueSlice';
 import {convertToStatusChanges, syncStatusSlice, updateSyncStatus} from './syncStatusSlice';
 
@@ -45,9 +46,12 @@ export async function createSessionStore(session: ShopSession): Promise<Store<Ro
         .concat(api.middleware),
   });
 
-  session.database.subscribeToChanges(tableNames =>
-    store.dispatch(api.util.invalidateTags(tableNames)),
-  );
+  session.database.subscribeToChanges(tableNames => {
+    store.dispatch(api.util.invalidateTags(tableNames));
+    if (tableNames.includes('payments')) {
+      store.dispatch(refreshCartCredits()).catch(reportError);
+    }
+  });
   session.syncEngine.subscribeToEvents(event =>
     store.dispatch(updateSyncStatus(convertToStatusChanges(event))),
   );

@@ -13,6 +13,7 @@ import {bulkStocks, carts, products, sales, stockUnits} from '../database/schema
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
+import {refreshCredits} from './credit.service';
 
 export interface HeldCart {
   cart: Cart;
@@ -31,8 +32,9 @@ export async function refreshCart(orm: Orm, cart: Cart): Promise<Cart> {
     const product = line.productId === null ? null : await store.getRow('products', line.productId);
     lines.push(product ? refreshLine(line, product) : line);
   }
+  const credits = await refreshCredits(orm, cart.credits);
   const customer = cart.customer && (await findCurrentCustomer(store, cart.customer.id));
-  return {...replaceCartLines(cart, lines), customer: customer ?? cart.customer};
+  return {...replaceCartLines(cart, lines), customer: customer ?? cart.customer, credits};
 }
 
 /** Returns the branch's stored cart, refreshed, or an empty one if it is missing or has been sold. */

@@ -1,14 +1,27 @@
-import {getCreditNoteNumber, type CreditSource, type TenantStore} from '@torit/domain';
+import {
+  generateId,
+  getCreditBalance,
+  getCreditNoteNumber,
+  type CreditSource,
+  type TenantStore,
+  type TenderMethod,
+} from '@torit/domain';
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
+import type {CartCredit} from '../cart/cart';
 import {payments} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
+import type {ShopSession} from '../session/shopSession';
+import {commitOperation} from './operation.service';
 import {sumColumn} from './totalsQuery';
 
-export interface OpenCredit {
-  creditId: string;
-  amountMinor: number;
+export interface OpenCredit extends CartCredit {
   source: CreditSource;
+}
+
+export interface PayoutRequest {
+  credits: CartCredit[];
+  method: TenderMethod;
 }
 
 export async function getCreditSource(store: TenantStore, creditId: string): Promise<CreditSource> {
@@ -49,4 +62,28 @@ export async function listOpenCredits(orm: Orm, branchId: string): Promise<OpenC
       source: await getCreditSource(store, balance.creditId),
     })),
   );
+}
+
+/** Returns `credits` with their current balances, without those that have been used or paid out. */
+export async function refreshCredits(orm: Orm, credits: CartCredit[]): Promise<CartCredit[]> {
+  const store = createSqliteTenantStore(orm);
+  const balances = await Promise.all(
+    credits.map(async ({creditId}) => ({
+      creditId,
+      amountMinor: await getCreditBalance(store, creditId),
+    })),
+  );
+  return balances.filter(({amountMinor}) => amountMinor > 0);
+}
+
+export async function payOutCredits(
+  session: ShopSession,
+  {credits, method}: PayoutRequest,
+): Promise<void> {
+  for (const {creditId, amountMinor} of credits) {
+    await commitOperation(session, {
+      operationType: 'credit.payOut',
+      payload: {id: generateId(), creditId, branchId: session.branchId, method, amountMinor},
+    });
+  }
 }

@@ -1,4 +1,5 @@
 import {
+  deriveCreditPayoutId,
   listSaleLedger,
   listSaleLines,
   OperationRejectedError,
@@ -19,6 +20,7 @@ import type {
 import {createDocumentLocale} from '../printing/documents/documentText';
 import {buildShopBlocks, getShopDetails} from '../printing/documents/slipBlocks';
 import type {SlipBlock} from '../printing/slip/slip';
+import {getCreditSource} from './credit.service';
 import {getSaleRecord} from './saleRecord.service';
 import {SLIP_DEFINITIONS, type SlipType} from './slips/registry';
 import type {SlipContent} from './slips/slipDefinition';
@@ -45,7 +47,15 @@ function assertLinesComplete(
 async function getReceiptRecord(orm: Orm, saleId: string): Promise<ReceiptRecord> {
   const saleRecord = await getSaleRecord(orm, saleId);
   assertLinesComplete(saleRecord.lines, saleRecord.sale);
-  return {documentType: 'receipt', ...saleRecord};
+  const store = createSqliteTenantStore(orm);
+  const credits: ReceiptRecord['credits'] = [];
+  for (const creditId of saleRecord.payments.flatMap(payment => payment.creditId ?? [])) {
+    credits.push({
+      source: await getCreditSource(store, creditId),
+      payout: await store.getRow('payments', deriveCreditPayoutId(saleId, creditId)),
+    });
+  }
+  return {documentType: 'receipt', ...saleRecord, credits};
 }
 
 async function getCreditNoteRecord(
@@ -62,7 +72,11 @@ async function getCreditNoteRecord(
   );
   assertLinesComplete(lines, creditNote);
   const saleLedger = await listSaleLedger(store, sale.id);
-  const refunds = saleLedger.filter(payment => payment.referenceId === creditNoteId);
+  // A later payout of its credit does not change the credit note.
+  const refunds = saleLedger.filter(
+    ({id, referenceId, creditId}) =>
+      referenceId === creditNoteId && (creditId === null || creditId === id),
+  );
   return {documentType: 'creditNote', creditNote, sale, lines, refunds};
 }
 

@@ -24,6 +24,8 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   createSale: 12,
   createEmiSale: 2,
   createDueSale: 4,
+  createExchangeSale: 4,
+  payOutCredit: 1,
   voidSale: 3,
   returnSale: 3,
   resolveSale: 4,

@@ -12,8 +12,15 @@ import {
   type TenderAmount,
 } from '@torit/domain';
 import {calculateCartTotals, createEmptyCart, type Cart} from '../../../src/cart/cart';
+import {EXACT_CASH} from '../../../src/checkout/cashEntry';
+import {buildSettlement} from '../../../src/checkout/settlement';
 import {createSqliteTenantStore} from '../../../src/database/sqliteTenantStore';
 import {confirmSale} from '../../../src/services/checkout.service';
+import {
+  listOpenCredits,
+  payOutCredits,
+  type OpenCredit,
+} from '../../../src/services/credit.service';
 import {issueDocumentHeader} from '../../../src/services/document.service';
 import {commitPreparedOperation} from '../../../src/services/operation.service';
 import {voidSale as commitVoid} from '../../../src/services/saleVoid.service';
@@ -21,6 +28,7 @@ import {buildBulkLine, buildSerializedLine, prepareReturnPayload} from '../../fi
 import {recordMoney} from '../moneyRecord';
 import {
   generateTender,
+  pickCandidate,
   pickProduct,
   pickRow,
   pickUnit,
@@ -78,6 +86,15 @@ async function sellCart(context: ActionContext, planType: PlanType | null): Prom
   recordMoney(context, tender.method, totalMinor - owedMinor);
 }
 
+async function pickCredit(context: ActionContext): Promise<OpenCredit> {
+  const {database, branchId} = context.device.session;
+  return pickCandidate(
+    context,
+    await listOpenCredits(database.orm, branchId),
+    credit => credit.creditId,
+  );
+}
+
 function splitRefund({random}: ActionContext, refundMinor: number): TenderAmount[] {
   const cashMinor = random.generateInteger(0, refundMinor);
   const refunds: TenderAmount[] = [
@@ -106,6 +123,26 @@ export const createSale: Action = context => sellCart(context, null);
 export const createEmiSale: Action = context => sellCart(context, 'emi');
 
 export const createDueSale: Action = context => sellCart(context, 'due');
+
+export const createExchangeSale: Action = async context => {
+  const {creditId, amountMinor} = await pickCredit(context);
+  const cart = {...(await buildCart(context, false)), credits: [{creditId, amountMinor}]};
+  const {totalMinor} = calculateCartTotals(cart);
+  const {settlement, blocker} = buildSettlement(cart, {type: 'cash', entry: EXACT_CASH});
+  if (blocker) {
+    throw new Error(`cart ${cart.id} has blocker ${blocker.reason}`);
+  }
+  await confirmSale(context.device.session, cart, settlement);
+  context.confirmedSaleTotals.set(cart.id, totalMinor);
+  recordMoney(context, 'cash', totalMinor - amountMinor);
+};
+
+export const payOutCredit: Action = async context => {
+  const credit = await pickCredit(context);
+  const {method} = generateTender(context);
+  await payOutCredits(context.device.session, {credits: [credit], method});
+  recordMoney(context, method, -credit.amountMinor);
+};
 
 export const voidSale: Action = async context => {
   const {session} = context.device;

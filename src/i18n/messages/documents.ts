@@ -42,6 +42,11 @@ export const documents = defineMessages({
     total: 'Total',
     saved: 'You saved',
     payment: 'Payment',
+    creditSource: {
+      creditNote: 'Credit note: {{description}}',
+      tradeIn: 'Old device: {{description}}',
+    },
+    creditPayout: 'Exchange balance paid out',
     cashTendered: 'Cash received',
     change: 'Change',
     emiSchedule: 'EMI schedule, {{duration}}',
@@ -160,6 +165,11 @@ export const documents = defineMessages({
     total: 'সর্বমোট',
     saved: 'আপনার সাশ্রয়',
     payment: 'পরিশোধ',
+    creditSource: {
+      creditNote: 'ক্রেডিট নোট: {{description}}',
+      tradeIn: 'পুরোনো ডিভাইস: {{description}}',
+    },
+    creditPayout: 'এক্সচেঞ্জের বাড়তি ফেরত',
     cashTendered: 'ক্যাশ দিয়েছেন',
     change: 'ফেরত',
     emiSchedule: 'কিস্তির তালিকা, {{duration}}',

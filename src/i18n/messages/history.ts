@@ -61,6 +61,20 @@ export const history = defineMessages({
         'This unit is new, and gets the new model’s warranty. The price stays {{price}}. To change the price, void or return the sale instead.',
       otherSaleHint: 'If the mistake is in the other sale, open that one and correct it.',
     },
+    exchange: {
+      switch: 'Use towards a new sale',
+      switchHint: 'Hand over no money. The value goes into the cart.',
+      buyerHint: 'Hand over no money. A cashier finds the value on Home.',
+      inCart: 'The exchange credit is in the cart',
+      keptOnHome: 'The exchange credit is kept on Home',
+      chooseGoods: 'Choose the new goods',
+      unused: 'Unused exchange credit {{amount}}',
+      addToCart: 'Use in a sale',
+      payOut: 'Pay out',
+      handOver: 'Hand over {{amount}} of exchange credit',
+      confirmPayout: 'Record the payout',
+      paidOut: 'Payout recorded',
+    },
     openClaim: {
       returned:
         '{{serial}} has an open claim: {{fault}} ({{status}}). The claim will be closed, and the unit stays out of stock as faulty.',
@@ -73,6 +87,7 @@ export const history = defineMessages({
       refund: 'Hand back {{amount}} ({{method}})',
       emiCancelled: 'The EMI plan will be cancelled',
       dueCancelled: 'The due will be cancelled',
+      creditRestored: '{{amount}} becomes exchange credit again, to use or pay out',
       unitNotRestocked: 'The unit that was not in stock stays as it is',
       effect:
         'Take the goods back; they return to stock. The sale keeps its number and leaves the totals. This cannot be undone.',
@@ -164,6 +179,20 @@ export const history = defineMessages({
         'এটি নতুন ইউনিট, নতুন মডেলের ওয়ারেন্টি পাবে। বিক্রির দাম {{price}} থেকে যাবে। দাম বদলাতে হলে বিক্রি বাতিল করুন বা ফেরত নিন।',
       otherSaleHint: 'ভুলটি অন্য বিক্রিতে হলে সেটি খুলে ঠিক করুন।',
     },
+    exchange: {
+      switch: 'নতুন কেনার সঙ্গে এক্সচেঞ্জ',
+      switchHint: 'টাকা দিতে হবে না। দামটা কার্টে জমা হবে।',
+      buyerHint: 'টাকা দিতে হবে না। ক্যাশিয়ার হোমে দামটা দেখতে পাবেন।',
+      inCart: 'এক্সচেঞ্জের টাকা কার্টে জমা হয়েছে',
+      keptOnHome: 'এক্সচেঞ্জের টাকা হোমে জমা আছে',
+      chooseGoods: 'নতুন পণ্য বাছুন',
+      unused: 'এক্সচেঞ্জের {{amount}} জমা আছে',
+      addToCart: 'কার্টে নিন',
+      payOut: 'টাকা দিন',
+      handOver: 'এক্সচেঞ্জের {{amount}} ক্রেতাকে দিন',
+      confirmPayout: 'টাকা দিয়েছি',
+      paidOut: 'টাকা দেওয়ার হিসাব লেখা হয়েছে',
+    },
     openClaim: {
       returned:
         '{{serial}}-এর ক্লেইম চলছে: {{fault}} ({{status}})। ক্লেইমটি বন্ধ হবে, আর ইউনিটটি নষ্ট হিসেবে স্টকের বাইরে থাকবে।',
@@ -176,6 +205,7 @@ export const history = defineMessages({
       refund: '{{amount}} ফেরত দিন ({{method}})',
       emiCancelled: 'কিস্তির প্ল্যান বাতিল হবে',
       dueCancelled: 'এই বিক্রির বাকি বাতিল হবে',
+      creditRestored: 'এক্সচেঞ্জের {{amount}} আবার জমা হবে। পরে কেনায় লাগান বা দিয়ে দিন',
       unitNotRestocked: 'যে ইউনিট স্টকে ছিল না, সেটি যেমন আছে তেমনই থাকবে',
       effect:
         'পণ্য ফেরত নিন, সেগুলো আবার স্টকে উঠবে। রসিদ নম্বর থাকবে, তবে বিক্রিটি হিসাব থেকে বাদ যাবে। এটি আর ফেরানো যাবে না।',

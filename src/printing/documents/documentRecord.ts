@@ -1,8 +1,18 @@
-import type {CreditNote, Language, Payment, Sale, SaleLine, SaleRecord} from '@torit/domain';
+import type {
+  CreditNote,
+  CreditSource,
+  Language,
+  Payment,
+  Sale,
+  SaleLine,
+  SaleRecord,
+} from '@torit/domain';
 import type {SlipBlock} from '../slip/slip';
 
 export interface ReceiptRecord extends Omit<SaleRecord, 'creditNotes'> {
   documentType: 'receipt';
+  /** The credits that paid for the sale, each with the ledger row that paid out its rest. */
+  credits: {source: CreditSource; payout: Payment | null}[];
 }
 
 export interface CreditNoteRecord {

@@ -3,6 +3,7 @@ import {
   calculatePercentage,
   isVatRegistered,
   sumBy,
+  type CreditSource,
   type SaleLine,
 } from '@torit/domain';
 import {getDocumentNumbers, type CopyState, type ReceiptRecord} from './documentRecord';
@@ -50,10 +51,21 @@ function buildSavingRows(
   return savedMinor > 0 ? [{label: t('documents.saved'), value: formatMoney(savedMinor)}] : [];
 }
 
+function describeCredit(
+  {sourceType, product, identifier}: CreditSource,
+  locale: DocumentLocale,
+): string {
+  const description = [product && locale.formatModelName(product), identifier]
+    .filter(Boolean)
+    .join(', ');
+  return locale.t(`documents.creditSource.${sourceType}`, {description});
+}
+
 function buildPaymentSection(
-  {sale, payments, instalments}: ReceiptRecord,
-  {t, formatAmount, formatNumericDate}: DocumentLocale,
+  {sale, payments, instalments, credits}: ReceiptRecord,
+  locale: DocumentLocale,
 ): TaxDocumentSection | null {
+  const {t, formatAmount, formatNumericDate} = locale;
   if (payments.length === 0) {
     return null;
   }
@@ -75,7 +87,12 @@ function buildPaymentSection(
       {label: t('documents.change'), value: formatAmount(changeMinor)},
     );
   }
-  return {title: t('documents.payment'), isTitleOmittedOnSlip: true, amountRows, paragraphs: []};
+  const payoutMinor = sumBy(credits, ({payout}) => -(payout?.amountMinor ?? 0));
+  if (payoutMinor > 0) {
+    amountRows.push({label: t('documents.creditPayout'), value: formatAmount(payoutMinor)});
+  }
+  const paragraphs = credits.map(({source}) => describeCredit(source, locale));
+  return {title: t('documents.payment'), isTitleOmittedOnSlip: true, amountRows, paragraphs};
 }
 
 function buildEmiSection(

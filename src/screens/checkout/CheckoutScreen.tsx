@@ -96,7 +96,7 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
         />
       )}
       {sheet === 'partialPayments' && (
-        <PartialPaymentListSheet payments={cart.partialPayments} onClose={actions.closeSheet} />
+        <PartialPaymentListSheet cart={cart} onClose={actions.closeSheet} />
       )}
       <DiscardGuard hasUnsavedInput={hasTrxIdText && !isSubmitted} />
     </Screen>

@@ -1,5 +1,5 @@
-import {calculateChange} from '@torit/domain';
 import {useState} from 'react';
+import {calculateCashReturned} from '../../checkout/settlement';
 import {sellCart} from '../../features/checkoutApi';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
@@ -51,10 +51,7 @@ export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
       throw error;
     }
     // Passed as a parameter, so that the next screen shows it before any query has run.
-    const changeMinor = calculateChange(
-      result.settlement.payments,
-      result.settlement.cashTenderedMinor,
-    );
+    const changeMinor = calculateCashReturned(result.settlement);
     resetToReceipt(cart.id, firstCopy, changeMinor);
   });
 

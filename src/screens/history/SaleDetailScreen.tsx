@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, QueryView, Screen} from '../../components';
+import {OpenCredits} from '../../components/payments/OpenCredits';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import type {RootScreenProps} from '../../navigation/types';
@@ -33,6 +34,7 @@ export function SaleDetailScreen({navigation, route}: RootScreenProps<'SaleDetai
                 action={isOwner ? reviewAction : undefined}
               />
             )}
+            <OpenCredits creditIds={detail.ledger.map(payment => payment.creditId)} />
             <SaleSummaryCard detail={detail} />
             <SaleLinesCard detail={detail} />
             <SalePaymentsCard detail={detail} />

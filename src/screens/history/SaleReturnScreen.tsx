@@ -29,6 +29,7 @@ import {useGetSaleDetailQuery, useReturnSaleMutation} from '../../features/histo
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {useStartExchange} from '../../hooks/useStartExchange';
 import {joinDetails} from '../../i18n/joinDetails';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SaleDetail} from '../../services/saleHistory.service';
@@ -44,6 +45,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const navigation = useRootNavigation();
+  const startExchange = useStartExchange();
   const [returnSale] = useReturnSaleMutation();
   const [returnsByLineId, setReturnsByLineId] = useState<Record<string, LineReturn>>({});
   const form = useForm({
@@ -94,6 +96,9 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
         lines: returnedLines,
         refunds,
       }).unwrap();
+      if (refunds.some(({method}) => method === 'credit')) {
+        await startExchange(creditNoteId);
+      }
       // After Back during the save, this would replace the screen below.
       if (navigation.isFocused()) {
         navigation.replace('CreditNote', {creditNoteId});

@@ -4,11 +4,11 @@ import {
   sumTenderPayments,
   TENDER_METHODS,
   type Payment,
-  type TenderAmount,
+  type PayoutMethod,
   type TenderMethod,
 } from '@torit/domain';
 
-export type RefundMode = TenderMethod | 'split';
+export type RefundMode = PayoutMethod | 'split';
 
 /** What the user has changed. Everything else follows the way in which the sale was paid. */
 export interface RefundInput {
@@ -18,7 +18,7 @@ export interface RefundInput {
 
 export interface RefundSelection {
   mode: RefundMode;
-  refunds: TenderAmount[];
+  refunds: {method: PayoutMethod; amountMinor: number}[];
   /** The methods whose text is not an amount. */
   invalidMethods: TenderMethod[];
   /** The sum of `refunds` less the amount due. */
@@ -33,6 +33,10 @@ export function resolveRefundInput(
   const suggestions = suggestRefunds(saleLedger, dueMinor);
   const mode =
     input.mode ?? (suggestions.length > 1 ? 'split' : (suggestions.at(0)?.method ?? 'cash'));
+  if (mode === 'credit') {
+    const credits = dueMinor > 0 ? [{method: mode, amountMinor: dueMinor}] : [];
+    return {mode, refunds: credits, invalidMethods: [], differenceMinor: 0};
+  }
 
   function getAmount(method: TenderMethod): number | null {
     if (mode !== 'split') {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, DetailRow, QueryView, Screen} from '../../components';
+import {OpenCredits} from '../../components/payments/OpenCredits';
 import {PhotoGallery} from '../../components/photos';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetTradeInRecordQuery} from '../../features/tradeInApi';
@@ -61,6 +62,7 @@ export function TradeInDetailScreen({route}: RootScreenProps<'TradeInDetail'>): 
       <QueryView query={query}>
         {record => (
           <>
+            <OpenCredits creditIds={[record.tradeIn.id]} />
             <DeviceCard {...record} />
             <Card title={t(`tradeIn.grades.${record.tradeIn.grade}.title`)}>
               <AppText color="textSecondary">

@@ -3,10 +3,11 @@ import {generateId} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiscardGuard} from '../../components';
-import {useShopProfile} from '../../context/ShopProfileContext';
+import {useHasRole, useShopProfile} from '../../context/ShopProfileContext';
 import {useShowToast} from '../../context/ToastContext';
 import {useCommitOperationWithPhotosMutation} from '../../features/photoApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useStartExchange} from '../../hooks/useStartExchange';
 import type {RootScreenProps} from '../../navigation/types';
 import {buildTradeInOperation} from './buildTradeInOperation';
 import {ConditionStep} from './components/ConditionStep';
@@ -20,6 +21,8 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
   const {t} = useTranslation();
   const showToast = useShowToast();
   const {branch} = useShopProfile();
+  const isCashier = useHasRole('cashier');
+  const startExchange = useStartExchange();
   const [commitOperationWithPhotos] = useCommitOperationWithPhotosMutation();
   // Fixed from the start, because the server ties an SMS verification to this id.
   const [tradeInId] = useState(generateId);
@@ -40,7 +43,16 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
         buildTradeInOperation({id: tradeInId, branchId: branch.id}, values),
       ).unwrap();
       showToast(t('tradeIn.intake.saved'));
-      if (navigation.isFocused()) {
+      const isExchange = isCashier && values.price.payoutMethod === 'credit';
+      if (isExchange) {
+        await startExchange(tradeInId);
+      }
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (isExchange) {
+        navigation.popTo('Tabs', {screen: 'Sell'});
+      } else {
         navigation.replace('TradeInDetail', {tradeInId});
       }
     }),

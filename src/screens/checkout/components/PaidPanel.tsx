@@ -9,7 +9,7 @@ export function PaidPanel({state: {cart, totals, result}}: {state: CheckoutState
   const {t} = useTranslation();
   return (
     <>
-      {cart.partialPayments.length > 0 && <PartialPaymentList payments={cart.partialPayments} />}
+      {totals.paidMinor > 0 && <PartialPaymentList cart={cart} />}
       {result.settlement && (
         <EmptyState
           icon="checkmark-circle-outline"

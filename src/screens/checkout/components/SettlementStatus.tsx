@@ -1,7 +1,11 @@
-import {calculateChange, LIMITS} from '@torit/domain';
+import {LIMITS} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {CheckoutBlocker, SettlementResult} from '../../../checkout/settlement';
+import {
+  calculateCashReturned,
+  type CheckoutBlocker,
+  type SettlementResult,
+} from '../../../checkout/settlement';
 import {AppText, DetailRow, Notice, type ButtonAction} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
@@ -81,7 +85,7 @@ export function SettlementStatus({
   if (blocker) {
     return <BlockerMessage blocker={blocker} onAddCustomer={onAddCustomer} />;
   }
-  const changeMinor = calculateChange(settlement.payments, settlement.cashTenderedMinor);
+  const changeMinor = calculateCashReturned(settlement);
   return (
     (isCashSelected || changeMinor > 0) && (
       <DetailRow

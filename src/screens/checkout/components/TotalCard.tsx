@@ -17,9 +17,10 @@ function PaidButton({cart, totals, onOpenSheet}: TotalCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatMoney, formatPrice} = useFormatters();
   const styles = useStyles();
-  const methodLabels = cart.partialPayments.map(({tender}) =>
-    t(`labels.paymentMethod.${tender.method}`),
-  );
+  const methodLabels = [
+    ...cart.credits.map(() => t('labels.paymentMethod.credit')),
+    ...cart.partialPayments.map(({tender}) => t(`labels.paymentMethod.${tender.method}`)),
+  ];
   const label = t('checkout.split.paidBy', {methods: [...new Set(methodLabels)].join(', ')});
   return (
     <Touchable

@@ -1,7 +1,7 @@
 import {formatMoneyInput, TENDER_METHODS, type TenderMethod} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup, Field, TextField} from '../../../components';
+import {ChipGroup, Field, SwitchRow, TextField} from '../../../components';
 import {usePreferences} from '../../../context/PreferencesContext';
 import type {RefundInput, RefundMode, RefundSelection} from '../refundInput';
 
@@ -26,20 +26,28 @@ export function RefundFields({input, selection, onChange}: RefundFieldsProps): R
 
   return (
     <>
-      <Field label={t('history.return.refundMethod')}>
-        <ChipGroup<RefundMode>
-          label={t('history.return.refundMethod')}
-          options={[
-            ...TENDER_METHODS.map(method => ({
-              value: method,
-              label: t(`labels.paymentMethod.${method}`),
-            })),
-            {value: 'split', label: t('history.return.split')},
-          ]}
-          value={mode}
-          onChange={nextMode => onChange({...input, mode: nextMode})}
-        />
-      </Field>
+      <SwitchRow
+        label={t('history.exchange.switch')}
+        hint={t('history.exchange.switchHint')}
+        value={mode === 'credit'}
+        onChange={isCredit => onChange({...input, mode: isCredit ? 'credit' : undefined})}
+      />
+      {mode !== 'credit' && (
+        <Field label={t('history.return.refundMethod')}>
+          <ChipGroup<RefundMode>
+            label={t('history.return.refundMethod')}
+            options={[
+              ...TENDER_METHODS.map(method => ({
+                value: method,
+                label: t(`labels.paymentMethod.${method}`),
+              })),
+              {value: 'split', label: t('history.return.split')},
+            ]}
+            value={mode}
+            onChange={nextMode => onChange({...input, mode: nextMode})}
+          />
+        </Field>
+      )}
       {mode === 'split' &&
         TENDER_METHODS.map(method => (
           <TextField

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {getSaleNumber, listHeldAmounts, noteSchema} from '@torit/domain';
+import {getSaleNumber, listHeldAmounts, noteSchema, sumPaymentsByMethod} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -31,6 +31,7 @@ const voidFormSchema = z.object({reason: noteSchema});
 function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
+  const creditMinor = sumPaymentsByMethod(detail.payments, 'credit');
   return (
     <>
       {listHeldAmounts(detail.ledger).map(({method, amountMinor}) => (
@@ -44,6 +45,13 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
           })}
         />
       ))}
+      {creditMinor > 0 && (
+        <Notice
+          tone="warning"
+          icon="repeat-outline"
+          message={t('history.void.creditRestored', {amount: formatMoney(creditMinor)})}
+        />
+      )}
       {detail.emiPlan && (
         <Notice
           tone="warning"

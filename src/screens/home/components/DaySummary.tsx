@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {QueryView} from '../../../components';
+import {OpenCredits} from '../../../components/payments/OpenCredits';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
@@ -22,6 +23,7 @@ export function DaySummary({date}: {date: string}): ReactNode {
     <QueryView query={totalsQuery}>
       {totals => (
         <>
+          <OpenCredits />
           <ImportOffer />
           <TodayCard totals={totals} />
           {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}

@@ -2,7 +2,8 @@ import {parseMoney, TENDER_METHODS} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, Field, FormTextField, SegmentedControl} from '../../../components';
+import {Card, Field, FormTextField, SegmentedControl, SwitchRow} from '../../../components';
+import {useHasRole} from '../../../context/ShopProfileContext';
 import type {AsyncAction} from '../../../hooks/useAsyncAction';
 import type {StepForm} from '../intakeSchemas';
 import {StepFrame} from './StepFrame';
@@ -14,6 +15,7 @@ interface PriceStepProps {
 
 export function PriceStep({form, submission}: PriceStepProps): ReactNode {
   const {t} = useTranslation();
+  const isCashier = useHasRole('cashier');
   const {field: payoutMethod} = useController({control: form.control, name: 'payoutMethod'});
   const priceTexts = useWatch({control: form.control, name: ['priceMinor', 'resalePriceMinor']});
   const [priceMinor, resalePriceMinor] = priceTexts.map(parseMoney);
@@ -29,17 +31,25 @@ export function PriceStep({form, submission}: PriceStepProps): ReactNode {
           inputType="money"
           label={t('tradeIn.price.paid')}
         />
-        <Field label={t('tradeIn.price.payoutMethod')}>
-          <SegmentedControl
-            label={t('tradeIn.price.payoutMethod')}
-            options={TENDER_METHODS.map(value => ({
-              value,
-              label: t(`labels.paymentMethod.${value}`),
-            }))}
-            value={payoutMethod.value}
-            onChange={payoutMethod.onChange}
-          />
-        </Field>
+        <SwitchRow
+          label={t('history.exchange.switch')}
+          hint={t(isCashier ? 'history.exchange.switchHint' : 'history.exchange.buyerHint')}
+          value={payoutMethod.value === 'credit'}
+          onChange={isCredit => payoutMethod.onChange(isCredit ? 'credit' : 'cash')}
+        />
+        {payoutMethod.value !== 'credit' && (
+          <Field label={t('tradeIn.price.payoutMethod')}>
+            <SegmentedControl
+              label={t('tradeIn.price.payoutMethod')}
+              options={TENDER_METHODS.map(value => ({
+                value,
+                label: t(`labels.paymentMethod.${value}`),
+              }))}
+              value={payoutMethod.value}
+              onChange={payoutMethod.onChange}
+            />
+          </Field>
+        )}
       </Card>
       <Card>
         <FormTextField
