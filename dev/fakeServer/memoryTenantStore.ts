@@ -26,6 +26,13 @@ export function createMemoryTables(): MemoryTables {
     statements: new Map(),
     statementContents: new Map(),
     statementParts: new Map(),
+    commits: new Map(),
+    journalHeads: new Map(),
+    journalEntries: new Map(),
+    recoveryReports: new Map(),
+    recoveredEntries: new Map(),
+    recoveredOperations: new Map(),
+    reservedNumbers: new Map(),
   };
 }
 

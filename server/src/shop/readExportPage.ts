@@ -22,6 +22,13 @@ export const UNEXPORTED_TABLES: Record<
   sellerVerifications: 'internal',
   photoTotals: 'internal',
   statementParts: 'internal',
+  commits: 'internal',
+  journalHeads: 'internal',
+  journalEntries: 'internal',
+  recoveryReports: 'internal',
+  recoveredEntries: 'internal',
+  recoveredOperations: 'internal',
+  reservedNumbers: 'internal',
   photoContents: 'exportedOtherwise',
   statementContents: 'exportedOtherwise',
 };

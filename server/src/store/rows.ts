@@ -9,6 +9,7 @@ import type {
   StatementRow,
   StatementSummary,
 } from '@torit/domain';
+import type {RecoveryRowByTableName} from './recoveryRows';
 
 /** A token that is bound to one staff member and one device. */
 export interface SessionRow {
@@ -31,7 +32,7 @@ export interface DeferredOperationRow {
 }
 
 /** The synced tables, plus the tables of a business that no pull contains. */
-export interface StoredRowByTableName extends RowByTableName {
+export interface StoredRowByTableName extends RowByTableName, RecoveryRowByTableName {
   devices: RegisteredDevice;
   /** Outlives the session, because a device may push an operation after its author signs out. */
   deviceSignIns: {id: string; deviceId: string; staffId: string};

@@ -1,5 +1,5 @@
-import type {FieldGroup, RejectionReason, RowKey} from '@torit/domain';
-import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import type {FieldGroup, RejectionReason, RowKey, TableName} from '@torit/domain';
+import {index, integer, primaryKey, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {defineIdColumn, defineJsonColumn} from './columns';
 
 /** Holds one row, which identifies this database to the server and records its last pull. */
@@ -17,6 +17,8 @@ export const deviceState = sqliteTable('device_state', {
   withheldFieldGroups: defineJsonColumn<FieldGroup[]>().default([]),
   /** The groups that pulls now include, and that stay blank in some rows until `restrictedCursor` ends. */
   pendingFieldGroups: defineJsonColumn<FieldGroup[]>().default([]),
+  /** Names the last server commit that this database reflects. Only the server can read it. */
+  checkpoint: text(),
   /** Null until the first download is complete. */
   lastSyncedAt: text(),
   /**
@@ -63,3 +65,22 @@ export const rejectedOperations = sqliteTable('rejected_operations', {
   reason: text().$type<RejectionReason>().notNull(),
   detail: text(),
 });
+
+/** What a restored server needs from this device. Only the server can decrypt a record. */
+export const recoveryRecords = sqliteTable(
+  'recovery_records',
+  {
+    recordIndex: integer().primaryKey({autoIncrement: true}),
+    encryptedRecord: text().notNull(),
+    /** By the server's clock. */
+    createdAt: text().notNull(),
+  },
+  table => [index('recovery_records_created_at').on(table.createdAt)],
+);
+
+/** The rows that the device held before a recovery, and that the server has not sent since. */
+export const unverifiedRows = sqliteTable(
+  'unverified_rows',
+  {tableName: text().$type<TableName>().notNull(), rowId: text().notNull()},
+  table => [primaryKey({columns: [table.tableName, table.rowId]})],
+);

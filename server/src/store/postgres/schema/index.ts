@@ -4,6 +4,7 @@ import {businesses} from './businessTables';
 import type {AnyTenantTable} from './defineTenantTable';
 import * as inventoryTables from './inventoryTables';
 import * as paymentTables from './paymentTables';
+import * as recoveryTables from './recoveryTables';
 import * as saleTables from './saleTables';
 import * as serviceTables from './serviceTables';
 import * as shopTables from './shopTables';
@@ -19,6 +20,7 @@ const TABLES = {
   ...accessTables,
   ...inventoryTables,
   ...paymentTables,
+  ...recoveryTables,
   ...saleTables,
   ...serviceTables,
   ...shopTables,
