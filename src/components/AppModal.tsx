@@ -10,6 +10,9 @@ import {FullWindowOverlay} from 'react-native-screens';
 
 const IsInsideModalContext = createContext(false);
 
+/** A modal is a window of its own, so hiding its parent view does not hide it. */
+export const AreModalsHiddenContext = createContext(false);
+
 interface AppModalProps extends PropsWithChildren {
   /** Called by Android's back button and VoiceOver's escape gesture. */
   onClose(): void;
@@ -38,6 +41,9 @@ export function TopmostModalScope({children}: PropsWithChildren): ReactNode {
  */
 export function AppModal({onClose, children}: AppModalProps): ReactNode {
   const isNested = useContext(IsInsideModalContext);
+  if (useContext(AreModalsHiddenContext)) {
+    return null;
+  }
   // Touch and focus events would otherwise bubble to the components behind the modal.
   const content = (
     <View

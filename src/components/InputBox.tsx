@@ -1,5 +1,6 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
+import {useRecordActivity} from '../context/ActivityContext';
 import {useScanRejection} from '../hooks/useScanRejection';
 import {
   createStylesHook,
@@ -35,6 +36,7 @@ export function InputBox({
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const recordActivity = useRecordActivity();
   const scanRejectionHandlers = useScanRejection(inputProps);
   return (
     <Row
@@ -51,6 +53,7 @@ export function InputBox({
         cursorColor={colors.accentText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="off"
+        onChange={recordActivity}
         {...inputProps}
         {...(rejectsScans && scanRejectionHandlers)}
         onFocus={event => {

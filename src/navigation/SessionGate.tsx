@@ -1,29 +1,10 @@
 import {useEffect, useSyncExternalStore, type ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {SessionContext, useSessionController} from '../context/SessionContext';
-import {ShopProfileContext} from '../context/ShopProfileContext';
-import {useGetShopProfileQuery} from '../features/shopApi';
-import {ClockPrompt} from '../screens/clock/ClockPrompt';
 import {LaunchScreen} from '../screens/startup/LaunchScreen';
 import {StorageFailureScreen} from '../screens/startup/FailureScreens';
 import {AuthStack} from './AuthStack';
-import {ThemedNavigationContainer} from './components/ThemedNavigationContainer';
-import {RootStack} from './RootStack';
-
-function ShopNavigation(): ReactNode {
-  const {data: shopProfile, error, refetch} = useGetShopProfileQuery();
-  if (!shopProfile) {
-    return error ? <StorageFailureScreen onRetry={refetch} /> : <LaunchScreen />;
-  }
-  return (
-    <ShopProfileContext value={shopProfile}>
-      <ThemedNavigationContainer>
-        <RootStack />
-      </ThemedNavigationContainer>
-      <ClockPrompt />
-    </ShopProfileContext>
-  );
-}
+import {ShopNavigation} from './ShopNavigation';
 
 /** Restores the stored session, and renders sign-in or the shop accordingly. */
 export function SessionGate(): ReactNode {

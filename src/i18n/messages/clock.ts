@@ -64,3 +64,5 @@ export const clock = defineMessages({
     setTime: 'সময় দিন',
   },
 });
+
+export * from './pin';

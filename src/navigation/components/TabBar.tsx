@@ -6,6 +6,7 @@ import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../components';
+import {ActiveStaffButton} from '../../screens/pin/ActiveStaffButton';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import type {TabParamList} from '../types';
 
@@ -17,32 +18,34 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const tabName = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accentText' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(tabName)}
-            style={styles.tab}>
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon
-                name={isSelected ? TAB_ICONS[tabName] : `${TAB_ICONS[tabName]}-outline`}
-                color={color}
-              />
-            </View>
-            <AppText size="caption" isBold={isSelected} color={color} numberOfLines={1}>
-              {t(`common.tabs.${tabName}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <View role="tablist" style={[styles.tabList, {flex: state.routes.length}]}>
+        {state.routes.map((route, index) => {
+          const tabName = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accentText' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(tabName)}
+              style={styles.tab}>
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <Icon
+                  name={isSelected ? TAB_ICONS[tabName] : `${TAB_ICONS[tabName]}-outline`}
+                  color={color}
+                />
+              </View>
+              <AppText size="caption" isBold={isSelected} color={color} numberOfLines={1}>
+                {t(`common.tabs.${tabName}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <ActiveStaffButton />
     </View>
   );
 }
@@ -55,6 +58,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  tabList: {flexDirection: 'row', justifyContent: 'center'},
   tab: {
     flex: 1,
     maxWidth: 180,

@@ -12,9 +12,9 @@ import {
   type KeypadKey,
 } from '../../../checkout/cashEntry';
 import {AppText} from '../../../components';
+import {EntryKeys, PresetKeys} from '../../../components/Keypad';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
-import {EntryKeys, PresetKeys} from './Keypad';
 
 interface CashPanelProps {
   dueMinor: number;

@@ -1,17 +1,20 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {createNumberInputSchema, ratePctSchema} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
-import {useForm} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormSheet, FormTextField, ListRow, SubmitButton} from '../../../components';
+import {FormSheet, FormTextField, ListRow, SubmitButton, SwitchRow} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-const formSchema = z.object({reductionLimitPct: createNumberInputSchema(ratePctSchema)});
+const formSchema = z.object({
+  reductionLimitPct: createNumberInputSchema(ratePctSchema),
+  requiresReductionApproval: z.boolean(),
+});
 
 function ReductionLimitSheet({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
@@ -21,7 +24,10 @@ function ReductionLimitSheet({onClose}: {onClose(): void}): ReactNode {
   const [commitOperation] = useCommitOperationMutation();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {reductionLimitPct: formatDigits(business.reductionLimitPct)},
+    defaultValues: {
+      reductionLimitPct: formatDigits(business.reductionLimitPct),
+      requiresReductionApproval: business.requiresReductionApproval,
+    },
   });
   const saveAction = useAsyncAction(
     form.handleSubmit(async changes => {
@@ -43,6 +49,18 @@ function ReductionLimitSheet({onClose}: {onClose(): void}): ReactNode {
         inputType="decimal"
         label={t('settings.reductionLimit.label')}
         hint={t('settings.reductionLimit.hint')}
+      />
+      <Controller
+        control={form.control}
+        name="requiresReductionApproval"
+        render={({field}) => (
+          <SwitchRow
+            label={t('pin.approval.requireForReductions')}
+            hint={t('pin.approval.requireForReductionsHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
     </FormSheet>
   );

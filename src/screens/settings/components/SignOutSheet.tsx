@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet, Notice, OfflineNotice, QueryView} from '../../../components';
+import {Button, ConfirmSheet, Notice, OfflineNotice, QueryView} from '../../../components';
 import {useSessionController} from '../../../context/SessionContext';
+import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
 import {useGetSyncSummaryQuery} from '../../../features/syncApi';
+import {useAccountsState} from '../../../hooks/useAccounts';
 import type {SyncSummary} from '../../../services/syncSummary.service';
 
 function UnsyncedWorkNotice({summary}: {summary: SyncSummary}): ReactNode {
@@ -26,18 +28,40 @@ function UnsyncedWorkNotice({summary}: {summary: SyncSummary}): ReactNode {
 export function SignOutSheet({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
   const sessionController = useSessionController();
+  const {staff} = useShopProfile();
+  const isOwner = useHasRole('owner');
+  const {isShared} = useAccountsState();
+  const [isForEveryone, setIsForEveryone] = useState(false);
+  const doOthersStay = isShared && !isForEveryone;
   const summaryQuery = useGetSyncSummaryQuery();
   return (
     <ConfirmSheet
-      title={t('settings.signOut.title')}
+      title={t(isForEveryone ? 'pin.signOutEveryone' : 'settings.signOut.title')}
       message={t('settings.signOut.message')}
       confirmLabel={t('settings.signOut.confirm')}
-      onConfirm={() => sessionController.signOut('user_request')}
+      onConfirm={() =>
+        isForEveryone
+          ? sessionController.signOut('user_request')
+          : sessionController.signOutStaff(staff.id)
+      }
       onCancel={onClose}>
-      <QueryView query={summaryQuery}>
-        {summary => <UnsyncedWorkNotice summary={summary} />}
-      </QueryView>
-      <OfflineNotice message={t('settings.signOut.offline')} />
+      {doOthersStay ? (
+        <Notice tone="neutral" message={t('pin.signOutOthersStay')} />
+      ) : (
+        <>
+          <QueryView query={summaryQuery}>
+            {summary => <UnsyncedWorkNotice summary={summary} />}
+          </QueryView>
+          <OfflineNotice message={t('settings.signOut.offline')} />
+        </>
+      )}
+      {doOthersStay && isOwner && (
+        <Button
+          variant="text"
+          label={t('pin.signOutEveryone')}
+          onPress={() => setIsForEveryone(true)}
+        />
+      )}
     </ConfirmSheet>
   );
 }

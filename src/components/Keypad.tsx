@@ -1,12 +1,19 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {KEYPAD_ROWS, type KeypadKey} from '../../../checkout/cashEntry';
-import {AppText, Icon, Touchable} from '../../../components';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
+import {KEYPAD_ROWS, type KeypadKey} from '../checkout/cashEntry';
+import {useFormatters} from '../hooks/useFormatters';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
 
-function EntryKeysView({onKeyPress}: {onKeyPress(key: KeypadKey): void}): ReactNode {
+interface EntryKeysProps {
+  hasDecimalPoint?: boolean;
+  onKeyPress(key: KeypadKey): void;
+}
+
+function EntryKeysView({hasDecimalPoint = true, onKeyPress}: EntryKeysProps): ReactNode {
   const {t} = useTranslation();
   const {formatDigits} = useFormatters();
   const styles = useStyles();
@@ -18,22 +25,26 @@ function EntryKeysView({onKeyPress}: {onKeyPress(key: KeypadKey): void}): ReactN
     <View style={styles.entryKeys}>
       {KEYPAD_ROWS.map((keys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {keys.map(key => (
-            <Touchable
-              key={key}
-              tapGroup="keypad"
-              aria-label={labels[key]}
-              onPress={() => onKeyPress(key)}
-              style={styles.key}>
-              {key === 'backspace' ? (
-                <Icon name="backspace-outline" size={24} color="textPrimary" />
-              ) : (
-                <AppText size="title" isBold>
-                  {formatDigits(key)}
-                </AppText>
-              )}
-            </Touchable>
-          ))}
+          {keys.map(key =>
+            key === '.' && !hasDecimalPoint ? (
+              <View key={key} style={[styles.key, styles.absentKey]} />
+            ) : (
+              <Touchable
+                key={key}
+                tapGroup="keypad"
+                aria-label={labels[key]}
+                onPress={() => onKeyPress(key)}
+                style={styles.key}>
+                {key === 'backspace' ? (
+                  <Icon name="backspace-outline" size={24} color="textPrimary" />
+                ) : (
+                  <AppText size="title" isBold>
+                    {formatDigits(key)}
+                  </AppText>
+                )}
+              </Touchable>
+            ),
+          )}
         </View>
       ))}
     </View>
@@ -98,6 +109,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
+  absentKey: {opacity: 0},
   presetKeys: {width: '31%', gap: SPACING.xs},
   presetKey: {backgroundColor: colors.surfaceVariant},
   selectedPresetKey: {borderColor: colors.accentFill, backgroundColor: colors.accentFill},
