@@ -67,6 +67,12 @@ describe('the demo shop', () => {
     },
   );
 
+  test('has sales of a service', () => {
+    const serviceLines = tables.saleLines.filter(line => line.isService);
+
+    expect(listDistinctValues(serviceLines, 'nameEn')).toEqual(['Screen guard fitting']);
+  });
+
   test('has one product out of stock', () => {
     const emptyStocks = tables.bulkStocks.filter(stock => stock.qty <= 0);
     const productIds = listDistinctValues(emptyStocks, 'productId');

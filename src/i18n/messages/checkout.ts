@@ -101,7 +101,7 @@ export const checkout = defineMessages({
     totalDue: 'মোট দিতে হবে',
     openCart: 'কার্ট দেখুন',
     buyerHints: {
-      customer: '৳{{threshold, number}}-এর বেশিতে দরকার',
+      customer: '৳{{threshold, number}}+ হলে দরকার',
       address: 'ঠিকানা দিন',
     },
     paymentMethod: 'পেমেন্টের মাধ্যম',

@@ -51,7 +51,7 @@ export function ReturnLineCard({
           />
         </Row>
       )}
-      {value.qty > 0 && (
+      {value.qty > 0 && !line.isService && (
         <SwitchRow
           label={t('history.return.faulty')}
           hint={t('history.return.faultyHint')}
