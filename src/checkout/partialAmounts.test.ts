@@ -12,7 +12,7 @@ describe('createPartialAmountsSchema', () => {
 
   test.each([
     ['', '', {path: ['amount'], message: 'required'}],
-    ['0', '', {path: ['amount'], message: 'invalid_amount'}],
+    ['0', '', {path: ['amount'], message: 'amount_not_positive'}],
     ['850.01', '', {path: ['amount'], message: 'amount_exceeds_remainder'}],
     ['450', '400', {path: ['cashReceived'], message: 'cash_below_amount'}],
   ])('refuses amount %j with cashReceived %j', (amount, cashReceived, expectedIssue) => {

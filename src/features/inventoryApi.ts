@@ -1,17 +1,17 @@
-import type {Product, StockMovement, StockUnit} from '@torit/domain';
+import type {PriceChange, StockMovement, StockTransfer, StockUnit} from '@torit/domain';
 import type {PageRange} from '../services/pagination';
 import {
   countUnitsByStatus,
   getProductDetail,
-  listProductsByBarcode,
+  listPriceChanges,
   listProductUnits,
   listStockMovements,
   type ProductDetail,
   type UnitFilter,
   type UnitStatusCount,
 } from '../services/product.service';
-import {identifyUnits} from '../services/stockUnit.service';
-import {getUnitDetail, isSerialStored, type UnitDetail} from '../services/unitDetail.service';
+import {listStockTransfers} from '../services/stockTransfer.service';
+import {getUnitDetail, type UnitDetail} from '../services/unitDetail.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
 export const {
@@ -20,9 +20,8 @@ export const {
   useListProductUnitsInfiniteQuery,
   useListStockMovementsInfiniteQuery,
   useGetUnitDetailQuery,
-  useListProductsByBarcodeMutation,
-  useIsSerialStoredMutation,
-  useIdentifyUnitsMutation,
+  useListPriceChangesInfiniteQuery,
+  useListStockTransfersInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: builder => ({
     getProductDetail: builder.query<ProductDetail, string>({
@@ -62,15 +61,19 @@ export const {
         'tradeIns',
       ],
     }),
-    // These three only read. As mutations, every call reaches the database and none is cached.
-    listProductsByBarcode: builder.mutation<Product[], string>({
-      queryFn: createQueryFn(({database}, barcode) => listProductsByBarcode(database.orm, barcode)),
+    listPriceChanges: builder.infiniteQuery<PriceChange[], string, PageRange>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({database}, {queryArg: productId, pageParam}) =>
+        listPriceChanges(database.orm, productId, pageParam),
+      ),
+      providesTags: ['priceChanges'],
     }),
-    isSerialStored: builder.mutation<boolean, string>({
-      queryFn: createQueryFn(({database}, serial) => isSerialStored(database.orm, serial)),
-    }),
-    identifyUnits: builder.mutation<StockUnit[], string>({
-      queryFn: createQueryFn(({database}, input) => identifyUnits(database.orm, input)),
+    listStockTransfers: builder.infiniteQuery<StockTransfer[], void, PageRange>({
+      infiniteQueryOptions: OFFSET_PAGINATION,
+      queryFn: createQueryFn(({database, branchId}, {pageParam}) =>
+        listStockTransfers(database.orm, branchId, pageParam),
+      ),
+      providesTags: ['stockTransfers'],
     }),
   }),
 });

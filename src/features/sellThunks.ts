@@ -1,18 +1,11 @@
-import {
-  convertToAsciiDigits,
-  hasImeiFormat,
-  normalizeSerial,
-  parseSearchInput,
-  requireRow,
-  type StockUnit,
-} from '@torit/domain';
+import {parseSearchInput, requireRow, type StockUnit} from '@torit/domain';
 import type {Cart, CartLine} from '../cart/cart';
 import {addLine, createUnitCartLine, findLatestLine} from '../cart/cartLines';
 import {calculateStockCap, isOutOfStock} from '../cart/stockCap';
 import {createTapLine, getTapUnit} from '../cart/tapLine';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
-import {findCodeMatch, type UnitMatch} from '../services/codeLookup.service';
-import {commitPreparedOperation} from '../services/operation.service';
+import {findCodeMatch, hasCodeFormat, type UnitMatch} from '../services/codeLookup.service';
+import {commitOperation, commitPreparedOperation} from '../services/operation.service';
 import {
   searchProducts,
   type ProductSearchResult,
@@ -22,13 +15,6 @@ import {findUnitsBySerial} from '../services/stockUnit.service';
 import {selectCart, setLinesWithinLimits} from './cartSlice';
 import type {CartChange, SellOutcome} from './sellOutcome';
 import type {AppThunk} from './store';
-
-/** One word with at least six digits. A model name such as `note13` or `rtx4060` has fewer. */
-const CODE_PATTERN = /^(?:[^\s\d]*\d){6}\S*$/;
-
-function hasCodeFormat(text: string): boolean {
-  return hasImeiFormat(normalizeSerial(text)) || CODE_PATTERN.test(convertToAsciiDigits(text));
-}
 
 /** Describes the change from `previousCart` to the active cart. */
 export function describeCartChange(lines: CartLine[], previousCart: Cart): AppThunk<CartChange> {
@@ -139,6 +125,26 @@ export function receiveAndAddUnit(
         };
       });
     }
+    return dispatch(addByCode(serial));
+  };
+}
+
+/** Transfers another branch's unit to the device's branch, and adds it to the cart. */
+export function transferAndAddUnit({
+  id,
+  serial,
+  branchId,
+}: StockUnit): AppThunk<Promise<SellOutcome>> {
+  return async (dispatch, _getState, session) => {
+    await commitOperation(session, {
+      operationType: 'stock.transfer',
+      payload: {
+        sourceBranchId: branchId,
+        targetBranchId: session.branchId,
+        units: [{stockUnitId: id, serial}],
+        quantities: [],
+      },
+    });
     return dispatch(addByCode(serial));
   };
 }

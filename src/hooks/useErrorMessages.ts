@@ -1,4 +1,4 @@
-import {isValidationCode, LIMITS} from '@torit/domain';
+import {isValidationCode, LIMITS, parseRangeMessage} from '@torit/domain';
 import {useTranslation} from 'react-i18next';
 import {convertToAppError} from '../services/appError';
 import {useFormatters} from './useFormatters';
@@ -22,6 +22,10 @@ export function useErrorMessages(): ErrorMessages {
     getValidationMessage(issue) {
       if (!issue) {
         return undefined;
+      }
+      const range = parseRangeMessage(issue.message ?? '');
+      if (range) {
+        return t('validation.out_of_range', range);
       }
       const code = issue.message && isValidationCode(issue.message) ? issue.message : 'invalid';
       return t(`validation.${code}`, {...LIMITS, maxAmount: formatMoney(LIMITS.amountMinor)});

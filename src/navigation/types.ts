@@ -48,6 +48,9 @@ export type InventoryParamList = {
   ReceiveStock: {productId: string} | undefined;
   ProductImport: undefined;
   UnitDetail: {stockUnitId: string};
+  UnitForm: {stockUnitId: string};
+  StockTransfers: undefined;
+  TransferStock: undefined;
   Catalog: undefined;
   CatalogAdopt: {item: CatalogItem};
 };

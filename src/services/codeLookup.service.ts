@@ -1,4 +1,12 @@
-import {findUnitBySerials, normalizeCode, type Product, type StockUnit} from '@torit/domain';
+import {
+  convertToAsciiDigits,
+  findUnitBySerials,
+  hasImeiFormat,
+  normalizeCode,
+  normalizeSerial,
+  type Product,
+  type StockUnit,
+} from '@torit/domain';
 import {eq, inArray} from 'drizzle-orm';
 import {branches, products, sales, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -15,6 +23,13 @@ export interface UnitMatch {
 }
 
 type CodeMatch = UnitMatch | ({type: 'product'} & StockedProduct) | {type: 'ambiguous'};
+
+/** One word with at least six digits. A model name such as `note13` or `rtx4060` has fewer. */
+const CODE_PATTERN = /^(?:[^\s\d]*\d){6}\S*$/;
+
+export function hasCodeFormat(text: string): boolean {
+  return hasImeiFormat(normalizeSerial(text)) || CODE_PATTERN.test(convertToAsciiDigits(text));
+}
 
 /** A scanner reports a UPC-A either as its 12 digits or as an EAN-13 with a leading zero. */
 export function listEquivalentBarcodes(code: string): string[] {

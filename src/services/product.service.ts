@@ -1,13 +1,14 @@
 import {
   requireRow,
   UNIT_STATUSES,
+  type PriceChange,
   type Product,
   type StockMovement,
   type StockUnit,
   type UnitStatus,
 } from '@torit/domain';
-import {and, count, desc, eq, inArray, isNull, ne, sql} from 'drizzle-orm';
-import {bulkStocks, products, stockMovements, stockUnits} from '../database/schema';
+import {and, count, desc, eq, inArray, isNull, ne, or, sql} from 'drizzle-orm';
+import {bulkStocks, priceChanges, products, stockMovements, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import {listEquivalentBarcodes} from './codeLookup.service';
@@ -88,6 +89,30 @@ export function listProductsByBarcode(orm: Orm, barcode: string): Promise<Produc
     .where(inArray(products.barcode, listEquivalentBarcodes(barcode)));
 }
 
+/** Returns another unarchived product with one of the names, unless `variant` tells them apart. */
+export async function findProductWithSameName(
+  orm: Orm,
+  {id, nameEn, nameBn, variant}: Product,
+): Promise<Product | null> {
+  const names = [nameEn, nameBn].filter(name => name !== '');
+  const [product] = await orm
+    .select()
+    .from(products)
+    .where(
+      and(
+        or(
+          inArray(sql`${products.nameEn} collate nocase`, names),
+          inArray(sql`${products.nameBn} collate nocase`, names),
+        ),
+        variant === null ? undefined : sql`${products.variant} = ${variant} collate nocase`,
+        ne(products.id, id),
+        eq(products.isArchived, false),
+      ),
+    )
+    .limit(1);
+  return product ?? null;
+}
+
 /** Counts the product's units in all branches, for every status in display order. */
 export async function countUnitsByStatus(orm: Orm, productId: string): Promise<UnitStatusCount[]> {
   const rows = await orm
@@ -126,6 +151,21 @@ export function listStockMovements(
     .from(stockMovements)
     .where(and(eq(stockMovements.productId, productId), eq(stockMovements.branchId, branchId)))
     .orderBy(desc(stockMovements.createdAt), stockMovements.id)
+    .limit(limit)
+    .offset(offset);
+}
+
+/** Returns one page of a product's price changes, newest first. */
+export function listPriceChanges(
+  orm: Orm,
+  productId: string,
+  {offset, limit}: PageRange,
+): Promise<PriceChange[]> {
+  return orm
+    .select()
+    .from(priceChanges)
+    .where(eq(priceChanges.productId, productId))
+    .orderBy(desc(priceChanges.createdAt), desc(priceChanges.sellUnit), desc(priceChanges.id))
     .limit(limit)
     .offset(offset);
 }

@@ -1,4 +1,5 @@
 import {
+  isLowOnStock,
   normalizeCode,
   parseSearchInput,
   type Product,
@@ -24,6 +25,7 @@ export interface ProductSearch {
   /** True returns only archived products; the default returns only the others. */
   isArchived?: boolean;
   isSerializedOnly?: boolean;
+  isLowStockOnly?: boolean;
   excludesServices?: boolean;
   /** Reads a leading number in `query` as a quantity, as the counter does. */
   allowsQuantityPrefix?: boolean;
@@ -113,14 +115,16 @@ export async function searchProducts(
     ? parseSearchInput(search.query)
     : {quantity: null, query: search.query.trim()};
   const code = normalizeCode(query);
+  const getStockCount = (entry: IndexEntry): number => entry.stockByBranchId[branchId]?.count ?? 0;
   const options: RankingOptions<IndexEntry> = {
     limit: offset + limit,
     isIncluded: entry =>
       entry.isArchived === isArchived &&
       (!category || entry.fields.category === category) &&
       !(search.excludesServices && entry.isService) &&
+      (!search.isLowStockOnly || isLowOnStock(entry, getStockCount(entry))) &&
       (!isSerializedOnly || entry.fields.serialized),
-    isInStock: entry => entry.isService || (entry.stockByBranchId[branchId]?.count ?? 0) > 0,
+    isInStock: entry => entry.isService || getStockCount(entry) > 0,
   };
 
   function listMatches(index: ProductIndex, units: StockUnit[]): EntryMatch[] {

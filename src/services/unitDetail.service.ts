@@ -22,6 +22,8 @@ export interface UnitDetail {
   product: Product | null;
   branch: Branch | null;
   events: UnitEvent[];
+  /** The products that corrections have replaced. */
+  previousProducts: Product[];
   /** Every sale through which a customer has held the unit. */
   sales: Sale[];
   claims: RmaClaim[];
@@ -44,6 +46,10 @@ export async function getUnitDetail(orm: Orm, stockUnitId: string): Promise<Unit
     unit,
     events,
     product: await store.getRow('products', unit.productId),
+    previousProducts: await store.getRows(
+      'products',
+      events.flatMap(event => event.previousFields?.productId ?? []),
+    ),
     branch: await store.getRow('branches', unit.branchId),
     sales: await orm
       .select()

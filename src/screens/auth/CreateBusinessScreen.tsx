@@ -67,7 +67,7 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
           inputType="literal"
           label={t('auth.slug')}
           hint={t('auth.slugHint')}
-          errorMessage={slugErrorMessage}
+          submitErrorMessage={slugErrorMessage}
         />
         <FormTextField
           form={form}

@@ -41,6 +41,19 @@ test('a variant adopted offline appears on a second device with its spec sheet',
   expect(screen.getByLabelText('Chipset: Exynos 1480')).toBeVisible();
 });
 
+test('a catalog item can be tracked by count', async () => {
+  const {device} = await setUpShop();
+  await openCachedCatalog(device);
+  await fillField('Brand or model', 'a55 samsung');
+  await pressButton('8/256 GB');
+  await fillField('Price', '43500');
+
+  await selectOption('By count');
+  await saveProduct();
+
+  expect(await device.listRows('products')).toMatchObject([{serialized: false}]);
+});
+
 test('a phone starts with a warranty of 12 months', async () => {
   const {device} = await setUpShop();
   await openCachedCatalog(device);

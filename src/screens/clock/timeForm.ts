@@ -1,4 +1,4 @@
-import {getDhakaDayStart, parseNumber} from '@torit/domain';
+import {createIntegerSchema, createNumberInputSchema, getDhakaDayStart} from '@torit/domain';
 import {addMinutes} from 'date-fns/addMinutes';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {isExists} from 'date-fns/isExists';
@@ -10,10 +10,7 @@ export const MAX_OFFLINE_DAYS = 180;
 export const DAY_PERIODS = ['am', 'pm'] as const;
 
 function createIntegerInputSchema(minimum: number, maximum: number): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform(text => parseNumber(text) ?? NaN)
-    .pipe(z.int().min(minimum).max(maximum));
+  return createNumberInputSchema(createIntegerSchema(minimum, maximum));
 }
 
 /** Reads a date and a 12-hour time in Dhaka. */

@@ -1,17 +1,29 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, ErrorNotice, PagedList, Screen, SearchCorrection} from '../../components';
-import {useShopProfile} from '../../context/ShopProfileContext';
-import {useIdentifyUnitsMutation} from '../../features/inventoryApi';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  SearchCorrection,
+} from '../../components';
+import {useSession} from '../../context/SessionContext';
 import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
+import {useListBranchesQuery} from '../../features/shopApi';
 import {useFindUnitsBySerialQuery} from '../../features/stockUnitApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCategoryFilter} from '../../hooks/useCategoryFilter';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
-import {AddProductButtons} from './components/AddProductButtons';
+import {identifyUnits} from '../../services/stockUnit.service';
+import {convertSearchToPrefill} from '../products/productForm';
 import {NoProducts} from './components/NoProducts';
 import {ProductCard} from './components/ProductCard';
 import {
   ARCHIVED_FILTER,
+  LOW_STOCK_FILTER,
   ProductFilterChips,
   type ProductFilter,
 } from './components/ProductFilterChips';
@@ -21,21 +33,22 @@ import {UnitCard} from './components/UnitCard';
 export function InventoryScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {branch} = useShopProfile();
+  const {database, branchId} = useSession();
+  const {data: branches = []} = useListBranchesQuery();
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<ProductFilter>(null);
+  const [filter, setFilter] = useCategoryFilter<ProductFilter>();
   const query = useSearchProductsInfiniteQuery({
     query: searchText,
-    branchId: branch.id,
-    category: filter === ARCHIVED_FILTER ? null : filter,
+    branchId,
+    category: typeof filter === 'string' ? filter : null,
+    isLowStockOnly: filter === LOW_STOCK_FILTER,
     isArchived: filter === ARCHIVED_FILTER,
   });
   // Apart from the product search, so that a serial is found whatever the filter.
   const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText);
-  const [identifyUnits] = useIdentifyUnitsMutation();
 
   const codeLookup = useAsyncAction(async (code: string) => {
-    const units = await identifyUnits(code).unwrap();
+    const units = await identifyUnits(database.orm, code);
     if (units.length === 1) {
       setSearchText('');
       navigation.navigate('UnitDetail', {stockUnitId: units[0].id});
@@ -49,12 +62,26 @@ export function InventoryScreen(): ReactNode {
       isScrollable={false}
       title={t('common.tabs.Inventory')}
       headerActions={
-        <Button
-          variant="text"
-          icon="document-text-outline"
-          label={t('productImport.open')}
-          onPress={() => navigation.navigate('ProductImport')}
-        />
+        <>
+          {' '}
+          <Button
+            variant="text"
+            label={t('productImport.open')}
+            onPress={() => navigation.navigate('ProductImport')}
+          />
+          <IconButton
+            icon="albums-outline"
+            label={t('inventory.fromCatalog')}
+            onPress={() => navigation.navigate('Catalog')}
+          />
+          {branches.length > 1 && (
+            <IconButton
+              icon="swap-horizontal-outline"
+              label={t('inventory.transfer.listTitle')}
+              onPress={() => navigation.navigate('StockTransfers')}
+            />
+          )}
+        </>
       }
       toolbar={
         <>
@@ -69,18 +96,25 @@ export function InventoryScreen(): ReactNode {
         </>
       }
       footer={
-        <Button
-          icon="download-outline"
-          label={t('common.receiveStock')}
-          onPress={() => navigation.navigate('ReceiveStock')}
-        />
+        <Row gap="sm">
+          <Button
+            variant="secondary"
+            label={t('inventory.addProduct')}
+            onPress={() => navigation.navigate('ProductForm', convertSearchToPrefill(searchText))}
+          />
+          <Button
+            isFlexible
+            icon="download-outline"
+            label={t('common.receiveStock')}
+            onPress={() => navigation.navigate('ReceiveStock')}
+          />
+        </Row>
       }>
       <PagedList
         query={query}
         header={
           <Column gap="sm">
             <ProductFilterChips value={filter} onChange={setFilter} />
-            {matchedUnits.length === 0 && <AddProductButtons searchText={searchText} />}
             {matchedUnits.map(unit => (
               <UnitCard key={unit.id} unit={unit} />
             ))}
@@ -98,7 +132,14 @@ export function InventoryScreen(): ReactNode {
           matchedUnits.length > 0 ? (
             <></>
           ) : (
-            <NoProducts isFiltered={searchText !== '' || filter !== null} />
+            <NoProducts
+              searchText={searchText}
+              filter={filter}
+              action={{
+                label: t('inventory.browseCatalog'),
+                onPress: () => navigation.navigate('Catalog'),
+              }}
+            />
           )
         }
       />

@@ -57,7 +57,20 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
   );
 
   return (
-    <Screen title={t('inventory.unit.title')} footer={actions}>
+    <Screen
+      title={t('inventory.unit.title')}
+      headerActions={
+        isStockClerk &&
+        unit.status === 'in_stock' && (
+          <Button
+            variant="text"
+            icon="create-outline"
+            label={t('inventory.correctUnit.action')}
+            onPress={() => navigation.navigate('UnitForm', {stockUnitId: unit.id})}
+          />
+        )
+      }
+      footer={actions}>
       <UnitSummaryCard detail={detail} />
       {detail.sales.map(sale => (
         <UnitSaleCard key={sale.id} sale={sale} />
@@ -71,7 +84,7 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
       {detail.tradeIns.map(tradeIn => (
         <UnitTradeInCard key={tradeIn.id} tradeIn={tradeIn} />
       ))}
-      <UnitTimeline events={detail.events} />
+      <UnitTimeline detail={detail} />
       {correction && (
         <UnitCorrectionSheet
           unit={unit}

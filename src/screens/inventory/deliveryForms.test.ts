@@ -10,9 +10,9 @@ test('converts packs to pieces and a total cost', () => {
 });
 
 test.each([
-  ['quantity', '0', 'number_too_small'],
+  ['quantity', '0', 'out_of_range: 1 to 333333'],
   ['quantity', '1.5', 'invalid_number'],
-  ['quantity', '333334', 'number_too_large'],
+  ['quantity', '333334', 'out_of_range: 1 to 333333'],
   ['unitCostMinor', '999999999', 'amount_too_large'],
 ])('refuses %s %s as %s', (fieldName, text, message) => {
   const result = schema.safeParse({...INPUT, [fieldName]: text});

@@ -1,4 +1,5 @@
 import {
+  calculatePiecesCost,
   createIntegerSchema,
   createNumberInputSchema,
   createOptionalInputSchema,
@@ -6,7 +7,6 @@ import {
   LIMITS,
   nameSchema,
   reportAs,
-  scaleAmount,
   SELL_UNITS,
   type OperationPayload,
   type Product,
@@ -21,28 +21,27 @@ export const deliverySchema = z.object({
   unitCostMinor: costInputSchema,
 });
 
-const bulkFieldsSchema = deliverySchema.extend({
-  sellUnit: z.enum(SELL_UNITS),
-  quantity: createNumberInputSchema(createIntegerSchema(1, LIMITS.movementPieceCount)),
-});
-
-type BulkDeliveryInput = z.input<typeof bulkFieldsSchema>;
+type BulkDeliveryInput = z.input<typeof deliverySchema> & {sellUnit: SellUnit; quantity: string};
 type BulkDelivery = Omit<OperationPayload<'stock.receiveBulk'>, 'productId' | 'branchId'>;
 
 /** Converts a quantity of pieces or packs of `product` to pieces and their total cost. */
 export function createBulkDeliverySchema(
   product: Product,
 ): z.ZodType<BulkDelivery, BulkDeliveryInput> {
-  return bulkFieldsSchema
+  const [pieceSchema, packSchema] = SELL_UNITS.map(sellUnit => {
+    const maxQuantity = Math.floor(LIMITS.movementPieceCount / getPiecesPerUnit(product, sellUnit));
+    return deliverySchema.extend({
+      sellUnit: z.literal(sellUnit),
+      quantity: createNumberInputSchema(createIntegerSchema(1, maxQuantity)),
+    });
+  });
+  return z
+    .discriminatedUnion('sellUnit', [pieceSchema, packSchema])
     .transform(({supplier, unitCostMinor, sellUnit, quantity}) => ({
       supplier,
       pieceCount: quantity * getPiecesPerUnit(product, sellUnit),
       totalCostMinor: quantity * unitCostMinor,
     }))
-    .refine(({pieceCount}) => pieceCount <= LIMITS.movementPieceCount, {
-      ...reportAs('number_too_large'),
-      path: ['quantity'],
-    })
     .refine(({totalCostMinor}) => totalCostMinor <= LIMITS.amountMinor, {
       ...reportAs('amount_too_large'),
       path: ['unitCostMinor'],
@@ -54,9 +53,5 @@ export function calculateUnitCost(
   product: Pick<Product, 'costMinor' | 'sellUnit' | 'packSize'>,
   sellUnit: SellUnit,
 ): number {
-  return scaleAmount(
-    product.costMinor,
-    getPiecesPerUnit(product, sellUnit),
-    getPiecesPerUnit(product, product.sellUnit),
-  );
+  return calculatePiecesCost(product, getPiecesPerUnit(product, sellUnit));
 }

@@ -2,11 +2,12 @@ import {LIMITS, requiresSerialConfirmation, serialSchema, type Product} from '@t
 import {Mutex} from 'async-mutex';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsSerialStoredMutation} from '../../features/inventoryApi';
+import {useSession} from '../../context/SessionContext';
 import {useErrorMessages} from '../../hooks/useErrorMessages';
 import {useScannerField} from '../../hooks/useScannerField';
 import {splitSerials} from '../../import/splitSerials';
 import {listEquivalentBarcodes} from '../../services/codeLookup.service';
+import {isSerialStored} from '../../services/unitDetail.service';
 import {
   addSerial,
   clearPendingSerials,
@@ -44,7 +45,7 @@ export interface SerialEntry {
 export function useSerialEntry(product: Product): SerialEntry {
   const {t} = useTranslation();
   const {getErrorMessage, getValidationMessage} = useErrorMessages();
-  const [isSerialStored] = useIsSerialStoredMutation();
+  const {database} = useSession();
   const [text, field] = useScannerField();
   const [list, setList] = useState(EMPTY_SERIAL_LIST);
   // A code can arrive while an earlier one is being looked up. The mutex keeps their order, and
@@ -73,7 +74,7 @@ export function useSerialEntry(product: Product): SerialEntry {
       return t('inventory.receive.listFull', {unitCount: LIMITS.receivedUnitCount});
     }
     const isDuplicate =
-      containsSerial(listRef.current, serial) || (await isSerialStored(serial).unwrap());
+      containsSerial(listRef.current, serial) || (await isSerialStored(database.orm, serial));
     return isDuplicate ? t('errors.serial_already_exists') : undefined;
   }
 

@@ -2,7 +2,15 @@ import {createDraftProduct, generateId, type Product} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, DiscardGuard, FormTextField, QueryScreen, ScanButton, Screen} from '../../components';
+import {
+  Card,
+  ConfirmSheet,
+  DiscardGuard,
+  FormTextField,
+  QueryScreen,
+  ScanButton,
+  Screen,
+} from '../../components';
 import {FormPhotoField} from '../../components/photos';
 import {useGetProductDetailQuery} from '../../features/inventoryApi';
 import type {RootScreenProps} from '../../navigation/types';
@@ -13,7 +21,10 @@ import {useProductEditor, type EditorMode} from './useProductEditor';
 
 function ProductFormView({product, mode}: {product: Product; mode: EditorMode}): ReactNode {
   const {t} = useTranslation();
-  const {form, saveAction, hasUnsavedInput, barcodeErrorMessage} = useProductEditor(product, mode);
+  const {form, saveAction, confirmation, hasUnsavedInput, barcodeErrorMessage} = useProductEditor(
+    product,
+    mode,
+  );
   const isService = useWatch({control: form.control, name: 'isService'});
   return (
     <Screen
@@ -62,6 +73,7 @@ function ProductFormView({product, mode}: {product: Product; mode: EditorMode}):
         />
         <FormPhotoField isOptional form={form} name="photos" label={t('photos.title')} />
       </Card>
+      {confirmation && <ConfirmSheet {...confirmation} />}
       <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
     </Screen>
   );

@@ -26,11 +26,15 @@ export function convertPricing(
   if (!pricing) {
     return {...input, sellUnit};
   }
+  const priceMinor = getListPrice(pricing, sellUnit);
+  const derivedPricing = {...pricing, sellUnit, priceMinor, alternateUnitPriceMinor: null};
+  // A price that follows from the other stays blank, so that it also follows the next edit.
+  const isDerived = getListPrice(derivedPricing, pricing.sellUnit) === pricing.priceMinor;
   return {
     sellUnit,
     packSize: input.packSize,
-    priceMinor: formatMoneyInput(getListPrice(pricing, sellUnit), language),
-    alternateUnitPriceMinor: input.priceMinor,
+    priceMinor: formatMoneyInput(priceMinor, language),
+    alternateUnitPriceMinor: isDerived ? '' : input.priceMinor,
     costMinor: formatCostInput(calculateUnitCost(pricing, sellUnit), language),
   };
 }

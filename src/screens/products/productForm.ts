@@ -1,6 +1,7 @@
 import {
   amountSchema,
   barcodeSchema,
+  createIntegerSchema,
   createMoneyInputSchema,
   createNumberInputSchema,
   createOptionalInputSchema,
@@ -8,10 +9,12 @@ import {
   hasImeiFormat,
   hasProductName,
   isRetailBarcode,
+  LIMITS,
   localizeDigits,
   nameSchema,
   NO_PACKS,
   normalizeSerial,
+  pieceCountSchema,
   productFieldsSchema,
   productSchema,
   reportAs,
@@ -44,6 +47,9 @@ const commonFieldsSchema = z.object({
     createNumberInputSchema(fields.warrantyMonths),
   ).transform(warrantyMonths => warrantyMonths ?? 0),
   warrantyTermsText: fields.warrantyTermsText,
+  lowStockThreshold: createOptionalInputSchema(createNumberInputSchema(pieceCountSchema)).transform(
+    threshold => threshold ?? 0,
+  ),
   brand: optionalNameSchema,
   model: optionalNameSchema,
   variant: optionalNameSchema,
@@ -53,7 +59,7 @@ const commonFieldsSchema = z.object({
 
 export const packedFieldsSchema = commonFieldsSchema.extend({
   hasPacks: z.literal(true),
-  packSize: createNumberInputSchema(fields.packSize.min(2, reportAs('invalid_pack_size'))),
+  packSize: createNumberInputSchema(createIntegerSchema(2, LIMITS.packSize)),
   alternateUnitPriceMinor: optionalAmountSchema,
 });
 
@@ -109,6 +115,7 @@ export function convertToFormInput(product: Product, language: Language): Produc
     costMinor: formatCostInput(product.costMinor, language),
     warrantyMonths: formatWarrantyInput(warrantyMonths, language),
     warrantyTermsText: product.warrantyTermsText,
+    lowStockThreshold: localizeDigits(product.lowStockThreshold, language),
     brand: product.brand ?? '',
     model: product.model ?? '',
     variant: product.variant ?? '',

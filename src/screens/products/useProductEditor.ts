@@ -1,14 +1,22 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {hasFieldChanges, pickChangedFields, type Operation, type Product} from '@torit/domain';
+import {
+  hasFieldChanges,
+  pickChangedFields,
+  productPricingSchema,
+  type Operation,
+  type Product,
+} from '@torit/domain';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../context/SessionContext';
 import {useShowToast} from '../../context/ToastContext';
-import {useListProductsByBarcodeMutation} from '../../features/inventoryApi';
 import {useCommitOperationWithPhotosMutation} from '../../features/photoApi';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
+import {useConfirmation, type Confirmation} from '../../hooks/useConfirmation';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
+import {findProductWithSameName, listProductsByBarcode} from '../../services/product.service';
 import {
   applyFormValues,
   convertToFormInput,
@@ -24,6 +32,8 @@ type SaveDestination = 'back' | 'receiveStock';
 export interface ProductEditor {
   form: ProductForm;
   saveAction: AsyncAction<[SaveDestination]>;
+  /** Set while a save waits for the user's answer. */
+  confirmation: Confirmation | null;
   hasUnsavedInput: boolean;
   /** Set from a refused save until the barcode is edited. */
   barcodeErrorMessage: string | undefined;
@@ -32,8 +42,10 @@ export interface ProductEditor {
 /** Returns null when nothing has changed. */
 function buildUpdateOperation(originalProduct: Product, product: Product): Operation | null {
   const changes = pickChangedFields(originalProduct, product);
+  const changesPricing = Object.keys(changes).some(name => name in productPricingSchema.shape);
+  const pricing = changesPricing ? productPricingSchema.parse(product) : undefined;
   return hasFieldChanges(changes)
-    ? {operationType: 'product.update', payload: {id: product.id, changes}}
+    ? {operationType: 'product.update', payload: {id: product.id, changes, pricing}}
     : null;
 }
 
@@ -43,7 +55,8 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationWithPhotosMutation();
-  const [listProductsByBarcode] = useListProductsByBarcodeMutation();
+  const {orm} = useSession().database;
+  const [confirmation, requestConfirmation] = useConfirmation();
   // Comparing with a later version would send back the old values of fields that a pull changed.
   const [originalProduct] = useState(initialProduct);
   const [barcodeRefusal, setBarcodeRefusal] = useState<{text: string; message: string}>();
@@ -61,8 +74,30 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
     if (barcode === null || (mode === 'update' && barcode === originalProduct.barcode)) {
       return undefined;
     }
-    const owners = await listProductsByBarcode(barcode).unwrap();
+    const owners = await listProductsByBarcode(orm, barcode);
     return owners.find(owner => owner.id !== id);
+  }
+
+  /** Asks about a price of 0 or a repeated name, unless the stored product already has it. */
+  async function confirmProduct(product: Product): Promise<boolean> {
+    const changes: Partial<Product> =
+      mode === 'create' ? product : pickChangedFields(originalProduct, product);
+    const isRenamed = 'nameEn' in changes || 'nameBn' in changes || 'variant' in changes;
+    const sameNameProduct = isRenamed ? await findProductWithSameName(orm, product) : null;
+    const hasZeroPrice = changes.priceMinor === 0 || changes.alternateUnitPriceMinor === 0;
+    const messages = [
+      sameNameProduct &&
+        t('inventory.confirmSave.sameProductName', {name: formatModelName(sameNameProduct)}),
+      hasZeroPrice && t('inventory.confirmSave.zeroPrice'),
+    ].filter(Boolean);
+    return (
+      messages.length === 0 ||
+      requestConfirmation({
+        title: t('inventory.confirmSave.title'),
+        message: messages.join('\n'),
+        confirmLabel: t('inventory.confirmSave.confirm'),
+      })
+    );
   }
 
   function leaveForm(destination: SaveDestination): void {
@@ -89,6 +124,9 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
         form.setFocus('barcode');
         return;
       }
+      if (!(await confirmProduct(product))) {
+        return;
+      }
       const operation: Operation | null =
         mode === 'create'
           ? {operationType: 'product.create', payload: product}
@@ -106,6 +144,7 @@ export function useProductEditor(initialProduct: Product, mode: EditorMode): Pro
   return {
     form,
     saveAction,
+    confirmation,
     hasUnsavedInput: form.formState.isDirty && !saveAction.isPending,
     barcodeErrorMessage: barcodeRefusal?.text === barcodeText ? barcodeRefusal.message : undefined,
   };

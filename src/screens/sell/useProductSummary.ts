@@ -70,7 +70,7 @@ function describeStock(
   return {
     stockLabel,
     stockText: count > 0 ? stockLabel : t('sell.noStock'),
-    stockTone: getStockTone(count),
+    stockTone: getStockTone(product, stockCount),
     isOutOfStock: count <= 0,
   };
 }

@@ -1,3 +1,4 @@
+import type {StockUnit} from '@torit/domain';
 import {useEffect, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {CartLine} from '../../cart/cart';
@@ -14,6 +15,7 @@ import {
   addByCode,
   describeCartChange,
   submitSearchText,
+  transferAndAddUnit,
   type TileGesture,
 } from '../../features/sellThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
@@ -53,6 +55,7 @@ export interface SellActions {
   handleTileGesture(result: ProductSearchResult, gesture: TileGesture): Promise<void>;
   handleSubmit(nativeText: string): Promise<void>;
   handleScan(code: string): Promise<void>;
+  transferAndSell(unit: StockUnit): Promise<void>;
 }
 
 function convertToRefusal(error: unknown): Refusal {
@@ -142,6 +145,10 @@ export function useSellScreen(search: SellSearchActions): [SellState, SellAction
           setHasKeyboardScanner(true);
         }
         showOutcome(outcome);
+      },
+      async transferAndSell(unit) {
+        setFeedback(null);
+        showOutcome(await dispatch(transferAndAddUnit(unit)).catch(convertToRefusal));
       },
       async handleScan(code) {
         const outcome = await dispatch(addByCode(code)).catch(convertToRefusal);

@@ -3,9 +3,11 @@ import {generateId, hasFieldChanges, pickChangedFields} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, FormTextField, QueryScreen} from '../../components';
+import {Card, ConfirmSheet, FormTextField, QueryScreen} from '../../components';
 import {useCommitOperationMutation} from '../../features/operationApi';
 import {useGetBranchDraftQuery} from '../../features/settingsApi';
+import {useListBranchesQuery} from '../../features/shopApi';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {BranchDraft} from '../../services/shop.service';
 import {branchFormSchema, convertToFormValues, type BranchFields} from './branchForm';
@@ -23,11 +25,29 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
   const {t} = useTranslation();
   const [commitOperation, {error}] = useCommitOperationMutation();
   const isCodeTaken = error?.code === 'branch_code_taken';
+  const {data: branches = []} = useListBranchesQuery();
+  const [confirmation, requestConfirmation] = useConfirmation();
   const [initialFields] = useState(draft.fields);
   const form = useForm({
     resolver: zodResolver(branchFormSchema),
     defaultValues: convertToFormValues(initialFields),
   });
+
+  async function confirmName({name}: BranchFields): Promise<boolean> {
+    const isRepeated =
+      name !== initialFields.name &&
+      branches.some(
+        branch => branch.id !== branchId && branch.name.toLowerCase() === name.toLowerCase(),
+      );
+    return (
+      !isRepeated ||
+      requestConfirmation({
+        title: t('inventory.confirmSave.title'),
+        message: t('inventory.confirmSave.sameBranchName', {name}),
+        confirmLabel: t('inventory.confirmSave.confirm'),
+      })
+    );
+  }
 
   async function saveBranch(fields: BranchFields): Promise<void> {
     const changes = pickChangedFields(initialFields, fields);
@@ -45,7 +65,7 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
   }
 
   return (
-    <SettingsForm title={title} form={form} onSave={saveBranch}>
+    <SettingsForm title={title} form={form} confirmSave={confirmName} onSave={saveBranch}>
       <Card>
         <FormTextField form={form} name="name" nextName="address" label={t('auth.branchName')} />
         <FormTextField
@@ -67,7 +87,7 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
           name="code"
           inputType="code"
           readOnly={draft.isCodeLocked}
-          errorMessage={isCodeTaken ? t('errors.branch_code_taken') : undefined}
+          submitErrorMessage={isCodeTaken ? t('errors.branch_code_taken') : undefined}
           label={t('settings.branches.code')}
           hint={t(
             draft.isCodeLocked ? 'settings.branches.codeLocked' : 'settings.branches.codeHint',
@@ -76,6 +96,7 @@ function BranchForm({title, branchId, draft}: BranchFormProps): ReactNode {
       </Card>
       <WalletQrCard form={form} method="walletA" />
       <WalletQrCard form={form} method="walletB" />
+      {confirmation && <ConfirmSheet {...confirmation} />}
     </SettingsForm>
   );
 }

@@ -57,7 +57,7 @@ function StaffForm({title, staff}: StaffFormProps): ReactNode {
           inputType="email"
           autoComplete="off"
           readOnly={staff !== undefined}
-          errorMessage={isEmailTaken ? t('errors.staff_email_taken') : undefined}
+          submitErrorMessage={isEmailTaken ? t('errors.staff_email_taken') : undefined}
           label={t('auth.email')}
           hint={t(staff ? 'settings.staff.emailLocked' : 'settings.staff.emailHint')}
         />

@@ -34,6 +34,26 @@ test("refuses another branch's code", async () => {
   expect(await screen.findByText('Another branch has this code')).toBeVisible();
 });
 
+test("clears the code's error when the code is changed", async () => {
+  await fillNewBranch();
+  await fillField('Branch code', 'br1');
+  await pressButton('Save');
+  const errorCount = (await screen.findAllByRole('alert')).length;
+
+  await fillField('Branch code', 'br2');
+
+  expect(screen.queryAllByRole('alert')).toHaveLength(errorCount - 1);
+});
+
+test("asks before saving another branch's name", async () => {
+  await fillNewBranch();
+  await fillField('Branch name', 'mirpur');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('You already have a branch named mirpur.')).toBeVisible();
+});
+
 test('asks before discarding a new branch', async () => {
   await fillNewBranch();
 

@@ -16,6 +16,7 @@ export interface IndexEntry {
   barcode: string | null;
   isService: boolean;
   isArchived: boolean;
+  lowStockThreshold: number;
   stockByBranchId: Partial<Record<string, BranchStock>>;
 }
 
@@ -39,12 +40,14 @@ type ChangeRow = [
   model: string | null,
   variant: string | null,
   barcode: string | null,
+  lowStockThreshold: number,
   stockJson: string,
 ];
 
 function convertToEntry(row: ChangeRow): IndexEntry | null {
-  const [, productId, category, serialized, isService, isArchived, ...textColumns] = row;
-  const [nameEn, nameBn, brand, model, variant, barcode, stockJson] = textColumns;
+  const [, productId, category, serialized, isService, isArchived, ...otherColumns] = row;
+  const [nameEn, nameBn, brand, model, variant, barcode, lowStockThreshold, stockJson] =
+    otherColumns;
   if (category === null) {
     return null;
   }
@@ -54,6 +57,7 @@ function convertToEntry(row: ChangeRow): IndexEntry | null {
     barcode,
     isService: isService === 1,
     isArchived: isArchived === 1,
+    lowStockThreshold,
     stockByBranchId: JSON.parse(stockJson),
   };
 }
@@ -69,7 +73,7 @@ export async function listProductChanges(
 ): Promise<ProductChange[]> {
   const rows = await orm.values<ChangeRow>(sql`
     select version, product_id, category, serialized, is_service, is_archived, name_en, name_bn,
-      brand, model, variant, barcode,
+      brand, model, variant, barcode, low_stock_threshold,
       case when serialized then (
         select json_group_object(branch_id, json(stock)) from (
           select branch_id, json_object(

@@ -73,11 +73,11 @@ test.each([
   ['amountSchema', -1, 'invalid_amount'],
   ['amountSchema', 0.5, 'invalid_amount'],
   ['amountSchema', 1_00_00_00_000_00, 'amount_too_large'],
-  ['positiveAmountSchema', 0, 'invalid_amount'],
+  ['positiveAmountSchema', 0, 'amount_not_positive'],
   ['ratePctSchema', 7.125, 'invalid_rate'],
   ['ratePctSchema', 100.01, 'invalid_rate'],
-  ['lineQuantitySchema', 0, 'number_too_small'],
-  ['lineQuantitySchema', 1000, 'number_too_large'],
+  ['lineQuantitySchema', 0, 'out_of_range: 1 to 999'],
+  ['lineQuantitySchema', 1000, 'out_of_range: 1 to 999'],
 ])('%s refuses %j as %s', (schemaName, input, expectedCode) => {
   expect(fields[schemaName].safeParse(input).error?.issues[0].message).toBe(expectedCode);
 });

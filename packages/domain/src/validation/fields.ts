@@ -13,7 +13,7 @@ import {
 } from '../text/identifiers';
 import {removeUnpairedSurrogates} from '../text/surrogates';
 import {LIMITS} from './limits';
-import {reportAs, type ValidationCode} from './validationCodes';
+import {formatRangeMessage, reportAs, type ValidationCode} from './validationCodes';
 
 const CONTROL_CHARACTER_PATTERN = /(?!\n)\p{Cc}/gu;
 
@@ -44,8 +44,8 @@ export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumb
   return z
     .number(reportAs('invalid_number'))
     .int(reportAs('invalid_number'))
-    .min(minimum, reportAs('number_too_small'))
-    .max(maximum, reportAs('number_too_large'));
+    .min(minimum, formatRangeMessage(minimum, maximum))
+    .max(maximum, formatRangeMessage(minimum, maximum));
 }
 
 export const idSchema = z.uuid(reportAs('required')).toLowerCase();
@@ -119,7 +119,7 @@ export const amountSchema = z
   .int(reportAs('invalid_amount'))
   .min(0, reportAs('invalid_amount'))
   .max(LIMITS.amountMinor, reportAs('amount_too_large'));
-export const positiveAmountSchema = amountSchema.min(1, reportAs('invalid_amount'));
+export const positiveAmountSchema = amountSchema.min(1, reportAs('amount_not_positive'));
 export const ratePctSchema = z
   .number(reportAs('invalid_rate'))
   .min(0, reportAs('invalid_rate'))

@@ -8,8 +8,7 @@ export const VALIDATION_CODES = [
   'serial_too_long',
   'qr_payload_too_long',
   'amount_too_large',
-  'number_too_large',
-  'number_too_small',
+  'amount_not_positive',
   'invalid_amount',
   'invalid_number',
   'invalid_rate',
@@ -42,4 +41,14 @@ export function reportAs(validationCode: ValidationCode): {error: ValidationCode
 
 export function isValidationCode(message: string): message is ValidationCode {
   return VALIDATION_CODES.some(validationCode => validationCode === message);
+}
+
+/** The range is part of the message, because a form keeps nothing else of an issue. */
+export function formatRangeMessage(minimum: number, maximum: number): string {
+  return `out_of_range: ${minimum} to ${maximum}`;
+}
+
+export function parseRangeMessage(message: string): {minimum: number; maximum: number} | null {
+  const match = /^out_of_range: (-?\d+) to (-?\d+)$/.exec(message);
+  return match && {minimum: Number(match[1]), maximum: Number(match[2])};
 }

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {getDhakaDate} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -52,6 +52,8 @@ export function ManualTimeSheet({
   const {field: periodField} = useController({control: form.control, name: 'period'});
   const {errors, isDirty} = form.formState;
   const errorMessage = errors.period ? t('clock.choosePeriod') : errors.root?.message;
+
+  useEffect(() => form.watch(() => form.clearErrors('root')).unsubscribe, [form]);
 
   const submitTime = form.handleSubmit(time => {
     const rangeError = findTimeRangeError(time, lastServerTime.getTime());

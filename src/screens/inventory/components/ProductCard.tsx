@@ -1,48 +1,56 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, Column, getCategoryIcon, ListCard, StockBadge} from '../../../components';
+import {AppText, Column, Row, StockBadge, Touchable} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {StockedProduct} from '../../../services/productSearch.service';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 
 interface ProductCardProps extends StockedProduct {
   onPress(): void;
 }
 
-function ProductStockBadge({product, stockCount}: StockedProduct): ReactNode {
-  const {t} = useTranslation();
-  if (product.isService) {
-    return <Badge tone="accent" label={t('sell.service')} />;
-  }
-  return stockCount < 0 ? (
-    <Badge tone="error" label={t('common.pieceCount', {count: stockCount})} />
-  ) : (
-    <StockBadge count={stockCount} sellUnit="piece" serialized={product.serialized} />
-  );
-}
-
+/** Two lines high, so that five fit in Inventory on a small phone. */
 export function ProductCard({product, stockCount, onPress}: ProductCardProps): ReactNode {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {formatPrice, formatProductDetails, formatProductName} = useFormatters();
+  const details = joinDetails(
+    formatProductDetails(product),
+    product.sellUnit === 'pack' && t('common.packOf', {packSize: product.packSize}),
+  );
   return (
-    <ListCard
-      icon={getCategoryIcon(product.category)}
-      iconTone={product.isArchived ? 'neutral' : 'accent'}
-      title={formatProductName(product)}
-      subtitle={formatProductDetails(product)}
-      onPress={onPress}
-      trailing={
-        <Column>
-          <AppText isBold align="right">
-            {formatPrice(product.priceMinor)}
+    <Touchable onPress={() => onPress()} style={styles.card}>
+      <Row gap="sm">
+        <Column isFlexible>
+          <AppText isBold numberOfLines={details ? 1 : 2}>
+            {formatProductName(product)}
           </AppText>
-          {product.sellUnit === 'pack' && (
-            <AppText size="caption" color="textSecondary" align="right">
-              {t('common.packOf', {packSize: product.packSize})}
+          {details !== '' && (
+            <AppText size="small" color="textSecondary" numberOfLines={1}>
+              {details}
             </AppText>
           )}
         </Column>
-      }>
-      <ProductStockBadge product={product} stockCount={stockCount} />
-    </ListCard>
+        <Column style={styles.figures}>
+          <AppText isBold>{formatPrice(product.priceMinor)}</AppText>
+          <StockBadge product={product} stockCount={stockCount} />
+        </Column>
+      </Row>
+    </Touchable>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surface,
+  },
+  figures: {alignItems: 'flex-end'},
+}));

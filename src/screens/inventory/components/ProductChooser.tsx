@@ -43,7 +43,7 @@ export function ProductChooser({onSelect}: {onSelect(productId: string): void}):
             onPress={() => onSelect(product.id)}
           />
         )}
-        emptyState={<NoProducts isFiltered={searchText !== ''} />}
+        emptyState={<NoProducts searchText={searchText} />}
       />
     </Screen>
   );

@@ -5,11 +5,13 @@ import {ChipGroup} from '../../../components';
 import {useListUsedCategoriesQuery} from '../../../features/productSearchApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-/** A symbol, because a shop's category can have any name. */
+// Symbols, because a shop's category can have any name.
+export const LOW_STOCK_FILTER = Symbol('lowStockFilter');
 export const ARCHIVED_FILTER = Symbol('archivedFilter');
 
 /** Null selects every unarchived product. */
-export type ProductFilter = ProductCategory | typeof ARCHIVED_FILTER | null;
+export type ProductFilter =
+  ProductCategory | typeof LOW_STOCK_FILTER | typeof ARCHIVED_FILTER | null;
 
 interface ProductFilterChipsProps {
   value: ProductFilter;
@@ -26,6 +28,7 @@ export function ProductFilterChips({value, onChange}: ProductFilterChipsProps): 
       label={t('inventory.product.category')}
       options={[
         {value: null, label: t('common.all')},
+        {value: LOW_STOCK_FILTER, label: t('inventory.lowStock')},
         ...categories.map(category => ({value: category, label: formatCategory(category)})),
         {value: ARCHIVED_FILTER, label: t('inventory.archived')},
       ]}

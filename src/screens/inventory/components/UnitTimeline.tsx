@@ -2,7 +2,9 @@ import type {UnitEvent, UnitEventType} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ListRow, type IconName} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../i18n/joinDetails';
+import type {UnitDetail} from '../../../services/unitDetail.service';
 import type {Tone} from '../../../theme';
 import {useAuthorshipFormatter} from '../../../hooks/useAuthorshipFormatter';
 
@@ -24,22 +26,44 @@ const EVENT_APPEARANCES: Record<UnitEventType, {icon: IconName; tone: Tone}> = {
 };
 
 /** Screen readers get each event as `event · note: time · staff`. */
-export function UnitTimeline({events}: {events: UnitEvent[]}): ReactNode {
+export function UnitTimeline({detail}: {detail: UnitDetail}): ReactNode {
+  const {events, previousProducts} = detail;
   const {t} = useTranslation();
   const formatAuthorship = useAuthorshipFormatter();
+  const {formatModelName, formatMoney} = useFormatters();
+
+  function formatNote({note, previousFields}: UnitEvent): string | null {
+    if (!previousFields) {
+      return note;
+    }
+    const {serial, secondarySerial, costMinor, resalePriceMinor, resaleWarrantyMonths} =
+      previousFields;
+    const product = previousProducts.find(({id}) => id === previousFields.productId);
+    const values = joinDetails(
+      product && formatModelName(product),
+      serial,
+      secondarySerial !== undefined &&
+        `${t('inventory.secondarySerial')} ${secondarySerial ?? t('inventory.correctUnit.blank')}`,
+      costMinor !== undefined && `${t('inventory.product.cost')} ${formatMoney(costMinor)}`,
+      resalePriceMinor !== undefined &&
+        `${t('inventory.product.price')} ${formatMoney(resalePriceMinor ?? 0)}`,
+      resaleWarrantyMonths !== undefined &&
+        t('common.warrantyMonths', {count: resaleWarrantyMonths ?? 0}),
+    );
+    return t('inventory.correctUnit.previousValues', {values});
+  }
+
   return (
     <Card isList title={t('inventory.unit.timeline')}>
       {events.map(event => {
         const {icon, tone} = EVENT_APPEARANCES[event.eventType];
         const title = t(`inventory.events.${event.eventType}`);
+        const note = formatNote(event);
         const subtitle = formatAuthorship(event);
         return (
-          <Column
-            key={event.id}
-            accessible
-            aria-label={`${joinDetails(title, event.note)}: ${subtitle}`}>
+          <Column key={event.id} accessible aria-label={`${joinDetails(title, note)}: ${subtitle}`}>
             <ListRow icon={icon} iconTone={tone} title={title} subtitle={subtitle}>
-              {event.note !== null && <AppText size="small">{event.note}</AppText>}
+              {note !== null && <AppText size="small">{note}</AppText>}
             </ListRow>
           </Column>
         );

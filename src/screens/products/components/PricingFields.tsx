@@ -116,6 +116,16 @@ export function PricingFields({form, mode}: {form: ProductForm; mode: EditorMode
               : 'inventory.product.cost',
           )}
         />
+        {!isService && (
+          <FormTextField
+            isOptional
+            form={form}
+            name="lowStockThreshold"
+            inputType="integer"
+            label={t('inventory.product.lowStockThreshold')}
+            hint={t('inventory.form.lowStockHint')}
+          />
+        )}
       </Card>
     </>
   );

@@ -8,6 +8,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {ProductDetail} from '../../../services/product.service';
 import {CatalogPicture} from './CatalogPicture';
+import {PriceHistoryCard} from './PriceHistoryCard';
 import {SpecSheetCard} from './SpecSheetCard';
 
 const IDENTITY_FIELD_NAMES = ['brand', 'model', 'variant', 'barcode'] as const;
@@ -45,6 +46,12 @@ function PricingCard({product}: {product: Product}): ReactNode {
           value={formatPercent(product.vatRatePct)}
         />
       )}
+      {!product.isService && (
+        <DetailRow
+          label={t('inventory.product.lowStockThreshold')}
+          value={t('common.pieceCount', {count: product.lowStockThreshold})}
+        />
+      )}
       <DetailRow
         label={t('inventory.product.warranty')}
         value={
@@ -71,6 +78,7 @@ export function ProductInformation({detail}: {detail: ProductDetail}): ReactNode
   return (
     <>
       <PricingCard product={product} />
+      <PriceHistoryCard product={product} />
       {otherVariants.length > 0 && (
         <Card isList title={t('inventory.product.otherVariants')}>
           {otherVariants.map(otherProduct => (

@@ -22,6 +22,7 @@ export function FeedbackNotice({feedback, actions}: FeedbackNoticeProps): ReactN
         <RefusalNotice
           refusal={feedback}
           onReceiveAndSell={serial => actions.openSheet({type: 'receiveAndSell', serial})}
+          onTransferAndSell={actions.transferAndSell}
           onNavigate={actions.closeScanner}
         />
       </View>

@@ -1,4 +1,4 @@
-import {barcodeSchema, hasImeiFormat, LIMITS, normalizeSerial} from '@torit/domain';
+import {barcodeSchema, hasImeiFormat, LIMITS, normalizeSerial, type StockUnit} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, type ButtonAction} from '../../../components';
@@ -7,12 +7,13 @@ import type {Refusal} from '../../../features/sellOutcome';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import type {UnitMatch} from '../../../services/codeLookup.service';
+import {useUnitLocationFormatter} from '../../../hooks/useUnitLocationFormatter';
 import {useCartMessages} from '../useCartMessages';
 
 interface RefusalNoticeProps {
   refusal: Refusal;
   onReceiveAndSell(serial: string): void;
+  onTransferAndSell(unit: StockUnit): void;
   /** Called before the notice's shortcut opens another screen. */
   onNavigate(): void;
 }
@@ -21,23 +22,16 @@ interface RefusalNoticeProps {
 export function RefusalNotice({
   refusal,
   onReceiveAndSell,
+  onTransferAndSell,
   onNavigate,
 }: RefusalNoticeProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDateTime, formatProductName} = useFormatters();
+  const {formatProductName} = useFormatters();
+  const formatUnitLocation = useUnitLocationFormatter();
   const {getLimitMessage, getStockCapMessage} = useCartMessages();
   const {getErrorMessage} = useErrorMessages();
   const navigation = useRootNavigation();
   const canManageStock = useHasRole('stock_clerk');
-
-  function getUnitMessage({unit: {serial, status}, soldAt, branchName}: UnitMatch): string {
-    if (status === 'sold' && soldAt) {
-      return t('sell.code.soldAt', {serial, date: formatDateTime(soldAt)});
-    }
-    return status === 'in_stock' && branchName
-      ? t('sell.code.inBranch', {serial, branch: branchName})
-      : t(`sell.code.status.${status}`, {serial});
-  }
 
   function getMessage(): string {
     switch (refusal.reason) {
@@ -53,7 +47,7 @@ export function RefusalNotice({
       case 'unitInCart':
         return t('sell.code.inCart', {serial: refusal.match.unit.serial});
       case 'unitUnavailable':
-        return getUnitMessage(refusal.match);
+        return formatUnitLocation(refusal.match);
       case 'unknownCode':
         return hasImeiFormat(normalizeSerial(refusal.code))
           ? t('sell.code.unknownImei', {serial: normalizeSerial(refusal.code)})
@@ -73,6 +67,12 @@ export function RefusalNotice({
           onNavigate();
           navigation.navigate('ReceiveStock', {productId: refusal.product.id});
         },
+      };
+    }
+    if (refusal.reason === 'unitUnavailable' && refusal.match.unit.status === 'in_stock') {
+      return {
+        label: t('inventory.transfer.moveHere'),
+        onPress: () => onTransferAndSell(refusal.match.unit),
       };
     }
     if (refusal.reason !== 'unknownCode') {

@@ -1,5 +1,5 @@
-import type {ProductCategory} from '@torit/domain';
-import {useCallback, useState, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
+import {useCategoryFilter} from '../../../hooks/useCategoryFilter';
 import {useSellResults} from '../useSellResults';
 import type {Feedback, SellActions} from '../useSellScreen';
 import type {TileHandler} from './ProductItem';
@@ -24,9 +24,9 @@ export function SearchResults({
   actions,
   ...listProps
 }: SearchResultsProps): ReactNode {
-  const [category, setCategory] = useState<ProductCategory | null>(null);
+  const [category, setCategory] = useCategoryFilter();
   const results = useSellResults(query, category);
-  const clearCategory = useCallback(() => setCategory(null), []);
+  const clearCategory = useCallback(() => setCategory(null), [setCategory]);
   const handleGesture = useCallback<TileHandler>(
     (result, gesture) =>
       actions.handleTileGesture(

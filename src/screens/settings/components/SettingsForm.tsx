@@ -11,6 +11,8 @@ interface SettingsFormProps<Values extends FieldValues, Output> extends PropsWit
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   needsConnection?: boolean;
+  /** Resolves to false to keep the form open without saving. */
+  confirmSave?(values: Output): Promise<boolean>;
   onSave(values: Output): Promise<void>;
 }
 
@@ -19,6 +21,7 @@ export function SettingsForm<Values extends FieldValues, Output>({
   title,
   form,
   needsConnection = false,
+  confirmSave,
   onSave,
   children,
 }: SettingsFormProps<Values, Output>): ReactNode {
@@ -29,6 +32,9 @@ export function SettingsForm<Values extends FieldValues, Output>({
   const {isDirty} = useFormState({control: form.control});
   const saveAction = useAsyncAction(
     form.handleSubmit(async values => {
+      if (confirmSave && !(await confirmSave(values))) {
+        return;
+      }
       await onSave(values);
       showToast(t('common.saved'));
       // The user may have left during the save, or given up the role that this screen needs.

@@ -1,7 +1,8 @@
-import type {FlaggedOperation, FlagReason, IssueItem} from '@torit/domain';
+import type {FlaggedOperation, FlagReason} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Column, Statistic} from '../../../components';
+import {Statistic} from '../../../components';
+import {StockItemRow} from '../../../components/stock/StockItemRow';
 import {useFormatters} from '../../../hooks/useFormatters';
 
 const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'belowList'>> = {
@@ -17,19 +18,6 @@ const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'below
   collection_already_reversed: 'overpaid',
 };
 
-function ItemRow({item}: {item: IssueItem}): ReactNode {
-  const {t} = useTranslation();
-  const {formatProductName} = useFormatters();
-  return (
-    <Column>
-      <AppText isBold>{formatProductName(item) || t('sync.negativeStock.unknownProduct')}</AppText>
-      <AppText selectable size="small" color="textSecondary">
-        {item.serial ?? t('common.pieceCount', {count: item.pieceCount})}
-      </AppText>
-    </Column>
-  );
-}
-
 /** The money and the goods that a flag concerns. */
 export function FlagSubject({flag}: {flag: FlaggedOperation}): ReactNode {
   const {t} = useTranslation();
@@ -44,7 +32,7 @@ export function FlagSubject({flag}: {flag: FlaggedOperation}): ReactNode {
         />
       )}
       {flag.items.map((item, index) => (
-        <ItemRow key={index} item={item} />
+        <StockItemRow key={index} item={item} />
       ))}
     </>
   );

@@ -116,7 +116,7 @@ describe('collection.create', () => {
   test('rejects amountMinor 0', async () => {
     const saleId = await sellOnEmi();
 
-    await expect(shop.collectAmount([saleId], 0)).rejects.toThrow('invalid_amount');
+    await expect(shop.collectAmount([saleId], 0)).rejects.toThrow('amount_not_positive');
   });
 
   test.each([

@@ -12,7 +12,7 @@ import {createUnitIssue} from '../issues';
 import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED, createOutcome, deferOperation} from '../outcome';
 import {assertStockType} from './stockOperations';
-import {listUnitsBySerials, updateUnit} from './stockUnits';
+import {findUnitBySerial, updateUnit} from './stockUnits';
 
 const correctableFieldsSchema = z.object({
   productId: idSchema,
@@ -52,17 +52,18 @@ export const correctUnitOperation = defineOperation({
         {detail: changes.serial},
       );
     }
-    const requestedUnit = applyChanges(unit, changes);
-    const {productId} = requestedUnit;
+    const {productId = unit.productId} = changes;
     if (!(await store.hasRow('products', 'id', productId))) {
       return deferOperation({tableName: 'products', rowId: productId}, {detail: unit.serial});
     }
     await assertStockType(store, productId, 'serialized');
-    const duplicateUnit = (await listUnitsBySerials(store, requestedUnit)).find(
-      ({id}) => id !== stockUnitId,
-    );
-    if (duplicateUnit) {
-      return createOutcome([await createUnitIssue(store, 'serial_already_exists', duplicateUnit)]);
+    for (const serial of [changes.serial, changes.secondarySerial]) {
+      const otherUnit = serial ? await findUnitBySerial(store, serial) : null;
+      if (serial && otherUnit && otherUnit.id !== stockUnitId) {
+        return createOutcome([
+          await createUnitIssue(store, 'serial_already_exists', {...otherUnit, serial}),
+        ]);
+      }
     }
 
     const correctedUnit = applyChanges(

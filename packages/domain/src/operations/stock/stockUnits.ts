@@ -26,7 +26,10 @@ export const NO_SALE_LINK: SaleLink = {
   warrantyUntil: null,
 };
 
-async function findUnitBySerial(store: TenantStore, serial: string): Promise<StockUnit | null> {
+export async function findUnitBySerial(
+  store: TenantStore,
+  serial: string,
+): Promise<StockUnit | null> {
   for (const form of listSerialForms(serial)) {
     for (const columnName of ['serial', 'secondarySerial'] as const) {
       const [unit] = await store.findRows('stockUnits', columnName, form);
