@@ -20,6 +20,22 @@ export const reports = defineMessages({
     noSales: 'No sales in this month',
     noSalesMessage: 'Use the arrows above to see another month.',
     reconciliation: 'Reconciliation',
+    profit: {
+      title: 'Gross profit',
+      revenue: 'Sales less returns',
+      revenueWithoutVat: 'Sales less returns and VAT',
+      cost: 'Cost of the goods',
+      uncostedLines_one:
+        '{{count, number}} line had no cost and is counted as free. Enter the cost when you receive stock.',
+      uncostedLines_other:
+        '{{count, number}} lines had no cost and are counted as free. Enter the cost when you receive stock.',
+      bestProducts: 'Best products by sales',
+      productProfit: 'Profit {{amount}}',
+      costMissing: 'Cost missing',
+      stockValue: 'Stock value today, at cost',
+      uncostedPieces_one: '{{count, number}} piece has no cost and is left out.',
+      uncostedPieces_other: '{{count, number}} pieces have no cost and are left out.',
+    },
     nbr: {
       title: 'NBR export',
       contentsTitle: 'CSV and PDF for your accountant',
@@ -107,6 +123,22 @@ export const reports = defineMessages({
     noSales: 'এই মাসে কোনো বিক্রি নেই',
     noSalesMessage: 'অন্য মাস দেখতে ওপরের তীরে চাপ দিন।',
     reconciliation: 'হিসাব মেলানো',
+    profit: {
+      title: 'মোট লাভ',
+      revenue: 'ফেরত বাদে বিক্রি',
+      revenueWithoutVat: 'ফেরত ও ভ্যাট বাদে বিক্রি',
+      cost: 'মালের কেনা দাম',
+      uncostedLines_one:
+        '{{count, number}}টি আইটেমের কেনা দাম ছিল না, তাই শূন্য ধরা হয়েছে। স্টক তোলার সময় কেনা দাম দিন।',
+      uncostedLines_other:
+        '{{count, number}}টি আইটেমের কেনা দাম ছিল না, তাই শূন্য ধরা হয়েছে। স্টক তোলার সময় কেনা দাম দিন।',
+      bestProducts: 'বিক্রিতে সেরা পণ্য',
+      productProfit: 'লাভ {{amount}}',
+      costMissing: 'কেনা দাম নেই',
+      stockValue: 'কেনা দামে আজকের স্টক',
+      uncostedPieces_one: '{{count, number}} পিসের কেনা দাম নেই, তাই হিসাবে ধরা হয়নি।',
+      uncostedPieces_other: '{{count, number}} পিসের কেনা দাম নেই, তাই হিসাবে ধরা হয়নি।',
+    },
     nbr: {
       title: 'এনবিআর রিপোর্ট',
       contentsTitle: 'হিসাবরক্ষকের জন্য CSV ও PDF',

@@ -18,7 +18,9 @@ import {hasVat, sumSalesTotals} from '../../reports/salesTotals';
 import {BranchSelector} from './components/BranchSelector';
 import {DayCard} from './components/DayCard';
 import {MonthTotalsCard} from './components/MonthTotalsCard';
+import {ProfitCards} from './components/ProfitCards';
 import {SalesChartCard} from './components/SalesChartCard';
+import {StockValueCard} from './components/StockValueCard';
 
 export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNode {
   const {t} = useTranslation();
@@ -27,7 +29,8 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
   const currentMonth = useDhakaMonth();
   const [month, setMonth] = useState(currentMonth);
   const [branchId, setBranchId] = useState<string | null>(branch.id);
-  const daysQuery = useListDailyTotalsQuery({branchId, ...getMonthRange(month)});
+  const filter = {branchId, ...getMonthRange(month)};
+  const daysQuery = useListDailyTotalsQuery(filter);
 
   return (
     <Screen
@@ -61,15 +64,20 @@ export function ReportsScreen({navigation}: RootScreenProps<'Reports'>): ReactNo
       <QueryView query={{...daysQuery, data: daysQuery.currentData}}>
         {days =>
           days.length === 0 ? (
-            <EmptyState
-              icon="bar-chart-outline"
-              title={t('reports.noSales')}
-              message={t('reports.noSalesMessage')}
-            />
+            <>
+              <StockValueCard branchId={branchId} />
+              <EmptyState
+                icon="bar-chart-outline"
+                title={t('reports.noSales')}
+                message={t('reports.noSalesMessage')}
+              />
+            </>
           ) : (
             <>
               <MonthTotalsCard totals={sumSalesTotals(days)} />
               <SalesChartCard month={month} days={days} />
+              <ProfitCards filter={filter} />
+              <StockValueCard branchId={branchId} />
               {days.map(day => (
                 <DayCard
                   key={day.date}
