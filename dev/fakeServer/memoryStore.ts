@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import type {
   DownloadStore,
+  JournalStore,
   RowStore,
   RowVersion,
   SessionRecord,
@@ -13,6 +14,8 @@ import type {
 import {createMemorySignInStore} from './memorySignInStore';
 import {createMemoryTables, createMemoryTenantStore, type MemoryTables} from './memoryTenantStore';
 import {createUndoLog, type UndoLog} from './undoLog';
+
+const DATABASE_ID = 'memory';
 
 interface Tenant {
   tables: MemoryTables;
@@ -65,6 +68,23 @@ function createDownloadStore(store: RowStore): DownloadStore {
   };
 }
 
+function createJournalStore(store: RowStore): JournalStore {
+  return {
+    getDatabaseId: async () => DATABASE_ID,
+    async listLatestEntries(afterIndex, limit) {
+      return (await store.listRows('journalEntries'))
+        .filter(entry => entry.entryIndex > afterIndex)
+        .sort((left, right) => right.entryIndex - left.entryIndex)
+        .slice(0, limit);
+    },
+    async listRecoveredEntries(limit) {
+      return (await store.listRows('recoveredEntries'))
+        .sort((left, right) => left.entryIndex - right.entryIndex)
+        .slice(0, limit);
+    },
+  };
+}
+
 function createSessionStore(store: RowStore & VersionStore, businessId: string): SessionStore {
   async function findSession(tokenHash: string): Promise<SessionRecord | null> {
     const [session] = await store.findRows('sessions', 'tokenHash', tokenHash);
@@ -74,7 +94,15 @@ function createSessionStore(store: RowStore & VersionStore, businessId: string):
       return null;
     }
     const latestVersion = await store.getLatestVersion();
-    return {session, staff, businessSlug: business.slug, latestVersion};
+    const journalHead = await store.getRow('journalHeads', businessId);
+    return {
+      session,
+      staff,
+      businessSlug: business.slug,
+      journalHead,
+      databaseId: DATABASE_ID,
+      latestVersion,
+    };
   }
   async function findSessions(tokenHashes: string[]): Promise<SessionRecord[]> {
     return (await Promise.all(tokenHashes.map(findSession))).filter(record => record !== null);
@@ -109,6 +137,7 @@ function createTransaction(
   return {
     ...store,
     ...createDownloadStore(store),
+    ...createJournalStore(store),
     ...createSessionStore(store, businessId),
     businessId,
     runInSavepoint: undoLog.runAtomically,

@@ -12,6 +12,7 @@ import {serializeError} from './http/serializeError';
 import type {Mailer} from './messaging/mailer';
 import type {SmsGateway} from './messaging/smsGateway';
 import {registerPhotoRoutes} from './photos/photoRoutes';
+import {registerEndRecoveryRoute, registerReportRoute} from './recovery/recoveryRoutes';
 import {limitBusinessRequests} from './security/businessRequestLimits';
 import {createDataCipher} from './security/dataCipher';
 import {DEFAULT_RATE_LIMITS, type RateLimits} from './security/rateLimits';
@@ -49,6 +50,7 @@ function registerSessionRoutes(scope: RouteScope, context: ServerContext): void 
   requireSessions(scope, context);
   limitBusinessRequests(scope, context);
   registerSyncRoutes(scope, context);
+  registerEndRecoveryRoute(scope, context);
   registerStaffRoutes(scope, context);
   registerCredentialRoutes(scope, context);
   registerSellerRoutes(scope, context);
@@ -107,5 +109,6 @@ export async function buildServer({
   registerRegistrationRoutes(app, context);
   // A plugin has its own scope, so the session check does not apply to the routes above.
   await app.register(async scope => registerSessionRoutes(scope, context));
+  await app.register(async scope => registerReportRoute(scope, context));
   return app;
 }

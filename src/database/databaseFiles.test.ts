@@ -75,8 +75,10 @@ test('keeps the file when a business with another slug is opened', async () => {
   expect(await countCustomers(SHOP_X)).toBe(1);
 });
 
-test('deletes the file and the key when another business has the slug', async () => {
+test('deleteShopData deletes the file and the key of only its business', async () => {
   await openShopDatabase(platform, {businessId: 'y', slug: SHOP_X.slug});
+
+  await deleteShopData(platform, SHOP_X.businessId);
 
   expect(device.sqlite.listFileNames()).toEqual(['shop-y.db']);
   expect(await platform.secureStorage.getItem('databaseKey.x')).toBeNull();

@@ -69,20 +69,16 @@ export async function deleteShopData(platform: Platform, businessId: string): Pr
   await platform.secureStorage.removeItem(getEncryptionKeyName(businessId));
 }
 
-/** Opens and migrates a database, after deleting that of an earlier business with the same slug. */
+/** Opens and migrates the database of a business, and creates it if there is none. */
 export async function openShopDatabase(
   platform: Platform,
   {businessId, slug}: TenantKey,
 ): Promise<ShopDatabase> {
-  const storedTenant = (await listStoredTenantKeys(platform)).find(key => key.slug === slug);
-  const hasDatabase = storedTenant?.businessId === businessId;
-  if (storedTenant && !hasDatabase) {
-    await platform.temporaryFiles.deleteAllDirectories();
-    await deleteShopData(platform, storedTenant.businessId);
-  }
+  const tenantKeys = await listStoredTenantKeys(platform);
+  const hasDatabase = tenantKeys.some(tenantKey => tenantKey.businessId === businessId);
   const encryptionKey = await loadEncryptionKey(platform, businessId, hasDatabase);
   if (!hasDatabase) {
-    await saveTenantKeys(platform, [...(await listStoredTenantKeys(platform)), {businessId, slug}]);
+    await saveTenantKeys(platform, [...tenantKeys, {businessId, slug}]);
   }
 
   const connection = await platform.sqlite.openDatabase(getFileName(businessId), encryptionKey);

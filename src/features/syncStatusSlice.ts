@@ -1,5 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {RegisteredDevice} from '@torit/domain';
 import type {AppError} from '../services/appError';
+import {RecoveryPendingError} from '../sync/recovery';
 import type {SyncEvent} from '../sync/syncEngine';
 import {reportError} from './api';
 
@@ -8,12 +10,15 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the latest sync failed; null once a later one has stored a page. */
   lastError: AppError | null;
+  /** The devices whose reports a recovery waits for. */
+  awaitedDevices: RegisteredDevice[];
 }
 
 const initialState: SyncStatus = {
   isConnected: true,
   isSyncing: false,
   lastError: null,
+  awaitedDevices: [],
 };
 
 export const syncStatusSlice = createSlice({
@@ -41,10 +46,15 @@ export function convertToStatusChanges(event: SyncEvent): Partial<SyncStatus> {
     case 'started':
       return {isSyncing: true};
     case 'pageStored':
-      return {lastError: null};
+      return {lastError: null, awaitedDevices: []};
     case 'succeeded':
       return {isSyncing: false, lastError: null};
     case 'failed':
-      return {isSyncing: false, lastError: reportError(event.error)};
+      return {
+        isSyncing: false,
+        lastError: reportError(event.error),
+        awaitedDevices:
+          event.error instanceof RecoveryPendingError ? event.error.awaitedDevices : [],
+      };
   }
 }

@@ -1,5 +1,5 @@
 import {ApiError} from '@torit/domain';
-import type {TenantKey} from '../database/databaseFiles';
+import {deleteShopData, listStoredTenantKeys, type TenantKey} from '../database/databaseFiles';
 import type {Platform} from '../platform';
 import {createApiClient} from '../sync/apiClient';
 
@@ -16,5 +16,23 @@ export async function isBusinessDeleted(
     return false;
   } catch (error) {
     return error instanceof ApiError && error.code === 'business_deleted';
+  }
+}
+
+/**
+ * Deletes the data of an earlier business that had the slug of `tenantKey`. A business that lost its
+ * slug in a restore is not deleted, and this device may hold its only copy.
+ */
+export async function deleteReplacedBusinesses(
+  platform: Platform,
+  {businessId, slug}: TenantKey,
+): Promise<void> {
+  for (const storedKey of await listStoredTenantKeys(platform)) {
+    if (storedKey.slug === slug && storedKey.businessId !== businessId) {
+      await platform.temporaryFiles.deleteAllDirectories();
+      if (await isBusinessDeleted(platform, storedKey)) {
+        await deleteShopData(platform, storedKey.businessId);
+      }
+    }
   }
 }

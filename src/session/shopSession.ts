@@ -23,7 +23,8 @@ export interface ShopSession extends TenantKey {
   readonly staffId: string;
   accounts: StaffAccounts;
   approvalPrompt: ApprovalPrompt;
-  deviceNumber: number;
+  /** A recovery can change it. */
+  readonly deviceNumber: number;
   platform: Platform;
   /** The time of everything dated. `platform.clock` can be wrong. */
   clock: SessionClock;
@@ -48,10 +49,11 @@ export async function openStoredSession(
   const {businessId, slug, branchId} = credentials;
   const tenantKey = {businessId, slug};
   const database = await openShopDatabase(platform, tenantKey);
-  const {deviceNumber, ...deviceState} = await getDeviceState(database.orm).catch(async error => {
+  let deviceState = await getDeviceState(database.orm).catch(async error => {
     await database.closeDatabase();
     throw error;
   });
+  const {deviceNumber} = deviceState;
   if (deviceNumber === null) {
     // The iOS Keychain outlives an uninstall, so credentials can exist without their database.
     await database.closeDatabase();
@@ -71,9 +73,20 @@ export async function openStoredSession(
           token,
           staffTokens,
           tenantKey,
+          checkpoint: deviceState.checkpoint,
           signal: abortController.signal,
           onApiError: error => onApiError?.(error, token),
         }).sendRequest(...request);
+      },
+    };
+  }
+
+  /** A sync request must present the checkpoint that was stored with the previous response. */
+  function createSyncClient(client: ApiClient): ApiClient {
+    return {
+      async sendRequest(...request) {
+        deviceState = await getDeviceState(database.orm);
+        return client.sendRequest(...request);
       },
     };
   }
@@ -85,7 +98,7 @@ export async function openStoredSession(
   ]);
 
   async function deliverOutbox(): Promise<void> {
-    await pushOutbox(database, pushClient);
+    await pushOutbox(database, createSyncClient(pushClient));
     await revokeSignedOutTokens(platform, businessId, async staffId =>
       (await listQueuedStaffIds(database.orm)).includes(staffId),
     );
@@ -93,7 +106,13 @@ export async function openStoredSession(
 
   const clock = new SessionClock(platform.clock, deviceState);
   const unsubscribeFromForeground = platform.subscribeToForeground(() => clock.notifyListeners());
-  const syncEngine = new SyncEngine(platform, database, apiClient, clock, deliverOutbox);
+  const syncEngine = new SyncEngine(
+    platform,
+    database,
+    createSyncClient(apiClient),
+    clock,
+    deliverOutbox,
+  );
   const photoUploader = new PhotoUploader(platform.clock, database, apiClient);
   syncEngine.subscribeToEvents(event => {
     if (event.type === 'pageStored') {
@@ -108,7 +127,9 @@ export async function openStoredSession(
     },
     accounts,
     approvalPrompt,
-    deviceNumber,
+    get deviceNumber() {
+      return deviceState.deviceNumber ?? deviceNumber;
+    },
     platform,
     clock,
     database,

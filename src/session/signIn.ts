@@ -14,6 +14,7 @@ import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import type {Platform} from '../platform';
 import {createApiClient} from '../sync/apiClient';
 import {createCredentials, saveCredentials} from './credentials';
+import {deleteReplacedBusinesses} from './deletedBusinesses';
 import type {ShopSession} from './shopSession';
 
 /** A membership, with the token that its holder got for an email code. */
@@ -78,6 +79,7 @@ async function bindToken(
 export async function registerDevice(platform: Platform, selection: ShopSelection): Promise<void> {
   const {token, membership, branchId} = selection;
   const tenantKey = getTenantKey(membership);
+  await deleteReplacedBusinesses(platform, tenantKey);
   const database = await openShopDatabase(platform, tenantKey);
   try {
     await bindToken(platform, database, selection);

@@ -3,6 +3,7 @@ import {
   ApiError,
   BUSINESS_ID_HEADER,
   BUSINESS_SLUG_HEADER,
+  CHECKPOINT_HEADER,
   isApiErrorCode,
   PAYLOAD_VERSION,
   PAYLOAD_VERSION_HEADER,
@@ -44,6 +45,7 @@ interface ApiClientOptions {
   /** The tokens of other staff members of the same device. */
   staffTokens?: string[];
   tenantKey?: TenantKey;
+  checkpoint?: string | null;
   /** Aborts the client's current and future requests. */
   signal?: AbortSignal;
   /** Called before an `ApiError` is thrown. */
@@ -59,7 +61,7 @@ interface HttpResponse {
 }
 
 function buildHeaders(
-  {token, staffTokens = [], tenantKey}: ApiClientOptions,
+  {token, staffTokens = [], tenantKey, checkpoint}: ApiClientOptions,
   hasBody: boolean,
 ): Record<string, string> {
   return {
@@ -67,6 +69,7 @@ function buildHeaders(
     ...(hasBody && {'content-type': 'application/json'}),
     ...(token && {authorization: `Bearer ${token}`}),
     ...(staffTokens.length > 0 && {[STAFF_TOKENS_HEADER]: staffTokens.join(',')}),
+    ...(checkpoint && {[CHECKPOINT_HEADER]: checkpoint}),
     ...(tenantKey && {
       [BUSINESS_ID_HEADER]: tenantKey.businessId,
       [BUSINESS_SLUG_HEADER]: tenantKey.slug,

@@ -13,7 +13,9 @@ import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import type {ApiClient} from './apiClient';
 import {advanceDownload, type DownloadState} from './downloadState';
 import {isOutboxEmpty} from './outbox';
+import {saveJournalUpdate} from './recoveryRecords';
 import type {SessionClock} from './sessionClock';
+import {hasUnverifiedRows, markRowsVerified, takeUnverifiedRows} from './unverifiedRows';
 import {dropFieldGroups} from './withheldFields';
 
 /** A request from cursor 0 has no download cursors, because its response decides whether to start one. */
@@ -82,6 +84,13 @@ export async function pullNextPage(
     await clock.saveState(orm);
     await dropFieldGroups(orm, page.withheldFieldGroups);
     await applyChanges(orm, page.changes);
+    if (await hasUnverifiedRows(orm)) {
+      await markRowsVerified(orm, page.changes);
+      if (isLastPage) {
+        await applyChanges(orm, await takeUnverifiedRows(orm));
+      }
+    }
+    await saveJournalUpdate(orm, page.journalUpdate);
     await updateDeviceState(orm, {
       ...nextState,
       withheldFieldGroups: page.withheldFieldGroups,

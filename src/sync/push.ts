@@ -11,6 +11,7 @@ import type {Orm, ShopDatabase} from '../database/shopDatabase';
 import {ignoreStorageFullError, isStorageFullError} from '../database/storageErrors';
 import type {ApiClient} from './apiClient';
 import {getLastQueueIndex, readNextBatch, type QueuedOperation} from './outbox';
+import {saveJournalUpdate} from './recoveryRecords';
 
 async function saveResult(
   orm: Orm,
@@ -38,25 +39,24 @@ async function saveResult(
   }
 }
 
-function isTooLargeError(error: unknown): boolean {
+export function isTooLargeError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'payload_too_large';
 }
 
-async function sendOperations(
+function sendOperations(
   apiClient: ApiClient,
   operations: QueuedOperation[],
-): Promise<OperationResult[]> {
-  const {results = []} = await apiClient.sendRequest<PushResponse>('POST', '/sync/outbox', {
+): Promise<PushResponse> {
+  return apiClient.sendRequest('POST', '/sync/outbox', {
     operations: operations.map(({queueIndex, attemptCount, ...outboxOp}) => outboxOp),
   });
-  return results;
 }
 
 /** An operation that gets 413 on its own counts as rejected, so that it does not block the outbox. */
 async function requestResults(
   apiClient: ApiClient,
   batch: QueuedOperation[],
-): Promise<OperationResult[]> {
+): Promise<PushResponse> {
   try {
     return await sendOperations(apiClient, batch);
   } catch (error) {
@@ -64,8 +64,11 @@ async function requestResults(
       throw error;
     }
     // Without the payload, the server still returns a stored result and corrects `changedKeys`.
-    const [result] = await sendOperations(apiClient, [{...batch[0], payload: null}]);
-    return [result.status === 'rejected' ? {...result, reason: 'payload_too_large'} : result];
+    const response = await sendOperations(apiClient, [{...batch[0], payload: null}]);
+    const [result] = response.results;
+    return result.status === 'rejected'
+      ? {...response, results: [{...result, reason: 'payload_too_large'}]}
+      : response;
   }
 }
 
@@ -84,12 +87,13 @@ async function pushBatch(
     .set({attemptCount: sql`${outbox.attemptCount} + 1`})
     .where(isInBatch)
     .catch(ignoreStorageFullError);
-  const results = await requestResults(apiClient, batch);
+  const {results = [], journalUpdate} = await requestResults(apiClient, batch);
   await database.runTransaction(async orm => {
     for (const operation of batch) {
       await saveResult(orm, operation, results);
     }
     await orm.delete(outbox).where(isInBatch);
+    await saveJournalUpdate(orm, journalUpdate);
   });
 }
 

@@ -4,6 +4,7 @@ import type {Platform, Unsubscribe} from '../platform';
 import type {ApiClient} from './apiClient';
 import {calculatePullTimeout, calculateRetryDelay} from './backoff';
 import {pullNextPage} from './pull';
+import {isRecoveryError, runRecovery} from './recovery';
 import type {SessionClock} from './sessionClock';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -115,12 +116,11 @@ export class SyncEngine {
     clearTimeout(this.timeoutId);
     this.emitEvent({type: 'started'});
     let hasStoredPage = false;
+    let isRecovering = false;
     try {
       let isComplete = false;
       while (!isComplete) {
-        await this.deliverOutbox();
-        const timeoutMs = calculatePullTimeout(this.failureCount);
-        ({isComplete} = await pullNextPage(this.database, this.apiClient, this.clock, timeoutMs));
+        ({isComplete} = await this.pushAndPullPage());
         hasStoredPage = true;
         this.emitEvent({type: 'pageStored'});
       }
@@ -129,15 +129,31 @@ export class SyncEngine {
     } catch (error) {
       // Otherwise each interruption of a long download would double the delay before the rest.
       this.failureCount = hasStoredPage ? Math.max(this.failureCount, 1) : this.failureCount + 1;
+      isRecovering = isRecoveryError(error);
       this.emitEvent({type: 'failed', error});
       throw error;
     } finally {
-      this.scheduleNextSync();
+      this.scheduleNextSync(isRecovering);
     }
   }
 
-  private scheduleNextSync(): void {
-    const isRetry = this.failureCount > 0;
+  private async pushAndPullPage(): Promise<{isComplete: boolean}> {
+    try {
+      await this.deliverOutbox();
+      const timeoutMs = calculatePullTimeout(this.failureCount);
+      return await pullNextPage(this.database, this.apiClient, this.clock, timeoutMs);
+    } catch (error) {
+      if (!isRecoveryError(error)) {
+        throw error;
+      }
+      await runRecovery(this.database, this.apiClient);
+      return this.pushAndPullPage();
+    }
+  }
+
+  /** A recovery is polled without a backoff, so that sales get their numbers soon after it ends. */
+  private scheduleNextSync(isRecovering: boolean): void {
+    const isRetry = this.failureCount > 0 && !isRecovering;
     if (this.isAutomaticSyncOn && (isRetry || this.isForeground)) {
       const delayMs = isRetry ? calculateRetryDelay(this.failureCount) : POLL_INTERVAL_MS;
       this.timeoutId = setTimeout(() => this.requestSync(), delayMs);

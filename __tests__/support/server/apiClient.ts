@@ -1,6 +1,7 @@
 import {
   BUSINESS_ID_HEADER,
   BUSINESS_SLUG_HEADER,
+  CHECKPOINT_HEADER,
   PAYLOAD_VERSION,
   PAYLOAD_VERSION_HEADER,
   STAFF_TOKENS_HEADER,
@@ -16,12 +17,13 @@ export interface ApiClient {
   server: ApiServer;
   token?: string;
   staffTokens?: string[];
+  checkpoint?: string;
   business?: Pick<Business, 'id' | 'slug'>;
 }
 
 /** `route` is a method and a path, such as `GET /devices`. */
 export async function sendRequest(
-  {server, token, staffTokens, business}: ApiClient,
+  {server, token, staffTokens, checkpoint, business}: ApiClient,
   route: string,
   body?: unknown,
 ) {
@@ -33,6 +35,7 @@ export async function sendRequest(
       ...(body !== undefined && {'content-type': 'application/json'}),
       ...(token && {authorization: `Bearer ${token}`}),
       ...(staffTokens && {[STAFF_TOKENS_HEADER]: staffTokens.join(',')}),
+      ...(checkpoint && {[CHECKPOINT_HEADER]: checkpoint}),
       ...(business && {[BUSINESS_ID_HEADER]: business.id, [BUSINESS_SLUG_HEADER]: business.slug}),
     },
     body: JSON.stringify(body),

@@ -5,6 +5,7 @@ export * from './api/dataExport';
 export * from './api/download';
 export * from './api/errors';
 export * from './api/photos';
+export * from './api/recovery';
 export * from './api/sellerData';
 export * from './api/statements';
 export * from './api/sync';

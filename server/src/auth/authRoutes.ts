@@ -12,6 +12,7 @@ import {getClientNetwork} from '../security/clientNetwork';
 import {consumeCode, issueCode} from '../security/oneTimeCodes';
 import {enforceRateLimit} from '../security/rateLimits';
 import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
+import {runWithBusinessLock} from '../shop/businessLock';
 import {listMemberships} from './memberships';
 import {getTokenHash} from './requestCredentials';
 import {authenticateRequest} from './sessions';
@@ -66,11 +67,11 @@ export function registerAuthRoutes(app: RouteScope, context: ServerContext): voi
     },
   );
 
-  app.post('/auth/sign-out', async (request, reply) => {
+  app.post('/auth/sign-out', {config: {worksInRecovery: true}}, async (request, reply) => {
     await store.deleteSignInTokens('tokenHash', getTokenHash(context, request));
     if (BUSINESS_ID_HEADER in request.headers) {
       const session = await authenticateRequest(context, request);
-      await store.runTransaction(session.businessId, transaction =>
+      await runWithBusinessLock(store, session.businessId, transaction =>
         transaction.deleteRow('sessions', session.id),
       );
     }

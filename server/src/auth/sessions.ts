@@ -1,6 +1,9 @@
 import {ApiError, BUSINESS_SLUG_HEADER, hasRole, type Role, type Staff} from '@torit/domain';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {assertNoRecovery, readCheckpoint, readJournalState} from '../recovery/checkpoints';
+import type {Checkpoint} from '../recovery/envelopes';
 import {getTimestamp, type ServerContext} from '../serverContext';
+import type {JournalHead} from '../store/recoveryRows';
 import type {SessionRow} from '../store/rows';
 import type {SessionRecord, TenantTransaction} from '../store/store';
 import {assertCurrentPayloadVersion, getPayloadVersion} from '../sync/payloadVersion';
@@ -24,6 +27,8 @@ export interface Session extends SessionRow {
   provenStaff: Staff[];
   /** The business version when the request was authenticated. */
   latestVersion: number;
+  journalHead: JournalHead | null;
+  checkpoint: Checkpoint | null;
 }
 
 declare module 'fastify' {
@@ -36,6 +41,8 @@ declare module 'fastify' {
     requiredRole?: Role;
     /** Authentication also sets `lastSyncedAt` of the device, in the same statement. */
     recordsSync?: boolean;
+    /** Without it, the route answers `recovery_required` from a restore until its recovery ends. */
+    worksInRecovery?: boolean;
   }
 }
 
@@ -63,7 +70,10 @@ async function renewSessions(
   }
 }
 
-/** Returns the request's session and records its use, or throws `business_deleted` or `unauthorized`. */
+/**
+ * Returns the request's session and records its use, or throws `business_deleted`,
+ * `recovery_required` or `unauthorized`.
+ */
 export function authenticateRequest(
   context: ServerContext,
   request: FastifyRequest,
@@ -72,6 +82,7 @@ export function authenticateRequest(
   const businessId = getBusinessId(request);
   const bearerTokenHash = getTokenHash(context, request);
   const tokenHashes = [bearerTokenHash, ...listStaffTokenHashes(context, request)];
+  const checkpoint = readCheckpoint(context.cipher, request);
   return store.runTransaction(businessId, async transaction => {
     const records = request.routeOptions.config.recordsSync
       ? await transaction.findSessionsAndRecordSync(tokenHashes, getTimestamp(clock))
@@ -80,15 +91,20 @@ export function authenticateRequest(
     const bearerRecord = validRecords.find(record => record.session.tokenHash === bearerTokenHash);
     if (!bearerRecord) {
       await assertBusinessNotDeleted(transaction);
+      // A 401 would sign the device out, although the recovery may bring its token back.
+      await assertNoRecovery(transaction, await readJournalState(transaction), checkpoint);
       throw createUnauthorizedError();
     }
-    const {session, staff, latestVersion} = bearerRecord;
+    if (!request.routeOptions.config.worksInRecovery) {
+      await assertNoRecovery(transaction, bearerRecord, checkpoint);
+    }
+    const {session, staff, latestVersion, journalHead} = bearerRecord;
     const deviceRecords = validRecords.filter(
       record => record.session.deviceId === session.deviceId,
     );
     await renewSessions(context, transaction, deviceRecords);
     const provenStaff = deviceRecords.map(record => record.staff);
-    return {...session, businessId, staff, provenStaff, latestVersion};
+    return {...session, businessId, staff, provenStaff, latestVersion, journalHead, checkpoint};
   });
 }
 

@@ -1,4 +1,5 @@
-import {ApiError} from '@torit/domain';
+import {assertBusinessNotDeleted, createUnauthorizedError} from '../auth/requestCredentials';
+import {journalRowChanges} from '../recovery/journal';
 import type {Store, TransactionCallback} from '../store/store';
 
 /**
@@ -12,8 +13,10 @@ export function runWithBusinessLock<Result>(
 ): Promise<Result> {
   return store.runQueuedTransaction(businessId, async transaction => {
     if (!(await transaction.lockBusiness())) {
-      throw new ApiError('business_deleted', `business ${businessId} was deleted`);
+      // A business that a restore has lost is not deleted, and its devices must keep their data.
+      await assertBusinessNotDeleted(transaction);
+      throw createUnauthorizedError();
     }
-    return callback(transaction);
+    return journalRowChanges(transaction, callback);
   });
 }

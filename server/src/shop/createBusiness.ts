@@ -9,6 +9,7 @@ import {
 } from '@torit/domain';
 import {findMembership} from '../auth/memberships';
 import {assertBusinessNotDeleted} from '../auth/requestCredentials';
+import {recordCommit} from '../recovery/journal';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SignInToken} from '../store/signInStore';
 import type {TenantTransaction} from '../store/store';
@@ -64,12 +65,16 @@ export function createBusiness(
   };
   return store.runTransaction(id, async transaction => {
     await assertBusinessNotDeleted(transaction);
-    if (await transaction.insertBusiness(business)) {
+    const isInserted = await transaction.insertBusiness(business);
+    if (isInserted) {
       await insertFirstRows(transaction, newBusiness, signInToken.email);
     }
     const membership = await findMembership(transaction, signInToken.email);
     if (!membership) {
       throw new ApiError('slug_taken', `another business has slug ${slug}`);
+    }
+    if (isInserted) {
+      await recordCommit(transaction, [{id, event: {eventType: 'businessCreated', membership}}]);
     }
     return membership;
   });

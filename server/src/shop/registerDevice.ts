@@ -2,7 +2,7 @@ import {ApiError, deriveId, type DeviceRegistration, type RegisteredDevice} from
 import type {TenantTransaction} from '../store/store';
 
 /** Devices are never deleted, so no number is reused. */
-async function getNextDeviceNumber(transaction: TenantTransaction): Promise<number> {
+export async function getNextDeviceNumber(transaction: TenantTransaction): Promise<number> {
   const devices = await transaction.listRows('devices');
   return Math.max(0, ...devices.map(device => device.deviceNumber)) + 1;
 }

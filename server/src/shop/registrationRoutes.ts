@@ -10,6 +10,7 @@ import {
 import {authenticateRequest} from '../auth/sessions';
 import {enforceRateLimit} from '../security/rateLimits';
 import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
+import {runWithBusinessLock} from './businessLock';
 import {createBusiness} from './createBusiness';
 import {registerDevice} from './registerDevice';
 
@@ -32,28 +33,31 @@ export function registerRegistrationRoutes(app: RouteScope, context: ServerConte
     return createBusiness(context, signInToken, request.body);
   });
 
-  app.post('/devices', {schema: {body: deviceRegistrationSchema}}, async request => {
-    const businessId = getBusinessId(request);
-    const tokenHash = getTokenHash(context, request);
-    const email = await getVerifiedEmail(context, request);
-    const registeredDevice = await store.runQueuedTransaction(businessId, async transaction => {
-      await transaction.lockBusiness();
-      await assertTenantKey(transaction, request);
-      const [staff] = await transaction.findRows('staff', 'email', email);
-      if (!staff?.active) {
-        throw createUnauthorizedError();
-      }
-      const device = await registerDevice(transaction, request.body, staff.id);
-      await transaction.upsertRow('sessions', {
-        id: deriveId(businessId, tokenHash),
-        tokenHash,
-        staffId: staff.id,
-        deviceId: device.id,
-        lastUsedAt: getTimestamp(clock),
+  app.post(
+    '/devices',
+    {config: {worksInRecovery: true}, schema: {body: deviceRegistrationSchema}},
+    async request => {
+      const businessId = getBusinessId(request);
+      const tokenHash = getTokenHash(context, request);
+      const email = await getVerifiedEmail(context, request);
+      const registeredDevice = await runWithBusinessLock(store, businessId, async transaction => {
+        await assertTenantKey(transaction, request);
+        const [staff] = await transaction.findRows('staff', 'email', email);
+        if (!staff?.active) {
+          throw createUnauthorizedError();
+        }
+        const device = await registerDevice(transaction, request.body, staff.id);
+        await transaction.upsertRow('sessions', {
+          id: deriveId(businessId, tokenHash),
+          tokenHash,
+          staffId: staff.id,
+          deviceId: device.id,
+          lastUsedAt: getTimestamp(clock),
+        });
+        return device;
       });
-      return device;
-    });
-    await store.deleteSignInTokens('tokenHash', tokenHash);
-    return registeredDevice;
-  });
+      await store.deleteSignInTokens('tokenHash', tokenHash);
+      return registeredDevice;
+    },
+  );
 }

@@ -1,5 +1,6 @@
 // A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
 import type {Business, EmiPlan, RowKey, Staff, StockUnit, TenantStore} from '@torit/domain';
+import type {JournalEntry, JournalHead} from './recoveryRows';
 import type {SessionRow, StoredRow, StoredTableName} from './rows';
 import type {SignInStore} from './signInStore';
 
@@ -80,8 +81,23 @@ export interface BusinessStore {
   isBusinessDeleted(): Promise<boolean>;
 }
 
+export interface JournalStore {
+  /** Returns a value that changes when the database is restored from a dump. */
+  getDatabaseId(): Promise<string>;
+  /** Returns the highest `limit` entries above `afterIndex`, in descending order. */
+  listLatestEntries(afterIndex: number, limit: number): Promise<JournalEntry[]>;
+  /** Returns the lowest `limit` entries that wait for their replay, in ascending order. */
+  listRecoveredEntries(limit: number): Promise<StoredRow<'recoveredEntries'>[]>;
+}
+
+export interface JournalState {
+  /** Null until the business has a commit in its journal. */
+  journalHead: JournalHead | null;
+  databaseId: string;
+}
+
 /** Everything that authentication and an idle poll read. */
-export interface SessionRecord {
+export interface SessionRecord extends JournalState {
   session: SessionRow;
   staff: Staff;
   businessSlug: string;
@@ -99,7 +115,7 @@ export interface SessionStore {
 
 /** A transaction that can reach the rows of one business only. */
 export interface TenantTransaction
-  extends RowStore, VersionStore, DownloadStore, BusinessStore, SessionStore {
+  extends RowStore, VersionStore, JournalStore, DownloadStore, BusinessStore, SessionStore {
   businessId: string;
   /** Rolls back the writes of `callback` if it throws. The transaction stays usable. */
   runInSavepoint<Result>(callback: () => Promise<Result>): Promise<Result>;

@@ -1,56 +1,60 @@
 import {
-  deriveId,
   formatDocumentNumber,
-  formatSeriesPrefix,
   isAwaitingReceiptNo,
   type CreditNote,
   type DocumentType,
   type RowKey,
   type Sale,
 } from '@torit/domain';
+import {takeReservedNumber, type SeriesNumber} from '../recovery/reservedNumbers';
+import type {IssuedNumber} from '../store/recoveryRows';
 import type {TenantTransaction} from '../store/store';
+import {getDocumentCounter} from './documentCounters';
 
-export interface FinalNumber {
-  seq: number;
-  documentNo: string;
-}
-
-/**
- * The counter is keyed by the printed prefix and not by the branch, so that a number cannot repeat
- * when a code passes to another branch.
- */
 async function takeNextNumber(
   transaction: TenantTransaction,
   documentType: DocumentType,
   {branchId, seller, fiscalYear}: Sale | CreditNote,
-): Promise<FinalNumber> {
+): Promise<SeriesNumber> {
   const branch = await transaction.getRow('branches', branchId);
   const series = {documentType, branchCode: branch?.code ?? seller.branchCode, fiscalYear};
-  const seriesPrefix = formatSeriesPrefix(series);
-  const id = deriveId(transaction.businessId, `series/${seriesPrefix}`);
-  const counter = await transaction.getRow('documentCounters', id);
-  const seq = (counter?.lastSeq ?? 0) + 1;
-  await transaction.upsertRow('documentCounters', {id, seriesPrefix, lastSeq: seq});
-  return {seq, documentNo: formatDocumentNumber(series, seq)};
+  const counter = await getDocumentCounter(transaction, series);
+  const seq = counter.lastSeq + 1;
+  await transaction.upsertRow('documentCounters', {...counter, lastSeq: seq});
+  return {series, seq};
+}
+
+async function issueNumber(
+  transaction: TenantTransaction,
+  documentType: DocumentType,
+  document: Sale | CreditNote,
+): Promise<IssuedNumber> {
+  const {id: documentId, totalMinor, staffId, createdAt} = document;
+  const {series, seq} =
+    (await takeReservedNumber(transaction, documentId)) ??
+    (await takeNextNumber(transaction, documentType, document));
+  return {series, seq, documentId, totalMinor, staffId, createdAt};
 }
 
 async function assignReceiptNumber(
   transaction: TenantTransaction,
   saleId: string,
-): Promise<FinalNumber | null> {
+): Promise<IssuedNumber | null> {
   const sale = await transaction.getRow('sales', saleId);
   if (!sale || !isAwaitingReceiptNo(sale)) {
     return null;
   }
-  const {seq, documentNo} = await takeNextNumber(transaction, 'receipt', sale);
+  const issuedNumber = await issueNumber(transaction, 'receipt', sale);
+  const {series, seq} = issuedNumber;
+  const documentNo = formatDocumentNumber(series, seq);
   await transaction.updateRow('sales', saleId, {seq, receiptNo: documentNo, syncState: 'synced'});
-  return {seq, documentNo};
+  return issuedNumber;
 }
 
 async function assignCreditNoteNumber(
   transaction: TenantTransaction,
   creditNoteId: string,
-): Promise<FinalNumber | null> {
+): Promise<IssuedNumber | null> {
   const creditNote = await transaction.getRow('creditNotes', creditNoteId);
   if (!creditNote || creditNote.seq !== null) {
     return null;
@@ -60,9 +64,11 @@ async function assignCreditNoteNumber(
   if (!sale?.receiptNo) {
     return null;
   }
-  const {seq, documentNo} = await takeNextNumber(transaction, 'creditNote', creditNote);
+  const issuedNumber = await issueNumber(transaction, 'creditNote', creditNote);
+  const {series, seq} = issuedNumber;
+  const documentNo = formatDocumentNumber(series, seq);
   await transaction.updateRow('creditNotes', creditNoteId, {seq, creditNoteNo: documentNo});
-  return {seq, documentNo};
+  return issuedNumber;
 }
 
 /** Returns the credit notes that wait for the end of their sale's conflict, oldest first. */
@@ -81,7 +87,7 @@ export async function listUnnumberedCreditNoteKeys(
 export async function assignDocumentNumber(
   transaction: TenantTransaction,
   {tableName, rowId}: RowKey,
-): Promise<FinalNumber | null> {
+): Promise<IssuedNumber | null> {
   switch (tableName) {
     case 'sales':
       return assignReceiptNumber(transaction, rowId);

@@ -9,6 +9,9 @@ import {
 import type {FastifyBaseLogger} from 'fastify';
 import type {z} from 'zod';
 import type {Session} from '../auth/sessions';
+import {createRecoveryError} from '../recovery/checkpoints';
+import {getJournalHead, recordCommit, type NewJournalEntry} from '../recovery/journal';
+import {deleteLossFlags} from '../recovery/recoveryFlags';
 import type {ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 import {cacheRows} from '../store/cacheRows';
@@ -66,11 +69,17 @@ export function pushOperations(
   inputs.forEach(assertSupportedVersion);
   return runWithBusinessLock(store, session.businessId, async lockedTransaction => {
     const transaction = cacheRows(lockedTransaction);
+    const {recoveryStage, generation} = await getJournalHead(transaction);
+    // A recovery can start between authentication and the lock.
+    if (recoveryStage) {
+      throw createRecoveryError(session.businessId);
+    }
     const deviceAuthors = await listDeviceAuthors(transaction, session);
     const serverTime = clock.getCurrentTime();
     const committedResults = await readStoredResults(transaction, inputs);
     const newResults: OperationResult[] = [];
     const changedKeys: RowKey[] = [];
+    const journalEntries: NewJournalEntry[] = [];
 
     const handleError = (operationId: string, error: unknown): OperationResult => {
       if (store.isTransientError(error)) {
@@ -82,13 +91,14 @@ export function pushOperations(
     // A rejection is not stored, so that the owner can retry the operation.
     const executeInSavepoint = async (input: OperationInput): Promise<OperationResult> => {
       try {
-        const executed = await transaction.runInSavepoint(() =>
+        const executedOperation = await transaction.runInSavepoint(() =>
           executeOperation({transaction, cipher, deviceAuthors, serverTime}, input),
         );
-        committedResults.set(executed.result.operationId, executed.result);
-        newResults.push(executed.result);
-        changedKeys.push(...executed.changedKeys);
-        return executed.result;
+        committedResults.set(executedOperation.result.operationId, executedOperation.result);
+        newResults.push(executedOperation.result);
+        changedKeys.push(...executedOperation.changedKeys);
+        journalEntries.push(executedOperation.journalEntry);
+        return executedOperation.result;
       } catch (error) {
         return handleError(input.id, error);
       }
@@ -99,14 +109,21 @@ export function pushOperations(
       results.push(committedResults.get(input.id) ?? (await executeInSavepoint(input)));
       changedKeys.push(...readDeviceKeys(input));
     }
-    changedKeys.push(
-      ...(await replayDeferredOperations({transaction, cipher, serverTime}, handleError)),
+    const completion = await replayDeferredOperations(
+      {transaction, cipher, serverTime},
+      handleError,
     );
+    changedKeys.push(...completion.changedKeys);
+    journalEntries.push(...completion.journalEntries);
     await transaction.insertRows(
       'operationResults',
       newResults.map(result => ({id: result.operationId, result})),
     );
     await assignVersions(transaction, changedKeys);
+    if (generation > 0) {
+      await deleteLossFlags(transaction, journalEntries);
+    }
+    await recordCommit(transaction, journalEntries);
     return results;
   });
 }

@@ -33,7 +33,7 @@ async function readPageContent(
   withheldFieldGroups: FieldGroup[],
 ): Promise<PageContent> {
   const latestVersion = await transaction.getLatestVersion();
-  // A cursor can exceed the latest version only after a restore from backup. Everything is resent.
+  // After a restore, the cursor of a device without a checkpoint can exceed the latest version.
   const afterVersion = cursor > latestVersion ? 0 : cursor;
   const entries = await transaction.listVersions(afterVersion, pageSize);
   const content: PageContent = {
@@ -60,7 +60,7 @@ export async function readChangesPage(
   {store, clock, pageSize}: ServerContext,
   {businessId, latestVersion, provenStaff}: Session,
   query: ChangesQuery,
-): Promise<ChangesPage> {
+): Promise<Omit<ChangesPage, 'journalUpdate'>> {
   const {cursor, ...downloadCursors} = query;
   const withheldFieldGroups = listWithheldFieldGroups(provenStaff.flatMap(staff => staff.roles));
   // Most polls find no change, and need no second transaction.

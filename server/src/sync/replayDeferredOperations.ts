@@ -1,11 +1,17 @@
-import {parseOperation, type OutboxOp, type RowKey} from '@torit/domain';
+import {generateId, parseOperation, type OutboxOp, type RowKey} from '@torit/domain';
+import type {NewJournalEntry} from '../recovery/journal';
 import type {DeferredOperationRow} from '../store/rows';
-import {runHandler, type HandlerContext} from './runHandler';
+import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
+
+interface Completion {
+  changedKeys: RowKey[];
+  journalEntries: NewJournalEntry[];
+}
 
 async function replayOperation(
   context: HandlerContext,
   {id, interimKeys, encryptedOperation}: DeferredOperationRow,
-): Promise<RowKey[]> {
+): Promise<ExecutedOperation> {
   const {transaction, cipher} = context;
   const outboxOp: OutboxOp = JSON.parse(
     cipher.decryptBytes(transaction.businessId, encryptedOperation).toString(),
@@ -14,30 +20,34 @@ async function replayOperation(
     await transaction.deleteRow(tableName, rowId);
   }
   await transaction.deleteRow('deferredOperations', id);
-  const {changedKeys} = await runHandler(context, outboxOp, parseOperation(outboxOp));
-  return [...changedKeys, ...interimKeys];
+  return runHandler(context, outboxOp, parseOperation(outboxOp));
 }
 
 /**
- * Completes each deferred operation whose missing row has arrived, oldest first, and returns the
- * changed keys. An operation that fails stays deferred, unless `onError` throws.
+ * Completes each deferred operation whose missing row has arrived, oldest first. An operation
+ * that fails stays deferred, unless `onError` throws.
  */
 export async function replayDeferredOperations(
   context: HandlerContext,
   onError: (operationId: string, error: unknown) => void,
-): Promise<RowKey[]> {
+): Promise<Completion> {
   const {transaction} = context;
-  const changedKeys: RowKey[] = [];
+  const completion: Completion = {changedKeys: [], journalEntries: []};
   for (const row of await transaction.listRows('deferredOperations')) {
     if (await transaction.getRow(row.missingKey.tableName, row.missingKey.rowId)) {
       try {
-        changedKeys.push(
-          ...(await transaction.runInSavepoint(() => replayOperation(context, row))),
+        const {changedKeys, issuedNumbers} = await transaction.runInSavepoint(() =>
+          replayOperation(context, row),
         );
+        completion.changedKeys.push(...changedKeys, ...row.interimKeys);
+        completion.journalEntries.push({
+          id: generateId(),
+          event: {eventType: 'deferredOperationsCompleted', issuedNumbers},
+        });
       } catch (error) {
         onError(row.id, error);
       }
     }
   }
-  return changedKeys;
+  return completion;
 }

@@ -1,5 +1,6 @@
 import {
   applyOperation,
+  formatDocumentNumber,
   summarizeConflict,
   trackChanges,
   type Operation,
@@ -8,13 +9,10 @@ import {
   type RowKey,
 } from '@torit/domain';
 import type {DataCipher} from '../security/dataCipher';
+import type {IssuedNumber} from '../store/recoveryRows';
 import type {TenantTransaction} from '../store/store';
 import {recordSellerIdentity} from '../tradeIns/sellerIdentities';
-import {
-  assignDocumentNumber,
-  listUnnumberedCreditNoteKeys,
-  type FinalNumber,
-} from './assignDocumentNumber';
+import {assignDocumentNumber, listUnnumberedCreditNoteKeys} from './assignDocumentNumber';
 import {buildIssueFlags} from './buildFlags';
 
 export interface HandlerContext {
@@ -27,6 +25,7 @@ export interface ExecutedOperation {
   result: OperationResult;
   /** The synced rows that the server wrote. */
   changedKeys: RowKey[];
+  issuedNumbers: IssuedNumber[];
 }
 
 /** Applies an authorized operation, flags its issues and numbers its documents. */
@@ -63,17 +62,21 @@ export async function runHandler(
       changedKeys.push(...(await listUnnumberedCreditNoteKeys(transaction, rowId)));
     }
   }
-  let finalNumber: FinalNumber | null = null;
+  const issuedNumbers: IssuedNumber[] = [];
   for (const key of changedKeys) {
-    finalNumber = (await assignDocumentNumber(transaction, key)) ?? finalNumber;
+    const issuedNumber = await assignDocumentNumber(transaction, key);
+    if (issuedNumber) {
+      issuedNumbers.push(issuedNumber);
+    }
   }
+  const lastNumber = issuedNumbers.at(-1);
   const result =
     outcome.status === 'applied'
       ? {
           ...outcome,
-          documentNo: finalNumber?.documentNo ?? null,
-          documentSeq: finalNumber?.seq ?? null,
+          documentNo: lastNumber ? formatDocumentNumber(lastNumber.series, lastNumber.seq) : null,
+          documentSeq: lastNumber?.seq ?? null,
         }
       : summarizeConflict(outcome);
-  return {result: {operationId, ...result}, changedKeys};
+  return {result: {operationId, ...result}, changedKeys, issuedNumbers};
 }

@@ -1,4 +1,12 @@
-import {changesQuerySchema, LIMITS, pushRequestSchema, type PushResponse} from '@torit/domain';
+import {
+  changesQuerySchema,
+  LIMITS,
+  pushRequestSchema,
+  type ChangesPage,
+  type PushResponse,
+} from '@torit/domain';
+import {hasNewCommit, readJournalUpdate} from '../recovery/readJournalUpdate';
+import {parseOutboxOps} from '../recovery/retainedOperations';
 import type {RouteScope, ServerContext} from '../serverContext';
 import {pushOperations} from './pushOperations';
 import {readChangesPage} from './readChangesPage';
@@ -10,14 +18,29 @@ export function registerSyncRoutes(app: RouteScope, context: ServerContext): voi
   app.post(
     '/sync/outbox',
     {bodyLimit: PUSH_BODY_LIMIT_BYTES, schema: {body: pushRequestSchema}},
-    async ({session, body, log}): Promise<PushResponse> => ({
-      results: await pushOperations(context, session, body.operations, log),
-    }),
+    async ({session, body, log}): Promise<PushResponse> => {
+      const results = await pushOperations(context, session, body.operations, log);
+      const journalUpdate = await readJournalUpdate(
+        context,
+        session,
+        parseOutboxOps(body.operations),
+      );
+      return {results, journalUpdate};
+    },
   );
 
   app.get(
     '/sync/changes',
     {config: {recordsSync: true}, schema: {querystring: changesQuerySchema}},
-    ({session, query}) => readChangesPage(context, session, query),
+    async ({session, query}): Promise<ChangesPage> => {
+      const page = await readChangesPage(context, session, query);
+      const isCheckpointCurrent =
+        page.latestVersion === session.latestVersion &&
+        !hasNewCommit(session.journalHead, session.checkpoint);
+      return {
+        ...page,
+        journalUpdate: isCheckpointCurrent ? null : await readJournalUpdate(context, session),
+      };
+    },
   );
 }

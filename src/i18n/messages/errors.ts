@@ -27,6 +27,8 @@ export const errors = defineMessages({
     mail_failed: 'The email could not be sent. Try again shortly',
     sms_failed: 'The SMS could not be sent',
     app_outdated: 'Torit needs an update on this phone. Update it and try again',
+    recovery_required:
+      'The server is getting lost work back from the shop’s phones. See Sync status',
     server_outdated: 'The server needs an update before this phone can sync',
     serial_already_sold: 'This unit is no longer in stock',
     serial_already_exists: 'Serial already exists',
@@ -105,6 +107,7 @@ export const errors = defineMessages({
     mail_failed: 'ইমেইল পাঠানো যায়নি। একটু পরে চেষ্টা করুন',
     sms_failed: 'এসএমএস পাঠানো যায়নি',
     app_outdated: 'এই ফোনে তড়িৎ আপডেট করতে হবে। আপডেট করে আবার চেষ্টা করুন',
+    recovery_required: 'সার্ভার দোকানের ফোনগুলো থেকে হারানো হিসাব ফেরত নিচ্ছে। সিঙ্কের অবস্থা দেখুন',
     server_outdated: 'এই ফোন সিঙ্ক করার আগে সার্ভার আপডেট করতে হবে',
     serial_already_sold: 'এই ইউনিট আর স্টকে নেই',
     serial_already_exists: 'এই সিরিয়াল আগেই আছে',

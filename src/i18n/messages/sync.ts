@@ -7,6 +7,7 @@ export const sync = defineMessages({
     phase: {
       offline: 'Offline',
       outdated: 'Update Torit',
+      recovering: 'Sync paused',
       failed: 'Not synced',
       downloading: 'Downloading',
       pending: 'Syncing',
@@ -15,6 +16,8 @@ export const sync = defineMessages({
     phaseHint: {
       offline:
         'Keep working. Everything is saved on this phone and syncs when the connection is back.',
+      recovering:
+        'The server went back to a backup, and is getting the newer work from the shop’s phones. Keep selling: sales get their final numbers afterwards.',
       outdated:
         'Torit needs an update before this phone can sync. Keep selling: everything is saved here. Install the update without removing the app.',
       failed: 'Everything is saved on this phone. Torit keeps trying.',
@@ -44,6 +47,19 @@ export const sync = defineMessages({
     tellOwner_one: '{{count, number}} sale from this phone needs review. Tell the owner.',
     tellOwner_other: '{{count, number}} sales from this phone need review. Tell the owner.',
     noIssuesHint: 'When two phones disagree about a sale or stock, it appears here.',
+    recovery: {
+      awaitedDevices_one: 'Waiting for {{count, number}} phone',
+      awaitedDevices_other: 'Waiting for {{count, number}} phones',
+      awaitedDevicesHint: 'Open Torit on each, with the internet on.',
+      end: 'Stop waiting',
+      endTitle: 'Continue without these phones?',
+      endMessage:
+        'Do this only if they are lost or broken. Their recent sales stay missing until they sync, and a number that only they know can be given out again.',
+      confirmEnd: 'Continue without them',
+      keepWaiting: 'Keep waiting',
+      signInAgain:
+        'The server has lost this sign-in. Sign out, sign in again, and try again. Nothing on this phone is lost.',
+    },
     conflict: {
       title: 'Sales to resolve',
       hint: 'Each counts in the totals, but gets its receipt number only when you resolve it.',
@@ -97,6 +113,16 @@ export const sync = defineMessages({
       },
       reason: {
         large_reduction: 'This was sold for less than the shop’s discount limit allows.',
+        server_restored:
+          'The server went back to a backup. The shop’s phones have sent their newer work again.',
+        number_lost:
+          'This number was given out before the server was restored, and nothing has it now.',
+        number_issued_twice: 'Two customers got this number, because the server was restored.',
+        operation_lost: 'This was lost when the server was restored.',
+        identity_lost:
+          'The seller’s NID, the phone check and the photos were lost when the server was restored.',
+        photos_lost: 'The photos were lost when the server was restored.',
+        staff_change_lost: 'A change to this staff member was lost when the server was restored.',
         staff_correction: 'A cashier corrected this sale after saving it.',
         payment_already_changed: 'Two phones changed this sale’s payment, or one voided the sale.',
         corrected_trx_id_used:
@@ -142,6 +168,19 @@ export const sync = defineMessages({
       nextStep: {
         large_reduction:
           'Open the sale to compare its prices with the list, and ask the cashier why.',
+        server_restored:
+          'Check the staff list. Enter recent payment or SMS keys again, and import recent statements again.',
+        number_lost:
+          'If the phone that made it syncs, it comes back. Otherwise note the number and amount for your VAT records, and count the stock.',
+        number_issued_twice:
+          'The later one keeps the number, and this one gets a new number. Print it again for the customer and for your VAT records.',
+        operation_lost:
+          'If the phone that made it syncs, it comes back. Otherwise ask this staff member and enter it again.',
+        identity_lost:
+          'The trade-in and its payment are back. Ask the seller for a copy of the NID and keep it.',
+        photos_lost: 'Everything else is back. Take new photos if you need them.',
+        staff_change_lost:
+          'Open Staff in Settings, and check their roles and whether they are active.',
         staff_correction:
           'Open the sale to see what changed. If it is the payment, check the cash drawer and the wallet’s messages.',
         payment_already_changed:
@@ -195,6 +234,7 @@ export const sync = defineMessages({
       unknownProduct: 'Unknown product',
     },
     operation: {
+      server: {restore: 'Server restored'},
       unknown: 'Change',
       business: {update: 'Shop details edited'},
       flag: {review: 'Issue marked as reviewed'},
@@ -234,6 +274,7 @@ export const sync = defineMessages({
     phase: {
       offline: 'অফলাইন',
       outdated: 'আপডেট করুন',
+      recovering: 'সিঙ্ক থেমে আছে',
       failed: 'সিঙ্ক হয়নি',
       downloading: 'ডাউনলোড হচ্ছে',
       pending: 'সিঙ্ক হচ্ছে',
@@ -241,6 +282,8 @@ export const sync = defineMessages({
     },
     phaseHint: {
       offline: 'কাজ চালিয়ে যান। সব এই ফোনে জমা থাকছে, ইন্টারনেট এলেই সিঙ্ক হবে।',
+      recovering:
+        'সার্ভার আগের ব্যাকআপে ফিরে গেছে, তাই দোকানের ফোনগুলো থেকে পরের হিসাব নিচ্ছে। বিক্রি চালিয়ে যান: চূড়ান্ত নম্বর পরে আসবে।',
       outdated:
         'সিঙ্ক করতে হলে এই ফোনে তড়িৎ আপডেট করতে হবে। বিক্রি চালিয়ে যান, সব এখানে জমা থাকছে। অ্যাপ না মুছেই আপডেট করুন।',
       failed: 'সব এই ফোনে জমা আছে। তড়িৎ নিজেই আবার চেষ্টা করবে।',
@@ -268,6 +311,19 @@ export const sync = defineMessages({
     tellOwner_one: 'এই ফোনের {{count, number}}টি বিক্রি যাচাই করতে হবে। মালিককে জানান।',
     tellOwner_other: 'এই ফোনের {{count, number}}টি বিক্রি যাচাই করতে হবে। মালিককে জানান।',
     noIssuesHint: 'বিক্রি বা স্টকের হিসাব দুই ফোনে না মিললে এখানে দেখা যাবে।',
+    recovery: {
+      awaitedDevices_one: '{{count, number}}টি ফোনের অপেক্ষায়',
+      awaitedDevices_other: '{{count, number}}টি ফোনের অপেক্ষায়',
+      awaitedDevicesHint: 'প্রতিটিতে ইন্টারনেট চালু করে অ্যাপটি খুলুন।',
+      end: 'অপেক্ষা বন্ধ করুন',
+      endTitle: 'এই ফোনগুলো ছাড়াই এগোবেন?',
+      endMessage:
+        'ফোন হারিয়ে গেলে বা নষ্ট হলে তবেই এটি করুন। সিঙ্ক না করা পর্যন্ত ওই ফোনের নতুন বিক্রি পাওয়া যাবে না, আর শুধু ওই ফোনে থাকা নম্বর আবার দেওয়া হতে পারে।',
+      confirmEnd: 'এগুলো ছাড়াই এগোন',
+      keepWaiting: 'অপেক্ষা করুন',
+      signInAgain:
+        'সার্ভারে এই সাইন ইন আর নেই। সাইন আউট করে আবার সাইন ইন করুন, তারপর চেষ্টা করুন। এই ফোনের কিছু হারাবে না।',
+    },
     conflict: {
       title: 'যেসব বিক্রি ঠিক করতে হবে',
       hint: 'এগুলো হিসাবে ধরা আছে, তবে আপনি ঠিক করার পরই রসিদ নম্বর পাবে।',
@@ -319,6 +375,14 @@ export const sync = defineMessages({
       },
       reason: {
         large_reduction: 'এই বিক্রিতে দোকানের সীমার চেয়ে বেশি ছাড় দেওয়া হয়েছে।',
+        server_restored:
+          'সার্ভার আগের ব্যাকআপে ফিরে গিয়েছিল। দোকানের ফোনগুলো পরের হিসাব আবার পাঠিয়েছে।',
+        number_lost: 'সার্ভার ফেরানোর আগে এই নম্বর দেওয়া হয়েছিল, এখন এই নম্বরে কিছু নেই।',
+        number_issued_twice: 'সার্ভার ফেরানোর কারণে দুজন ক্রেতা এই একই নম্বর পেয়েছেন।',
+        operation_lost: 'সার্ভার ফেরানোর সময় এটি হারিয়ে গেছে।',
+        identity_lost: 'সার্ভার ফেরানোর সময় বিক্রেতার এনআইডি, ফোন যাচাই ও ছবি হারিয়ে গেছে।',
+        photos_lost: 'সার্ভার ফেরানোর সময় ছবিগুলো হারিয়ে গেছে।',
+        staff_change_lost: 'সার্ভার ফেরানোর সময় এই কর্মীর একটি পরিবর্তন হারিয়ে গেছে।',
         staff_correction: 'বিক্রি সেভ করার পর ক্যাশিয়ার এটি সংশোধন করেছেন।',
         payment_already_changed:
           'দুই ফোন থেকে এই বিক্রির পেমেন্ট বদলানো হয়েছে, অথবা একটি থেকে বিক্রি বাতিল হয়েছে।',
@@ -359,6 +423,17 @@ export const sync = defineMessages({
       nextStep: {
         large_reduction:
           'বিক্রিটি খুলে তালিকার দামের সঙ্গে মিলিয়ে দেখুন, আর ক্যাশিয়ারের কাছে কারণ জানুন।',
+        server_restored:
+          'কর্মীদের তালিকা দেখে নিন। সম্প্রতি দেওয়া পেমেন্ট বা এসএমএস কী আবার দিন, আর নতুন স্টেটমেন্ট আবার আনুন।',
+        number_lost:
+          'যে ফোনে করা হয়েছিল সেটি সিঙ্ক করলে এটি ফিরে আসবে। না হলে ভ্যাটের হিসাবের জন্য নম্বর ও টাকার অঙ্ক লিখে রাখুন, আর স্টক গুনে নিন।',
+        number_issued_twice:
+          'পরেরটির নম্বর ঠিক থাকবে, এটি নতুন নম্বর পাবে। ক্রেতা ও ভ্যাটের হিসাবের জন্য আবার প্রিন্ট করুন।',
+        operation_lost:
+          'যে ফোনে করা হয়েছিল সেটি সিঙ্ক করলে এটি ফিরে আসবে। না হলে এই কর্মীকে জিজ্ঞেস করে আবার লিখুন।',
+        identity_lost: 'কেনার হিসাব ও টাকা ঠিক আছে। বিক্রেতার কাছ থেকে এনআইডির কপি নিয়ে রেখে দিন।',
+        photos_lost: 'বাকি সব ঠিক আছে। দরকার হলে নতুন ছবি তুলুন।',
+        staff_change_lost: 'সেটিংসে কর্মী খুলে তাঁর দায়িত্ব ও তিনি সক্রিয় কি না দেখে নিন।',
         staff_correction:
           'কী বদলেছে বিক্রিটি খুলে দেখুন। পেমেন্ট বদলালে ক্যাশ ও ওয়ালেটের মেসেজ মিলিয়ে নিন।',
         payment_already_changed: 'বিক্রিটি খুলে পেমেন্টের সঙ্গে ক্যাশ ও ওয়ালেটের মেসেজ মিলিয়ে নিন।',
@@ -407,6 +482,7 @@ export const sync = defineMessages({
       unknownProduct: 'অজানা পণ্য',
     },
     operation: {
+      server: {restore: 'সার্ভার ব্যাকআপ থেকে ফেরানো হয়েছে'},
       unknown: 'পরিবর্তন',
       business: {update: 'দোকানের তথ্য বদল'},
       flag: {review: 'সমস্যা যাচাই'},

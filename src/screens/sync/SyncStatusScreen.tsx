@@ -6,6 +6,7 @@ import {useGetSyncSummaryQuery, useSyncNowMutation} from '../../features/syncApi
 import {useCountSyncIssuesQuery} from '../../features/syncIssueApi';
 import {useIsConnected} from '../../hooks/useIsConnected';
 import type {RootScreenProps} from '../../navigation/types';
+import {RecoveryCard} from './components/RecoveryCard';
 import {PendingUploadsCard, SyncPhaseCard} from './components/SyncSummaryCards';
 
 export function SyncStatusScreen({navigation}: RootScreenProps<'SyncStatus'>): ReactNode {
@@ -45,6 +46,7 @@ export function SyncStatusScreen({navigation}: RootScreenProps<'SyncStatus'>): R
         {summary => (
           <>
             <SyncPhaseCard summary={summary} />
+            <RecoveryCard />
             <PendingUploadsCard summary={summary} />
           </>
         )}

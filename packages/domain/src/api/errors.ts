@@ -11,6 +11,7 @@ export const API_ERROR_STATUSES = {
   last_owner: 409,
   sms_not_configured: 409,
   storage_limit_reached: 409,
+  recovery_required: 409,
   business_deleted: 410,
   payload_too_large: 413,
   app_outdated: 426,

@@ -5,6 +5,7 @@ import type {ConflictSummary, RejectionReason} from '../operations/outcome';
 import {idSchema, timestampSchema} from '../validation/fields';
 import {LIMITS} from '../validation/limits';
 import type {DownloadCursors} from './download';
+import type {JournalUpdate} from './recovery';
 
 /** Carries the `PAYLOAD_VERSION` of the build that sends a request. */
 export const PAYLOAD_VERSION_HEADER = 'x-payload-version';
@@ -52,6 +53,7 @@ export type OperationResult = {operationId: string} & (
 /** The response of `POST /sync/outbox`: one result per operation, in request order. */
 export interface PushResponse {
   results: OperationResult[];
+  journalUpdate: JournalUpdate | null;
 }
 
 export interface TableChanges<Name extends TableName = TableName> {
@@ -75,4 +77,5 @@ export interface ChangesPage {
   serverTime: string;
   /** The server's `PAYLOAD_VERSION`, which determines the shape of the rows. */
   payloadVersion: number;
+  journalUpdate: JournalUpdate | null;
 }

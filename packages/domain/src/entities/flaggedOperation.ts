@@ -1,5 +1,26 @@
 import type {ConflictReason, IssueItem} from '../operations/outcome';
 
+/** The `operationType` of a flag that concerns a restore and no single operation. */
+export const RESTORE_OPERATION_TYPE = 'server.restore';
+
+/**
+ * `server_restored`: a recovery has run.
+ * `number_lost`: no document has a number that was issued before the restore.
+ * `number_issued_twice`: the restored server gave such a number to another document.
+ * `operation_lost`: an operation without a number could not be replayed.
+ * `identity_lost`: a replayed trade-in lacks its NID data and photos.
+ * `photos_lost`: another replayed operation lacks its photos.
+ * `staff_change_lost`: a change to a staff member could not be replayed.
+ */
+export type RecoveryFlagReason =
+  | 'server_restored'
+  | 'number_lost'
+  | 'number_issued_twice'
+  | 'operation_lost'
+  | 'identity_lost'
+  | 'photos_lost'
+  | 'staff_change_lost';
+
 /**
  * `former_role`: the author was demoted or deactivated before the operation arrived.
  * `unverified_author`: the push had no token of the author.
@@ -11,6 +32,7 @@ import type {ConflictReason, IssueItem} from '../operations/outcome';
  */
 export type FlagReason =
   | ConflictReason
+  | RecoveryFlagReason
   | 'former_role'
   | 'unverified_author'
   | 'unverified_approver'

@@ -1,9 +1,11 @@
 import {and, eq, inArray, sql, type WithSubquery} from 'drizzle-orm';
 import type {SessionRecord, SessionStore} from '../store';
 import type {Connection, PreparableQuery} from './connection';
+import {DATABASE_ID} from './postgresJournalStore';
 import {createPlaceholders, matchBusiness, matchColumn} from './rowQueries';
 import {devices, sessions} from './schema/accessTables';
 import {businesses} from './schema/businessTables';
+import {journalHeads} from './schema/recoveryTables';
 import {staff} from './schema/shopTables';
 import {rowVersions} from './schema/syncTables';
 
@@ -26,10 +28,13 @@ export function createPostgresSessionStore(
         staff,
         businessSlug: businesses.slug,
         latestVersion: LATEST_VERSION,
+        journalHead: journalHeads,
+        databaseId: DATABASE_ID,
       })
       .from(sessions)
       .innerJoin(staff, and(matchBusiness(staff), eq(staff.id, sessions.staffId)))
       .innerJoin(businesses, matchBusiness(businesses))
+      .leftJoin(journalHeads, matchBusiness(journalHeads))
       .where(and(matchBusiness(sessions), eq(sessions.tokenHash, ANY_TOKEN_HASH)));
   }
 

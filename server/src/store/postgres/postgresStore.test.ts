@@ -63,20 +63,24 @@ describe('an idle poll', () => {
     [30_000, 4],
     [3_600_000, 5],
   ])('after %i ms runs %i statements', async (elapsedMs, expectedCount) => {
-    const {cursor} = await pullPage(owner);
+    const {cursor, journalUpdate} = await pullPage(owner);
+    const {checkpoint} = journalUpdate;
     advanceClock(elapsedMs);
 
-    expect(await countStatements(() => pullPage(owner, cursor))).toBe(expectedCount);
+    expect(await countStatements(() => pullPage({...owner, checkpoint}, cursor))).toBe(
+      expectedCount,
+    );
   });
 
   test('of a shared device renews every token within 5 statements', async () => {
     const cashier = await addStaffClient(owner, ['cashier'], owner.deviceId);
     const buyer = await addStaffClient(owner, ['buyer'], owner.deviceId);
     const client = {...owner, staffTokens: [cashier.token, buyer.token]};
-    const {cursor} = await pullPage(client);
+    const {cursor, journalUpdate} = await pullPage(client);
+    const {checkpoint} = journalUpdate;
     advanceClock(3_600_000);
 
-    expect(await countStatements(() => pullPage(client, cursor))).toBe(5);
+    expect(await countStatements(() => pullPage({...client, checkpoint}, cursor))).toBe(5);
   });
 
   test("updates the device's lastSyncedAt", async () => {

@@ -8,6 +8,7 @@ import {assertEncryptionKey} from './assertEncryptionKey';
 import {createDatabase} from './connection';
 import {createPostgresBusinessStore} from './postgresBusinessStore';
 import {createPostgresDownloadStore} from './postgresDownloadStore';
+import {createPostgresJournalStore} from './postgresJournalStore';
 import {createPostgresRowStore} from './postgresRowStore';
 import {createPostgresSessionStore} from './postgresSessionStore';
 import {createPostgresSignInStore} from './postgresSignInStore';
@@ -81,6 +82,7 @@ export function createPostgresStore(
           ...createPostgresRowStore(connection, businessId),
           ...createPostgresVersionStore(connection, businessId),
           ...createPostgresDownloadStore(connection, businessId),
+          ...createPostgresJournalStore(connection, businessId),
           ...createPostgresBusinessStore(connection, businessId),
           ...createPostgresSessionStore(connection, businessId),
           businessId,

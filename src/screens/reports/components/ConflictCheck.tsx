@@ -2,10 +2,10 @@ import {getMonthRange} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Notice, QueryView} from '../../../components';
+import {HintedListCard} from '../../../components/HintedListCard';
 import {useListMonthConflictsQuery} from '../../../features/reportApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {HintedListCard} from './HintedListCard';
 
 export function ConflictCheck({month}: {month: string}): ReactNode {
   const {t} = useTranslation();

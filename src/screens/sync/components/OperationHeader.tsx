@@ -1,4 +1,4 @@
-import {isOperationType, type OperationType} from '@torit/domain';
+import {isOperationType, RESTORE_OPERATION_TYPE} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Column} from '../../../components';
@@ -24,9 +24,10 @@ export function OperationHeader({
   const {formatDateTime} = useFormatters();
   const author = useListStaffQuery().data?.find(staff => staff.id === authorId);
   // A newer build on another device may have made an operation that this one lacks.
-  const labelKey: OperationType | 'unknown' = isOperationType(operationType)
-    ? operationType
-    : 'unknown';
+  const labelKey =
+    isOperationType(operationType) || operationType === RESTORE_OPERATION_TYPE
+      ? operationType
+      : 'unknown';
   return (
     <Column>
       <AppText isBold>{t(`sync.operation.${labelKey}`)}</AppText>

@@ -33,7 +33,7 @@ export function SyncBadge(): ReactNode {
     : issueCounts.rejectedOperationCount + issueCounts.deviceConflictCount;
   const badges: ComponentProps<typeof Badge>[] = [];
   if (phase !== 'synced' || issueCount === 0) {
-    const showsCount = pendingCount > 0 && phase !== 'outdated';
+    const showsCount = pendingCount > 0 && phase !== 'outdated' && phase !== 'recovering';
     const label = showsCount ? t('sync.toSync', {pendingCount}) : t(`sync.phase.${phase}`);
     badges.push({...SYNC_PHASE_APPEARANCES[phase], label});
   }

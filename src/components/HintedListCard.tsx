@@ -1,7 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText, Card} from '../../../components';
-import {SPACING} from '../../../theme';
+import {SPACING} from '../theme';
+import {AppText} from './AppText';
+import {Card} from './Card';
 
 interface HintedListCardProps extends PropsWithChildren {
   title: string;
