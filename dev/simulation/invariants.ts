@@ -18,6 +18,7 @@ const DEFECT_REASONS: RejectionReason[] = [
   'processing_failed',
   'role_required',
   'unknown_author',
+  'unverified_author',
 ];
 
 /** These move neither money nor goods. The rejection of any other operation is a violation. */
@@ -84,6 +85,15 @@ export function* checkSales(
     }
     if (sale.receiptNo && !sale.receiptNo.includes(getFiscalYear(new Date(sale.createdAt)))) {
       yield `sale ${sale.id} has createdAt ${sale.createdAt} and receiptNo ${sale.receiptNo}`;
+    }
+  }
+}
+
+/** A device keeps every proof that it needs, whoever switches or signs out. */
+export function* checkAuthors({flaggedOperations}: Tables): Violations {
+  for (const {operationType, reason} of flaggedOperations) {
+    if (reason === 'unverified_author' || reason === 'unverified_approver') {
+      yield `${operationType} is flagged as ${reason}`;
     }
   }
 }

@@ -10,6 +10,7 @@ import {checkBalances} from './balanceRecord';
 import {checkCloses} from './closeInvariant';
 import type {SimulationContext} from './context';
 import {
+  checkAuthors,
   checkBulkStock,
   checkConvergence,
   checkCredits,
@@ -53,9 +54,16 @@ async function setUpShop(
   await stockSerializedProduct(setupDevice, ['A1', 'A2', 'A3', 'A4'], {id: random.generateId()});
   await setupDevice.syncNow();
 
+  const staffEmail = `staff-${email}`;
+  await setupDevice.session.apiClient.sendRequest('POST', '/staff', {
+    name: 'Karim Hossain',
+    email: staffEmail,
+    roles: ['cashier', 'stock_clerk', 'service_desk', 'buyer'],
+  });
+
   const devices: SimulatedDevice[] = [];
   for (const branchId of [firstBranchId, firstBranchId, secondBranch.id]) {
-    devices.push(await createSimulatedDevice(context, {email, branchId}));
+    devices.push(await createSimulatedDevice(context, {email, staffEmail, branchId}));
   }
   return {businessId, devices};
 }
@@ -113,6 +121,7 @@ export async function runSimulation(
       ...checkLedger(serverTables.payments, context),
       ...checkBalances(serverTables, context),
       ...(await checkCloses(serverTables, await devices[0].syncWithoutFaults())),
+      ...checkAuthors(serverTables),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),

@@ -1,7 +1,7 @@
 import {ApiError} from '@torit/domain';
 import assert from 'node:assert/strict';
 import {ConnectionError} from '../../src/sync/apiClient';
-import {createFakeDevice, openDeviceSession, signInDevice, type SignedInDevice} from '../devices';
+import {addAccountByEmail, answerApprovalRequests, createFakeDevice, FIRST_STAFF_PIN, openDeviceSession, signInDevice, switchStaff, type SignedInDevice} from '../devices';
 import {performRandomAction} from './actions';
 import type {SimulationContext} from './context';
 import {createFaultyNetwork} from './faultyNetwork';
@@ -10,6 +10,7 @@ import {createFaultyNetwork} from './faultyNetwork';
 const START_TIME = '2027-06-30T16:00:00.000Z';
 const STEP_DURATION_MS = 3 * 60_000;
 const MAX_CLOCK_SKEW_MS = 6 * 60 * 60_000;
+const SWITCH_PROBABILITY = 0.15;
 const WRITE_PROBABILITY = 0.7;
 /** Of the steps that are not writes. The rest are device faults. */
 const SYNC_PROBABILITY = 0.75;
@@ -35,15 +36,35 @@ function assertCommitFailure(error: unknown): void {
   }
 }
 
+/** The owner and the holder of `staffEmail` share the device, and both use `FIRST_STAFF_PIN`. */
 export async function createSimulatedDevice(
   context: SimulationContext,
-  login: {email: string; branchId: string},
+  login: {email: string; staffEmail: string; branchId: string},
 ): Promise<SimulatedDevice> {
   const {random, events} = context;
   const network = createFaultyNetwork(context, {performWrite, failCommits});
   let device = await signInDevice(createFakeDevice(network), login);
+  const ownerId = device.session.staffId;
+  const staffId = await signInStaff(login.staffEmail);
+  answerApprovalRequests(device, ownerId, FIRST_STAFF_PIN);
   device.clock.setTime(START_TIME);
-  network.setFaultsEnabled(true);
+
+  async function signInStaff(email: string): Promise<string> {
+    network.setFaultsEnabled(false);
+    const signedInStaffId = await addAccountByEmail(device, email);
+    await device.session.accounts.setPin(FIRST_STAFF_PIN);
+    network.setFaultsEnabled(true);
+    return signedInStaffId;
+  }
+
+  function getActiveEmail(): string {
+    return device.session.staffId === ownerId ? login.email : login.staffEmail;
+  }
+
+  function switchToOtherStaff(previousStaffId: string): Promise<void> {
+    events.push('staff switch');
+    return switchStaff(device, previousStaffId === ownerId ? staffId : ownerId, FIRST_STAFF_PIN);
+  }
 
   function performWrite(): Promise<void> {
     return performRandomAction({...context, device});
@@ -57,8 +78,11 @@ export async function createSimulatedDevice(
   async function restartApp(): Promise<void> {
     events.push('fault: restart');
     device.sqlite.failStatements(null);
+    const activeStaffId = device.session.staffId;
     await device.session.closeSession();
     device = await openDeviceSession(device);
+    await switchStaff(device, activeStaffId, FIRST_STAFF_PIN);
+    answerApprovalRequests(device, ownerId, FIRST_STAFF_PIN);
   }
 
   async function crashDuringWrite(): Promise<void> {
@@ -88,9 +112,17 @@ export async function createSimulatedDevice(
     network.setFaultsEnabled(false);
     await device.session.apiClient.sendRequest('POST', '/auth/sign-out');
     await assert.rejects(device.syncNow(), {code: 'unauthorized'});
-    await device.session.closeSession();
-    device = await signInDevice(device, login);
-    network.setFaultsEnabled(true);
+    await signInStaff(getActiveEmail());
+  }
+
+  async function signOutBeforeSync(): Promise<void> {
+    events.push('fault: sign-out before a sync');
+    const email = getActiveEmail();
+    const signedOutStaffId = device.session.staffId;
+    await device.session.accounts.removeAccount(signedOutStaffId);
+    await switchToOtherStaff(signedOutStaffId);
+    await syncWithFaults();
+    await signInStaff(email);
   }
 
   async function skewClock(): Promise<void> {
@@ -102,13 +134,17 @@ export async function createSimulatedDevice(
     restartApp,
     crashDuringWrite,
     revokeTokenAndSignIn,
+    signOutBeforeSync,
     skewClock,
     network.deliverDelayedRequests,
   ];
 
   return {
-    runStep() {
+    async runStep() {
       device.clock.advanceTime(STEP_DURATION_MS);
+      if (random.generateBoolean(SWITCH_PROBABILITY)) {
+        await switchToOtherStaff(device.session.staffId);
+      }
       if (random.generateBoolean(WRITE_PROBABILITY)) {
         return performWrite();
       }
