@@ -10,7 +10,7 @@ import type {HistoryParamList} from '../types';
 export const HISTORY_SCREENS: ScreenDefinitions<HistoryParamList> = {
   History: {component: HistoryScreen, allowedRoles: ['cashier']},
   SaleDetail: {component: SaleDetailScreen, allowedRoles: ['cashier']},
-  SaleReturn: {component: SaleReturnScreen, allowedRoles: ['owner']},
+  SaleReturn: {component: SaleReturnScreen, allowedRoles: ['cashier']},
   SyncStatus: {component: SyncStatusScreen},
   SyncIssues: {component: SyncIssuesScreen, allowedRoles: ['owner']},
   ResolveConflict: {component: ResolveConflictScreen, allowedRoles: ['owner']},

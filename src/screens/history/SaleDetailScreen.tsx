@@ -5,6 +5,7 @@ import {OpenCredits} from '../../components/payments/OpenCredits';
 import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetSaleDetailQuery} from '../../features/historyApi';
 import type {RootScreenProps} from '../../navigation/types';
+import {ApprovalsCard} from '../pin/ApprovalsCard';
 import {CorrectionActionsCard} from './components/CorrectionActionsCard';
 import {CorrectionListCard} from './components/CorrectionListCard';
 import {SaleActions} from './components/SaleActions';
@@ -38,6 +39,7 @@ export function SaleDetailScreen({navigation, route}: RootScreenProps<'SaleDetai
             <SaleSummaryCard detail={detail} />
             <SaleLinesCard detail={detail} />
             <SalePaymentsCard detail={detail} />
+            <ApprovalsCard referenceId={detail.sale.id} />
             <CorrectionActionsCard detail={detail} />
             <CorrectionListCard corrections={detail.sale.corrections} />
           </>

@@ -25,6 +25,7 @@ import {
   Screen,
   SubmitButton,
 } from '../../components';
+import {useHasRole} from '../../context/ShopProfileContext';
 import {useGetSaleDetailQuery, useReturnSaleMutation} from '../../features/historyApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -191,6 +192,8 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
 function ConflictNotice(): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const isOwner = useHasRole('owner');
+  const reviewAction = {label: t('sync.issues'), onPress: () => navigation.popTo('SyncIssues')};
   return (
     <Screen title={t('history.return.title')}>
       <EmptyState
@@ -198,10 +201,7 @@ function ConflictNotice(): ReactNode {
         tone="warning"
         title={t('history.return.conflictTitle')}
         message={t('history.return.conflictHint')}
-        action={{
-          label: t('sync.issues'),
-          onPress: () => navigation.popTo('SyncIssues'),
-        }}
+        action={isOwner ? reviewAction : undefined}
       />
     </Screen>
   );

@@ -215,12 +215,12 @@ describe('Sale detail', () => {
     expect(await findPreviewText(/BR1-2026-27-000001/)).toContain('Rafi Traders');
   });
 
-  test('offers a cashier Reprint but neither Void nor Return', async () => {
+  test('offers a cashier Reprint, Void and Return', async () => {
     const cashierDevice = await addDevice(await setUpSales(), {roles: ['cashier']});
 
     await openSaleOffline(cashierDevice, /000002/);
 
     expect(await screen.findByRole('button', {name: 'Reprint'})).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: /Void|Return/})).toBeNull();
+    expect(screen.getAllByRole('button', {name: /Void|Return/})).toHaveLength(2);
   });
 });

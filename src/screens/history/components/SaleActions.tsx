@@ -2,7 +2,6 @@ import {findVoidRejectionReason, getReturnableQty} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Row} from '../../../components';
-import {useHasRole} from '../../../context/ShopProfileContext';
 import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleDetail} from '../../../services/saleHistory.service';
@@ -11,11 +10,10 @@ import {VoidSaleSheet} from './VoidSaleSheet';
 export function SaleActions({detail: {sale, lines}}: {detail: SaleDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const isOwner = useHasRole('owner');
   const currentDate = useDhakaDate();
   const [isVoidOpen, setIsVoidOpen] = useState(false);
-  const canVoid = isOwner && findVoidRejectionReason(sale, lines, currentDate) === null;
-  const canReturn = isOwner && !sale.voided && lines.some(line => getReturnableQty(line) > 0);
+  const canVoid = findVoidRejectionReason(sale, lines, currentDate) === null;
+  const canReturn = !sale.voided && lines.some(line => getReturnableQty(line) > 0);
 
   return (
     <>
