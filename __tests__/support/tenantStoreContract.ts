@@ -18,7 +18,18 @@ async function buildSampleShop() {
   const {store, businessId, staffId, currentTime: createdAt} = shop;
   const {name, bin, tin, language} = buildNewBusiness();
   await store.insertRows('businesses', [
-    {id: businessId, slug: businessId, name, bin, tin, language, receiptFooter: null, reductionLimitPct: 10, requiresReductionApproval: true, createdAt},
+    {
+      id: businessId,
+      slug: businessId,
+      name,
+      bin,
+      tin,
+      language,
+      receiptFooter: null,
+      reductionLimitPct: 10,
+      requiresReductionApproval: true,
+      createdAt,
+    },
   ]);
   await store.insertRows('staff', [
     {
@@ -71,17 +82,17 @@ async function buildSampleShop() {
   });
   await shop.runOperation('product.update', {id: shop.cable.id, changes: {priceMinor: 60_00}});
   await shop.runOperation('drawer.closeDay', {
-      id: generateId(),
-      branchId: shop.branchId,
-      previousCloseId: null,
-      isRecount: false,
-      openingMinor: 0,
-      expectedMinor: 0,
-      saleCount: 0,
-      countedMinor: 0,
-      retainedMinor: 0,
-      note: null,
-    });
+    id: generateId(),
+    branchId: shop.branchId,
+    previousCloseId: null,
+    isRecount: false,
+    openingMinor: 0,
+    expectedMinor: 0,
+    saleCount: 0,
+    countedMinor: 0,
+    retainedMinor: 0,
+    note: null,
+  });
   return {shop, tables};
 }
 

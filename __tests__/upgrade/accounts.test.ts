@@ -16,7 +16,10 @@ test.each([
 test("the signed-out cashier's queued sale is not flagged if the cashier is added first", async () => {
   const device = await openReleasedDevice('ownerDevice', getServer());
   const staffMembers = await device.listRows('staff');
-  await addAccountByEmail(device, staffMembers.find(({id}) => id === RELEASED_IDS.staff.cashier).email);
+  await addAccountByEmail(
+    device,
+    staffMembers.find(({id}) => id === RELEASED_IDS.staff.cashier).email,
+  );
 
   await device.syncNow();
 

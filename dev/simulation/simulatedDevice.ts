@@ -1,7 +1,16 @@
 import {ApiError} from '@torit/domain';
 import assert from 'node:assert/strict';
 import {ConnectionError} from '../../src/sync/apiClient';
-import {addAccountByEmail, answerApprovalRequests, createFakeDevice, FIRST_STAFF_PIN, openDeviceSession, signInDevice, switchStaff, type SignedInDevice} from '../devices';
+import {
+  addAccountByEmail,
+  answerApprovalRequests,
+  createFakeDevice,
+  FIRST_STAFF_PIN,
+  openDeviceSession,
+  signInDevice,
+  switchStaff,
+  type SignedInDevice,
+} from '../devices';
 import {performRandomAction} from './actions';
 import type {SimulationContext} from './context';
 import {createFaultyNetwork} from './faultyNetwork';
