@@ -17,11 +17,13 @@ export async function registerDevice(
     throw new ApiError('not_found', `branch ${branchId} does not exist`);
   }
   const knownDevice = await transaction.getRow('devices', deviceId);
-  const device = {
+  const device: RegisteredDevice = {
     id: deviceId,
     deviceNumber: knownDevice?.deviceNumber ?? (await getNextDeviceNumber(transaction)),
     branchId,
     lastSyncedAt: knownDevice?.lastSyncedAt ?? null,
+    status: 'active',
+    undeliveredCount: null,
   };
   await transaction.upsertRow('devices', device);
   await transaction.upsertRow('deviceSignIns', {

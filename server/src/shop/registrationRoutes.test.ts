@@ -96,7 +96,14 @@ describe('POST /devices', () => {
 
     const device = await callApi(owner, 'POST /devices', {deviceId, branchId});
 
-    expect(device).toEqual({id: deviceId, deviceNumber: 1, branchId, lastSyncedAt: null});
+    expect(device).toEqual({
+      id: deviceId,
+      deviceNumber: 1,
+      branchId,
+      lastSyncedAt: null,
+      status: 'active',
+      undeliveredCount: null,
+    });
   });
 
   test('refuses to bind a bound token to a second business of the same email', async () => {

@@ -58,6 +58,13 @@ export type NewBusiness = z.output<typeof newBusinessSchema>;
 export const deviceRegistrationSchema = z.object({deviceId: idSchema, branchId: idSchema});
 export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 
+/**
+ * `signed_out`: an owner has signed the device out, so it can only deliver what it has queued.
+ * `retired`: signed out, and not expected to deliver anything.
+ */
+export const DEVICE_STATUSES = ['active', 'signed_out', 'retired'] as const;
+export type DeviceStatus = (typeof DEVICE_STATUSES)[number];
+
 /** The response of `POST /devices`; `GET /devices` returns `{devices: RegisteredDevice[]}`. */
 export interface RegisteredDevice {
   id: string;
@@ -65,4 +72,7 @@ export interface RegisteredDevice {
   branchId: string;
   /** The server's time of the last pull, which a device makes only with an empty outbox. */
   lastSyncedAt: string | null;
+  status: DeviceStatus;
+  /** The operations and photos that only the device holds. Null until it erases its copy of the shop. */
+  undeliveredCount: number | null;
 }

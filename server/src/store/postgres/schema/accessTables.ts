@@ -1,4 +1,4 @@
-import {GATEWAYS, ROLES} from '@torit/domain';
+import {DEVICE_STATUSES, GATEWAYS, ROLES} from '@torit/domain';
 import {integer, text, uuid} from 'drizzle-orm/pg-core';
 import {bytea, isoTimestamp} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
@@ -6,7 +6,13 @@ import {branches, staff} from './shopTables';
 
 export const devices = defineTenantTable(
   'devices',
-  {deviceNumber: integer().notNull(), branchId: uuid().notNull(), lastSyncedAt: isoTimestamp()},
+  {
+    deviceNumber: integer().notNull(),
+    branchId: uuid().notNull(),
+    lastSyncedAt: isoTimestamp(),
+    status: text({enum: DEVICE_STATUSES}).notNull().default('active'),
+    undeliveredCount: integer(),
+  },
   {uniqueIndexes: ['deviceNumber'], foreignKeys: [['branchId', branches]]},
 );
 
