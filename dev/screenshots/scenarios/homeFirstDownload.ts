@@ -1,12 +1,20 @@
+import type {Route} from 'playwright-core';
 import {DEMO_LOGINS} from '../../demoShop';
 import type {ScenarioContext} from '../scenario';
 
 const PULL_URL_PATTERN = /\/sync\/changes/;
+const FIRST_PAGE_URL_PATTERN = /cursor=0$/;
 const HISTORY_URL_PATTERN = /cursor=\d+&historyCursor/;
+
+/** The demo shop fits in one page, which would skip the stages of a download. */
+async function reportMorePages(route: Route): Promise<void> {
+  const response = await route.fetch({url: route.request().url().replace('/api/', '/')});
+  await route.fulfill({json: {...(await response.json()), changes: [], cursor: 1}});
+}
 
 export async function runScenario({app, t, captureScreen}: ScenarioContext): Promise<void> {
   await app.page.route(HISTORY_URL_PATTERN, route => route.abort());
-  await app.page.route(HISTORY_URL_PATTERN, route => route.fallback(), {times: 1});
+  await app.page.route(FIRST_PAGE_URL_PATTERN, reportMorePages);
   await app.page.route(PULL_URL_PATTERN, route => route.abort());
   await app.signInWithEmail(DEMO_LOGINS.owner.email);
   await app.pressButton(/BR1/);
@@ -15,7 +23,7 @@ export async function runScenario({app, t, captureScreen}: ScenarioContext): Pro
   await captureScreen('sell-failed');
 
   await app.page.unroute(PULL_URL_PATTERN);
-  const historyRequest = app.page.waitForResponse(HISTORY_URL_PATTERN);
+  const historyRequest = app.page.waitForRequest(HISTORY_URL_PATTERN);
   await app.pressButton(t('common.retry'));
   await historyRequest;
   await captureScreen('sell-without-history');
