@@ -1,6 +1,20 @@
-import {generateId, TABLE_NAMES, type TenantStore} from '@torit/domain';
+import {
+  createConflict,
+  generateId,
+  TABLE_NAMES,
+  type OutboxOp,
+  type TenantStore,
+} from '@torit/domain';
 import {createMemoryTables, createMemoryTenantStore} from '../../dev/fakeServer/memoryTenantStore';
-import {buildBranch, buildCustomer, buildNewBusiness, createShopInStore} from '../../dev/fixtures';
+import {
+  buildBranch,
+  buildClosePayload,
+  buildCustomer,
+  buildNewBusiness,
+  createShopInStore,
+} from '../../dev/fixtures';
+import {buildBusinessRow} from '../../server/src/shop/createBusiness';
+import {buildIssueFlags} from '../../server/src/sync/buildFlags';
 
 /** Calls `callback` with a store that has no rows and belongs to `businessId`. */
 type RunWithEmptyStore = (
@@ -16,20 +30,8 @@ async function buildSampleShop() {
   const tables = createMemoryTables();
   const shop = await createShopInStore(createMemoryTenantStore(tables));
   const {store, businessId, staffId, currentTime: createdAt} = shop;
-  const {name, bin, tin, language} = buildNewBusiness();
   await store.insertRows('businesses', [
-    {
-      id: businessId,
-      slug: businessId,
-      name,
-      bin,
-      tin,
-      language,
-      receiptFooter: null,
-      reductionLimitPct: 10,
-      requiresReductionApproval: true,
-      createdAt,
-    },
+    buildBusinessRow(businessId, buildNewBusiness({slug: businessId}), createdAt),
   ]);
   await store.insertRows('staff', [
     {
@@ -40,20 +42,16 @@ async function buildSampleShop() {
       active: true,
     },
   ]);
-  await store.insertRows('flaggedOperations', [
-    {
-      id: generateId(),
-      operationType: 'sale.create',
-      reason: 'former_role',
-      detail: null,
-      amountMinor: null,
-      items: [],
-      referenceId: null,
-      staffId,
-      createdAt,
-      isReviewed: false,
-    },
-  ]);
+  const operation = {
+    operationType: 'drawer.closeDay',
+    payload: buildClosePayload(shop.branchId),
+  } as const;
+  const outboxOp = {...operation, id: generateId(), authorId: staffId, createdAt} as OutboxOp;
+  await shop.runOperation(operation.operationType, operation.payload);
+  await store.insertRows(
+    'flaggedOperations',
+    buildIssueFlags(outboxOp, operation, createConflict('missing_reference')),
+  );
   await store.insertRows('approvals', [
     {
       id: generateId(),

@@ -4,6 +4,7 @@ import {
   deriveId,
   generateId,
   suggestBranchCode,
+  type Business,
   type Membership,
   type NewBusiness,
 } from '@torit/domain';
@@ -14,6 +15,25 @@ import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SignInToken} from '../store/signInStore';
 import type {TenantTransaction} from '../store/store';
 import {assignVersions} from '../sync/assignVersions';
+
+export function buildBusinessRow(
+  id: string,
+  {name, slug, bin, tin, language}: NewBusiness,
+  createdAt: string,
+): Business {
+  return {
+    id,
+    name,
+    slug,
+    bin,
+    tin,
+    language,
+    receiptFooter: null,
+    reductionLimitPct: DEFAULT_REDUCTION_LIMIT_PCT,
+    requiresReductionApproval: false,
+    createdAt,
+  };
+}
 
 async function insertFirstRows(
   transaction: TenantTransaction,
@@ -49,20 +69,9 @@ export function createBusiness(
   signInToken: SignInToken,
   newBusiness: NewBusiness,
 ): Promise<Membership> {
-  const {name, slug, bin, tin, language} = newBusiness;
+  const {slug} = newBusiness;
   const id = deriveId(signInToken.id, slug);
-  const business = {
-    id,
-    name,
-    slug,
-    bin,
-    tin,
-    language,
-    receiptFooter: null,
-    reductionLimitPct: DEFAULT_REDUCTION_LIMIT_PCT,
-    requiresReductionApproval: false,
-    createdAt: getTimestamp(clock),
-  };
+  const business = buildBusinessRow(id, newBusiness, getTimestamp(clock));
   return store.runTransaction(id, async transaction => {
     await assertBusinessNotDeleted(transaction);
     const isInserted = await transaction.insertBusiness(business);

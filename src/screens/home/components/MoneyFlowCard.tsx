@@ -1,4 +1,10 @@
-import {PAYMENT_TYPES, TENDER_METHODS, type TenderMethod} from '@torit/domain';
+import {
+  CASH_MOVEMENT_TYPES,
+  PAYMENT_TYPES,
+  TENDER_METHODS,
+  type PaymentType,
+  type TenderMethod,
+} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,6 +16,13 @@ import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 interface MethodRowProps {
   method: TenderMethod;
   ledgerTotals: LedgerTotal[];
+}
+
+function listPaymentTypes(method: TenderMethod): PaymentType[] {
+  const cashOnlyTypes: readonly PaymentType[] = CASH_MOVEMENT_TYPES;
+  return PAYMENT_TYPES.filter(
+    paymentType => method === 'cash' || !cashOnlyTypes.includes(paymentType),
+  );
 }
 
 /** Opens the method's money by payment type. */
@@ -50,7 +63,7 @@ function MethodRow({method, ledgerTotals}: MethodRowProps): ReactNode {
           title={title}
           subtitle={method === 'cash' ? t('home.netCashHint') : undefined}
           onClose={() => setIsSheetOpen(false)}>
-          {PAYMENT_TYPES.map(paymentType => (
+          {listPaymentTypes(method).map(paymentType => (
             <DetailRow
               key={paymentType}
               label={t(`ledger.total.${paymentType}`)}

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Field, FormTextField, SegmentedControl, SwitchRow} from '../../../components';
-import {useHasRole} from '../../../context/ShopProfileContext';
+import {useHasRole, useIsVatRegistered} from '../../../context/ShopProfileContext';
 import type {AsyncAction} from '../../../hooks/useAsyncAction';
 import type {StepForm} from '../intakeSchemas';
 import {StepFrame} from './StepFrame';
@@ -15,6 +15,7 @@ interface PriceStepProps {
 
 export function PriceStep({form, submission}: PriceStepProps): ReactNode {
   const {t} = useTranslation();
+  const vatHint = useIsVatRegistered() ? t('tradeIn.price.resalePriceHint') : undefined;
   const isCashier = useHasRole('cashier');
   const {field: payoutMethod} = useController({control: form.control, name: 'payoutMethod'});
   const priceTexts = useWatch({control: form.control, name: ['priceMinor', 'resalePriceMinor']});
@@ -58,7 +59,7 @@ export function PriceStep({form, submission}: PriceStepProps): ReactNode {
           nextName="resaleWarrantyMonths"
           inputType="money"
           label={t('tradeIn.price.resalePrice')}
-          hint={t(isBelowCost ? 'tradeIn.price.belowCost' : 'tradeIn.price.resalePriceHint')}
+          hint={isBelowCost ? t('tradeIn.price.belowCost') : vatHint}
         />
         <FormTextField
           form={form}
