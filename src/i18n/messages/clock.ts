@@ -64,5 +64,3 @@ export const clock = defineMessages({
     setTime: 'সময় দিন',
   },
 });
-
-export * from './pin';

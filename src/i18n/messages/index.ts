@@ -17,6 +17,7 @@ export * from './inventory';
 export * from './labels';
 export * from './ledger';
 export * from './photos';
+export * from './pin';
 export * from './printer';
 export * from './productImport';
 export * from './receipt';

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../components';
 import {ActiveStaffButton} from '../../screens/pin/ActiveStaffButton';
-import {createStylesHook, RADII, SPACING} from '../../theme';
+import {createStylesHook, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 import type {TabParamList} from '../types';
 
 const TAB_ICONS = {Home: 'home', Sell: 'cart', Inventory: 'cube', Service: 'construct'} as const;
@@ -59,8 +59,11 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   tabList: {flexDirection: 'row', justifyContent: 'center'},
+  // Each width follows its label, so that the longest one fits at a large font scale.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: 180,
     alignItems: 'center',
     paddingTop: SPACING.sm,
