@@ -23,6 +23,7 @@ import {
 import {checkLedger} from './moneyRecord';
 import type {ServerCluster} from './servers';
 import {createSimulatedDevice, type SimulatedDevice} from './simulatedDevice';
+import {checkCounts, checkSerials, checkTransfers} from './stockInvariants';
 import {readTables, type Tables} from './tables';
 
 const STEP_COUNT = 200;
@@ -125,6 +126,9 @@ export async function runSimulation(
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),
+      ...checkCounts(serverTables),
+      ...checkTransfers(serverTables),
+      ...checkSerials(serverTables),
       ...checkReturns(serverTables),
       ...checkCredits(serverTables),
       ...checkConvergence(serverTables, deviceTables),

@@ -42,10 +42,11 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
   const {device, random} = context;
   const lines: SaleLineInput[] = [];
   if (random.generateBoolean(0.6)) {
-    const {serial, source} = await pickUnit(context, ['in_stock']);
+    const {id, serial, source} = await pickUnit(context, ['in_stock']);
     const product = await pickProduct(context, 'serialized');
     lines.push(
       buildSerializedLine(product, device.session.businessId, serial, {
+        stockUnitId: id,
         isUsed: source === 'trade_in',
       }),
     );

@@ -1,6 +1,6 @@
 import {deriveId} from '@torit/domain';
 import {buildBulkProduct} from '../../fixtures';
-import {generateSerial, pickProduct, pickUnit, type Action} from './action';
+import {generateSerial, pickCandidate, pickProduct, pickUnit, type Action} from './action';
 
 export const receiveUnits: Action = async context => {
   const {device} = context;
@@ -35,6 +35,36 @@ export const adjustBulk: Action = async context => {
     branchId: device.session.branchId,
     countedPieceCount: random.generateInteger(0, 20),
     reason: 'Stock count',
+  });
+};
+
+/** Sends goods away or, as the counter does, takes a unit of the other branch. */
+export const transferStock: Action = async context => {
+  const {device, random} = context;
+  const units = (await device.listRows('stockUnits')).filter(unit => unit.status === 'in_stock');
+  const {id: stockUnitId, serial, branchId} = pickCandidate(context, units, unit => unit.serial);
+  const otherBranches = (await device.listRows('branches')).filter(({id}) => id !== branchId);
+  const quantity = {
+    productId: (await pickProduct(context, 'bulk')).id,
+    pieceCount: random.generateInteger(1, 5),
+  };
+  await device.commitOperation('stock.transfer', {
+    sourceBranchId: branchId,
+    targetBranchId: pickCandidate(context, otherBranches, branch => branch.code).id,
+    units: [{stockUnitId, serial}],
+    quantities: branchId === device.session.branchId ? [quantity] : [],
+  });
+};
+
+export const correctUnit: Action = async context => {
+  const {device, random} = context;
+  await device.commitOperation('stock.correctUnit', {
+    stockUnitId: (await pickUnit(context, ['in_stock'])).id,
+    changes: random.pickItem([
+      {serial: generateSerial(context)},
+      {secondarySerial: generateSerial(context)},
+      {costMinor: random.generateInteger(1_00, 50_000_00)},
+    ]),
   });
 };
 
