@@ -127,10 +127,10 @@ function matchLines(orm: Orm, {date, rowCount}: SaleSearch, condition: SQL | und
   return inArray(sales.id, saleIds);
 }
 
-/** Text without a letter is a number or an amount, which would match too many model names. */
+/** One character, a number or an amount would match too many model names. */
 function matchGoods(orm: Orm, search: SaleSearch): SQL | undefined {
   const {searchText} = search;
-  if (!/\p{L}/u.test(searchText)) {
+  if (searchText.length < 2 || !/\p{L}/u.test(searchText)) {
     return undefined;
   }
   const {id, nameBn, nameEn, brand, model, variant} = products;

@@ -84,6 +84,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
     refundMinor,
   );
   const {refunds, invalidMethods, differenceMinor} = refundSelection;
+  const isExchange = refunds.some(({method}) => method === 'credit');
   const hasInput =
     form.formState.isDirty ||
     Object.keys(returnsByLineId).length > 0 ||
@@ -97,7 +98,7 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
         lines: returnedLines,
         refunds,
       }).unwrap();
-      if (refunds.some(({method}) => method === 'credit')) {
+      if (isExchange) {
         await startExchange(creditNoteId);
       }
       // After Back during the save, this would replace the screen below.
@@ -127,10 +128,10 @@ function ReturnForm({detail}: {detail: SaleDetail}): ReactNode {
           )}
           <DetailRow
             isEmphasized
-            label={t('history.return.refund')}
+            label={t(isExchange ? 'labels.paymentMethod.credit' : 'history.return.refund')}
             value={formatMoney(refundMinor)}
           />
-          {differenceMinor === 0 && refunds.length > 0 && (
+          {!isExchange && differenceMinor === 0 && refunds.length > 0 && (
             <AppText size="small" color="textSecondary" align="right">
               {joinDetails(
                 ...refunds.map(
