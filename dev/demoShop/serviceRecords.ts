@@ -1,4 +1,4 @@
-import {deriveStockUnitId, type ClaimStatus} from '@torit/domain';
+import {deriveStockUnitId, type ClaimStep} from '@torit/domain';
 import {buildTradeInPayload} from '../fixtures';
 import {planUnitReceipt} from './deliveries';
 import {getShopTime, planAtMirpur, type PlanContext, type PlannedOperation} from './plan';
@@ -10,7 +10,7 @@ interface ClaimScenario {
   soldDaysAgo: number;
   fault: string;
   /** The statuses after `received`, one a day until yesterday. */
-  statuses: ClaimStatus[];
+  statuses: ClaimStep[];
 }
 
 const CLAIM_SCENARIOS: ClaimScenario[] = [

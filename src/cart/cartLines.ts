@@ -79,6 +79,13 @@ export function createOneOffCartLine({name, priceMinor, vatRatePct}: OneOffCharg
   };
 }
 
+/** A repair keeps its claim, and the service desk's charge as its list price. */
+export function changeOneOffLine(line: CartLine, charge: OneOffCharge): CartLine {
+  const {id, qty, claimId, serial, listPriceMinor} = line;
+  const changedLine = {...createOneOffCartLine(charge), id, qty};
+  return claimId ? {...changedLine, claimId, serial, listPriceMinor} : changedLine;
+}
+
 export function listProductLines(lines: CartLine[], productId: string | null): CartLine[] {
   return lines.filter(line => line.productId === productId);
 }

@@ -15,10 +15,12 @@ interface SaleRowProps {
   sale: SaleSummary;
   /** Adds the date to the time, for a list without day headers. */
   isDateShown?: boolean;
+  /** Replaces opening the sale. */
+  onPress?(): void;
 }
 
 /** A row for `<Card isList>` that opens the sale. */
-export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
+export function SaleRow({sale, isDateShown = false, onPress}: SaleRowProps): ReactNode {
   const {t} = useTranslation();
   const {formatPrice, formatProductName, formatTime, formatDateTime} = useFormatters();
   const navigation = useRootNavigation();
@@ -30,7 +32,7 @@ export function SaleRow({sale, isDateShown = false}: SaleRowProps): ReactNode {
   const methodNames = sale.paymentMethods.map(method => t(`labels.paymentMethod.${method}`));
   return (
     <Touchable
-      onPress={() => navigation.navigate('SaleDetail', {saleId: sale.id})}
+      onPress={onPress ?? (() => navigation.navigate('SaleDetail', {saleId: sale.id}))}
       style={styles.row}>
       <Row gap="md">
         <Column isFlexible>

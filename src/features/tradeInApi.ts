@@ -37,7 +37,7 @@ export const {
     }),
     checkTradeInSerials: builder.query<SerialCheck, SerialInputs>({
       queryFn: createQueryFn(({database}, inputs) => checkTradeInSerials(database.orm, inputs)),
-      providesTags: ['stockUnits', 'products'],
+      providesTags: ['stockUnits', 'products', 'rmaClaims'],
     }),
     fetchSellerIdentity: builder.query<SellerIdentity, string>({
       queryFn: createQueryFn(fetchSellerIdentity),

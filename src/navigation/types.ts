@@ -84,7 +84,8 @@ export type ReportParamList = {
 };
 
 export type ServiceParamList = {
-  ClaimIntake: {serial: string} | undefined;
+  /** Starts with a unit's `serial`, or with the line `saleLineId` of `saleId`. */
+  ClaimIntake: {serial?: string; saleId?: string; saleLineId?: string} | undefined;
   ClaimDetail: {claimId: string};
   TradeInIntake: undefined;
   TradeInDetail: {tradeInId: string};

@@ -4,6 +4,7 @@ import {
   sumTenderPayments,
   type Operation,
   type ProductNames,
+  type RmaClaim,
   type TenantStore,
 } from '@torit/domain';
 
@@ -32,6 +33,17 @@ async function describeProduct(store: TenantStore, productId: string): Promise<O
 async function describeUnit(store: TenantStore, stockUnitId: string): Promise<OperationSubject> {
   const unit = await store.getRow('stockUnits', stockUnitId);
   return unit ? {...(await describeProduct(store, unit.productId)), serials: [unit.serial]} : {};
+}
+
+async function describeClaim(
+  store: TenantStore,
+  claim: Partial<RmaClaim>,
+): Promise<OperationSubject> {
+  if (claim.stockUnitId) {
+    return describeUnit(store, claim.stockUnitId);
+  }
+  const line = claim.saleLineId ? await store.getRow('saleLines', claim.saleLineId) : null;
+  return line ? {products: [line], pieceCount: claim.pieceCount} : {name: claim.deviceName};
 }
 
 async function describePlan(store: TenantStore, emiPlanId: string): Promise<OperationSubject> {
@@ -111,11 +123,14 @@ export async function getOperationSubject(
     case 'stock.correctUnit':
     case 'stock.writeOffUnit':
     case 'stock.restockUnit':
-    case 'rma.create':
       return describeUnit(store, payload.stockUnitId);
+    case 'rma.create':
+    case 'rma.replacePieces':
+      return describeClaim(store, payload);
+    case 'rma.setCharge':
     case 'rma.transition': {
       const claim = await store.getRow('rmaClaims', payload.id);
-      return claim ? describeUnit(store, claim.stockUnitId) : {};
+      return claim ? describeClaim(store, claim) : {};
     }
     case 'tradeIn.create':
       return {name: payload.sellerName, serials: [payload.serial], amountMinor: payload.priceMinor};

@@ -1,25 +1,42 @@
 import {
+  assignNameByScript,
   CLOSED_CLAIM_STATUSES,
+  normalizeSearchText,
+  normalizeSerial,
   requireRow,
   type ClaimStatus,
   type Product,
   type RmaClaim,
+  type Row,
   type Sale,
+  type SaleLine,
   type StockUnit,
+  type TableName,
 } from '@torit/domain';
-import {and, desc, eq, notInArray, type SQL} from 'drizzle-orm';
-import {products, rmaClaims, stockUnits} from '../database/schema';
+import {and, desc, eq, notInArray, or, sql, type SQL} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/sqlite-core';
+import {products, rmaClaims, saleLines, sales, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {PageRange} from './pagination';
-import {identifyUnits, matchSerialSubstring} from './stockUnit.service';
+import {matchSerialSubstring} from './stockUnit.service';
+import {matchPhoneSubstring, matchSearchTerm} from './textSearch';
+
+/** The tables that a `ClaimSummary` or a `ClaimRecord` is read from. */
+export const CLAIM_TABLE_NAMES: TableName[] = [
+  'rmaClaims',
+  'stockUnits',
+  'products',
+  'saleLines',
+  'sales',
+];
 
 export type ClaimStatusFilter = 'open' | 'all' | ClaimStatus;
 
 export interface ClaimFilter {
   branchId: string;
   statusFilter: ClaimStatusFilter;
-  /** Any part of either serial. A search covers every branch. */
+  /** Part of a serial, a name or the customer's phone. A search covers every branch. */
   searchText: string;
 }
 
@@ -28,21 +45,21 @@ export interface ClaimSummary {
   claim: RmaClaim;
   unit: StockUnit | null;
   product: Product | null;
+  line: SaleLine | null;
+  sale: Sale | null;
 }
 
 export interface ClaimRecord extends ClaimSummary {
-  sale: Sale | null;
   replacementUnit: StockUnit | null;
+  chargeSales: Sale[];
 }
 
-/** A unit that matches the serial entered at intake. */
-export interface ClaimCandidate {
-  unit: StockUnit;
-  product: Product | null;
-  sale: Sale | null;
-  openClaimId: string | null;
-}
+export type ClaimedItem = Pick<
+  SaleLine,
+  'nameBn' | 'nameEn' | 'brand' | 'variant' | 'serial' | 'secondarySerial'
+>;
 
+const replacementUnits = alias(stockUnits, 'replacement_units');
 const IS_OPEN_CONDITION = notInArray(rmaClaims.status, CLOSED_CLAIM_STATUSES);
 
 function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
@@ -52,58 +69,108 @@ function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
   return statusFilter === 'open' ? IS_OPEN_CONDITION : eq(rmaClaims.status, statusFilter);
 }
 
-/** Returns a page of claims, newest first. */
+function matchSearchText(searchText: string): SQL | undefined {
+  const nameColumns = [
+    products.nameEn,
+    products.nameBn,
+    saleLines.nameEn,
+    saleLines.nameBn,
+    rmaClaims.deviceName,
+    rmaClaims.customerName,
+    sales.customerName,
+  ];
+  return or(
+    matchSerialSubstring(searchText),
+    matchSerialSubstring(searchText, replacementUnits),
+    sql`instr(${rmaClaims.deviceSerial}, ${normalizeSerial(searchText)})`,
+    matchPhoneSubstring(rmaClaims.customerPhone, searchText),
+    matchPhoneSubstring(sales.customerPhone, searchText),
+    ...nameColumns.map(column => matchSearchTerm(column, normalizeSearchText(searchText))),
+  );
+}
+
+/** Returns the claims that meet `condition`, newest first. */
+function listClaimSummaries(
+  orm: Orm,
+  condition: SQL | undefined,
+  pageRange?: PageRange,
+): Promise<ClaimSummary[]> {
+  const query = orm
+    .select({claim: rmaClaims, unit: stockUnits, product: products, line: saleLines, sale: sales})
+    .from(rmaClaims)
+    .leftJoin(stockUnits, eq(stockUnits.id, rmaClaims.stockUnitId))
+    .leftJoin(replacementUnits, eq(replacementUnits.id, rmaClaims.replacementUnitId))
+    .leftJoin(saleLines, eq(saleLines.id, rmaClaims.saleLineId))
+    .leftJoin(
+      products,
+      eq(products.id, sql`coalesce(${stockUnits.productId}, ${saleLines.productId})`),
+    )
+    .leftJoin(sales, eq(sales.id, rmaClaims.saleId))
+    .where(condition)
+    .orderBy(desc(rmaClaims.createdAt), rmaClaims.id);
+  return pageRange ? query.limit(pageRange.limit).offset(pageRange.offset) : query;
+}
+
 export function listClaims(
   orm: Orm,
   {branchId, statusFilter, searchText}: ClaimFilter,
-  {offset, limit}: PageRange,
+  pageRange: PageRange,
 ): Promise<ClaimSummary[]> {
   const scope =
-    searchText.trim() === '' ? eq(rmaClaims.branchId, branchId) : matchSerialSubstring(searchText);
-  return orm
-    .select({claim: rmaClaims, unit: stockUnits, product: products})
-    .from(rmaClaims)
-    .leftJoin(stockUnits, eq(stockUnits.id, rmaClaims.stockUnitId))
-    .leftJoin(products, eq(products.id, stockUnits.productId))
-    .where(and(scope, matchStatus(statusFilter)))
-    .orderBy(desc(rmaClaims.createdAt), rmaClaims.id)
-    .limit(limit)
-    .offset(offset);
+    searchText.trim() === '' ? eq(rmaClaims.branchId, branchId) : matchSearchText(searchText);
+  return listClaimSummaries(orm, and(scope, matchStatus(statusFilter)), pageRange);
+}
+
+/** Returns the branch's claims, open or closed, whose charge has not been sold. */
+export function listUnpaidRepairs(orm: Orm, branchId: string): Promise<ClaimSummary[]> {
+  // SQLite uses the partial index rma_claims_unpaid only if these values are literals.
+  const isUnpaid = sql`${rmaClaims.chargeMinor} > 0 and ${rmaClaims.chargeSaleIds} = '[]'`;
+  return listClaimSummaries(orm, and(eq(rmaClaims.branchId, branchId), isUnpaid));
 }
 
 export async function getClaimRecord(orm: Orm, claimId: string): Promise<ClaimRecord> {
   const store = createSqliteTenantStore(orm);
+  const findRow = async <Name extends TableName>(
+    tableName: Name,
+    rowId: string | null | undefined,
+  ): Promise<Row<Name> | null> => (rowId ? store.getRow(tableName, rowId) : null);
   const claim = await requireRow(store, 'rmaClaims', claimId);
-  const unit = await store.getRow('stockUnits', claim.stockUnitId);
+  const unit = await findRow('stockUnits', claim.stockUnitId);
+  const line = await findRow('saleLines', claim.saleLineId);
   return {
     claim,
     unit,
-    product: unit && (await store.getRow('products', unit.productId)),
-    sale: await store.getRow('sales', claim.saleId),
-    replacementUnit: claim.replacementUnitId
-      ? await store.getRow('stockUnits', claim.replacementUnitId)
-      : null,
+    line,
+    product: await findRow('products', (unit ?? line)?.productId),
+    sale: await findRow('sales', claim.saleId),
+    replacementUnit: await findRow('stockUnits', claim.replacementUnitId),
+    chargeSales: await store.getRows('sales', claim.chargeSaleIds),
   };
 }
 
-async function loadClaimCandidate(orm: Orm, unit: StockUnit): Promise<ClaimCandidate> {
-  const store = createSqliteTenantStore(orm);
-  const openClaims = await orm
-    .select({id: rmaClaims.id})
-    .from(rmaClaims)
-    .where(and(eq(rmaClaims.stockUnitId, unit.id), IS_OPEN_CONDITION))
-    .orderBy(desc(rmaClaims.createdAt));
+/** The names are empty until the pull delivers the unit's product or the line. */
+export function getClaimedItem({claim, unit, product, line}: ClaimSummary): ClaimedItem {
+  const model = line ?? product;
+  const {nameBn, nameEn} = model ?? assignNameByScript(claim.deviceName ?? '');
   return {
-    unit,
-    product: await store.getRow('products', unit.productId),
-    sale: unit.currentSaleId ? await store.getRow('sales', unit.currentSaleId) : null,
-    openClaimId: openClaims.at(0)?.id ?? null,
+    nameBn,
+    nameEn,
+    brand: model?.brand ?? null,
+    variant: model?.variant ?? null,
+    serial: (unit ?? line)?.serial ?? claim.deviceSerial,
+    secondarySerial: unit?.secondarySerial ?? null,
   };
 }
 
-export async function findClaimCandidates(orm: Orm, serialText: string): Promise<ClaimCandidate[]> {
-  const units = await identifyUnits(orm, serialText);
-  return Promise.all(units.map(unit => loadClaimCandidate(orm, unit)));
+/** Returns the line or unit that carries the sale's warranty, if the customer still has one. */
+export function findWarrantySource({
+  claim,
+  unit,
+  replacementUnit,
+  line,
+}: ClaimRecord): SaleLine | StockUnit | null {
+  // A unit that has since come back to the shop may carry the warranty of another sale.
+  return line ?? [unit, replacementUnit].find(item => item?.currentSaleId === claim.saleId) ?? null;
 }
 
 export function countOpenClaims(orm: Orm, branchId: string): Promise<number> {

@@ -170,7 +170,7 @@ async function matchSerial(orm: Orm, code: string): Promise<SQL | undefined> {
     .from(rmaClaims)
     .where(inArray(rmaClaims.replacementUnitId, unitIds));
   return or(
-    inArray(sales.id, saleIds.unionAll(replacementSaleIds)),
+    inArray(sales.id, replacementSaleIds.unionAll(saleIds)),
     matchPreviousUnits(orm, unitIds),
   );
 }

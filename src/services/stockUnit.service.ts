@@ -77,12 +77,15 @@ export function listInStockUnits(
     .orderBy(stockUnits.receivedAt, stockUnits.serial);
 }
 
-/** Matches the joined `stockUnits` row if either of its serials contains `searchText`. */
-export function matchSerialSubstring(searchText: string): SQL | undefined {
+/** Matches the joined row of `units` if either of its serials contains `searchText`. */
+export function matchSerialSubstring(
+  searchText: string,
+  units: Record<'serial' | 'secondarySerial', SQLiteColumn> = stockUnits,
+): SQL | undefined {
   return or(
     ...listSerialForms(searchText).flatMap(form => [
-      sql`instr(${stockUnits.serial}, ${form})`,
-      sql`instr(${stockUnits.secondarySerial}, ${form})`,
+      sql`instr(${units.serial}, ${form})`,
+      sql`instr(${units.secondarySerial}, ${form})`,
     ]),
   );
 }

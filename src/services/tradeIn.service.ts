@@ -1,8 +1,10 @@
 import {
   findUnitBySerials,
+  listOpenDeviceClaims,
   normalizeSerial,
   requireRow,
   type Product,
+  type RmaClaim,
   type SellerCodeRequest,
   type SellerCodeVerification,
   type SellerIdentity,
@@ -48,6 +50,8 @@ export interface SerialCheck {
   conflicts: Record<keyof SerialInputs, SerialConflict | null>;
   /** The product of the unit whose timeline the trade-in would continue. */
   knownProduct: Product | null;
+  /** The claims that the trade-in would close. */
+  openClaims: RmaClaim[];
 }
 
 function matchSearchText(searchText: string): SQL | undefined {
@@ -67,7 +71,7 @@ export function listTradeIns(
     .select({tradeIn: tradeIns, unit: stockUnits, product: products})
     .from(tradeIns)
     .leftJoin(stockUnits, eq(stockUnits.id, tradeIns.stockUnitId))
-    .leftJoin(products, eq(products.id, stockUnits.productId))
+    .leftJoin(products, eq(products.id, tradeIns.productId))
     .where(searchText.trim() === '' ? eq(tradeIns.branchId, branchId) : matchSearchText(searchText))
     .orderBy(desc(tradeIns.tradeInDate), desc(tradeIns.createdAt), tradeIns.id)
     .limit(limit)
@@ -81,7 +85,7 @@ export async function getTradeInRecord(orm: Orm, tradeInId: string): Promise<Tra
   return {
     tradeIn,
     unit,
-    product: unit && (await store.getRow('products', unit.productId)),
+    product: tradeIn.productId ? await store.getRow('products', tradeIn.productId) : null,
     buyer: await store.getRow('staff', tradeIn.staffId),
   };
 }
@@ -113,6 +117,9 @@ export async function checkTradeInSerials(orm: Orm, inputs: SerialInputs): Promi
   return {
     conflicts,
     knownProduct: knownUnit && (await store.getRow('products', knownUnit.productId)),
+    openClaims: await listOpenDeviceClaims(store, knownUnit?.id ?? null, [
+      ...new Set([firstSerial, secondSerial]),
+    ]),
   };
 }
 

@@ -61,6 +61,10 @@ export async function populateShop(owner: StaffClient) {
     units: [],
     quantities: [{productId: cable.id, pieceCount: 1}],
   };
+  const saleUnderWarranty = buildSalePayload({
+    branchId,
+    lines: [buildBulkLine(cable, {warrantyMonths: 6})],
+  });
   const claimId = generateId();
   const unitCorrection = {stockUnitId: deriveStockUnitId(business.id, 'A2'), reason: 'Damaged'};
   const buildUnitReceipt = (serial: string) => ({
@@ -78,7 +82,7 @@ export async function populateShop(owner: StaffClient) {
     buildOp(owner, 'product.update', {id: phone.id, changes: {priceMinor: 44_000_00}}),
     buildOp(owner, 'stock.receiveBulk', bulkReceipt),
     buildOp(owner, 'stock.transfer', transfer),
-    ...[emiSale, saleToVoid, saleToReturn, saleInConflict].map(sale =>
+    ...[emiSale, saleToVoid, saleToReturn, saleInConflict, saleUnderWarranty].map(sale =>
       buildOp(owner, 'sale.create', sale),
     ),
     buildOp(owner, 'tradeIn.create', tradeIn, {approverId: owner.staff.id}),
@@ -171,6 +175,15 @@ export async function populateShop(owner: StaffClient) {
       photoIds: [],
     },
     'rma.transition': {id: claimId, status: 'diagnosing', replacementUnitId: null},
+    'rma.setCharge': {id: claimId, chargeMinor: 500_00},
+    'rma.replacePieces': {
+      id: generateId(),
+      saleId: saleUnderWarranty.id,
+      saleLineId: deriveSaleLineId(saleUnderWarranty.id, 0),
+      pieceCount: 1,
+      branchId,
+      fault: 'Does not charge',
+    },
     'tradeIn.create': buildTradeInPayload({branchId, productId: phone.id, serial: 'U2'}),
   };
   return {tradeIn, statementId: statement.id, payloadsByType};

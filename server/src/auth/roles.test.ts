@@ -42,6 +42,7 @@ test.each([
       'collection.create',
       'drawer.moveCash',
       'drawer.closeDay',
+      'rma.replacePieces',
     ],
   ],
   [
@@ -59,7 +60,7 @@ test.each([
       'stock.restockUnit',
     ],
   ],
-  ['service_desk', ['rma.create', 'rma.transition']],
+  ['service_desk', ['rma.create', 'rma.transition', 'rma.setCharge']],
   ['buyer', ['tradeIn.create']],
 ])('applies only the operation types of role %s', async (role, allowedTypes) => {
   const owner = await createShopOnServer(getServer());

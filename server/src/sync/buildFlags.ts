@@ -16,7 +16,12 @@ import {
 import type {TenantTransaction} from '../store/store';
 
 /** These issues do not put a sale in conflict. */
-const FLAGGED_SALE_REASONS: FlagReason[] = ['credit_exceeded', 'sold_unit_changed'];
+const FLAGGED_SALE_REASONS: FlagReason[] = [
+  'credit_exceeded',
+  'repair_already_charged',
+  'repair_charge_changed',
+  'sold_unit_changed',
+];
 
 type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
 

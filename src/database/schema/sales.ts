@@ -66,6 +66,7 @@ export const saleLines = sqliteTable(
     lineIndex: integer().notNull(),
     productId: text(),
     isService: defineBooleanColumn().default(false),
+    claimId: text(),
     nameBn: text().notNull(),
     nameEn: text().notNull(),
     brand: text(),

@@ -110,6 +110,10 @@ export const documents = defineMessages({
       receivedAt: 'Received on',
       status: 'Status',
       fault: 'Reported fault',
+      repairTitle: 'Repair Slip',
+      charge: 'Repair charge',
+      chargePaid: 'Billed on a separate receipt.',
+      chargeUnpaid: 'To be paid at the counter.',
       collectionNote: 'Bring this slip when you collect the product.',
     },
     replacement: {
@@ -233,6 +237,10 @@ export const documents = defineMessages({
       receivedAt: 'জমার সময়',
       status: 'অবস্থা',
       fault: 'সমস্যা',
+      repairTitle: 'মেরামতের স্লিপ',
+      charge: 'মেরামতের খরচ',
+      chargePaid: 'আলাদা রসিদে বিল হয়েছে।',
+      chargeUnpaid: 'কাউন্টারে টাকা দিতে হবে।',
       collectionNote: 'পণ্য ফেরত নেওয়ার সময় এই স্লিপটি সঙ্গে আনুন।',
     },
     replacement: {

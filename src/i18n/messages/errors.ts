@@ -70,6 +70,11 @@ export const errors = defineMessages({
     sold_unit_changed:
       'This unit has just been sold, moved or corrected. Remove it and scan it again',
     credit_exceeded: 'This exchange credit has already been used or paid out',
+    claim_exceeds_sale: 'These pieces have already been refunded, replaced or claimed',
+    warranty_expired: 'The warranty has ended. The service desk can open a claim',
+    repair_already_charged: 'This repair has already been charged. Remove it from the cart',
+    repair_charge_changed:
+      'The repair’s charge has changed. Remove it from the cart and add it again',
     surplus_replacement: 'The claimed unit has already been replaced, refunded or bought back',
     emi_return_incomplete: 'An EMI sale can only be returned in full',
     invalid_claim_transition: 'This claim’s status has already changed',
@@ -147,6 +152,10 @@ export const errors = defineMessages({
     sold_unit_changed:
       'ইউনিটটি এইমাত্র বিক্রি হয়েছে, বা এর শাখা বা তথ্য বদলেছে। বাদ দিয়ে আবার স্ক্যান করুন',
     credit_exceeded: 'এক্সচেঞ্জের এই টাকা আগেই ব্যবহার করা বা দিয়ে দেওয়া হয়েছে',
+    claim_exceeds_sale: 'এই পণ্য আগেই ফেরত নেওয়া, বদলে দেওয়া বা ক্লেইম করা হয়েছে',
+    warranty_expired: 'ওয়ারেন্টি শেষ। সার্ভিস ডেস্ক থেকে ক্লেইম খোলা যাবে',
+    repair_already_charged: 'এই মেরামতের বিল আগেই হয়েছে। কার্ট থেকে বাদ দিন',
+    repair_charge_changed: 'মেরামতের খরচ বদলেছে। কার্ট থেকে বাদ দিয়ে আবার যোগ করুন',
     surplus_replacement: 'ক্লেইমের ইউনিটটি আগেই বদলে দেওয়া, ফেরত নেওয়া বা কিনে নেওয়া হয়েছে',
     emi_return_incomplete: 'কিস্তির বিক্রিতে সব পণ্য একসঙ্গে ফেরত নিতে হয়',
     invalid_claim_transition: 'এই ক্লেইমের অবস্থা আগেই বদলে গেছে',

@@ -7,8 +7,12 @@ export const warranty = defineMessages({
     fault: 'Fault',
     paidRepair: 'Paid repair',
     underWarranty: 'Under warranty',
+    closedByTradeIn:
+      'This device has an open claim: {{fault}} ({{status}}). Buying it closes the claim',
+    closedByRefund:
+      '{{name}} has an open claim: {{fault}} ({{status}}). The claim will be closed, and faulty pieces stay out of stock.',
     list: {
-      search: 'Search by serial or IMEI',
+      search: 'Serial, product or customer',
       status: 'Status',
       open: 'Open',
       emptyTitle: {open: 'No open claims', all: 'No claims yet'},
@@ -17,8 +21,10 @@ export const warranty = defineMessages({
       showAll: 'Show every status',
     },
     intake: {
+      mode: 'Find the item by',
+      modes: {serial: 'Serial', receipt: 'Receipt', outside: 'Not ours'},
       serial: 'Serial or IMEI',
-      serialHint: 'Scan it, or type at least its last 5 characters',
+      serialHint: 'Scan it, or type at least its last 4 characters',
       unknownSerial: 'No unit of this shop has this serial',
       ineligible: {
         in_stock: 'This unit is still in stock. Only a sold unit can have a claim',
@@ -28,10 +34,72 @@ export const warranty = defineMessages({
       },
       viewClaim: 'View claim',
       expired: 'The warranty ended on {{date}}. This will be a paid repair',
-      soldWithoutWarranty: 'This unit was sold without warranty. This will be a paid repair',
+      soldWithoutWarranty: 'This was sold without warranty. This will be a paid repair',
       faultHint: 'What is wrong, and what was left with the device',
       save: 'Save claim',
       saved: 'Claim saved',
+    },
+    receipt: {
+      search: 'Find the sale',
+      searchHint: 'Receipt number, customer’s phone or product',
+      noMatch: 'No sale matches. Try the last digits of the receipt number',
+      moreMatches: 'Older sales match too. Search by receipt number or phone',
+      nothingToClaim: 'Everything on this sale has been taken back or is already in service',
+      changeSale: 'Choose another sale',
+    },
+    outside: {
+      title: 'Bought elsewhere',
+      notice: 'A device bought elsewhere is a paid repair',
+      deviceName: 'Device',
+      deviceNameHint: 'Brand and model, such as Oppo A17',
+      customerName: 'Customer’s name',
+      customerPhone: 'Customer’s phone',
+    },
+    pieces: {
+      label: 'Faulty pieces',
+      hint: 'At most {{maximum, number}}',
+      replaceTitle: 'Replace it from stock?',
+      replaceAtCounter: 'Replace under warranty',
+      replaceMessage:
+        'Stock goes down by {{pieces}}, and the warranty date stays. This cannot be undone.',
+      replacedBefore: 'Replaced before on this receipt: {{pieces}}',
+      shortage: 'This branch has {{stockCount, number}} in stock. Have more received first',
+    },
+    expiry: {
+      title: 'Replace without warranty?',
+      noWarranty:
+        'This was sold without warranty. The replacement gives away goods worth {{value}}.',
+      beforeClaim:
+        'The warranty ended on {{date}}. The replacement gives away goods worth {{value}}.',
+      duringClaim:
+        'The warranty ended on {{date}}, after this claim was opened. The replacement is worth {{value}}.',
+      confirm: 'Replace anyway',
+    },
+    charge: {
+      title: 'Repair charge',
+      amount: 'Charge, including VAT',
+      hint: '0 for no charge',
+      intakeHint: 'Including VAT. You can set or change it later',
+      set: 'Set a charge',
+      change: 'Change the charge',
+      unpaid: 'To pay',
+      charged: 'Charged',
+      toPay: '{{amount}} to pay',
+      addToCart: 'Add to cart',
+      atCounter:
+        'The customer pays at the counter. The cashier sees it on Sell once both phones have synced',
+      lineName: 'Repair: {{name}}',
+      warnings: {
+        rejected: 'The unpaid charge of {{amount}} will be removed',
+        returned_to_customer:
+          '{{amount}} has not been paid. Ask for the receipt before you hand it over',
+      },
+    },
+    unpaid: {
+      chip: 'Repairs to charge ({{repairCount, number}})',
+      title: 'Repairs to charge',
+      hint: 'Tap one to add its charge to the cart',
+      empty: 'Every repair has been charged',
     },
     sale: {
       title: 'Sale',
@@ -79,8 +147,11 @@ export const warranty = defineMessages({
     fault: 'সমস্যা',
     paidRepair: 'খরচ ক্রেতার',
     underWarranty: 'ওয়ারেন্টি আছে',
+    closedByTradeIn: 'এই ডিভাইসের ক্লেইম চলছে: {{fault}} ({{status}})। কিনে নিলে ক্লেইমটি বন্ধ হবে',
+    closedByRefund:
+      '{{name}}-এর ক্লেইম চলছে: {{fault}} ({{status}})। ক্লেইমটি বন্ধ হবে, আর নষ্ট পণ্য স্টকের বাইরে থাকবে।',
     list: {
-      search: 'সিরিয়াল বা IMEI খুঁজুন',
+      search: 'সিরিয়াল, পণ্য বা ক্রেতা',
       status: 'অবস্থা',
       open: 'চলমান',
       emptyTitle: {open: 'কোনো ক্লেইম চলছে না', all: 'এখনো কোনো ক্লেইম নেই'},
@@ -89,8 +160,10 @@ export const warranty = defineMessages({
       showAll: 'সব অবস্থার ক্লেইম দেখুন',
     },
     intake: {
+      mode: 'পণ্যটি যেভাবে খুঁজবেন',
+      modes: {serial: 'সিরিয়াল', receipt: 'রসিদ', outside: 'বাইরের'},
       serial: 'সিরিয়াল বা IMEI',
-      serialHint: 'স্ক্যান করুন, অথবা শেষের অন্তত ৫টি অক্ষর লিখুন',
+      serialHint: 'স্ক্যান করুন, অথবা শেষের অন্তত ৪টি অক্ষর লিখুন',
       unknownSerial: 'এই সিরিয়ালের কোনো ইউনিট দোকানের হিসাবে নেই',
       ineligible: {
         in_stock: 'এই ইউনিট এখনো স্টকে আছে। শুধু বিক্রি হওয়া ইউনিটের ক্লেইম হয়',
@@ -104,6 +177,64 @@ export const warranty = defineMessages({
       faultHint: 'কী সমস্যা, আর ডিভাইসের সঙ্গে কী কী জমা আছে',
       save: 'ক্লেইম সেভ করুন',
       saved: 'ক্লেইম সেভ হয়েছে',
+    },
+    receipt: {
+      search: 'বিক্রিটি খুঁজুন',
+      searchHint: 'রসিদ নম্বর, ক্রেতার মোবাইল বা পণ্যের নাম',
+      noMatch: 'কোনো বিক্রি মেলেনি। রসিদ নম্বরের শেষের কয়েকটি অঙ্ক লিখে দেখুন',
+      moreMatches: 'আরও পুরোনো বিক্রি মিলেছে। রসিদ নম্বর বা মোবাইল দিয়ে খুঁজুন',
+      nothingToClaim: 'এই বিক্রির সব পণ্য ফেরত এসেছে, অথবা আগে থেকেই সার্ভিসে আছে',
+      changeSale: 'অন্য বিক্রি বেছে নিন',
+    },
+    outside: {
+      title: 'অন্য দোকান থেকে কেনা',
+      notice: 'অন্য দোকান থেকে কেনা ডিভাইসের মেরামতের খরচ ক্রেতা দেবেন',
+      deviceName: 'ডিভাইস',
+      deviceNameHint: 'ব্র্যান্ড ও মডেল, যেমন Oppo A17',
+      customerName: 'ক্রেতার নাম',
+      customerPhone: 'ক্রেতার মোবাইল',
+    },
+    pieces: {
+      label: 'কয় পিস নষ্ট',
+      hint: 'সর্বোচ্চ {{maximum, number}}',
+      replaceTitle: 'স্টক থেকে বদলে দেবেন?',
+      replaceAtCounter: 'ওয়ারেন্টিতে বদলে দিন',
+      replaceMessage:
+        'স্টক থেকে {{pieces}} কমবে, ওয়ারেন্টির মেয়াদ আগেরটাই থাকবে। পরে আর বাতিল করা যাবে না।',
+      replacedBefore: 'এই রসিদে আগে বদলে দেওয়া হয়েছে: {{pieces}}',
+      shortage: 'এই শাখার স্টকে আছে {{stockCount, number}}টি। আগে স্টকে তুলতে বলুন',
+    },
+    expiry: {
+      title: 'ওয়ারেন্টি ছাড়াই বদলে দেবেন?',
+      noWarranty: 'এটি ওয়ারেন্টি ছাড়া বিক্রি হয়েছে। বদলে দিলে {{value}} দামের পণ্য বিনা মূল্যে যাবে।',
+      beforeClaim:
+        'ওয়ারেন্টি {{date}} তারিখে শেষ হয়েছে। বদলে দিলে {{value}} দামের পণ্য বিনা মূল্যে যাবে।',
+      duringClaim: 'ক্লেইম খোলার পরে, {{date}} তারিখে ওয়ারেন্টি শেষ হয়েছে। বদলি পণ্যের দাম {{value}}।',
+      confirm: 'তবুও বদলে দিন',
+    },
+    charge: {
+      title: 'মেরামতের খরচ',
+      amount: 'ভ্যাটসহ খরচ',
+      hint: 'খরচ না নিলে ০ লিখুন',
+      intakeHint: 'ভ্যাটসহ। পরেও লেখা বা বদলানো যাবে',
+      set: 'খরচ লিখুন',
+      change: 'খরচ বদলান',
+      unpaid: 'দিতে হবে',
+      charged: 'বিল হয়েছে',
+      toPay: '{{amount}} দিতে হবে',
+      addToCart: 'কার্টে যোগ করুন',
+      atCounter: 'ক্রেতা কাউন্টারে টাকা দেবেন। দুই ফোনই সিঙ্ক হলে ক্যাশিয়ার বিক্রির পাতায় এটি দেখবেন',
+      lineName: 'মেরামত: {{name}}',
+      warnings: {
+        rejected: 'মেরামতের খরচ {{amount}} বাদ যাবে',
+        returned_to_customer: '{{amount}} এখনো দেওয়া হয়নি। পণ্য দেওয়ার আগে রসিদ দেখে নিন',
+      },
+    },
+    unpaid: {
+      chip: 'মেরামতের বিল ({{repairCount, number}})',
+      title: 'মেরামতের বিল',
+      hint: 'যেটির টাকা নেবেন সেটিতে চাপ দিন, কার্টে যোগ হবে',
+      empty: 'সব মেরামতের বিল হয়ে গেছে',
     },
     sale: {
       title: 'বিক্রি',

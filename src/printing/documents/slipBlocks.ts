@@ -1,4 +1,4 @@
-import type {Branch, Business, Product, Sale, SellerSnapshot, StockUnit} from '@torit/domain';
+import type {Branch, Business, Sale, SellerSnapshot} from '@torit/domain';
 import {
   createCenteredBlock,
   createTextBlock,
@@ -9,8 +9,6 @@ import {
 import {
   buildBuyerFields,
   buildSaleNumberField,
-  describeProduct,
-  describeSerials,
   formatBranchAddress,
   formatField,
   type DocumentField,
@@ -61,16 +59,5 @@ export function buildSaleBlocks(sale: Sale, locale: DocumentLocale): SlipBlock[]
   return [
     createRowBlock(buildSaleNumberField(sale, locale)),
     ...buildFieldBlocks(buildBuyerFields(sale, locale)),
-  ];
-}
-
-export function buildUnitBlocks(
-  unit: StockUnit,
-  product: Product,
-  locale: DocumentLocale,
-): SlipBlock[] {
-  return [
-    createTextBlock(describeProduct(product, locale), 'strong'),
-    ...describeSerials(unit, locale).map(serial => createTextBlock(serial)),
   ];
 }

@@ -10,9 +10,9 @@ import {DocumentScreen} from './DocumentScreen';
 export function SlipScreen({route}: RootScreenProps<'Slip'>): ReactNode {
   const {t} = useTranslation();
   const {staff} = useShopProfile();
-  const {screenTitleKey, requiredRole} = SLIP_DEFINITIONS[route.params.documentType];
+  const {screenTitleKey, allowedRoles} = SLIP_DEFINITIONS[route.params.documentType];
   const title = t(screenTitleKey);
-  if (!hasRole(staff.roles, requiredRole)) {
+  if (!allowedRoles.some(role => hasRole(staff.roles, role))) {
     return (
       <Screen title={title}>
         <Notice tone="error" message={t('errors.forbidden')} />

@@ -1,4 +1,4 @@
-import {NEXT_CLAIM_STATUSES} from '@torit/domain';
+import {isClaimOpen} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Divider, ListRow, QueryView, Screen} from '../../components';
@@ -7,28 +7,31 @@ import {useGetClaimRecordQuery} from '../../features/warrantyApi';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {SlipType} from '../../services/slips/registry';
-import type {ClaimRecord} from '../../services/rmaClaim.service';
-import {UnitRow} from '../../components/stock/UnitRow';
+import {findReplacementTime} from '../../services/slips/replacementSlip';
+import {findWarrantySource, type ClaimRecord} from '../../services/rmaClaim.service';
+import {ChargeCard} from './components/ChargeCard';
 import {ClaimActions} from './components/ClaimActions';
+import {ClaimedItemRow} from './components/ClaimedItemRow';
 import {ClaimHistory} from './components/ClaimHistory';
 import {ClaimStatusBadge} from './components/ClaimStatusBadge';
 import {CoverageBadge} from './components/CoverageBadge';
-import {SaleRows} from './components/SaleRows';
+import {CustomerRows, SaleRows} from './components/SaleRows';
 
-function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord): ReactNode {
+function ClaimCards({record}: {record: ClaimRecord}): ReactNode {
+  const {claim, unit, sale, replacementUnit} = record;
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const coveredUnit = [unit, replacementUnit].find(item => item?.currentSaleId === claim.saleId);
+  const hasCharge = claim.isPaidRepair || claim.chargeMinor !== null;
   const openSlip = (documentType: SlipType): void =>
     navigation.navigate('Slip', {documentType, documentId: claim.id});
   const openUnit = (stockUnitId: string): void => navigation.navigate('UnitDetail', {stockUnitId});
   return (
     <>
       <Card isList>
-        <UnitRow unit={unit} product={product} onPress={() => openUnit(claim.stockUnitId)}>
+        <ClaimedItemRow summary={record} onPress={unit ? () => openUnit(unit.id) : undefined}>
           <ClaimStatusBadge status={claim.status} />
           <CoverageBadge isPaidRepair={claim.isPaidRepair} />
-        </UnitRow>
+        </ClaimedItemRow>
         <Divider />
         {replacementUnit && (
           <>
@@ -46,7 +49,7 @@ function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord):
           title={t('warranty.detail.claimSlip')}
           onPress={() => openSlip('claimSlip')}
         />
-        {replacementUnit && (
+        {findReplacementTime(record) !== null && (
           <>
             <Divider />
             <ListRow
@@ -57,6 +60,7 @@ function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord):
           </>
         )}
       </Card>
+      {hasCharge && <ChargeCard record={record} />}
       <Card title={t('warranty.fault')}>
         <AppText>{claim.fault}</AppText>
         {claim.photoIds.length > 0 && <PhotoGallery photoIds={claim.photoIds} />}
@@ -66,9 +70,16 @@ function ClaimCards({claim, unit, product, sale, replacementUnit}: ClaimRecord):
       </Card>
       {sale && (
         <Card title={t('warranty.sale.title')}>
-          <SaleRows sale={sale} coveredUnit={coveredUnit} />
+          <SaleRows sale={sale} warrantySource={findWarrantySource(record)} />
         </Card>
       )}
+      {claim.saleId === null && (
+        <Card title={t('warranty.outside.title')}>
+          <CustomerRows contact={claim} />
+        </Card>
+      )}
+      {/* A fault that the warranty does not cover, such as water damage, can also be charged. */}
+      {!hasCharge && isClaimOpen(claim) && <ChargeCard record={record} />}
     </>
   );
 }
@@ -77,15 +88,13 @@ export function ClaimDetailScreen({route}: RootScreenProps<'ClaimDetail'>): Reac
   const {t} = useTranslation();
   const query = useGetClaimRecordQuery(route.params.claimId);
   const {data} = query;
-  const isOpen = data !== undefined && NEXT_CLAIM_STATUSES[data.claim.status].length > 0;
+  const isOpen = data !== undefined && isClaimOpen(data.claim);
   return (
     <Screen
       title={t('warranty.detail.title')}
       // The key closes an open sheet once the status changes, here or on another device.
-      footer={
-        isOpen && <ClaimActions key={data.claim.status} claim={data.claim} unit={data.unit} />
-      }>
-      <QueryView query={query}>{record => <ClaimCards {...record} />}</QueryView>
+      footer={isOpen && <ClaimActions key={data.claim.status} record={data} />}>
+      <QueryView query={query}>{record => <ClaimCards record={record} />}</QueryView>
     </Screen>
   );
 }

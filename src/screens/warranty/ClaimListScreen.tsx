@@ -61,7 +61,12 @@ export function ClaimListScreen({sectionSwitch}: ServiceListProps): ReactNode {
       <PagedList
         query={query}
         getKey={({claim}) => claim.id}
-        renderItem={summary => <ClaimCard {...summary} />}
+        renderItem={summary => (
+          <ClaimCard
+            summary={summary}
+            onPress={() => navigation.navigate('ClaimDetail', {claimId: summary.claim.id})}
+          />
+        )}
         emptyState={emptyState}
       />
     </ServiceListFrame>

@@ -1,31 +1,44 @@
-import {requireRow} from '@torit/domain';
-import {createSqliteTenantStore} from '../../database/sqliteTenantStore';
+import {isChargePaid, type RmaClaim} from '@torit/domain';
+import type {DocumentLocale} from '../../printing/documents/documentText';
+import {createRowBlock} from '../../printing/documents/slipBlocks';
 import {
-  buildSaleBlocks,
-  buildUnitBlocks,
-  createRowBlock,
-} from '../../printing/documents/slipBlocks';
-import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK} from '../../printing/slip/slip';
+  createCenteredBlock,
+  createTextBlock,
+  DIVIDER_BLOCK,
+  type SlipBlock,
+} from '../../printing/slip/slip';
+import {CLAIM_TABLE_NAMES, getClaimRecord} from '../rmaClaim.service';
+import {buildCustomerBlocks, buildItemBlocks, getSlipIdentifier} from './claimBlocks';
 import type {SlipDefinition} from './slipDefinition';
 
-/** The customer's copy of a warranty claim. */
+function buildChargeBlocks(claim: RmaClaim, {t, formatMoney}: DocumentLocale): SlipBlock[] {
+  if (!claim.chargeMinor) {
+    return [];
+  }
+  const field = {label: t('documents.claim.charge'), value: formatMoney(claim.chargeMinor)};
+  return [
+    createRowBlock(field, 'strong'),
+    createTextBlock(t(`documents.claim.${isChargePaid(claim) ? 'chargePaid' : 'chargeUnpaid'}`)),
+    DIVIDER_BLOCK,
+  ];
+}
+
+/** The customer's copy of a warranty claim or a repair. */
 export const claimSlip: SlipDefinition = {
   screenTitleKey: 'receipt.titles.claimSlip',
-  requiredRole: 'service_desk',
-  tableNames: ['rmaClaims', 'stockUnits', 'products', 'sales'],
+  allowedRoles: ['service_desk'],
+  tableNames: CLAIM_TABLE_NAMES,
   async loadContent(orm, claimId) {
-    const store = createSqliteTenantStore(orm);
-    const claim = await requireRow(store, 'rmaClaims', claimId);
-    const unit = await requireRow(store, 'stockUnits', claim.stockUnitId);
-    const product = await requireRow(store, 'products', unit.productId);
-    const sale = await requireRow(store, 'sales', claim.saleId);
+    const record = await getClaimRecord(orm, claimId);
+    const {claim} = record;
     return {
       branchId: claim.branchId,
-      identifier: unit.serial,
+      identifier: getSlipIdentifier(record),
       buildBlocks(locale) {
         const {t, formatNumericDateTime} = locale;
+        const title = t(`documents.claim.${claim.saleId === null ? 'repairTitle' : 'title'}`);
         return [
-          createCenteredBlock(t('documents.claim.title'), 'strong'),
+          createCenteredBlock(title, 'strong'),
           {
             type: 'mark',
             text: t(`documents.claim.${claim.isPaidRepair ? 'paidRepair' : 'underWarranty'}`),
@@ -39,13 +52,14 @@ export const claimSlip: SlipDefinition = {
             label: t('documents.claim.status'),
             value: t(`labels.claimStatus.${claim.status}`),
           }),
-          ...buildSaleBlocks(sale, locale),
+          ...buildCustomerBlocks(record, locale),
           DIVIDER_BLOCK,
-          ...buildUnitBlocks(unit, product, locale),
+          ...buildItemBlocks(record, locale),
           DIVIDER_BLOCK,
           createTextBlock(t('documents.claim.fault'), 'strong'),
           createTextBlock(claim.fault),
           DIVIDER_BLOCK,
+          ...buildChargeBlocks(claim, locale),
           createCenteredBlock(t('documents.claim.collectionNote')),
         ];
       },

@@ -15,7 +15,7 @@ import type {SlipDefinition} from './slipDefinition';
 /** The customer's proof of a payment towards dues or instalments, with what they owed after it. */
 export const collectionSlip: SlipDefinition = {
   screenTitleKey: 'emi.slip.title',
-  requiredRole: 'cashier',
+  allowedRoles: ['cashier'],
   tableNames: ['payments', 'sales', 'emiPlans', 'instalments', 'customers', 'staff'],
   async loadContent(orm, collectionId) {
     const store = createSqliteTenantStore(orm);

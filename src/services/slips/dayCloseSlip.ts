@@ -134,7 +134,7 @@ function buildSalesBlocks(
 /** A close with its current figures, and what has changed since it was recorded. */
 export const dayCloseSlip: SlipDefinition = {
   screenTitleKey: 'drawer.slip.title',
-  requiredRole: 'cashier',
+  allowedRoles: ['cashier'],
   tableNames: ['dayCloses', 'payments', 'sales', 'saleLines', 'staff'],
   async loadContent(orm, closeId) {
     const store = createSqliteTenantStore(orm);

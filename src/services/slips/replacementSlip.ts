@@ -1,35 +1,50 @@
 import {requireRow} from '@torit/domain';
+import type {Orm} from '../../database/shopDatabase';
 import {createSqliteTenantStore} from '../../database/sqliteTenantStore';
-import {
-  buildSaleBlocks,
-  buildUnitBlocks,
-  createRowBlock,
-} from '../../printing/documents/slipBlocks';
+import {createRowBlock} from '../../printing/documents/slipBlocks';
 import {createCenteredBlock, createTextBlock, DIVIDER_BLOCK} from '../../printing/slip/slip';
+import {
+  CLAIM_TABLE_NAMES,
+  findWarrantySource,
+  getClaimRecord,
+  type ClaimRecord,
+} from '../rmaClaim.service';
+import {buildCustomerBlocks, buildItemBlocks, getSlipIdentifier} from './claimBlocks';
 import type {SlipDefinition} from './slipDefinition';
 
-/** The customer's proof that the warranty of an invoice has moved to another serial. */
+/** Returns `record` with the replacement in place of the claimed unit. Bulk goods stay the same. */
+async function loadReplacement(orm: Orm, record: ClaimRecord): Promise<ClaimRecord> {
+  const unit = record.replacementUnit;
+  if (!unit) {
+    return record;
+  }
+  const product = await requireRow(createSqliteTenantStore(orm), 'products', unit.productId);
+  return {...record, unit, product};
+}
+
+/** Returns when the customer got a replacement, or null if they have not. */
+export function findReplacementTime({claim, line, replacementUnit}: ClaimRecord): string | null {
+  const entry = claim.history.find(({status}) => status === 'replaced');
+  return entry && (line || replacementUnit) ? entry.changedAt : null;
+}
+
+/** The customer's proof that the warranty of an invoice has moved to other goods. */
 export const replacementSlip: SlipDefinition = {
   screenTitleKey: 'receipt.titles.replacementSlip',
-  requiredRole: 'service_desk',
-  tableNames: ['rmaClaims', 'stockUnits', 'products', 'sales'],
+  allowedRoles: ['service_desk', 'cashier'],
+  tableNames: CLAIM_TABLE_NAMES,
   async loadContent(orm, claimId) {
-    const store = createSqliteTenantStore(orm);
-    const claim = await requireRow(store, 'rmaClaims', claimId);
-    const replacedAt = claim.history.find(entry => entry.status === 'replaced')?.changedAt;
-    if (!claim.replacementUnitId || !replacedAt) {
+    const record = await getClaimRecord(orm, claimId);
+    const {claim} = record;
+    const replacedAt = findReplacementTime(record);
+    if (replacedAt === null) {
       throw new RangeError(`claim ${claimId} with status ${claim.status} has no replacement`);
     }
-    const sale = await requireRow(store, 'sales', claim.saleId);
-    const oldUnit = await requireRow(store, 'stockUnits', claim.stockUnitId);
-    const oldProduct = await requireRow(store, 'products', oldUnit.productId);
-    const newUnit = await requireRow(store, 'stockUnits', claim.replacementUnitId);
-    const newProduct = await requireRow(store, 'products', newUnit.productId);
-    // A unit that has since come back to the shop may carry the warranty of another sale.
-    const warrantyUntil = newUnit.currentSaleId === sale.id ? newUnit.warrantyUntil : null;
+    const replacement = await loadReplacement(orm, record);
+    const warrantyUntil = findWarrantySource(record)?.warrantyUntil;
     return {
       branchId: claim.branchId,
-      identifier: newUnit.serial,
+      identifier: getSlipIdentifier(replacement),
       buildBlocks(locale) {
         const {t, formatNumericDate, formatNumericDateTime} = locale;
         const warrantyText = warrantyUntil
@@ -42,13 +57,13 @@ export const replacementSlip: SlipDefinition = {
             label: t('documents.replacement.replacedAt'),
             value: formatNumericDateTime(replacedAt),
           }),
-          ...buildSaleBlocks(sale, locale),
+          ...buildCustomerBlocks(record, locale),
           DIVIDER_BLOCK,
           createTextBlock(t('documents.replacement.oldUnit')),
-          ...buildUnitBlocks(oldUnit, oldProduct, locale),
+          ...buildItemBlocks(record, locale),
           DIVIDER_BLOCK,
           createTextBlock(t('documents.replacement.newUnit')),
-          ...buildUnitBlocks(newUnit, newProduct, locale),
+          ...buildItemBlocks(replacement, locale),
           {type: 'mark', text: warrantyText},
           createCenteredBlock(t('documents.replacement.note')),
         ];

@@ -17,7 +17,7 @@ export interface SlipContent {
 /** A slip that is not a tax document, and so has no number, no original and no A4 format. */
 export interface SlipDefinition {
   screenTitleKey: ParseKeys;
-  requiredRole: Role;
+  allowedRoles: Role[];
   /** The tables that `loadContent` reads. A change to one refreshes the preview. */
   tableNames: DeviceTableName[];
   loadContent(orm: Orm, documentId: string): Promise<SlipContent>;

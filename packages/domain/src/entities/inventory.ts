@@ -52,6 +52,7 @@ export const MOVEMENT_TYPES = [
   'sale_voided',
   'returned',
   'adjusted',
+  'claimed',
   'transferred_out',
   'transferred_in',
 ] as const;
@@ -161,7 +162,7 @@ export interface StockMovement {
   branchId: string;
   movementType: MovementType;
   pieceDelta: number;
-  /** The id of the sale, credit note or transfer that caused the movement. */
+  /** The id of the sale, credit note, transfer or claim that caused the movement. */
   referenceId: string | null;
   /** The supplier, the reason of a count, or the other branch of a transfer. */
   note: string | null;

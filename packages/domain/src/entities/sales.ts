@@ -101,6 +101,8 @@ export interface SaleLine {
   productId: string | null;
   /** Whether the line moves no stock. */
   isService: boolean;
+  /** The claim whose repair charge the line is. */
+  claimId: string | null;
   nameBn: string;
   nameEn: string;
   brand: string | null;

@@ -15,8 +15,10 @@ import {resolveSaleOperation} from './sales/resolveSale';
 import {returnSaleOperation} from './sales/returnSale';
 import {reverseCollectionOperation} from './sales/reverseCollection';
 import {voidSaleOperation} from './sales/voidSale';
-import {createClaimOperation, transitionClaimOperation} from './service/claimOperations';
+import {createClaimOperation, replacePiecesOperation} from './service/createClaim';
+import {setChargeOperation} from './service/repairCharges';
 import {createTradeInOperation} from './service/tradeInOperations';
+import {transitionClaimOperation} from './service/transitionClaim';
 import {createBranchOperation, updateBranchOperation} from './shop/branchOperations';
 import {reviewFlagOperation, updateBusinessOperation} from './shop/businessOperations';
 import {createCustomerOperation, updateCustomerOperation} from './shop/customerOperations';
@@ -73,6 +75,8 @@ const OPERATION_DEFINITIONS = {
   'drawer.closeDay': closeDayOperation,
   'rma.create': createClaimOperation,
   'rma.transition': transitionClaimOperation,
+  'rma.setCharge': setChargeOperation,
+  'rma.replacePieces': replacePiecesOperation,
   'tradeIn.create': createTradeInOperation,
 };
 

@@ -1,7 +1,7 @@
 import {addCalendarMonths} from '../dates/calendarDates';
-import {CLOSED_CLAIM_STATUSES, type ClaimStatus} from '../entities/service';
+import {CLOSED_CLAIM_STATUSES, type ClaimStatus, type ClaimStep} from '../entities/service';
 
-export const NEXT_CLAIM_STATUSES: Record<ClaimStatus, readonly ClaimStatus[]> = {
+export const NEXT_CLAIM_STATUSES: Record<ClaimStatus, readonly ClaimStep[]> = {
   received: ['diagnosing', 'sent_to_vendor', 'rejected'],
   diagnosing: ['sent_to_vendor', 'repaired', 'replaced', 'rejected'],
   sent_to_vendor: ['repaired', 'replaced', 'rejected'],
@@ -10,6 +10,7 @@ export const NEXT_CLAIM_STATUSES: Record<ClaimStatus, readonly ClaimStatus[]> = 
   rejected: ['returned_to_customer'],
   returned_to_customer: [],
   refunded: [],
+  traded_in: [],
 };
 
 export function isClaimOpen({status}: {status: ClaimStatus}): boolean {

@@ -54,7 +54,7 @@ export function CartLineRow(props: CartLineRowProps): ReactNode {
     <View style={styles.row}>
       <Row gap="sm">
         <CartLineSummary line={line} onPress={onEdit} />
-        {line.stockUnitId !== null || isUnsellable ? (
+        {line.stockUnitId !== null || line.claimId || isUnsellable ? (
           <IconButton icon="trash-outline" {...removeAction} />
         ) : (
           <Stepper

@@ -1,7 +1,15 @@
-import {getRestockStatus, selectUnitClaims, type RmaClaim, type StockUnit} from '@torit/domain';
+import {
+  getRestockStatus,
+  selectRefundedLineClaims,
+  selectUnitClaims,
+  type RmaClaim,
+  type SaleLine,
+  type StockUnit,
+} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components';
+import {useFormatters} from '../../../hooks/useFormatters';
 
 interface OpenClaimNoticesProps {
   /** The units that a void or return takes back. */
@@ -31,4 +39,32 @@ export function OpenClaimNotices({
       />
     )),
   );
+}
+
+interface LineClaimNoticesProps {
+  line: SaleLine;
+  refundedQty: number;
+  openClaims: RmaClaim[];
+}
+
+/** Like `OpenClaimNotices`, for a line that has no unit. */
+export function LineClaimNotices({
+  line,
+  refundedQty,
+  openClaims,
+}: LineClaimNoticesProps): ReactNode {
+  const {t} = useTranslation();
+  const name = useFormatters().formatModelName(line);
+  return selectRefundedLineClaims(openClaims, line, refundedQty).map(({id, fault, status}) => (
+    <Notice
+      key={id}
+      tone="warning"
+      icon="construct-outline"
+      message={t('warranty.closedByRefund', {
+        name,
+        fault,
+        status: t(`labels.claimStatus.${status}`),
+      })}
+    />
+  ));
 }

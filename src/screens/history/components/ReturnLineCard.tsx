@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, Row, Stepper, SwitchRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {OpenClaimNotices} from './OpenClaimNotices';
+import {LineClaimNotices, OpenClaimNotices} from './OpenClaimNotices';
 import {SaleLineSummary} from './SaleLineSummary';
 
 /** What the customer brings back of one line. A `qty` of 0 leaves the line out. */
@@ -65,6 +65,9 @@ export function ReturnLineCard({
           openClaims={openClaims}
           isFaulty={value.isFaulty}
         />
+      )}
+      {value.qty > 0 && (
+        <LineClaimNotices line={line} refundedQty={value.qty} openClaims={openClaims} />
       )}
     </Card>
   );

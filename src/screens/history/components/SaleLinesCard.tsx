@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, DetailRow, Divider, Row} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {SaleDetail} from '../../../services/saleHistory.service';
+import {LineWarrantyActions} from '../../warranty/components/LineWarrantyActions';
 import {SaleLineSummary} from './SaleLineSummary';
 
 function SaleLineItem({line, heldUnits}: {line: SaleLine; heldUnits: StockUnit[]}): ReactNode {
@@ -25,6 +26,7 @@ function SaleLineItem({line, heldUnits}: {line: SaleLine; heldUnits: StockUnit[]
           <Badge tone="accent" label={t('history.returnedQty', {qty: line.returnedQty})} />
         )}
       </Row>
+      <LineWarrantyActions line={line} />
     </Column>
   );
 }

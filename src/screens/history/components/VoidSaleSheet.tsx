@@ -24,7 +24,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import type {SaleDetail} from '../../../services/saleHistory.service';
-import {OpenClaimNotices} from './OpenClaimNotices';
+import {LineClaimNotices, OpenClaimNotices} from './OpenClaimNotices';
 
 const voidFormSchema = z.object({reason: noteSchema});
 
@@ -60,6 +60,14 @@ function VoidEffects({detail}: {detail: SaleDetail}): ReactNode {
         />
       )}
       <OpenClaimNotices units={detail.heldUnits} openClaims={detail.openClaims} />
+      {detail.lines.map(line => (
+        <LineClaimNotices
+          key={line.id}
+          line={line}
+          refundedQty={line.qty}
+          openClaims={detail.openClaims}
+        />
+      ))}
       {detail.lines.some(line => line.hasConflict) && (
         <Notice tone="neutral" message={t('history.void.unitNotRestocked')} />
       )}

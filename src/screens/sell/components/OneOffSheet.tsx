@@ -11,7 +11,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {CartLine} from '../../../cart/cart';
-import {createOneOffCartLine} from '../../../cart/cartLines';
+import {changeOneOffLine} from '../../../cart/cartLines';
 import {FormSheet, FormTextField} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {VatRateField} from '../../products/components/VatRateField';
@@ -51,7 +51,7 @@ export function OneOffSheet({line, isEditing, onClose, ...handlers}: OneOffSheet
       onClose={onClose}
       footer={
         <SaveLinesButton
-          lines={charge ? [{...createOneOffCartLine(charge), id: line.id, qty: line.qty}] : []}
+          lines={charge ? [changeOneOffLine(line, charge)] : []}
           isEditing={isEditing}
           disabledLabel={charge ? undefined : t('sell.oneOff.incomplete')}
           {...handlers}

@@ -5,6 +5,7 @@ import {Chip, Column, Row, SearchCorrection} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {HeldCartsChip} from '../../cart/components/HeldCartsChip';
+import {UnpaidRepairsChip} from '../../warranty/components/UnpaidRepairsChip';
 import type {Feedback, SellActions} from '../useSellScreen';
 import {CategoryChips} from './CategoryChips';
 import {FeedbackNotice} from './FeedbackNotice';
@@ -30,6 +31,7 @@ function StatusRowView({
     <Row gap="sm" style={styles.row}>
       {/* A refusal needs the whole width for its reason and its shortcut. */}
       {feedback?.type !== 'refused' && <HeldCartsChip />}
+      {feedback === null && <UnpaidRepairsChip />}
       <Column isFlexible>
         <View aria-hidden={areChipsHidden} style={[styles.chips, areChipsHidden && styles.hidden]}>
           <CategoryChips category={category} onChange={onChangeCategory} />
@@ -60,8 +62,8 @@ function StatusRowView({
 }
 
 /**
- * The held carts, and beside them the feedback, or else the search's correction, or else the
- * categories. Its height never changes, so no product moves under the finger.
+ * The held carts and unpaid repairs, and beside them the feedback, or else the search's correction,
+ * or else the categories. Its height never changes, so no product moves under the finger.
  */
 export const StatusRow = memo(StatusRowView);
 

@@ -54,6 +54,8 @@ function RecordLink({review: {flag, sale, emiPlanId}}: {review: FlagReview}): Re
       );
     case 'rma.create':
     case 'rma.transition':
+    case 'rma.setCharge':
+    case 'rma.replacePieces':
       return renderLink(t('sync.flag.openClaim'), () =>
         navigate('ClaimDetail', {claimId: referenceId}),
       );

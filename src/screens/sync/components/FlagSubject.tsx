@@ -13,6 +13,7 @@ const AMOUNT_LABEL_KEYS: Partial<Record<FlagReason, 'overpaid' | 'owed' | 'below
   credit_exceeded: 'overpaid',
   refund_too_large: 'overpaid',
   refund_too_small: 'owed',
+  repair_already_charged: 'owed',
   emi_plan_cancelled: 'owed',
   balance_exceeded: 'owed',
   collection_already_reversed: 'overpaid',

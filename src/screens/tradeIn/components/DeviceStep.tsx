@@ -79,6 +79,17 @@ export function DeviceStep({form, onComplete}: DeviceStepProps): ReactNode {
             })}
           />
         )}
+        {serialCheck?.openClaims.map(({id, fault, status}) => (
+          <Notice
+            key={id}
+            tone="warning"
+            icon="construct-outline"
+            message={t('warranty.closedByTradeIn', {
+              fault,
+              status: t(`labels.claimStatus.${status}`),
+            })}
+          />
+        ))}
       </Card>
       {serialsToConfirm.length > 0 && (
         <SerialConfirmationSheet

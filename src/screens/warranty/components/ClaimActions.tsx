@@ -1,84 +1,52 @@
-import {NEXT_CLAIM_STATUSES, type ClaimStatus, type RmaClaim, type StockUnit} from '@torit/domain';
+import {NEXT_CLAIM_STATUSES, type ClaimStep} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, ConfirmSheet, ErrorNotice, Row} from '../../../components';
-import {useShowToast} from '../../../context/ToastContext';
-import {useCommitOperationMutation} from '../../../features/operationApi';
+import {Button, ErrorNotice, Row} from '../../../components';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {ReplacementSheet} from './ReplacementSheet';
+import type {ClaimRecord} from '../../../services/rmaClaim.service';
+import {useSaveClaimStep} from '../useSaveClaimStep';
+import {ClaimStepSheet} from './ClaimStepSheet';
 
-type NextStatus = Exclude<ClaimStatus, 'received' | 'refunded'>;
-
-interface ClaimActionsProps {
-  claim: RmaClaim;
-  unit: StockUnit | null;
-}
-
-/** Offers the valid transitions. Each asks first, except `diagnosing`, which rules nothing out. */
-export function ClaimActions({claim, unit}: ClaimActionsProps): ReactNode {
+/** Offers the valid steps. Each asks first, except `diagnosing`, which rules nothing out. */
+export function ClaimActions({record}: {record: ClaimRecord}): ReactNode {
+  const {claim, product} = record;
   const {t} = useTranslation();
-  const showToast = useShowToast();
-  const [commitOperation] = useCommitOperationMutation();
-  const [statusToConfirm, setStatusToConfirm] = useState<Exclude<NextStatus, 'diagnosing'>>();
-  const nextStatuses = NEXT_CLAIM_STATUSES[claim.status].filter(
-    status => status !== 'received' && status !== 'refunded',
-  );
-  const defaultVariant = nextStatuses.length === 1 ? 'primary' : 'secondary';
-  const closeSheet = (): void => setStatusToConfirm(undefined);
+  const diagnosis = useAsyncAction(useSaveClaimStep(claim.id));
+  const [stepToConfirm, setStepToConfirm] = useState<Exclude<ClaimStep, 'diagnosing'>>();
+  // An outside device and a service have no stock to replace them from.
+  const canReplace = product !== null && !product.isService;
+  const steps = NEXT_CLAIM_STATUSES[claim.status].filter(step => step !== 'replaced' || canReplace);
+  const defaultVariant = steps.length === 1 ? 'primary' : 'secondary';
 
-  const transition = useAsyncAction(
-    async (status: NextStatus, replacementUnitId: string | null) => {
-      await commitOperation({
-        operationType: 'rma.transition',
-        payload: {id: claim.id, status, replacementUnitId},
-      }).unwrap();
-      showToast(t('warranty.detail.statusSaved'));
-    },
-  );
-
-  function requestTransition(status: NextStatus): void {
-    if (status === 'diagnosing') {
-      void transition.runAction(status, null);
+  function requestStep(step: ClaimStep): void {
+    if (step === 'diagnosing') {
+      void diagnosis.runAction({status: step});
     } else {
-      setStatusToConfirm(status);
+      setStepToConfirm(step);
     }
   }
 
   return (
     <>
-      {!statusToConfirm && <ErrorNotice error={transition.error} />}
+      <ErrorNotice error={diagnosis.error} />
       <Row gap="sm" isWrapping>
-        {nextStatuses.map(status => (
-          <View key={status} style={styles.cell}>
+        {steps.map(step => (
+          <View key={step} style={styles.cell}>
             <Button
-              variant={status === 'rejected' ? 'secondaryDanger' : defaultVariant}
-              label={t(`warranty.actions.${status}`)}
-              onPress={() => requestTransition(status)}
+              variant={step === 'rejected' ? 'secondaryDanger' : defaultVariant}
+              label={t(`warranty.actions.${step}`)}
+              onPress={() => requestStep(step)}
             />
           </View>
         ))}
       </Row>
-      {statusToConfirm === 'replaced' && unit && (
-        <ReplacementSheet
-          productId={unit.productId}
-          isBusy={transition.isPending}
-          error={transition.error}
-          onConfirm={replacementUnitId => transition.runAction('replaced', replacementUnitId)}
-          onClose={closeSheet}
+      {stepToConfirm && (
+        <ClaimStepSheet
+          record={record}
+          step={stepToConfirm}
+          onClose={() => setStepToConfirm(undefined)}
         />
-      )}
-      {statusToConfirm && statusToConfirm !== 'replaced' && (
-        <ConfirmSheet
-          title={t(`warranty.confirmTitles.${statusToConfirm}`)}
-          message={t('warranty.detail.irreversible')}
-          confirmLabel={t('warranty.detail.confirm')}
-          isDestructive={statusToConfirm === 'rejected'}
-          isBusy={transition.isPending}
-          onConfirm={() => transition.runAction(statusToConfirm, null)}
-          onCancel={closeSheet}>
-          <ErrorNotice error={transition.error} />
-        </ConfirmSheet>
       )}
     </>
   );

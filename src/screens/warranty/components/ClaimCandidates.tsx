@@ -1,23 +1,19 @@
-import {isWarrantyValid} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, Notice} from '../../../components';
-import {useDhakaDate} from '../../../hooks/useDhakaDate';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import type {ClaimCandidate} from '../../../services/rmaClaim.service';
+import type {ClaimCandidate} from '../../../services/claimIntake.service';
 import {SPACING} from '../../../theme';
 import {UnitBadges} from '../../../components/stock/UnitBadges';
 import {UnitRow} from '../../../components/stock/UnitRow';
+import {CoverageNotice} from './CoverageNotice';
 import {SaleRows} from './SaleRows';
 
 /** Says whether the unit can have a claim, and who pays for the repair. */
 function EligibilityNotice({unit, openClaimId}: ClaimCandidate): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {formatDate} = useFormatters();
-  const currentDate = useDhakaDate();
 
   if (unit.status === 'rma' && openClaimId !== null) {
     return (
@@ -34,17 +30,7 @@ function EligibilityNotice({unit, openClaimId}: ClaimCandidate): ReactNode {
   if (unit.status !== 'sold') {
     return <Notice tone="error" message={t(`warranty.intake.ineligible.${unit.status}`)} />;
   }
-  if (unit.warrantyUntil === null) {
-    return <Notice tone="warning" message={t('warranty.intake.soldWithoutWarranty')} />;
-  }
-  return isWarrantyValid(unit.warrantyUntil, currentDate) ? (
-    <Notice tone="success" message={t('warranty.underWarranty')} />
-  ) : (
-    <Notice
-      tone="warning"
-      message={t('warranty.intake.expired', {date: formatDate(unit.warrantyUntil)})}
-    />
-  );
+  return <CoverageNotice warrantyUntil={unit.warrantyUntil} />;
 }
 
 interface ClaimCandidatesProps {
@@ -75,7 +61,7 @@ export function ClaimCandidates({candidates, onSelect}: ClaimCandidatesProps): R
         <UnitRow unit={candidate.unit} product={candidate.product} />
         {candidate.sale && (
           <View style={styles.saleRows}>
-            <SaleRows sale={candidate.sale} coveredUnit={candidate.unit} />
+            <SaleRows sale={candidate.sale} warrantySource={candidate.unit} />
           </View>
         )}
       </Card>

@@ -1,28 +1,40 @@
-import {getDhakaDate} from '@torit/domain';
+import {getDhakaDate, getUnpaidCharge} from '@torit/domain';
 import type {ReactNode} from 'react';
-import {AppText, Card} from '../../../components';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, Card} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {joinDetails} from '../../../i18n/joinDetails';
 import type {ClaimSummary} from '../../../services/rmaClaim.service';
-import {UnitRow} from '../../../components/stock/UnitRow';
+import {ClaimedItemRow} from './ClaimedItemRow';
 import {ClaimStatusBadge} from './ClaimStatusBadge';
 import {CoverageBadge} from './CoverageBadge';
 
-export function ClaimCard({claim, unit, product}: ClaimSummary): ReactNode {
-  const navigation = useRootNavigation();
-  const {formatDate} = useFormatters();
+interface ClaimCardProps {
+  summary: ClaimSummary;
+  onPress(): void;
+}
+
+export function ClaimCard({summary, onPress}: ClaimCardProps): ReactNode {
+  const {claim, sale} = summary;
+  const {t} = useTranslation();
+  const {formatDate, formatPrice} = useFormatters();
+  const unpaidMinor = getUnpaidCharge(claim);
   return (
     <Card isList>
-      <UnitRow
-        unit={unit}
-        product={product}
-        onPress={() => navigation.navigate('ClaimDetail', {claimId: claim.id})}>
+      <ClaimedItemRow summary={summary} onPress={onPress}>
         <ClaimStatusBadge status={claim.status} />
-        {claim.isPaidRepair && <CoverageBadge isPaidRepair />}
+        {unpaidMinor > 0 ? (
+          <Badge
+            tone="error"
+            label={t('warranty.charge.toPay', {amount: formatPrice(unpaidMinor)})}
+          />
+        ) : (
+          claim.isPaidRepair && <CoverageBadge isPaidRepair />
+        )}
         <AppText size="caption" color="textSecondary">
-          {formatDate(getDhakaDate(claim.createdAt))}
+          {joinDetails((sale ?? claim).customerName, formatDate(getDhakaDate(claim.createdAt)))}
         </AppText>
-      </UnitRow>
+      </ClaimedItemRow>
     </Card>
   );
 }

@@ -12,6 +12,7 @@ export const CLAIM_STATUS_APPEARANCES: Record<ClaimStatus, {icon: IconName; tone
   replaced: {icon: 'swap-horizontal-outline', tone: 'success'},
   rejected: {icon: 'close-circle-outline', tone: 'error'},
   returned_to_customer: {icon: 'checkmark-done-outline', tone: 'neutral'},
+  traded_in: {icon: 'repeat-outline', tone: 'neutral'},
   refunded: {icon: 'arrow-undo-outline', tone: 'neutral'},
 };
 

@@ -1,15 +1,26 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {Button, EmptyState, ErrorNotice, Notice, QueryView, Sheet} from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  QueryView,
+  Sheet,
+} from '../../../components';
 import {useShopProfile} from '../../../context/ShopProfileContext';
 import {useListInStockUnitsQuery} from '../../../features/stockUnitApi';
+import type {ClaimRecord} from '../../../services/rmaClaim.service';
 import {filterUnitsBySerial} from '../../../services/stockUnit.service';
 import {SPACING} from '../../../theme';
 import {ScanSearchBar} from '../../../components/stock/ScanSearchBar';
 import {SerialOption} from '../../../components/stock/SerialOption';
+import {useExpiryWarning} from '../useExpiryWarning';
 
 interface ReplacementSheetProps {
+  record: ClaimRecord;
   productId: string;
   isBusy: boolean;
   error: unknown;
@@ -19,6 +30,7 @@ interface ReplacementSheetProps {
 
 /** Picks one of the branch's in-stock units of the claimed product. */
 export function ReplacementSheet({
+  record,
   productId,
   isBusy,
   error,
@@ -32,6 +44,21 @@ export function ReplacementSheet({
   const [selectedUnitId, setSelectedUnitId] = useState<string>();
   const matchingUnits = filterUnitsBySerial(query.data ?? [], searchText);
   const selectedUnit = matchingUnits.find(unit => unit.id === selectedUnitId);
+  const expiryWarning = useExpiryWarning(record, selectedUnit?.resalePriceMinor);
+  const [isConfirmingExpiry, setIsConfirmingExpiry] = useState(false);
+
+  function selectByCode(code: string): void {
+    const units = filterUnitsBySerial(query.data ?? [], code);
+    setSearchText(code);
+    setSelectedUnitId(units.length === 1 ? units[0].id : undefined);
+  }
+
+  function confirmReplacement(): void {
+    setIsConfirmingExpiry(false);
+    if (selectedUnit) {
+      onConfirm(selectedUnit.id);
+    }
+  }
 
   const unitList = (
     <>
@@ -39,6 +66,7 @@ export function ReplacementSheet({
         placeholder={t('warranty.replacement.search')}
         value={searchText}
         onChangeText={setSearchText}
+        onSubmit={selectByCode}
       />
       <FlatList
         data={matchingUnits}
@@ -77,11 +105,21 @@ export function ReplacementSheet({
             label={t('warranty.replacement.confirm')}
             isDisabled={!selectedUnit}
             isBusy={isBusy}
-            onPress={() => selectedUnit && onConfirm(selectedUnit.id)}
+            onPress={expiryWarning ? () => setIsConfirmingExpiry(true) : confirmReplacement}
           />
         </>
       }>
       <QueryView query={query}>{units => (units.length > 0 ? unitList : emptyState)}</QueryView>
+      {isConfirmingExpiry && expiryWarning && (
+        <ConfirmSheet
+          isDestructive
+          title={t('warranty.expiry.title')}
+          message={expiryWarning}
+          confirmLabel={t('warranty.expiry.confirm')}
+          onConfirm={confirmReplacement}
+          onCancel={() => setIsConfirmingExpiry(false)}
+        />
+      )}
     </Sheet>
   );
 }

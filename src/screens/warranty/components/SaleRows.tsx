@@ -1,35 +1,51 @@
-import {getSaleNumber, type Sale, type StockUnit} from '@torit/domain';
+import {getSaleNumber, type Sale} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, DetailRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-interface SaleRowsProps {
-  sale: Sale;
-  /** The unit that carries the sale's warranty, if the customer still holds one. */
-  coveredUnit: StockUnit | null | undefined;
+interface CustomerRowsProps {
+  contact: Pick<Sale, 'customerName' | 'customerPhone'>;
 }
 
-export function SaleRows({sale, coveredUnit}: SaleRowsProps): ReactNode {
+export function CustomerRows({
+  contact: {customerName, customerPhone},
+}: CustomerRowsProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatPhone} = useFormatters();
+  const {formatPhone} = useFormatters();
   return (
-    <Column gap="sm">
+    <>
       <DetailRow
         label={t('warranty.sale.customer')}
-        value={sale.customerName ?? t('common.walkInCustomer')}
+        value={customerName ?? t('common.walkInCustomer')}
       />
-      {sale.customerPhone !== null && (
-        <DetailRow label={t('warranty.sale.phone')} value={formatPhone(sale.customerPhone)} />
+      {customerPhone !== null && (
+        <DetailRow label={t('warranty.sale.phone')} value={formatPhone(customerPhone)} />
       )}
+    </>
+  );
+}
+
+interface SaleRowsProps {
+  sale: Sale;
+  /** The unit or line that carries the sale's warranty, if the customer still has one. */
+  warrantySource: {warrantyUntil: string | null} | null;
+}
+
+export function SaleRows({sale, warrantySource}: SaleRowsProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  return (
+    <Column gap="sm">
+      <CustomerRows contact={sale} />
       <DetailRow label={t('warranty.sale.receipt')} value={getSaleNumber(sale)} />
       <DetailRow label={t('warranty.sale.soldOn')} value={formatDate(sale.saleDate)} />
-      {coveredUnit && (
+      {warrantySource && (
         <DetailRow
           label={t('warranty.sale.warrantyUntil')}
           value={
-            coveredUnit.warrantyUntil
-              ? formatDate(coveredUnit.warrantyUntil)
+            warrantySource.warrantyUntil
+              ? formatDate(warrantySource.warrantyUntil)
               : t('warranty.sale.noWarranty')
           }
         />

@@ -9,6 +9,7 @@ import {defineOperation, type OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
 import {appendPayments, type PaymentFields} from '../ledger';
 import {createOutcome, type OperationIssue} from '../outcome';
+import {recordCharges} from '../service/repairCharges';
 import {findCurrentCustomer} from '../shop/customerMerge';
 import {isBulkStockLine, recordMovements} from '../stock/bulkStock';
 import {calculateLineCost, getUnitCost} from '../stock/stockCosts';
@@ -36,6 +37,7 @@ async function buildLines(
       saleId: payload.id,
       lineIndex,
       stockUnitId: unit?.id ?? line.stockUnitId,
+      claimId: line.claimId ?? null,
       returnedQty: 0,
       costMinor:
         line.stockUnitId === null ? await calculateLineCost(store, line) : getUnitCost(unit),
@@ -213,6 +215,7 @@ export const createSaleOperation = defineOperation({
     await insertEmiPlan(store, sale, payload);
     const issues = [
       ...(await settleCredits(context, payload)),
+      ...(await recordCharges(store, lines)),
       ...(await checkChangedUnits(store, sale, lines)),
     ];
     return createOutcome(conflict ? [conflict, ...issues] : issues);

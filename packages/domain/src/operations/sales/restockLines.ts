@@ -6,7 +6,14 @@ import {LIMITS} from '../../validation/limits';
 import type {OperationContext} from '../definition';
 import {createUnitIssue, describeLineItem} from '../issues';
 import type {OperationIssue} from '../outcome';
-import {closeRefundedClaims, listOpenClaims, selectUnitClaims} from '../service/openClaims';
+import {countFaultyRefundedPieces} from '../service/lineClaims';
+import {
+  cancelClaims,
+  listOpenClaims,
+  selectRefundedLineClaims,
+  selectUnitClaims,
+} from '../service/openClaims';
+import {releaseCharge} from '../service/repairCharges';
 import {isBulkStockLine, recordMovements, type MovementFields} from '../stock/bulkStock';
 import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import type {TenantStore} from '../tenantStore';
@@ -67,7 +74,7 @@ async function releaseUnits(
     } else if (unit.id === saleLine.stockUnitId || heldUnitIds.includes(unit.id)) {
       const status = getRestockStatus(unit, isFaulty);
       await updateUnit(context, unit.id, {...NO_SALE_LINK, status, branchId}, event);
-      await closeRefundedClaims(context, selectUnitClaims(openClaims, unit.id));
+      await cancelClaims(context, selectUnitClaims(openClaims, unit.id), 'refunded');
     } else {
       // The device did not know of this replacement, so the customer still has it.
       await updateUnit(
@@ -82,6 +89,32 @@ async function releaseUnits(
   return issues;
 }
 
+/** Restocks bulk goods, and closes the claims on the refunded pieces and services. */
+async function releasePieces(
+  context: OperationContext,
+  {saleId, branchId}: RestockSource,
+  lines: ReturnedLine[],
+  {eventType, referenceId}: RestockEvent,
+): Promise<void> {
+  const openClaims = await listOpenClaims(context.store, saleId);
+  const movements: MovementFields[] = [];
+  for (const {saleLine, qty, isFaulty} of lines) {
+    const claims = selectRefundedLineClaims(openClaims, saleLine, qty);
+    await cancelClaims(context, claims, 'refunded');
+    if (!isBulkStockLine(saleLine) || isFaulty) {
+      continue;
+    }
+    const stockKey = {productId: saleLine.productId, branchId};
+    const pieceDelta = qty * saleLine.piecesPerUnit;
+    movements.push({...stockKey, movementType: eventType, pieceDelta, referenceId});
+    const faultyCount = countFaultyRefundedPieces(claims, saleLine, qty);
+    if (faultyCount > 0) {
+      movements.push({...stockKey, movementType: 'claimed', pieceDelta: -faultyCount, referenceId});
+    }
+  }
+  await recordMovements(context, movements);
+}
+
 /**
  * Takes back the goods of voided or returned lines. Faulty goods stay out of stock. Returns an
  * issue for each unit that cannot be taken back, for example after a trade-in.
@@ -92,19 +125,10 @@ export async function restockLines(
   lines: ReturnedLine[],
   event: RestockEvent,
 ): Promise<OperationIssue[]> {
-  const movements: MovementFields[] = [];
-  for (const {saleLine, qty, isFaulty} of lines) {
-    if (isBulkStockLine(saleLine) && !isFaulty) {
-      movements.push({
-        productId: saleLine.productId,
-        branchId: source.branchId,
-        movementType: event.eventType,
-        pieceDelta: qty * saleLine.piecesPerUnit,
-        referenceId: event.referenceId,
-      });
-    }
+  await releasePieces(context, source, lines, event);
+  for (const {saleLine} of lines) {
+    await releaseCharge(context.store, saleLine, event.eventType);
   }
-  await recordMovements(context, movements);
   const unitLines = lines.filter(
     ({saleLine}) => saleLine.stockUnitId !== null && !saleLine.hasConflict,
   );

@@ -58,6 +58,7 @@ export const saleLineInputSchema = z
   .object({
     productId: idSchema.nullable(),
     isService: z.boolean().default(false),
+    claimId: idSchema.nullish(),
     nameBn: nameTextSchema,
     nameEn: nameTextSchema,
     brand: nameTextSchema.nullable(),
@@ -78,6 +79,10 @@ export const saleLineInputSchema = z
   .refine(
     line => line.stockUnitId === null || (line.qty === 1 && line.piecesPerUnit === 1),
     'a line with stockUnitId must have qty 1 and piecesPerUnit 1',
+  )
+  .refine(
+    line => !line.claimId || (line.isService && line.qty === 1),
+    'claimId requires isService and qty 1',
   )
   .refine(line => line.productId !== null || line.isService, 'a null productId requires isService')
   .refine(line => line.stockUnitId === null || !line.isService, 'isService excludes stockUnitId');
@@ -116,6 +121,7 @@ function validateSaleConsistency(sale: SalePayload, context: z.RefinementCtx): v
   const totalMinor = subtotalMinor - sale.discountMinor;
   const paidMinor = sumBy(sale.payments, payment => payment.amountMinor);
   const stockUnitIds = sale.lines.flatMap(line => line.stockUnitId ?? []);
+  const claimIds = sale.lines.flatMap(line => line.claimId ?? []);
   const hasEmiPayment = sumPaymentsByMethod(sale.payments, 'emi') > 0;
   const duePaymentCount = sale.payments.filter(payment => payment.method === 'due').length;
 
@@ -130,6 +136,9 @@ function validateSaleConsistency(sale: SalePayload, context: z.RefinementCtx): v
   }
   if (new Set(stockUnitIds).size < stockUnitIds.length) {
     context.addIssue('lines repeat a stockUnitId');
+  }
+  if (new Set(claimIds).size < claimIds.length) {
+    context.addIssue('lines repeat a claimId');
   }
   if (hasEmiPayment !== (sale.emiTenure !== null)) {
     context.addIssue('emiTenure and an emi payment require each other');

@@ -1,5 +1,9 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildSerializedLine, createShopInStore} from '../../../../../dev/fixtures';
+import {
+  buildOutsideClaimPayload,
+  buildSerializedLine,
+  createShopInStore,
+} from '../../../../../dev/fixtures';
 import {listOpenClaims} from './openClaims';
 
 let shop;
@@ -52,4 +56,37 @@ test('a later step from another device does not reopen the claim', async () => {
   await shop.runOperation('rma.transition', {id, status: 'diagnosing', replacementUnitId: null});
 
   expect(await listOpenClaims(shop.store, saleId)).toEqual([]);
+});
+
+describe('a trade-in', () => {
+  test('closes the claim on its unit', async () => {
+    const {claimId} = await shop.openClaim('A1', saleId);
+
+    await shop.buyUsedPhone('A1');
+
+    expect(await shop.store.getRow('rmaClaims', claimId)).toMatchObject({status: 'traded_in'});
+  });
+
+  test('closes the repair of an outside device with its serial', async () => {
+    const payload = buildOutsideClaimPayload({branchId: shop.branchId, deviceSerial: 'X1'});
+    await shop.runOperation('rma.create', payload);
+
+    await shop.buyUsedPhone('X1');
+
+    expect(await shop.store.getRow('rmaClaims', payload.id)).toMatchObject({status: 'traded_in'});
+  });
+
+  test.each([
+    ['A1', 'replaced'],
+    ['A3', 'traded_in'],
+  ])('of %s leaves the claim that replaced A1 by A3 %s', async (serial, status) => {
+    await shop.receivePhone('A3');
+    const {claimId: id} = await shop.openClaim('A1', saleId);
+    const replacementUnitId = shop.getUnitId('A3');
+    await shop.runOperation('rma.transition', {id, status: 'replaced', replacementUnitId});
+
+    await shop.buyUsedPhone(serial);
+
+    expect(await shop.store.getRow('rmaClaims', id)).toMatchObject({status});
+  });
 });

@@ -2,7 +2,7 @@ import type {StockUnit} from '../../entities/inventory';
 import type {RmaClaim} from '../../entities/service';
 import type {OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
-import type {OperationIssue} from '../outcome';
+import {OperationRejectedError, type OperationIssue} from '../outcome';
 import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import {requireRow} from '../tenantStore';
 
@@ -12,6 +12,9 @@ async function takeFaultyUnit(
   claim: RmaClaim,
   replacementUnitId: string,
 ): Promise<StockUnit | null> {
+  if (claim.stockUnitId === null) {
+    throw new OperationRejectedError('invalid_operation', `claim ${claim.id} has no stockUnitId`);
+  }
   const faultyUnit = await requireRow(context.store, 'stockUnits', claim.stockUnitId);
   if (faultyUnit.currentSaleId !== claim.saleId || claim.replacementUnitId !== null) {
     return null;

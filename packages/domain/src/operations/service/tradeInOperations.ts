@@ -29,6 +29,7 @@ import {
   type UnitEventFields,
 } from '../stock/stockUnits';
 import {assertNewRow, insertNewRow, type TenantStore} from '../tenantStore';
+import {cancelClaims, listOpenDeviceClaims} from './openClaims';
 
 export const MIN_TRADE_IN_PHOTO_COUNT = 2;
 
@@ -167,6 +168,9 @@ export const createTradeInOperation = defineOperation({
       grade: payload.grade,
       priceMinor: payload.priceMinor,
       payoutMethod: payload.payoutMethod,
+      productId: payload.productId,
+      resalePriceMinor: payload.resalePriceMinor,
+      resaleWarrantyMonths: payload.resaleWarrantyMonths,
       createdAt,
       tradeInDate: getDhakaDate(createdAt),
     });
@@ -174,6 +178,10 @@ export const createTradeInOperation = defineOperation({
     if (conflictingUnit) {
       const issue = await createUnitIssue(store, 'serial_already_exists', conflictingUnit);
       issues.push({...issue, amountMinor: payload.priceMinor});
+    } else {
+      const serials = [payload.serial, payload.secondarySerial];
+      const claims = await listOpenDeviceClaims(store, knownUnits.at(0)?.id ?? null, serials);
+      await cancelClaims(context, claims, 'traded_in');
     }
     return createOutcome(issues);
   },

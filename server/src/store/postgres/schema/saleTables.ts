@@ -57,6 +57,7 @@ export const saleLines = defineTenantTable(
     lineIndex: integer().notNull(),
     productId: uuid(),
     isService: boolean().notNull().default(false),
+    claimId: uuid(),
     nameBn: text().notNull(),
     nameEn: text().notNull(),
     brand: text(),

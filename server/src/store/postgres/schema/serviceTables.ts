@@ -5,7 +5,7 @@ import {
   TRADE_IN_GRADES,
   type ClaimHistoryEntry,
 } from '@torit/domain';
-import {boolean, date, json, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, date, integer, json, text, uuid} from 'drizzle-orm/pg-core';
 import {bytea, isoTimestamp, money} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
 import {stockUnits} from './inventoryTables';
@@ -14,8 +14,14 @@ import {sales} from './saleTables';
 export const rmaClaims = defineTenantTable(
   'rma_claims',
   {
-    stockUnitId: uuid().notNull(),
-    saleId: uuid().notNull(),
+    stockUnitId: uuid(),
+    saleId: uuid(),
+    saleLineId: uuid(),
+    pieceCount: integer().notNull().default(1),
+    deviceName: text(),
+    deviceSerial: text(),
+    customerName: text(),
+    customerPhone: text(),
     branchId: uuid().notNull(),
     fault: text().notNull(),
     photoIds: uuid().array().notNull(),
@@ -23,9 +29,12 @@ export const rmaClaims = defineTenantTable(
     history: json().$type<ClaimHistoryEntry[]>().notNull(),
     isPaidRepair: boolean().notNull(),
     replacementUnitId: uuid(),
+    chargeMinor: money(),
+    chargeSaleIds: uuid().array().notNull().default([]),
     createdAt: isoTimestamp().notNull(),
   },
   {
+    indexes: ['replacementUnitId', 'deviceSerial'],
     foreignKeys: [
       ['stockUnitId', stockUnits],
       ['saleId', sales],
@@ -46,6 +55,9 @@ export const tradeIns = defineTenantTable(
     grade: text({enum: TRADE_IN_GRADES}).notNull(),
     priceMinor: money().notNull(),
     payoutMethod: text({enum: PAYOUT_METHODS}).notNull(),
+    productId: uuid(),
+    resalePriceMinor: money(),
+    resaleWarrantyMonths: integer(),
     createdAt: isoTimestamp().notNull(),
     tradeInDate: date().notNull(),
   },
