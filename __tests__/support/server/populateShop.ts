@@ -8,6 +8,7 @@ import {
 import {
   buildBranch,
   buildBulkProduct,
+  buildClosePayload,
   buildCustomer,
   buildReturnPayload,
   buildTradeInPayload,
@@ -154,18 +155,7 @@ export async function populateShop(owner: StaffClient) {
       amountMinor: 120_00,
       note: 'Tea',
     },
-    'drawer.closeDay': {
-      id: generateId(),
-      branchId,
-      previousCloseId: null,
-      isRecount: false,
-      openingMinor: 0,
-      expectedMinor: 0,
-      saleCount: 0,
-      countedMinor: 0,
-      retainedMinor: 0,
-      note: null,
-    },
+    'drawer.closeDay': buildClosePayload(branchId),
     'rma.create': {
       id: claimId,
       stockUnitId: deriveStockUnitId(business.id, 'A1'),
