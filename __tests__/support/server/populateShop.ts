@@ -7,10 +7,12 @@ import {
 } from '@torit/domain';
 import {
   buildBranch,
+  buildBulkLine,
   buildBulkProduct,
   buildClosePayload,
   buildCustomer,
   buildReturnPayload,
+  buildSalePayload,
   buildTradeInPayload,
   SAMPLE_JPEG_BASE64,
 } from '../../../dev/fixtures';
@@ -88,6 +90,7 @@ export async function populateShop(owner: StaffClient) {
     ),
     buildOp(owner, 'tradeIn.create', tradeIn, {approverId: owner.staff.id}),
     buildOp(owner, 'stock.receiveUnits', buildUnitReceipt('A3')),
+    buildOp(owner, 'drawer.closeDay', buildClosePayload(branchId)),
   ]);
   await callApi(owner, 'PUT /credentials/sms', SMS_CREDENTIALS);
   await callApi(owner, `PUT /photos/${tradeIn.nidPhotoId}`, NID_PHOTO);
