@@ -37,6 +37,19 @@ test('gives each business its own 256-bit key', async () => {
   expect(key).not.toBe(await platform.secureStorage.getItem('databaseKey.x'));
 });
 
+test('raises the page cache from op-sqlite’s default to 16,000 KiB', async () => {
+  let connection;
+  async function openDatabase(fileName, encryptionKey) {
+    connection = await platform.sqlite.openDatabase(fileName, encryptionKey);
+    await connection.executeStatement('PRAGMA cache_size = -2000', []);
+    return connection;
+  }
+
+  await openShopDatabase({...platform, sqlite: {...platform.sqlite, openDatabase}}, SHOP_X);
+
+  expect(await connection.executeStatement('PRAGMA cache_size', [])).toEqual([[-16000]]);
+});
+
 test.each([
   ['throws', throwKeychainError, 'the Keychain is locked'],
   ['finds no key', async () => null, 'secureStorage has no key'],

@@ -86,6 +86,8 @@ export async function openShopDatabase(
     await connection.executeStatement('PRAGMA journal_mode = WAL', []);
     // FULL flushes each commit, so a confirmed sale survives a loss of power.
     await connection.executeStatement('PRAGMA synchronous = FULL', []);
+    // In KiB. op-sqlite's default is 2,000, and SQLCipher decrypts a page again on each cache miss.
+    await connection.executeStatement('PRAGMA cache_size = -16000', []);
     await migrateDatabase(connection);
   } catch (error) {
     await connection.closeConnection();
