@@ -12,9 +12,29 @@ test.each([
 
 test.each([
   [en, '1 Jul 2026, 12:05 AM'],
-  [bn, '১ জুলাই ২০২৬, ১২:০৫ AM'],
+  [bn, '১ জুলাই ২০২৬, রাত ১২:০৫'],
 ])('formats a timestamp in Dhaka time (%#)', (formatters, expectedText) => {
   expect(formatters.formatDateTime('2026-06-30T18:05:00.000Z')).toBe(expectedText);
+});
+
+test.each([
+  ['00:00', '12:00 AM', 'রাত ১২:০০'],
+  ['03:59', '3:59 AM', 'রাত ৩:৫৯'],
+  ['04:00', '4:00 AM', 'ভোর ৪:০০'],
+  ['06:00', '6:00 AM', 'সকাল ৬:০০'],
+  ['11:59', '11:59 AM', 'সকাল ১১:৫৯'],
+  ['12:00', '12:00 PM', 'দুপুর ১২:০০'],
+  ['15:00', '3:00 PM', 'বিকাল ৩:০০'],
+  ['18:00', '6:00 PM', 'সন্ধ্যা ৬:০০'],
+  ['20:00', '8:00 PM', 'রাত ৮:০০'],
+  ['23:59', '11:59 PM', 'রাত ১১:৫৯'],
+])('formats %s in Dhaka as %s and %s', (time, expectedEnglish, expectedBengali) => {
+  const timestamp = `2027-01-07T${time}:00+06:00`;
+
+  expect([en.formatTime(timestamp), bn.formatTime(timestamp)]).toEqual([
+    expectedEnglish,
+    expectedBengali,
+  ]);
 });
 
 test('formats a month in Bengali', () => {

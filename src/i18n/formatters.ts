@@ -23,6 +23,17 @@ import {joinDetails} from './joinDetails';
 
 const DATE_LOCALES = {bn, en: enUS};
 
+/** Bengali names the part of the day before the time. `endHour` is exclusive. */
+const BENGALI_DAY_PERIODS = [
+  {endHour: 4, label: 'রাত'},
+  {endHour: 6, label: 'ভোর'},
+  {endHour: 12, label: 'সকাল'},
+  {endHour: 15, label: 'দুপুর'},
+  {endHour: 18, label: 'বিকাল'},
+  {endHour: 20, label: 'সন্ধ্যা'},
+  {endHour: 24, label: 'রাত'},
+];
+
 /** A `date` is `yyyy-MM-dd`, a `month` is `yyyy-MM`, and a `timestamp` is shown in Dhaka time. */
 export interface Formatters {
   language: Language;
@@ -42,7 +53,7 @@ export interface Formatters {
   formatDateWithWeekday(date: string): string;
   /** `January 2027` */
   formatMonth(month: string): string;
-  /** `3:10 PM` */
+  /** `3:10 PM`, `বিকাল ৩:১০` */
   formatTime(timestamp: string): string;
   /** `7 Jan 2027, 3:10 PM` */
   formatDateTime(timestamp: string): string;
@@ -54,13 +65,22 @@ export interface Formatters {
   formatProductDetails(product: Product): string;
 }
 
+function formatTwelveHourTime(timestamp: string, language: Language): string {
+  const [hourText, minuteText] = getDhakaTime(timestamp).split(':');
+  const hour = Number(hourText);
+  const time = localizeDigits(`${hour % 12 || 12}:${minuteText}`, language);
+  if (language === 'en') {
+    return `${time} ${hour < 12 ? 'AM' : 'PM'}`;
+  }
+  const [period] = BENGALI_DAY_PERIODS.filter(({endHour}) => hour < endHour);
+  return `${period.label} ${time}`;
+}
+
 function createFormatters(language: Language): Formatters {
   const formatCalendarDate = (date: string, pattern: string): string =>
     localizeDigits(format(parseISO(date), pattern, {locale: DATE_LOCALES[language]}), language);
   const formatDate = (date: string): string => formatCalendarDate(date, 'd MMM yyyy');
-  // The fixed date has no daylight saving change in any device time zone.
-  const formatTime = (timestamp: string): string =>
-    localizeDigits(format(parseISO(`2001-01-10T${getDhakaTime(timestamp)}`), 'h:mm a'), language);
+  const formatTime = (timestamp: string): string => formatTwelveHourTime(timestamp, language);
 
   return {
     language,

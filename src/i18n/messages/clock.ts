@@ -49,10 +49,10 @@ export const clock = defineMessages({
       year: 'সাল',
       hour: 'ঘণ্টা (১–১২)',
       minute: 'মিনিট',
-      period: 'AM না PM',
+      period: 'দুপুর ১২টার আগে না পরে',
     },
-    periods: {am: 'AM (দুপুরের আগে)', pm: 'PM (দুপুর থেকে)'},
-    choosePeriod: 'AM না PM, বেছে নিন',
+    periods: {am: 'দুপুর ১২টার আগে', pm: 'দুপুর ১২টা বা পরে'},
+    choosePeriod: 'দুপুর ১২টার আগে না পরে, বেছে নিন',
     tooEarly: 'শেষ সিঙ্কের ({{lastSync}}) আগের সময় দেওয়া যাবে না',
     tooLate:
       'এটি শেষ সিঙ্কের ({{lastSync}}) {{dayCount, number}} দিনেরও পরে। তারিখ দেখে নিন, অথবা ফোনের ঘড়ি ঠিক করুন',
