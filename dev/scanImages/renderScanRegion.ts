@@ -1,7 +1,11 @@
 import {toBuffer} from 'bwip-js/node';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import type {ScanMode} from '../../src/platform/camera';
-import {calculateScanRectangle, limitSize} from '../../src/platform/native/camera/geometry';
+import {
+  calculateScanRectangle,
+  limitSize,
+  type Size,
+} from '../../src/platform/native/camera/geometry';
 import {MAX_REGION_SIDE_PIXELS, type RgbaImage} from '../../src/platform/native/camera/scanDecoder';
 
 interface PrintedCode {
@@ -10,12 +14,16 @@ interface PrintedCode {
   text: string;
 }
 
-interface Distortion {
+interface CaptureConditions {
   blurSigmaPixels?: number;
   rotationDegrees?: number;
+  viewSize?: Size;
+  /** The width of a barcode's narrowest bar. By default the code spans `CODE_WIDTH_FRACTION`. */
+  moduleWidthPixels?: number;
 }
 
-const VIEW_SIZE = {width: 1080, height: 1920};
+const DEFAULT_VIEW_SIZE = {width: 1080, height: 1920};
+const SOURCE_MODULE_WIDTH_PIXELS = 4;
 const CODE_WIDTH_FRACTION = 0.7;
 const CODE_HEIGHT_FRACTION = 0.7;
 const INK_OPACITY = 0.8;
@@ -26,10 +34,15 @@ const canvasKitPromise = initializeCanvasKit();
 export async function renderScanRegion(
   scanMode: ScanMode,
   codes: PrintedCode[],
-  {blurSigmaPixels = 0, rotationDegrees = 0}: Distortion = {},
+  {
+    blurSigmaPixels = 0,
+    rotationDegrees = 0,
+    viewSize = DEFAULT_VIEW_SIZE,
+    moduleWidthPixels,
+  }: CaptureConditions = {},
 ): Promise<RgbaImage> {
   const canvasKit = await canvasKitPromise;
-  const region = calculateScanRectangle(VIEW_SIZE, scanMode);
+  const region = calculateScanRectangle(viewSize, scanMode);
   const {width, height} = limitSize(region, MAX_REGION_SIDE_PIXELS[scanMode]);
   const surface = canvasKit.MakeSurface(width, height);
   if (surface === null) {
@@ -52,15 +65,20 @@ export async function renderScanRegion(
 
   const rowHeight = height / codes.length;
   for (const [rowIndex, {symbology, text}] of codes.entries()) {
-    const image = canvasKit.MakeImageFromEncoded(await toBuffer({bcid: symbology, text, scale: 4}));
+    const image = canvasKit.MakeImageFromEncoded(
+      await toBuffer({bcid: symbology, text, scale: SOURCE_MODULE_WIDTH_PIXELS}),
+    );
     if (image === null) {
       throw new Error(`Cannot decode the PNG for symbology ${symbology}`);
     }
     const source = canvasKit.XYWHRect(0, 0, image.width(), image.height());
+    const codeWidth = moduleWidthPixels
+      ? (image.width() / SOURCE_MODULE_WIDTH_PIXELS) * moduleWidthPixels
+      : width * CODE_WIDTH_FRACTION;
     const destination = canvasKit.XYWHRect(
-      (width * (1 - CODE_WIDTH_FRACTION)) / 2,
+      (width - codeWidth) / 2,
       rowHeight * (rowIndex + (1 - CODE_HEIGHT_FRACTION) / 2),
-      width * CODE_WIDTH_FRACTION,
+      codeWidth,
       rowHeight * CODE_HEIGHT_FRACTION,
     );
     canvas.drawImageRectOptions(

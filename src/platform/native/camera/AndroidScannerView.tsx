@@ -5,6 +5,7 @@ import {BackCamera} from './BackCamera';
 import {decodeScanRegion} from './scanDecoder';
 import {startScanLoop} from './scanLoop';
 import {captureScanRegion} from './scanSnapshot';
+import {applyScanZoom} from './scanZoom';
 
 /** Decodes preview snapshots with ZXing, because vision-camera's own scanner bundles ML Kit. */
 export function AndroidScannerView({
@@ -23,6 +24,7 @@ export function AndroidScannerView({
     if (!isPreviewRunning || camera === null) {
       return undefined;
     }
+    applyScanZoom(camera.controller, scanMode);
     return startScanLoop({
       captureRegion: () => captureScanRegion(camera, scanMode),
       decodeRegion: image => decodeScanRegion(image, scanMode),

@@ -10,6 +10,7 @@ import type {ScanMode, ScannerViewProps} from '../../camera';
 import {BackCamera} from './BackCamera';
 import {calculateScanRectangle, findCentralCode, type Size} from './geometry';
 import {normalizeEan13} from './normalizeEan13';
+import {applyScanZoom} from './scanZoom';
 
 const OBJECT_TYPES: Record<ScanMode, ScannedObjectType[]> = {
   barcode: ['code-128', 'code-39', 'ean-13', 'ean-8'],
@@ -44,6 +45,12 @@ export function IosScannerView({
     }
   }
 
+  function handlePreviewChange(isPreviewRunning: boolean): void {
+    if (isPreviewRunning) {
+      applyScanZoom(cameraRef.current?.controller, scanMode);
+    }
+  }
+
   const objectOutput = useObjectOutput({
     types: OBJECT_TYPES[scanMode],
     onObjectsScanned: handleObjectsScanned,
@@ -55,6 +62,7 @@ export function IosScannerView({
       outputs={[objectOutput]}
       isTorchOn={isTorchOn}
       onLayout={event => setViewSize(event.nativeEvent.layout)}
+      onPreviewChange={handlePreviewChange}
       onError={onError}
     />
   );

@@ -1,5 +1,6 @@
 import {renderScanRegion} from '../../../../dev/scanImages/renderScanRegion';
 import {decodeScanRegion} from './scanDecoder';
+import {SCAN_ZOOM_FACTORS} from './scanZoom';
 
 const IMEI = '356938035643809';
 const MERCHANT_PAYLOAD =
@@ -47,6 +48,26 @@ describe.each(DISTORTIONS)('$name image', distortion => {
     const image = await renderScanRegion('qr', [{symbology: 'qrcode', text}], distortion);
 
     expect(decodeWithoutTextDecoder(image, 'qr')).toBe(text);
+  });
+});
+
+describe('a blurred IMEI barcode on a 720p screen', () => {
+  async function scanAtZoom(zoomFactor: number) {
+    const image = await renderScanRegion('barcode', [{symbology: 'code128', text: IMEI}], {
+      viewSize: {width: 720, height: 1280},
+      moduleWidthPixels: 2 * zoomFactor,
+      blurSigmaPixels: 1.5,
+      rotationDegrees: 3,
+    });
+    return decodeScanRegion(image, 'barcode');
+  }
+
+  test('is unreadable without zoom', async () => {
+    expect(await scanAtZoom(1)).toBeNull();
+  });
+
+  test('is read at the zoom that the scanner starts with', async () => {
+    expect(await scanAtZoom(SCAN_ZOOM_FACTORS.barcode)).toBe(IMEI);
   });
 });
 
