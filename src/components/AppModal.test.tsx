@@ -1,5 +1,6 @@
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Modal, Platform} from 'react-native';
+import {FullWindowOverlay} from 'react-native-screens';
 import {AppModal} from './AppModal';
 
 afterEach(() => {
@@ -19,4 +20,18 @@ test.each([
   );
 
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(expectedCount);
+});
+
+test('on iOS, an overlay that mounts with its parent mounts again once the parent is shown', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  render(
+    <AppModal onClose={jest.fn()}>
+      <AppModal onClose={jest.fn()} />
+    </AppModal>,
+  );
+  const initialOverlay = screen.UNSAFE_getByType(FullWindowOverlay);
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+
+  expect(screen.UNSAFE_getByType(FullWindowOverlay) === initialOverlay).toBe(false);
 });

@@ -2,13 +2,17 @@ import {
   createContext,
   useContext,
   useLayoutEffect,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
 import {FullWindowOverlay} from 'react-native-screens';
 
-const IsInsideModalContext = createContext(false);
+type ModalStatus = 'presenting' | 'presented';
+
+/** Null outside any modal. */
+const ParentModalStatusContext = createContext<ModalStatus | null>(null);
 
 /** A modal is a window of its own, so hiding its parent view does not hide it. */
 export const AreModalsHiddenContext = createContext(false);
@@ -16,6 +20,24 @@ export const AreModalsHiddenContext = createContext(false);
 interface AppModalProps extends PropsWithChildren {
   /** Called by Android's back button and VoiceOver's escape gesture. */
   onClose(): void;
+}
+
+function NativeModal({onClose, children}: AppModalProps): ReactNode {
+  // Only iOS needs the change of status, so Android is spared its render.
+  const [status, setStatus] = useState<ModalStatus>(
+    Platform.OS === 'ios' ? 'presenting' : 'presented',
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onShow={() => setStatus('presented')}
+      onRequestClose={onClose}>
+      <ParentModalStatusContext value={status}>{children}</ParentModalStatusContext>
+    </Modal>
+  );
 }
 
 /**
@@ -32,7 +54,7 @@ function NestedIosModal({children}: PropsWithChildren): ReactNode {
 
 /** Lets the modals among `children` open over any other modal without being rendered inside it. */
 export function TopmostModalScope({children}: PropsWithChildren): ReactNode {
-  return <IsInsideModalContext value>{children}</IsInsideModalContext>;
+  return <ParentModalStatusContext value="presented">{children}</ParentModalStatusContext>;
 }
 
 /**
@@ -40,7 +62,7 @@ export function TopmostModalScope({children}: PropsWithChildren): ReactNode {
  * that one's `children`, because iOS presents only one modal per screen.
  */
 export function AppModal({onClose, children}: AppModalProps): ReactNode {
-  const isNested = useContext(IsInsideModalContext);
+  const parentStatus = useContext(ParentModalStatusContext);
   if (useContext(AreModalsHiddenContext)) {
     return null;
   }
@@ -55,19 +77,12 @@ export function AppModal({onClose, children}: AppModalProps): ReactNode {
       {children}
     </View>
   );
-  if (isNested && Platform.OS === 'ios') {
-    return <NestedIosModal>{content}</NestedIosModal>;
+  if (parentStatus !== null && Platform.OS === 'ios') {
+    // An overlay that mounts with its parent, as after an unlock, enters the window first and lies
+    // behind it. The key mounts it again once the parent is presented.
+    return <NestedIosModal key={parentStatus}>{content}</NestedIosModal>;
   }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}>
-      <IsInsideModalContext value>{content}</IsInsideModalContext>
-    </Modal>
-  );
+  return <NativeModal onClose={onClose}>{content}</NativeModal>;
 }
 
 const styles = StyleSheet.create({
