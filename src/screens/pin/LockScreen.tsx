@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {BackHandler, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, Card, Column, Logo} from '../../components';
 import {AppModal, TopmostModalScope} from '../../components/AppModal';
@@ -17,7 +17,7 @@ export function LockScreen(): ReactNode {
   const {business, branch} = useShopProfile();
   return (
     <TopmostModalScope>
-      <AppModal onClose={() => undefined}>
+      <AppModal onClose={() => BackHandler.exitApp()}>
         <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap="xs" style={styles.heading}>
