@@ -5,10 +5,10 @@ import {useScanRejection} from '../hooks/useScanRejection';
 import {
   createStylesHook,
   FONT_FAMILIES,
+  getInputTextStyle,
   MIN_TOUCH_SIZE,
   RADII,
   SPACING,
-  TEXT_SIZES,
   useTheme,
 } from '../theme';
 import {Row} from './Layout';
@@ -94,7 +94,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: 0,
     paddingVertical: SPACING.sm,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_SIZES.body.fontSize,
+    ...getInputTextStyle('body'),
     color: colors.textPrimary,
   },
   lastChild: {marginRight: SPACING.md},

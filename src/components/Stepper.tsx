@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {useFormatters} from '../hooks/useFormatters';
 import {useScanRejection} from '../hooks/useScanRejection';
-import {createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, TEXT_SIZES} from '../theme';
+import {createStylesHook, FONT_FAMILIES, getInputTextStyle, MIN_TOUCH_SIZE, RADII} from '../theme';
 import type {ButtonAction} from './Button';
 import {Icon} from './Icon';
 import {Row} from './Layout';
@@ -111,8 +111,8 @@ const useStyles = createStylesHook(colors => ({
     padding: 0,
     textAlign: 'center',
     fontFamily: FONT_FAMILIES.bold,
-    fontSize: TEXT_SIZES.heading.fontSize,
+    ...getInputTextStyle('heading'),
     color: colors.textPrimary,
   },
-  compactInput: {width: MIN_TOUCH_SIZE, fontSize: TEXT_SIZES.body.fontSize},
+  compactInput: {width: MIN_TOUCH_SIZE, ...getInputTextStyle('body')},
 }));

@@ -1,4 +1,5 @@
 export * from '../assets/fontFamilies';
 export * from './colors';
 export * from './metrics';
+export * from './typography';
 export * from './useTheme';

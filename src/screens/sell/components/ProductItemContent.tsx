@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, HighlightedText} from '../../../components';
-import {RADII, SPACING, TONE_COLOR_NAMES, useTheme} from '../../../theme';
+import {getFilledTextStyle, RADII, SPACING, TONE_COLOR_NAMES, useTheme} from '../../../theme';
 import type {ProductSummary} from '../useProductSummary';
 
 function Description({
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     minWidth: 24,
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 2,
+    ...getFilledTextStyle('small', 2),
     borderRadius: RADII.field,
   },
   stock: {
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
     overflow: 'hidden',
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 1,
+    ...getFilledTextStyle('caption', 1),
     borderRadius: RADII.badge,
   },
 });
