@@ -46,8 +46,9 @@ export async function populateShop(owner: StaffClient) {
     payments: [{method: 'emi', trxId: null, amountMinor: phone.priceMinor}],
   });
   const [saleToVoid, saleToReturn] = [buildCableSale(), buildCableSale()];
+  const saleToCorrect = buildPhoneSale('A3');
   const saleInConflict = buildCableSale({customer: buildCustomer()});
-  const tradeIn = buildTradeInPayload({branchId, productId: phone.id});
+  const tradeIn = buildTradeInPayload({branchId, productId: phone.id, payoutMethod: 'credit'});
   const cableRefund = {method: 'cash', amountMinor: cable.priceMinor} as const;
   const collectionId = generateId();
   const otherBranch = buildBranch({name: 'Uttara', code: 'UTT'});
@@ -127,7 +128,21 @@ export async function populateShop(owner: StaffClient) {
     },
     'stock.writeOffUnit': unitCorrection,
     'stock.restockUnit': unitCorrection,
-    'sale.create': buildPhoneSale('A3'),
+    'sale.create': saleToCorrect,
+    'sale.correctPayment': {
+      saleId: saleToCorrect.id,
+      paymentIndex: 0,
+      previousTender: {method: 'cash', trxId: null},
+      tender: {method: 'card', trxId: null},
+    },
+    'sale.addCustomer': {saleId: saleToCorrect.id, customer},
+    'sale.changeUnit': {
+      saleId: saleToCorrect.id,
+      saleLineId: deriveSaleLineId(saleToCorrect.id, 0),
+      previousUnitId: deriveStockUnitId(business.id, 'A3'),
+      stockUnitId: deriveStockUnitId(business.id, 'A4'),
+    },
+    'credit.payOut': {...cableRefund, id: generateId(), creditId: tradeIn.id, branchId},
     'sale.void': {
       saleId: saleToVoid.id,
       branchId,
