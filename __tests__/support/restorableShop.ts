@@ -2,12 +2,10 @@ import {generateId} from '@torit/domain';
 import {
   createFakeDevice,
   createShopOnDevice,
-  openDeviceSession,
   sellLines,
   signInDevice,
   stockBulkProduct,
   stockSerializedProduct,
-  type SignedInDevice,
 } from '../../dev/devices';
 import {createFakeClock} from '../../dev/fakes/fakeClock';
 import {createFakeServer} from '../../dev/fakeServer';
@@ -15,28 +13,6 @@ import {buildBulkLine} from '../../dev/fixtures';
 import {createTestDatabase, queryDatabase} from '../../dev/postgres';
 import {backUpBusiness} from '../../dev/postgres/businessBackups';
 import {createPostgresStore} from '../../server/src/store/postgres/postgresStore';
-import {isRecoveryError} from '../../src/sync/recovery';
-
-function ignoreRecoveryError(error: unknown) {
-  if (!isRecoveryError(error)) {
-    throw error;
-  }
-}
-
-/** Lets each device report, push once the recovery has ended, and pull what the others pushed. */
-export async function syncDevices(...devices: SignedInDevice[]) {
-  for (const device of [...devices, ...devices, ...devices]) {
-    await device.syncNow().catch(ignoreRecoveryError);
-  }
-}
-
-/** Like `signInDevice`, also while a recovery refuses the first sync. */
-export function signInDuringRecovery(device, email: string) {
-  return signInDevice(device, {email}).catch(error => {
-    ignoreRecoveryError(error);
-    return openDeviceSession(device);
-  });
-}
 
 /** Returns a shop with 200 cables and the phones A1 and A2, on an owner's and a cashier's device. */
 export async function createRestorableShop(server, databaseUrl: string) {

@@ -1,4 +1,5 @@
 export * from './fakeDevice';
+export * from './recoveryActions';
 export * from './saleActions';
 export * from './sharedDevice';
 export * from './shopActions';

@@ -1,6 +1,7 @@
 import type {OperationResult, OutboxOp} from '@torit/domain';
 import type {RandomGenerator} from '../fixtures';
 import type {MoneyRecord} from './moneyRecord';
+import type {Restore} from './restores';
 import type {ServerCluster} from './servers';
 
 /** The state of one seed's run. */
@@ -13,5 +14,7 @@ export interface SimulationContext {
   confirmedSaleTotals: Map<string, number>;
   moneyRecord: MoneyRecord;
   /** Every result that a server produced, whether or not a device received it. */
-  serverResults: (OperationResult & Pick<OutboxOp, 'operationType' | 'payload' | 'createdAt'>)[];
+  serverResults: (OperationResult &
+    Pick<OutboxOp, 'operationType' | 'payload' | 'createdAt'> & {restoreCount: number})[];
+  restores: Restore[];
 }

@@ -30,7 +30,7 @@ interface FaultyNetwork extends ApiEndpoint {
 
 /** Returns one device's route to the cluster. Faults affect only the sync routes. */
 export function createFaultyNetwork(
-  {cluster, random, events, serverResults}: SimulationContext,
+  {cluster, random, events, serverResults, restores}: SimulationContext,
   deviceFaults: DeviceFaults,
 ): FaultyNetwork {
   const delayedRequests: [url: string, init: RequestInit][] = [];
@@ -55,6 +55,7 @@ export function createFaultyNetwork(
           operationType: operations[index].operationType,
           payload: operations[index].payload,
           createdAt: operations[index].createdAt,
+          restoreCount: restores.length,
         })),
       );
     }
@@ -66,7 +67,7 @@ export function createFaultyNetwork(
     const fault = random.pickItem(
       NETWORK_FAULTS.filter(name => name !== 'proxy 413' || readOperations(init).length > 1),
     );
-    events.push(`fault: ${fault} (${init.method === 'POST' ? 'push' : 'pull'})`);
+    events.push(`fault: ${fault} (${new URL(url).pathname})`);
     switch (fault) {
       case 'proxy 413':
         return new Response('Request Entity Too Large', {status: 413});

@@ -22,7 +22,7 @@ const DEFECT_REASONS: RejectionReason[] = [
 ];
 
 /** These move neither money nor goods. The rejection of any other operation is a violation. */
-const REJECTABLE_OPERATION_TYPES: string[] = [
+export const REJECTABLE_OPERATION_TYPES: string[] = [
   'sale.resolve',
   'product.update',
   'customer.update',
@@ -40,7 +40,8 @@ function serializeCanonically(value: unknown): string {
 export function* checkResults({serverResults}: SimulationContext): Violations {
   const committedResults = new Map<string, string>();
   for (const result of serverResults) {
-    const {operationId, operationType} = result;
+    const {operationId, operationType, restoreCount} = result;
+    const resultKey = `${operationId}/${restoreCount}`;
     if (result.status === 'rejected') {
       if (
         !REJECTABLE_OPERATION_TYPES.includes(operationType) ||
@@ -48,9 +49,9 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
       ) {
         yield `${operationType} ${operationId} was rejected as ${result.reason}`;
       }
-    } else if (!committedResults.has(operationId)) {
-      committedResults.set(operationId, serializeCanonically(result));
-    } else if (committedResults.get(operationId) !== serializeCanonically(result)) {
+    } else if (!committedResults.has(resultKey)) {
+      committedResults.set(resultKey, serializeCanonically(result));
+    } else if (committedResults.get(resultKey) !== serializeCanonically(result)) {
       yield `${operationType} ${operationId} was committed with two different results`;
     }
   }
@@ -98,7 +99,8 @@ export function* checkAuthors({flaggedOperations}: Tables): Violations {
   }
 }
 
-export function* checkSeries({sales, creditNotes}: Tables): Violations {
+/** A series has no gap, apart from the numbers that a recovery has reported as lost. */
+export function* checkSeries({sales, creditNotes, flaggedOperations}: Tables): Violations {
   for (const {id, saleId, creditNoteNo} of creditNotes) {
     const sale = sales.find(candidate => candidate.id === saleId);
     if ((creditNoteNo === null) !== (sale?.receiptNo === null)) {
@@ -108,6 +110,7 @@ export function* checkSeries({sales, creditNotes}: Tables): Violations {
   const documentNumbers = [
     ...sales.flatMap(sale => sale.receiptNo ?? []),
     ...creditNotes.flatMap(creditNote => creditNote.creditNoteNo ?? []),
+    ...flaggedOperations.flatMap(flag => (flag.reason === 'number_lost' && flag.detail) || []),
   ];
   const lastSeqByPrefix = new Map<string, number>();
   for (const documentNo of documentNumbers.sort()) {

@@ -69,3 +69,19 @@ test('fails when plans are stored under the wrong customer', async () => {
 
   expect(violations).toContainEqual(expect.stringMatching(/^phone \d+ has balanceMinor /));
 });
+
+test('fails when a recovery replays nothing', async () => {
+  cluster = await startServerCluster(store => ({
+    ...store,
+    runQueuedTransaction: (businessId, callback) =>
+      store.runQueuedTransaction(businessId, transaction =>
+        callback({...transaction, listRecoveredEntries: async () => []}),
+      ),
+  }));
+
+  const {violations} = await runSimulation(cluster, 2);
+
+  expect(violations).toContainEqual(
+    expect.stringMatching(/^sale.create .* is not in the journal$/),
+  );
+});

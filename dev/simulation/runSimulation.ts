@@ -21,12 +21,21 @@ import {
   checkUnits,
 } from './invariants';
 import {checkLedger} from './moneyRecord';
+import {
+  checkJournal,
+  checkShownNumbers,
+  createRestoreStep,
+  listLossEvents,
+  sortResults,
+} from './restores';
 import type {ServerCluster} from './servers';
 import {createSimulatedDevice, type SimulatedDevice} from './simulatedDevice';
 import {checkCounts, checkSerials, checkTransfers} from './stockInvariants';
 import {readTables, type Tables} from './tables';
 
 const STEP_COUNT = 200;
+/** One round each to notice a restore, to collect the reports, to sign in again and to push. */
+const RECOVERY_ROUND_COUNT = 4;
 
 export interface SimulationReport {
   /** Empty if the run passed. */
@@ -61,6 +70,8 @@ async function setUpShop(
     email: staffEmail,
     roles: ['cashier', 'stock_clerk', 'service_desk', 'buyer'],
   });
+  // Otherwise a recovery would wait for this device.
+  await setupDevice.session.apiClient.sendRequest('POST', '/auth/sign-out');
 
   const devices: SimulatedDevice[] = [];
   for (const branchId of [firstBranchId, firstBranchId, secondBranch.id]) {
@@ -69,10 +80,12 @@ async function setUpShop(
   return {businessId, devices};
 }
 
-/** The first round pushes every outbox, and the second pulls what the other devices pushed. */
+/** The last round pulls what the other devices pushed in the earlier ones. */
 async function syncAndReadTables(devices: SimulatedDevice[]): Promise<Tables[]> {
-  for (const device of devices) {
-    await device.syncWithoutFaults();
+  for (let roundIndex = 0; roundIndex < RECOVERY_ROUND_COUNT; roundIndex += 1) {
+    for (const device of devices) {
+      await device.endFaults();
+    }
   }
   const deviceTables: Tables[] = [];
   for (const device of devices) {
@@ -108,16 +121,28 @@ export async function runSimulation(
     confirmedSaleTotals: new Map(),
     moneyRecord: new Map(),
     serverResults: [],
+    restores: [],
   };
   const {businessId, devices} = await setUpShop(context);
+  // A recovery pauses syncing, so odd seeds have none and interleave more operations.
+  const runRestoreStep =
+    seed % 2 === 0 ? await createRestoreStep(context, businessId, devices) : null;
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     await context.random.pickItem(devices).runStep();
+    await runRestoreStep?.();
   }
   const deviceTables = await syncAndReadTables(devices);
-  const serverTables = await cluster.instances[0].store.readSnapshot(businessId, readTables);
+  const {store} = cluster.instances[0];
+  const serverTables = await store.readSnapshot(businessId, readTables);
+  const journal = await store.readSnapshot(businessId, transaction =>
+    transaction.listRows('journalEntries'),
+  );
+  sortResults(context, journal);
   return {
     violations: [
       ...checkResults(context),
+      ...checkJournal(journal, context),
+      ...checkShownNumbers(serverTables, context),
       ...checkSales(serverTables, context.confirmedSaleTotals),
       ...checkLedger(serverTables.payments, context),
       ...checkBalances(serverTables, context),
@@ -133,6 +158,6 @@ export async function runSimulation(
       ...checkCredits(serverTables),
       ...checkConvergence(serverTables, deviceTables),
     ],
-    events: [...context.events, ...listResultEvents(context)],
+    events: [...context.events, ...listResultEvents(context), ...listLossEvents(serverTables)],
   };
 }

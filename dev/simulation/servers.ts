@@ -4,6 +4,7 @@ import {createFakeClock} from '../fakes/fakeClock';
 import {createFakeServer, type FakeServer} from '../fakeServer';
 import {createMemoryMailer, type MemoryMailer} from '../mail/memoryMailer';
 import {createTestDatabase} from '../postgres';
+import {backUpBusiness, type BusinessBackup} from '../postgres/businessBackups';
 
 const INSTANCE_COUNT = 2;
 const POOL_SIZE = 4;
@@ -16,6 +17,7 @@ const SERVER_TIME = '2027-07-10T06:00:00.000Z';
 export interface ServerCluster {
   instances: FakeServer[];
   mailer: MemoryMailer;
+  backUpBusiness(businessId: string): Promise<BusinessBackup>;
   close(): Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export async function startServerCluster(
   return {
     instances,
     mailer,
+    backUpBusiness: businessId => backUpBusiness(database.url, businessId),
     async close() {
       await Promise.all(instances.map(instance => instance.close()));
       await Promise.all(stores.map(store => store.close()));

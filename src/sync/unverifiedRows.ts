@@ -16,7 +16,12 @@ export async function markRowsUnverified(orm: Orm): Promise<void> {
 }
 
 export async function hasUnverifiedRows(orm: Orm): Promise<boolean> {
-  return (await orm.select().from(unverifiedRows).limit(1)).length > 0;
+  const rows = await orm
+    .select()
+    .from(unverifiedRows)
+    .where(inArray(unverifiedRows.tableName, TABLE_NAMES))
+    .limit(1);
+  return rows.length > 0;
 }
 
 export async function markRowsVerified(orm: Orm, changes: TableChanges[]): Promise<void> {

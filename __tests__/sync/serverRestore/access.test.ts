@@ -1,10 +1,12 @@
-import {createFakeDevice, createShopOnDevice, signInDevice} from '../../../dev/devices';
-import {isBusinessDeleted} from '../../../src/session/deletedBusinesses';
 import {
-  setUpRestorableServer,
+  createFakeDevice,
+  createShopOnDevice,
+  signInDevice,
   signInDuringRecovery,
   syncDevices,
-} from '../../support/restorableShop';
+} from '../../../dev/devices';
+import {isBusinessDeleted} from '../../../src/session/deletedBusinesses';
+import {setUpRestorableServer} from '../../support/restorableShop';
 
 const {createShop, loseBusiness} = setUpRestorableServer();
 
@@ -42,7 +44,7 @@ describe('the token of a cashier who was deactivated after the dump', () => {
   });
 
   test('cannot be replaced by signing in during the recovery', async () => {
-    const device = await signInDuringRecovery(cashier, cashier.email);
+    const device = await signInDuringRecovery(cashier, {email: cashier.email});
     await owner.syncNow();
 
     await expect(device.syncNow()).rejects.toMatchObject({code: 'unauthorized'});

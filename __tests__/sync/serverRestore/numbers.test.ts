@@ -1,11 +1,11 @@
-import {returnLines, sellUnit} from '../../../dev/devices';
+import {returnLines, sellUnit, syncDevices} from '../../../dev/devices';
 import {buildBulkLine, buildCustomer} from '../../../dev/fixtures';
 import {BACKUP_TYPES} from '../../../dev/postgres/businessBackups';
 import {carts} from '../../../src/database/schema';
 import {saveActiveCart} from '../../../src/services/cart.service';
 import {buildCart} from '../../support/carts';
 import {interceptRequests, loseNextResponse} from '../../support/interceptRequests';
-import {setUpRestorableServer, syncDevices} from '../../support/restorableShop';
+import {setUpRestorableServer} from '../../support/restorableShop';
 import {countQueuedOperations, getSales} from '../../support/stockedShop';
 
 const {createShop} = setUpRestorableServer();

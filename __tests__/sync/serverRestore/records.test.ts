@@ -1,13 +1,13 @@
 import {generateId, RECORD_RETENTION_MS} from '@torit/domain';
 import {DEV_SERVER_OPTIONS} from '../../../dev/fakeServer/devServerOptions';
-import {stockBulkProduct} from '../../../dev/devices';
+import {stockBulkProduct, syncDevices} from '../../../dev/devices';
 import {buildCustomer, buildTradeInPayload} from '../../../dev/fixtures';
 import {decryptEnvelope, encryptEnvelope} from '../../../server/src/recovery/envelopes';
 import {createDataCipher} from '../../../server/src/security/dataCipher';
 import {updateDeviceState} from '../../../src/database/deviceState';
 import {outbox, recoveryRecords} from '../../../src/database/schema';
 import {loseNextResponse} from '../../support/interceptRequests';
-import {setUpRestorableServer, syncDevices} from '../../support/restorableShop';
+import {setUpRestorableServer} from '../../support/restorableShop';
 import {listRejectedOperations} from '../../support/stockedShop';
 
 const HOUR_MS = 60 * 60 * 1000;
