@@ -26,7 +26,7 @@ const FIELD_NAMES_BY_TABLE = {
   saleLines: `id saleId lineIndex productId isService nameBn nameEn brand variant stockUnitId
     serial secondarySerial isUsed sellUnit piecesPerUnit qty returnedQty listPriceMinor
     unitPriceMinor discountMinor totalMinor vatRatePct vatMinor warrantyUntil warrantyTermsText
-    hasConflict`,
+    hasConflict claimId`,
   emiTenures: 'id months markupPct isArchived',
   emiPlans: `id planType saleId customerId months markupPct downMinor isCancelled balanceMinor
     nextDueDate createdAt`,
@@ -40,9 +40,10 @@ const FIELD_NAMES_BY_TABLE = {
   dayCloses: `id branchId staffId previousCloseId isRecount openingMinor expectedMinor saleCount
     countedMinor retainedMinor note createdAt closeDate`,
   rmaClaims: `id stockUnitId saleId branchId fault photoIds status history isPaidRepair
-    replacementUnitId createdAt`,
+    replacementUnitId createdAt saleLineId pieceCount deviceName deviceSerial customerName
+    customerPhone chargeMinor chargeSaleIds`,
   tradeIns: `id stockUnitId branchId staffId phoneVerified photoIds grade payoutMethod createdAt
-    tradeInDate`,
+    tradeInDate productId resalePriceMinor resaleWarrantyMonths`,
   flaggedOperations: `id operationType reason detail amountMinor items referenceId staffId
     createdAt isReviewed`,
   approvals: 'id operationType referenceId staffId approverId createdAt',

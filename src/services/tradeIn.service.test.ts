@@ -1,8 +1,8 @@
 import {setUpShop} from '../../__tests__/support/fakeShop';
-import {sellUnit, stockSerializedProduct} from '../../dev/devices';
-import {buildTradeInPayload} from '../../dev/fixtures';
+import {sellLines, sellUnit, stockSerializedProduct} from '../../dev/devices';
+import {buildSerializedLine, buildTradeInPayload} from '../../dev/fixtures';
 import {FIRST_PAGE} from './pagination';
-import {checkTradeInSerials, listTradeIns} from './tradeIn.service';
+import {checkTradeInSerials, getTradeInRecord, listTradeIns} from './tradeIn.service';
 
 test.each([
   ['', '', null, null],
@@ -50,4 +50,31 @@ test.each([
   expect(await listTradeIns(database.orm, {branchId, searchText}, FIRST_PAGE)).toHaveLength(
     expectedCount,
   );
+});
+
+test('buying a unit again leaves its first trade-in unchanged', async () => {
+  const {device} = await setUpShop();
+  const {branchId, businessId, database} = device.session;
+  const product = await stockSerializedProduct(device, []);
+  const otherProduct = await stockSerializedProduct(device, [], {nameEn: 'Galaxy A35'});
+  const payload = buildTradeInPayload({branchId, productId: product.id});
+  await device.commitOperation('tradeIn.create', payload);
+  await sellLines(device, [
+    buildSerializedLine(product, businessId, payload.serial, {isUsed: true}),
+  ]);
+
+  await device.commitOperation(
+    'tradeIn.create',
+    buildTradeInPayload({
+      branchId,
+      productId: otherProduct.id,
+      resalePriceMinor: 19_000_00,
+      resaleWarrantyMonths: 0,
+    }),
+  );
+
+  expect(await getTradeInRecord(database.orm, payload.id)).toMatchObject({
+    tradeIn: {resalePriceMinor: 22_000_00, resaleWarrantyMonths: 1},
+    product: {id: product.id},
+  });
 });

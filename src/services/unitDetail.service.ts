@@ -10,7 +10,7 @@ import {
   type TradeIn,
   type UnitEvent,
 } from '@torit/domain';
-import {desc, eq, inArray} from 'drizzle-orm';
+import {desc, eq, inArray, or} from 'drizzle-orm';
 import {creditNotes, rmaClaims, sales, tradeIns, unitEvents} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
@@ -26,6 +26,7 @@ export interface UnitDetail {
   previousProducts: Product[];
   /** Every sale through which a customer has held the unit. */
   sales: Sale[];
+  /** The claims on the unit, and those whose replacement it is. */
   claims: RmaClaim[];
   creditNotes: CreditNote[];
   tradeIns: TradeIn[];
@@ -59,7 +60,9 @@ export async function getUnitDetail(orm: Orm, stockUnitId: string): Promise<Unit
     claims: await orm
       .select()
       .from(rmaClaims)
-      .where(eq(rmaClaims.stockUnitId, stockUnitId))
+      .where(
+        or(eq(rmaClaims.stockUnitId, stockUnitId), eq(rmaClaims.replacementUnitId, stockUnitId)),
+      )
       .orderBy(desc(rmaClaims.createdAt)),
     creditNotes: await orm
       .select()

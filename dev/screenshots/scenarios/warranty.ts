@@ -75,4 +75,10 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await app.waitForText(t('warranty.actions.returned_to_customer'));
   await app.page.getByText(t('warranty.sale.warrantyUntil')).last().scrollIntoViewIfNeeded();
   await captureScreen('detail-history');
+
+  await app.pressButton(new RegExp(serial));
+  await app.pressButton(t('inventory.restockUnit.title'));
+  await app.fillField(t('inventory.reason'), 'Repaired');
+  await app.pressButton(t('inventory.restockUnit.confirm'));
+  await captureScreen('restock-without-price');
 }

@@ -112,6 +112,8 @@ export const inventory = defineMessages({
     restockUnit: {
       title: 'Restock',
       confirm: 'Put back in stock',
+      sellAsUsed: 'Sell it as used',
+      knownUsed: 'A customer has used it, so it will be sold as used',
       reasonHint: 'Such as repaired or found',
     },
     events: {
@@ -245,6 +247,8 @@ export const inventory = defineMessages({
     restockUnit: {
       title: 'স্টকে ফেরান',
       confirm: 'আবার স্টকে তুলুন',
+      sellAsUsed: 'ব্যবহৃত হিসেবে বিক্রি হবে',
+      knownUsed: 'এটি আগে ব্যবহার হয়েছে, তাই ব্যবহৃত হিসেবে বিক্রি হবে',
       reasonHint: 'যেমন মেরামত হয়েছে বা খুঁজে পাওয়া গেছে',
     },
     events: {

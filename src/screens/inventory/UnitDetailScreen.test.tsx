@@ -26,22 +26,27 @@ async function openFaultyReturn() {
 }
 
 test.each([
-  ['Write off', 'Write off this unit', 'Written off'],
-  ['Restock', 'Put back in stock', 'Restocked'],
-])('an offline "%s" appears on a second device', async (action, confirmLabel, eventName) => {
-  const device = await openFaultyReturn();
-  await pressButton(action);
-  await fillField('Reason', 'Checked');
-  await pressButton(confirmLabel);
-  await screen.findByText('Saved');
+  ['Write off', 'Write off this unit', 'Written off', {}],
+  ['Restock', 'Put back in stock', 'Restocked', {'Resale price': '42,000'}],
+])(
+  'an offline "%s" appears on a second device',
+  async (action, confirmLabel, eventName, valuesByLabel) => {
+    const device = await openFaultyReturn();
+    await pressButton(action);
+    for (const [label, value] of Object.entries({Reason: 'Checked', ...valuesByLabel})) {
+      await fillField(label, value);
+    }
+    await pressButton(confirmLabel);
+    await screen.findByText('Saved');
 
-  await openInventoryOnSecondDevice(device);
-  await openUnit(SOLD_IMEI);
+    await openInventoryOnSecondDevice(device);
+    await openUnit(SOLD_IMEI);
 
-  expect(
-    await screen.findByLabelText(`${eventName} · Checked: 7 Jan 2027, 12:00 PM · Nadia Rahman`),
-  ).toBeVisible();
-});
+    expect(
+      await screen.findByLabelText(`${eventName} · Checked: 7 Jan 2027, 12:00 PM · Nadia Rahman`),
+    ).toBeVisible();
+  },
+);
 
 test('requires a reason for a write-off', async () => {
   const {device} = await setUpShopWithSoldUnit();

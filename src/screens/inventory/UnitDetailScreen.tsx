@@ -7,7 +7,7 @@ import {useGetUnitDetailQuery} from '../../features/inventoryApi';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import type {UnitDetail} from '../../services/unitDetail.service';
-import {UnitCorrectionSheet, type UnitCorrection} from './components/UnitCorrectionSheet';
+import {RestockSheet} from './components/RestockSheet';
 import {
   UnitClaimCard,
   UnitReturnCard,
@@ -16,6 +16,7 @@ import {
 } from './components/UnitRecordCards';
 import {UnitSummaryCard} from './components/UnitSummaryCard';
 import {UnitTimeline} from './components/UnitTimeline';
+import {WriteOffSheet} from './components/WriteOffSheet';
 
 function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
   const {unit} = detail;
@@ -23,7 +24,8 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
   const navigation = useRootNavigation();
   const isStockClerk = useHasRole('stock_clerk');
   const isServiceDesk = useHasRole('service_desk');
-  const [correction, setCorrection] = useState<UnitCorrection | null>(null);
+  const [openSheet, setOpenSheet] = useState<'writeOff' | 'restock' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const canWriteOff = isStockClerk && WRITE_OFF_SOURCE_STATUSES.includes(unit.status);
   const canRestock = isStockClerk && RESTOCK_SOURCE_STATUSES.includes(unit.status);
   const canOpenClaim = isServiceDesk && unit.status === 'sold';
@@ -35,7 +37,7 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
           isFlexible
           variant="secondaryDanger"
           label={t('inventory.writeOffUnit.title')}
-          onPress={() => setCorrection('writeOffUnit')}
+          onPress={() => setOpenSheet('writeOff')}
         />
       )}
       {canRestock && (
@@ -43,7 +45,7 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
           isFlexible
           variant="secondary"
           label={t('inventory.restockUnit.title')}
-          onPress={() => setCorrection('restockUnit')}
+          onPress={() => setOpenSheet('restock')}
         />
       )}
       {canOpenClaim && (
@@ -85,13 +87,8 @@ function UnitDetailView({detail}: {detail: UnitDetail}): ReactNode {
         <UnitTradeInCard key={tradeIn.id} tradeIn={tradeIn} />
       ))}
       <UnitTimeline detail={detail} />
-      {correction && (
-        <UnitCorrectionSheet
-          unit={unit}
-          correction={correction}
-          onClose={() => setCorrection(null)}
-        />
-      )}
+      {openSheet === 'writeOff' && <WriteOffSheet unit={unit} onClose={closeSheet} />}
+      {openSheet === 'restock' && <RestockSheet detail={detail} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ import {useCommitOperationMutation} from '../../features/operationApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useResalePriceConfirmation} from '../../hooks/useResalePriceConfirmation';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {RootScreenProps} from '../../navigation/types';
 import {UnitProductField} from './components/UnitProductField';
@@ -35,12 +36,12 @@ const SERIAL_FIELD_NAMES = ['serial', 'secondarySerial'] as const;
 
 function UnitForm({initialUnit}: {initialUnit: StockUnit}): ReactNode {
   const {t} = useTranslation();
-  const {language, formatMoney} = useFormatters();
+  const {language} = useFormatters();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
   const [serialConfirmation, confirmSerials] = useConfirmation<{serials: string[]}>();
-  const [priceConfirmation, confirmPrice] = useConfirmation();
+  const [priceConfirmation, confirmPrice] = useResalePriceConfirmation();
   // Comparing with a later version would send back the old values of fields that a pull changed.
   const [unit] = useState(initialUnit);
   const form = useForm({
@@ -57,17 +58,7 @@ function UnitForm({initialUnit}: {initialUnit: StockUnit}): ReactNode {
       return false;
     }
     const {costMinor = unit.costMinor, resalePriceMinor} = changes;
-    if (resalePriceMinor === undefined || (resalePriceMinor > 0 && resalePriceMinor >= costMinor)) {
-      return true;
-    }
-    return confirmPrice({
-      title: t('inventory.confirmSave.title'),
-      message: t('inventory.confirmSave.belowCost', {
-        price: formatMoney(resalePriceMinor),
-        cost: formatMoney(costMinor),
-      }),
-      confirmLabel: t('inventory.confirmSave.confirm'),
-    });
+    return resalePriceMinor === undefined || confirmPrice({resalePriceMinor, costMinor});
   }
 
   const {error, isPending, runAction} = useAsyncAction(

@@ -27,11 +27,11 @@ function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {
   );
 }
 
-function PurchaseCard({tradeIn, unit, buyer}: TradeInRecord): ReactNode {
+function PurchaseCard({tradeIn, buyer}: TradeInRecord): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime, formatMoney} = useFormatters();
-  const resalePriceMinor = unit?.resalePriceMinor ?? null;
-  const resaleWarrantyMonths = unit?.resaleWarrantyMonths ?? 0;
+  const {resalePriceMinor} = tradeIn;
+  const resaleWarrantyMonths = tradeIn.resaleWarrantyMonths ?? 0;
   return (
     <Card title={t('tradeIn.detail.purchase')}>
       <DetailRow label={t('tradeIn.price.paid')} value={formatMoney(tradeIn.priceMinor)} />

@@ -2,11 +2,12 @@ import {usePreventRemove} from '@react-navigation/native';
 import {generateId} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DiscardGuard} from '../../components';
+import {ConfirmSheet, DiscardGuard} from '../../components';
 import {useHasRole, useShopProfile} from '../../context/ShopProfileContext';
 import {useShowToast} from '../../context/ToastContext';
 import {useCommitOperationWithPhotosMutation} from '../../features/photoApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useResalePriceConfirmation} from '../../hooks/useResalePriceConfirmation';
 import {useStartExchange} from '../../hooks/useStartExchange';
 import type {RootScreenProps} from '../../navigation/types';
 import {buildTradeInOperation} from './buildTradeInOperation';
@@ -24,6 +25,7 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
   const isCashier = useHasRole('cashier');
   const startExchange = useStartExchange();
   const [commitOperationWithPhotos] = useCommitOperationWithPhotosMutation();
+  const [priceConfirmation, confirmPrice] = useResalePriceConfirmation();
   // Fixed from the start, because the server ties an SMS verification to this id.
   const [tradeInId] = useState(generateId);
   const [stepName, setStepName] = useState<StepName>('device');
@@ -32,7 +34,10 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
   const isDirty = STEP_NAMES.map(name => forms[name].formState.isDirty).includes(true);
 
   const submission = useAsyncAction(
-    forms.price.handleSubmit(async () => {
+    forms.price.handleSubmit(async ({priceMinor, resalePriceMinor}) => {
+      if (!(await confirmPrice({resalePriceMinor, costMinor: priceMinor}))) {
+        return;
+      }
       const values = intakeSchema.parse({
         device: forms.device.getValues(),
         condition: forms.condition.getValues(),
@@ -83,6 +88,11 @@ export function TradeInIntakeScreen({navigation}: RootScreenProps<'TradeInIntake
         />
       );
     case 'price':
-      return <PriceStep form={forms.price} submission={submission} />;
+      return (
+        <>
+          <PriceStep form={forms.price} submission={submission} />
+          {priceConfirmation && <ConfirmSheet {...priceConfirmation} />}
+        </>
+      );
   }
 }

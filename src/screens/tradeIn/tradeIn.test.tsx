@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {deriveStockUnitId, generateId} from '@torit/domain';
 import {
   fillField,
   pressButton,
@@ -258,4 +259,31 @@ describe('going back', () => {
 
     expect(await screen.findByText('No trade-ins yet')).toBeVisible();
   });
+});
+
+test('names the open claim that the trade-in will close', async () => {
+  const {device, saleId} = await openTradeInIntake();
+  const {businessId, branchId} = device.session;
+  const stockUnitId = deriveStockUnitId(businessId, SOLD_IMEI);
+  const claim = {id: generateId(), stockUnitId, saleId, branchId, fault: 'No sound', photoIds: []};
+  await runInApp(() => device.commitOperation('rma.create', claim));
+
+  await fillField('Serial or IMEI', SOLD_IMEI);
+
+  expect(await screen.findByText(/open claim: No sound \(Received\)/)).toBeVisible();
+});
+
+test.each(['0', '2,200'])('asks before saving a resale price of %s', async priceText => {
+  const {device} = await fillThroughSellerStep();
+  await confirmPhoneManually();
+  await pressButton('Next');
+  await fillField('Price paid', '18,000');
+  await fillField('Resale price', priceText);
+
+  await pressButton('Save trade-in');
+
+  expect(
+    await screen.findByText(`It will sell for ৳${priceText}.00, and it cost ৳18,000.00.`),
+  ).toBeVisible();
+  expect(await device.listRows('tradeIns')).toEqual([]);
 });

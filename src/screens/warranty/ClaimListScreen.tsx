@@ -14,7 +14,8 @@ export function ClaimListScreen({sectionSwitch}: ServiceListProps): ReactNode {
   const navigation = useRootNavigation();
   const {branch} = useShopProfile();
   const [searchText, setSearchText] = useState('');
-  const [statusFilter, setStatusFilter] = useState<ClaimStatusFilter>('open');
+  const [chosenFilter, setChosenFilter] = useState<ClaimStatusFilter>();
+  const statusFilter = chosenFilter ?? (searchText.trim() === '' ? 'open' : 'all');
   const query = useListClaimsInfiniteQuery({branchId: branch.id, statusFilter, searchText});
 
   const filterOptions: ChoiceOption<ClaimStatusFilter>[] = [
@@ -22,7 +23,7 @@ export function ClaimListScreen({sectionSwitch}: ServiceListProps): ReactNode {
     {value: 'all', label: t('common.all')},
     ...CLAIM_STATUSES.map(value => ({value, label: t(`labels.claimStatus.${value}`)})),
   ];
-  const showAllAction = {label: t('warranty.list.showAll'), onPress: () => setStatusFilter('all')};
+  const showAllAction = {label: t('warranty.list.showAll'), onPress: () => setChosenFilter('all')};
   const emptyState =
     searchText === '' && (statusFilter === 'open' || statusFilter === 'all') ? (
       <EmptyState
@@ -51,7 +52,7 @@ export function ClaimListScreen({sectionSwitch}: ServiceListProps): ReactNode {
           label={t('warranty.list.status')}
           options={filterOptions}
           value={statusFilter}
-          onChange={setStatusFilter}
+          onChange={setChosenFilter}
         />
       }
       createAction={{

@@ -174,6 +174,34 @@ describe('claim detail', () => {
     expect(await device.listRows('rmaClaims')).toMatchObject([{status: 'received'}]);
   });
 
+  test('selects a scanned replacement', async () => {
+    const device = await saveNewClaim();
+    await pressButton('Start diagnosis');
+    await pressButton('Replace');
+
+    await pressButton('Scan');
+    await runInApp(() => device.camera.scanCode(IN_STOCK_IMEI));
+
+    expect(await screen.findByRole('radio', {name: IN_STOCK_IMEI})).toBeChecked();
+  });
+
+  test('asks before replacing under an expired warranty', async () => {
+    const {device, setTime} = await setUpShopWithSoldUnit();
+    device.setConnected(false);
+    setTime('2028-01-08T06:00:00.000Z');
+    await openServiceTab(device);
+    await fillClaimForm();
+    await pressButton('Save claim');
+    await pressButton('Start diagnosis');
+    await pressButton('Replace');
+    await selectOption(IN_STOCK_IMEI);
+
+    await pressButton('Confirm replacement');
+
+    expect(await screen.findByText(/^The warranty ended on 7 Jan 2028.* ৳43,500/)).toBeVisible();
+    expect(await device.listRows('rmaClaims')).toMatchObject([{status: 'diagnosing'}]);
+  });
+
   test('issues the chosen replacement with the original expiry', async () => {
     const device = await saveNewClaim();
     await pressButton('Start diagnosis');
@@ -189,6 +217,33 @@ describe('claim detail', () => {
   });
 });
 
+test('the faulty unit of a replacement is restocked as used', async () => {
+  const device = await saveNewClaim();
+  await pressButton('Start diagnosis');
+  await pressButton('Replace');
+  await selectOption(IN_STOCK_IMEI);
+  await pressButton('Confirm replacement');
+  await screen.findByLabelText(/^Replaced: /);
+  await pressButton(SOLD_IMEI);
+
+  await pressButton('Restock');
+  await fillField('Reason', 'Repaired');
+  await fillField('Resale price', '30,000');
+  await fillField('Resale warranty (months)', '3');
+  await pressButton('Put back in stock');
+  await pressButton('Save anyway');
+  await screen.findByText('Saved');
+
+  expect(
+    (await device.listRows('stockUnits')).find(({serial}) => serial === SOLD_IMEI),
+  ).toMatchObject({
+    status: 'in_stock',
+    source: 'trade_in',
+    resalePriceMinor: 30_000_00,
+    resaleWarrantyMonths: 3,
+  });
+});
+
 test('lists a returned claim under its status and not under Open', async () => {
   await saveNewClaim();
   await confirmTransition('Reject');
@@ -197,6 +252,17 @@ test('lists a returned claim under its status and not under Open', async () => {
   await pressButton('Back');
   expect(await screen.findByText('No open claims')).toBeVisible();
   await selectOption('Returned to customer');
+
+  expect(await screen.findByRole('button', {name: SOLD_IMEI})).toBeVisible();
+});
+
+test('a search also finds a closed claim', async () => {
+  await saveNewClaim();
+  await confirmTransition('Reject');
+  await confirmTransition('Return to customer');
+  await pressButton('Back');
+
+  await fillField('Serial, product or customer', SOLD_IMEI);
 
   expect(await screen.findByRole('button', {name: SOLD_IMEI})).toBeVisible();
 });

@@ -25,6 +25,7 @@ export type SellUnit = (typeof SELL_UNITS)[number];
 export const UNIT_STATUSES = ['in_stock', 'sold', 'rma', 'returned', 'written_off'] as const;
 export type UnitStatus = (typeof UNIT_STATUSES)[number];
 
+/** `trade_in` is any used unit: one bought from its owner, or one restocked after a fault. */
 export const UNIT_SOURCES = ['purchase', 'trade_in'] as const;
 export type UnitSource = (typeof UNIT_SOURCES)[number];
 

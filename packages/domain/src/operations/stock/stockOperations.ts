@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Product, UnitEventType, UnitStatus} from '../../entities/inventory';
+import type {Product, StockUnit, UnitEventType, UnitStatus} from '../../entities/inventory';
 import {getStockType, type StockType} from '../../stock/products';
 import {
   amountSchema,
@@ -9,6 +9,7 @@ import {
   noteSchema,
   pieceCountSchema,
   serialSchema,
+  warrantyMonthsSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
@@ -77,13 +78,14 @@ interface UnitStatusChange {
   sourceStatuses: UnitStatus[];
   status: UnitStatus;
   eventType: UnitEventType;
+  otherChanges?: Partial<StockUnit>;
 }
 
 /** Leaves a unit unchanged if a customer holds it or another device made the same change. */
 async function changeUnitStatus(
   context: OperationContext,
   {stockUnitId, reason}: z.output<typeof statusChangeSchema>,
-  {sourceStatuses, status, eventType}: UnitStatusChange,
+  {sourceStatuses, status, eventType, otherChanges}: UnitStatusChange,
 ): Promise<OperationOutcome> {
   const unit = await context.store.getRow('stockUnits', stockUnitId);
   if (!unit) {
@@ -95,7 +97,7 @@ async function changeUnitStatus(
   if (!sourceStatuses.includes(unit.status)) {
     return createOutcome([await createUnitIssue(context.store, 'invalid_unit_status', unit)]);
   }
-  await updateUnit(context, stockUnitId, {status}, {eventType, note: reason});
+  await updateUnit(context, stockUnitId, {...otherChanges, status}, {eventType, note: reason});
   return APPLIED;
 }
 
@@ -187,14 +189,27 @@ export const writeOffUnitOperation = defineOperation({
     }),
 });
 
+const resaleTermsSchema = z.object({
+  resalePriceMinor: amountSchema,
+  resaleWarrantyMonths: warrantyMonthsSchema,
+});
+
 /** A serial cannot be received twice, so a repaired or recovered unit is restocked instead. */
 export const restockUnitOperation = defineOperation({
   requiredRole: 'stock_clerk',
-  payloadSchema: statusChangeSchema,
+  payloadSchema: statusChangeSchema.extend({
+    /** Makes it a used unit. */
+    resaleTerms: resaleTermsSchema.optional(),
+  }),
   applyPayload: (context, payload) =>
     changeUnitStatus(context, payload, {
       sourceStatuses: RESTOCK_SOURCE_STATUSES,
       status: 'in_stock',
       eventType: 'restocked',
+      otherChanges: payload.resaleTerms && {
+        ...payload.resaleTerms,
+        source: 'trade_in',
+        receivedAt: context.createdAt,
+      },
     }),
 });

@@ -9,29 +9,22 @@ import {useShowToast} from '../../../context/ToastContext';
 import {useCommitOperationMutation} from '../../../features/operationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 
-export type UnitCorrection = 'writeOffUnit' | 'restockUnit';
+const formSchema = z.object({reason: noteSchema});
 
-const correctionSchema = z.object({reason: noteSchema});
-
-interface UnitCorrectionSheetProps {
+interface WriteOffSheetProps {
   unit: StockUnit;
-  correction: UnitCorrection;
   onClose(): void;
 }
 
-export function UnitCorrectionSheet({
-  unit,
-  correction,
-  onClose,
-}: UnitCorrectionSheetProps): ReactNode {
+export function WriteOffSheet({unit, onClose}: WriteOffSheetProps): ReactNode {
   const {t} = useTranslation();
   const showToast = useShowToast();
   const [commitOperation] = useCommitOperationMutation();
-  const form = useForm({resolver: zodResolver(correctionSchema), defaultValues: {reason: ''}});
+  const form = useForm({resolver: zodResolver(formSchema), defaultValues: {reason: ''}});
   const saveAction = useAsyncAction(
     form.handleSubmit(async ({reason}) => {
       await commitOperation({
-        operationType: `stock.${correction}`,
+        operationType: 'stock.writeOffUnit',
         payload: {stockUnitId: unit.id, reason},
       }).unwrap();
       showToast(t('common.saved'));
@@ -41,15 +34,15 @@ export function UnitCorrectionSheet({
 
   return (
     <FormSheet
-      title={t(`inventory.${correction}.title`)}
+      title={t('inventory.writeOffUnit.title')}
       subtitle={unit.serial}
       hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton
           action={saveAction}
-          variant={correction === 'writeOffUnit' ? 'danger' : 'primary'}
-          label={t(`inventory.${correction}.confirm`)}
+          variant="danger"
+          label={t('inventory.writeOffUnit.confirm')}
         />
       }>
       <FormTextField
@@ -57,7 +50,7 @@ export function UnitCorrectionSheet({
         name="reason"
         autoCapitalize="sentences"
         label={t('inventory.reason')}
-        hint={t(`inventory.${correction}.reasonHint`)}
+        hint={t('inventory.writeOffUnit.reasonHint')}
       />
     </FormSheet>
   );
