@@ -36,6 +36,15 @@ test('attaches the customer who has the seller’s phone', async () => {
   expect(await prepareCart()).toMatchObject({customer: {name: 'Rafi Traders'}, credits: [credit]});
 });
 
+test('adds the credit without a customer on a device that may not see the seller', async () => {
+  await device.syncNow();
+  const {session} = await addDevice(device, {roles: ['cashier']});
+
+  const cart = await prepareExchangeCart(session, createEmptyCart(), credit.creditId);
+
+  expect(cart).toMatchObject({customer: null, credits: [credit]});
+});
+
 test('starts a new cart if the active one has another customer', async () => {
   const activeCart = buildCart([buildBulkLine(cable)], {customer: buildCustomer()});
 

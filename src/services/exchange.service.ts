@@ -40,7 +40,8 @@ async function resolveCreditCustomer(
   const store = createSqliteTenantStore(session.database.orm);
   const tradeIn = await store.getRow('tradeIns', creditId);
   if (tradeIn) {
-    return findOrCreateSeller(session, tradeIn);
+    // A device without a buyer holds blank seller fields, so its cashier attaches the customer.
+    return tradeIn.sellerPhone === '' ? null : findOrCreateSeller(session, tradeIn);
   }
   const saleId = (await store.getRow('payments', creditId))?.saleId;
   const sale = saleId ? await store.getRow('sales', saleId) : null;
