@@ -1,3 +1,4 @@
+import type {Business} from '@torit/domain';
 import {Mutex} from 'async-mutex';
 import type {
   DownloadStore,
@@ -90,7 +91,8 @@ function createSessionStore(store: RowStore & VersionStore, businessId: string):
     const [session] = await store.findRows('sessions', 'tokenHash', tokenHash);
     const staff = session && (await store.getRow('staff', session.staffId));
     const business = await store.getRow('businesses', businessId);
-    if (!staff || !business) {
+    const device = session && (await store.getRow('devices', session.deviceId));
+    if (!staff || !business || !device) {
       return null;
     }
     const latestVersion = await store.getLatestVersion();
@@ -98,6 +100,7 @@ function createSessionStore(store: RowStore & VersionStore, businessId: string):
     return {
       session,
       staff,
+      deviceStatus: device.status,
       businessSlug: business.slug,
       journalHead,
       databaseId: DATABASE_ID,
@@ -124,6 +127,10 @@ function createSessionStore(store: RowStore & VersionStore, businessId: string):
   };
 }
 
+function listBusinesses(tenants: Map<string, Tenant>): Business[] {
+  return [...tenants.values()].flatMap(({tables}) => [...tables.businesses.values()]);
+}
+
 function createTransaction(
   tenants: Map<string, Tenant>,
   businessId: string,
@@ -142,14 +149,20 @@ function createTransaction(
     businessId,
     runInSavepoint: undoLog.runAtomically,
     async insertBusiness(business) {
-      const businesses = [...tenants.values()].flatMap(({tables}) => [
-        ...tables.businesses.values(),
-      ]);
-      if (businesses.some(({id, slug}) => id === business.id || slug === business.slug)) {
+      if (
+        listBusinesses(tenants).some(({id, slug}) => id === business.id || slug === business.slug)
+      ) {
         return false;
       }
       undoLog.setEntry(tenants, businessId, tenant);
       undoLog.setEntry(tenant.tables.businesses, businessId, business);
+      return true;
+    },
+    async updateSlug(slug) {
+      if (listBusinesses(tenants).some(other => other.id !== businessId && other.slug === slug)) {
+        return false;
+      }
+      await store.updateRow('businesses', businessId, {slug});
       return true;
     },
     lockBusiness: async () => tenant.tables.businesses.has(businessId),

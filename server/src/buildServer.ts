@@ -20,6 +20,7 @@ import {DEFAULT_STORAGE_LIMITS, type StorageLimits} from './security/storageLimi
 import type {RouteScope, ServerContext} from './serverContext';
 import {registerAccountRoutes} from './shop/accountRoutes';
 import {registerCredentialRoutes} from './shop/credentialRoutes';
+import {registerDeviceRoutes, registerErasureRoutes} from './shop/deviceRoutes';
 import {registerRegistrationRoutes} from './shop/registrationRoutes';
 import {registerStaffRoutes} from './shop/staffRoutes';
 import {registerStatementRoutes} from './statements/statementRoutes';
@@ -52,6 +53,7 @@ function registerSessionRoutes(scope: RouteScope, context: ServerContext): void 
   registerSyncRoutes(scope, context);
   registerEndRecoveryRoute(scope, context);
   registerStaffRoutes(scope, context);
+  registerDeviceRoutes(scope, context);
   registerCredentialRoutes(scope, context);
   registerSellerRoutes(scope, context);
   registerPhotoRoutes(scope, context);
@@ -107,6 +109,7 @@ export async function buildServer({
   await registerCatalogRoutes(app);
   registerAuthRoutes(app, context);
   registerRegistrationRoutes(app, context);
+  registerErasureRoutes(app, context);
   // A plugin has its own scope, so the session check does not apply to the routes above.
   await app.register(async scope => registerSessionRoutes(scope, context));
   await app.register(async scope => registerReportRoute(scope, context));

@@ -1,5 +1,5 @@
-import type {RegisteredDevice} from '@torit/domain';
-import type {ReactNode} from 'react';
+import type {DeviceSummary} from '@torit/domain';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListBranchesQuery} from '../features/shopApi';
 import {useFormatters} from '../hooks/useFormatters';
@@ -7,14 +7,15 @@ import {joinDetails} from '../i18n/joinDetails';
 import type {Tone} from '../theme';
 import {ListRow} from './ListRow';
 
-interface DeviceRowProps {
-  device: RegisteredDevice;
+interface DeviceRowProps extends PropsWithChildren {
+  device: DeviceSummary;
   iconTone: Tone;
 }
 
 export function DeviceRow({
   device: {deviceNumber, branchId, lastSyncedAt},
   iconTone,
+  children,
 }: DeviceRowProps): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
@@ -28,7 +29,8 @@ export function DeviceRow({
         lastSyncedAt === null
           ? t('reports.nbr.neverSynced')
           : t('reports.nbr.lastSynced', {time: formatDateTime(lastSyncedAt)})
-      }
-    />
+      }>
+      {children}
+    </ListRow>
   );
 }

@@ -50,6 +50,10 @@ async function loadEncryptionKey(
   return newKey;
 }
 
+export function getDeviceIdEntryName(businessId: string): string {
+  return `deviceId.${businessId}`;
+}
+
 export function getColumnMappingEntryName(businessId: string, provider: PaymentProvider): string {
   return `columnMapping.${businessId}.${provider}`;
 }
@@ -66,6 +70,7 @@ export async function deleteShopData(platform: Platform, businessId: string): Pr
     await platform.preferences.removeItem(getColumnMappingEntryName(businessId, provider));
   }
   await saveTenantKeys(platform, otherTenantKeys);
+  await platform.secureStorage.removeItem(getDeviceIdEntryName(businessId));
   await platform.secureStorage.removeItem(getEncryptionKeyName(businessId));
 }
 
@@ -94,4 +99,18 @@ export async function openShopDatabase(
     throw error;
   }
   return new ShopDatabase(connection);
+}
+
+/** Opens the database of a business that has no open session for the duration of `task`. */
+export async function runWithShopDatabase<Result>(
+  platform: Platform,
+  tenantKey: TenantKey,
+  task: (database: ShopDatabase) => Promise<Result>,
+): Promise<Result> {
+  const database = await openShopDatabase(platform, tenantKey);
+  try {
+    return await task(database);
+  } finally {
+    await database.closeDatabase();
+  }
 }

@@ -1,4 +1,4 @@
-import type {DateRange, RegisteredDevice, Sale} from '@torit/domain';
+import type {DateRange, DeviceSummary, Sale} from '@torit/domain';
 import {fetchOtherDevices} from '../export/nbr/unsyncedDevices';
 import type {DailyTotals} from '../reports/salesTotals';
 import {getHomeTotals, listDailyTotals, type HomeTotals} from '../services/dailyTotals.service';
@@ -29,7 +29,7 @@ export const {
       queryFn: createQueryFn(({database}, range) => listConflictedSales(database.orm, range)),
       providesTags: ['sales'],
     }),
-    listOtherDevices: builder.query<RegisteredDevice[], void>({
+    listOtherDevices: builder.query<DeviceSummary[], void>({
       queryFn: createQueryFn(fetchOtherDevices),
     }),
   }),

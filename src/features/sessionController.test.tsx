@@ -155,8 +155,10 @@ describe('the database of a business without an open session', () => {
     ['a proxy answers 410', async () => new Response('Gone', {status: 410})],
   ])('is kept if %s', async (_condition, handleRequest) => {
     interceptRequests(device, 'GET /devices', handleRequest);
+    await controller.restoreSession();
+    await controller.signOut('user_request');
 
-    await controller.purgeDeletedBusinesses();
+    await controller.syncClosedShops();
 
     expect(device.sqlite.listFileNames()).toHaveLength(1);
   });

@@ -1,17 +1,18 @@
 import type {Store} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
-import {deleteShopData, listStoredTenantKeys} from '../database/databaseFiles';
+import {deleteShopData} from '../database/databaseFiles';
 import type {Platform, Unsubscribe} from '../platform';
-import {isBusinessDeleted} from '../session/deletedBusinesses';
+import {copyDeviceId} from '../session/deviceKeys';
 import {updateFieldAccess} from '../session/fieldAccess';
 import {listInvalidStaffIds, openStoredSession, type ShopSession} from '../session/shopSession';
-import {deleteSignedOutTokens, revokeSignedOutTokens} from '../session/signedOutTokens';
+import {deleteSignedOutTokens} from '../session/signedOutTokens';
 import {registerDevice, type ShopSelection} from '../session/signIn';
-import {listQueuedStaffIds} from '../sync/outbox';
 import {reportError} from './api';
+import {ClosedShopSync} from './closedShopSync';
 import {createSessionStore, type RootState} from './store';
 
-export type SignOutReason = 'user_request' | 'unauthorized' | 'business_deleted';
+export type SignOutReason =
+  'user_request' | 'unauthorized' | 'device_signed_out' | 'business_deleted';
 
 type SessionState =
   | {status: 'loading'}
@@ -25,6 +26,7 @@ type SessionState =
  */
 export class SessionController {
   private readonly platform: Platform;
+  private readonly closedShopSync: ClosedShopSync;
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<() => void>();
   private state: SessionState = {status: 'loading'};
@@ -33,6 +35,7 @@ export class SessionController {
 
   constructor(platform: Platform) {
     this.platform = platform;
+    this.closedShopSync = new ClosedShopSync(platform);
   }
 
   readonly getState = (): SessionState => this.state;
@@ -46,7 +49,9 @@ export class SessionController {
   async restoreSession(): Promise<void> {
     this.isUiMounted = true;
     await this.openSessionIfClosed();
-    this.purgeDeletedBusinesses().catch(reportError);
+    if (this.isUiMounted && this.state.status !== 'failed') {
+      this.closedShopSync.startAutomaticSync();
+    }
   }
 
   /** Keeps the session open during `task`, with or without the UI. Returns null if none opens. */
@@ -63,29 +68,20 @@ export class SessionController {
     }
   }
 
-  /** Deletes the closed databases of deleted businesses. An open session gets its own 410. */
-  async purgeDeletedBusinesses(): Promise<void> {
-    for (const tenantKey of await listStoredTenantKeys(this.platform)) {
-      const {businessId} = tenantKey;
-      if (!this.isSignedInTo(businessId) && (await isBusinessDeleted(this.platform, tenantKey))) {
-        await this.mutex.runExclusive(async () => {
-          // A sign-in can finish during the request.
-          if (!this.isSignedInTo(businessId)) {
-            await deleteShopData(this.platform, businessId);
-            await deleteSignedOutTokens(this.platform, businessId);
-          }
-        });
-      }
-    }
+  /** Syncs the shops that nobody is signed in to, with or without the UI. */
+  syncClosedShops(): Promise<{needsRetry: boolean}> {
+    return this.closedShopSync.syncNow();
   }
 
   /** Throws if the registration fails, and then leaves the state unchanged. */
   signIn(selection: ShopSelection): Promise<void> {
     // One lock covers both steps, so that no sign-out deletes the new credentials between them.
-    return this.mutex.runExclusive(async () => {
-      await registerDevice(this.platform, selection);
-      await this.applyTransition(() => this.reopenSession());
-    });
+    return this.mutex.runExclusive(() =>
+      this.closedShopSync.runWithoutSync(async () => {
+        await registerDevice(this.platform, selection);
+        await this.applyTransition(() => this.reopenSession());
+      }),
+    );
   }
 
   /** Signs everyone out. Keeps the database with its outbox, unless `reason` is `business_deleted`. */
@@ -104,6 +100,7 @@ export class SessionController {
   /** Ends the UI's use of the session and leaves the user signed in. */
   releaseResources(): Promise<void> {
     this.isUiMounted = false;
+    this.closedShopSync.stopAutomaticSync();
     return this.closeSessionIfUnused();
   }
 
@@ -123,14 +120,10 @@ export class SessionController {
     });
   }
 
-  private isSignedInTo(businessId: string): boolean {
-    return this.state.status === 'signedIn' && this.state.session.businessId === businessId;
-  }
-
   private async reopenSession(): Promise<SessionState> {
     await this.closeCurrentSession();
     const session = await openStoredSession(this.platform, ({code}, bearerToken) => {
-      if (code === 'business_deleted') {
+      if (code === 'business_deleted' || code === 'device_signed_out') {
         void this.signOutAccounts(session, code, () => true);
       } else if (code === 'unauthorized') {
         void this.signOutAccounts(
@@ -152,6 +145,7 @@ export class SessionController {
   }
 
   private async startSession(session: ShopSession): Promise<SessionState> {
+    await copyDeviceId(this.platform, session.businessId, session.database).catch(reportError);
     const store = await createSessionStore(session);
     session.database.subscribeToChanges(tableNames => {
       if (tableNames.includes('branches') || tableNames.includes('staff')) {
@@ -197,8 +191,7 @@ export class SessionController {
 
   private async endSession(session: ShopSession, reason: SignOutReason): Promise<SessionState> {
     const {platform} = this;
-    const {businessId, accounts, database} = session;
-    const queuedStaffIds = await listQueuedStaffIds(database.orm);
+    const {businessId, accounts} = session;
     // A full disk must not prevent a sign-out. The next pull erases the fields in that case.
     await updateFieldAccess(session, []).catch(reportError);
     await this.closeCurrentSession();
@@ -207,10 +200,7 @@ export class SessionController {
       await deleteShopData(platform, businessId);
       await deleteSignedOutTokens(platform, businessId);
     } else {
-      // Not awaited, because signing out also works offline.
-      revokeSignedOutTokens(platform, businessId, staffId =>
-        queuedStaffIds.includes(staffId),
-      ).catch(reportError);
+      this.closedShopSync.requestSync();
     }
     await platform.temporaryFiles.deleteAllDirectories();
     return {status: 'signedOut', reason};

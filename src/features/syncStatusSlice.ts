@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {RegisteredDevice} from '@torit/domain';
+import type {DeviceSummary} from '@torit/domain';
 import type {AppError} from '../services/appError';
 import {RecoveryPendingError} from '../sync/recovery';
 import type {SyncEvent} from '../sync/syncEngine';
@@ -11,7 +11,7 @@ export interface SyncStatus {
   /** Why the latest sync failed; null once a later one has stored a page. */
   lastError: AppError | null;
   /** The devices whose reports a recovery waits for. */
-  awaitedDevices: RegisteredDevice[];
+  awaitedDevices: DeviceSummary[];
 }
 
 const initialState: SyncStatus = {

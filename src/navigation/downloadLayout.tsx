@@ -12,6 +12,7 @@ const REQUIRED_DATA_BY_ROUTE: Partial<Record<RouteName, RequiredData | 'none'>> 
   Settings: 'none',
   PrinterSettings: 'none',
   SyncStatus: 'none',
+  DeviceList: 'none',
   GatewayCredentials: 'none',
   DeleteAccount: 'none',
 

@@ -7,7 +7,8 @@ import type {SlipType} from '../services/slips/registry';
 
 export type AuthStackParamList = {
   SignIn: undefined;
-  VerifyCode: {email: string};
+  /** `isNewShop` leads to `CreateBusiness` even if the email belongs to a shop. */
+  VerifyCode: {email: string; isNewShop: boolean};
   ChooseShop: SignInResult;
   CreateBusiness: {token: string};
   ChooseBranch: {token: string; membership: Membership};
@@ -100,6 +101,7 @@ export type SettingsParamList = {
   StaffList: undefined;
   /** Edits `staffId`, or adds a staff member. */
   StaffForm: {staffId: string} | undefined;
+  DeviceList: undefined;
   EmiTenures: undefined;
   GatewayCredentials: undefined;
   DataExport: undefined;

@@ -10,9 +10,10 @@ import {createApiClient} from '../sync/apiClient';
 export async function isBusinessDeleted(
   platform: Platform,
   tenantKey: TenantKey,
+  signal?: AbortSignal,
 ): Promise<boolean> {
   try {
-    await createApiClient(platform, {tenantKey}).sendRequest('GET', '/devices');
+    await createApiClient(platform, {tenantKey, signal}).sendRequest('GET', '/devices');
     return false;
   } catch (error) {
     return error instanceof ApiError && error.code === 'business_deleted';

@@ -6,8 +6,8 @@ import type {
   RegisteredDevice,
   SignInResult,
 } from '@torit/domain';
-import {openShopDatabase, type TenantKey} from '../database/databaseFiles';
-import {getDeviceState, updateDeviceState} from '../database/deviceState';
+import {runWithShopDatabase, type TenantKey} from '../database/databaseFiles';
+import {updateDeviceState} from '../database/deviceState';
 import {branches, businesses} from '../database/schema';
 import {replaceRows} from '../database/serverRows';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
@@ -15,6 +15,7 @@ import type {Platform} from '../platform';
 import {createApiClient} from '../sync/apiClient';
 import {createCredentials, saveCredentials} from './credentials';
 import {deleteReplacedBusinesses} from './deletedBusinesses';
+import {copyDeviceId, listDeviceKeys} from './deviceKeys';
 import type {ShopSession} from './shopSession';
 
 /** A membership, with the token that its holder got for an email code. */
@@ -27,23 +28,35 @@ export interface ShopSelection extends VerifiedMembership {
   branchId: string;
 }
 
-export function requestSignInCode(platform: Platform, request: CodeRequest): Promise<void> {
-  return createApiClient(platform).sendRequest('POST', '/auth/otp/request', request);
+export async function requestSignInCode(platform: Platform, request: CodeRequest): Promise<void> {
+  const body: CodeRequest = {...request, deviceKeys: await listDeviceKeys(platform)};
+  await createApiClient(platform).sendRequest('POST', '/auth/otp/request', body);
 }
 
-export function verifySignInCode(
+export async function verifySignInCode(
   platform: Platform,
   verification: CodeVerification,
 ): Promise<SignInResult> {
-  return createApiClient(platform).sendRequest('POST', '/auth/otp/verify', verification);
+  const body: CodeVerification = {...verification, deviceKeys: await listDeviceKeys(platform)};
+  return createApiClient(platform).sendRequest('POST', '/auth/otp/verify', body);
 }
 
+/**
+ * A repeat with the same `token` corrects the business. It needs the `earlierMembership` that a call
+ * has returned, because `token` may be bound to that business by now.
+ */
 export function createBusiness(
   platform: Platform,
   token: string,
   newBusiness: NewBusiness,
+  earlierMembership?: Membership,
 ): Promise<Membership> {
-  return createApiClient(platform, {token}).sendRequest('POST', '/businesses', newBusiness);
+  const tenantKey = earlierMembership && getTenantKey(earlierMembership);
+  return createApiClient(platform, {token, tenantKey}).sendRequest(
+    'POST',
+    '/businesses',
+    newBusiness,
+  );
 }
 
 /** Stores the rows that screens need before the first pull. Unsynced local edits stay. */
@@ -63,7 +76,7 @@ async function bindToken(
   database: ShopDatabase,
   {token, membership, branchId}: ShopSelection,
 ): Promise<void> {
-  const {deviceId} = await getDeviceState(database.orm);
+  const deviceId = await copyDeviceId(platform, membership.business.id, database);
   const apiClient = createApiClient(platform, {token, tenantKey: getTenantKey(membership)});
   const {deviceNumber} = await apiClient.sendRequest<RegisteredDevice>('POST', '/devices', {
     deviceId,
@@ -80,12 +93,9 @@ export async function registerDevice(platform: Platform, selection: ShopSelectio
   const {token, membership, branchId} = selection;
   const tenantKey = getTenantKey(membership);
   await deleteReplacedBusinesses(platform, tenantKey);
-  const database = await openShopDatabase(platform, tenantKey);
-  try {
-    await bindToken(platform, database, selection);
-  } finally {
-    await database.closeDatabase();
-  }
+  await runWithShopDatabase(platform, tenantKey, database =>
+    bindToken(platform, database, selection),
+  );
   await saveCredentials(
     platform,
     createCredentials({...tenantKey, branchId, staffId: membership.staff.id, token}),

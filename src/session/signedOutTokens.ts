@@ -1,5 +1,5 @@
 // The token of a staff member who has signed out stays in the Keychain as the proof of their queued
-// operations. Only a push sends it, and it is revoked once those operations are delivered.
+// operations. It is sent only to deliver queued work, and is revoked after that.
 import {ApiError} from '@torit/domain';
 import {Mutex} from 'async-mutex';
 import type {TenantKey} from '../database/databaseFiles';
@@ -52,9 +52,13 @@ export function deleteSignedOutTokens(platform: Platform, businessId: string): P
 async function requestRevocation(
   platform: Platform,
   {token, ...tenantKey}: SignedOutToken,
+  signal?: AbortSignal,
 ): Promise<boolean> {
   try {
-    await createApiClient(platform, {token, tenantKey}).sendRequest('POST', '/auth/sign-out');
+    await createApiClient(platform, {token, tenantKey, signal}).sendRequest(
+      'POST',
+      '/auth/sign-out',
+    );
     return true;
   } catch (error) {
     return error instanceof ApiError && ['unauthorized', 'business_deleted'].includes(error.code);
@@ -69,10 +73,11 @@ export async function revokeSignedOutTokens(
   platform: Platform,
   businessId: string,
   hasQueuedOperations: (staffId: string) => boolean | Promise<boolean>,
+  signal?: AbortSignal,
 ): Promise<void> {
   for (const signedOutToken of await listSignedOutTokens(platform, businessId)) {
     const isNeeded = await hasQueuedOperations(signedOutToken.staffId);
-    if (!isNeeded && (await requestRevocation(platform, signedOutToken))) {
+    if (!isNeeded && (await requestRevocation(platform, signedOutToken, signal))) {
       await updateTokens(platform, tokens =>
         tokens.filter(({token}) => token !== signedOutToken.token),
       );

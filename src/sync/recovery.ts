@@ -3,7 +3,7 @@ import {
   LIMITS,
   type RecoveryRequest,
   type RecoveryStep,
-  type RegisteredDevice,
+  type DeviceSummary,
 } from '@torit/domain';
 import {updateDeviceState} from '../database/deviceState';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
@@ -14,9 +14,9 @@ import {readFirstRecord, readRecordBatch} from './recoveryRecords';
 import {markRowsUnverified} from './unverifiedRows';
 
 export class RecoveryPendingError extends ApiError {
-  readonly awaitedDevices: RegisteredDevice[];
+  readonly awaitedDevices: DeviceSummary[];
 
-  constructor(awaitedDevices: RegisteredDevice[]) {
+  constructor(awaitedDevices: DeviceSummary[]) {
     super('recovery_required', `the recovery waits for ${awaitedDevices.length} devices`);
     this.awaitedDevices = awaitedDevices;
   }

@@ -2,6 +2,7 @@ const UNKNOWN_ID = '7d444840-9dc0-41d1-b245-5ffdce74fad2';
 
 export const OWNER_ROUTES = [
   'GET /devices',
+  'PATCH /devices/99',
   'POST /sync/recovery/end',
   'POST /staff',
   `PATCH /staff/${UNKNOWN_ID}`,

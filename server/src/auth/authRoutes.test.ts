@@ -13,7 +13,7 @@ import {buildNewBusiness} from '../../../dev/fixtures';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-const {getServer, advanceClock} = setUpPostgresServer();
+const {getServer, startInstance, advanceClock} = setUpPostgresServer();
 let email;
 
 beforeEach(() => {
@@ -50,6 +50,17 @@ describe('a sign-in code', () => {
     advanceClock(elapsedMs);
 
     expect(await verifyCode(code)).toBe(expected);
+  });
+
+  test('stays valid after a resend that fails', async () => {
+    const code = await requestCodeByApi(getServer(), email);
+    const server = await startInstance({
+      mailer: {sendMail: () => Promise.reject(new Error('451'))},
+    });
+
+    await expect(requestCodeByApi(server, email)).rejects.toThrow('502 mail_failed');
+
+    expect(await verifyCode(code)).toBe('verified');
   });
 
   test('works once, also when sent twice at the same time', async () => {

@@ -5,6 +5,8 @@ import {
   codeRequestSchema,
   codeVerificationSchema,
   generateId,
+  type CodeRequest,
+  type CodeVerification,
   type SignInResult,
 } from '@torit/domain';
 import {buildSignInMail} from '../messaging/codeMessages';
@@ -13,6 +15,7 @@ import {consumeCode, issueCode} from '../security/oneTimeCodes';
 import {enforceRateLimit} from '../security/rateLimits';
 import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
+import {findKnownDeviceId} from './knownDevices';
 import {listMemberships} from './memberships';
 import {getTokenHash} from './requestCredentials';
 import {authenticateRequest} from './sessions';
@@ -35,21 +38,39 @@ async function issueSignInToken(
   return token;
 }
 
+/**
+ * Returns the subject of the request's code and of its limits. A device on which the email has
+ * signed in has its own, and is exempt from the IP limit, so that no stranger's request affects it.
+ */
+async function resolveCodeSubject(
+  context: ServerContext,
+  {ip, body: {email, deviceKeys = []}}: {ip: string; body: CodeRequest | CodeVerification},
+  ipLimitName: 'codeRequestsPerIp' | 'codeVerificationsPerIp',
+): Promise<string> {
+  const deviceId = await findKnownDeviceId(context.store, email, deviceKeys);
+  if (deviceId) {
+    return `${email}/${deviceId}`;
+  }
+  await enforceRateLimit(context, ipLimitName, getClientNetwork(ip));
+  return email;
+}
+
 export function registerAuthRoutes(app: RouteScope, context: ServerContext): void {
   const {store, mailer} = context;
 
   app.post('/auth/otp/request', {schema: {body: codeRequestSchema}}, async (request, reply) => {
     const {email, language} = request.body;
-    await enforceRateLimit(context, 'codeRequestsPerIp', getClientNetwork(request.ip));
-    await enforceRateLimit(context, 'codeRequestsPerEmail', email);
-    await enforceRateLimit(context, 'dailyCodeRequestsPerEmail', email, HOURS_PER_DAY);
-    const code = await issueCode(context, email);
-    try {
-      await mailer.sendMail(buildSignInMail(email, code, language));
-    } catch (error) {
-      request.log.error({err: error}, 'sending the sign-in mail failed');
-      throw new ApiError('mail_failed', 'the SMTP server did not accept the message');
-    }
+    const subject = await resolveCodeSubject(context, request, 'codeRequestsPerIp');
+    await enforceRateLimit(context, 'codeRequestsPerEmail', subject);
+    await enforceRateLimit(context, 'dailyCodeRequestsPerEmail', subject, HOURS_PER_DAY);
+    await issueCode(context, subject, async code => {
+      try {
+        await mailer.sendMail(buildSignInMail(email, code, language));
+      } catch (error) {
+        request.log.error({err: error}, 'sending the sign-in mail failed');
+        throw new ApiError('mail_failed', 'the SMTP server did not accept the message');
+      }
+    });
     return reply.status(204).send();
   });
 
@@ -58,11 +79,11 @@ export function registerAuthRoutes(app: RouteScope, context: ServerContext): voi
     {schema: {body: codeVerificationSchema}},
     async (request): Promise<SignInResult> => {
       const {email, code} = request.body;
-      await enforceRateLimit(context, 'codeVerificationsPerIp', getClientNetwork(request.ip));
-      await consumeCode(context, email, code);
+      const subject = await resolveCodeSubject(context, request, 'codeVerificationsPerIp');
+      await consumeCode(context, subject, code);
       return {
         token: await issueSignInToken(context, email),
-        memberships: await listMemberships(store, email),
+        ...(await listMemberships(store, email)),
       };
     },
   );

@@ -68,3 +68,7 @@ export async function assertTenantKey(
 export function createUnauthorizedError(): ApiError {
   return new ApiError('unauthorized', 'the token is not valid for this request');
 }
+
+export function createDeviceSignedOutError(): ApiError {
+  return new ApiError('device_signed_out', 'an owner has signed the device out');
+}

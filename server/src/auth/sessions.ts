@@ -9,6 +9,7 @@ import type {SessionRecord, TenantTransaction} from '../store/store';
 import {assertCurrentPayloadVersion, getPayloadVersion} from '../sync/payloadVersion';
 import {
   assertBusinessNotDeleted,
+  createDeviceSignedOutError,
   createUnauthorizedError,
   getBusinessId,
   getTokenHash,
@@ -25,6 +26,8 @@ export interface Session extends SessionRow {
   staff: Staff;
   /** `staff`, and each holder of a token in `STAFF_TOKENS_HEADER` that is valid on the same device. */
   provenStaff: Staff[];
+  /** Whether an owner has signed the device out or retired it. */
+  isDeviceSignedOut: boolean;
   /** The business version when the request was authenticated. */
   latestVersion: number;
   journalHead: JournalHead | null;
@@ -43,6 +46,8 @@ declare module 'fastify' {
     recordsSync?: boolean;
     /** Without it, the route answers `recovery_required` from a restore until its recovery ends. */
     worksInRecovery?: boolean;
+    /** Without it, the route answers `device_signed_out` to a device that is not active. */
+    allowsSignedOutDevice?: boolean;
   }
 }
 
@@ -72,7 +77,7 @@ async function renewSessions(
 
 /**
  * Returns the request's session and records its use, or throws `business_deleted`,
- * `recovery_required` or `unauthorized`.
+ * `recovery_required`, `device_signed_out` or `unauthorized`.
  */
 export function authenticateRequest(
   context: ServerContext,
@@ -98,13 +103,28 @@ export function authenticateRequest(
     if (!request.routeOptions.config.worksInRecovery) {
       await assertNoRecovery(transaction, bearerRecord, checkpoint);
     }
-    const {session, staff, latestVersion, journalHead} = bearerRecord;
+    const {session, staff, deviceStatus, latestVersion, journalHead} = bearerRecord;
+    const isDeviceSignedOut = deviceStatus !== 'active';
+    if (isDeviceSignedOut && !request.routeOptions.config.allowsSignedOutDevice) {
+      throw createDeviceSignedOutError();
+    }
     const deviceRecords = validRecords.filter(
       record => record.session.deviceId === session.deviceId,
     );
-    await renewSessions(context, transaction, deviceRecords);
+    if (!isDeviceSignedOut) {
+      await renewSessions(context, transaction, deviceRecords);
+    }
     const provenStaff = deviceRecords.map(record => record.staff);
-    return {...session, businessId, staff, provenStaff, latestVersion, journalHead, checkpoint};
+    return {
+      ...session,
+      businessId,
+      staff,
+      provenStaff,
+      isDeviceSignedOut,
+      latestVersion,
+      journalHead,
+      checkpoint,
+    };
   });
 }
 

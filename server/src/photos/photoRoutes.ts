@@ -21,7 +21,11 @@ export function registerPhotoRoutes(app: RouteScope, context: ServerContext): vo
   // No role is required, because a device also uploads the photos that its earlier users took.
   app.put(
     '/photos/:photoId',
-    {bodyLimit: MAX_PHOTO_BASE64_LENGTH + JSON_OVERHEAD_BYTES, schema: {params, body: photoSchema}},
+    {
+      config: {allowsSignedOutDevice: true},
+      bodyLimit: MAX_PHOTO_BASE64_LENGTH + JSON_OVERHEAD_BYTES,
+      schema: {params, body: photoSchema},
+    },
     async ({session, params: {photoId}, body}, reply) => {
       await savePhoto(context, session.businessId, photoId, body);
       return reply.status(204).send();

@@ -1,11 +1,13 @@
 // The caller of each function holds the business lock.
 import {
   RECORD_RETENTION_MS,
+  type DeviceSummary,
   type OutboxOp,
   type RecoveryRequest,
   type RegisteredDevice,
 } from '@torit/domain';
 import {getTimestamp, type ServerContext} from '../serverContext';
+import {sortDevices, summarizeDevice} from '../shop/deviceAdministration';
 import type {JournalEntry, RecoveryReport} from '../store/recoveryRows';
 import type {TenantTransaction} from '../store/store';
 import {decryptEnvelope, encryptEnvelope, type Checkpoint} from './envelopes';
@@ -29,6 +31,9 @@ async function awaitDevice(
   transaction: TenantTransaction,
   device: RegisteredDevice,
 ): Promise<void> {
+  if (device.status !== 'active') {
+    return;
+  }
   const report = await transaction.getRow('recoveryReports', device.id);
   await transaction.upsertRow('recoveryReports', {
     ...(report ?? {id: device.id, stage: 'awaited', commitId: null, beforeIndex: null}),
@@ -56,12 +61,9 @@ async function listIncompleteReports(transaction: TenantTransaction): Promise<Re
   return (await transaction.listRows('recoveryReports')).filter(({stage}) => stage !== 'complete');
 }
 
-export async function listAwaitedDevices(
-  transaction: TenantTransaction,
-): Promise<RegisteredDevice[]> {
-  return (await listIncompleteReports(transaction))
-    .flatMap(({device}) => device ?? [])
-    .sort((left, right) => left.deviceNumber - right.deviceNumber);
+export async function listAwaitedDevices(transaction: TenantTransaction): Promise<DeviceSummary[]> {
+  const reports = await listIncompleteReports(transaction);
+  return sortDevices(reports.flatMap(({device}) => device ?? [])).map(summarizeDevice);
 }
 
 /** A partial upload lacks the device's earliest operations, so none of it may be replayed. */

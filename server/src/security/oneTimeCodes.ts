@@ -7,20 +7,21 @@ const MAX_ATTEMPT_COUNT = 5;
 /** An expired code stays this long, so that a late attempt gets `code_expired`. */
 const EXPIRED_RECORD_RETENTION_MS = 24 * 60 * 60 * 1000;
 
-/** Returns a random six-digit code for `subject`, which replaces its earlier code. */
+/** Sends a random six-digit code. It replaces the earlier code of `subject` unless `sendCode` throws. */
 export async function issueCode(
   {store, cipher, clock}: ServerContext,
   subject: string,
-): Promise<string> {
+  sendCode: (code: string) => Promise<void>,
+): Promise<void> {
   await store.deleteExpiredRecords(getTimestamp(clock, -EXPIRED_RECORD_RETENTION_MS));
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  await sendCode(code);
   await store.upsertCode({
     subjectHash: cipher.hashSecret(subject),
     codeHash: cipher.hashSecret(`${subject}/${code}`),
     attemptCount: 0,
     expiresAt: getTimestamp(clock, CODE_LIFETIME_MS),
   });
-  return code;
 }
 
 /** Deletes the code of `subject` if it equals `code`, or throws `code_invalid` or `code_expired`. */

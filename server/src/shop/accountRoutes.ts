@@ -7,13 +7,6 @@ export function registerAccountRoutes(app: RouteScope, context: ServerContext): 
   const {store} = context;
   const config = {requiredRole: 'owner'} as const;
 
-  app.get('/devices', {config}, async ({session}) => {
-    const devices = await store.readSnapshot(session.businessId, transaction =>
-      transaction.listRows('devices'),
-    );
-    return {devices: devices.sort((left, right) => left.deviceNumber - right.deviceNumber)};
-  });
-
   app.post('/export', {config, schema: {body: exportRequestSchema}}, ({session, body}) =>
     store.readSnapshot(session.businessId, transaction =>
       readExportPage(context, transaction, body),

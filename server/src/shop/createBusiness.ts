@@ -1,6 +1,5 @@
 import {
   DEFAULT_REDUCTION_LIMIT_PCT,
-  ApiError,
   deriveId,
   generateId,
   suggestBranchCode,
@@ -8,13 +7,14 @@ import {
   type Membership,
   type NewBusiness,
 } from '@torit/domain';
-import {findMembership} from '../auth/memberships';
+import {requireMembership} from '../auth/memberships';
 import {assertBusinessNotDeleted} from '../auth/requestCredentials';
 import {recordCommit} from '../recovery/journal';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {SignInToken} from '../store/signInStore';
 import type {TenantTransaction} from '../store/store';
 import {assignVersions} from '../sync/assignVersions';
+import {correctBusiness, createSlugTakenError} from './correctBusiness';
 
 export function buildBusinessRow(
   id: string,
@@ -63,28 +63,27 @@ async function insertFirstRows(
   ]);
 }
 
-/** The id derives from the token and the slug, so a retry after a lost response returns the same business. */
-export function createBusiness(
+/** The id derives from the token, so a retry after a lost response corrects the same business. */
+export async function createBusiness(
   {store, clock}: ServerContext,
   signInToken: SignInToken,
   newBusiness: NewBusiness,
 ): Promise<Membership> {
   const {slug} = newBusiness;
-  const id = deriveId(signInToken.id, slug);
+  const id = deriveId(signInToken.id, 'business');
   const business = buildBusinessRow(id, newBusiness, getTimestamp(clock));
-  return store.runTransaction(id, async transaction => {
+  const newMembership = await store.runTransaction(id, async transaction => {
     await assertBusinessNotDeleted(transaction);
-    const isInserted = await transaction.insertBusiness(business);
-    if (isInserted) {
+    if (await transaction.insertBusiness(business)) {
       await insertFirstRows(transaction, newBusiness, signInToken.email);
-    }
-    const membership = await findMembership(transaction, signInToken.email);
-    if (!membership) {
-      throw new ApiError('slug_taken', `another business has slug ${slug}`);
-    }
-    if (isInserted) {
+      const membership = await requireMembership(transaction, signInToken.email);
       await recordCommit(transaction, [{id, event: {eventType: 'businessCreated', membership}}]);
+      return membership;
     }
-    return membership;
+    if (!(await transaction.hasRow('businesses', 'id', id))) {
+      throw createSlugTakenError(slug);
+    }
+    return null;
   });
+  return newMembership ?? correctBusiness(store, id, signInToken.email, newBusiness);
 }

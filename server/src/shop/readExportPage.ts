@@ -3,6 +3,7 @@ import type {ServerContext} from '../serverContext';
 import type {StoredTableName} from '../store/rows';
 import type {TenantTransaction} from '../store/store';
 import {decryptSellerIdentity} from '../tradeIns/sellerIdentities';
+import {sortDevices, summarizeDevice} from './deviceAdministration';
 
 /**
  * Why each of the server's own tables is not exported. A new one fails the type check until it is
@@ -44,6 +45,11 @@ export async function readExportPage(
 ): Promise<ExportPage> {
   const page = {afterId: cursor, limit: pageSize};
   switch (entityName) {
+    case 'devices': {
+      // One page, because a cursor would reveal a device's id.
+      const devices = sortDevices(await transaction.listRows('devices'));
+      return {records: devices.map(summarizeDevice), nextCursor: null};
+    }
     case 'sellerIdentities': {
       const rows = await transaction.listRows('sellerIdentities', page);
       return {

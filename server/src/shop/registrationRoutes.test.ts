@@ -54,6 +54,41 @@ describe('POST /businesses', () => {
     expect(await callApi(client, 'POST /businesses', newBusiness)).toEqual(membership);
   });
 
+  test('applies the corrections of a retry to the same business', async () => {
+    const client = await createUnboundClient('typist@example.com');
+    await callApi(client, 'POST /businesses', buildNewBusiness({slug: 'padmma'}));
+    const corrections = {slug: 'padma', name: 'Padma Mobile', bin: '0009876540202'};
+
+    await callApi(
+      client,
+      'POST /businesses',
+      buildNewBusiness({...corrections, ownerName: 'Rina', branchName: 'Savar'}),
+    );
+
+    expect((await signIn(getServer(), 'typist@example.com')).memberships).toMatchObject([
+      {business: corrections, staff: {name: 'Rina'}, branches: [{name: 'Savar'}]},
+    ]);
+  });
+
+  test("refuses a correction to another business's slug", async () => {
+    const {business} = await createShopOnServer(getServer());
+    const client = await createUnboundClient();
+    await callApi(client, 'POST /businesses', buildNewBusiness({slug: generateId()}));
+
+    const retry = callApi(client, 'POST /businesses', buildNewBusiness({slug: business.slug}));
+
+    await expect(retry).rejects.toThrow('409 slug_taken');
+  });
+
+  test('refuses a correction once a device has synced', async () => {
+    const owner = await createShopOnServer(getServer());
+    await callApi(owner, 'GET /sync/changes');
+
+    const retry = callApi(owner, 'POST /businesses', buildNewBusiness({slug: owner.business.slug}));
+
+    await expect(retry).rejects.toThrow('401 unauthorized');
+  });
+
   test('names the invalid field', async () => {
     const creation = callApi(
       await createUnboundClient(),

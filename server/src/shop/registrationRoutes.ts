@@ -10,14 +10,23 @@ import {
 import {authenticateRequest} from '../auth/sessions';
 import {enforceRateLimit} from '../security/rateLimits';
 import {getTimestamp, type RouteScope, type ServerContext} from '../serverContext';
+import type {SignInToken} from '../store/signInStore';
 import {runWithBusinessLock} from './businessLock';
+import {correctBusiness} from './correctBusiness';
 import {createBusiness} from './createBusiness';
 import {registerDevice} from './registerDevice';
 
-/** Accepts a bound token too, so that a device can retry its registration or change its branch. */
-async function getVerifiedEmail(context: ServerContext, request: FastifyRequest): Promise<string> {
+interface Caller {
+  email: string;
+  /** Null if the token is already bound. */
+  signInToken: SignInToken | null;
+}
+
+/** Accepts a bound token too, because the response that bound it can be lost. */
+async function identifyCaller(context: ServerContext, request: FastifyRequest): Promise<Caller> {
   const signInToken = await findSignInToken(context, request);
-  return signInToken?.email ?? (await authenticateRequest(context, request)).staff.email;
+  const email = signInToken?.email ?? (await authenticateRequest(context, request)).staff.email;
+  return {email, signInToken};
 }
 
 /** The routes that take a token that is not yet bound to a business. */
@@ -25,12 +34,11 @@ export function registerRegistrationRoutes(app: RouteScope, context: ServerConte
   const {store, clock} = context;
 
   app.post('/businesses', {schema: {body: newBusinessSchema}}, async request => {
-    const signInToken = await findSignInToken(context, request);
-    if (!signInToken) {
-      throw createUnauthorizedError();
-    }
-    await enforceRateLimit(context, 'newBusinessesPerEmail', signInToken.email);
-    return createBusiness(context, signInToken, request.body);
+    const {email, signInToken} = await identifyCaller(context, request);
+    await enforceRateLimit(context, 'newBusinessesPerEmail', email);
+    return signInToken
+      ? createBusiness(context, signInToken, request.body)
+      : correctBusiness(store, getBusinessId(request), email, request.body);
   });
 
   app.post(
@@ -39,14 +47,17 @@ export function registerRegistrationRoutes(app: RouteScope, context: ServerConte
     async request => {
       const businessId = getBusinessId(request);
       const tokenHash = getTokenHash(context, request);
-      const email = await getVerifiedEmail(context, request);
+      const {email, signInToken} = await identifyCaller(context, request);
       const registeredDevice = await runWithBusinessLock(store, businessId, async transaction => {
         await assertTenantKey(transaction, request);
         const [staff] = await transaction.findRows('staff', 'email', email);
         if (!staff?.active) {
           throw createUnauthorizedError();
         }
-        const device = await registerDevice(transaction, request.body, staff.id);
+        const device = await registerDevice(transaction, request.body, {
+          staffId: staff.id,
+          isNewToken: signInToken !== null,
+        });
         await transaction.upsertRow('sessions', {
           id: deriveId(businessId, tokenHash),
           tokenHash,

@@ -31,8 +31,12 @@ async function recordFormerRoles(
   });
 }
 
-async function revokeSessions(transaction: TenantTransaction, staffId: string): Promise<void> {
-  for (const session of await transaction.findRows('sessions', 'staffId', staffId)) {
+export async function revokeSessions(
+  transaction: TenantTransaction,
+  columnName: 'staffId' | 'deviceId',
+  value: string,
+): Promise<void> {
+  for (const session of await transaction.findRows('sessions', columnName, value)) {
     await transaction.deleteRow('sessions', session.id);
   }
 }
@@ -50,7 +54,7 @@ export async function updateStaff(
   await transaction.updateRow('staff', staffId, changes);
   await assertActiveOwnerExists(transaction);
   if (changes.active === false) {
-    await revokeSessions(transaction, staffId);
+    await revokeSessions(transaction, 'staffId', staffId);
   }
   await assignVersions(transaction, [{tableName: 'staff', rowId: staffId}]);
   return {...staff, ...changes};

@@ -1,5 +1,13 @@
 // A store holds no business rule, so that the PostgreSQL and in-memory stores cannot disagree on one.
-import type {Business, EmiPlan, RowKey, Staff, StockUnit, TenantStore} from '@torit/domain';
+import type {
+  Business,
+  DeviceStatus,
+  EmiPlan,
+  RowKey,
+  Staff,
+  StockUnit,
+  TenantStore,
+} from '@torit/domain';
 import type {JournalEntry, JournalHead} from './recoveryRows';
 import type {SessionRow, StoredRow, StoredTableName} from './rows';
 import type {SignInStore} from './signInStore';
@@ -74,6 +82,8 @@ export interface DownloadStore {
 export interface BusinessStore {
   /** Returns false, and inserts nothing, if any business has the id or the slug. */
   insertBusiness(business: Business): Promise<boolean>;
+  /** Returns false if another business has `slug`. The transaction must then roll back. */
+  updateSlug(slug: string): Promise<boolean>;
   /** Holds the lock until the transaction ends. Returns false if the business does not exist. */
   lockBusiness(): Promise<boolean>;
   /** Deletes every row of the business and records its id as deleted. */
@@ -100,6 +110,7 @@ export interface JournalState {
 export interface SessionRecord extends JournalState {
   session: SessionRow;
   staff: Staff;
+  deviceStatus: DeviceStatus;
   businessSlug: string;
   latestVersion: number;
 }

@@ -16,12 +16,14 @@ export interface Author extends Staff {
   formerRoles: Role[];
   /** Whether the push carries a valid token of this staff member. */
   isProven: boolean;
+  /** If so, the token proves nothing, because anyone may hold the device. */
+  isDeviceSignedOut: boolean;
 }
 
 /** Returns the staff members who have ever signed in on the device. */
 export async function listDeviceAuthors(
   transaction: TenantTransaction,
-  {deviceId, provenStaff}: Session,
+  {deviceId, provenStaff, isDeviceSignedOut}: Session,
 ): Promise<Author[]> {
   const signIns = await transaction.findRows('deviceSignIns', 'deviceId', deviceId);
   const staffIds = signIns.map(signIn => signIn.staffId);
@@ -31,6 +33,7 @@ export async function listDeviceAuthors(
     ...staff,
     formerRoles: formerRoleRows.find(row => row.id === staff.id)?.roles ?? [],
     isProven: provenStaff.some(({id}) => id === staff.id),
+    isDeviceSignedOut,
   }));
 }
 
@@ -39,7 +42,7 @@ function verifyRole(
   deviceAuthors: Author[],
   staffId: string,
   role: Role,
-): 'former_role' | 'unverified_author' | null {
+): 'signed_out_device' | 'former_role' | 'unverified_author' | null {
   const staff = deviceAuthors.find(({id}) => id === staffId);
   // The app writes no operation that fails either of these two checks, however long it is offline.
   if (!staff) {
@@ -53,6 +56,9 @@ function verifyRole(
       'role_required',
       `staff ${staffId} has never held role ${role}`,
     );
+  }
+  if (staff.isDeviceSignedOut) {
+    return 'signed_out_device';
   }
   if (!staff.active || !hasRole(staff.roles, role)) {
     return 'former_role';
@@ -75,9 +81,12 @@ export function authorizeAuthor(
   const failure = approverFailure ?? authorFailure;
   if (failure && requiresVerifiedOwner(operationType)) {
     throw new OperationRejectedError(
-      failure === 'former_role' ? 'role_required' : failure,
+      failure === 'former_role' ? 'role_required' : 'unverified_author',
       `${operationType} of authorId ${authorId} needs the token of a current owner`,
     );
+  }
+  if (failure === 'signed_out_device') {
+    return failure;
   }
   return approverFailure ? 'unverified_approver' : authorFailure;
 }

@@ -17,7 +17,11 @@ const PUSH_BODY_LIMIT_BYTES = 4 * LIMITS.pushBytes;
 export function registerSyncRoutes(app: RouteScope, context: ServerContext): void {
   app.post(
     '/sync/outbox',
-    {bodyLimit: PUSH_BODY_LIMIT_BYTES, schema: {body: pushRequestSchema}},
+    {
+      config: {allowsSignedOutDevice: true},
+      bodyLimit: PUSH_BODY_LIMIT_BYTES,
+      schema: {body: pushRequestSchema},
+    },
     async ({session, body, log}): Promise<PushResponse> => {
       const results = await pushOperations(context, session, body.operations, log);
       const journalUpdate = await readJournalUpdate(

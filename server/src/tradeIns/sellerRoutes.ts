@@ -40,19 +40,20 @@ export function registerSellerRoutes(app: RouteScope, context: ServerContext): v
       }
       await enforceRateLimit(context, 'sellerCodesPerPhone', `${businessId}/${phone}`);
       await enforceRateLimit(context, 'sellerCodesPerBusiness', businessId);
-      const code = await issueCode(context, formatCodeSubject(businessId, tradeInId, phone));
-      const text = buildSellerCodeText(business.name, code, language);
-      try {
-        await smsGateway.sendSms({
-          apiKey: credentials.apiKey,
-          senderId: credentials.accountId,
-          phone,
-          text,
-        });
-      } catch (error) {
-        request.log.warn({err: error, businessId}, 'sending the seller code failed');
-        throw new ApiError('sms_failed', 'the SMS gateway did not accept the message');
-      }
+      await issueCode(context, formatCodeSubject(businessId, tradeInId, phone), async code => {
+        const text = buildSellerCodeText(business.name, code, language);
+        try {
+          await smsGateway.sendSms({
+            apiKey: credentials.apiKey,
+            senderId: credentials.accountId,
+            phone,
+            text,
+          });
+        } catch (error) {
+          request.log.warn({err: error, businessId}, 'sending the seller code failed');
+          throw new ApiError('sms_failed', 'the SMS gateway did not accept the message');
+        }
+      });
       return reply.status(204).send();
     },
   );

@@ -4,10 +4,17 @@ export const auth = defineMessages({
   en: {
     tagline: 'Sales, stock and VAT receipts for your electronics shop, with or without internet.',
     email: 'Email',
-    emailHint: 'We email you a code. New shops start here too.',
+    emailHint: 'We email you a code',
     sendCode: 'Send code',
     sessionEnded: 'Sign in again to continue. Sales waiting to sync are safe on this phone.',
     shopDeleted: 'The shop has been deleted, and its data has been removed from this phone.',
+    deviceSignedOut:
+      'An owner signed this phone out. It sends any waiting sales, then removes the shop’s data.',
+    openNewShop: 'Open a new shop',
+    deactivatedTitle: 'Account deactivated',
+    deactivated:
+      'Your account at {{businessName}} has been deactivated. To work there again, ask its owner to reactivate it.',
+    slugFixedHint: 'Your shop now has this handle, and it cannot be changed',
     verifyTitle: 'Check your email',
     codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
     code: 'Code',
@@ -41,10 +48,17 @@ export const auth = defineMessages({
   bn: {
     tagline: 'ইলেকট্রনিক্স দোকানের বিক্রি, স্টক আর ভ্যাট রসিদ। ইন্টারনেট থাকুক বা না থাকুক।',
     email: 'ইমেইল',
-    emailHint: 'ইমেইলে একটি কোড যাবে। নতুন দোকানও এখান থেকেই খুলুন।',
+    emailHint: 'ইমেইলে একটি কোড যাবে',
     sendCode: 'কোড পাঠান',
     sessionEnded: 'চালিয়ে যেতে আবার সাইন ইন করুন। সিঙ্ক না হওয়া বিক্রি এই ফোনে জমা আছে।',
     shopDeleted: 'দোকানটি মুছে ফেলা হয়েছে। এই ফোন থেকেও এর সব তথ্য সরানো হয়েছে।',
+    deviceSignedOut:
+      'মালিক এই ফোনটি সাইন আউট করে দিয়েছেন। জমা থাকা বিক্রি পাঠানোর পর দোকানের তথ্য ফোন থেকে মুছে যায়।',
+    openNewShop: 'নতুন দোকান শুরু করুন',
+    deactivatedTitle: 'অ্যাকাউন্ট নিষ্ক্রিয়',
+    deactivated:
+      '{{businessName}} দোকানে আপনার অ্যাকাউন্ট নিষ্ক্রিয় করা হয়েছে। সেখানে আবার কাজ করতে মালিককে চালু করে দিতে বলুন।',
+    slugFixedHint: 'এই হ্যান্ডেলে দোকান খোলা হয়ে গেছে, এটি আর বদলানো যাবে না',
     verifyTitle: 'ইমেইল দেখুন',
     codeSent: '{{email}} ঠিকানায় ৬ সংখ্যার কোড পাঠানো হয়েছে। এটি ১০ মিনিট কাজ করবে।',
     code: 'কোড',

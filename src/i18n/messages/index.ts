@@ -6,6 +6,7 @@ export * from './checkout';
 export * from './clock';
 export * from './common';
 export * from './customers';
+export * from './devices';
 export * from './documents';
 export * from './download';
 export * from './drawer';

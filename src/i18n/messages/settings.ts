@@ -14,7 +14,7 @@ export const settings = defineMessages({
       message: 'To sign in again, you need a new code from your email.',
       confirm: 'Yes, sign out',
       everythingSynced: 'No sales are waiting to sync.',
-      workStays: 'This work stays on this phone and syncs when someone signs in to this shop here.',
+      workStays: 'This work stays on this phone and syncs when it has a connection.',
       offline: 'This phone is offline. Nobody can sign in or sell on it until it has a connection.',
     },
     identity: {
@@ -135,7 +135,7 @@ export const settings = defineMessages({
       message: 'আবার সাইন ইন করতে ইমেইল থেকে নতুন কোড লাগবে।',
       confirm: 'হ্যাঁ, সাইন আউট',
       everythingSynced: 'কোনো বিক্রি সিঙ্ক বাকি নেই।',
-      workStays: 'এগুলো এই ফোনেই জমা থাকবে। এখানে কেউ এই দোকানে সাইন ইন করলে সিঙ্ক হবে।',
+      workStays: 'এগুলো এই ফোনেই জমা থাকবে। ইন্টারনেট পেলে সিঙ্ক হবে।',
       offline: 'ইন্টারনেট নেই। ইন্টারনেট না আসা পর্যন্ত এই ফোনে কেউ সাইন ইন বা বিক্রি করতে পারবেন না।',
     },
     identity: {

@@ -134,6 +134,7 @@ export const sync = defineMessages({
         credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
         unverified_author:
           'This is in the name of someone who was no longer signed in on that phone.',
+        signed_out_device: 'This arrived from a phone after an owner had signed it out.',
         unverified_approver: 'The owner’s approval of this could not be confirmed.',
         former_role: 'This arrived after the staff member was deactivated or lost the role.',
         dated_in_future: 'The phone’s clock was wrong: this is dated in the future.',
@@ -197,6 +198,7 @@ export const sync = defineMessages({
           'Compare the model and serial on the receipt with the unit’s history, and check that it is on no branch’s shelf.',
         credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
         unverified_author: 'Ask whether they did it, and check the money and the goods.',
+        signed_out_device: 'Ask who was using that phone, and check the money and the goods.',
         unverified_approver: 'Ask who approved it, and check the money and the goods.',
         former_role: 'Ask them about it, and check the money and the goods.',
         dated_in_future:
@@ -409,6 +411,7 @@ export const sync = defineMessages({
           'এক ফোন থেকে ইউনিটটি বিক্রি হয়েছে, আর অন্য ফোন থেকে এর শাখা বা তথ্য বদলানো হয়েছে।',
         credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
         unverified_author: 'যাঁর নামে এটি এসেছে, তিনি তখন ওই ফোনে সাইন ইন করা ছিলেন না।',
+        signed_out_device: 'মালিক ফোনটি সাইন আউট করার পরে এটি সেই ফোন থেকে এসেছে।',
         unverified_approver: 'এতে মালিকের অনুমোদন নিশ্চিত করা যায়নি।',
         former_role: 'এই কর্মীকে নিষ্ক্রিয় করার বা দায়িত্ব থেকে সরানোর পরে এটি সিঙ্ক হয়েছে।',
         dated_in_future: 'ফোনের ঘড়ি ভুল ছিল: এতে ভবিষ্যতের সময় বসেছে।',
@@ -465,6 +468,7 @@ export const sync = defineMessages({
           'রসিদের মডেল ও সিরিয়াল ইউনিটের ইতিহাসের সঙ্গে মিলিয়ে নিন। কোনো শাখার তাকে এটি রয়ে গেছে কি না দেখুন।',
         credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',
         unverified_author: 'তিনিই করেছেন কি না জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
+        signed_out_device: 'ফোনটি তখন কার কাছে ছিল জেনে নিন, টাকা আর পণ্য মিলিয়ে নিন।',
         unverified_approver: 'কে অনুমোদন করেছেন জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         former_role: 'তাঁকে জিজ্ঞেস করুন, টাকা আর পণ্য মিলিয়ে নিন।',
         dated_in_future: 'ওই ফোনের তারিখ ও সময় ঠিক করুন। রসিদ ও ওয়ারেন্টির তারিখ দেখে নিন।',

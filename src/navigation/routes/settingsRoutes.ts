@@ -2,6 +2,7 @@ import {DataExportScreen} from '../../screens/account/DataExportScreen';
 import {DeleteAccountScreen} from '../../screens/account/DeleteAccountScreen';
 import {BranchFormScreen} from '../../screens/settings/BranchFormScreen';
 import {BranchListScreen} from '../../screens/settings/BranchListScreen';
+import {DeviceListScreen} from '../../screens/settings/DeviceListScreen';
 import {EmiTenuresScreen} from '../../screens/settings/EmiTenuresScreen';
 import {GatewayCredentialsScreen} from '../../screens/settings/GatewayCredentialsScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
@@ -18,6 +19,7 @@ export const SETTINGS_SCREENS: ScreenDefinitions<SettingsParamList> = {
   BranchForm: {component: BranchFormScreen, allowedRoles: ['owner']},
   StaffList: {component: StaffListScreen, allowedRoles: ['owner']},
   StaffForm: {component: StaffFormScreen, allowedRoles: ['owner']},
+  DeviceList: {component: DeviceListScreen, allowedRoles: ['owner']},
   EmiTenures: {component: EmiTenuresScreen, allowedRoles: ['owner']},
   GatewayCredentials: {component: GatewayCredentialsScreen, allowedRoles: ['owner']},
   DataExport: {component: DataExportScreen, allowedRoles: ['owner']},

@@ -1,17 +1,27 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorNotice, ListCard, Screen, Skeleton} from '../../components';
+import {Button, ErrorNotice, ListCard, Notice, Screen, Skeleton} from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import type {AuthScreenProps} from '../../navigation/types';
 import {useEnterShop} from './useEnterShop';
 
-export function ChooseShopScreen({route}: AuthScreenProps<'ChooseShop'>): ReactNode {
-  const {token, memberships} = route.params;
+export function ChooseShopScreen({navigation, route}: AuthScreenProps<'ChooseShop'>): ReactNode {
+  const {token, memberships, deactivatedBusinessNames} = route.params;
   const {t} = useTranslation();
   const shopEntry = useAsyncAction(useEnterShop());
 
   return (
-    <Screen title={t('auth.chooseShop')}>
+    <Screen
+      title={t(memberships.length > 0 ? 'auth.chooseShop' : 'auth.deactivatedTitle')}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('auth.openNewShop')}
+          isDisabled={shopEntry.isPending}
+          onPress={() => navigation.navigate('CreateBusiness', {token})}
+        />
+      }>
       <ErrorNotice error={shopEntry.error} />
       {shopEntry.isPending ? (
         <Skeleton rowCount={memberships.length} />
@@ -29,6 +39,9 @@ export function ChooseShopScreen({route}: AuthScreenProps<'ChooseShop'>): ReactN
           />
         ))
       )}
+      {deactivatedBusinessNames.map((businessName, index) => (
+        <Notice key={index} tone="warning" message={t('auth.deactivated', {businessName})} />
+      ))}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {newBusinessSchema, NO_VAT_IDENTITY, type Membership} from '@torit/domain';
-import {useRef, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -41,14 +41,15 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
   const enterShop = useEnterShop();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: DEFAULT_VALUES});
   const isUnregistered = useWatch({control: form.control, name: 'vatIdentity.isUnregistered'});
-  // Kept so that a retry after a failed device registration does not create the business again.
-  const membership = useRef<Membership | null>(null);
+  // Set while the business exists but this device's registration has not succeeded.
+  const [earlierMembership, setEarlierMembership] = useState<Membership>();
 
   const submission = useAsyncAction(
     form.handleSubmit(async ({vatIdentity, ...values}) => {
       const newBusiness = {...values, ...(vatIdentity ?? NO_VAT_IDENTITY), language};
-      membership.current ??= await createBusiness(platform, token, newBusiness);
-      await enterShop(token, membership.current);
+      const membership = await createBusiness(platform, token, newBusiness, earlierMembership);
+      setEarlierMembership(membership);
+      await enterShop(token, membership);
     }),
   );
   const slugErrorMessage =
@@ -66,7 +67,8 @@ export function CreateBusinessScreen({route}: AuthScreenProps<'CreateBusiness'>)
           nextName="ownerName"
           inputType="literal"
           label={t('auth.slug')}
-          hint={t('auth.slugHint')}
+          hint={t(earlierMembership ? 'auth.slugFixedHint' : 'auth.slugHint')}
+          readOnly={earlierMembership !== undefined}
           submitErrorMessage={slugErrorMessage}
         />
         <FormTextField

@@ -33,15 +33,33 @@ export function SignInScreen({navigation, signOutReason}: SignInScreenProps): Re
   const platform = usePlatform();
   const {language} = usePreferences();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {email: ''}});
-  const submission = useAsyncAction(
-    form.handleSubmit(async ({email}) => {
+
+  function submitEmail({isNewShop}: {isNewShop: boolean}): Promise<void> {
+    return form.handleSubmit(async ({email}) => {
       await requestSignInCode(platform, {email, language});
-      navigation.navigate('VerifyCode', {email});
-    }),
-  );
+      navigation.navigate('VerifyCode', {email, isNewShop});
+    })();
+  }
+  const submission = useAsyncAction(() => submitEmail({isNewShop: false}));
+  const newShopSubmission = useAsyncAction(() => submitEmail({isNewShop: true}));
 
   return (
-    <Screen footer={<SubmitButton label={t('auth.sendCode')} action={submission} />}>
+    <Screen
+      footer={
+        <>
+          <SubmitButton
+            label={t('auth.sendCode')}
+            action={submission}
+            isDisabled={newShopSubmission.isPending}
+          />
+          <SubmitButton
+            variant="text"
+            label={t('auth.openNewShop')}
+            action={newShopSubmission}
+            isDisabled={submission.isPending}
+          />
+        </>
+      }>
       <Column style={styles.languageSwitch}>
         <LanguageSwitch />
       </Column>
@@ -56,6 +74,9 @@ export function SignInScreen({navigation, signOutReason}: SignInScreenProps): Re
       </Column>
       {signOutReason === 'unauthorized' && (
         <Notice tone="warning" message={t('auth.sessionEnded')} />
+      )}
+      {signOutReason === 'device_signed_out' && (
+        <Notice tone="warning" message={t('auth.deviceSignedOut')} />
       )}
       {signOutReason === 'business_deleted' && (
         <Notice tone="neutral" message={t('auth.shopDeleted')} />

@@ -15,7 +15,7 @@ import {useEnterShop} from './useEnterShop';
 const formSchema = codeVerificationSchema.pick({code: true});
 
 export function VerifyCodeScreen({navigation, route}: AuthScreenProps<'VerifyCode'>): ReactNode {
-  const {email} = route.params;
+  const {email, isNewShop} = route.params;
   const {t} = useTranslation();
   const platform = usePlatform();
   const {language} = usePreferences();
@@ -32,11 +32,12 @@ export function VerifyCodeScreen({navigation, route}: AuthScreenProps<'VerifyCod
       if (!navigation.isFocused()) {
         return;
       }
-      const {token, memberships} = signInResult.current;
-      if (memberships.length === 0) {
+      const {token, memberships, deactivatedBusinessNames} = signInResult.current;
+      const isDeactivated = deactivatedBusinessNames.length > 0;
+      if (isNewShop || (memberships.length === 0 && !isDeactivated)) {
         navigation.replace('CreateBusiness', {token});
-      } else if (memberships.length > 1) {
-        navigation.replace('ChooseShop', {token, memberships});
+      } else if (memberships.length > 1 || isDeactivated) {
+        navigation.replace('ChooseShop', signInResult.current);
       } else {
         await enterShop(token, memberships[0]);
       }

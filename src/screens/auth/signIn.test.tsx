@@ -12,13 +12,18 @@ import {
   signInWithEmail,
 } from '../../../__tests__/support/appDriver';
 import {setUpShop, setUpSignedOutDevice} from '../../../__tests__/support/fakeShop';
+import {loseNextResponse} from '../../../__tests__/support/interceptRequests';
 import {
+  addDevice,
   createFakeDevice,
   createShopOnDevice,
+  createStaffMember,
   openDeviceSession,
   OWNER_EMAIL,
+  verifyEmail,
 } from '../../../dev/devices';
 import {buildBranch} from '../../../dev/fixtures';
+import {updateStaff} from '../../services/staff.service';
 import {verifySignInCode} from '../../session/signIn';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has been used. Check it or ask for a new one';
@@ -132,6 +137,20 @@ describe('Sign-in', () => {
     expect((await openDeviceSession(device)).session.slug).toBe('padma-mobile');
   });
 
+  test('tells a deactivated staff member so', async () => {
+    const {server, device: ownerDevice} = await setUpShop();
+    const {session} = await addDevice(ownerDevice, {roles: ['cashier']});
+    await updateStaff(ownerDevice.session, {staffId: session.staffId, changes: {active: false}});
+    const device = createFakeDevice(server);
+    await renderApp(device);
+
+    await signInWithEmail(device, 'staff.cashier@example.com');
+
+    expect(
+      await screen.findByText(/^Your account at Nodi Gadgets has been deactivated/),
+    ).toBeOnTheScreen();
+  });
+
   test('asks which branch the device is in when the shop has several', async () => {
     const {server, device: ownerDevice} = await setUpShop();
     const branch = buildBranch({name: 'Uttara', code: 'BR2'});
@@ -149,6 +168,45 @@ describe('Sign-in', () => {
 });
 
 describe('Create business', () => {
+  test('is open to the staff of another shop', async () => {
+    const {server, device: ownerDevice} = await setUpShop();
+    const email = await createStaffMember(ownerDevice, ['cashier']);
+    const device = createFakeDevice(server);
+    await renderApp(device);
+
+    await fillField('Email', email);
+    await pressButton('Open a new shop');
+    await screen.findByLabelText('Code');
+    await fillField('Code', server.getSignInCode(email));
+    await pressButton('Sign in');
+    await fillBusinessForm({'Shop handle': 'karim-telecom'});
+    await pressButton('Create shop');
+    await screen.findByRole('tab', {name: 'Home'});
+
+    expect((await openDeviceSession(device)).session.slug).toBe('karim-telecom');
+  });
+
+  test.each(['POST /businesses', 'POST /devices'])(
+    'applies a corrected name and BIN after the response of %s is lost',
+    async route => {
+      const {server, device} = await setUpSignedOutDevice();
+      await renderApp(device);
+      await signInWithEmail(device, OWNER_EMAIL);
+      await fillBusinessForm({'Shop name': 'Nodi Gadgest'});
+      loseNextResponse(device, route);
+      await pressButton('Create shop');
+      await screen.findByText('Needs connection');
+
+      await fillField('Shop name', 'Nodi Gadgets');
+      await fillField('BIN', '000987654-0202');
+      await pressButton('Create shop');
+      await screen.findByRole('tab', {name: 'Home'});
+
+      const {memberships} = await verifyEmail(createFakeDevice(server), OWNER_EMAIL);
+      expect(memberships).toMatchObject([{business: {name: 'Nodi Gadgets', bin: '0009876540202'}}]);
+    },
+  );
+
   test.each([
     ['BIN', '12345', 'A BIN has 13 digits'],
     ['TIN', '12345678901A', 'A TIN has 12 digits'],

@@ -17,15 +17,29 @@ export const BUSINESS_SLUG_HEADER = 'x-business-slug';
 /** The comma-separated tokens of the device's other staff members. Each proves its holder. */
 export const STAFF_TOKENS_HEADER = 'x-staff-tokens';
 
+/** Only a device and the server know its `deviceId`, so presenting it identifies the device. */
+const deviceKeySchema = z.object({businessId: idSchema, deviceId: idSchema});
+export type DeviceKey = z.output<typeof deviceKeySchema>;
+
+export const MAX_DEVICE_KEY_COUNT = 10;
+
+/** One key for each database on the phone. */
+const deviceKeysSchema = z.array(deviceKeySchema).max(MAX_DEVICE_KEY_COUNT).optional();
+
 /** The body of `POST /auth/otp/request`. */
 export const codeRequestSchema = z.object({
   email: emailSchema,
   language: z.enum(LANGUAGES).default('en'),
+  deviceKeys: deviceKeysSchema,
 });
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 
 /** The body of `POST /auth/otp/verify`. */
-export const codeVerificationSchema = z.object({email: emailSchema, code: oneTimeCodeSchema});
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: oneTimeCodeSchema,
+  deviceKeys: deviceKeysSchema,
+});
 export type CodeVerification = z.output<typeof codeVerificationSchema>;
 
 export interface Membership {
@@ -40,6 +54,8 @@ export interface SignInResult {
   token: string;
   /** The businesses in which the email belongs to an active staff member. */
   memberships: Membership[];
+  /** The businesses in which it belongs to a deactivated one. */
+  deactivatedBusinessNames: string[];
 }
 
 /** The body of `POST /businesses`, which returns the owner's `Membership`. */
@@ -65,7 +81,7 @@ export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 export const DEVICE_STATUSES = ['active', 'signed_out', 'retired'] as const;
 export type DeviceStatus = (typeof DEVICE_STATUSES)[number];
 
-/** The response of `POST /devices`; `GET /devices` returns `{devices: RegisteredDevice[]}`. */
+/** The response of `POST /devices`. */
 export interface RegisteredDevice {
   id: string;
   deviceNumber: number;
@@ -76,3 +92,29 @@ export interface RegisteredDevice {
   /** The operations and photos that only the device holds. Null until it erases its copy of the shop. */
   undeliveredCount: number | null;
 }
+
+/** A device as other devices see it. */
+export type DeviceSummary = Omit<RegisteredDevice, 'id'>;
+
+/** `GET /devices` returns `{devices: DeviceWithStaff[]}`. */
+export interface DeviceWithStaff extends DeviceSummary {
+  /** The staff who hold a token on the device. */
+  staffNames: string[];
+}
+
+/** The body of `PATCH /devices/:deviceNumber`. Only a new sign-in makes a device active again. */
+export const deviceChangesSchema = z.object({status: z.enum(DEVICE_STATUSES).exclude(['active'])});
+export type DeviceChanges = z.output<typeof deviceChangesSchema>;
+
+/** The body of `POST /devices/status`. */
+export const deviceStatusRequestSchema = z.object({deviceId: idSchema});
+
+export interface DeviceStatusResponse {
+  isErasureRequired: boolean;
+}
+
+/** The body of `POST /devices/erasure`. */
+export const erasureReportSchema = deviceStatusRequestSchema.extend({
+  undeliveredCount: z.int32().min(0),
+});
+export type ErasureReport = z.output<typeof erasureReportSchema>;

@@ -4,6 +4,7 @@ export const API_ERROR_STATUSES = {
   code_invalid: 400,
   code_expired: 400,
   unauthorized: 401,
+  device_signed_out: 401,
   forbidden: 403,
   not_found: 404,
   slug_taken: 409,

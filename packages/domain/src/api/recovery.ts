@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../validation/limits';
-import type {RegisteredDevice} from './auth';
+import type {DeviceSummary} from './auth';
 
 /** Carries the `checkpoint` that a device received last. */
 export const CHECKPOINT_HEADER = 'x-checkpoint';
@@ -42,7 +42,7 @@ export type RecoveryStep =
   | {stepType: 'uploadFirstRecord'}
   | {stepType: 'uploadRecords'; beforeIndex: number | null}
   | {stepType: 'uploadOutbox'}
-  | {stepType: 'wait'; awaitedDevices: RegisteredDevice[]}
+  | {stepType: 'wait'; awaitedDevices: DeviceSummary[]}
   | {stepType: 'resume'}
   | {
       /** The device has seen lost commits, and downloads the shop again. */

@@ -25,6 +25,7 @@ export type RecoveryFlagReason =
  * `former_role`: the author was demoted or deactivated before the operation arrived.
  * `unverified_author`: the push had no token of the author.
  * `unverified_approver`: the push had no token of the approver, or they are no longer an owner.
+ * `signed_out_device`: an owner had signed the device out before the operation arrived.
  * `dated_in_future`: its time is after the server's.
  * `backdated`: its time is before a server time that the device had already received.
  * `large_reduction`: someone other than an owner sold beyond `Business.reductionLimitPct`.
@@ -36,6 +37,7 @@ export type FlagReason =
   | 'former_role'
   | 'unverified_author'
   | 'unverified_approver'
+  | 'signed_out_device'
   | 'dated_in_future'
   | 'backdated'
   | 'large_reduction'

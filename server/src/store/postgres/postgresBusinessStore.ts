@@ -1,7 +1,18 @@
-import {eq} from 'drizzle-orm';
+import {DrizzleQueryError, eq} from 'drizzle-orm';
+import {DatabaseError} from 'pg';
 import type {BusinessStore} from '../store';
 import type {Connection} from './connection';
 import {businesses, deletedBusinesses} from './schema/businessTables';
+
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
+
+function isUniqueViolation(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof DatabaseError &&
+    error.cause.code === UNIQUE_VIOLATION_SQLSTATE
+  );
+}
 
 export function createPostgresBusinessStore(
   {database}: Connection,
@@ -14,6 +25,18 @@ export function createPostgresBusinessStore(
         .values({...business, businessId})
         .onConflictDoNothing();
       return rowCount === 1;
+    },
+
+    async updateSlug(slug) {
+      try {
+        await database.update(businesses).set({slug}).where(eq(businesses.businessId, businessId));
+        return true;
+      } catch (error) {
+        if (isUniqueViolation(error)) {
+          return false;
+        }
+        throw error;
+      }
     },
 
     async lockBusiness() {

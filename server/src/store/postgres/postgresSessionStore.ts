@@ -26,6 +26,7 @@ export function createPostgresSessionStore(
       .select({
         session: sessions,
         staff,
+        deviceStatus: devices.status,
         businessSlug: businesses.slug,
         latestVersion: LATEST_VERSION,
         journalHead: journalHeads,
@@ -33,6 +34,7 @@ export function createPostgresSessionStore(
       })
       .from(sessions)
       .innerJoin(staff, and(matchBusiness(staff), eq(staff.id, sessions.staffId)))
+      .innerJoin(devices, and(matchBusiness(devices), eq(devices.id, sessions.deviceId)))
       .innerJoin(businesses, matchBusiness(businesses))
       .leftJoin(journalHeads, matchBusiness(journalHeads))
       .where(and(matchBusiness(sessions), eq(sessions.tokenHash, ANY_TOKEN_HASH)));

@@ -16,7 +16,8 @@ import {EmailSheet} from './EmailSheet';
 import {NewPinSheet} from './NewPinSheet';
 
 type Step =
-  | {type: 'activeStaffPin' | 'email' | 'code' | 'notStaff'}
+  | {type: 'activeStaffPin' | 'email' | 'code'}
+  | {type: 'notStaff'; isDeactivated: boolean}
   | {type: 'newStaffPin'; verifiedMembership: VerifiedMembership};
 
 interface AddStaffFlowProps {
@@ -30,7 +31,10 @@ export function AddStaffFlow({initialEmail, onAdded, onClose}: AddStaffFlowProps
   const {t} = useTranslation();
   const session = useSession();
   const {language} = usePreferences();
-  const {staff: activeStaff} = useShopProfile();
+  const {
+    staff: activeStaff,
+    business: {name: businessName},
+  } = useShopProfile();
   const {isShared, staffIds} = useAccountsState();
   const [step, setStep] = useState<Step>({type: isShared ? 'email' : 'activeStaffPin'});
   const [email, setEmail] = useState(initialEmail);
@@ -55,10 +59,13 @@ export function AddStaffFlow({initialEmail, onAdded, onClose}: AddStaffFlowProps
   }
 
   async function verifyCode(code: string): Promise<void> {
-    const {token, memberships} = await verifySignInCode(session.platform, {email, code});
+    const {token, memberships, deactivatedBusinessNames} = await verifySignInCode(
+      session.platform,
+      {email, code},
+    );
     const membership = memberships.find(({business}) => business.id === session.businessId);
     if (!membership) {
-      setStep({type: 'notStaff'});
+      setStep({type: 'notStaff', isDeactivated: deactivatedBusinessNames.includes(businessName)});
     } else if (staffIds.every(staffId => staffId === membership.staff.id)) {
       await addAccount({token, membership}, null);
     } else {
@@ -83,14 +90,17 @@ export function AddStaffFlow({initialEmail, onAdded, onClose}: AddStaffFlowProps
         <CodeSheet
           email={email}
           onSubmit={verifyCode}
-          onResend={() => setStep({type: 'email'})}
+          onResend={() => requestCode(email)}
           onClose={onClose}
         />
       );
     case 'notStaff':
       return (
         <Sheet title={t('pin.addPerson')} subtitle={email} onClose={onClose}>
-          <Notice tone="warning" message={t('pin.notStaff')} />
+          <Notice
+            tone="warning"
+            message={step.isDeactivated ? t('auth.deactivated', {businessName}) : t('pin.notStaff')}
+          />
         </Sheet>
       );
     case 'newStaffPin':

@@ -3,7 +3,8 @@ import {codeVerificationSchema} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, FormTextField, Sheet, SubmitButton} from '../../../components';
+import {AppText, FormTextField, Sheet, SubmitButton} from '../../../components';
+import {useShowToast} from '../../../context/ToastContext';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 
 const formSchema = codeVerificationSchema.pick({code: true});
@@ -11,7 +12,7 @@ const formSchema = codeVerificationSchema.pick({code: true});
 interface CodeSheetProps {
   email: string;
   onSubmit(code: string): Promise<void>;
-  onResend(): void;
+  onResend(): Promise<void>;
   onClose(): void;
 }
 
@@ -19,6 +20,11 @@ export function CodeSheet({email, onSubmit, onResend, onClose}: CodeSheetProps):
   const {t} = useTranslation();
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {code: ''}});
   const submission = useAsyncAction(form.handleSubmit(({code}) => onSubmit(code)));
+  const showToast = useShowToast();
+  const codeRequest = useAsyncAction(async () => {
+    await onResend();
+    showToast(t('auth.codeResent'));
+  });
   return (
     <Sheet
       title={t('auth.verifyTitle')}
@@ -32,7 +38,7 @@ export function CodeSheet({email, onSubmit, onResend, onClose}: CodeSheetProps):
         label={t('auth.code')}
         onSubmitEditing={() => submission.runAction()}
       />
-      <Button variant="text" label={t('auth.resendCode')} onPress={onResend} />
+      <SubmitButton variant="text" label={t('auth.resendCode')} action={codeRequest} />
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function DeviceCheck({month}: {month: string}): ReactNode {
       hint={t('reports.nbr.unsyncedDevicesHint')}>
       {devices.map(device => (
         <DeviceRow
-          key={device.id}
+          key={device.deviceNumber}
           device={device}
           iconTone={hasMonthEnded ? 'warning' : 'neutral'}
         />

@@ -34,6 +34,12 @@ export function OwnerSettings(): ReactNode {
           title={t('settings.staff.title')}
           onPress={() => navigation.navigate('StaffList')}
         />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('devices.title')}
+          subtitle={t('devices.summary')}
+          onPress={() => navigation.navigate('DeviceList')}
+        />
         <ReductionLimitRow />
         <ListRow
           icon="calendar-outline"

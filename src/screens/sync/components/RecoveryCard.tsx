@@ -59,7 +59,7 @@ export function RecoveryCard(): ReactNode {
           title={t('sync.recovery.awaitedDevices', {count: awaitedDevices.length})}
           hint={t('sync.recovery.awaitedDevicesHint')}>
           {awaitedDevices.map(device => (
-            <DeviceRow key={device.id} device={device} iconTone="warning" />
+            <DeviceRow key={device.deviceNumber} device={device} iconTone="warning" />
           ))}
         </HintedListCard>
         {isOwner && <EndRecoveryButton />}
