@@ -3,7 +3,7 @@ import {
   LIMITS,
   OperationRejectedError,
   photoSchema,
-  reportAs,
+  createIssueParams,
   type Operation,
   type Photo,
   type PhotoType,
@@ -33,7 +33,7 @@ export interface OperationWithPhotos {
 
 export const photoDraftsSchema = z
   .array(z.object({id: idSchema, jpegBase64: z.string().nullable()}))
-  .max(LIMITS.photoCount, reportAs('too_many_photos'));
+  .max(LIMITS.photoCount, createIssueParams('too_many_photos'));
 
 export function convertToPhotoDrafts(storedPhotoIds: string[]): PhotoDraft[] {
   return storedPhotoIds.map(id => ({id, jpegBase64: null}));

@@ -1,5 +1,5 @@
-import {sumBy, type Product} from '@torit/domain';
-import {and, eq, sql} from 'drizzle-orm';
+import type {Product} from '@torit/domain';
+import {and, desc, eq, sql, type SQL} from 'drizzle-orm';
 import {creditNoteLines, creditNotes, saleLines, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
@@ -8,97 +8,78 @@ import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
 const BEST_PRODUCT_COUNT = 10;
 
 /** Sales less returns. */
-interface ProductTotals {
-  /** Null for one-off lines. */
-  productId: string | null;
-  pieceCount: number;
+interface ProfitTotals {
   /** After discounts, without VAT. */
   revenueMinor: number;
   costMinor: number;
+  profitMinor: number;
   /** Sold or returned lines whose cost is unknown, and counted as 0. */
   uncostedLineCount: number;
 }
 
-export interface BestProduct extends ProductTotals {
+export interface BestProduct extends ProfitTotals {
   product: Product;
-  profitMinor: number;
+  pieceCount: number;
 }
 
-export interface ProfitReport extends Omit<ProductTotals, 'productId' | 'pieceCount'> {
-  profitMinor: number;
+export interface ProfitReport extends ProfitTotals {
   /** The products with the highest revenue, in that order. */
   bestProducts: BestProduct[];
 }
 
-function sumSoldLines(orm: Orm, filter: TotalsFilter): Promise<ProductTotals[]> {
-  return orm
+const TOTALS_COLUMNS = {
+  revenueMinor: sumColumn(sql`revenue_minor`),
+  costMinor: sumColumn(sql`cost_minor`),
+  profitMinor: sumColumn(sql`revenue_minor - coalesce(cost_minor, 0)`),
+  uncostedLineCount: sumColumn(sql`cost_minor is null`),
+};
+
+/** A returned line is negative, has the date of its credit note and keeps the cost of its sale. */
+function selectSoldAndReturnedLines(filter: TotalsFilter): SQL {
+  return sql`(
+    select
+      ${saleLines.productId} as product_id,
+      ${saleLines.qty} * ${saleLines.piecesPerUnit} as piece_count,
+      ${saleLines.totalMinor} - ${saleLines.vatMinor} as revenue_minor,
+      ${saleLines.costMinor} as cost_minor
+    from ${sales} join ${saleLines} on ${saleLines.saleId} = ${sales.id}
+    where ${and(matchTotalsFilter(filter, sales.saleDate, sales.branchId), eq(sales.voided, false))}
+    union all
+    select
+      ${saleLines.productId},
+      -${creditNoteLines.qty} * ${saleLines.piecesPerUnit},
+      ${creditNoteLines.vatMinor} - ${creditNoteLines.totalMinor},
+      -round(1.0 * ${saleLines.costMinor} * ${creditNoteLines.qty} / ${saleLines.qty})
+    from ${creditNotes}
+      join ${creditNoteLines} on ${creditNoteLines.creditNoteId} = ${creditNotes.id}
+      join ${saleLines} on ${saleLines.id} = ${creditNoteLines.saleLineId}
+    where ${matchTotalsFilter(filter, creditNotes.issueDate, creditNotes.branchId)}
+  )`;
+}
+
+async function listBestProducts(orm: Orm, filter: TotalsFilter): Promise<BestProduct[]> {
+  const rows = await orm
     .select({
-      productId: saleLines.productId,
-      pieceCount: sumColumn(sql`${saleLines.qty} * ${saleLines.piecesPerUnit}`),
-      revenueMinor: sumColumn(sql`${saleLines.totalMinor} - ${saleLines.vatMinor}`),
-      costMinor: sumColumn(saleLines.costMinor),
-      uncostedLineCount: sumColumn(sql`${saleLines.costMinor} is null`),
+      ...TOTALS_COLUMNS,
+      productId: sql<string>`product_id`,
+      pieceCount: sumColumn(sql`piece_count`),
     })
-    .from(sales)
-    .innerJoin(saleLines, eq(saleLines.saleId, sales.id))
-    .where(and(matchTotalsFilter(filter, sales.saleDate, sales.branchId), eq(sales.voided, false)))
-    .groupBy(saleLines.productId);
-}
-
-/** Returns negative amounts, dated by the credit note and at the cost of the original sale. */
-function sumReturnedLines(orm: Orm, filter: TotalsFilter): Promise<ProductTotals[]> {
-  return orm
-    .select({
-      productId: saleLines.productId,
-      pieceCount: sumColumn(sql`-${creditNoteLines.qty} * ${saleLines.piecesPerUnit}`),
-      revenueMinor: sumColumn(sql`${creditNoteLines.vatMinor} - ${creditNoteLines.totalMinor}`),
-      costMinor: sumColumn(
-        sql`-round(1.0 * ${saleLines.costMinor} * ${creditNoteLines.qty} / ${saleLines.qty})`,
-      ),
-      uncostedLineCount: sumColumn(sql`${saleLines.costMinor} is null`),
-    })
-    .from(creditNotes)
-    .innerJoin(creditNoteLines, eq(creditNoteLines.creditNoteId, creditNotes.id))
-    .innerJoin(saleLines, eq(saleLines.id, creditNoteLines.saleLineId))
-    .where(matchTotalsFilter(filter, creditNotes.issueDate, creditNotes.branchId))
-    .groupBy(saleLines.productId);
-}
-
-function sumTotals(
-  rows: ProductTotals[],
-): Omit<ProductTotals, 'productId'> & {profitMinor: number} {
-  return {
-    pieceCount: sumBy(rows, row => row.pieceCount),
-    revenueMinor: sumBy(rows, row => row.revenueMinor),
-    costMinor: sumBy(rows, row => row.costMinor),
-    profitMinor: sumBy(rows, row => row.revenueMinor - row.costMinor),
-    uncostedLineCount: sumBy(rows, row => row.uncostedLineCount),
-  };
-}
-
-async function listBestProducts(orm: Orm, rows: ProductTotals[]): Promise<BestProduct[]> {
-  const rowsByProductId = new Map<string, ProductTotals[]>();
-  for (const row of rows) {
-    if (row.productId !== null) {
-      rowsByProductId.set(row.productId, [...(rowsByProductId.get(row.productId) ?? []), row]);
-    }
-  }
-  const bestTotals = [...rowsByProductId]
-    .map(([productId, productRows]) => ({productId, ...sumTotals(productRows)}))
-    .filter(totals => totals.revenueMinor > 0)
-    .sort((left, right) => right.revenueMinor - left.revenueMinor)
-    .slice(0, BEST_PRODUCT_COUNT);
+    .from(selectSoldAndReturnedLines(filter))
+    .groupBy(sql`product_id`)
+    .having(sql`count(product_id) > 0 and ${TOTALS_COLUMNS.revenueMinor} > 0`)
+    .orderBy(desc(TOTALS_COLUMNS.revenueMinor))
+    .limit(BEST_PRODUCT_COUNT);
   const products = await createSqliteTenantStore(orm).getRows(
     'products',
-    bestTotals.map(totals => totals.productId),
+    rows.map(row => row.productId),
   );
-  return bestTotals.flatMap(totals => {
-    const product = products.find(({id}) => id === totals.productId);
-    return product ? {...totals, product} : [];
+  return rows.flatMap(row => {
+    const product = products.find(({id}) => id === row.productId);
+    return product ? {...row, product} : [];
   });
 }
 
 export async function getProfitReport(orm: Orm, filter: TotalsFilter): Promise<ProfitReport> {
-  const rows = [...(await sumSoldLines(orm, filter)), ...(await sumReturnedLines(orm, filter))];
-  return {...sumTotals(rows), bestProducts: await listBestProducts(orm, rows)};
+  const [totals] = await orm.select(TOTALS_COLUMNS).from(selectSoldAndReturnedLines(filter));
+  return {...totals, bestProducts: await listBestProducts(orm, filter)};
 }

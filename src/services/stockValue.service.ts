@@ -1,4 +1,4 @@
-import {calculatePiecesCost, sumBy} from '@torit/domain';
+import {sumBy} from '@torit/domain';
 import {and, eq, gt, sql} from 'drizzle-orm';
 import {bulkStocks, deliveryTotals, products, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -28,19 +28,16 @@ function sumUnitValues(orm: Orm, branchId: string | null): Promise<StockValue[]>
   );
 }
 
-async function listBulkValues(orm: Orm, branchId: string | null): Promise<StockValue[]> {
-  const rows = await orm
+/** `calculatePiecesCost` in SQL, because mapping a row per product is slow without a JIT. */
+function sumBulkValues(orm: Orm, branchId: string | null): Promise<StockValue[]> {
+  const costMinor = sql`round(coalesce(
+    1.0 * ${bulkStocks.qty} * ${deliveryTotals.totalCostMinor} / ${deliveryTotals.pieceCount},
+    1.0 * ${bulkStocks.qty} * ${products.costMinor} / iif(${products.sellUnit} = 'pack', ${products.packSize}, 1)
+  ))`;
+  return orm
     .select({
-      qty: bulkStocks.qty,
-      product: {
-        costMinor: products.costMinor,
-        sellUnit: products.sellUnit,
-        packSize: products.packSize,
-      },
-      deliveryTotal: {
-        pieceCount: deliveryTotals.pieceCount,
-        totalCostMinor: deliveryTotals.totalCostMinor,
-      },
+      costMinor: sumColumn(costMinor),
+      uncostedPieceCount: sumColumn(sql`iif(${costMinor} = 0, ${bulkStocks.qty}, 0)`),
     })
     .from(bulkStocks)
     .innerJoin(products, eq(products.id, bulkStocks.productId))
@@ -48,18 +45,11 @@ async function listBulkValues(orm: Orm, branchId: string | null): Promise<StockV
     .where(
       and(gt(bulkStocks.qty, 0), branchId === null ? undefined : eq(bulkStocks.branchId, branchId)),
     );
-  return rows.map(({qty, product, deliveryTotal}) => {
-    const costMinor = calculatePiecesCost(product, qty, deliveryTotal);
-    return {costMinor, uncostedPieceCount: costMinor === 0 ? qty : 0};
-  });
 }
 
 /** Returns the cost of what is in stock now, in one branch or, if `branchId` is null, in all. */
 export async function getStockValue(orm: Orm, branchId: string | null): Promise<StockValue> {
-  const values = [
-    ...(await sumUnitValues(orm, branchId)),
-    ...(await listBulkValues(orm, branchId)),
-  ];
+  const values = [...(await sumUnitValues(orm, branchId)), ...(await sumBulkValues(orm, branchId))];
   return {
     costMinor: sumBy(values, value => value.costMinor),
     uncostedPieceCount: sumBy(values, value => value.uncostedPieceCount),

@@ -1,7 +1,7 @@
 import {
   DEFAULT_LOW_STOCK_THRESHOLD,
   type CorrectableUnitFields,
-  type IssueItem,
+  type TransferredItem,
   type MovementType,
   type ProductCategory,
   type SellUnit,
@@ -131,7 +131,7 @@ export const stockTransfers = sqliteTable(
     id: defineIdColumn(),
     sourceBranchId: text().notNull(),
     targetBranchId: text().notNull(),
-    items: defineJsonColumn<IssueItem[]>(),
+    items: defineJsonColumn<TransferredItem[]>(),
     staffId: text().notNull(),
     createdAt: text().notNull(),
   },

@@ -3,7 +3,7 @@ import {
   createMoneyInputSchema,
   createOptionalInputSchema,
   noteSchema,
-  reportAs,
+  createIssueParams,
   type DayClose,
 } from '@torit/domain';
 import {z} from 'zod';
@@ -35,7 +35,7 @@ export function createCloseFormSchema(
       note: createOptionalInputSchema(noteSchema),
     })
     .refine(({countedMinor, retainedMinor}) => retainedMinor <= countedMinor, {
-      ...reportAs('retained_exceeds_counted'),
+      ...createIssueParams('retained_exceeds_counted'),
       path: ['retainedMinor'],
       when: ({issues}) => issues.length === 0,
     });

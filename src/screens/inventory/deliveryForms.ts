@@ -6,7 +6,7 @@ import {
   getPiecesPerUnit,
   LIMITS,
   nameSchema,
-  reportAs,
+  createIssueParams,
   SELL_UNITS,
   type OperationPayload,
   type Product,
@@ -43,7 +43,7 @@ export function createBulkDeliverySchema(
       totalCostMinor: quantity * unitCostMinor,
     }))
     .refine(({totalCostMinor}) => totalCostMinor <= LIMITS.amountMinor, {
-      ...reportAs('amount_too_large'),
+      ...createIssueParams('amount_too_large'),
       path: ['unitCostMinor'],
     });
 }

@@ -40,13 +40,16 @@ test('a count adjusted offline appears on a second device as a difference', asyn
   expect(screen.getByText('-3')).toBeVisible();
 });
 
-test('a count equal to the stock records no movement', async () => {
+test('a count equal to the stock is recorded with no difference', async () => {
   const device = await openBulkProduct();
 
   await submitCount('10');
 
   expect(await screen.findByText('The count already matches')).toBeVisible();
-  expect(await device.listRows('stockMovements')).toMatchObject([{movementType: 'received'}]);
+  expect(await device.listRows('stockMovements')).toMatchObject([
+    {movementType: 'received'},
+    {countedPieceCount: 10, pieceDelta: 0},
+  ]);
 });
 
 test('a product archived offline is listed as archived on a second device', async () => {

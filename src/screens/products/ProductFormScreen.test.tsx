@@ -210,7 +210,7 @@ describe('adding a product', () => {
     await enterSerial('A1');
     await saveDelivery();
 
-    expect(await screen.findByRole('button', {name: /^Pixel 9, .*1 in stock$/})).toBeVisible();
+    expect(await screen.findByRole('button', {name: /^Pixel 9, .*1 pc$/})).toBeVisible();
     expect(screen.getByRole('button', {name: 'Cart, 2 items, ৳100.00'})).toBeVisible();
   });
 

@@ -17,7 +17,7 @@ import {
   pieceCountSchema,
   productFieldsSchema,
   productSchema,
-  reportAs,
+  createIssueParams,
   type Language,
   type Product,
   type ProductPrefill,
@@ -74,7 +74,7 @@ export const productFormSchema = z
     packedFieldsSchema,
   ])
   // `when` reports a missing name together with the errors of other fields.
-  .refine(hasProductName, {...reportAs('required'), path: ['nameEn'], when: () => true});
+  .refine(hasProductName, {...createIssueParams('required'), path: ['nameEn'], when: () => true});
 
 type ProductFormInput = z.input<typeof productFormSchema>;
 type ProductFormValues = z.output<typeof productFormSchema>;

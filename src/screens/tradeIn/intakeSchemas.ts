@@ -7,7 +7,7 @@ import {
   nameSchema,
   PRODUCT_CATEGORIES,
   ratePctSchema,
-  reportAs,
+  createIssueParams,
   serialInputSchema,
   TRADE_IN_GRADES,
   tradeInPayloadSchema,
@@ -41,14 +41,14 @@ export const deviceSchema = z.discriminatedUnion('modelSource', [
 ]);
 
 export const conditionSchema = z.object({
-  grade: z.string().pipe(z.enum(TRADE_IN_GRADES, reportAs('required'))),
-  photos: photoDraftsSchema.min(MIN_TRADE_IN_PHOTO_COUNT, reportAs('too_few_photos')),
+  grade: z.string().pipe(z.enum(TRADE_IN_GRADES, createIssueParams('required'))),
+  photos: photoDraftsSchema.min(MIN_TRADE_IN_PHOTO_COUNT, createIssueParams('too_few_photos')),
 });
 
 export const sellerSchema = z.object({
   sellerName: payloadFields.sellerName,
   sellerNid: payloadFields.sellerNid,
-  nidPhotos: photoDraftsSchema.length(1, reportAs('required')),
+  nidPhotos: photoDraftsSchema.length(1, createIssueParams('required')),
   sellerPhone: payloadFields.sellerPhone,
   /** The phone to which an SMS code was last sent. */
   codeRecipient: z.string().nullable(),

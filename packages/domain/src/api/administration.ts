@@ -3,9 +3,9 @@ import {WALLET_METHODS} from '../entities/sales';
 import {ROLES} from '../entities/shop';
 import {createChangesSchema} from '../operations/fieldChanges';
 import {emailSchema, nameSchema, noteSchema} from '../validation/fields';
-import {reportAs} from '../validation/validationCodes';
+import {createIssueParams} from '../validation/validationCodes';
 
-const rolesSchema = z.array(z.enum(ROLES)).min(1, reportAs('required')).max(ROLES.length);
+const rolesSchema = z.array(z.enum(ROLES)).min(1, createIssueParams('required')).max(ROLES.length);
 
 /** The body of `POST /staff`, which returns the `Staff` row. */
 export const newStaffSchema = z.object({name: nameSchema, email: emailSchema, roles: rolesSchema});

@@ -193,11 +193,15 @@ export interface PriceChange {
   createdAt: string;
 }
 
+export interface TransferredItem extends IssueItem {
+  variant: string | null;
+}
+
 export interface StockTransfer {
   id: string;
   sourceBranchId: string;
   targetBranchId: string;
-  items: IssueItem[];
+  items: TransferredItem[];
   staffId: string;
   createdAt: string;
 }

@@ -2,9 +2,9 @@
 import {z} from 'zod';
 import {parseMoney} from '../money/moneyText';
 import {convertToAsciiDigits} from '../text/digits';
-import {reportAs} from './validationCodes';
+import {createIssueParams} from './validationCodes';
 
-const requiredTextSchema = z.string().trim().min(1, reportAs('required'));
+const requiredTextSchema = z.string().trim().min(1, createIssueParams('required'));
 
 /** Returns a typed, non-negative decimal in either digit set, or null if `input` is not one. */
 export function parseNumber(input: string): number | null {

@@ -35,7 +35,7 @@ export const VALIDATION_CODES = [
 export type ValidationCode = (typeof VALIDATION_CODES)[number];
 
 /** Returns the zod parameters that report a failed check as `validationCode`. */
-export function reportAs(validationCode: ValidationCode): {error: ValidationCode} {
+export function createIssueParams(validationCode: ValidationCode): {error: ValidationCode} {
   return {error: validationCode};
 }
 

@@ -46,7 +46,9 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    // The first line's own leading pads the top.
+    paddingTop: 1,
+    paddingBottom: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADII.field,

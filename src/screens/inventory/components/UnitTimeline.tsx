@@ -63,7 +63,11 @@ export function UnitTimeline({detail}: {detail: UnitDetail}): ReactNode {
         return (
           <Column key={event.id} accessible aria-label={`${joinDetails(title, note)}: ${subtitle}`}>
             <ListRow icon={icon} iconTone={tone} title={title} subtitle={subtitle}>
-              {note !== null && <AppText size="small">{note}</AppText>}
+              {note !== null && (
+                <Column isFlexible>
+                  <AppText size="small">{note}</AppText>
+                </Column>
+              )}
             </ListRow>
           </Column>
         );

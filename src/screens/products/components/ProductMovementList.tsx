@@ -30,7 +30,11 @@ function MovementCard({movement}: {movement: StockMovement}): ReactNode {
           )}
         </Column>
       }>
-      {note !== null && <AppText size="small">{note}</AppText>}
+      {note !== null && (
+        <Column isFlexible>
+          <AppText size="small">{note}</AppText>
+        </Column>
+      )}
     </ListCard>
   );
 }

@@ -14,7 +14,7 @@ import {
   positiveAmountSchema,
   warrantyMonthsSchema,
 } from '../../validation/fields';
-import {reportAs} from '../../validation/validationCodes';
+import {createIssueParams} from '../../validation/validationCodes';
 import {defineOperation, type OperationContext} from '../definition';
 import {checkReference, createUnitIssue} from '../issues';
 import {appendPayments} from '../ledger';
@@ -40,7 +40,7 @@ export const tradeInPayloadSchema = unitSerialsSchema.extend({
   /** The product `productId`, when the shop has not stocked this model before. */
   newProduct: productSchema.nullable(),
   grade: z.enum(TRADE_IN_GRADES),
-  photoIds: photoIdsSchema.min(MIN_TRADE_IN_PHOTO_COUNT, reportAs('too_few_photos')),
+  photoIds: photoIdsSchema.min(MIN_TRADE_IN_PHOTO_COUNT, createIssueParams('too_few_photos')),
   sellerName: nameSchema,
   /** Written to no synced row. The server stores it encrypted, with `nidPhotoId`. */
   sellerNid: nidSchema,

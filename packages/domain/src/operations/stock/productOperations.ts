@@ -17,7 +17,7 @@ import {
   warrantyMonthsSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
-import {reportAs} from '../../validation/validationCodes';
+import {createIssueParams} from '../../validation/validationCodes';
 import {defineOperation, type OperationContext} from '../definition';
 import {createChangesSchema} from '../fieldChanges';
 import {acceptLatestChanges} from '../operationOrder';
@@ -85,8 +85,8 @@ export const productSchema = productFieldsSchema
     isService: z.boolean().default(false),
   })
   .refine(product => !(product.serialized && product.isService), 'isService excludes serialized')
-  .refine(hasProductName, {...reportAs('required'), path: ['nameEn']})
-  .refine(hasValidPackSize, {...reportAs('invalid_pack_size'), path: ['packSize']});
+  .refine(hasProductName, {...createIssueParams('required'), path: ['nameEn']})
+  .refine(hasValidPackSize, {...createIssueParams('invalid_pack_size'), path: ['packSize']});
 
 export const createProductOperation = defineOperation({
   requiredRole: 'stock_clerk',

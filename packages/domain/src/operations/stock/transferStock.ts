@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {StockUnit} from '../../entities/inventory';
+import type {StockUnit, TransferredItem} from '../../entities/inventory';
 import {createIntegerSchema, idSchema, serialSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
@@ -39,8 +39,20 @@ type Transfer = z.output<typeof transferPayloadSchema> & {sourceName: string; ta
 
 interface TransferResult {
   /** The goods whose branch changed. */
-  items: IssueItem[];
+  items: TransferredItem[];
   issues: OperationIssue[];
+}
+
+async function describeItem(
+  {store}: OperationContext,
+  productId: string,
+  fields: Partial<IssueItem>,
+): Promise<TransferredItem> {
+  const product = await store.getRow('products', productId);
+  return {
+    ...(await describeStockItem(store, productId, fields)),
+    variant: product?.variant ?? null,
+  };
 }
 
 async function hasLaterBranchChange(context: OperationContext, unit: StockUnit): Promise<boolean> {
@@ -79,7 +91,7 @@ async function transferUnits(
       {branchId: targetBranchId},
       {eventType: 'transferred', referenceId: operationId, note: `${sourceName} → ${targetName}`},
     );
-    result.items.push(await describeStockItem(store, unit.productId, unit));
+    result.items.push(await describeItem(context, unit.productId, unit));
   }
   return result;
 }
@@ -93,7 +105,7 @@ async function transferQuantities(
   const movements: MovementFields[] = [];
   for (const {productId, pieceCount} of transfer.quantities) {
     await assertStockType(store, productId, 'bulk');
-    const item = await describeStockItem(store, productId, {pieceCount});
+    const item = await describeItem(context, productId, {pieceCount});
     result.items.push(item);
     result.issues.push(...(await checkReference(store, 'products', productId, {items: [item]})));
     movements.push(

@@ -6,7 +6,7 @@ import {
   UNIT_SOURCES,
   UNIT_STATUSES,
   type CorrectableUnitFields,
-  type IssueItem,
+  type TransferredItem,
 } from '@torit/domain';
 import {sql} from 'drizzle-orm';
 import {bigint, boolean, date, index, integer, json, text, uuid} from 'drizzle-orm/pg-core';
@@ -122,7 +122,7 @@ export const stockMovements = defineTenantTable(
 export const stockTransfers = defineTenantTable('stock_transfers', {
   sourceBranchId: uuid().notNull(),
   targetBranchId: uuid().notNull(),
-  items: json().$type<IssueItem[]>().notNull(),
+  items: json().$type<TransferredItem[]>().notNull(),
   staffId: uuid().notNull(),
   createdAt: isoTimestamp().notNull(),
 });
