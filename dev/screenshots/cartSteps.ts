@@ -16,7 +16,7 @@ export async function fillDemoCart(app: AppPage): Promise<void> {
   await app.pressElement('checkbox', /\d{15}/);
   await pressButtonContaining(app, addLabel);
   await app.fillField(t('sell.searchPlaceholder'), '3 type-c');
-  await app.pressButton(/^(Type-C cable|টাইপ-সি কেবল), /);
+  await app.pressButton(/^(Type-C cable|টাইপ-সি ক্যাবল), /);
   await pressButtonContaining(app, addLabel);
 }
 

@@ -29,7 +29,7 @@ export async function runScenario(context: ScenarioContext): Promise<void> {
   await addServices(context);
 
   await openCart(app, 6);
-  await app.pressButton(/^(Type-C cable|টাইপ-সি কেবল) /);
+  await app.pressButton(/^(Type-C cable|টাইপ-সি ক্যাবল) /);
   await app.pressElement('checkbox', t('sell.sheet.free'));
   await captureScreen('gift');
   await pressButtonContaining(app, t('sell.sheet.update', {total: ''}));

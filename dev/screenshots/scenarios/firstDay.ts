@@ -46,7 +46,7 @@ async function configureShop({app, t, captureScreen}: ScenarioContext): Promise<
 
 async function sellCablesForCash({app, t, captureScreen}: ScenarioContext): Promise<void> {
   await app.openTab('Sell');
-  await app.fillField(t('sell.searchPlaceholder'), '৩ কেবল');
+  await app.fillField(t('sell.searchPlaceholder'), '৩ ক্যাবল');
   await app.pressButton(t('sell.addProduct'));
   await app.selectOption(t('labels.category.accessory'));
   await app.fillField(t('inventory.product.price'), '১৫০');
@@ -55,7 +55,7 @@ async function sellCablesForCash({app, t, captureScreen}: ScenarioContext): Prom
   await app.fillField(t('common.quantity'), '২০');
   await captureScreen('receive');
   await pressButtonContaining(app, t('common.save'));
-  await app.pressButton(/^কেবল, /);
+  await app.pressButton(/^ক্যাবল, /);
   await pressButtonContaining(app, t('sell.sheet.add', {total: ''}));
   await openCheckout(app);
   await captureScreen('cash');

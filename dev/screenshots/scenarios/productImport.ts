@@ -9,7 +9,7 @@ const WORKBOOK = buildWorkbook({
     ['Serial', 'Product', 'Category', 'Daam', 'Qty', 'IMEI', 'Barcode'],
     [1, 'Galaxy A55', 'Mobile', '43,500৳', 2, '490154203237518, 356938035643809'],
     [2, 'Walton 32" LED TV', 'TV', '18,500/-', 3, null, '4.80002E+12'],
-    [3, 'টাইপ-সি কেবল', 'এক্সেসরিজ', '১৫০', '৪০টি'],
+    [3, 'টাইপ-সি ক্যাবল', 'এক্সেসরিজ', '১৫০', '৪০টি'],
     [4, 'Redmi Note 14', 'Mobile', 24_999, 1, '3.56938E+14'],
     [5, 'Remote control', 'TV', null, 12],
     [null, 'Total', null, null, 58],

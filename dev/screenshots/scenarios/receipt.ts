@@ -66,7 +66,7 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
 
   await app.pressButton(t('common.close'));
   await app.fillField(t('sell.searchPlaceholder'), 'type-c');
-  await app.pressButton(/^(Type-C cable|টাইপ-সি কেবল), /);
+  await app.pressButton(/^(Type-C cable|টাইপ-সি ক্যাবল), /);
   await pressButtonContaining(app, t('sell.sheet.add', {total: ''}));
   await app.pressButton(t('sell.pay'));
   await app.pressElement('switch', t('receipt.a4Invoice'));

@@ -53,7 +53,7 @@ export async function runScenario({
   await captureScreen('best-sellers');
 
   await typeSearch('3 cable');
-  await app.pressLocator(getTile('Type-C cable', 'টাইপ-সি কেবল'));
+  await app.pressLocator(getTile('Type-C cable', 'টাইপ-সি ক্যাবল'));
   await app.fillField(t('common.quantity'), '500');
   await captureScreen('stock-cap');
   await app.fillField(t('common.quantity'), '3');

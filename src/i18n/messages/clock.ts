@@ -52,7 +52,7 @@ export const clock = defineMessages({
       period: 'দুপুর ১২টার আগে না পরে',
     },
     periods: {am: 'দুপুর ১২টার আগে', pm: 'দুপুর ১২টা বা পরে'},
-    choosePeriod: 'দুপুর ১২টার আগে না পরে, বেছে নিন',
+    choosePeriod: 'দুপুর ১২টার আগে না পরে, বাছুন',
     tooEarly: 'শেষ সিঙ্কের ({{lastSync}}) আগের সময় দেওয়া যাবে না',
     tooLate:
       'এটি শেষ সিঙ্কের ({{lastSync}}) {{dayCount, number}} দিনেরও পরে। তারিখ দেখে নিন, অথবা ফোনের ঘড়ি ঠিক করুন',

@@ -73,7 +73,7 @@ export const common = defineMessages({
     all: 'সব',
     showingResultsFor: 'যা খোঁজা হলো:',
     back: 'পেছনে',
-    cancel: 'বাতিল',
+    cancel: 'থাক',
     clear: 'মুছুন',
     close: 'বন্ধ করুন',
     done: 'হয়ে গেছে',

@@ -45,7 +45,7 @@ export const customers = defineMessages({
     noMatch: 'এমন কোনো ক্রেতা নেই',
     emptyMessage: 'রসিদে নাম দিতে নতুন ক্রেতা যোগ করুন।',
     name: 'নাম',
-    phone: 'ফোন নম্বর',
+    phone: 'মোবাইল নম্বর',
     phoneHint: 'বাকি বা কিস্তির জন্য লাগবে',
     address: 'ঠিকানা',
     bin: 'বিআইএন',

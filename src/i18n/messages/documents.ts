@@ -160,7 +160,7 @@ export const documents = defineMessages({
     warrantyUntil: 'ওয়ারেন্টি {{date}} পর্যন্ত',
     noWarranty: 'ওয়ারেন্টি নেই',
     warrantyTerms: 'ওয়ারেন্টির শর্ত',
-    listPrice: 'নির্ধারিত দাম {{amount}}',
+    listPrice: 'রেগুলার দাম {{amount}}',
     free: 'ফ্রি',
     lineVat: 'অন্তর্ভুক্ত মূসক {{rate}}: {{amount}}',
     includedVat: 'মূসক {{rate}} (অন্তর্ভুক্ত)',
@@ -251,7 +251,7 @@ export const documents = defineMessages({
       note: 'স্লিপটি চালানপত্রের সঙ্গে রাখুন।',
     },
     test: {
-      title: 'পরীক্ষামূলক প্রিন্ট',
+      title: 'টেস্ট প্রিন্ট',
       instruction: 'ওপরের ঘরটি পুরো কাগজ জুড়ে থাকবে এবং এর চার পাশ স্পষ্ট দেখা যাবে।',
       sampleAmount: 'নমুনা মূল্য',
     },

@@ -38,7 +38,7 @@ export const home = defineMessages({
     openClaims: 'চলমান ক্লেইম',
     byPaymentMethod: 'কোন মাধ্যমে কত',
     netCash: 'নিট ক্যাশ',
-    netCashHint: 'শুরুর ক্যাশ আর দিনশেষে তুলে নেওয়া টাকার হিসাব ‘ক্যাশ ড্রয়ার’ পাতায় আছে।',
+    netCashHint: 'শুরুর ক্যাশ আর দিনশেষে তুলে নেওয়া টাকার হিসাব ‘ক্যাশ ড্রয়ার’ স্ক্রিনে আছে।',
     latestSales: 'সর্বশেষ বিক্রি',
     noSales: 'আজ কোনো বিক্রি হয়নি',
     noSalesMessage: 'বিক্রি হলেই এখানে দেখা যাবে।',
@@ -46,7 +46,7 @@ export const home = defineMessages({
       title: 'এই শাখার স্টক',
       units: 'সিরিয়ালওয়ালা',
       pieces: 'অন্যান্য পিস',
-      returned: 'ফেরত, দেখা বাকি',
+      returned: 'ফেরত, যাচাই বাকি',
     },
     tradeIns: {count: 'আজ কেনা পুরোনো ডিভাইস', paid: 'বিক্রেতাদের দেওয়া'},
     shortcuts: {

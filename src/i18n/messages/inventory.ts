@@ -149,7 +149,7 @@ export const inventory = defineMessages({
     noLowStockMessage: 'স্টক কত হলে এখানে দেখাবে, তা পণ্যের তথ্য বদলে ঠিক করুন।',
     browseCatalog: 'ক্যাটালগে খুঁজুন',
     emptyTitle: 'এখনো কোনো পণ্য নেই',
-    emptyMessage: 'প্রথম পণ্যটি যোগ করুন, অথবা ক্যাটালগ থেকে বেছে নিন।',
+    emptyMessage: 'প্রথম পণ্যটি যোগ করুন, অথবা ক্যাটালগ থেকে বাছুন।',
     noMatchTitle: 'কোনো পণ্য মেলেনি',
     noMatchMessage: 'অন্য শব্দ বা ফিল্টার দিয়ে খুঁজুন, অথবা পণ্যটি যোগ করুন।',
     serial: 'সিরিয়াল বা IMEI',
@@ -157,7 +157,7 @@ export const inventory = defineMessages({
     supplier: 'সাপ্লায়ার',
     reason: 'কারণ',
     receive: {
-      chooseProduct: 'পণ্য বেছে নিন',
+      chooseProduct: 'পণ্য বাছুন',
       searchPlaceholder: 'নাম, ব্র্যান্ড বা বারকোড',
       serialPlaceholder: 'লিখুন, স্ক্যান বা পেস্ট করুন',
       dualImei: 'প্রতিটিতে দুটি IMEI',
@@ -185,7 +185,7 @@ export const inventory = defineMessages({
       title: 'অন্য শাখায় পাঠান',
       listTitle: 'শাখায় স্টক আনা-নেওয়া',
       emptyTitle: 'এখনো স্টক আনা-নেওয়া হয়নি',
-      emptyMessage: 'অন্য শাখায় পাঠানো বা সেখান থেকে আসা মাল এখানে দেখাবে।',
+      emptyMessage: 'অন্য শাখায় পাঠানো বা সেখান থেকে আসা পণ্য এখানে দেখাবে।',
       sentTo: '{{branchName}} শাখায় গেছে',
       cameFrom: '{{branchName}} শাখা থেকে এসেছে',
       searchPlaceholder: 'IMEI বা পণ্যের নাম',
@@ -205,7 +205,7 @@ export const inventory = defineMessages({
     },
     correctUnit: {
       action: 'ঠিক করুন',
-      title: 'ইউনিটের তথ্য ঠিক করুন',
+      title: 'সেটের তথ্য ঠিক করুন',
       changeProduct: 'অন্য পণ্য বাছতে চাপ দিন',
       previousValues: 'আগে ছিল: {{values}}',
       blank: 'খালি',
@@ -222,12 +222,12 @@ export const inventory = defineMessages({
       title: 'নম্বরটি মিলিয়ে দেখুন',
       invalidChecksum: '{{serial}} নম্বরে একটি সংখ্যা ভুল থাকতে পারে। ডিভাইসের সঙ্গে মিলিয়ে দেখুন।',
       retailBarcode:
-        '{{serial}} পণ্যের বারকোড বলে মনে হচ্ছে। এটি এই ইউনিটের সিরিয়াল নম্বর কি না দেখে নিন।',
+        '{{serial}} পণ্যের বারকোড বলে মনে হচ্ছে। এটি এই সেটের সিরিয়াল নম্বর কি না দেখে নিন।',
       confirm: 'ঠিকই আছে',
       cancel: 'আবার লিখুন',
     },
     unit: {
-      title: 'ইউনিট',
+      title: 'সেট',
       receivedOn: 'স্টকে উঠেছে {{date}}',
       branch: 'শাখা',
       warrantyUntil: 'ওয়ারেন্টি {{date}} পর্যন্ত',
@@ -241,7 +241,7 @@ export const inventory = defineMessages({
     },
     writeOffUnit: {
       title: 'স্টক থেকে বাদ দিন',
-      confirm: 'ইউনিটটি বাদ দিন',
+      confirm: 'সেটটি বাদ দিন',
       reasonHint: 'যেমন হারিয়েছে, চুরি গেছে বা নষ্ট হয়েছে',
     },
     restockUnit: {

@@ -34,7 +34,7 @@ export const ledger = defineMessages({
     net: {cash: 'নিট ক্যাশ', walletA: 'নিট বিকাশ', walletB: 'নিট নগদ (Nagad)', card: 'নিট কার্ড'},
     total: {
       sale: 'বিক্রি',
-      collection: 'বাকি ও কিস্তি আদায়',
+      collection: 'বাকি ও কিস্তির জমা',
       collection_reversal: 'বাতিল করা জমা',
       refund: 'টাকা ফেরত',
       void: 'বাতিল বিক্রি',

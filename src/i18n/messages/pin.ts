@@ -67,7 +67,7 @@ export const pin = defineMessages({
     signOutEveryone: 'সবাইকে সাইন আউট করুন',
     approval: {
       title: 'মালিকের অনুমোদন',
-      reduction: 'তালিকার দামের চেয়ে কম',
+      reduction: 'রেগুলার দামের চেয়ে কম',
       owner: 'মালিক',
       enter: '{{name}}, আপনার পিন দিন',
       noOwner:

@@ -101,7 +101,7 @@ export const productMessages = defineMessages({
       lowStockThreshold: 'কম স্টকের সীমা',
       otherVariants: 'অন্যান্য ভ্যারিয়েন্ট',
       unitStatus: 'অবস্থা',
-      noUnits: 'এই অবস্থায় কোনো ইউনিট নেই',
+      noUnits: 'এই অবস্থায় কোনো সেট নেই',
       noMovements: 'এই শাখায় এখনো স্টক ওঠেনি',
     },
     form: {

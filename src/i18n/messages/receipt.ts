@@ -66,7 +66,7 @@ export const receipt = defineMessages({
     jobStatus: {printing: 'প্রিন্ট হচ্ছে', printed: 'প্রিন্ট হয়েছে', failed: 'প্রিন্ট হয়নি'},
     notPrinted: '{{identifier}} প্রিন্ট হয়নি',
     choosePrinter: 'প্রিন্টার বাছুন',
-    paperTooNarrow: 'প্রিন্টারে ৫৮ মিমি কাগজ সেট করা আছে। এতে ৮০ মিমির স্লিপ আঁটবে না।',
+    paperTooNarrow: 'প্রিন্টারে ৫৮ মিমি কাগজ বাছাই করা আছে। এতে ৮০ মিমির স্লিপ আঁটবে না।',
     zoomIn: 'বড় করুন',
     zoomOut: 'ছোট করুন',
     settings: {

@@ -120,7 +120,7 @@ export const tradeIn = defineMessages({
       title: 'ডিভাইস',
       model: 'মডেল',
       modelSource: {existing: 'দোকানের পণ্য', new: 'নতুন মডেল'},
-      chooseModel: 'মডেল বেছে নিন',
+      chooseModel: 'মডেল বাছুন',
       searchModel: 'নাম, ব্র্যান্ড বা মডেল',
       noModelMatch: 'দোকানে এমন মডেল নেই',
       addNewModel: 'নতুন মডেল হিসেবে যোগ করুন',
@@ -134,7 +134,7 @@ export const tradeIn = defineMessages({
       conflicts: {
         inStock: 'এই সিরিয়াল আগেই স্টকে আছে',
         sameAsFirst: 'এটি আর প্রথমটি একই',
-        otherUnit: 'এই IMEI অন্য একটি ইউনিটের',
+        otherUnit: 'এই IMEI অন্য একটি সেটের',
       },
       knownUnit: 'এই {{modelName}} আগেও দোকানে ছিল। আগের হিসাবের সঙ্গেই যোগ হবে',
     },
@@ -173,7 +173,7 @@ export const tradeIn = defineMessages({
       confirmManually: 'এসএমএস ছাড়া নিশ্চিত করুন',
       manualTitle: 'নম্বরটি কি বিক্রেতার?',
       manualMessage:
-        '{{phone}} নম্বরে কল দিয়ে দেখুন বিক্রেতার ফোন বাজে কি না। হিসাবে লেখা থাকবে যে এটি এসএমএস ছাড়া নিশ্চিত করা হয়েছে।',
+        '{{phone}} নম্বরে ফোন করে দেখুন বিক্রেতার ফোন বাজে কি না। হিসাবে লেখা থাকবে যে এটি এসএমএস ছাড়া নিশ্চিত করা হয়েছে।',
       manualConfirm: 'হ্যাঁ, মিলিয়ে দেখেছি',
     },
     price: {
