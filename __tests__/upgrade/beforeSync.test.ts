@@ -128,9 +128,15 @@ test('keeps the active cart with its customer and discount', async () => {
   expect(cart.customer.name).toBe('Rafi Traders');
   expect(cart.lines.reduce((count, line) => count + line.qty, 0)).toBe(3);
   expect(calculateCartTotals(cart)).toMatchObject({
-    discountMinor: 130_00,
-    totalMinor: 1_170_00,
+    discountMinor: 135_00,
+    totalMinor: 1_215_00,
   });
+});
+
+test('marks the line of the active cart whose price a queued edit has changed', async () => {
+  const cart = await loadActiveCart(device.session);
+
+  expect(cart.lines[1]).toMatchObject({previousPriceMinor: 1_200_00, unitPriceMinor: 1_250_00});
 });
 
 test('keeps the held cart with its part payment', async () => {
@@ -146,7 +152,7 @@ test("sells the active cart under the device's next provisional number", async (
   const cart = await loadActiveCart(session);
 
   await confirmSale(session, cart, {
-    payments: [{method: 'cash', trxId: null, amountMinor: 1_170_00}],
+    payments: [{method: 'cash', trxId: null, amountMinor: 1_215_00}],
     cashTenderedMinor: null,
     emiTenure: null,
   });
