@@ -7,6 +7,7 @@ import {createMemorySmsGateway} from '../sms';
 
 export interface TestBackend extends ApiEndpoint {
   getSignInCode(email: string): Promise<string>;
+  databaseUrl: string;
   smsGateway: ReturnType<typeof createMemorySmsGateway>;
   close(): Promise<void>;
 }
@@ -26,6 +27,7 @@ export async function startTestBackend(): Promise<TestBackend> {
     sendHttpRequest: fetch,
     clock: systemClock,
     getSignInCode: email => smtpServer.waitForCode(email),
+    databaseUrl: database.url,
     smsGateway,
     async close() {
       await apiServer.close();
