@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field, Stepper} from '../../../components';
+import {Field, Row, Stepper} from '../../../components';
 
 interface PieceCountFieldProps {
   value: number;
@@ -15,12 +15,14 @@ export function PieceCountField({value, maximum, onChange}: PieceCountFieldProps
   return (
     maximum > 1 && (
       <Field label={label} hint={t('warranty.pieces.hint', {maximum})}>
-        <Stepper
-          label={label}
-          value={value}
-          minimum={1}
-          onChange={pieceCount => onChange(Math.min(pieceCount, maximum))}
-        />
+        <Row>
+          <Stepper
+            label={label}
+            value={value}
+            minimum={1}
+            onChange={pieceCount => onChange(Math.min(pieceCount, maximum))}
+          />
+        </Row>
       </Field>
     )
   );
