@@ -6,6 +6,7 @@ import {
   type OperationType,
   type RejectionReason,
 } from '@torit/domain';
+import {countFaultyPieces} from './claimInvariants';
 import type {SimulationContext} from './context';
 import type {Tables} from './tables';
 
@@ -149,6 +150,7 @@ export function* checkUnits({stockUnits, unitEvents, sales, saleLines}: Tables):
 }
 
 export function* checkBulkStock({
+  rmaClaims,
   bulkStocks,
   stockMovements,
   sales,
@@ -165,10 +167,12 @@ export function* checkBulkStock({
   }
   for (const sale of sales) {
     const bulkLines = saleLines.filter(
-      line => line.saleId === sale.id && line.stockUnitId === null,
+      line => line.saleId === sale.id && line.stockUnitId === null && !line.isService,
     );
     const movements = stockMovements.filter(movement => movement.referenceId === sale.id);
-    const soldCount = sale.voided ? 0 : sumBy(bulkLines, line => line.qty * line.piecesPerUnit);
+    const soldCount = sumBy(bulkLines, line =>
+      sale.voided ? countFaultyPieces(rmaClaims, line) : line.qty * line.piecesPerUnit,
+    );
     const movementSum = sumBy(movements, movement => movement.pieceDelta);
     if (soldCount + movementSum !== 0) {
       yield `sale ${sale.id} has ${soldCount} pieces, but its movements sum to ${movementSum}`;

@@ -7,6 +7,7 @@ import {
 } from '../devices';
 import {buildBranch, buildCustomer, createRandomGenerator} from '../fixtures';
 import {checkBalances} from './balanceRecord';
+import {checkRepairCharges, checkReplacedPieces} from './claimInvariants';
 import {checkCloses} from './closeInvariant';
 import type {SimulationContext} from './context';
 import {
@@ -156,6 +157,8 @@ export async function runSimulation(
       ...checkSerials(serverTables),
       ...checkReturns(serverTables),
       ...checkCredits(serverTables),
+      ...checkRepairCharges(serverTables),
+      ...checkReplacedPieces(serverTables),
       ...checkConvergence(serverTables, deviceTables),
     ],
     events: [...context.events, ...listResultEvents(context), ...listLossEvents(serverTables)],

@@ -56,7 +56,11 @@ export async function createSimulatedDevice(
   login: {email: string; staffEmail: string; branchId: string},
 ): Promise<SimulatedDevice> {
   const {random, events} = context;
-  const network = createFaultyNetwork(context, {performWrite, failCommits});
+  const network = createFaultyNetwork(context, {
+    // An earlier request of a recovery can have injected a crash.
+    performWrite: () => performWrite().catch(assertCommitFailure),
+    failCommits,
+  });
   let device = await signInDevice(createFakeDevice(network), login);
   const ownerId = device.session.staffId;
   const staffId = await signInStaff(login.staffEmail);

@@ -53,7 +53,10 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
   }
   if (lines.length === 0 || random.generateBoolean(0.4)) {
     lines.push(
-      buildBulkLine(await pickProduct(context, 'bulk'), {qty: random.generateInteger(1, 4)}),
+      buildBulkLine(await pickProduct(context, 'bulk'), {
+        qty: random.generateInteger(1, 4),
+        warrantyMonths: 6,
+      }),
     );
   }
   return {

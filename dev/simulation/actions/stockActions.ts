@@ -81,6 +81,10 @@ export const restockUnit: Action = async context => {
   await context.device.commitOperation('stock.restockUnit', {
     stockUnitId: unit.id,
     reason: 'Repaired',
+    resaleTerms:
+      unit.status === 'returned'
+        ? {resalePriceMinor: 30_000_00, resaleWarrantyMonths: 3}
+        : undefined,
   });
 };
 
