@@ -1,10 +1,13 @@
 import {waitFor} from '@testing-library/react-native';
 import {API_ERROR_STATUSES, generateId, TABLE_NAMES} from '@torit/domain';
 import {addDevice, shareDevice, signInDevice} from '../../dev/devices';
+import {buildBulkLine} from '../../dev/fixtures';
+import {createEmptyCart} from '../../src/cart/cart';
 import {outbox} from '../../src/database/schema';
 import {registerBackgroundSync} from '../../src/features/backgroundSync';
 import {SessionController} from '../../src/features/sessionController';
 import {fetchOtherDevices} from '../../src/export/nbr/unsyncedDevices';
+import {loadActiveCart, saveActiveCart} from '../../src/services/cart.service';
 import {fetchDevices, updateDevice} from '../../src/services/device.service';
 import {updateStaff} from '../../src/services/staff.service';
 import {interceptRequests} from '../support/interceptRequests';
@@ -148,6 +151,16 @@ describe('a device that an owner signs out', () => {
 
     expect(await listRejectedOperations(device)).toMatchObject([{payload: {id: saleId}}]);
     expect(await getListedDevice()).toMatchObject({status: 'signed_out', undeliveredCount: 1});
+  });
+
+  test('keeps its cart', async () => {
+    const line = {...buildBulkLine(shop.cable), id: generateId()};
+    await saveActiveCart(device.session, {...createEmptyCart(), lines: [line]});
+    await setStatus('signed_out');
+
+    await device.backgroundTask.runTask();
+
+    expect(await loadActiveCart(device.session)).toMatchObject({lines: [{id: line.id}]});
   });
 
   test('downloads the shop at the next sign-in and repeats no provisional number', async () => {
