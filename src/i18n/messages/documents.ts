@@ -106,7 +106,7 @@ export const documents = defineMessages({
     claim: {
       title: 'Warranty Claim Slip',
       underWarranty: 'Under warranty',
-      paidRepair: 'Paid repair',
+      paidRepair: 'Chargeable repair',
       receivedAt: 'Received on',
       status: 'Status',
       fault: 'Reported fault',
