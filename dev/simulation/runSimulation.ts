@@ -72,7 +72,7 @@ async function setUpShop(
     roles: ['cashier', 'stock_clerk', 'service_desk', 'buyer'],
   });
   // Otherwise a recovery would wait for this device.
-  await setupDevice.session.apiClient.sendRequest('POST', '/auth/sign-out');
+  await setupDevice.session.apiClient.sendRequest('PATCH', '/devices/1', {status: 'retired'});
 
   const devices: SimulatedDevice[] = [];
   for (const branchId of [firstBranchId, firstBranchId, secondBranch.id]) {

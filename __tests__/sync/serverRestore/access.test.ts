@@ -125,6 +125,38 @@ describe('a staff member, token and device created after the dump', () => {
   });
 });
 
+test('a device retired after the dump is not waited for, and stays retired', async () => {
+  await owner.session.apiClient.sendRequest('PATCH', '/devices/2', {status: 'retired'});
+  await owner.syncNow();
+
+  await backup.restoreBackup('dump');
+  await owner.syncNow();
+
+  await expect(cashier.syncNow()).rejects.toMatchObject({code: 'device_signed_out'});
+});
+
+test('a device on which nobody was signed in at the time of the dump is waited for', async () => {
+  await cashier.session.apiClient.sendRequest('POST', '/auth/sign-out');
+
+  await (await shop.backUp()).restoreBackup('dump');
+
+  await expect(owner.syncNow()).rejects.toMatchObject({awaitedDevices: [{deviceNumber: 2}]});
+});
+
+test('an owner whose token was lost ends the recovery after signing in again', async () => {
+  const login = {email: shop.ownerEmail};
+  const newDevice = await signInDevice(createFakeDevice(shop.server), login);
+  const saleId = await shop.sellAndSync(newDevice);
+  await backup.restoreBackup('dump');
+  await syncDevices(newDevice);
+
+  const signedInDevice = await signInDuringRecovery(newDevice, login);
+  await requestEnd(signedInDevice);
+  await signedInDevice.syncNow();
+
+  expect(await shop.listServerSeqs([saleId])).toEqual([1]);
+});
+
 test('a cashier cannot end a recovery', async () => {
   await backup.restoreBackup('dump');
   await syncDevices(cashier);

@@ -92,7 +92,7 @@ async function insertSession(
 }
 
 export async function replayRowEvent(context: RowReplayContext, event: RowEvent): Promise<void> {
-  const {transaction} = context;
+  const {transaction, isLate} = context;
   const {tableName, rowId, row} = event;
   if (row === null) {
     return transaction.deleteRow(tableName, rowId);
@@ -102,7 +102,10 @@ export async function replayRowEvent(context: RowReplayContext, event: RowEvent)
   }
   const storedRow = await transaction.getRow(tableName, rowId);
   if (storedRow) {
-    return transaction.upsertRow(tableName, mergeFields(storedRow, event));
+    const isLateActivation = isLate && 'status' in row && row.status === 'active';
+    return isLateActivation
+      ? undefined
+      : transaction.upsertRow(tableName, mergeFields(storedRow, event));
   }
   switch (tableName) {
     case 'devices':

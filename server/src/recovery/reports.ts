@@ -27,14 +27,15 @@ interface UploadContext extends Reporter, Pick<ServerContext, 'cipher'> {
   isLate: boolean;
 }
 
+/** Entries arrive in any order, so a device that one of them signs out is never awaited again. */
 async function awaitDevice(
   transaction: TenantTransaction,
   device: RegisteredDevice,
 ): Promise<void> {
-  if (device.status !== 'active') {
+  const report = await transaction.getRow('recoveryReports', device.id);
+  if (report?.device && report.device.status !== 'active') {
     return;
   }
-  const report = await transaction.getRow('recoveryReports', device.id);
   await transaction.upsertRow('recoveryReports', {
     ...(report ?? {id: device.id, stage: 'awaited', commitId: null, beforeIndex: null}),
     device,
@@ -49,11 +50,16 @@ export async function awaitActiveDevices(
   for (const report of await transaction.listRows('recoveryReports')) {
     await transaction.deleteRow('recoveryReports', report.id);
   }
-  const deviceIds = (await transaction.listRows('sessions'))
-    .filter(session => session.lastUsedAt > getTimestamp(clock, -RECORD_RETENTION_MS))
-    .map(session => session.deviceId);
-  for (const device of await transaction.getRows('devices', deviceIds)) {
-    await awaitDevice(transaction, device);
+  const cutoffTime = getTimestamp(clock, -RECORD_RETENTION_MS);
+  const sessions = await transaction.listRows('sessions');
+  for (const device of await transaction.listRows('devices')) {
+    // A device without a token also counts, because it may have signed in after the backup.
+    const isRecentlyUsed =
+      (device.lastSyncedAt ?? '') > cutoffTime ||
+      sessions.some(({deviceId, lastUsedAt}) => deviceId === device.id && lastUsedAt > cutoffTime);
+    if (device.status === 'active' && isRecentlyUsed) {
+      await awaitDevice(transaction, device);
+    }
   }
 }
 
@@ -63,7 +69,9 @@ async function listIncompleteReports(transaction: TenantTransaction): Promise<Re
 
 export async function listAwaitedDevices(transaction: TenantTransaction): Promise<DeviceSummary[]> {
   const reports = await listIncompleteReports(transaction);
-  return sortDevices(reports.flatMap(({device}) => device ?? [])).map(summarizeDevice);
+  return sortDevices(
+    reports.flatMap(({device}) => (device?.status === 'active' ? device : [])),
+  ).map(summarizeDevice);
 }
 
 /** A partial upload lacks the device's earliest operations, so none of it may be replayed. */
