@@ -129,6 +129,13 @@ describe('the NBR export of the month of registration', () => {
     ]);
   });
 
+  test('totals the returns of memos apart', () => {
+    expect(worksheet.creditNotes.at(-1)).toMatchObject({
+      'Credit note no.': 'Cash memos, not in the total',
+      'Total with VAT (Taka)': '230000.00',
+    });
+  });
+
   test('counts neither a memo nor its return under a VAT rate', () => {
     expect(worksheet.vatByRate).toMatchObject([
       {Description: 'Sales', 'Taxable value (Taka)': '1000.00'},

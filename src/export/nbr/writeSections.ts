@@ -51,6 +51,11 @@ async function processInPages(
   }
 }
 
+/** Cash memos and their returns are in Reports but in no VAT total. This row is the difference. */
+function buildMemoTotalRows(labelCells: WorksheetRow, totalMinor: number): WorksheetRow[] {
+  return totalMinor > 0 ? [{...labelCells, totalMinor, isTotal: true}] : [];
+}
+
 async function writeRegister(
   orm: Orm,
   writer: WorksheetWriter,
@@ -73,11 +78,9 @@ async function writeRegister(
     await writer.appendRows(entries.flatMap(entry => entry.rows));
   });
   await writer.appendRows(buildTotalRows({invoiceNo: t('reports.worksheet.total')}, saleTotals));
-  if (memoMinor > 0) {
-    await writer.appendRows([
-      {invoiceNo: t('reports.worksheet.memoTotal'), totalMinor: memoMinor, isTotal: true},
-    ]);
-  }
+  await writer.appendRows(
+    buildMemoTotalRows({invoiceNo: t('reports.worksheet.memoTotal')}, memoMinor),
+  );
   return {saleTotals, largeInvoiceRows};
 }
 
@@ -104,7 +107,7 @@ export async function writeSections(
   options: SectionOptions,
 ): Promise<void> {
   const {month, language} = options;
-  const totalLabel = getTranslator(language)('reports.worksheet.total');
+  const t = getTranslator(language);
   const creditNoteIds = await listCreditNoteSeriesIds(orm, getMonthRange(month));
   const saleIds = await listSaleSeriesIds(orm, getMonthRange(month));
   const creditNoteEntries = await readCreditNoteEntries(orm, creditNoteIds, options);
@@ -117,7 +120,15 @@ export async function writeSections(
 
   await writer.startSection('creditNotes');
   await writer.appendRows(creditNoteEntries.flatMap(entry => entry.rows));
-  await writer.appendRows(buildTotalRows({creditNoteNo: totalLabel}, creditNoteTotals));
+  await writer.appendRows(
+    buildTotalRows({creditNoteNo: t('reports.worksheet.total')}, creditNoteTotals),
+  );
+  await writer.appendRows(
+    buildMemoTotalRows(
+      {creditNoteNo: t('reports.worksheet.memoTotal')},
+      sumBy(creditNoteEntries, entry => entry.memoMinor ?? 0),
+    ),
+  );
 
   await writer.startSection('largeInvoices');
   await writer.appendRows(largeInvoiceRows);
