@@ -156,6 +156,58 @@ describe('a day with 5,000 left, sales of 46,000, a collection, a refund and tea
   });
 });
 
+describe('two offline closes of a drawer that should hold 5,000', () => {
+  async function closeOnBothDevices(firstCount: [number, number], secondCount: [number, number]) {
+    setTime('07T21:00');
+    await countDrawer(cashier, ...firstCount);
+    setTime('07T21:05');
+    return countDrawer(owner, ...secondCount);
+  }
+
+  async function listEffectiveDifferences() {
+    const results = await listSyncedResults();
+    return results.filter(result => !result.isReplaced).map(result => result.differenceMinor);
+  }
+
+  test.each([
+    ['before 500 is taken out', [4_000_00, 3_500_00], [4_000_00, 3_500_00], [-1_000_00]],
+    ['after 500 is taken out', [4_000_00, 3_500_00], [3_500_00, 3_500_00], [-1_000_00, 0]],
+    ['before 1,000 is taken out', [4_000_00, 3_000_00], [4_000_00, 3_000_00], [-1_000_00]],
+    ['and nothing is taken out', [4_000_00, 4_000_00], [4_000_00, 4_000_00], [-1_000_00, 0]],
+  ])(
+    'show a shortage of 1,000 once if the second counts %s',
+    async (_name, firstCount, secondCount, expected) => {
+      await closeOnBothDevices(firstCount, secondCount);
+
+      expect(await listEffectiveDifferences()).toEqual(expected);
+    },
+  );
+
+  test('print the shortage that a surplus could be', async () => {
+    const closeId = await closeOnBothDevices([5_000_00, 4_000_00], [4_400_00, 4_000_00]);
+    await listSyncedResults();
+
+    expect(await getDocumentText(owner, 'dayCloseSlip', closeId)).toMatch(
+      /৳400.00 over\n.*৳600.00 short/,
+    );
+  });
+
+  test.each([
+    ['first', () => cashier, [49_700_00, 1_000_00], [4_970_00, 1_000_00]],
+    ['second', () => owner, [4_970_00, 1_000_00], [497_00, 0]],
+  ])(
+    'are 30 short once after the mistyped %s is recounted',
+    async (_name, getDevice, firstCount, secondCount) => {
+      await closeOnBothDevices(firstCount, secondCount);
+      setTime('07T21:10');
+
+      await countDrawer(getDevice(), 4_970_00, 1_000_00, {isRecount: true});
+
+      expect(await listEffectiveDifferences()).toEqual([-30_00]);
+    },
+  );
+});
+
 test('cash in and cash out are money in and out, and a close is neither', async () => {
   await moveCash(cashier, 'cash_in', 1_000_00);
   await moveCash(cashier, 'cash_out', 120_00);

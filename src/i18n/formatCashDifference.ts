@@ -13,3 +13,16 @@ export function formatCashDifference(
   const amount = formatMoney(Math.abs(differenceMinor));
   return t(differenceMinor < 0 ? 'drawer.short' : 'drawer.over', {amount});
 }
+
+/** Returns the warning for a close with `unwithdrawnDifferenceMinor`, or null for any other. */
+export function formatConcurrentCloseWarning(
+  unwithdrawnDifferenceMinor: number | null,
+  t: TFunction,
+  formatters: Formatters,
+): string | null {
+  return unwithdrawnDifferenceMinor === null
+    ? null
+    : t('drawer.concurrentClose', {
+        difference: formatCashDifference(unwithdrawnDifferenceMinor, t, formatters),
+      });
+}

@@ -33,6 +33,11 @@ export interface CloseResult extends DrawerActivity {
   expectedMinor: number;
   /** Negative if the drawer was short. */
   differenceMinor: number;
+  /**
+   * The difference if the cash of a concurrent close was still in the drawer at this count. Null
+   * unless the count leaves that in doubt.
+   */
+  unwithdrawnDifferenceMinor: number | null;
   lateSaleCount: number;
   /** Whether a later close counted the same period, so that this one has no effect. */
   isReplaced: boolean;
@@ -51,6 +56,10 @@ export function calculateExpectedCash(
   {ledgerTotals}: DrawerActivity,
 ): number {
   return openingMinor + sumMoneyFlow(ledgerTotals, {method: 'cash'}).netMinor;
+}
+
+export function calculateWithdrawnCash({countedMinor, retainedMinor}: DayClose): number {
+  return countedMinor - retainedMinor;
 }
 
 /** Returns the cash from sales, and that of each other type that moved any. */
@@ -72,6 +81,7 @@ export function buildCloseResult(close: DayClose, activity: DrawerActivity): Clo
     openingMinor,
     expectedMinor,
     differenceMinor: close.countedMinor - expectedMinor,
+    unwithdrawnDifferenceMinor: null,
     lateSaleCount: Math.max(activity.saleCount - close.saleCount, 0),
     isReplaced: false,
   };

@@ -1,8 +1,13 @@
-import type {DayClose} from '@torit/domain';
+import {getDhakaDayStart, type DayClose} from '@torit/domain';
 import {and, desc, eq, lt, type SQL} from 'drizzle-orm';
 import {dayCloses} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
-import {buildCloseResult, getPeriodStart, type CloseResult} from '../reports/drawer';
+import {
+  buildCloseResult,
+  calculateWithdrawnCash,
+  getPeriodStart,
+  type CloseResult,
+} from '../reports/drawer';
 import {getDrawerActivity} from './drawerPeriod.service';
 import {matchTotalsFilter, type TotalsFilter} from './totalsQuery';
 
@@ -34,23 +39,30 @@ async function evaluateClose(
   return buildCloseResult(close, await getDrawerActivity(orm, previousClose, period));
 }
 
+/** Returns the id of the close that `close` follows according to its device, through any recounts. */
+function getKnownPreviousId(close: DayClose, closes: DayClose[]): string | null {
+  const recountedClose = close.isRecount && closes.find(({id}) => id === close.previousCloseId);
+  return recountedClose ? getKnownPreviousId(recountedClose, closes) : close.previousCloseId;
+}
+
 /**
- * Returns `result` evaluated in place of `earlierResult`, a close of the same date, or null if it
- * follows that close. A device that lacked the earlier close could not ask its user. It counted
- * either before or after that close's cash was taken out, and the smaller difference tells which.
+ * Resolves `result`, whose device lacked `earlierResult` of the same date. Its user counted before
+ * or after the earlier close's cash was taken out, and the nearer of those two amounts tells which.
+ * Neither depends on the earlier difference, so that cannot cancel out against the cash taken out.
  */
-async function findRecountResult(
+async function resolveConcurrentClose(
   orm: Orm,
   result: CloseResult,
   earlierResult: CloseResult,
-): Promise<CloseResult | null> {
-  const {close} = result;
-  const recountResult = await evaluateClose(orm, close, earlierResult.previousClose);
-  const isRecount =
-    close.previousCloseId === earlierResult.close.id
-      ? close.isRecount
-      : Math.abs(recountResult.differenceMinor) < Math.abs(result.differenceMinor);
-  return isRecount ? recountResult : null;
+): Promise<CloseResult> {
+  const withdrawnMinor = calculateWithdrawnCash(earlierResult.close);
+  const unwithdrawnDifferenceMinor = result.differenceMinor - withdrawnMinor;
+  if (Math.abs(unwithdrawnDifferenceMinor) < Math.abs(result.differenceMinor)) {
+    earlierResult.isReplaced = true;
+    return evaluateClose(orm, result.close, earlierResult.previousClose);
+  }
+  const isAmbiguous = withdrawnMinor > 0 && result.differenceMinor !== 0;
+  return isAmbiguous ? {...result, unwithdrawnDifferenceMinor} : result;
 }
 
 /** Returns the closes of the dates in `filter`, newest first. */
@@ -60,19 +72,33 @@ export async function listCloseResults(orm: Orm, filter: TotalsFilter): Promise<
     .from(dayCloses)
     .where(matchTotalsFilter(filter, dayCloses.closeDate, dayCloses.branchId))
     .orderBy(dayCloses.createdAt, dayCloses.id);
+  const recountedIds = new Set(
+    closes.flatMap(close => (close.isRecount ? close.previousCloseId : [])),
+  );
   const results: CloseResult[] = [];
   for (const close of closes) {
-    const earlierResult = results.find(candidate => candidate.close.branchId === close.branchId);
+    const {id, branchId, closeDate} = close;
+    const earlierResult = results.find(
+      candidate => candidate.close.branchId === branchId && !candidate.isReplaced,
+    );
     const previousClose =
       earlierResult?.close ??
-      (await findLatestClose(orm, close.branchId, lt(dayCloses.createdAt, close.createdAt)));
-    let result = await evaluateClose(orm, close, previousClose);
-    if (earlierResult?.close.closeDate === close.closeDate) {
-      const recountResult = await findRecountResult(orm, result, earlierResult);
-      earlierResult.isReplaced = recountResult !== null;
-      result = recountResult ?? result;
+      (await findLatestClose(
+        orm,
+        branchId,
+        lt(dayCloses.createdAt, getDhakaDayStart(closeDate).toISOString()),
+      ));
+    const result = await evaluateClose(orm, close, previousClose);
+    if (recountedIds.has(id)) {
+      results.unshift({...result, isReplaced: true});
+    } else if (
+      earlierResult?.close.closeDate === closeDate &&
+      earlierResult.close.id !== getKnownPreviousId(close, closes)
+    ) {
+      results.unshift(await resolveConcurrentClose(orm, result, earlierResult));
+    } else {
+      results.unshift(result);
     }
-    results.unshift(result);
   }
   return results;
 }

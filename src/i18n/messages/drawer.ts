@@ -31,6 +31,8 @@ export const drawer = defineMessages({
     closes: 'Day closes',
     noCloses: 'No close in this month',
     noClosesMessage: 'Close a day from Cash drawer on Home.',
+    concurrentClose:
+      'Another phone closed first. If its cash had not been taken out yet: {{difference}}',
     replaced: 'Replaced by a later count',
     changed: 'Changed after the close',
     lateSales_one: '{{count, number}} sale synced after the close',
@@ -79,6 +81,8 @@ export const drawer = defineMessages({
     closes: 'দিনশেষের হিসাব',
     noCloses: 'এই মাসে কোনো দিনের হিসাব বন্ধ হয়নি',
     noClosesMessage: 'হোমের ক্যাশ ড্রয়ার থেকে দিনের হিসাব বন্ধ করুন।',
+    concurrentClose:
+      'অন্য ফোনে আগেই হিসাব বন্ধ হয়েছে। সেই টাকা তখনও তোলা না হয়ে থাকলে: {{difference}}',
     replaced: 'পরে আবার গোনা হয়েছে',
     changed: 'হিসাব বন্ধের পরে বদলেছে',
     lateSales_one: '{{count, number}}টি বিক্রি পরে সিঙ্ক হয়েছে',

@@ -1,6 +1,6 @@
 import {requireRow, TENDER_METHODS, type Payment} from '@torit/domain';
 import {createSqliteTenantStore} from '../../database/sqliteTenantStore';
-import {formatCashDifference} from '../../i18n/formatCashDifference';
+import {formatCashDifference, formatConcurrentCloseWarning} from '../../i18n/formatCashDifference';
 import type {DocumentLocale} from '../../printing/documents/documentText';
 import {createRowBlock} from '../../printing/documents/slipBlocks';
 import {
@@ -10,7 +10,7 @@ import {
   type SlipBlock,
   type SlipTextStyle,
 } from '../../printing/slip/slip';
-import {listCashByType, type CloseResult} from '../../reports/drawer';
+import {calculateWithdrawnCash, listCashByType, type CloseResult} from '../../reports/drawer';
 import {sumMoneyFlow} from '../../reports/ledgerTotals';
 import {getCloseResult} from '../dayClose.service';
 import {getPeriodSales, listCashMovements, type PeriodSales} from '../drawerPeriod.service';
@@ -52,6 +52,7 @@ function buildHeaderBlocks(
 function buildCashBlocks(result: CloseResult, locale: DocumentLocale): SlipBlock[] {
   const {t} = locale;
   const {countedMinor, retainedMinor, note} = result.close;
+  const warning = formatConcurrentCloseWarning(result.unwithdrawnDifferenceMinor, t, locale);
   const countRows: AmountRow[] = [
     [t('drawer.opening'), result.openingMinor],
     ...listCashByType(result).map(({paymentType, amountMinor}): AmountRow => [
@@ -62,13 +63,14 @@ function buildCashBlocks(result: CloseResult, locale: DocumentLocale): SlipBlock
     [t('drawer.counted'), countedMinor, 'strong'],
   ];
   const remainderRows: AmountRow[] = [
-    [t('drawer.withdrawn'), countedMinor - retainedMinor],
+    [t('drawer.withdrawn'), calculateWithdrawnCash(result.close)],
     [t('drawer.retained'), retainedMinor],
   ];
   return [
     DIVIDER_BLOCK,
     ...buildAmountBlocks(countRows, locale),
     {type: 'mark', text: formatCashDifference(result.differenceMinor, t, locale)},
+    ...(warning ? [createTextBlock(warning)] : []),
     ...buildAmountBlocks(remainderRows, locale),
     ...(note ? [createTextBlock(note)] : []),
   ];

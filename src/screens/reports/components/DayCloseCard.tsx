@@ -4,7 +4,10 @@ import {Badge, ListCard} from '../../../components';
 import {useListBranchesQuery, useListStaffQuery} from '../../../features/shopApi';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
-import {formatCashDifference} from '../../../i18n/formatCashDifference';
+import {
+  formatCashDifference,
+  formatConcurrentCloseWarning,
+} from '../../../i18n/formatCashDifference';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {CloseResult} from '../../../reports/drawer';
 
@@ -17,15 +20,20 @@ function ResultBadges({result}: {result: CloseResult}): ReactNode {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {close, differenceMinor, expectedMinor, lateSaleCount, isReplaced} = result;
+  const differenceText = formatCashDifference(differenceMinor, t, formatters);
+  const warning = formatConcurrentCloseWarning(result.unwithdrawnDifferenceMinor, t, formatters);
   if (isReplaced) {
-    return <Badge tone="neutral" label={t('drawer.replaced')} />;
+    return (
+      <>
+        <Badge tone="neutral" label={differenceText} />
+        <Badge tone="neutral" label={t('drawer.replaced')} />
+      </>
+    );
   }
   return (
     <>
-      <Badge
-        tone={differenceMinor === 0 ? 'success' : 'warning'}
-        label={formatCashDifference(differenceMinor, t, formatters)}
-      />
+      <Badge tone={differenceMinor === 0 ? 'success' : 'warning'} label={differenceText} />
+      {warning !== null && <Badge tone="warning" label={warning} />}
       {lateSaleCount > 0 && (
         <Badge tone="accent" label={t('drawer.lateSales', {count: lateSaleCount})} />
       )}
