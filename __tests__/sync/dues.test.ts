@@ -1,8 +1,9 @@
-import {addDevice, collectAmount, sellWithDue} from '../../dev/devices';
+import {addDevice, collectAmount, sellWithDue, voidSale} from '../../dev/devices';
 import {buildCustomer} from '../../dev/fixtures';
 import {searchCustomers} from '../../src/services/customer.service';
 import {getCustomerDetail} from '../../src/services/customerDetail.service';
 import {FIRST_PAGE} from '../../src/services/pagination';
+import {getDocumentText} from '../support/documents';
 import {setUpShop} from '../support/fakeShop';
 import {getMoneyFlow} from '../support/ledger';
 
@@ -91,4 +92,21 @@ describe('with two dues of 3,000', () => {
       {reason: 'balance_exceeded', amountMinor: 2_000_00},
     ]);
   });
+});
+
+test('a slip omits a voided due that an offline device collects on later', async () => {
+  const voidedSaleId = await sellWithDue(firstDevice, CUSTOMER, 3_000_00, {totalMinor: 4_000_00});
+  const saleId = await sellWithDue(firstDevice, CUSTOMER, 500_00);
+  await syncDevices();
+  await voidSale(firstDevice, voidedSaleId);
+  const collectionId = await collectAmount(firstDevice, [saleId], 200_00);
+  const issuedText = await getDocumentText(firstDevice, 'collectionSlip', collectionId);
+  secondDevice.clock.setTime(
+    new Date(firstDevice.clock.getCurrentTime().getTime() + 60_000).toISOString(),
+  );
+
+  await collectAmount(secondDevice, [voidedSaleId], 100_00);
+  await syncDevices();
+
+  expect(await getDocumentText(firstDevice, 'collectionSlip', collectionId)).toBe(issuedText);
 });

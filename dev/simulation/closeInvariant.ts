@@ -8,12 +8,15 @@ import type {Tables} from './tables';
  * row and each difference exactly once: the opening cash and all of them give what was left last.
  */
 export async function checkCloses(
-  {branches, payments, sales}: Tables,
+  {branches, payments}: Tables,
   device: SignedInDevice,
 ): Promise<string[]> {
-  const saleTimes = new Map<string | null, string>(sales.map(sale => [sale.id, sale.createdAt]));
-  const getMovedAt = ({paymentType, saleId, createdAt}: Payment): string =>
-    paymentType === 'sale' ? (saleTimes.get(saleId) ?? createdAt) : createdAt;
+  const paymentsById = new Map<string | null, Payment>(payments.map(row => [row.id, row]));
+  // The reversal in a correction counts at the time of the corrected row.
+  const getMovedAt = ({paymentType, reversedPaymentId, createdAt}: Payment): string => {
+    const reversedPayment = paymentsById.get(reversedPaymentId);
+    return reversedPayment?.paymentType === paymentType ? reversedPayment.createdAt : createdAt;
+  };
   const violations = [];
   for (const {id: branchId} of branches) {
     const filter = {branchId, firstDate: '2000-01-01', lastDate: '2099-12-31'};

@@ -1,6 +1,12 @@
 // The simulated staff's own record of the money that they took and paid out. It uses no ledger row
 // and none of the app's date code.
-import {isTenderMethod, parseOperation, type LedgerMethod, type Payment} from '@torit/domain';
+import {
+  CORRECTABLE_PAYMENT_TYPES,
+  isTenderMethod,
+  parseOperation,
+  type LedgerMethod,
+  type Payment,
+} from '@torit/domain';
 import type {SignedInDevice} from '../devices';
 import type {SimulationContext} from './context';
 
@@ -38,6 +44,29 @@ export function recordMoney(
   addMovement(moneyRecord, {method, branchId, paymentDate, amountMinor});
 }
 
+/** Applies the corrections and reversals of collections. No correction follows a reversal. */
+function applyCollectionChanges(
+  record: MoneyRecord,
+  results: SimulationContext['serverResults'],
+): void {
+  const collections = new Map<string, MoneyMovement & {isReversed?: boolean}>();
+  for (const result of results) {
+    const {operationType, payload} = parseOperation(result);
+    const paymentDate = formatDhakaDate(new Date(result.createdAt));
+    const collection = 'id' in payload ? collections.get(payload.id) : undefined;
+    if (operationType === 'collection.create') {
+      collections.set(payload.id, {...payload, method: payload.tender.method, paymentDate});
+    } else if (operationType === 'collection.correct' && collection && !collection.isReversed) {
+      addMovement(record, {...collection, amountMinor: -collection.amountMinor}, true);
+      collection.method = payload.tender.method;
+      addMovement(record, collection);
+    } else if (operationType === 'collection.reverse' && collection) {
+      collection.isReversed = true;
+      addMovement(record, {...collection, paymentDate, amountMinor: -collection.amountMinor});
+    }
+  }
+}
+
 /** Returns `moneyRecord` with each corrected payment under the method that synced last. */
 function applyCorrections({moneyRecord, serverResults}: SimulationContext): MoneyRecord {
   const record = new Map(moneyRecord);
@@ -66,6 +95,7 @@ function applyCorrections({moneyRecord, serverResults}: SimulationContext): Mone
       }
     }
   }
+  applyCollectionChanges(record, results);
   return record;
 }
 
@@ -74,7 +104,11 @@ export function* checkLedger(payments: Payment[], context: SimulationContext): G
   const moneyRecord = applyCorrections(context);
   const ledgerSums: MoneyRecord = new Map();
   for (const payment of payments) {
-    addMovement(ledgerSums, payment, payment.amountMinor > 0 || payment.paymentType === 'sale');
+    addMovement(
+      ledgerSums,
+      payment,
+      payment.amountMinor > 0 || CORRECTABLE_PAYMENT_TYPES.includes(payment.paymentType),
+    );
   }
   for (const key of new Set([...ledgerSums.keys(), ...moneyRecord.keys()])) {
     const [ledgerMinor, recordedMinor] = [ledgerSums.get(key) ?? 0, moneyRecord.get(key) ?? 0];

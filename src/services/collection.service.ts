@@ -3,12 +3,13 @@ import {and, desc, eq, exists, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {emiPlans, payments} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {matchCurrentPayments} from './ledger.service';
 import type {PageRange} from './pagination';
 import {sumColumn} from './totalsQuery';
 
 export interface CollectionSummary extends Pick<
   Payment,
-  'id' | 'method' | 'trxId' | 'createdAt' | 'hasConflict'
+  'id' | 'method' | 'trxId' | 'staffId' | 'createdAt' | 'paymentDate' | 'hasConflict'
 > {
   /** The part of `totalMinor` that paid the listed plans. */
   amountMinor: number;
@@ -38,7 +39,9 @@ function selectCollections(
       id: sql<string>`${payments.collectionId}`,
       method: payments.method,
       trxId: payments.trxId,
+      staffId: payments.staffId,
       createdAt: payments.createdAt,
+      paymentDate: payments.paymentDate,
       hasConflict: payments.hasConflict,
       amountMinor: sumColumn(payments.amountMinor),
       totalMinor: sql<number>`${total}`,
@@ -47,7 +50,7 @@ function selectCollections(
     })
     .from(emiPlans)
     .innerJoin(payments, eq(payments.saleId, emiPlans.saleId))
-    .where(and(planCondition, eq(payments.paymentType, 'collection')))
+    .where(and(planCondition, eq(payments.paymentType, 'collection'), matchCurrentPayments(orm)))
     .groupBy(payments.collectionId)
     .orderBy(desc(payments.createdAt), desc(payments.collectionId));
   return page ? query.limit(page.limit).offset(page.offset) : query;

@@ -16,7 +16,7 @@ function matchNameOrPhone({name, phone}: CustomerColumns, term: string): SQL | u
 }
 
 /** Holds if every term of `searchText` is in the name or the phone. */
-export function matchCustomerSearch(columns: CustomerColumns, searchText: string): SQL | undefined {
+function matchCustomerSearch(columns: CustomerColumns, searchText: string): SQL | undefined {
   const terms = (parseCustomerPhone(searchText) ?? normalizeSearchText(searchText)).split(' ');
   return and(...terms.filter(term => term !== '').map(term => matchNameOrPhone(columns, term)));
 }

@@ -1,11 +1,14 @@
 import {
   calculateInstalmentBalances,
+  excludeCorrectedPayments,
   findCurrentCustomer,
   listInstalments,
   listSaleLedger,
   OperationRejectedError,
   sumBy,
   type Customer,
+  type Payment,
+  type PlanType,
 } from '@torit/domain';
 import {and, eq, exists, gt, lte, or} from 'drizzle-orm';
 import {emiPlans, payments} from '../database/schema';
@@ -29,6 +32,13 @@ export async function getCustomerDetail(orm: Orm, customerId: string): Promise<C
   return {customer, openPlans, balanceMinor: sumBy(openPlans, plan => plan.balanceMinor)};
 }
 
+/** A void cancels any plan, and a return cancels an EMI plan. */
+function hasPlanCancellation(saleLedger: Payment[], planType: PlanType): boolean {
+  return saleLedger.some(
+    ({paymentType}) => paymentType === 'void' || (paymentType === 'refund' && planType === 'emi'),
+  );
+}
+
 /** Returns what a customer owed at `timestamp`, so that later payments do not change a reprint. */
 export async function getBalanceAtTime(
   orm: Orm,
@@ -41,7 +51,7 @@ export async function getBalanceAtTime(
     .from(payments)
     .where(and(eq(payments.saleId, emiPlans.saleId), gt(payments.createdAt, timestamp)));
   const plans = await orm
-    .select({saleId: emiPlans.saleId})
+    .select({saleId: emiPlans.saleId, planType: emiPlans.planType})
     .from(emiPlans)
     .where(
       and(
@@ -52,10 +62,16 @@ export async function getBalanceAtTime(
       ),
     );
   let balanceMinor = 0;
-  for (const {saleId} of plans) {
+  for (const {saleId, planType} of plans) {
+    const earlierPayments = excludeCorrectedPayments(await listSaleLedger(store, saleId)).filter(
+      payment => payment.createdAt <= timestamp,
+    );
+    if (hasPlanCancellation(earlierPayments, planType)) {
+      continue;
+    }
     const instalments = calculateInstalmentBalances(
       await listInstalments(store, saleId),
-      (await listSaleLedger(store, saleId)).filter(payment => payment.createdAt <= timestamp),
+      earlierPayments,
     );
     balanceMinor += sumBy(instalments, instalment => instalment.remainingMinor);
   }

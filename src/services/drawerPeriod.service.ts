@@ -30,10 +30,11 @@ export interface PeriodSales {
 
 const SALES_SUM_COLUMNS = {saleCount: count(), totalMinor: sumColumn(sales.totalMinor)};
 
-/** The correction of a sale's payment is written later, but the money moved at the sale. */
+/** The reversal in a correction is written later, but counts at the time of the corrected row. */
 const MONEY_MOVED_AT = sql`coalesce(
-  (select ${sales.createdAt} from ${sales}
-    where ${sales.id} = ${payments.saleId} and ${payments.paymentType} = 'sale'),
+  (select corrected.created_at from ${payments} corrected
+    where corrected.id = ${payments.reversedPaymentId}
+      and corrected.payment_type = ${payments.paymentType}),
   ${payments.createdAt})`;
 
 function getTotalsFilter({branchId, startedAt, endedAt}: DrawerPeriod): TotalsFilter {

@@ -87,6 +87,7 @@ export async function getOperationSubject(
         ...(await describePlan(store, payload.emiPlanIds[0])),
         amountMinor: payload.amountMinor,
       };
+    case 'collection.correct':
     case 'collection.reverse': {
       const [payment] = await store.findRows('payments', 'collectionId', payload.id);
       return payment?.saleId ? describeSale(store, payment.saleId) : {};

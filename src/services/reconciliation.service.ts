@@ -13,11 +13,12 @@ import {
   type StatementRow,
   type StatementSummary,
 } from '@torit/domain';
-import {and, between, eq, exists, not, sql, type SQL} from 'drizzle-orm';
+import {and, between, eq, exists, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {payments, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {ShopSession} from '../session/shopSession';
+import {matchCurrentPayments} from './ledger.service';
 import {commitOperation} from './operation.service';
 import {fetchStatement, fetchStatementSummaries} from './statement.service';
 import {sumColumn} from './totalsQuery';
@@ -33,7 +34,13 @@ export interface RecordedPayment
     MatchablePayment,
     Pick<
       Payment,
-      'method' | 'paymentIndex' | 'paymentType' | 'referenceId' | 'saleId' | 'reconciled'
+      | 'method'
+      | 'paymentIndex'
+      | 'paymentType'
+      | 'referenceId'
+      | 'saleId'
+      | 'collectionId'
+      | 'reconciled'
     > {
   /** The final or provisional number of the sale; null if the device has no such sale. */
   receiptNo: string | null;
@@ -73,16 +80,10 @@ export function listProviderPayments(
 ): Promise<RecordedPayment[]> {
   const {firstDate, lastDate} = getMatchingRange(month);
   const reversals = alias(payments, 'reversals');
-  const hasReversal = (condition?: SQL): SQL =>
-    exists(
-      orm
-        .select({id: reversals.id})
-        .from(reversals)
-        .where(and(eq(reversals.reversedPaymentId, payments.id), condition)),
-    );
-  // A corrected payment and its reversal were never transactions.
-  const isCorrected = hasReversal(eq(reversals.paymentType, 'sale'));
-  const isCorrectionReversal = sql`(${payments.paymentType} = 'sale' and ${payments.amountMinor} < 0)`;
+  const rowReversals = orm
+    .select({id: reversals.id})
+    .from(reversals)
+    .where(eq(reversals.reversedPaymentId, payments.id));
   return orm
     .select({
       id: sql<string>`min(${payments.id})`,
@@ -94,10 +95,12 @@ export function listProviderPayments(
       paymentDate: payments.paymentDate,
       reconciled: payments.reconciled,
       saleId: payments.saleId,
+      collectionId: payments.collectionId,
       paymentType: payments.paymentType,
       referenceId: payments.referenceId,
       reversedPaymentId: sql<string | null>`min(${payments.reversedPaymentId})`,
-      isReversed: hasReversal().mapWith(Boolean),
+      // A void reverses only its own sale's row of a collection.
+      isReversed: sql`min(${exists(rowReversals)})`.mapWith(Boolean),
       receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
     })
     .from(payments)
@@ -106,8 +109,7 @@ export function listProviderPayments(
       and(
         between(payments.paymentDate, firstDate, lastDate),
         eq(payments.method, provider),
-        not(isCorrected),
-        not(isCorrectionReversal),
+        matchCurrentPayments(orm),
       ),
     )
     .groupBy(

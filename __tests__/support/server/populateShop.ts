@@ -164,6 +164,11 @@ export async function populateShop(owner: StaffClient) {
       tender: {method: 'cash', trxId: null},
       amountMinor: 14_500_00,
     },
+    'collection.correct': {
+      id: collectionId,
+      previousTender: {method: 'cash', trxId: null},
+      tender: {method: 'card', trxId: null},
+    },
     'collection.reverse': {id: collectionId, reason: 'Wrong customer'},
     'payment.reconcile': {paymentIds: [deriveChildId(saleToReturn.id, 'payment/0')]},
     'drawer.moveCash': {

@@ -1,4 +1,4 @@
-import {isTenderMethod, sumBy} from '@torit/domain';
+import {sumBy} from '@torit/domain';
 import {listOpenPlans} from '../../../src/services/emiPlan.service';
 import {recordMoney} from '../moneyRecord';
 import {generateTender, pickCandidate, pickRow, type Action} from './action';
@@ -24,17 +24,11 @@ export const createCollection: Action = async context => {
   recordMoney(context, tender.method, amountMinor);
 };
 
+/** `moneyRecord.ts` adds the money, because a concurrent correction can change its method. */
 export const reverseCollection: Action = async context => {
   const {device} = context;
-  const payments = (await device.listRows('payments')).filter(
-    ({paymentType}) => paymentType === 'collection',
-  );
+  const payments = await device.listRows('payments');
   const collectionIds = payments.flatMap(({collectionId}) => collectionId ?? []);
   const id = pickCandidate(context, [...new Set(collectionIds)], collectionId => collectionId);
   await device.commitOperation('collection.reverse', {id, reason: 'Wrong customer'});
-  for (const {collectionId, method, amountMinor, branchId} of payments) {
-    if (collectionId === id && isTenderMethod(method)) {
-      recordMoney(context, method, -amountMinor, branchId);
-    }
-  }
 };

@@ -1,23 +1,36 @@
-import {isTenderMethod} from '@torit/domain';
+import {excludeCorrectedPayments, isTenderMethod, tenderSchema, type Tender} from '@torit/domain';
 import {getSaleRecord} from '../../../src/services/saleRecord.service';
 import {correctPayment as commitCorrection} from '../../devices';
-import {pickCandidate, pickRow, pickUnit, type Action} from './action';
+import {pickCandidate, pickRow, pickUnit, type Action, type ActionContext} from './action';
+
+/** The transaction ID is unique, so that the server refuses none, as `moneyRecord.ts` assumes. */
+function generateUniqueTender({random}: ActionContext): Tender {
+  const trxId = `COR${random.generateInteger(1_000_000, 9_999_999)}`;
+  const method = random.pickItem(['cash', 'walletA', 'walletB'] as const);
+  return method === 'cash' ? {method, trxId: null} : {method, trxId};
+}
 
 export const correctPayment: Action = async context => {
-  const {device, random} = context;
+  const {device} = context;
   const sale = await pickRow(context, 'sales', ({voided}) => !voided);
   const {payments} = await getSaleRecord(device.session.database.orm, sale.id);
   const tenders = payments.filter(({method}) => isTenderMethod(method));
   const {paymentIndex} = pickCandidate(context, tenders, payment => String(payment.paymentIndex));
-  // Unique, so that the server applies every correction, as `applyCorrections` assumes.
-  const trxId = `COR${random.generateInteger(1_000_000, 9_999_999)}`;
-  const method = random.pickItem(['cash', 'walletA', 'walletB'] as const);
-  await commitCorrection(
-    device,
-    sale.id,
-    method === 'cash' ? {method, trxId: null} : {method, trxId},
-    paymentIndex,
+  await commitCorrection(device, sale.id, generateUniqueTender(context), paymentIndex);
+};
+
+export const correctCollection: Action = async context => {
+  const {device} = context;
+  const collections = excludeCorrectedPayments(await device.listRows('payments')).flatMap(
+    ({paymentType, collectionId, method, trxId}) =>
+      paymentType === 'collection' && collectionId !== null
+        ? {id: collectionId, previousTender: tenderSchema.parse({method, trxId})}
+        : [],
   );
+  await device.commitOperation('collection.correct', {
+    ...pickCandidate(context, collections, ({id}) => id),
+    tender: generateUniqueTender(context),
+  });
 };
 
 export const addSaleCustomer: Action = async context => {

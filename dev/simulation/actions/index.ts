@@ -33,6 +33,7 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   addSaleCustomer: 1,
   changeSaleUnit: 3,
   createCollection: 5,
+  correctCollection: 2,
   reverseCollection: 2,
   moveCash: 2,
   closeDay: 3,

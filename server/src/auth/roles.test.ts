@@ -43,6 +43,7 @@ test.each([
       'sale.addCustomer',
       'credit.payOut',
       'collection.create',
+      'collection.correct',
       'drawer.moveCash',
       'drawer.closeDay',
       'rma.replacePieces',

@@ -11,6 +11,7 @@ import {
   type Operation,
   type OperationIssue,
   type OperationOutcome,
+  type OperationType,
   type OutboxOp,
 } from '@torit/domain';
 import type {TenantTransaction} from '../store/store';
@@ -21,6 +22,12 @@ const FLAGGED_SALE_REASONS: FlagReason[] = [
   'repair_already_charged',
   'repair_charge_changed',
   'sold_unit_changed',
+];
+
+const STAFF_CORRECTION_TYPES: OperationType[] = [
+  'sale.correctPayment',
+  'sale.addCustomer',
+  'collection.correct',
 ];
 
 type FlagFields = Omit<OperationIssue, 'reason'> & {reason: FlagReason};
@@ -99,14 +106,13 @@ async function buildStaffFlags(
   return author.roles.includes('owner') ? [] : [buildFlag(outboxOp, operation, fields)];
 }
 
-/** Returns one flag if `operation` corrects a sale and no owner made it. */
+/** Returns one flag if `operation` corrects a sale or a collection and no owner made it. */
 export async function buildCorrectionFlags(
   transaction: TenantTransaction,
   outboxOp: OutboxOp,
   operation: Operation,
 ): Promise<FlaggedOperation[]> {
-  const {operationType} = operation;
-  return operationType === 'sale.correctPayment' || operationType === 'sale.addCustomer'
+  return STAFF_CORRECTION_TYPES.includes(operation.operationType)
     ? buildStaffFlags(transaction, outboxOp, operation, {reason: 'staff_correction'})
     : [];
 }

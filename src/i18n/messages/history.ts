@@ -45,7 +45,7 @@ export const history = defineMessages({
     correct: {
       title: 'Correct a mistake',
       listTitle: 'Corrections',
-      saved: 'Sale corrected',
+      saved: 'Correction saved',
       changed: 'Changed from {{previous}} to {{next}}',
       payment: 'Change the payment',
       paymentHint: 'How did the customer really pay?',
@@ -163,7 +163,7 @@ export const history = defineMessages({
     correct: {
       title: 'ভুল ঠিক করুন',
       listTitle: 'সংশোধন',
-      saved: 'বিক্রি সংশোধন হয়েছে',
+      saved: 'সংশোধন সেভ হয়েছে',
       changed: '{{previous}} বদলে {{next}}',
       payment: 'পেমেন্ট বদলান',
       paymentHint: 'ক্রেতা আসলে কীভাবে টাকা দিয়েছেন?',

@@ -123,8 +123,8 @@ export const sync = defineMessages({
           'The seller’s NID, the phone check and the photos were lost when the server was restored.',
         photos_lost: 'The photos were lost when the server was restored.',
         staff_change_lost: 'A change to this staff member was lost when the server was restored.',
-        staff_correction: 'A cashier corrected this sale after saving it.',
-        payment_already_changed: 'Two phones changed this sale’s payment, or one voided the sale.',
+        staff_correction: 'A cashier corrected this sale or payment after saving it.',
+        payment_already_changed: 'Two phones changed this payment, or one had handed it back.',
         corrected_trx_id_used:
           'The payment was not changed, because another payment has this transaction ID.',
         sale_has_customer: 'This customer was not added, because another phone had added another.',
@@ -188,9 +188,9 @@ export const sync = defineMessages({
         staff_change_lost:
           'Open Staff in Settings, and check their roles and whether they are active.',
         staff_correction:
-          'Open the sale to see what changed. If it is the payment, check the cash drawer and the wallet’s messages.',
+          'Open it to see what changed. If it is the payment, check the cash drawer and the wallet’s messages.',
         payment_already_changed:
-          'Open the sale, and compare its payments with the cash drawer and the wallet’s messages.',
+          'Open it, and compare its payments with the cash drawer and the wallet’s messages.',
         corrected_trx_id_used: 'Search for this ID in History, and correct the sale that is wrong.',
         sale_has_customer: 'Open the sale, and ask both staff members who the buyer was.',
         unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
@@ -273,7 +273,11 @@ export const sync = defineMessages({
         resolve: 'Correction of a sale',
         return: 'Return',
       },
-      collection: {create: 'Payment collected', reverse: 'Collection reversed'},
+      collection: {
+        create: 'Payment collected',
+        correct: 'Collection changed',
+        reverse: 'Collection reversed',
+      },
       credit: {payOut: 'Exchange credit paid out'},
       payment: {reconcile: 'Payments reconciled'},
       rma: {
@@ -401,9 +405,9 @@ export const sync = defineMessages({
         identity_lost: 'সার্ভার ফেরানোর সময় বিক্রেতার এনআইডি, ফোন যাচাই ও ছবি হারিয়ে গেছে।',
         photos_lost: 'সার্ভার ফেরানোর সময় ছবিগুলো হারিয়ে গেছে।',
         staff_change_lost: 'সার্ভার ফেরানোর সময় এই কর্মীর একটি পরিবর্তন হারিয়ে গেছে।',
-        staff_correction: 'বিক্রি সেভ করার পর ক্যাশিয়ার এটি সংশোধন করেছেন।',
+        staff_correction: 'বিক্রি বা জমা সেভ করার পর ক্যাশিয়ার এটি সংশোধন করেছেন।',
         payment_already_changed:
-          'দুই ফোন থেকে এই বিক্রির পেমেন্ট বদলানো হয়েছে, অথবা একটি থেকে বিক্রি বাতিল হয়েছে।',
+          'দুই ফোন থেকে এই পেমেন্ট বদলানো হয়েছে, অথবা একটি থেকে এটি বাতিল হয়েছে।',
         corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে, তাই পেমেন্ট বদলানো হয়নি।',
         sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
         unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা সেটটি আগেই বদলেছে, তাই বিক্রিতে এই সেট বসেনি।',
@@ -457,9 +461,8 @@ export const sync = defineMessages({
         identity_lost: 'কেনার হিসাব ও টাকা ঠিক আছে। বিক্রেতার কাছ থেকে এনআইডির কপি নিয়ে রেখে দিন।',
         photos_lost: 'বাকি সব ঠিক আছে। দরকার হলে নতুন ছবি তুলুন।',
         staff_change_lost: 'সেটিংসে কর্মী খুলে তাঁর দায়িত্ব ও তিনি সক্রিয় কি না দেখে নিন।',
-        staff_correction:
-          'কী বদলেছে বিক্রিটি খুলে দেখুন। পেমেন্ট বদলালে ক্যাশ ও ওয়ালেটের এসএমএস মিলিয়ে নিন।',
-        payment_already_changed: 'বিক্রিটি খুলে পেমেন্টের সঙ্গে ক্যাশ ও ওয়ালেটের এসএমএস মিলিয়ে নিন।',
+        staff_correction: 'কী বদলেছে খুলে দেখুন। পেমেন্ট বদলালে ক্যাশ ও ওয়ালেটের এসএমএস মিলিয়ে নিন।',
+        payment_already_changed: 'এটি খুলে পেমেন্টের সঙ্গে ক্যাশ ও ওয়ালেটের এসএমএস মিলিয়ে নিন।',
         corrected_trx_id_used: 'বিক্রির খাতায় এই আইডি খুঁজুন, আর যে বিক্রিতে ভুল আছে সেটি ঠিক করুন।',
         sale_has_customer: 'বিক্রিটি খুলে দেখুন, আর দুই কর্মীকে জিজ্ঞেস করুন ক্রেতা কে ছিলেন।',
         unit_not_changed: 'ক্রেতার কাছে কোন সেট আছে জেনে নিন, দরকার হলে আবার বদলান।',
@@ -536,7 +539,7 @@ export const sync = defineMessages({
         resolve: 'বিক্রি ঠিক করা',
         return: 'পণ্য ফেরত',
       },
-      collection: {create: 'টাকা জমা', reverse: 'জমা বাতিল'},
+      collection: {create: 'টাকা জমা', correct: 'জমার পেমেন্ট বদল', reverse: 'জমা বাতিল'},
       credit: {payOut: 'এক্সচেঞ্জের টাকা দেওয়া'},
       payment: {reconcile: 'পেমেন্ট মেলানো'},
       rma: {

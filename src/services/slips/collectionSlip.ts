@@ -1,4 +1,11 @@
-import {getSaleNumber, requireRow, sumBy, type Sale} from '@torit/domain';
+import {
+  getSaleNumber,
+  isCollectionReversed,
+  listCollectionPayments,
+  requireRow,
+  sumBy,
+  type Sale,
+} from '@torit/domain';
 import {createSqliteTenantStore} from '../../database/sqliteTenantStore';
 import {joinDetails} from '../../i18n/joinDetails';
 import {buildSaleNumberField} from '../../printing/documents/documentText';
@@ -19,10 +26,7 @@ export const collectionSlip: SlipDefinition = {
   tableNames: ['payments', 'sales', 'emiPlans', 'instalments', 'customers', 'staff'],
   async loadContent(orm, collectionId) {
     const store = createSqliteTenantStore(orm);
-    const rows = await store.findRows('payments', 'collectionId', collectionId);
-    const payments = rows
-      .filter(row => row.paymentType === 'collection')
-      .sort((left, right) => left.paymentIndex - right.paymentIndex);
+    const payments = await listCollectionPayments(store, collectionId);
     const sales: Sale[] = [];
     for (const saleId of payments.flatMap(payment => payment.saleId ?? [])) {
       sales.push(await requireRow(store, 'sales', saleId));
@@ -35,7 +39,7 @@ export const collectionSlip: SlipDefinition = {
     const customer = await requireRow(store, 'customers', customerId);
     const balanceMinor = await getBalanceAtTime(orm, customer.id, createdAt);
     const staff = staffId === null ? null : await store.getRow('staff', staffId);
-    const isReversed = rows.some(row => row.paymentType === 'collection_reversal');
+    const isReversed = await isCollectionReversed(store, collectionId);
     return {
       branchId,
       identifier: getSaleNumber(sales[0]),

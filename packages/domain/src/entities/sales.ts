@@ -148,9 +148,12 @@ export const PAYMENT_TYPES = [
 ] as const;
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
 
+/** A negative row of one of these types is the reversal in a correction, and paid nothing out. */
+export const CORRECTABLE_PAYMENT_TYPES: readonly PaymentType[] = ['sale', 'collection'];
+
 /**
  * One row of the append-only money ledger. Its amount, method, branch and time never change. The
- * correction of a payment is two more `sale` rows: its reversal and its replacement.
+ * correction of a payment is two more rows of its type: its reversal and its replacement.
  */
 export interface Payment {
   id: string;
@@ -179,7 +182,7 @@ export interface Payment {
   trxId: string | null;
   note: string | null;
   createdAt: string;
-  /** The Dhaka date of `createdAt` or, for a correction, of the corrected payment. */
+  /** The Dhaka date of `createdAt` or, for a correction's reversal, of the corrected payment. */
   paymentDate: string;
   reconciled: boolean;
   /** Whether an earlier payment already holds `trxId`. */

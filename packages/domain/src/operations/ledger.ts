@@ -1,7 +1,8 @@
 // Every row of the money ledger is written through this module.
 import {getDhakaDate} from '../dates/dhakaTime';
 import {deriveChildId, deriveReversalId} from '../entities/ids';
-import type {Payment} from '../entities/sales';
+import type {Payment, PaymentKey} from '../entities/sales';
+import {excludeCorrectedPayments} from '../sales/payments';
 import type {OperationContext} from './definition';
 import type {TenantStore} from './tenantStore';
 
@@ -19,9 +20,9 @@ type ReversiblePayment = Pick<Payment, 'id' | 'method' | 'amountMinor'> &
 
 export type PaymentFields = PaymentCause &
   ReversiblePayment &
-  Partial<Pick<Payment, 'trxId' | 'hasConflict' | 'reversedPaymentId'>>;
+  Partial<Pick<Payment, 'trxId' | 'hasConflict' | 'reversedPaymentId' | 'staffId' | 'createdAt'>>;
 
-/** Appends rows with the author and the time of the operation. */
+/** Appends rows, by default with the author and the time of the operation. */
 export function appendPayments(
   {store, authorId, createdAt}: OperationContext,
   payments: PaymentFields[],
@@ -73,6 +74,56 @@ export async function reversePayments(
     });
   }
   await appendPayments(context, reversals);
+}
+
+/**
+ * Reverses `payment` and appends its replacement. No money moves, so both rows keep the payment's
+ * branch and date. The replacement also keeps its author and time, and the reversal has those of
+ * the correction.
+ */
+export async function replacePayment(
+  context: OperationContext,
+  payment: Payment,
+  replacement: PaymentKey & Pick<Payment, 'id'>,
+): Promise<void> {
+  const {store} = context;
+  const {paymentType, referenceId, saleId, collectionId, branchId, paymentDate, paymentIndex} =
+    payment;
+  const cause = {
+    paymentType,
+    referenceId,
+    saleId,
+    collectionId,
+    branchId,
+    paymentDate,
+    paymentIndex,
+  };
+  const {amountMinor, staffId, createdAt} = payment;
+  const voidRows = await store.findRows('payments', 'reversedPaymentId', payment.id);
+  await reversePayments(context, [payment], cause);
+  await appendPayments(context, [{...cause, ...replacement, amountMinor, staffId, createdAt}]);
+  // Another device's void then reverses the replacement, as it would if it had synced later.
+  for (const voidRow of voidRows) {
+    await store.updateRow('payments', voidRow.id, {reversedPaymentId: replacement.id});
+  }
+}
+
+/** Returns the rows of a collection as corrected, one for each plan that it paid. */
+export async function listCollectionPayments(
+  store: TenantStore,
+  collectionId: string,
+): Promise<Payment[]> {
+  return excludeCorrectedPayments(await store.findRows('payments', 'collectionId', collectionId))
+    .filter(payment => payment.paymentType === 'collection')
+    .sort((left, right) => left.paymentIndex - right.paymentIndex);
+}
+
+export async function isCollectionReversed(
+  store: TenantStore,
+  collectionId: string,
+): Promise<boolean> {
+  const payments = await store.findRows('payments', 'collectionId', collectionId);
+  return payments.some(payment => payment.paymentType === 'collection_reversal');
 }
 
 /** Returns a sale's payments, collections, refunds and reversals, oldest first. */

@@ -7,6 +7,7 @@ import {OperationRejectedError, type OperationOutcome} from './outcome';
 import {getReferenceId} from './referenceId';
 import {addSaleCustomerOperation} from './sales/addSaleCustomer';
 import {changeSaleUnitOperation} from './sales/changeSaleUnit';
+import {correctCollectionOperation} from './sales/correctCollection';
 import {correctPaymentOperation} from './sales/correctPayment';
 import {createCollectionOperation} from './sales/createCollection';
 import {createSaleOperation} from './sales/createSale';
@@ -68,6 +69,7 @@ const OPERATION_DEFINITIONS = {
   'sale.changeUnit': changeSaleUnitOperation,
   'sale.return': returnSaleOperation,
   'collection.create': createCollectionOperation,
+  'collection.correct': correctCollectionOperation,
   'collection.reverse': reverseCollectionOperation,
   'credit.payOut': payOutCreditOperation,
   'payment.reconcile': reconcilePaymentsOperation,

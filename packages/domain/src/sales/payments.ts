@@ -1,4 +1,10 @@
-import {isTenderMethod, type Payment, type PaymentKey, type LedgerMethod} from '../entities/sales';
+import {
+  CORRECTABLE_PAYMENT_TYPES,
+  isTenderMethod,
+  type Payment,
+  type PaymentKey,
+  type LedgerMethod,
+} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
 
 type PaymentAmount = Pick<Payment, 'method' | 'amountMinor'>;
@@ -23,17 +29,32 @@ export function calculateChange(
   return cashTenderedMinor === null ? 0 : cashTenderedMinor - sumPaymentsByMethod(payments, 'cash');
 }
 
+/** Returns the money and exchange credit received, less what was paid back in either form. */
+export function sumNetValue(saleLedger: readonly PaymentAmount[]): number {
+  return sumTenderPayments(saleLedger) + sumPaymentsByMethod(saleLedger, 'credit');
+}
+
 /** Returns the money and exchange credit that the shop holds for a sale. */
 export function sumHeldValue(saleLedger: readonly PaymentAmount[]): number {
-  return Math.max(0, sumTenderPayments(saleLedger) + sumPaymentsByMethod(saleLedger, 'credit'));
+  return Math.max(0, sumNetValue(saleLedger));
+}
+
+/** Returns `payments` without each corrected row and its reversal. The replacements remain. */
+export function excludeCorrectedPayments(payments: readonly Payment[]): Payment[] {
+  const excludedIds = new Set(
+    payments.flatMap(({id, paymentType, reversedPaymentId}) =>
+      reversedPaymentId !== null && CORRECTABLE_PAYMENT_TYPES.includes(paymentType)
+        ? [id, reversedPaymentId]
+        : [],
+    ),
+  );
+  return payments.filter(({id}) => !excludedIds.has(id));
 }
 
 /** Returns the payments that settled a sale, as corrected, in the order in which they were taken. */
 export function selectSalePayments(saleLedger: readonly Payment[]): Payment[] {
-  const saleRows = saleLedger.filter(payment => payment.paymentType === 'sale');
-  const replacedIds = new Set(saleRows.map(payment => payment.reversedPaymentId));
-  return saleRows
-    .filter(({id, reversedPaymentId}) => reversedPaymentId === null && !replacedIds.has(id))
+  return excludeCorrectedPayments(saleLedger)
+    .filter(payment => payment.paymentType === 'sale')
     .sort((left, right) => left.paymentIndex - right.paymentIndex);
 }
 

@@ -1,7 +1,7 @@
 import type {Instalment} from '../entities/emi';
 import type {Payment} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
-import {sumPaymentsByMethod} from './payments';
+import {excludeCorrectedPayments, sumPaymentsByMethod} from './payments';
 
 export interface InstalmentBalance extends Instalment {
   /** 0 if the instalment is paid, and less than `amountMinor` if it is part paid. */
@@ -11,7 +11,7 @@ export interface InstalmentBalance extends Instalment {
 /** Returns the sum of the collections that no row reverses. */
 export function sumCollections(saleLedger: readonly Payment[]): number {
   const reversedIds = new Set(saleLedger.map(payment => payment.reversedPaymentId));
-  return sumBy(saleLedger, ({id, paymentType, amountMinor}) =>
+  return sumBy(excludeCorrectedPayments(saleLedger), ({id, paymentType, amountMinor}) =>
     paymentType === 'collection' && !reversedIds.has(id) ? amountMinor : 0,
   );
 }

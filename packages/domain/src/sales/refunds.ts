@@ -48,7 +48,7 @@ export function suggestRefunds(
   refundMinor: number,
 ): TenderAmount[] {
   const heldAmounts = listHeldAmounts(saleLedger);
-  // The shop holds less than is due only after a double refund. Cash makes up the difference.
+  // Cash covers the part that exchange credit paid, or that a double refund has already paid back.
   const shortfallMinor = Math.max(0, refundMinor - sumTenderPayments(heldAmounts));
   const refunds: TenderAmount[] = [];
   for (const method of TENDER_METHODS) {

@@ -1,15 +1,18 @@
+import {canCorrectPayment} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Button, ListRow, Row} from '../../../components';
-import {useHasRole} from '../../../context/ShopProfileContext';
+import {useHasRole, useShopProfile} from '../../../context/ShopProfileContext';
+import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useDownloadProgress} from '../../../hooks/useDownloadProgress';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {CollectionSummary} from '../../../services/collection.service';
+import {CorrectPaymentButton} from '../../history/components/CorrectPaymentButton';
 import {ReverseCollectionSheet} from './ReverseCollectionSheet';
 
-/** A row for `<Card isList>`, with the collection's slip and, for the owner, its reversal. */
+/** A row for `<Card isList>`, with the collection's slip, its correction and, for the owner, its reversal. */
 export function CollectionRow({collection}: {collection: CollectionSummary}): ReactNode {
   const {method, trxId, amountMinor, totalMinor, reversedMinor} = collection;
   const {t} = useTranslation();
@@ -18,6 +21,8 @@ export function CollectionRow({collection}: {collection: CollectionSummary}): Re
   const isOwner = useHasRole('owner');
   // A collection can also have paid closed plans, whose rows come with the history.
   const hasHistory = useDownloadProgress('history') === null;
+  const hasActions = reversedMinor === 0 && hasHistory;
+  const isCorrectable = canCorrectPayment(collection, useShopProfile().staff, useDhakaDate());
   const [isReversing, setIsReversing] = useState(false);
   return (
     <>
@@ -35,7 +40,7 @@ export function CollectionRow({collection}: {collection: CollectionSummary}): Re
           collection.hasConflict && <Badge tone="warning" label={t('emi.duplicateTrxId')} />
         )}
       </ListRow>
-      {reversedMinor === 0 && hasHistory && (
+      {hasActions && (
         <Row gap="sm">
           <Button
             isFlexible
@@ -59,6 +64,12 @@ export function CollectionRow({collection}: {collection: CollectionSummary}): Re
             />
           )}
         </Row>
+      )}
+      {hasActions && isCorrectable && (
+        <CorrectPaymentButton
+          target={{collectionId: collection.id}}
+          payment={{method, trxId, amountMinor: totalMinor}}
+        />
       )}
       {isReversing && (
         <ReverseCollectionSheet collection={collection} onClose={() => setIsReversing(false)} />

@@ -15,15 +15,15 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useTenderValidation} from '../../../hooks/useTenderValidation';
 import {useSaveCorrection} from '../useSaveCorrection';
 
-interface CorrectPaymentSheetProps {
-  saleId: string;
+export interface CorrectPaymentSheetProps {
+  target: {saleId: string; paymentIndex: number} | {collectionId: string};
   /** Its method is a `TenderMethod`. */
-  payment: Pick<Payment, 'method' | 'trxId' | 'paymentIndex' | 'amountMinor'>;
+  payment: Pick<Payment, 'method' | 'trxId' | 'amountMinor'>;
   onClose(): void;
 }
 
 export function CorrectPaymentSheet({
-  saleId,
+  target,
   payment,
   onClose,
 }: CorrectPaymentSheetProps): ReactNode {
@@ -42,10 +42,12 @@ export function CorrectPaymentSheet({
   const saveAction = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (tender) {
-      await saveCorrection({
-        operationType: 'sale.correctPayment',
-        payload: {saleId, paymentIndex: payment.paymentIndex, previousTender, tender},
-      });
+      const change = {previousTender, tender};
+      await saveCorrection(
+        'collectionId' in target
+          ? {operationType: 'collection.correct', payload: {id: target.collectionId, ...change}}
+          : {operationType: 'sale.correctPayment', payload: {...target, ...change}},
+      );
     }
   });
 

@@ -28,9 +28,9 @@ export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode
   const [editedPayment, setEditedPayment] = useState<Payment | null>(null);
   const [editedLine, setEditedLine] = useState<SaleLine | null>(null);
   const [isCustomerSheetOpen, setIsCustomerSheetOpen] = useState(false);
-  const payments = canCorrectPayment(sale, staff, currentDate)
-    ? detail.payments.filter(payment => isTenderMethod(payment.method))
-    : [];
+  const payments = detail.payments.filter(
+    payment => isTenderMethod(payment.method) && canCorrectPayment(payment, staff, currentDate),
+  );
   const lines = isOwner ? detail.lines.filter(line => canChangeUnit(line, heldUnits)) : [];
   const isWalkIn = sale.customerId === null;
   if (sale.voided || (payments.length === 0 && lines.length === 0 && !isWalkIn)) {
@@ -70,7 +70,7 @@ export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode
       </Card>
       {editedPayment && (
         <CorrectPaymentSheet
-          saleId={sale.id}
+          target={{saleId: sale.id, paymentIndex: editedPayment.paymentIndex}}
           payment={editedPayment}
           onClose={() => setEditedPayment(null)}
         />

@@ -1,40 +1,13 @@
-import type {StatementRow} from '@torit/domain';
-import {useState, type ReactNode} from 'react';
+import {CORRECTABLE_PAYMENT_TYPES, type StatementRow} from '@torit/domain';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, Button, Card, ListCard, ListRow} from '../../../components';
+import {AppText, Badge, Card, ListCard, ListRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {ReconciliationEntry, RecordedPayment} from '../../../services/reconciliation.service';
-import {CorrectPaymentSheet} from '../../history/components/CorrectPaymentSheet';
+import {CorrectPaymentButton} from '../../history/components/CorrectPaymentButton';
 import {AmountComparison} from './AmountComparison';
-
-function CorrectionButton({
-  saleId,
-  payment,
-}: {
-  saleId: string;
-  payment: RecordedPayment;
-}): ReactNode {
-  const {t} = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <Button
-        variant="text"
-        label={t('history.correct.payment')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <CorrectPaymentSheet
-          saleId={saleId}
-          payment={payment}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function PaymentCard({
   payment,
@@ -46,9 +19,11 @@ function PaymentCard({
   const {t} = useTranslation();
   const {formatDate, formatMoney} = useFormatters();
   const navigation = useRootNavigation();
-  const {paymentType, referenceId, saleId, amountMinor, receiptNo} = payment;
+  const {paymentType, referenceId, saleId, collectionId, paymentIndex, amountMinor, receiptNo} =
+    payment;
   const isAmountDifferent = row !== null && row.amountMinor !== amountMinor;
-  const isCorrectable = row === null && paymentType === 'sale' && !payment.isReversed;
+  const isCorrectable =
+    row === null && CORRECTABLE_PAYMENT_TYPES.includes(paymentType) && !payment.isReversed;
 
   function openRecord(): void {
     if (paymentType === 'collection' && referenceId !== null) {
@@ -74,7 +49,11 @@ function PaymentCard({
         {paymentType !== 'sale' && <Badge tone="accent" label={t(`ledger.row.${paymentType}`)} />}
       </ListRow>
       {isCorrectable && saleId !== null && (
-        <CorrectionButton key={payment.id} saleId={saleId} payment={payment} />
+        <CorrectPaymentButton
+          key={payment.id}
+          target={collectionId === null ? {saleId, paymentIndex} : {collectionId}}
+          payment={payment}
+        />
       )}
     </Card>
   );

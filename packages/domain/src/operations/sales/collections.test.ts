@@ -182,6 +182,12 @@ describe('collection.reverse', () => {
     ['reversal', reverseCollection, 4_000_00],
     ['void', () => shop.voidSale(saleIds[0]), 3_000_00],
     ['EMI return', () => shop.returnFirstLine(saleIds[1]), 1_000_00],
+    [
+      'EMI exchange',
+      () =>
+        shop.returnFirstLine(saleIds[1], {refunds: [{method: 'credit', amountMinor: 1_000_00}]}),
+      1_000_00,
+    ],
   ])('reports what an earlier %s paid back', async (_description, payBack, amountMinor) => {
     await payBack();
 

@@ -7,7 +7,7 @@ import {APPLIED, OperationRejectedError} from '../outcome';
 import {requireInStockUnit} from '../stock/stockUnits';
 import {requireRow} from '../tenantStore';
 import {assignLineUnit} from './changeSaleUnit';
-import {replacePayment} from './correctPayment';
+import {replaceSalePayment} from './correctPayment';
 import {isTrxIdUsed} from './paymentRules';
 import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
 
@@ -62,7 +62,7 @@ async function correctTrxId(
       trxId,
     );
   }
-  await replacePayment(context, saleId, payment, tender);
+  await replaceSalePayment(context, saleId, payment, tender);
 }
 
 /**

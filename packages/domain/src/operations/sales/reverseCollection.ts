@@ -1,23 +1,28 @@
 import {z} from 'zod';
 import type {EmiPlan} from '../../entities/emi';
 import {sumBy} from '../../money/arithmetic';
-import {sumTenderPayments} from '../../sales/payments';
+import {sumNetValue} from '../../sales/payments';
 import {sumSettledAmount} from '../../sales/planBalance';
 import {idSchema, noteSchema} from '../../validation/fields';
 import {defineOperation} from '../definition';
-import {isPaymentReversed, listSaleLedger, reversePayments} from '../ledger';
+import {
+  isPaymentReversed,
+  listCollectionPayments,
+  listSaleLedger,
+  reversePayments,
+} from '../ledger';
 import {createOutcome, deferOperation, type OperationIssue} from '../outcome';
 import type {TenantStore} from '../tenantStore';
 import {listInstalments, loadPlans, refreshPlan} from './emiPlans';
 
-/** The return of an EMI sale refunds its collections, so a reversal would pay one back twice. */
+/** An EMI return refunds the collections as money or credit, so a reversal pays one back twice. */
 async function checkAlreadyRefunded(
   store: TenantStore,
   plans: EmiPlan[],
 ): Promise<OperationIssue[]> {
   let amountMinor = 0;
   for (const {saleId} of plans.filter(plan => plan.isCancelled)) {
-    amountMinor += Math.max(0, -sumTenderPayments(await listSaleLedger(store, saleId)));
+    amountMinor += Math.max(0, -sumNetValue(await listSaleLedger(store, saleId)));
   }
   return amountMinor > 0 ? [{reason: 'collection_already_reversed', amountMinor}] : [];
 }
@@ -49,9 +54,7 @@ export const reverseCollectionOperation = defineOperation({
   payloadSchema: z.object({id: idSchema, reason: noteSchema}),
   async applyPayload(context, {id, reason}) {
     const {store} = context;
-    const payments = (await store.findRows('payments', 'collectionId', id)).filter(
-      payment => payment.paymentType === 'collection',
-    );
+    const payments = await listCollectionPayments(store, id);
     if (payments.length === 0) {
       return deferOperation({tableName: 'payments', rowId: id});
     }

@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import {deriveChildId} from '../../entities/ids';
 import {isTenderMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
-import {selectSalePayments, sumHeldValue, sumTenderPayments} from '../../sales/payments';
+import {
+  excludeCorrectedPayments,
+  selectSalePayments,
+  sumHeldValue,
+  sumTenderPayments,
+} from '../../sales/payments';
 import {getReturnableQty} from '../../sales/refunds';
 import {getReturnVatIdentity} from '../../sales/vatIdentity';
 import {idSchema, noteSchema} from '../../validation/fields';
@@ -114,10 +119,15 @@ function followCorrections(
   payments: VoidPayload['payments'],
   saleLedger: Payment[],
 ): VoidPayload['payments'] {
-  const salePayments = selectSalePayments(saleLedger);
+  const currentRows = excludeCorrectedPayments(saleLedger);
   return payments.map(payment => {
-    const row = saleLedger.find(({id, paymentType}) => id === payment.id && paymentType === 'sale');
-    const currentRow = salePayments.find(({paymentIndex}) => paymentIndex === row?.paymentIndex);
+    const row = saleLedger.find(({id}) => id === payment.id);
+    const currentRow = currentRows.find(
+      ({paymentType, collectionId, paymentIndex}) =>
+        paymentType === row?.paymentType &&
+        collectionId === row.collectionId &&
+        paymentIndex === row.paymentIndex,
+    );
     return {...payment, id: currentRow?.id ?? payment.id};
   });
 }
