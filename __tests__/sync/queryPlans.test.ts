@@ -4,10 +4,10 @@ import {buildBulkLine, buildSerializedLine} from '../../dev/fixtures';
 import {getHomeTotals} from '../../src/services/dailyTotals.service';
 import {restartDevice, setUpStockedShop} from '../support/stockedShop';
 
-// The outbox is read in key order with a limit, `device_state` has one row, and `json_each` and
-// `jsonb_each` read a parameter.
+// The outbox is read in key order with a limit, `device_state` has one row, `carts` has only the
+// active and held carts, and `json_each` and `jsonb_each` read a parameter.
 const UNBOUNDED_SCAN_PATTERN =
-  /^SCAN (?!outbox|device_state|jsonb?_each|(\d+ )?CONSTANT ROW|\d+-ROW VALUES)/;
+  /^SCAN (?!outbox|device_state|carts|jsonb?_each|(\d+ )?CONSTANT ROW|\d+-ROW VALUES)/;
 
 /** Returns a device that records the query plan of each statement that it runs. */
 async function recordQueryPlans(device, planSteps) {
