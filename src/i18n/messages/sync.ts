@@ -50,7 +50,7 @@ export const sync = defineMessages({
     recovery: {
       awaitedDevices_one: 'Waiting for {{count, number}} phone',
       awaitedDevices_other: 'Waiting for {{count, number}} phones',
-      awaitedDevicesHint: 'Open Torit on each, with the internet on.',
+      awaitedDevicesHint: 'On each, turn on the internet, open Torit and sign in.',
       end: 'Stop waiting',
       endTitle: 'Continue without these phones?',
       endMessage:
@@ -119,8 +119,7 @@ export const sync = defineMessages({
           'This number was given out before the server was restored, and nothing has it now.',
         number_issued_twice: 'Two customers got this number, because the server was restored.',
         operation_lost: 'This was lost when the server was restored.',
-        identity_lost:
-          'The seller’s NID, the phone check and the photos were lost when the server was restored.',
+        identity_lost: 'The seller’s NID and the photos were lost when the server was restored.',
         photos_lost: 'The photos were lost when the server was restored.',
         staff_change_lost: 'A change to this staff member was lost when the server was restored.',
         staff_correction: 'A cashier corrected this sale or payment after saving it.',
@@ -336,7 +335,7 @@ export const sync = defineMessages({
     recovery: {
       awaitedDevices_one: '{{count, number}}টি ফোনের অপেক্ষায়',
       awaitedDevices_other: '{{count, number}}টি ফোনের অপেক্ষায়',
-      awaitedDevicesHint: 'প্রতিটিতে ইন্টারনেট চালু করে অ্যাপটি খুলুন।',
+      awaitedDevicesHint: 'প্রতিটিতে ইন্টারনেট চালু করে অ্যাপটি খুলুন ও সাইন ইন করুন।',
       end: 'অপেক্ষা বন্ধ করুন',
       endTitle: 'এই ফোনগুলো ছাড়াই এগোবেন?',
       endMessage:
@@ -402,7 +401,7 @@ export const sync = defineMessages({
         number_lost: 'সার্ভার ফেরানোর আগে এই নম্বর দেওয়া হয়েছিল, এখন এই নম্বরে কিছু নেই।',
         number_issued_twice: 'সার্ভার ফেরানোর কারণে দুজন ক্রেতা এই একই নম্বর পেয়েছেন।',
         operation_lost: 'সার্ভার ফেরানোর সময় এটি হারিয়ে গেছে।',
-        identity_lost: 'সার্ভার ফেরানোর সময় বিক্রেতার এনআইডি, ফোন যাচাই ও ছবি হারিয়ে গেছে।',
+        identity_lost: 'সার্ভার ফেরানোর সময় বিক্রেতার এনআইডি ও ছবি হারিয়ে গেছে।',
         photos_lost: 'সার্ভার ফেরানোর সময় ছবিগুলো হারিয়ে গেছে।',
         staff_change_lost: 'সার্ভার ফেরানোর সময় এই কর্মীর একটি পরিবর্তন হারিয়ে গেছে।',
         staff_correction: 'বিক্রি বা জমা সেভ করার পর ক্যাশিয়ার এটি সংশোধন করেছেন।',
