@@ -11,13 +11,13 @@ function findChromiumOnPath(): string | undefined {
   ).find(existsSync);
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--disable-lcd-text'],
+    args: ['--disable-gpu', '--disable-quic', '--disable-lcd-text', ...extraArguments],
   });
 }

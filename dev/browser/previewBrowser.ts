@@ -16,21 +16,30 @@ export const SCREEN_SIZES = {
 };
 
 type DeviceOptions = Partial<DisplayPreferences> &
-  Pick<BrowserContextOptions, 'viewport' | 'deviceScaleFactor'>;
+  Pick<BrowserContextOptions, 'viewport' | 'deviceScaleFactor' | 'hasTouch'>;
 
 export interface PreviewBrowser {
   browser: Browser;
   /** Opens the app with empty storage, as a new phone. */
-  openDevice(backend: TestBackend, options?: DeviceOptions): Promise<AppPage>;
+  openDevice(
+    backend: Pick<TestBackend, 'baseUrl' | 'getSignInCode'>,
+    options?: DeviceOptions,
+  ): Promise<AppPage>;
   closeDevices(): Promise<void>;
   close(): Promise<void>;
 }
 
+interface PreviewOptions {
+  /** That of another checkout builds that checkout's app. */
+  viteConfigPath?: string;
+  chromiumArguments?: string[];
+}
+
 /** Builds the preview and starts Chromium. */
-export async function startPreviewBrowser(): Promise<PreviewBrowser> {
+export async function startPreviewBrowser(options: PreviewOptions = {}): Promise<PreviewBrowser> {
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'torit-preview-'));
-  await buildPreview(buildDirectory);
-  const browser = await launchChromium();
+  await buildPreview(buildDirectory, options.viteConfigPath);
+  const browser = await launchChromium(options.chromiumArguments);
 
   // The page has the API's origin: `/api/...` goes to the server, and the rest to the build.
   function routeRequest(route: Route): Promise<void> {
