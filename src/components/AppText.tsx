@@ -1,6 +1,13 @@
 import type {ReactNode} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
-import {FONT_FAMILIES, TEXT_SIZES, useTheme, type ColorName, type TextSize} from '../theme';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {
+  createStylesHook,
+  createStyleVariants,
+  FONT_FAMILIES,
+  TEXT_SIZES,
+  type ColorName,
+  type TextSize,
+} from '../theme';
 
 interface AppTextProps extends TextProps {
   size?: TextSize;
@@ -18,14 +25,23 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const {colors} = useTheme();
-  const fontFamily = isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.regular;
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       // Unlike View, Text does not pass `aria-live` to the system.
       accessibilityLiveRegion={textProps['aria-live']}
-      style={[TEXT_SIZES[size], {fontFamily, color: colors[color], textAlign: align}, style]}
+      style={[
+        sizeStyles[size],
+        isBold ? fontStyles.bold : fontStyles.regular,
+        colorStyles[color],
+        align && {textAlign: align},
+        style,
+      ]}
     />
   );
 }
+
+const sizeStyles = StyleSheet.create(TEXT_SIZES);
+const fontStyles = createStyleVariants(FONT_FAMILIES, fontFamily => ({fontFamily}));
+const useColorStyles = createStylesHook(colors => createStyleVariants(colors, color => ({color})));

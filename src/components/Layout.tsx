@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {SPACING} from '../theme';
+import {createStyleVariants, SPACING} from '../theme';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -10,10 +10,7 @@ interface LayoutProps extends ViewProps {
 
 export function Column({gap, isFlexible, style, ...viewProps}: LayoutProps): ReactNode {
   return (
-    <View
-      {...viewProps}
-      style={[gap && {gap: SPACING[gap]}, isFlexible && styles.flexible, style]}
-    />
+    <View {...viewProps} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />
   );
 }
 
@@ -25,6 +22,8 @@ export function Row({
 }: LayoutProps & {isWrapping?: boolean}): ReactNode {
   return <Column {...layoutProps} style={[styles.row, isWrapping && styles.wrapping, style]} />;
 }
+
+const gapStyles = createStyleVariants(SPACING, gap => ({gap}));
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},

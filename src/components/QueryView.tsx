@@ -15,11 +15,17 @@ export interface QueryState<Data> {
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
+  /** Replaces the default skeleton. */
+  placeholder?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Renders a skeleton while `query` loads, an error with Retry if it fails, or else `children`. */
-export function QueryView<Data>({query, children}: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  placeholder = <Skeleton />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const {t} = useTranslation();
   const {getErrorMessage} = useErrorMessages();
   const dispatch = useAppDispatch();
@@ -41,5 +47,5 @@ export function QueryView<Data>({query, children}: QueryViewProps<Data>): ReactN
       />
     );
   }
-  return query.data === undefined ? <Skeleton /> : children(query.data);
+  return query.data === undefined ? placeholder : children(query.data);
 }

@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import {useColorScheme} from 'react-native';
 import {i18n} from '../i18n';
 import {
   DEFAULT_DISPLAY_PREFERENCES,
@@ -17,6 +18,8 @@ import {usePlatform} from './PlatformContext';
 import {useRequiredContext} from './useRequiredContext';
 
 interface PreferencesContextValue extends DisplayPreferences {
+  /** Follows the system while `themeMode` is `system`. */
+  isDark: boolean;
   updatePreferences(changes: Partial<DisplayPreferences>): Promise<void>;
 }
 
@@ -26,6 +29,8 @@ const PreferencesContext = createContext<PreferencesContextValue | null>(null);
 export function PreferencesProvider({children}: PropsWithChildren): ReactNode {
   const platform = usePlatform();
   const [preferences, setPreferences] = useState<DisplayPreferences | null>(null);
+  const systemScheme = useColorScheme();
+  const scheme = preferences?.themeMode === 'system' ? systemScheme : preferences?.themeMode;
 
   useEffect(() => {
     async function restorePreferences(): Promise<void> {
@@ -43,6 +48,7 @@ export function PreferencesProvider({children}: PropsWithChildren): ReactNode {
     () =>
       preferences && {
         ...preferences,
+        isDark: scheme === 'dark',
         async updatePreferences(changes) {
           const nextPreferences = {...preferences, ...changes};
           setPreferences(nextPreferences);
@@ -50,7 +56,7 @@ export function PreferencesProvider({children}: PropsWithChildren): ReactNode {
           await saveDisplayPreferences(platform, nextPreferences);
         },
       },
-    [platform, preferences],
+    [platform, preferences, scheme],
   );
 
   return contextValue && <PreferencesContext value={contextValue}>{children}</PreferencesContext>;

@@ -17,8 +17,10 @@ export async function replaceRows<Name extends TableName>(
     return;
   }
   const table = getSyncedTable(tableName);
-  const fieldValues = Object.keys(getTableColumns(table)).map(
-    fieldName => sql`value ->> ${fieldName}`,
+  const fieldValues = sql.raw(
+    Object.keys(getTableColumns(table))
+      .map(fieldName => `value ->> '${fieldName}'`)
+      .join(', '),
   );
   await deleteRows(
     orm,
@@ -27,7 +29,7 @@ export async function replaceRows<Name extends TableName>(
   );
   await orm
     .insert(table)
-    .select(sql`select ${sql.join(fieldValues, sql`, `)} from jsonb_each(${JSON.stringify(rows)})`);
+    .select(sql`select ${fieldValues} from jsonb_each(${JSON.stringify(rows)})`);
 }
 
 export async function deleteRows(orm: Orm, tableName: TableName, rowIds: string[]): Promise<void> {

@@ -36,6 +36,14 @@ export const OFFSET_PAGINATION = {
     lastPage.length < limit ? undefined : {offset: offset + limit, limit},
 };
 
+/** A `selectFromResult` with which a refetch renders only if it changes the result. */
+export function selectDataAndError<Data>({data, error}: {data?: Data; error?: unknown}): {
+  data?: Data;
+  error?: unknown;
+} {
+  return {data, error};
+}
+
 /** Converts `error` for display. Only a debug build logs it, as it can hold SQL parameters. */
 export function reportError(error: unknown): AppError {
   const appError = convertToAppError(error);

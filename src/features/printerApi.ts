@@ -14,6 +14,8 @@ export const printerApi = api.enhanceEndpoints({addTagTypes: ['printerSettings']
     getPrinterSettings: builder.query<PrinterSettings, void>({
       queryFn: createQueryFn(({platform}) => loadPrinterSettings(platform)),
       providesTags: ['printerSettings'],
+      // Checkout and Receipt then have the settings in their first render.
+      keepUnusedDataFor: Infinity,
     }),
     updatePrinterSettings: builder.mutation<void, Partial<PrinterSettings>>({
       queryFn: createQueryFn(({platform}, changes) => updatePrinterSettings(platform, changes)),

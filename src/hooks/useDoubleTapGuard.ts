@@ -23,7 +23,10 @@ export interface DoubleTapOptions {
 
 interface DoubleTapGuard {
   recordTouchDown(event: GestureResponderEvent): void;
-  /** Returns false if the current press is the second tap of a double tap on another control. */
+  /**
+   * Returns false if the current press is the second tap of a double tap on another control, or if
+   * `actionKey` has changed since its touch-down.
+   */
   acceptPress(): boolean;
 }
 
@@ -55,6 +58,9 @@ export function useDoubleTapGuard({actionKey = '', tapGroup}: DoubleTapOptions):
     acceptPress() {
       const tap = pendingTapRef.current;
       pendingTapRef.current = null;
+      if (tap && tap.controlId !== controlId) {
+        return false;
+      }
       if (tap && lastAcceptedTap && isDoubleTapAcrossControls(lastAcceptedTap, tap)) {
         return false;
       }

@@ -8,6 +8,11 @@ const UNKNOWN_PROGRESS: DownloadProgress = {stage: 'selling', completedFraction:
 /** Returns the progress of the download that `requiredData` waits for, or null if it is complete. */
 export function useDownloadProgress(requiredData: RequiredData): DownloadProgress | null {
   const {roles} = useShopProfile().staff;
-  const {data: state} = useGetDownloadStateQuery();
-  return state ? getDownloadProgress(state, requiredData, roles) : UNKNOWN_PROGRESS;
+  // Every sale and every sync changes the state. Selecting the progress keeps those from rendering.
+  const {progress} = useGetDownloadStateQuery(undefined, {
+    selectFromResult: ({data: state}) => ({
+      progress: state ? getDownloadProgress(state, requiredData, roles) : UNKNOWN_PROGRESS,
+    }),
+  });
+  return progress;
 }

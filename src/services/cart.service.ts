@@ -57,8 +57,13 @@ async function writeActiveCart(orm: Orm, branchId: string, cart: Cart): Promise<
     .onConflictDoUpdate({target: carts.id, set: {cart}});
 }
 
-export function saveActiveCart({database, branchId}: ShopSession, cart: Cart): Promise<void> {
-  return database.runTransaction(orm => writeActiveCart(orm, branchId, cart));
+/** A cart without content is stored as no row, so the one that follows a sale writes nothing. */
+export async function saveActiveCart({database, branchId}: ShopSession, cart: Cart): Promise<void> {
+  if (hasCartContent(cart)) {
+    await database.runTransaction(orm => writeActiveCart(orm, branchId, cart));
+  } else {
+    await database.orm.delete(carts).where(matchActiveCart(branchId));
+  }
 }
 
 /** Holds `activeCart`, unless it has no content, and activates `nextCart`, in one transaction. */

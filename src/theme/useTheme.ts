@@ -1,4 +1,4 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {usePreferences} from '../context/PreferencesContext';
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from './colors';
 
@@ -11,10 +11,7 @@ const LIGHT_THEME: Theme = {isDark: false, colors: LIGHT_COLORS};
 const DARK_THEME: Theme = {isDark: true, colors: DARK_COLORS};
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const {themeMode} = usePreferences();
-  const scheme = themeMode === 'system' ? systemScheme : themeMode;
-  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return usePreferences().isDark ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Builds a style sheet once per theme, and returns a hook that selects the current one. */

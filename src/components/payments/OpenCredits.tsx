@@ -1,4 +1,3 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import type {TenderMethod} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +7,7 @@ import {useShowToast} from '../../context/ToastContext';
 import {useListOpenCreditsQuery, usePayOutCreditsMutation} from '../../features/creditApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsTabHidden} from '../../hooks/useIsTabHidden';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import {useStartExchange} from '../../hooks/useStartExchange';
 import {joinDetails} from '../../i18n/joinDetails';
@@ -73,7 +73,8 @@ function OpenCreditCard({credit}: {credit: OpenCredit}): ReactNode {
 /** Shows a cashier the branch's unused credits, or those among `creditIds`. */
 export function OpenCredits({creditIds}: {creditIds?: (string | null)[]}): ReactNode {
   const isCashier = useHasRole('cashier');
-  const {currentData: credits = []} = useListOpenCreditsQuery(isCashier ? undefined : skipToken);
+  const skip = useIsTabHidden() || !isCashier;
+  const {currentData: credits = []} = useListOpenCreditsQuery(undefined, {skip});
   return credits
     .filter(({creditId}) => creditIds?.includes(creditId) ?? true)
     .map(credit => <OpenCreditCard key={credit.creditId} credit={credit} />);

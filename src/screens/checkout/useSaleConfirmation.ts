@@ -1,10 +1,14 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useState} from 'react';
+import {createEmptyCart} from '../../cart/cart';
 import {calculateCashReturned} from '../../checkout/settlement';
-import {sellCart} from '../../features/checkoutApi';
+import {useSession} from '../../context/SessionContext';
+import {replaceCart} from '../../features/cartSlice';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {FirstCopy} from '../../printing/firstCopy';
+import {confirmSale} from '../../services/checkout.service';
 import type {CheckoutState} from './useCheckoutState';
 
 export interface SaleConfirmation {
@@ -17,18 +21,21 @@ export interface SaleConfirmation {
 }
 
 export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
+  const session = useSession();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const [submittedState, setSubmittedState] = useState<CheckoutState | null>(null);
 
   function resetToReceipt(saleId: string, firstCopy: FirstCopy, changeMinor: number): void {
     const stackState = navigation.getState();
+    const [tabsRoute] = stackState.routes;
+    const isSellSelected = getFocusedRouteNameFromRoute(tabsRoute) === 'Sell';
     navigation.reset({
       ...stackState,
       index: 1,
       routes: [
         // The tabs keep their route key and nested state, so they stay mounted.
-        {...stackState.routes[0], params: {screen: 'Sell' as const}},
+        isSellSelected ? tabsRoute : {...tabsRoute, params: {screen: 'Sell' as const}},
         {
           key: `Receipt-${saleId}`,
           name: 'Receipt',
@@ -45,11 +52,13 @@ export function useSaleConfirmation(state: CheckoutState): SaleConfirmation {
     }
     setSubmittedState(state);
     try {
-      await dispatch(sellCart(cart, result.settlement));
+      await confirmSale(session, cart, result.settlement);
     } catch (error) {
       setSubmittedState(null);
       throw error;
     }
+    // React batches this with the navigation, so Checkout does not render the empty cart.
+    dispatch(replaceCart(createEmptyCart()));
     // Passed as a parameter, so that the next screen shows it before any query has run.
     const changeMinor = calculateCashReturned(result.settlement);
     resetToReceipt(cart.id, firstCopy, changeMinor);

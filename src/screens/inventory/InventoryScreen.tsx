@@ -28,6 +28,7 @@ import {
   type ProductFilter,
 } from './components/ProductFilterChips';
 import {ScanSearchBar} from '../../components/stock/ScanSearchBar';
+import {useIsTabHidden} from '../../hooks/useIsTabHidden';
 import {UnitCard} from './components/UnitCard';
 
 export function InventoryScreen(): ReactNode {
@@ -37,15 +38,19 @@ export function InventoryScreen(): ReactNode {
   const {data: branches = []} = useListBranchesQuery();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useCategoryFilter<ProductFilter>();
-  const query = useSearchProductsInfiniteQuery({
-    query: searchText,
-    branchId,
-    category: typeof filter === 'string' ? filter : null,
-    isLowStockOnly: filter === LOW_STOCK_FILTER,
-    isArchived: filter === ARCHIVED_FILTER,
-  });
+  const skip = useIsTabHidden();
+  const query = useSearchProductsInfiniteQuery(
+    {
+      query: searchText,
+      branchId,
+      category: typeof filter === 'string' ? filter : null,
+      isLowStockOnly: filter === LOW_STOCK_FILTER,
+      isArchived: filter === ARCHIVED_FILTER,
+    },
+    {skip},
+  );
   // Apart from the product search, so that a serial is found whatever the filter.
-  const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText);
+  const {data: matchedUnits = []} = useFindUnitsBySerialQuery(searchText, {skip});
 
   const codeLookup = useAsyncAction(async (code: string) => {
     const units = await identifyUnits(database.orm, code);

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, Notice, QueryView, Screen} from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
@@ -15,6 +15,7 @@ import {DocumentActions} from './components/DocumentActions';
 import {DocumentPreview} from './components/DocumentPreview';
 import {DocumentStatus} from './components/DocumentStatus';
 import {OutputSwitches} from './components/OutputSwitches';
+import {PreviewPlaceholder} from './components/PreviewPlaceholder';
 import {usePreviewedCopy} from './usePreviewedCopy';
 import {useShareAction} from './useShareAction';
 
@@ -42,7 +43,9 @@ export function DocumentScreen({
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const {supportsGenericPrinters} = usePlatform().printer;
-  const copyQuery = useGetNextCopyQuery(reference);
+  const copyQuery = useGetNextCopyQuery(reference, {
+    selectFromResult: ({currentData, error}) => ({currentData, error}),
+  });
   const {data: settings = DEFAULT_PRINTER_SETTINGS, isLoading: isLoadingSettings} =
     useGetPrinterSettingsQuery();
   const job = useAppSelector(state => selectPrintJob(state, reference));
@@ -52,7 +55,10 @@ export function DocumentScreen({
     isOutputRunning: job?.status === 'printing' || shareAction.isPending,
   });
 
-  const formats = listDocumentFormats(reference.documentType);
+  const formats = useMemo(
+    () => listDocumentFormats(reference.documentType),
+    [reference.documentType],
+  );
   const defaultFormat =
     (prefersA4 || !supportsGenericPrinters) && formats.includes('a4') ? 'a4' : settings.paperWidth;
   const [format = defaultFormat, setFormat] = useState<DocumentFormat>();
@@ -70,7 +76,7 @@ export function DocumentScreen({
           onPress={() => navigation.navigate('PrinterSettings')}
         />
       }
-      isScrollable={!copy}
+      isScrollable={Boolean(copyQuery.error)}
       toolbar={
         <>
           {header}
@@ -95,7 +101,7 @@ export function DocumentScreen({
           {mainAction}
         </>
       }>
-      <QueryView query={{...copyQuery, data: copy}}>
+      <QueryView query={{...copyQuery, data: copy}} placeholder={<PreviewPlaceholder />}>
         {loadedCopy => <DocumentPreview {...loadedCopy} format={format} language={language} />}
       </QueryView>
     </Screen>

@@ -41,7 +41,8 @@ export function ReceiptScreen({navigation, route}: RootScreenProps<'Receipt'>): 
       mainAction={
         <Button
           label={t('receipt.newSale')}
-          onPress={() => navigation.popTo('Tabs', {screen: 'Sell'})}
+          // Checkout has selected the Sell tab.
+          onPress={() => navigation.popToTop()}
         />
       }
     />

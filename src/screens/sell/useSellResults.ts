@@ -3,9 +3,12 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import type {QueryState} from '../../components';
 import {useSession} from '../../context/SessionContext';
 import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
-import {FIRST_PAGE} from '../../services/pagination';
+import type {PageRange} from '../../services/pagination';
 import type {ProductSearchResult} from '../../services/productSearch.service';
 import {useBestSellerIds} from './useBestSellerIds';
+
+/** About two screens of rows. Every keystroke reads the first page. */
+const FIRST_PAGE: PageRange = {offset: 0, limit: 20};
 
 export interface SellResults extends QueryState<ProductSearchResult[]> {
   /** The search that `data` answers. The previous results stay while a newer search runs. */
@@ -27,6 +30,7 @@ export function useSellResults(query: string, category: ProductCategory | null):
       {query, branchId, category, allowsQuantityPrefix: true, leadingProductIds},
       {
         skip: leadingProductIds === undefined,
+        initialPageParam: FIRST_PAGE,
         selectFromResult: result => ({
           data: result.data,
           error: result.error,

@@ -7,6 +7,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {TradeInSummary} from '../../services/tradeIn.service';
 import {UnitRow} from '../../components/stock/UnitRow';
+import {useIsTabHidden} from '../../hooks/useIsTabHidden';
 import {ServiceListFrame, type ServiceListProps} from '../service/components/ServiceListFrame';
 
 function TradeInCard({tradeIn, unit, product}: TradeInSummary): ReactNode {
@@ -34,7 +35,10 @@ export function TradeInListScreen({sectionSwitch}: ServiceListProps): ReactNode 
   const navigation = useRootNavigation();
   const {branch} = useShopProfile();
   const [searchText, setSearchText] = useState('');
-  const query = useListTradeInsInfiniteQuery({branchId: branch.id, searchText});
+  const query = useListTradeInsInfiniteQuery(
+    {branchId: branch.id, searchText},
+    {skip: useIsTabHidden()},
+  );
   const emptyState =
     searchText === '' ? (
       <EmptyState

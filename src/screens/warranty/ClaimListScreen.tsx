@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ChipGroup, EmptyState, PagedList, type ChoiceOption} from '../../components';
 import {useShopProfile} from '../../context/ShopProfileContext';
 import {useListClaimsInfiniteQuery} from '../../features/warrantyApi';
+import {useIsTabHidden} from '../../hooks/useIsTabHidden';
 import {useRootNavigation} from '../../hooks/useRootNavigation';
 import type {ClaimStatusFilter} from '../../services/rmaClaim.service';
 import {ServiceListFrame, type ServiceListProps} from '../service/components/ServiceListFrame';
@@ -16,7 +17,10 @@ export function ClaimListScreen({sectionSwitch}: ServiceListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [chosenFilter, setChosenFilter] = useState<ClaimStatusFilter>();
   const statusFilter = chosenFilter ?? (searchText.trim() === '' ? 'open' : 'all');
-  const query = useListClaimsInfiniteQuery({branchId: branch.id, statusFilter, searchText});
+  const query = useListClaimsInfiniteQuery(
+    {branchId: branch.id, statusFilter, searchText},
+    {skip: useIsTabHidden()},
+  );
 
   const filterOptions: ChoiceOption<ClaimStatusFilter>[] = [
     {value: 'open', label: t('warranty.list.open')},

@@ -2,8 +2,10 @@ import type {ReactNode} from 'react';
 import {QueryView} from '../../../components';
 import {OpenCredits} from '../../../components/payments/OpenCredits';
 import {useShopProfile} from '../../../context/ShopProfileContext';
+import {selectDataAndError} from '../../../features/api';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
+import {useIsTabHidden} from '../../../hooks/useIsTabHidden';
 import {CashDrawerCard} from './CashDrawerCard';
 import {ImportOffer} from './ImportOffer';
 import {LatestSalesCard} from './LatestSalesCard';
@@ -17,8 +19,15 @@ const LATEST_SALE_COUNT = 3;
 
 export function DaySummary({date}: {date: string}): ReactNode {
   const {branch} = useShopProfile();
-  const totalsQuery = useGetHomeTotalsQuery({branchId: branch.id, date});
-  const salesQuery = useListLatestSalesQuery(LATEST_SALE_COUNT);
+  const skip = useIsTabHidden();
+  const totalsQuery = useGetHomeTotalsQuery(
+    {branchId: branch.id, date},
+    {skip, selectFromResult: selectDataAndError},
+  );
+  const salesQuery = useListLatestSalesQuery(LATEST_SALE_COUNT, {
+    skip,
+    selectFromResult: selectDataAndError,
+  });
   return (
     <QueryView query={totalsQuery}>
       {totals => (

@@ -1,5 +1,5 @@
 import {LANGUAGES, type Language} from '@torit/domain';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Column, Row, SegmentedControl} from '../../../components';
@@ -13,7 +13,7 @@ interface OutputSwitchesProps {
   onLanguageChange(language: Language): void;
 }
 
-export function OutputSwitches({
+function OutputSwitchesView({
   formats,
   format,
   language,
@@ -42,6 +42,8 @@ export function OutputSwitches({
     </Row>
   );
 }
+
+export const OutputSwitches = memo(OutputSwitchesView);
 
 const styles = StyleSheet.create({
   languageSwitch: {minWidth: 112},

@@ -1,12 +1,14 @@
 import {useMemo, type ReactNode} from 'react';
 import {FlatList, Image, StyleSheet, View} from 'react-native';
 import {QueryView} from '../../../components';
+import {selectDataAndError} from '../../../features/api';
 import {useRenderSlipPreviewQuery} from '../../../features/documentApi';
 import {getSlipText, SLIP_WIDTH_DOTS, type Slip} from '../../../printing/slip/slip';
 import type {RenderedStrip} from '../../../printing/slip/slipRaster';
 import {SPACING} from '../../../theme';
 import {usePreviewWidth} from '../usePreviewWidth';
 import {PAPER_COLOR, PAPER_EDGE_COLOR} from './paper';
+import {PreviewPlaceholder} from './PreviewPlaceholder';
 
 /** Gives the slip's body text about the size of the app's. */
 const MAX_DP_PER_DOT = 0.625;
@@ -51,9 +53,9 @@ export function SlipPreview({
   slip,
   isScrollable = true,
 }: Omit<StripListProps, 'strips'>): ReactNode {
-  const previewQuery = useRenderSlipPreviewQuery(slip);
+  const previewQuery = useRenderSlipPreviewQuery(slip, {selectFromResult: selectDataAndError});
   return (
-    <QueryView query={previewQuery}>
+    <QueryView query={previewQuery} placeholder={<PreviewPlaceholder />}>
       {preview => <StripList {...preview} isScrollable={isScrollable} />}
     </QueryView>
   );

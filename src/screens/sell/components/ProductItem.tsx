@@ -45,6 +45,7 @@ function ProductItemView({result, tileWidth, onGesture}: ProductItemProps): Reac
   const isTile = tileWidth !== null;
   return (
     <Touchable
+      actionKey={result.product.id}
       aria-label={summary.accessibilityLabel}
       accessibilityActions={[{name: 'longpress', label: summary.longPressLabel}]}
       onAccessibilityAction={() => onGesture(result, 'longPress')}

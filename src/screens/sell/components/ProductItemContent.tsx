@@ -1,7 +1,15 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, HighlightedText} from '../../../components';
-import {getFilledTextStyle, RADII, SPACING, TONE_COLOR_NAMES, useTheme} from '../../../theme';
+import {
+  getFilledTextStyle,
+  createStylesHook,
+  createStyleVariants,
+  RADII,
+  SPACING,
+  TONE_COLOR_NAMES,
+  useTheme,
+} from '../../../theme';
 import type {ProductSummary} from '../useProductSummary';
 
 function Description({
@@ -47,8 +55,7 @@ function CartCount({cartText}: ProductSummary): ReactNode {
 
 // Unlike `Badge`, the stock is a single view, because every keystroke renders several.
 function PriceAndStock({priceText, stockText, stockTone, isOutOfStock}: ProductSummary): ReactNode {
-  const {colors} = useTheme();
-  const {text, tint} = TONE_COLOR_NAMES[stockTone];
+  const tintStyles = useTintStyles();
   return (
     <>
       <AppText isBold color={isOutOfStock ? 'textSecondary' : 'textPrimary'}>
@@ -57,8 +64,8 @@ function PriceAndStock({priceText, stockText, stockTone, isOutOfStock}: ProductS
       <AppText
         size="caption"
         isBold
-        color={text}
-        style={[styles.stock, {backgroundColor: colors[tint]}]}>
+        color={TONE_COLOR_NAMES[stockTone].text}
+        style={[styles.stock, tintStyles[stockTone]]}>
         {stockText}
       </AppText>
     </>
@@ -92,6 +99,10 @@ export function RowContent(summary: ProductSummary): ReactNode {
     </>
   );
 }
+
+const useTintStyles = createStylesHook(colors =>
+  createStyleVariants(TONE_COLOR_NAMES, ({tint}) => ({backgroundColor: colors[tint]})),
+);
 
 const styles = StyleSheet.create({
   description: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},

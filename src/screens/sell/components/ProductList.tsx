@@ -43,9 +43,13 @@ function ProductListView({
   const tileWidth = (width - 2 * SPACING.lg + TILE_GAP) / columnCount - TILE_GAP;
 
   const listRef = useRef<FlatList<ProductSearchResult>>(null);
+  const scrollOffsetRef = useRef(0);
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-    setIsScrolled(false);
+    if (scrollOffsetRef.current > 0) {
+      scrollOffsetRef.current = 0;
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+      setIsScrolled(false);
+    }
   }, [results.query, results.category]);
 
   return (
@@ -56,7 +60,8 @@ function ProductListView({
       data={results.data}
       numColumns={columnCount}
       columnWrapperStyle={showsTiles ? styles.tileRow : undefined}
-      keyExtractor={result => result.product.id}
+      // Keyed by index, so that a keystroke updates the rows' views instead of replacing them.
+      keyExtractor={(_result, index) => String(index)}
       renderItem={({item}) => (
         <ProductItem
           result={item}
@@ -84,7 +89,10 @@ function ProductListView({
       // Every keystroke replaces the rows, so only those in view are rendered until the list scrolls.
       initialNumToRender={4}
       windowSize={isScrolled ? 5 : 1}
-      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      onScroll={event => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        setIsScrolled(scrollOffsetRef.current > 0);
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={dismissesKeyboardOnDrag ? 'on-drag' : 'none'}
       contentContainerStyle={[styles.content, {paddingBottom: CART_BAR_INSET * fontScale}]}

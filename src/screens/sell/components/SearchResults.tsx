@@ -27,13 +27,16 @@ export function SearchResults({
   const [category, setCategory] = useCategoryFilter();
   const results = useSellResults(query, category);
   const clearCategory = useCallback(() => setCategory(null), [setCategory]);
+  // False without a prefix, so that Add keeps `handleGesture` and renders only its own row.
+  const clearsPrefill =
+    ignoresQuantity && Boolean(results.data?.some(result => result.prefillQuantity !== null));
   const handleGesture = useCallback<TileHandler>(
     (result, gesture) =>
       actions.handleTileGesture(
-        ignoresQuantity ? {...result, prefillQuantity: null} : result,
+        clearsPrefill ? {...result, prefillQuantity: null} : result,
         gesture,
       ),
-    [actions, ignoresQuantity],
+    [actions, clearsPrefill],
   );
   return (
     <>

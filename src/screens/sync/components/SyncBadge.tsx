@@ -8,6 +8,7 @@ import {useCountSyncIssuesQuery} from '../../../features/syncIssueApi';
 import {selectSyncStatus} from '../../../features/syncStatusSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
 import {useDownloadProgress} from '../../../hooks/useDownloadProgress';
+import {useIsTabHidden} from '../../../hooks/useIsTabHidden';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {countPendingUploads, getSyncPhase, SYNC_PHASE_APPEARANCES} from '../syncPhase';
@@ -19,9 +20,10 @@ export function SyncBadge(): ReactNode {
   const isOwner = useHasRole('owner');
   const status = useAppSelector(selectSyncStatus);
   const downloadProgress = useDownloadProgress('all');
-  const {data: summary} = useGetSyncSummaryQuery();
-  const {data: issueCounts} = useCountSyncIssuesQuery();
-  if (!summary || !issueCounts) {
+  const isHidden = useIsTabHidden();
+  const {data: summary} = useGetSyncSummaryQuery(undefined, {skip: isHidden});
+  const {data: issueCounts} = useCountSyncIssuesQuery(undefined, {skip: isHidden});
+  if (isHidden || !summary || !issueCounts) {
     return null;
   }
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, Sheet} from '../../../components';
@@ -11,7 +12,7 @@ import {ClaimCard} from './ClaimCard';
 export function UnpaidRepairsChip(): ReactNode {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
-  const {data: repairs = []} = useListUnpaidRepairsQuery();
+  const {data: repairs = []} = useListUnpaidRepairsQuery(undefined, {skip: !useIsFocused()});
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   const {addToCart, errorMessage} = useRepairCheckout(closeSheet);

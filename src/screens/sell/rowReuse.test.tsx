@@ -1,0 +1,29 @@
+import {fireEvent, screen, waitForElementToBeRemoved} from '@testing-library/react-native';
+import {runInApp} from '../../../__tests__/support/appDriver';
+import {setUpShop} from '../../../__tests__/support/fakeShop';
+import {findTile, openSell, typeSearch} from '../../../__tests__/support/sellDriver';
+import {stockBulkProduct} from '../../../dev/devices';
+
+test.each([
+  {query: 'cab', productName: 'Cable', timestamp: 1_000, expectedSheetCount: 1},
+  {query: 'mouse', productName: 'Mouse', timestamp: 2_000, expectedSheetCount: 0},
+])(
+  'a press that begins on Cable and ends on $productName opens $expectedSheetCount sheets',
+  async ({query, productName, timestamp, expectedSheetCount}) => {
+    const {device} = await setUpShop();
+    await stockBulkProduct(device, 10, {nameEn: 'Cable', nameBn: 'তার'});
+    await stockBulkProduct(device, 10, {nameEn: 'Mouse', nameBn: 'মাউস'});
+    await openSell(device);
+    await findTile('Mouse');
+    typeSearch('cable');
+    await waitForElementToBeRemoved(() => screen.getByText('Mouse'));
+    const touchDownEvent = {nativeEvent: {pageX: 100, pageY: 150, timestamp}};
+    fireEvent(await findTile('Cable'), 'pressIn', touchDownEvent);
+
+    typeSearch(query);
+    const row = await findTile(productName);
+    await runInApp(async () => fireEvent.press(row));
+
+    expect(screen.queryAllByRole('button', {name: /^Add · /})).toHaveLength(expectedSheetCount);
+  },
+);
