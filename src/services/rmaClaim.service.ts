@@ -1,8 +1,8 @@
 import {
   assignNameByScript,
-  CLOSED_CLAIM_STATUSES,
   normalizeSearchText,
   normalizeSerial,
+  OPEN_CLAIM_STATUSES,
   requireRow,
   type ClaimStatus,
   type Product,
@@ -13,7 +13,7 @@ import {
   type StockUnit,
   type TableName,
 } from '@torit/domain';
-import {and, desc, eq, notInArray, or, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, inArray, or, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {products, rmaClaims, saleLines, sales, stockUnits} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -60,7 +60,8 @@ export type ClaimedItem = Pick<
 >;
 
 const replacementUnits = alias(stockUnits, 'replacement_units');
-const IS_OPEN_CONDITION = notInArray(rmaClaims.status, CLOSED_CLAIM_STATUSES);
+const IS_OPEN_CONDITION = inArray(rmaClaims.status, OPEN_CLAIM_STATUSES);
+const NEWEST_FIRST = [desc(rmaClaims.createdAt), rmaClaims.id];
 
 function matchStatus(statusFilter: ClaimStatusFilter): SQL | undefined {
   if (statusFilter === 'all') {
@@ -107,7 +108,7 @@ function listClaimSummaries(
     )
     .leftJoin(sales, eq(sales.id, rmaClaims.saleId))
     .where(condition)
-    .orderBy(desc(rmaClaims.createdAt), rmaClaims.id);
+    .orderBy(...NEWEST_FIRST);
   return pageRange ? query.limit(pageRange.limit).offset(pageRange.offset) : query;
 }
 
@@ -116,9 +117,19 @@ export function listClaims(
   {branchId, statusFilter, searchText}: ClaimFilter,
   pageRange: PageRange,
 ): Promise<ClaimSummary[]> {
-  const scope =
-    searchText.trim() === '' ? eq(rmaClaims.branchId, branchId) : matchSearchText(searchText);
-  return listClaimSummaries(orm, and(scope, matchStatus(statusFilter)), pageRange);
+  const hasStatus = matchStatus(statusFilter);
+  if (searchText.trim() !== '') {
+    return listClaimSummaries(orm, and(matchSearchText(searchText), hasStatus), pageRange);
+  }
+  // Selecting the page first avoids joining the related rows of every claim before the sort.
+  const pageClaimIds = orm
+    .select({id: rmaClaims.id})
+    .from(rmaClaims)
+    .where(and(eq(rmaClaims.branchId, branchId), hasStatus))
+    .orderBy(...NEWEST_FIRST)
+    .limit(pageRange.limit)
+    .offset(pageRange.offset);
+  return listClaimSummaries(orm, inArray(rmaClaims.id, pageClaimIds));
 }
 
 /** Returns the branch's claims, open or closed, whose charge has not been sold. */

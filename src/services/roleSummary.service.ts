@@ -1,4 +1,4 @@
-import {CLAIM_STATUSES, isClaimOpen, type ClaimStatus, type UnitStatus} from '@torit/domain';
+import {OPEN_CLAIM_STATUSES, type ClaimStatus, type UnitStatus} from '@torit/domain';
 import {and, count, eq, gt, inArray} from 'drizzle-orm';
 import {bulkStocks, products, rmaClaims, stockUnits, tradeIns} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
@@ -54,13 +54,12 @@ export async function countOpenClaimsByStatus(
   orm: Orm,
   branchId: string,
 ): Promise<ClaimStatusCount[]> {
-  const openStatuses = CLAIM_STATUSES.filter(status => isClaimOpen({status}));
   const rows = await orm
     .select({status: rmaClaims.status, claimCount: count()})
     .from(rmaClaims)
-    .where(and(eq(rmaClaims.branchId, branchId), inArray(rmaClaims.status, openStatuses)))
+    .where(and(eq(rmaClaims.branchId, branchId), inArray(rmaClaims.status, OPEN_CLAIM_STATUSES)))
     .groupBy(rmaClaims.status);
-  return openStatuses.flatMap(status => rows.filter(row => row.status === status));
+  return OPEN_CLAIM_STATUSES.flatMap(status => rows.filter(row => row.status === status));
 }
 
 export async function getTradeInTotals(

@@ -1,5 +1,5 @@
 import type {BulkStock, FlaggedOperation, Product} from '@torit/domain';
-import {and, desc, eq, like, lt} from 'drizzle-orm';
+import {and, desc, eq, like, sql} from 'drizzle-orm';
 import {bulkStocks, flaggedOperations, rejectedOperations, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
@@ -11,7 +11,8 @@ import {listSaleSummaries, type SaleSummary} from './saleHistory.service';
 
 const IS_SALE_IN_CONFLICT = eq(sales.syncState, 'conflict');
 const IS_FLAG_UNREVIEWED = eq(flaggedOperations.isReviewed, false);
-const IS_STOCK_NEGATIVE = lt(bulkStocks.qty, 0);
+// The literal matches the condition of a partial index.
+const IS_STOCK_NEGATIVE = sql`${bulkStocks.qty} < 0`;
 
 export interface SyncIssueCounts {
   /** All issues, rejected operations included. */

@@ -104,7 +104,12 @@ export const bulkStocks = sqliteTable(
     qty: integer().notNull(),
     countedAt: text(),
   },
-  table => [index('bulk_stocks_product').on(table.productId, table.branchId)],
+  table => [
+    index('bulk_stocks_product').on(table.productId, table.branchId),
+    index('bulk_stocks_negative')
+      .on(table.qty, table.id)
+      .where(sql`qty < 0`),
+  ],
 );
 
 export const stockMovements = sqliteTable(

@@ -59,18 +59,22 @@ export const customers = sqliteTable(
   ],
 );
 
-export const flaggedOperations = sqliteTable('flagged_operations', {
-  id: defineIdColumn(),
-  operationType: text().notNull(),
-  reason: text().$type<FlagReason>().notNull(),
-  detail: text(),
-  amountMinor: integer(),
-  items: defineJsonColumn<IssueItem[]>().default([]),
-  referenceId: text(),
-  staffId: text().notNull(),
-  createdAt: text().notNull(),
-  isReviewed: defineBooleanColumn(),
-});
+export const flaggedOperations = sqliteTable(
+  'flagged_operations',
+  {
+    id: defineIdColumn(),
+    operationType: text().notNull(),
+    reason: text().$type<FlagReason>().notNull(),
+    detail: text(),
+    amountMinor: integer(),
+    items: defineJsonColumn<IssueItem[]>().default([]),
+    referenceId: text(),
+    staffId: text().notNull(),
+    createdAt: text().notNull(),
+    isReviewed: defineBooleanColumn(),
+  },
+  table => [index('flagged_operations_review').on(table.isReviewed, table.createdAt)],
+);
 
 export const approvals = sqliteTable(
   'approvals',

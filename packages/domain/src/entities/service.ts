@@ -23,6 +23,11 @@ export const CLOSED_CLAIM_STATUSES: ClaimStatus[] = [
   ...CLAIM_CANCELLATIONS,
 ];
 
+/** In workflow order. */
+export const OPEN_CLAIM_STATUSES: ClaimStatus[] = CLAIM_STATUSES.filter(
+  status => !CLOSED_CLAIM_STATUSES.includes(status),
+);
+
 export const TRADE_IN_GRADES = ['A', 'B', 'C', 'D'] as const;
 export type TradeInGrade = (typeof TRADE_IN_GRADES)[number];
 
