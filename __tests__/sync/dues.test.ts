@@ -1,5 +1,7 @@
 import {addDevice, collectAmount, sellWithDue, voidSale} from '../../dev/devices';
 import {buildCustomer} from '../../dev/fixtures';
+import {createEmptyCart} from '../../src/cart/cart';
+import {refreshCart} from '../../src/services/cart.service';
 import {searchCustomers} from '../../src/services/customer.service';
 import {getCustomerDetail} from '../../src/services/customerDetail.service';
 import {FIRST_PAGE} from '../../src/services/pagination';
@@ -109,4 +111,15 @@ test('a slip omits a voided due that an offline device collects on later', async
   await syncDevices();
 
   expect(await getDocumentText(firstDevice, 'collectionSlip', collectionId)).toBe(issuedText);
+});
+
+test('a cart held with a customer who is then merged resumes with the remaining one', async () => {
+  const duplicate = buildCustomer({name: 'Rafiq Islam'});
+  await secondDevice.commitOperation('customer.create', duplicate);
+  const heldCart = {...createEmptyCart(), customer: duplicate};
+  await syncDevices();
+
+  const {customer} = await refreshCart(secondDevice.session.database.orm, heldCart);
+
+  expect(customer).toMatchObject({id: CUSTOMER.id, name: CUSTOMER.name});
 });

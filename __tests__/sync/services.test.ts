@@ -4,7 +4,9 @@ import {createOneOffCartLine} from '../../src/cart/cartLines';
 import {buildSlipBlocks} from '../../src/printing/documents/documentLayout';
 import {getSlipText} from '../../src/printing/slip/slip';
 import {getNextCopy} from '../../src/services/documentCopy.service';
+import {copySaleToCart} from '../../src/services/saleCopy.service';
 import {setUpShop} from '../support/fakeShop';
+import {exportWorksheet} from '../support/reportShop';
 
 const fitting = buildServiceProduct({priceMinor: 115_00});
 let device;
@@ -43,6 +45,28 @@ describe.each([
 
     expect(await device.listRows('creditNotes')).toMatchObject([{seq: 1, totalMinor: 115_00}]);
     expect(await device.listRows('bulkStocks')).toEqual([]);
+  });
+
+  test('stays a gift in the copy of its voided sale', async () => {
+    const saleId = await sellLines(device, [line, {...line, unitPriceMinor: 0}]);
+    await voidSale(device, saleId);
+
+    const {lines} = await copySaleToCart(device.session.database.orm, saleId);
+
+    expect(lines[1]).toMatchObject({
+      productId: line.productId,
+      isService: true,
+      listPriceMinor: 115_00,
+      unitPriceMinor: 0,
+    });
+  });
+
+  test('is in the NBR export with its VAT', async () => {
+    await sellLines(device, [line]);
+
+    const {register} = await exportWorksheet(device);
+
+    expect(register[0]).toMatchObject({'VAT (Taka)': '15.00', 'Total with VAT (Taka)': '115.00'});
   });
 
   test('is printed by its name', async () => {

@@ -25,6 +25,16 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
   await app.page.getByText('BK7A2C9D1E').scrollIntoViewIfNeeded();
   await captureScreen('instalments');
 
+  await app.pressLocator(
+    app.page.getByRole('button', {name: t('history.correct.payment')}).first(),
+  );
+  await app.fillField(t('checkout.trxId'), 'BK7A2C9D0E');
+  await captureScreen('correct');
+
+  await app.pressButton(t('common.save'));
+  await app.waitForText(t('history.correct.saved'));
+  await captureScreen('corrected');
+
   await app.pressLocator(app.page.getByRole('button', {name: t('emi.openSlip')}).first());
   await captureScreen('slip');
 

@@ -17,7 +17,7 @@ beforeEach(async () => {
 function sellWithCredit(totalMinor, creditMinor, {method = 'cash', ...overrides} = {}) {
   const payments = [
     {method: 'credit', trxId: null, creditId, amountMinor: creditMinor},
-    {method, trxId: null, amountMinor: totalMinor - creditMinor},
+    {method, trxId: null, dueDate: null, amountMinor: totalMinor - creditMinor},
   ];
   return shop.sellLines([buildBulkLine(shop.cable, {unitPriceMinor: totalMinor, vatRatePct: 15})], {
     payments: payments.filter(payment => payment.amountMinor > 0),
@@ -121,6 +121,25 @@ describe('a trade-in of 9,000 as a credit', () => {
     expect([await sumMoney(), await getCreditBalance(shop.store, creditId)]).toEqual([
       -9_000_00, 0,
     ]);
+  });
+
+  test.each([
+    ['voidSale', {moneyMinor: 0, creditMinor: 9_000_00}],
+    ['returnFirstLine', {moneyMinor: -9_000_00, creditMinor: 0}],
+  ])('is paid back once by %s of a sale with a part-paid due', async (methodName, expected) => {
+    const {saleId} = await sellWithCredit(24_500_00, 9_000_00, {
+      method: 'due',
+      customer: shop.customer,
+    });
+    await shop.collectAmount([saleId], 5_000_00);
+
+    await shop[methodName](saleId);
+
+    expect({
+      moneyMinor: await sumMoney(),
+      creditMinor: await getCreditBalance(shop.store, creditId),
+      dueMinor: (await shop.getPlan(saleId)).balanceMinor,
+    }).toEqual({...expected, dueMinor: 0});
   });
 
   test('is refunded by a return of the EMI sale whose down payment it was', async () => {
