@@ -18,6 +18,7 @@ export * from './entities/emi';
 export * from './entities/flaggedOperation';
 export * from './entities/ids';
 export * from './entities/inventory';
+export * from './entities/payments';
 export * from './entities/restrictedFields';
 export * from './entities/saleRecord';
 export * from './entities/sales';

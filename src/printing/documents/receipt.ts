@@ -14,7 +14,7 @@ import {
   type DocumentField,
   type DocumentLocale,
 } from './documentText';
-import {buildReceiptLine, calculateReduction} from './receiptLine';
+import {buildReceiptLine, calculateLineReduction} from './receiptLine';
 import {
   buildMarks,
   buildNumberFields,
@@ -47,7 +47,7 @@ function buildSavingRows(
   {sale, lines}: ReceiptRecord,
   {t, formatMoney}: DocumentLocale,
 ): DocumentField[] {
-  const savedMinor = sale.discountMinor + sumBy(lines, calculateReduction);
+  const savedMinor = sale.discountMinor + sumBy(lines, calculateLineReduction);
   return savedMinor > 0 ? [{label: t('documents.saved'), value: formatMoney(savedMinor)}] : [];
 }
 

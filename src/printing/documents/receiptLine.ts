@@ -20,12 +20,12 @@ function describeWarranty(
 }
 
 /** Returns how far the line is below its list value, before the sale's discount. */
-export function calculateReduction({listPriceMinor, unitPriceMinor, qty}: SaleLine): number {
+export function calculateLineReduction({listPriceMinor, unitPriceMinor, qty}: SaleLine): number {
   return Math.max(listPriceMinor - unitPriceMinor, 0) * qty;
 }
 
 function describeListPrice(line: SaleLine, {t, formatAmount}: DocumentLocale): string[] {
-  return calculateReduction(line) > 0
+  return calculateLineReduction(line) > 0
     ? [t('documents.listPrice', {amount: formatAmount(line.listPriceMinor)})]
     : [];
 }

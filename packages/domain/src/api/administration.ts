@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {WALLET_METHODS} from '../entities/sales';
+import {WALLET_METHODS} from '../entities/payments';
 import {ROLES} from '../entities/shop';
 import {createChangesSchema} from '../operations/fieldChanges';
 import {emailSchema, nameSchema, noteSchema} from '../validation/fields';

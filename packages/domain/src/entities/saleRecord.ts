@@ -1,6 +1,7 @@
 import type {EmiPlan, Instalment} from './emi';
 import type {Product} from './inventory';
-import type {CreditNote, Payment, Sale, SaleLine} from './sales';
+import type {Payment} from './payments';
+import type {CreditNote, Sale, SaleLine} from './sales';
 
 /** A sale with all of its rows. */
 export interface SaleRecord {

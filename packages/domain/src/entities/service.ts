@@ -1,4 +1,4 @@
-import type {PayoutMethod} from './sales';
+import type {PayoutMethod} from './payments';
 
 /** The statuses that a transition can set. */
 export const CLAIM_STEPS = [

@@ -13,7 +13,8 @@ import type {
   StockUnit,
   UnitEvent,
 } from './inventory';
-import type {CreditNote, CreditNoteLine, Payment, Sale, SaleLine} from './sales';
+import type {Payment} from './payments';
+import type {CreditNote, CreditNoteLine, Sale, SaleLine} from './sales';
 import type {RmaClaim, TradeIn} from './service';
 import type {Branch, Business, CustomerRow, Staff} from './shop';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../dates/dhakaTime';
-import {CASH_MOVEMENT_TYPES} from '../entities/sales';
+import {CASH_MOVEMENT_TYPES} from '../entities/payments';
 import {amountSchema, idSchema, noteSchema, positiveAmountSchema} from '../validation/fields';
 import {defineOperation} from './definition';
 import {appendPayments} from './ledger';

@@ -1,7 +1,7 @@
 // Every row of the money ledger is written through this module.
 import {getDhakaDate} from '../dates/dhakaTime';
 import {deriveChildId, deriveReversalId} from '../entities/ids';
-import type {Payment, PaymentKey} from '../entities/sales';
+import type {Payment, PaymentKey} from '../entities/payments';
 import {excludeCorrectedPayments} from '../sales/payments';
 import type {OperationContext} from './definition';
 import type {TenantStore} from './tenantStore';

@@ -4,7 +4,7 @@ import {
   type Payment,
   type PaymentKey,
   type LedgerMethod,
-} from '../entities/sales';
+} from '../entities/payments';
 import {sumBy} from '../money/arithmetic';
 
 type PaymentAmount = Pick<Payment, 'method' | 'amountMinor'>;

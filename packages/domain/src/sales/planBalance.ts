@@ -1,5 +1,5 @@
 import type {Instalment} from '../entities/emi';
-import type {Payment} from '../entities/sales';
+import type {Payment} from '../entities/payments';
 import {sumBy} from '../money/arithmetic';
 import {excludeCorrectedPayments, sumPaymentsByMethod} from './payments';
 

@@ -1,4 +1,5 @@
-import {TENDER_METHODS, type Payment, type SaleLine, type TenderMethod} from '../entities/sales';
+import {TENDER_METHODS, type Payment, type TenderMethod} from '../entities/payments';
+import type {SaleLine} from '../entities/sales';
 import {sumBy} from '../money/arithmetic';
 import {sumHeldValue, sumPaymentsByMethod, sumTenderPayments} from './payments';
 import {sumCollections} from './planBalance';

@@ -54,10 +54,10 @@ function calculateCumulativeRefund(line: RefundableLine, qty: number): LineRefun
  * cumulative shares, so the refunds of a line sum to exactly the amount paid.
  */
 export function calculateLineRefund(line: RefundableLine, qty: number): LineRefund {
-  const before = calculateCumulativeRefund(line, line.returnedQty);
-  const after = calculateCumulativeRefund(line, line.returnedQty + qty);
+  const previousRefund = calculateCumulativeRefund(line, line.returnedQty);
+  const cumulativeRefund = calculateCumulativeRefund(line, line.returnedQty + qty);
   return {
-    totalMinor: after.totalMinor - before.totalMinor,
-    vatMinor: after.vatMinor - before.vatMinor,
+    totalMinor: cumulativeRefund.totalMinor - previousRefund.totalMinor,
+    vatMinor: cumulativeRefund.vatMinor - previousRefund.vatMinor,
   };
 }

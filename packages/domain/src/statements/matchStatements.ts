@@ -1,7 +1,7 @@
 import type {PaymentProvider} from '../api/administration';
 import type {StatementRow} from '../api/statements';
 import {addCalendarDays, getMonthRange, type DateRange} from '../dates/calendarDates';
-import type {Payment} from '../entities/sales';
+import type {Payment} from '../entities/payments';
 import {
   createAmountRule,
   createIdRule,

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import {deriveChildId} from '../../entities/ids';
-import {isTenderMethod, type Payment, type PaymentKey, type Sale} from '../../entities/sales';
+import {isTenderMethod, type Payment, type PaymentKey} from '../../entities/payments';
+import type {Sale} from '../../entities/sales';
 import {hasRole, type Staff} from '../../entities/shop';
 import {calculateChange, isSameTender, sumPaymentsByMethod} from '../../sales/payments';
 import {idSchema} from '../../validation/fields';

@@ -7,7 +7,7 @@ import {
   createShopInStore,
 } from '../../../../../dev/fixtures';
 import {generateId} from '../../entities/ids';
-import {WALLET_METHODS} from '../../entities/sales';
+import {WALLET_METHODS} from '../../entities/payments';
 import {findEmiPlan, listInstalments} from './emiPlans';
 import {listSaleLines, listSalePayments} from './saleRows';
 

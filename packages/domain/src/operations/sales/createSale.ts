@@ -1,6 +1,7 @@
 import {getDhakaDate, getFiscalYear} from '../../dates/dhakaTime';
 import {deriveChildId, deriveSaleLineId} from '../../entities/ids';
-import {isWalletMethod, type Sale, type SaleLine} from '../../entities/sales';
+import {isWalletMethod} from '../../entities/payments';
+import type {Sale, SaleLine} from '../../entities/sales';
 import {findLargeReduction} from '../../sales/reduction';
 import {calculateSaleTotals, type SaleTotals} from '../../sales/saleTotals';
 import {calculateWarrantyUntil} from '../../service/warranty';

@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {isWalletMethod, WALLET_METHODS, type Payment, type PaymentKey} from '../../entities/sales';
+import {
+  isWalletMethod,
+  WALLET_METHODS,
+  type Payment,
+  type PaymentKey,
+} from '../../entities/payments';
 import {cardReferenceSchema, trxIdSchema} from '../../validation/fields';
 import {isPaymentReversed} from '../ledger';
 import type {TenantStore} from '../tenantStore';

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {TENDER_METHODS} from '../../entities/sales';
+import {TENDER_METHODS} from '../../entities/payments';
 import {positiveAmountSchema} from '../../validation/fields';
 import {describeLineItem} from '../issues';
 import type {OperationIssue} from '../outcome';
@@ -17,13 +17,13 @@ export const refundSchema = z.object({
  */
 export function checkRefundAmount(
   refundMinor: number,
-  dueMinor: number,
+  expectedRefundMinor: number,
   lines: ReturnedLine[],
 ): OperationIssue[] {
-  const differenceMinor = Math.abs(refundMinor - dueMinor);
+  const differenceMinor = Math.abs(refundMinor - expectedRefundMinor);
   if (differenceMinor <= lines.length) {
     return [];
   }
-  const reason = refundMinor < dueMinor ? 'refund_too_small' : 'refund_too_large';
+  const reason = refundMinor < expectedRefundMinor ? 'refund_too_small' : 'refund_too_large';
   return [{reason, amountMinor: differenceMinor, items: lines.map(describeLineItem)}];
 }

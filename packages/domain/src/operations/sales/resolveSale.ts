@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import type {Payment, Sale, SaleLine} from '../../entities/sales';
+import type {Payment} from '../../entities/payments';
+import type {Sale, SaleLine} from '../../entities/sales';
 import {idSchema, trxIdSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import type {EmiPlan} from '../../entities/emi';
 import {deriveChildId} from '../../entities/ids';
-import {PAYOUT_METHODS, TENDER_METHODS, type Sale, type SaleLine} from '../../entities/sales';
+import {PAYOUT_METHODS, TENDER_METHODS} from '../../entities/payments';
+import type {Sale, SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import {calculateRefundDue, calculateReturnValue, getReturnableQty} from '../../sales/refunds';
 import {idSchema, lineQuantitySchema, noteSchema} from '../../validation/fields';

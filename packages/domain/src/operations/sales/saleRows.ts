@@ -1,4 +1,5 @@
-import type {Payment, Sale, SaleChange, SaleLine} from '../../entities/sales';
+import type {Payment} from '../../entities/payments';
+import type {Sale, SaleChange, SaleLine} from '../../entities/sales';
 import {selectSalePayments} from '../../sales/payments';
 import type {OperationContext} from '../definition';
 import {listSaleLedger} from '../ledger';

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import {deriveChildId} from '../../entities/ids';
-import {isTenderMethod, type Payment, type Sale, type SaleLine} from '../../entities/sales';
+import {isTenderMethod, type Payment} from '../../entities/payments';
+import type {Sale, SaleLine} from '../../entities/sales';
 import {
   excludeCorrectedPayments,
   selectSalePayments,
@@ -160,7 +161,7 @@ export const voidSaleOperation = defineOperation({
     const saleLedger = await listSaleLedger(store, saleId);
     const payments = followCorrections(payload.payments, saleLedger);
     const credits = listRestoredCredits(saleLedger, refundMinor);
-    const dueMinor = sumHeldValue(saleLedger) - sumHeldValue(credits);
+    const expectedRefundMinor = sumHeldValue(saleLedger) - sumHeldValue(credits);
     const sale = await store.getRow('sales', saleId);
     await reversePayments(context, [...payments, ...credits], {
       paymentType: 'void',
@@ -176,7 +177,7 @@ export const voidSaleOperation = defineOperation({
     const saleLines = await listSaleLines(store, saleId);
     const lines = selectLines(saleLines, line => line.qty);
     const subject = {amountMinor: refundMinor, items: lines.map(describeLineItem)};
-    const excessMinor = Math.max(0, refundMinor - dueMinor);
+    const excessMinor = Math.max(0, refundMinor - expectedRefundMinor);
     const reason = findVoidRejectionReason(sale, saleLines, getDhakaDate(createdAt));
     const issues: OperationIssue[] = [];
     if (reason === 'sale_voided') {
@@ -189,7 +190,7 @@ export const voidSaleOperation = defineOperation({
       if (reason === 'void_period_ended') {
         issues.push({...subject, reason});
       }
-      issues.push(...checkRefundAmount(refundMinor, dueMinor, lines));
+      issues.push(...checkRefundAmount(refundMinor, expectedRefundMinor, lines));
       issues.push(...(await markSaleVoided(context, payload, lines)));
     }
     if (payments.some(({id}, index) => id !== payload.payments[index].id)) {

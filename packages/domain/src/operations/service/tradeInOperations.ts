@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
 import type {StockUnit} from '../../entities/inventory';
-import {PAYOUT_METHODS} from '../../entities/sales';
+import {PAYOUT_METHODS} from '../../entities/payments';
 import {PHONE_VERIFICATION_METHODS, TRADE_IN_GRADES} from '../../entities/service';
 import {normalizeSerial} from '../../text/identifiers';
 import {
