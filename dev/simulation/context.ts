@@ -15,6 +15,10 @@ export interface SimulationContext {
   moneyRecord: MoneyRecord;
   /** Every result that a server produced, whether or not a device received it. */
   serverResults: (OperationResult &
-    Pick<OutboxOp, 'operationType' | 'payload' | 'createdAt'> & {restoreCount: number})[];
+    Pick<OutboxOp, 'operationType' | 'payload' | 'createdAt'> & {
+      restoreCount: number;
+      /** Whether the push followed a restore and had a token that the server lacks. */
+      hasLostToken: boolean;
+    })[];
   restores: Restore[];
 }

@@ -1,6 +1,13 @@
-import type {OutboxOp, PushResponse} from '@torit/domain';
+import {
+  BUSINESS_ID_HEADER,
+  STAFF_TOKENS_HEADER,
+  type OutboxOp,
+  type PushResponse,
+} from '@torit/domain';
+import {createDataCipher} from '../../server/src/security/dataCipher';
 import type {ApiEndpoint} from '../devices';
 import type {FakeServer} from '../fakeServer';
+import {DEV_SERVER_OPTIONS} from '../fakeServer/devServerOptions';
 import type {SimulationContext} from './context';
 
 const FAULT_PROBABILITY = 0.25;
@@ -28,6 +35,16 @@ interface FaultyNetwork extends ApiEndpoint {
   deliverDelayedRequests(): Promise<void>;
 }
 
+async function hasUnknownStaffToken({store}: FakeServer, init: RequestInit): Promise<boolean> {
+  const headers = init.headers as Record<string, string>;
+  const {hashSecret} = createDataCipher(DEV_SERVER_OPTIONS.encryptionKey);
+  const tokenHashes = headers[STAFF_TOKENS_HEADER]?.split(',').map(hashSecret) ?? [];
+  const sessions = await store.readSnapshot(headers[BUSINESS_ID_HEADER], transaction =>
+    transaction.findSessions(tokenHashes),
+  );
+  return sessions.length < tokenHashes.length;
+}
+
 /** Returns one device's route to the cluster. Faults affect only the sync routes. */
 export function createFaultyNetwork(
   {cluster, random, events, serverResults, restores}: SimulationContext,
@@ -49,6 +66,7 @@ export function createFaultyNetwork(
     const operations = readOperations(init);
     if (response.ok && operations.length > 0) {
       const {results}: PushResponse = await response.clone().json();
+      const hasLostToken = restores.length > 0 && (await hasUnknownStaffToken(instance, init));
       serverResults.push(
         ...results.map((result, index) => ({
           ...result,
@@ -56,6 +74,7 @@ export function createFaultyNetwork(
           payload: operations[index].payload,
           createdAt: operations[index].createdAt,
           restoreCount: restores.length,
+          hasLostToken,
         })),
       );
     }

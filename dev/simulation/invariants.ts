@@ -1,5 +1,6 @@
 // Each check yields one message per violation.
 import {
+  deriveId,
   getFiscalYear,
   sumBy,
   TABLE_NAMES,
@@ -46,7 +47,8 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
     if (result.status === 'rejected') {
       if (
         !REJECTABLE_OPERATION_TYPES.includes(operationType) ||
-        DEFECT_REASONS.includes(result.reason)
+        (DEFECT_REASONS.includes(result.reason) &&
+          !(result.hasLostToken && result.reason === 'unverified_author'))
       ) {
         yield `${operationType} ${operationId} was rejected as ${result.reason}`;
       }
@@ -91,10 +93,20 @@ export function* checkSales(
   }
 }
 
-/** A device keeps every proof that it needs, whoever switches or signs out. */
-export function* checkAuthors({flaggedOperations}: Tables): Violations {
-  for (const {operationType, reason} of flaggedOperations) {
-    if (reason === 'unverified_author' || reason === 'unverified_approver') {
+/**
+ * A device keeps every proof that it needs, whoever switches or signs out. Only a restore can void
+ * one, by losing a sign-in before any device has synced it.
+ */
+export function* checkAuthors(
+  {flaggedOperations}: Tables,
+  {serverResults}: SimulationContext,
+): Violations {
+  const unprovenResults = serverResults.filter(result => result.hasLostToken);
+  for (const {id, operationType, reason} of flaggedOperations) {
+    if (
+      (reason === 'unverified_author' || reason === 'unverified_approver') &&
+      !unprovenResults.some(({operationId}) => id === deriveId(operationId, `flag/${reason}/0`))
+    ) {
       yield `${operationType} is flagged as ${reason}`;
     }
   }

@@ -148,7 +148,7 @@ export async function runSimulation(
       ...checkLedger(serverTables.payments, context),
       ...checkBalances(serverTables, context),
       ...(await checkCloses(serverTables, await devices[0].syncWithoutFaults())),
-      ...checkAuthors(serverTables),
+      ...checkAuthors(serverTables, context),
       ...checkSeries(serverTables),
       ...checkUnits(serverTables),
       ...checkBulkStock(serverTables),
