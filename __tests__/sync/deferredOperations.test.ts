@@ -1,6 +1,12 @@
 import {eq} from 'drizzle-orm';
-import {collectInstalment, sellUnit, stockSerializedProduct, voidSale} from '../../dev/devices';
-import {buildTradeInPayload} from '../../dev/fixtures';
+import {
+  collectInstalment,
+  sellLines,
+  sellUnit,
+  stockSerializedProduct,
+  voidSale,
+} from '../../dev/devices';
+import {buildOutsideClaimPayload, buildRepairLine, buildTradeInPayload} from '../../dev/fixtures';
 import {outbox, rejectedOperations} from '../../src/database/schema';
 import {retryRejectedOperations} from '../../src/services/rejectedOperation.service';
 import {sellOnEmi} from '../support/emiPlans';
@@ -171,3 +177,37 @@ describe.each(['stock.receiveUnits', 'product.create'])(
     });
   },
 );
+
+describe('a repair charge that arrives before its rejected claim', () => {
+  let saleId;
+
+  beforeEach(async () => {
+    ({device} = await setUpStockedShop());
+    const claim = buildOutsideClaimPayload({branchId: device.session.branchId});
+    await device.commitOperation('rma.create', claim);
+    saleId = await sellLines(device, [buildRepairLine(claim.id, 1_500_00)]);
+  });
+
+  async function rejectAndRetryClaim() {
+    await syncWithRejection('rma.create');
+    await retryRejectedOperations(device.session, {});
+    await device.syncNow();
+  }
+
+  test('is paid', async () => {
+    await rejectAndRetryClaim();
+
+    expect(await device.listRows('rmaClaims')).toMatchObject([{chargeSaleIds: [saleId]}]);
+  });
+
+  test.each([
+    ['is unpaid after a void', voidSale, 1_500_00],
+    ['is waived after a return', returnFirstLine, 0],
+  ])('%s', async (_description, reverseSale, chargeMinor) => {
+    await reverseSale(device, saleId);
+
+    await rejectAndRetryClaim();
+
+    expect(await device.listRows('rmaClaims')).toMatchObject([{chargeMinor, chargeSaleIds: []}]);
+  });
+});

@@ -94,6 +94,9 @@ export const saleLines = sqliteTable(
     index('sale_lines_sale').on(table.saleId),
     index('sale_lines_product').on(table.productId, table.saleId),
     index('sale_lines_unit').on(table.stockUnitId),
+    index('sale_lines_claim')
+      .on(table.claimId)
+      .where(sql`claim_id is not null`),
   ],
 );
 

@@ -26,6 +26,7 @@ import {updateUnit} from '../stock/stockUnits';
 import {insertNewRow, requireRow} from '../tenantStore';
 import {countClaimablePieces, createLineIssue, issueReplacementPieces} from './lineClaims';
 import {appendClaimStatus, listOpenClaims} from './openClaims';
+import {recordEarlierCharges} from './repairCharges';
 
 const intakeSchema = z.object({
   id: idSchema,
@@ -57,12 +58,12 @@ export type ClaimSubject = z.output<
   typeof unitSubjectSchema | typeof lineSubjectSchema | typeof outsideDeviceSchema
 >;
 
-function insertClaim(
+async function insertClaim(
   {store, authorId, createdAt}: OperationContext,
   payload: z.output<typeof claimPayloadSchema>,
   warrantyUntil: string | null,
 ): Promise<void> {
-  return insertNewRow(store, 'rmaClaims', {
+  await insertNewRow(store, 'rmaClaims', {
     stockUnitId: null,
     saleId: null,
     saleLineId: null,
@@ -80,6 +81,7 @@ function insertClaim(
     chargeSaleIds: [],
     createdAt,
   });
+  await recordEarlierCharges(store, payload.id);
 }
 
 async function openUnitClaim(

@@ -5,7 +5,7 @@ import {amountSchema, idSchema} from '../../validation/fields';
 import {defineOperation} from '../definition';
 import {describeLineItem} from '../issues';
 import {APPLIED, createOutcome, deferOperation, type OperationIssue} from '../outcome';
-import type {TenantStore} from '../tenantStore';
+import {requireRow, type TenantStore} from '../tenantStore';
 
 export function isChargePaid({chargeSaleIds}: RmaClaim): boolean {
   return chargeSaleIds.length > 0;
@@ -57,6 +57,18 @@ export async function releaseCharge(
     const isWaived = eventType === 'returned' && chargeSaleIds.length === 0;
     const chargeMinor = isWaived ? 0 : claim.chargeMinor;
     await store.updateRow('rmaClaims', claim.id, {chargeMinor, chargeSaleIds});
+  }
+}
+
+/** Applies the sales that reached the server while the new claim was rejected or deferred. */
+export async function recordEarlierCharges(store: TenantStore, claimId: string): Promise<void> {
+  for (const line of await store.findRows('saleLines', 'claimId', claimId)) {
+    // The issues are ignored, because the operation that set this charge can still be deferred.
+    await recordCharges(store, [line]);
+    const {voided} = await requireRow(store, 'sales', line.saleId);
+    if (voided || line.returnedQty > 0) {
+      await releaseCharge(store, line, voided ? 'sale_voided' : 'returned');
+    }
   }
 }
 

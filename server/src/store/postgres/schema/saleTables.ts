@@ -82,7 +82,7 @@ export const saleLines = defineTenantTable(
     hasConflict: boolean().notNull(),
   },
   {
-    indexes: ['stockUnitId'],
+    indexes: ['stockUnitId', 'claimId'],
     foreignKeys: [['saleId', sales]],
     checks: {qty: sql`qty > 0 and returned_qty between 0 and qty`},
   },

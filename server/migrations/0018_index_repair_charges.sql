@@ -1,0 +1,1 @@
+CREATE INDEX "sale_lines_claim_id_idx" ON "sale_lines" USING btree ("business_id","claim_id") WHERE "claim_id" is not null;

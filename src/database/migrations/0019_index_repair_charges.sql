@@ -1,0 +1,1 @@
+CREATE INDEX `sale_lines_claim` ON `sale_lines` (`claim_id`) WHERE claim_id is not null;
