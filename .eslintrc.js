@@ -108,7 +108,7 @@ function listForbiddenDirectories(layerName) {
 }
 
 const TRANSACTION_CALL_SELECTOR =
-  "CallExpression:matches([callee.property.name='runTransaction'], [callee.name='commitPreparedOperation'])";
+  "CallExpression:matches([callee.property.name=/^(runTransaction|readSnapshot)$/], [callee.name='commitPreparedOperation'])";
 
 const HERMES_MESSAGE = 'Hermes does not implement this, although Node does.';
 
@@ -199,7 +199,7 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           {
-            selector: `${TRANSACTION_CALL_SELECTOR} > :function MemberExpression[property.name=/^(orm|runTransaction)$/]`,
+            selector: `${TRANSACTION_CALL_SELECTOR} > :function MemberExpression[property.name=/^(orm|runTransaction|readSnapshot)$/]`,
             message: 'This would wait for the enclosing transaction. Use its orm parameter.',
           },
           {

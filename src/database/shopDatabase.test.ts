@@ -98,6 +98,16 @@ describe('the idle timeout', () => {
     expect(await database.orm.$count(customers)).toBe(0);
   });
 
+  test('does not apply to readSnapshot', async () => {
+    const rowCount = database.readSnapshot(async orm => {
+      await new Promise(resolve => setTimeout(resolve, 10 * IDLE_TIMEOUT_MS));
+      return orm.$count(branches);
+    });
+    await jest.advanceTimersByTimeAsync(10 * IDLE_TIMEOUT_MS);
+
+    expect(await rowCount).toBe(0);
+  });
+
   test('does not limit the duration of a statement', async () => {
     const executeSlowStatement = () =>
       new Promise(resolve => setTimeout(() => resolve([[1]]), 10 * IDLE_TIMEOUT_MS));

@@ -47,7 +47,10 @@ export class ShopDatabase {
     this.connection = connection;
   }
 
-  /** Commits if `task` resolves and rolls back if it throws. `task` must use the `orm` passed to it. */
+  /**
+   * Commits if `task` resolves and rolls back if it throws. `task` must await only statements of the
+   * `orm` passed to it, because any other wait counts toward the idle timeout.
+   */
   runTransaction<Result>(task: (orm: Orm) => Promise<Result>): Promise<Result> {
     return this.runExclusive(() =>
       runInTransaction(this.connection, () =>
@@ -55,6 +58,15 @@ export class ShopDatabase {
           (sql, parameters) => this.executeStatement(sql, parameters),
           executeTaskStatement => task(createOrm(executeTaskStatement)),
         ),
+      ),
+    );
+  }
+
+  /** Like `runTransaction` without the idle timeout, for a `task` that awaits other I/O between reads. */
+  readSnapshot<Result>(task: (orm: Orm) => Promise<Result>): Promise<Result> {
+    return this.runExclusive(() =>
+      runInTransaction(this.connection, () =>
+        task(createOrm((sql, parameters) => this.executeStatement(sql, parameters))),
       ),
     );
   }

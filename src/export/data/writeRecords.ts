@@ -6,7 +6,6 @@ import {assertNotAborted} from '../abortSignal';
 import {createEntityWriter} from './entityWriter';
 import {readExportPages, type ExportContext} from './exportPages';
 
-/** Small enough that a slow phone writes a page well within a transaction's `IDLE_TIMEOUT_MS`. */
 const PAGE_SIZE = 250;
 
 async function countSyncedRows(orm: Orm): Promise<number> {
@@ -49,7 +48,7 @@ export async function writeRecords(
   context: ExportContext,
   onProgress: (completedFraction: number) => void,
 ): Promise<void> {
-  await context.session.database.runTransaction(async orm => {
+  await context.session.database.readSnapshot(async orm => {
     const totalCount = await countSyncedRows(orm);
     let writtenCount = 0;
     for (const tableName of TABLE_NAMES) {
