@@ -54,13 +54,13 @@ export async function hasUnrevokedTokens(platform: Platform): Promise<boolean> {
 }
 
 /** The first of `tokens` is the bearer token. */
-async function deliverWithTokens(
+function createShopClient(
   {platform, tenantKey, signal}: ClosedShop,
   database: ShopDatabase,
   [token, ...staffTokens]: string[],
-): Promise<void> {
-  const apiErrors: ApiError[] = [];
-  const apiClient: ApiClient = {
+  onApiError?: (error: ApiError) => void,
+): ApiClient {
+  return {
     async sendRequest(...request) {
       return createApiClient(platform, {
         token,
@@ -68,13 +68,22 @@ async function deliverWithTokens(
         tenantKey,
         checkpoint: (await getDeviceState(database.orm)).checkpoint,
         signal,
-        onApiError: error => apiErrors.push(error),
+        onApiError,
       }).sendRequest(...request);
     },
   };
+}
+
+async function deliverWithTokens(
+  shop: ClosedShop,
+  database: ShopDatabase,
+  tokens: string[],
+): Promise<void> {
+  const apiErrors: ApiError[] = [];
+  const apiClient = createShopClient(shop, database, tokens, error => apiErrors.push(error));
   await runRecovery(database, apiClient);
   await pushOutbox(database, apiClient);
-  await new PhotoUploader(platform.clock, database, apiClient).uploadAllPhotos();
+  await new PhotoUploader(shop.platform.clock, database, apiClient).uploadAllPhotos();
   // The uploader skips a refused photo, but a later attempt needs the tokens.
   const retryableError = apiErrors.find(({code}) => !PERMANENT_ERROR_CODES.includes(code));
   if (retryableError) {
@@ -99,9 +108,17 @@ async function deliverQueuedWork(
   }
 }
 
+/** A restored server waits for this device's records. The checkpoint authorizes their upload. */
+async function runRecoveryWithoutToken(shop: ClosedShop, database: ShopDatabase): Promise<void> {
+  const {checkpoint} = await getDeviceState(database.orm);
+  if (checkpoint !== null) {
+    await runRecovery(database, createShopClient(shop, database, []));
+  }
+}
+
 /**
- * Delivers what was queued at sign-out and revokes the tokens. Erases the copy of the shop if an
- * owner has signed the device out, and deletes the database if the business is deleted.
+ * Delivers what was queued at sign-out, reports to a recovery and revokes the tokens. Erases the copy
+ * of the shop if an owner has signed the device out, and deletes the database of a deleted business.
  */
 export async function syncClosedShop(shop: ClosedShop): Promise<void> {
   const {platform, tenantKey, signal} = shop;
@@ -119,9 +136,6 @@ export async function syncClosedShop(shop: ClosedShop): Promise<void> {
     {deviceId},
   );
   const tokens = (await listSignedOutTokens(platform, businessId)).map(({token}) => token);
-  if (!isErasureRequired && tokens.length === 0) {
-    return;
-  }
   await runWithShopDatabase(platform, tenantKey, async database => {
     await deliverQueuedWork(shop, database, tokens);
     if (isErasureRequired) {
@@ -129,6 +143,9 @@ export async function syncClosedShop(shop: ClosedShop): Promise<void> {
       const undeliveredCount = await countUndeliveredRecords(database.orm);
       const report: ErasureReport = {deviceId, undeliveredCount};
       await anonymousClient.sendRequest('POST', '/devices/erasure', report);
+    }
+    if (tokens.length === 0) {
+      await runRecoveryWithoutToken(shop, database);
     }
   });
   // Operations remain queued only if every token is already invalid.

@@ -43,7 +43,7 @@ export function registerReportRoute(scope: RouteScope, context: ServerContext): 
     '/sync/recovery',
     {
       bodyLimit: LIMITS.pushBytes,
-      config: {worksInRecovery: true},
+      config: {worksInRecovery: true, allowsSignedOutDevice: true},
       schema: {body: recoveryRequestSchema},
     },
     async ({reporter, body, log}): Promise<RecoveryStep> => {
