@@ -118,6 +118,24 @@ test('a payment that is corrected from Only in Torit leaves the group', async ()
   expect(await screen.findByText('No transactions here')).toBeOnTheScreen();
 });
 
+test('a collection’s mistyped ID is corrected from Only in Torit', async () => {
+  await runInApp(async () =>
+    collectInstalment(device, await sellOnEmi(device), 0, {method: 'walletA', trxId: 'UNKN0WN1'}),
+  );
+  await uploadFile();
+  await pressButton(/^Only in Torit/);
+
+  const buttons = await screen.findAllByRole('button', {name: 'Change the payment'});
+  await runInApp(() => fireEvent.press(buttons.at(-1)));
+  await fillField('Transaction ID', 'UNKNOWN1');
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen.queryByText('UNKN0WN1')).toBeNull());
+  expect(await device.listRows('payments')).toContainEqual(
+    expect.objectContaining({paymentType: 'collection', trxId: 'UNKNOWN1'}),
+  );
+});
+
 test('uploading a file twice changes nothing', async () => {
   await uploadFile();
 
