@@ -30,8 +30,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
   const {data, error} = environmentSchema.safeParse(Object.fromEntries(variables));
   if (error) {
-    const problems = error.issues.map(issue => `  ${issue.path.join()}: ${issue.message}`);
-    throw new Error(['Invalid configuration:', ...problems].join('\n'));
+    const issueMessages = error.issues.map(issue => `  ${issue.path.join()}: ${issue.message}`);
+    throw new Error(['Invalid configuration:', ...issueMessages].join('\n'));
   }
   return data;
 }

@@ -300,7 +300,7 @@ describe('an index that has been loaded', () => {
   test('applies a change after a failed attempt to read it', async () => {
     await device.commitOperation('product.update', {id: cable.id, changes: {nameEn: 'Cord'}});
     device.sqlite.failStatements(/product_changes/);
-    await expect(runSearch('cord')).rejects.toThrow();
+    await expect(runSearch('cord')).rejects.toThrow('product_changes');
 
     device.sqlite.failStatements(null);
 

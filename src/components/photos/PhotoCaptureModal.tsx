@@ -29,7 +29,7 @@ export function PhotoCaptureModal({
   const photoView = useRef<PhotoViewHandle>(null);
   const [isTooLarge, setIsTooLarge] = useState(false);
 
-  const capture = useAsyncAction(async () => {
+  const captureAction = useAsyncAction(async () => {
     setIsTooLarge(false);
     const jpegBase64 = await photoView.current?.capturePhoto();
     // The ref is null if the user closed the camera during the capture.
@@ -58,7 +58,11 @@ export function PhotoCaptureModal({
               message={t('photos.tooLarge', {maxMegabytes: MAX_PHOTO_MEGABYTES})}
             />
           )}
-          <SubmitButton icon="camera-outline" label={t('photos.takePhoto')} action={capture} />
+          <SubmitButton
+            icon="camera-outline"
+            label={t('photos.takePhoto')}
+            action={captureAction}
+          />
         </>
       }
     />

@@ -88,7 +88,9 @@ describe('a shop with three products', () => {
 
     await runInApp(resolveEarlierSearch);
 
-    await expect(screen.findByText('Adapter', {}, {timeout: 300})).rejects.toThrow();
+    await expect(screen.findByText('Adapter', {}, {timeout: 300})).rejects.toThrow(
+      'Unable to find an element with text: Adapter',
+    );
     await expectTiles(['Mouse']);
   });
 

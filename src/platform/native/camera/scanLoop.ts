@@ -9,7 +9,7 @@ interface ScanLoopOptions {
 
 const MIN_SCAN_DELAY_MS = 100;
 
-/** A snapshot fails now and then while the preview starts or stops. */
+/** A snapshot fails intermittently while the preview starts or stops. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 20;
 
 /** Keeps decoding within a third of the JavaScript thread's time, however slow the phone is. */
