@@ -20,6 +20,8 @@ import {stockBulkProduct, stockSerializedProduct, type SignedInDevice} from '../
 import {buildTradeInPayload} from '../../../dev/fixtures';
 import {createBulkCartLine} from '../../cart/cartLines';
 
+const IMEI_PATTERN = /^\d{15}/;
+
 let device: SignedInDevice;
 
 beforeEach(async () => {
@@ -218,7 +220,7 @@ describe('a phone with two units', () => {
     await pressTile('Galaxy A55');
 
     expect(await screen.findByRole('checkbox', {name: SECOND_IMEI})).toBeChecked();
-    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+    expect(screen.getAllByRole('checkbox', {name: IMEI_PATTERN})).toHaveLength(1);
   });
 
   test('preselects the unit of a searched serial suffix', async () => {
@@ -237,13 +239,15 @@ describe('a phone with two units', () => {
 
     await fillField('Last digits of the IMEI', '৮০৯');
 
-    expect(await screen.findByRole('checkbox')).toHaveAccessibleName(SECOND_IMEI);
+    expect(await screen.findByRole('checkbox', {name: IMEI_PATTERN})).toHaveAccessibleName(
+      SECOND_IMEI,
+    );
   });
 
   test('selects a serial with the camera', async () => {
     await openSell(device);
     await pressTile('Galaxy A55');
-    await screen.findAllByRole('checkbox');
+    await screen.findAllByRole('checkbox', {name: IMEI_PATTERN});
 
     await scanWithCamera(device, SECOND_IMEI);
 
@@ -268,11 +272,13 @@ describe('a phone with two units', () => {
   test('moves a scanned unit to the top of the list', async () => {
     await openSell(device);
     await pressTile('Galaxy A55');
-    await screen.findAllByRole('checkbox');
+    await screen.findAllByRole('checkbox', {name: IMEI_PATTERN});
 
     await scanWithCamera(device, FIRST_IMEI);
 
-    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(FIRST_IMEI);
+    expect(screen.getAllByRole('checkbox', {name: IMEI_PATTERN})[0]).toHaveAccessibleName(
+      FIRST_IMEI,
+    );
   });
 
   test('names a selected unit that the filter hides', async () => {
@@ -288,7 +294,7 @@ describe('a phone with two units', () => {
   test('selects two units from scans that concatenate', async () => {
     await openSell(device);
     await pressTile('Galaxy A55');
-    await screen.findAllByRole('checkbox');
+    await screen.findAllByRole('checkbox', {name: IMEI_PATTERN});
 
     await scanWithoutClearing('Last digits of the IMEI', [FIRST_IMEI, SECOND_IMEI]);
 
