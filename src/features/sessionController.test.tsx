@@ -1,7 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {interceptRequests, runDuringNextRequest} from '../../__tests__/support/interceptRequests';
 import {countQueuedOperations, setUpStockedShop} from '../../__tests__/support/stockedShop';
-import {addDevice, openDeviceSession} from '../../dev/devices';
+import {addDevice, FIRST_STAFF_PIN, openDeviceSession, shareDevice} from '../../dev/devices';
 import {buildNewBusiness} from '../../dev/fixtures';
 import {createBusiness, requestSignInCode, verifySignInCode} from '../session/signIn';
 import {SessionController} from './sessionController';
@@ -46,6 +46,20 @@ async function createOtherShop() {
   );
   return {token, membership, branchId: membership.branches[0].id};
 }
+
+test('a shared device that is closed and launched during a background task is locked', async () => {
+  const ownerId = device.session.staffId;
+  await shareDevice(device, ['cashier']);
+  const {accounts} = await restoreSyncedSession();
+  await accounts.unlockAccount(ownerId, FIRST_STAFF_PIN);
+
+  await controller.runWithSession(async () => {
+    await controller.releaseResources();
+    await controller.restoreSession();
+  });
+
+  expect(controller.getState().session.accounts.getState().isLocked).toBe(true);
+});
 
 test('nothing of a pull in flight during a change of shop reaches the new shop', async () => {
   const session = await restoreSyncedSession();

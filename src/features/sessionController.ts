@@ -101,6 +101,10 @@ export class SessionController {
   releaseResources(): Promise<void> {
     this.isUiMounted = false;
     this.closedShopSync.stopAutomaticSync();
+    // A task keeps the session open, and the next launch must still ask for a PIN.
+    if (this.state.status === 'signedIn' && this.runningTaskCount > 0) {
+      this.state.session.accounts.lockDevice();
+    }
     return this.closeSessionIfUnused();
   }
 
