@@ -95,6 +95,22 @@ describe('an owner who signs out before the push', () => {
     await expect(sendWithToken(ownerToken)).rejects.toMatchObject({code: 'unauthorized'});
   });
 
+  test('has their token revoked by a request that closeSession can abort', async () => {
+    const {sendHttpRequest} = device.platform;
+    let revocationSignal;
+    device.platform.sendHttpRequest = (url, init) => {
+      if (url.endsWith('/auth/sign-out')) {
+        revocationSignal = init.signal;
+      }
+      return sendHttpRequest(url, init);
+    };
+    await device.syncNow();
+
+    await device.session.closeSession();
+
+    expect(revocationSignal.aborted).toBe(true);
+  });
+
   test('leaves no token in the Keychain, even if the response to the revocation is lost', async () => {
     loseNextResponse(device, 'POST /auth/sign-out');
     await device.syncNow();

@@ -99,8 +99,11 @@ export async function openStoredSession(
 
   async function deliverOutbox(): Promise<void> {
     await pushOutbox(database, createSyncClient(pushClient));
-    await revokeSignedOutTokens(platform, businessId, async staffId =>
-      (await listQueuedStaffIds(database.orm)).includes(staffId),
+    await revokeSignedOutTokens(
+      platform,
+      businessId,
+      async staffId => (await listQueuedStaffIds(database.orm)).includes(staffId),
+      abortController.signal,
     );
   }
 
