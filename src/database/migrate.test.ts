@@ -60,7 +60,7 @@ test('statements.json has the statements of the .sql files', () => {
 
 describe.each(Object.values(schema).map(table => [getTableName(table), getTableConfig(table)]))(
   'migrated table %s',
-  (tableName, {columns, indexes}) => {
+  (tableName, {columns, indexes, primaryKeys}) => {
     beforeEach(() => migrateDatabase(connection));
 
     test('has the columns of the schema', async () => {
@@ -69,12 +69,13 @@ describe.each(Object.values(schema).map(table => [getTableName(table), getTableC
         [tableName],
       );
 
+      const keyColumns = primaryKeys[0]?.columns ?? columns.filter(column => column.primary);
       const expectedColumns = columns.map(column =>
         [
           toSnakeCase(column.name),
           column.getSQLType(),
           Number(column.notNull),
-          Number(column.primary),
+          keyColumns.findIndex(({name}) => name === column.name) + 1,
         ].join(' '),
       );
       expect(actualColumns.sort()).toEqual(expectedColumns.sort());

@@ -125,6 +125,14 @@ describe('a staff member, token and device created after the dump', () => {
   });
 });
 
+test('a device retired before the dump is not waited for', async () => {
+  await owner.session.apiClient.sendRequest('PATCH', '/devices/2', {status: 'retired'});
+
+  await (await shop.backUp()).restoreBackup('dump');
+
+  await expect(owner.syncNow()).resolves.toBeUndefined();
+});
+
 test('a device retired after the dump is not waited for, and stays retired', async () => {
   await owner.session.apiClient.sendRequest('PATCH', '/devices/2', {status: 'retired'});
   await owner.syncNow();
