@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {ColorName} from '../theme';
+import {SPACING, type ColorName} from '../theme';
 import {AppText} from './AppText';
 import {Row} from './Layout';
 
@@ -21,7 +21,7 @@ export function DetailRow({
 }: DetailRowProps): ReactNode {
   const size = isEmphasized ? 'title' : 'body';
   return (
-    <Row accessible aria-label={`${label}: ${value}`} gap="md" style={styles.row}>
+    <Row accessible aria-label={`${label}: ${value}`} isWrapping style={styles.row}>
       <AppText
         size={size}
         isBold={isEmphasized}
@@ -42,7 +42,8 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
+  row: {alignItems: 'flex-start', columnGap: SPACING.md},
   label: {maxWidth: '55%'},
-  value: {flex: 1},
+  // A value that does not fit moves below its label, so that no amount breaks between digits.
+  value: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {useRef, type ReactNode} from 'react';
+import {createContext, useCallback, useRef, type ReactNode} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,6 +16,8 @@ type FormScrollViewProps = Pick<
   'children' | 'contentContainerStyle' | 'refreshControl'
 >;
 
+export const ScrollToFocusedInputContext = createContext<(() => void) | null>(null);
+
 /** Keeps the focused input in view when the keyboard shrinks the viewport, which iOS does not do. */
 export function FormScrollView({
   contentContainerStyle,
@@ -27,7 +29,7 @@ export function FormScrollView({
   const focusedInput = useRef<FocusEvent['target']>(null);
   const viewport = useRef({offsetY: 0, height: 0});
 
-  function scrollToFocusedInput(): void {
+  const scrollToFocusedInput = useCallback((): void => {
     if (!contentView.current) {
       return;
     }
@@ -38,7 +40,7 @@ export function FormScrollView({
         scrollView.current?.scrollTo({y: offsetY, animated: false});
       }
     });
-  }
+  }, []);
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     const hasShrunk = layout.height < viewport.current.height;
@@ -62,7 +64,7 @@ export function FormScrollView({
         onFocus={event => (focusedInput.current = event.target)}
         onBlur={() => (focusedInput.current = null)}
         style={contentContainerStyle}>
-        {children}
+        <ScrollToFocusedInputContext value={scrollToFocusedInput}>{children}</ScrollToFocusedInputContext>
       </View>
     </ScrollView>
   );

@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useContext, useEffect, useState, type ReactNode, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useRecordActivity} from '../context/ActivityContext';
 import {useScanRejection} from '../hooks/useScanRejection';
@@ -11,6 +11,7 @@ import {
   SPACING,
   useTheme,
 } from '../theme';
+import {ScrollToFocusedInputContext} from './FormScrollView';
 import {Row} from './Layout';
 
 export interface InputBoxProps extends TextInputProps {
@@ -38,6 +39,15 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const recordActivity = useRecordActivity();
   const scanRejectionHandlers = useScanRejection(inputProps);
+  const scrollToFocusedInput = useContext(ScrollToFocusedInputContext);
+
+  // The system scrolls only as far as the input, which can leave the error below it out of view.
+  useEffect(() => {
+    if (isFocused && hasError) {
+      scrollToFocusedInput?.();
+    }
+  }, [isFocused, hasError, scrollToFocusedInput]);
+
   return (
     <Row
       gap="sm"

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useErrorMessages} from '../hooks/useErrorMessages';
 import {RADII, SPACING, TONE_COLOR_NAMES, useTheme, type Tone} from '../theme';
 import {AppText} from './AppText';
@@ -38,7 +38,7 @@ export function Notice({message, tone, icon = TONE_ICONS[tone], action}: NoticeP
         style={styles.message}>
         {message}
       </AppText>
-      {action && <Button variant="text" {...action} />}
+      {action && <View style={styles.action}><Button variant="text" {...action} /></View>}
     </Row>
   );
 }
@@ -53,4 +53,6 @@ const styles = StyleSheet.create({
   notice: {paddingHorizontal: SPACING.md, borderRadius: RADII.field},
   noticeWithAction: {paddingRight: 0},
   message: {flex: 1, paddingVertical: SPACING.sm},
+  // A long label wraps, which leaves the message room for a whole IMEI.
+  action: {maxWidth: '36%'},
 });

@@ -5,6 +5,7 @@ export const receipt = defineMessages({
     titles: {
       receipt: 'Receipt',
       creditNote: 'Credit note',
+      returnNote: 'Return note',
       claimSlip: 'Claim slip',
       replacementSlip: 'Replacement slip',
     },
@@ -45,6 +46,7 @@ export const receipt = defineMessages({
     titles: {
       receipt: 'রসিদ',
       creditNote: 'ক্রেডিট নোট',
+      returnNote: 'পণ্য ফেরতের মেমো',
       claimSlip: 'ক্লেইম স্লিপ',
       replacementSlip: 'পণ্য বদলের স্লিপ',
     },

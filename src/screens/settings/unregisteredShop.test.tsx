@@ -63,6 +63,27 @@ describe('an unregistered shop', () => {
     expect(screen.queryByText(/VAT|NBR/)).toBeNull();
   });
 
+  describe('after a return', () => {
+    beforeEach(async () => {
+      await pressButton(/Walk-in customer/);
+      await pressButton('Return');
+      await fillField('Reason', 'Wrong colour');
+      await pressButton('Confirm return');
+    });
+
+    test('is shown a return note', async () => {
+      expect(await screen.findByText('Return note')).toBeOnTheScreen();
+    });
+
+    test('finds the return note on the sale', async () => {
+      await screen.findByText('Return note');
+
+      await pressButton('Back');
+
+      expect(await screen.findByText('Return note · ৳1,150.00')).toBeOnTheScreen();
+    });
+  });
+
   test('is asked no VAT rate for a product', async () => {
     await openTab('Inventory');
 

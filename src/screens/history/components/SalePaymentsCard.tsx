@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, Card, ListRow} from '../../../components';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useRootNavigation} from '../../../hooks/useRootNavigation';
+import {getCreditNoteTitle} from '../../../i18n/getCreditNoteTitle';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {SaleDetail} from '../../../services/saleHistory.service';
 
@@ -56,7 +57,7 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
           key={creditNote.id}
           icon="arrow-undo-outline"
           iconTone="warning"
-          title={t('history.creditNote', {amount: formatMoney(creditNote.totalMinor)})}
+          title={joinDetails(getCreditNoteTitle(creditNote, t), formatMoney(creditNote.totalMinor))}
           subtitle={getCreditNoteNumber(creditNote)}
           onPress={() => navigation.navigate('CreditNote', {creditNoteId: creditNote.id})}
         />

@@ -65,7 +65,6 @@ export function ImportPreview({plan, choice, form}: ImportPreviewProps): ReactNo
   const errorCodes = [...new Set(plan.errors.map(error => error.code))];
   return (
     <>
-      <TableSource choice={choice} />
       {plan.newProducts.length + plan.changedProductCount === 0 && (
         <Notice tone="accent" message={t('productImport.nothingToSave')} />
       )}
@@ -82,6 +81,7 @@ export function ImportPreview({plan, choice, form}: ImportPreviewProps): ReactNo
           />
         </Card>
       )}
+      <TableSource choice={choice} />
       {errorCodes.map(code => (
         <ImportErrorsCard key={code} errors={plan.errors.filter(error => error.code === code)} />
       ))}

@@ -30,7 +30,7 @@ function StatusRowView({
   return (
     <Row gap="sm" style={styles.row}>
       {/* A refusal needs the whole width for its reason and its shortcut. */}
-      {feedback?.type !== 'refused' && <HeldCartsChip />}
+      {feedback?.type !== 'refused' && <HeldCartsChip isCompact={feedback !== null} />}
       {feedback === null && <UnpaidRepairsChip />}
       <Column isFlexible>
         <View aria-hidden={areChipsHidden} style={[styles.chips, areChipsHidden && styles.hidden]}>
