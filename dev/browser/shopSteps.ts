@@ -59,6 +59,13 @@ export async function confirmSale(app: AppPage): Promise<void> {
   await app.waitForText(app.t('receipt.newSale'));
 }
 
+export async function returnToHome(app: AppPage): Promise<void> {
+  while (!(await app.page.getByRole('tablist').isVisible())) {
+    await app.navigateBack();
+  }
+  await app.openTab('Home');
+}
+
 /** Waits for a visible text that matches `pattern` and returns it. */
 export function readText(app: AppPage, pattern: RegExp): Promise<string> {
   return app.page.getByText(pattern).filter({visible: true}).first().innerText();

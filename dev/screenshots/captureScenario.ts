@@ -52,10 +52,18 @@ export async function captureScenario(
   const {runScenario}: Scenario = await import(path.join(SCENARIO_DIRECTORY, `${scenarioName}.ts`));
   const backend = await startTestBackend();
   await seedDemoShop({...backend, readSignInCode: backend.getSignInCode, currentTime: new Date()});
-  const app = await previewBrowser.openDevice(backend, {
-    ...deviceOptions,
-    viewport: SCREEN_SIZES[size],
-  });
+  const openApps: AppPage[] = [];
+
+  async function openDevice(): Promise<AppPage> {
+    const openedApp = await previewBrowser.openDevice(backend, {
+      ...deviceOptions,
+      viewport: SCREEN_SIZES[size],
+    });
+    openApps.push(openedApp);
+    return openedApp;
+  }
+
+  const app = await openDevice();
   let screenCount = 0;
 
   async function writeScreenshot(name: string): Promise<void> {
@@ -85,6 +93,7 @@ export async function captureScenario(
       backend,
       browser: previewBrowser.browser,
       outputDirectory,
+      openOtherDevice: openDevice,
       captureScreen,
       captureLoadingScreen: writeScreenshot,
       signInToNewShop: () => signInToNewShop(app, backend),
@@ -96,7 +105,7 @@ export async function captureScenario(
     console.error(`${outputDirectory}: ${scenarioName} failed`, error);
     process.exitCode = 1;
   } finally {
-    await app.page.close();
+    await Promise.all(openApps.map(({page}) => page.close()));
     await backend.close();
   }
 }

@@ -7,6 +7,9 @@ import {z} from 'zod';
 import {startPreviewBrowser} from '../browser/previewBrowser';
 import {captureScenario, SCENARIO_DIRECTORY} from './captureScenario';
 
+/** A scenario spends much of its time waiting for animations. */
+const WORKER_COUNT = 4;
+
 const optionsSchema = z.object({
   scenario: z.array(z.string()).optional(),
   language: z.array(z.enum(LANGUAGES)).default([...LANGUAGES]),
@@ -47,13 +50,19 @@ async function main(): Promise<void> {
     ),
   );
 
+  const queuedRuns = scenarioNames.flatMap(scenarioName =>
+    variants.map(variant => ({scenarioName, variant})),
+  );
   const previewBrowser = await startPreviewBrowser();
-  try {
-    for (const scenarioName of scenarioNames) {
-      await Promise.all(
-        variants.map(variant => captureScenario(previewBrowser, scenarioName, variant)),
-      );
+
+  async function runWorker(): Promise<void> {
+    for (let run = queuedRuns.shift(); run; run = queuedRuns.shift()) {
+      await captureScenario(previewBrowser, run.scenarioName, run.variant);
     }
+  }
+
+  try {
+    await Promise.all(Array.from({length: WORKER_COUNT}, runWorker));
   } finally {
     await previewBrowser.close();
   }

@@ -14,6 +14,8 @@ export interface ScenarioContext {
   signIn(email?: string): Promise<void>;
   /** Signs in as the owner of a shop that has no products or sales. */
   signInToNewShop(): Promise<void>;
+  /** Opens the app on another signed-out phone, whose screens are not captured. */
+  openOtherDevice(): Promise<AppPage>;
   /** Waits for loading to end, then writes `<scenario>-<number>-<name>.png`. */
   captureScreen(name: string): Promise<void>;
   /** Like `captureScreen`, without the wait. */

@@ -1,11 +1,11 @@
 // A new shop's first day, using nothing but the screens.
-import type {AppPage} from '../../browser/appPage';
 import {
   checkOutUnit,
   confirmSale,
   createShop,
   NEW_OWNER_EMAIL,
   openCheckout,
+  returnToHome,
   stockPhones,
 } from '../../browser/shopSteps';
 import {createFakeDevice, sellUnit, signInDevice} from '../../devices';
@@ -22,13 +22,6 @@ const IMEIS = {
   soldTwice: generateImei(5),
   replacement: generateImei(6),
 };
-
-async function returnToHome(app: AppPage): Promise<void> {
-  while (!(await app.page.getByRole('tablist').isVisible())) {
-    await app.navigateBack();
-  }
-  await app.openTab('Home');
-}
 
 async function configureShop({app, t, captureScreen}: ScenarioContext): Promise<void> {
   await app.pressButton(t('settings.title'));

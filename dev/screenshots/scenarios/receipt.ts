@@ -78,7 +78,7 @@ export async function runScenario({app, t, signIn, captureScreen}: ScenarioConte
 
   await app.openTab('Home');
   await app.pressButton(t('history.title'));
-  await pressButtonContaining(app, localizeDigits('৳43,650.00', app.language));
+  await pressButtonContaining(app, localizeDigits('৳43,650', app.language));
   await app.pressButton(t('history.reprint'));
   await captureScreen('reprint');
 
