@@ -7,7 +7,9 @@ const KEYBOARD_HEIGHT = 260;
 /** Enlarges the text that is on the page now, as the system's font size setting does. */
 export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
   await page
-    .locator(':is([dir="auto"], [dir="auto"] span, input, textarea):not([aria-hidden], [data-scaled])')
+    .locator(
+      ':is([dir="auto"], [dir="auto"] span, input, textarea):not([aria-hidden], [data-scaled])',
+    )
     .evaluateAll((elements, scale) => {
       // Nested text comes first, because it can inherit its size.
       for (const element of elements.reverse()) {

@@ -11,9 +11,13 @@ let offsets;
 
 function Form({errorMessage}) {
   return (
-<PlatformContext value={device.platform}><PreferencesProvider><FormScrollView>
-      <TextField label="Name" errorMessage={errorMessage} />
-    </FormScrollView></PreferencesProvider></PlatformContext>
+    <PlatformContext value={device.platform}>
+      <PreferencesProvider>
+        <FormScrollView>
+          <TextField label="Name" errorMessage={errorMessage} />
+        </FormScrollView>
+      </PreferencesProvider>
+    </PlatformContext>
   );
 }
 

@@ -64,7 +64,9 @@ export function FormScrollView({
         onFocus={event => (focusedInput.current = event.target)}
         onBlur={() => (focusedInput.current = null)}
         style={contentContainerStyle}>
-        <ScrollToFocusedInputContext value={scrollToFocusedInput}>{children}</ScrollToFocusedInputContext>
+        <ScrollToFocusedInputContext value={scrollToFocusedInput}>
+          {children}
+        </ScrollToFocusedInputContext>
       </View>
     </ScrollView>
   );

@@ -38,7 +38,11 @@ export function Notice({message, tone, icon = TONE_ICONS[tone], action}: NoticeP
         style={styles.message}>
         {message}
       </AppText>
-      {action && <View style={styles.action}><Button variant="text" {...action} /></View>}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="text" {...action} />
+        </View>
+      )}
     </Row>
   );
 }

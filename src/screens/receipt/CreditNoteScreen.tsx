@@ -19,7 +19,11 @@ export function CreditNoteScreen({navigation, route}: RootScreenProps<'CreditNot
   return (
     <DocumentScreen
       {...reference}
-      title={record?.documentType === 'creditNote' ? getCreditNoteTitle(record.creditNote, t) : t('history.return.title')}
+      title={
+        record?.documentType === 'creditNote'
+          ? getCreditNoteTitle(record.creditNote, t)
+          : t('history.return.title')
+      }
       mainAction={
         isInCart && (
           <Button

@@ -23,7 +23,12 @@ export function HeldCartsChip({isCompact = false}: HeldCartsChipProps): ReactNod
   return (
     <>
       {heldCarts.length > 0 && (
-        <ReminderChip icon="pause-circle" label={label} shortLabel={isCompact ? formatNumber(heldCarts.length) : label} onPress={() => setIsOpen(true)} />
+        <ReminderChip
+          icon="pause-circle"
+          label={label}
+          shortLabel={isCompact ? formatNumber(heldCarts.length) : label}
+          onPress={() => setIsOpen(true)}
+        />
       )}
       {isOpen && <HeldCartsSheet heldCarts={heldCarts} onClose={() => setIsOpen(false)} />}
     </>
