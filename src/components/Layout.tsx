@@ -16,11 +16,24 @@ export function Column({gap, isFlexible, style, ...viewProps}: LayoutProps): Rea
 
 /** Lays children out horizontally and centres them vertically. */
 export function Row({
+  gap,
+  isFlexible,
   isWrapping,
   style,
-  ...layoutProps
+  ...viewProps
 }: LayoutProps & {isWrapping?: boolean}): ReactNode {
-  return <Column {...layoutProps} style={[styles.row, isWrapping && styles.wrapping, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[
+        styles.row,
+        gap && gapStyles[gap],
+        isFlexible && styles.flexible,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
+    />
+  );
 }
 
 const gapStyles = createStyleVariants(SPACING, gap => ({gap}));

@@ -1,4 +1,5 @@
 import {generateId} from '@torit/domain';
+import {getPreparedQuery} from './preparedQueries';
 import {deviceState} from './schema';
 import type {Orm} from './shopDatabase';
 
@@ -6,7 +7,10 @@ type DeviceState = typeof deviceState.$inferSelect;
 
 /** Returns the device's row, which a new database creates with a new `deviceId`. */
 export async function getDeviceState(orm: Orm): Promise<DeviceState> {
-  const storedState = await orm.select().from(deviceState).get();
+  const query = getPreparedQuery(orm, 'deviceState', () =>
+    orm.select().from(deviceState).prepare(),
+  );
+  const storedState = await query.get();
   return storedState ?? orm.insert(deviceState).values({deviceId: generateId()}).returning().get();
 }
 

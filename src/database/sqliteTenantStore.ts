@@ -1,5 +1,6 @@
 import type {Row, TableName, TenantStore} from '@torit/domain';
-import {and, eq, gt, inArray, type SQL} from 'drizzle-orm';
+import {and, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
+import {getPreparedQuery} from './preparedQueries';
 import {stockMovements} from './schema';
 import type {Orm} from './shopDatabase';
 import {getSyncedColumn, getSyncedTable} from './syncedTables';
@@ -13,10 +14,27 @@ async function selectRows<Name extends TableName>(
   return rows as Row<Name>[];
 }
 
+async function selectRowsByColumn<Name extends TableName>(
+  orm: Orm,
+  tableName: Name,
+  columnName: PropertyKey,
+  value: string,
+): Promise<Row<Name>[]> {
+  const query = getPreparedQuery(orm, `${tableName}.${String(columnName)}`, () =>
+    orm
+      .select()
+      .from(getSyncedTable(tableName))
+      .where(eq(getSyncedColumn(tableName, columnName), sql.placeholder('value')))
+      .prepare(),
+  );
+  const rows: unknown[] = await query.all({value});
+  return rows as Row<Name>[];
+}
+
 export function createSqliteTenantStore(orm: Orm): TenantStore {
   return {
     async getRow(tableName, rowId) {
-      const [row] = await selectRows(orm, tableName, eq(getSyncedTable(tableName).id, rowId));
+      const [row] = await selectRowsByColumn(orm, tableName, 'id', rowId);
       return row ?? null;
     },
     async getRows(tableName, rowIds) {
@@ -25,7 +43,7 @@ export function createSqliteTenantStore(orm: Orm): TenantStore {
         : selectRows(orm, tableName, inArray(getSyncedTable(tableName).id, rowIds));
     },
     findRows(tableName, columnName, value) {
-      return selectRows(orm, tableName, eq(getSyncedColumn(tableName, columnName), value));
+      return selectRowsByColumn(orm, tableName, columnName, value);
     },
     async hasRow(tableName, columnName, value) {
       const table = getSyncedTable(tableName);

@@ -11,6 +11,8 @@ import {
 } from '../services/productSearch.service';
 import {api, createQueryFn, OFFSET_PAGINATION} from './api';
 
+export const PRODUCT_SEARCH_TABLES = ['products', 'bulkStocks', 'stockUnits'] as const;
+
 export const {
   useSearchProductsInfiniteQuery,
   useGetStockedProductQuery,
@@ -23,13 +25,13 @@ export const {
       queryFn: createQueryFn(({database}, {queryArg, pageParam}) =>
         searchProducts(database, queryArg, pageParam),
       ),
-      providesTags: ['products', 'bulkStocks', 'stockUnits'],
+      providesTags: PRODUCT_SEARCH_TABLES,
     }),
     getStockedProduct: builder.query<StockedProduct | null, string>({
       queryFn: createQueryFn(({database, branchId}, productId) =>
         getStockedProduct(database, productId, branchId),
       ),
-      providesTags: ['products', 'bulkStocks', 'stockUnits'],
+      providesTags: PRODUCT_SEARCH_TABLES,
     }),
     listBestSellerIds: builder.query<string[], void>({
       queryFn: createQueryFn(({database, branchId}) => listBestSellerIds(database.orm, branchId)),

@@ -1,22 +1,25 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, renderApp, runInApp} from '../../__tests__/support/appDriver';
+import {openTab, pressButton, renderApp} from '../../__tests__/support/appDriver';
 import {setUpShop} from '../../__tests__/support/fakeShop';
-import {sellLines, stockBulkProduct} from '../../dev/devices';
-import {buildBulkLine} from '../../dev/fixtures';
+import {pressTile} from '../../__tests__/support/sellDriver';
+import {stockBulkProduct} from '../../dev/devices';
 
 let device;
-let cable;
 
 beforeEach(async () => {
   ({device} = await setUpShop());
-  cable = await stockBulkProduct(device, 10);
+  await stockBulkProduct(device, 10);
   device.setConnected(false);
   await renderApp(device);
   await screen.findByText('No sales today');
 });
 
 async function sellCableOnSellTab() {
-  await runInApp(() => sellLines(device, [buildBulkLine(cable, {qty: 1})]));
+  await pressTile('Type-C cable');
+  await pressButton(/^Add · /);
+  await pressButton('Pay');
+  await pressButton('Confirm sale');
+  await pressButton('New sale');
   await screen.findByText('9 pcs');
 }
 

@@ -2,7 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode} from 'react';
+import {memo, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Icon, Touchable} from '../../components';
@@ -12,8 +12,40 @@ import type {TabParamList} from '../types';
 
 const TAB_ICONS = {Home: 'home', Sell: 'cart', Inventory: 'cube', Service: 'construct'} as const;
 
-export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  tabName: keyof TabParamList;
+  isSelected: boolean;
+  onSelect(tabName: keyof TabParamList): void;
+}
+
+function TabButtonView({tabName, isSelected, onSelect}: TabButtonProps): ReactNode {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(tabName)}
+      style={styles.tab}>
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon
+          name={isSelected ? TAB_ICONS[tabName] : `${TAB_ICONS[tabName]}-outline`}
+          color={color}
+        />
+      </View>
+      <AppText size="caption" isBold={isSelected} color={color} numberOfLines={1}>
+        {t(`common.tabs.${tabName}`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+// A change of the navigation state renders only the tabs whose selection changes.
+const TabButton = memo(TabButtonView);
+const MemoizedStaffButton = memo(ActiveStaffButton);
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
@@ -21,31 +53,16 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={[styles.tabList, {flex: state.routes.length}]}>
-        {state.routes.map((route, index) => {
-          const tabName = route.name as keyof TabParamList;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accentText' : 'textSecondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(tabName)}
-              style={styles.tab}>
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <Icon
-                  name={isSelected ? TAB_ICONS[tabName] : `${TAB_ICONS[tabName]}-outline`}
-                  color={color}
-                />
-              </View>
-              <AppText size="caption" isBold={isSelected} color={color} numberOfLines={1}>
-                {t(`common.tabs.${tabName}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            tabName={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
-      <ActiveStaffButton />
+      <MemoizedStaffButton />
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitForElementToBeRemoved} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor, waitForElementToBeRemoved} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {findTile, openSell, typeSearch} from '../../../__tests__/support/sellDriver';
@@ -27,3 +28,20 @@ test.each([
     expect(screen.queryAllByRole('button', {name: /^Add · /})).toHaveLength(expectedSheetCount);
   },
 );
+
+test('loads the next page after a keystroke that found the same products', async () => {
+  const {device} = await setUpShop();
+  for (let index = 10; index < 35; index += 1) {
+    await stockBulkProduct(device, 10, {nameEn: `Mouse ${index}`});
+  }
+  await stockBulkProduct(device, 10, {nameEn: 'Adapter'});
+  await openSell(device);
+  await findTile('Adapter');
+  typeSearch('mou');
+  await waitForElementToBeRemoved(() => screen.getByText('Adapter'));
+  await runInApp(() => typeSearch('mous'));
+
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(25));
+});

@@ -1,6 +1,5 @@
 import {getListPrice, getPiecesPerUnit, sumBy, type SellUnit} from '@torit/domain';
 import type {TFunction} from 'i18next';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import type {CartLine} from '../../cart/cart';
 import {listProductLines} from '../../cart/cartLines';
@@ -15,6 +14,7 @@ import {getStockLabel, getStockTone} from '../../components';
 import {selectCart} from '../../features/cartSlice';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useFormatters} from '../../hooks/useFormatters';
+import {getTranslator} from '../../i18n';
 import {joinDetails} from '../../i18n/joinDetails';
 import type {ProductSearchResult} from '../../services/productSearch.service';
 import type {Tone} from '../../theme';
@@ -78,8 +78,10 @@ function describeStock(
 /** Selects only the product's own cart lines, so adding a line re-renders no other product. */
 export function useProductSummary(result: ProductSearchResult): ProductSummary {
   const {product, stockCount, matchedUnits, matchedWords} = result;
-  const {t} = useTranslation();
-  const {formatNumber, formatPrice, formatProductDetails, formatProductName} = useFormatters();
+  const {language, formatNumber, formatPrice, formatProductDetails, formatProductName} =
+    useFormatters();
+  // `useTranslation` would copy the i18n instance and subscribe to it for each row.
+  const t = getTranslator(language);
   const lines = useAppSelector(
     state => listProductLines(selectCart(state).lines, product.id),
     shallowEqual,

@@ -2,62 +2,93 @@ import type {ProductCategory} from '@torit/domain';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import type {QueryState} from '../../components';
 import {useSession} from '../../context/SessionContext';
-import {useSearchProductsInfiniteQuery} from '../../features/productSearchApi';
-import type {PageRange} from '../../services/pagination';
-import type {ProductSearchResult} from '../../services/productSearch.service';
+import {reportError} from '../../features/api';
+import {PRODUCT_SEARCH_TABLES} from '../../features/productSearchApi';
+import {searchProducts, type ProductSearchResult} from '../../services/productSearch.service';
+import {areResultsEqual} from './areResultsEqual';
 import {useBestSellerIds} from './useBestSellerIds';
 
-/** About two screens of rows. Every keystroke reads the first page. */
-const FIRST_PAGE: PageRange = {offset: 0, limit: 20};
+/** About two screens of rows. */
+const PAGE_SIZE = 20;
 
 export interface SellResults extends QueryState<ProductSearchResult[]> {
-  /** The search that `data` answers. The previous results stay while a newer search runs. */
+  /** The first search that returned `data`. Results stay until a newer search changes them. */
   query: string;
   category: ProductCategory | null;
-  /** Undefined on the last page. */
+  /** Does nothing on the last page. */
   fetchNextPage?(): void;
 }
 
+const PENDING_RESULTS: SellResults = {query: '', category: null, refetch: () => undefined};
+
+/** Finishing a word often finds the same products. An empty list differs, as it quotes its query. */
+function haveSameRows(left: SellResults, right: SellResults): boolean {
+  const {data: leftRows = []} = left;
+  const {data: rightRows = []} = right;
+  return (
+    (left.query === '') === (right.query === '') &&
+    leftRows.length > 0 &&
+    leftRows.length === rightRows.length &&
+    leftRows.every((row, index) => areResultsEqual(row, rightRows[index]))
+  );
+}
+
 /**
- * Each search text has its own cache entry, so a slow result never replaces a newer one. The returned
- * object keeps its identity until other results arrive, so a keystroke renders the list only once.
+ * Searches on each change of the arguments or the stock. It calls the service directly, because
+ * creating and removing an RTK Query cache entry per keystroke takes longer than the search.
  */
 export function useSellResults(query: string, category: ProductCategory | null): SellResults {
-  const {branchId} = useSession();
+  const {database, branchId} = useSession();
   const leadingProductIds = useBestSellerIds();
-  const {data, error, isCurrent, hasNextPage, refetch, fetchNextPage} =
-    useSearchProductsInfiniteQuery(
-      {query, branchId, category, allowsQuantityPrefix: true, leadingProductIds},
-      {
-        skip: leadingProductIds === undefined,
-        initialPageParam: FIRST_PAGE,
-        selectFromResult: result => ({
-          data: result.data,
-          error: result.error,
-          isCurrent: result.currentData !== undefined,
-          hasNextPage: result.data?.pages.at(-1)?.length === FIRST_PAGE.limit,
-        }),
-      },
-    );
-  const [answeredSearch, setAnsweredSearch] = useState({query, category});
-  if (isCurrent && (answeredSearch.query !== query || answeredSearch.category !== category)) {
-    setAnsweredSearch({query, category});
-  }
+  const [results, setResults] = useState(PENDING_RESULTS);
+  const latestResultsRef = useRef(PENDING_RESULTS);
 
-  // `fetchNextPage` changes with every search text.
-  const fetchNextPageRef = useRef(fetchNextPage);
   useEffect(() => {
-    fetchNextPageRef.current = fetchNextPage;
-  });
+    if (!leadingProductIds) {
+      return undefined;
+    }
+    const search = {query, branchId, category, allowsQuantityPrefix: true, leadingProductIds};
+    let limit = PAGE_SIZE;
+    let isObsolete = false;
+
+    async function runSearch(): Promise<void> {
+      const nextResults: SellResults = {query, category, refetch: runSearch};
+      const requestedLimit = limit;
+      try {
+        nextResults.data = await searchProducts(database, search, {offset: 0, limit});
+      } catch (error) {
+        nextResults.error = reportError(error);
+      }
+      if (nextResults.data?.length === requestedLimit) {
+        nextResults.fetchNextPage = () => {
+          limit = requestedLimit + PAGE_SIZE;
+          void runSearch();
+        };
+      }
+      // The index answers searches in order, so only a change of the arguments makes one obsolete.
+      if (isObsolete) {
+        return;
+      }
+      if (!haveSameRows(latestResultsRef.current, nextResults)) {
+        setResults(nextResults);
+      }
+      latestResultsRef.current = nextResults;
+    }
+
+    void runSearch();
+    const unsubscribe = database.subscribeToChanges(tableNames => {
+      if (PRODUCT_SEARCH_TABLES.some(tableName => tableNames.includes(tableName))) {
+        void runSearch();
+      }
+    });
+    return () => {
+      isObsolete = true;
+      unsubscribe();
+    };
+  }, [database, branchId, query, category, leadingProductIds]);
 
   return useMemo(
-    () => ({
-      ...answeredSearch,
-      data: error ? undefined : data?.pages.flat(),
-      error,
-      refetch,
-      fetchNextPage: hasNextPage ? () => fetchNextPageRef.current() : undefined,
-    }),
-    [answeredSearch, data, error, hasNextPage, refetch],
+    () => ({...results, fetchNextPage: () => latestResultsRef.current.fetchNextPage?.()}),
+    [results],
   );
 }

@@ -4,6 +4,7 @@ import {Touchable} from '../../../components';
 import type {TileGesture} from '../../../features/sellThunks';
 import type {ProductSearchResult} from '../../../services/productSearch.service';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
+import {areResultsEqual} from '../areResultsEqual';
 import {useProductSummary} from '../useProductSummary';
 import {RowContent, TileContent} from './ProductItemContent';
 
@@ -14,22 +15,6 @@ interface ProductItemProps {
   /** Null for a full-width row. */
   tileWidth: number | null;
   onGesture: TileHandler;
-}
-
-/** Each search returns new objects and arrays, even for a product whose result is the same. */
-function areResultsEqual(
-  {
-    matchedUnits: previousUnits,
-    matchedWords: previousWords,
-    ...previousFields
-  }: ProductSearchResult,
-  {matchedUnits: nextUnits, matchedWords: nextWords, ...nextFields}: ProductSearchResult,
-): boolean {
-  return (
-    shallowEqual(previousFields, nextFields) &&
-    shallowEqual(previousUnits, nextUnits) &&
-    shallowEqual(previousWords, nextWords)
-  );
 }
 
 function arePropsEqual(
