@@ -107,3 +107,41 @@ test('rejects a unit of another product', async () => {
 
   await expect(changeUnit('B1')).rejects.toThrow('is not of product');
 });
+
+describe('a unit whose product another device has corrected', () => {
+  beforeEach(async () => {
+    const product = buildSerializedProduct();
+    await shop.runOperation('product.create', product);
+    await shop.runOperation('stock.correctUnit', {
+      stockUnitId: shop.getUnitId('A2'),
+      changes: {productId: product.id},
+    });
+  });
+
+  test('is sold', async () => {
+    await changeUnit('A2');
+
+    expect(await shop.getUnit('A2')).toMatchObject({status: 'sold', currentSaleId: saleId});
+  });
+
+  test('is reported', async () => {
+    expect(await changeUnit('A2')).toMatchObject({reason: 'sold_unit_changed', detail: 'A2'});
+  });
+
+  test('is reported when it resolves a conflict', async () => {
+    const conflictingSale = await shop.sellPhone('A1');
+
+    const outcome = await shop.runOperation('sale.resolve', {
+      saleId: conflictingSale.saleId,
+      unitReplacements: [
+        {
+          saleLineId: deriveSaleLineId(conflictingSale.saleId, 0),
+          stockUnitId: shop.getUnitId('A2'),
+        },
+      ],
+      trxIdCorrections: [],
+    });
+
+    expect(outcome).toMatchObject({reason: 'sold_unit_changed', detail: 'A2'});
+  });
+});

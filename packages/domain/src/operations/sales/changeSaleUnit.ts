@@ -5,7 +5,13 @@ import {calculateWarrantyUntil} from '../../service/warranty';
 import {idSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
-import {APPLIED, createOutcome, deferOperation, OperationRejectedError} from '../outcome';
+import {
+  APPLIED,
+  createOutcome,
+  deferOperation,
+  OperationRejectedError,
+  type OperationIssue,
+} from '../outcome';
 import {getUnitCost} from '../stock/stockCosts';
 import {markUnitSold, NO_SALE_LINK, settleUnitConflict, updateUnit} from '../stock/stockUnits';
 import {requireRow, type TenantStore} from '../tenantStore';
@@ -39,14 +45,27 @@ async function getLineWarranty(
   };
 }
 
+/** Another device can have corrected the product after the user chose the unit. */
+async function hasEverHadProduct(
+  store: TenantStore,
+  unit: StockUnit,
+  productId: string | null,
+): Promise<boolean> {
+  const events = await store.findRows('unitEvents', 'stockUnitId', unit.id);
+  return (
+    unit.productId === productId ||
+    events.some(({previousFields}) => previousFields?.productId === productId)
+  );
+}
+
 /** Sells the in-stock `unit` on `line`, at the line's price. It does not release the previous unit. */
 export async function assignLineUnit(
   context: OperationContext,
   sale: Sale,
   line: SaleLine,
   unit: StockUnit,
-): Promise<void> {
-  if (unit.productId !== line.productId) {
+): Promise<OperationIssue[]> {
+  if (!(await hasEverHadProduct(context.store, unit, line.productId))) {
     throw new OperationRejectedError(
       'invalid_operation',
       `unit ${unit.id} is not of product ${line.productId}`,
@@ -71,6 +90,9 @@ export async function assignLineUnit(
       serial: unit.serial,
     });
   }
+  return unit.productId === line.productId
+    ? []
+    : [await createUnitIssue(context.store, 'sold_unit_changed', unit)];
 }
 
 export const changeSaleUnitOperation = defineOperation({
@@ -107,7 +129,7 @@ export const changeSaleUnitOperation = defineOperation({
     if (!isLineChangeable || unit.status !== 'in_stock') {
       return createOutcome([await createUnitIssue(store, 'unit_not_changed', unit)]);
     }
-    await assignLineUnit(context, sale, line, unit);
+    const issues = await assignLineUnit(context, sale, line, unit);
     await endConflictIfResolved(store, sale);
     const previousUnit = heldUnits.find(({currentSaleLineId}) => currentSaleLineId === saleLineId);
     if (previousUnit) {
@@ -119,6 +141,6 @@ export const changeSaleUnitOperation = defineOperation({
       );
       await settleUnitConflict(context, previousUnit);
     }
-    return APPLIED;
+    return createOutcome(issues);
   },
 });

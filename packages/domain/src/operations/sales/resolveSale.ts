@@ -4,7 +4,7 @@ import type {Sale, SaleLine} from '../../entities/sales';
 import {idSchema, trxIdSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
-import {APPLIED, OperationRejectedError} from '../outcome';
+import {createOutcome, OperationRejectedError, type OperationIssue} from '../outcome';
 import {requireInStockUnit} from '../stock/stockUnits';
 import {requireRow} from '../tenantStore';
 import {assignLineUnit} from './changeSaleUnit';
@@ -29,7 +29,7 @@ async function replaceLineUnit(
   sale: Sale,
   line: SaleLine,
   {unitReplacements}: Resolution,
-): Promise<void> {
+): Promise<OperationIssue[]> {
   const replacement = unitReplacements.find(({saleLineId}) => saleLineId === line.id);
   if (!replacement) {
     throw new OperationRejectedError(
@@ -39,7 +39,7 @@ async function replaceLineUnit(
     );
   }
   const unit = await requireInStockUnit(context.store, replacement.stockUnitId);
-  await assignLineUnit(context, sale, line, unit);
+  return assignLineUnit(context, sale, line, unit);
 }
 
 async function correctTrxId(
@@ -83,9 +83,10 @@ export const resolveSaleOperation = defineOperation({
         `sale ${sale.id} has syncState ${sale.syncState}`,
       );
     }
+    const issues: OperationIssue[] = [];
     for (const line of await listSaleLines(store, sale.id)) {
       if (line.hasConflict) {
-        await replaceLineUnit(context, sale, line, resolution);
+        issues.push(...(await replaceLineUnit(context, sale, line, resolution)));
       }
     }
     for (const payment of await listSalePayments(store, sale.id)) {
@@ -94,6 +95,6 @@ export const resolveSaleOperation = defineOperation({
       }
     }
     await endSaleConflict(store, sale);
-    return APPLIED;
+    return createOutcome(issues);
   },
 });
