@@ -134,3 +134,14 @@ describe('a correction that syncs after the sale of its unit', () => {
     expect(outcome).toMatchObject({reason: 'sold_unit_changed'});
   });
 });
+
+test('a correction that syncs after a later trade-in of its unit changes only the serials', async () => {
+  shop.currentTime = '2027-01-07T09:00:00.000Z';
+  await shop.sellPhone('A1');
+  await shop.buyUsedPhone('A1', {priceMinor: 20_000_00});
+  shop.currentTime = '2027-01-07T08:00:00.000Z';
+
+  await correctUnit('A1', {secondarySerial: 'B2', costMinor: 39_000_00});
+
+  expect(await shop.getUnit('A1')).toMatchObject({secondarySerial: 'B2', costMinor: 20_000_00});
+});

@@ -6,10 +6,10 @@ import {
   serialInputSchema,
   warrantyMonthsSchema,
 } from '../../validation/fields';
-import {defineOperation} from '../definition';
+import {defineOperation, type OperationContext} from '../definition';
 import {createChangesSchema, hasFieldChanges, pickChangedFields} from '../fieldChanges';
 import {createUnitIssue} from '../issues';
-import {acceptLatestChanges} from '../operationOrder';
+import {acceptLatestChanges, isAfterOperation} from '../operationOrder';
 import {APPLIED, createOutcome, deferOperation} from '../outcome';
 import {assertStockType} from './stockOperations';
 import {findUnitBySerial, updateUnit} from './stockUnits';
@@ -31,6 +31,23 @@ function applyChanges(unit: StockUnit, changes: Partial<CorrectableUnitFields> |
     ...(correctedUnit.secondarySerial === correctedUnit.serial && {secondarySerial: null}),
     ...(unit.source !== 'trade_in' && {resalePriceMinor: null, resaleWarrantyMonths: null}),
   };
+}
+
+/** A later trade-in of the unit has replaced every correctable field but the serials. */
+async function omitSupersededChanges(
+  context: OperationContext,
+  stockUnitId: string,
+  changes: Partial<CorrectableUnitFields>,
+): Promise<Partial<CorrectableUnitFields>> {
+  const events = await context.store.findRows('unitEvents', 'stockUnitId', stockUnitId);
+  const hasLaterTradeIn = events.some(
+    ({eventType, eventIndex, createdAt}) =>
+      eventType === 'traded_in' && eventIndex > 0 && isAfterOperation(context, createdAt),
+  );
+  const serialEntries = Object.entries(changes).filter(([fieldName]) =>
+    ['serial', 'secondarySerial'].includes(fieldName),
+  );
+  return hasLaterTradeIn ? Object.fromEntries(serialEntries) : changes;
 }
 
 /**
@@ -66,9 +83,10 @@ export const correctUnitOperation = defineOperation({
       }
     }
 
+    const currentChanges = await omitSupersededChanges(context, stockUnitId, changes);
     const correctedUnit = applyChanges(
       unit,
-      await acceptLatestChanges(context, stockUnitId, changes),
+      await acceptLatestChanges(context, stockUnitId, currentChanges),
     );
     const changedFields = pickChangedFields(unit, correctedUnit);
     if (!hasFieldChanges(changedFields)) {
