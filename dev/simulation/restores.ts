@@ -1,3 +1,4 @@
+import {deriveId} from '@torit/domain';
 import type {JournalEntry} from '../../server/src/store/recoveryRows';
 import {BACKUP_TYPES, type BackupType, type BusinessBackup} from '../postgres/businessBackups';
 import type {SimulationContext} from './context';
@@ -61,14 +62,23 @@ export function sortResults({serverResults}: SimulationContext, journal: Journal
   );
 }
 
-/** The server still has every operation that moved money or goods. */
+/**
+ * The server still has every confirmed operation. A replay may reject one that moved neither money
+ * nor goods, and must then report it.
+ */
 export function* checkJournal(
   journal: JournalEntry[],
+  {businesses: [business], flaggedOperations}: Tables,
   {serverResults}: SimulationContext,
 ): Generator<string> {
   const entryIds = new Set(journal.map(entry => entry.id));
-  for (const {operationId, operationType} of serverResults) {
-    if (!entryIds.has(operationId) && !REJECTABLE_OPERATION_TYPES.includes(operationType)) {
+  const lastResults = new Map(serverResults.map(result => [result.operationId, result]));
+  for (const {operationId, operationType, status} of lastResults.values()) {
+    const flagId = deriveId(business.id, `flag/operation_lost/${operationId}`);
+    const isReportedAsRejected =
+      REJECTABLE_OPERATION_TYPES.includes(operationType) &&
+      (status === 'rejected' || flaggedOperations.some(({id}) => id === flagId));
+    if (!entryIds.has(operationId) && !isReportedAsRejected) {
       yield `${operationType} ${operationId} is not in the journal`;
     }
   }

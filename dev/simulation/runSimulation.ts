@@ -142,7 +142,7 @@ export async function runSimulation(
   return {
     violations: [
       ...checkResults(context),
-      ...checkJournal(journal, context),
+      ...checkJournal(journal, serverTables, context),
       ...checkShownNumbers(serverTables, context),
       ...checkSales(serverTables, context.confirmedSaleTotals),
       ...checkLedger(serverTables.payments, context),
