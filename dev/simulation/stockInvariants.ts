@@ -1,11 +1,15 @@
-import {sumBy} from '@torit/domain';
+import {deriveOpeningStockId, sumBy} from '@torit/domain';
 import type {Tables} from './tables';
 
-/** Stock is the latest count plus the movements after it, whatever order they synced in. */
+/**
+ * Stock is the latest count plus the movements after it, whatever order they synced in. An opening
+ * stock precedes every count.
+ */
 export function* checkCounts({bulkStocks, stockMovements}: Tables): Generator<string> {
   for (const {productId, branchId, qty} of bulkStocks) {
     const movements = stockMovements
       .filter(movement => movement.productId === productId && movement.branchId === branchId)
+      .filter(movement => movement.id !== deriveOpeningStockId(productId, branchId))
       .toSorted((left, right) => left.createdAt.localeCompare(right.createdAt));
     const count = movements.findLast(movement => movement.countedPieceCount !== null);
     // Equal times are ordered by arrival, which the rows do not record.

@@ -36,6 +36,10 @@ export function deriveBulkStockId(productId: string, branchId: string): string {
   return deriveId(productId, branchId);
 }
 
+export function deriveOpeningStockId(productId: string, branchId: string): string {
+  return deriveId(productId, `openingStock/${branchId}`);
+}
+
 export function deriveSaleLineId(saleId: string, lineIndex: number): string {
   return deriveChildId(saleId, `saleLine/${lineIndex}`);
 }

@@ -1,10 +1,12 @@
-import {deriveBulkStockId, deriveChildId} from '../../entities/ids';
+import {deriveBulkStockId, deriveChildId, deriveOpeningStockId} from '../../entities/ids';
 import type {BulkStock, StockMovement} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import type {OperationContext} from '../definition';
 import {isAfterOperation} from '../operationOrder';
 import {addToDeliveryTotals} from './stockCosts';
+
+const EPOCH_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 type StockKey = Pick<StockMovement, 'productId' | 'branchId'>;
 
@@ -20,6 +22,15 @@ export function isBulkStockLine(line: SaleLine): line is SaleLine & {productId: 
   return line.productId !== null && line.stockUnitId === null && !line.isService;
 }
 
+/** A device that knows of a count imports no opening stock, so one precedes every count. */
+function isOpeningStock({id, productId, branchId}: StockMovement): boolean {
+  return id === deriveOpeningStockId(productId, branchId);
+}
+
+function compareCreatedAt(left: StockMovement, right: StockMovement): number {
+  return left.createdAt.localeCompare(right.createdAt);
+}
+
 /** Returns the stored movements that were made after the operation, oldest first. */
 async function listMovementsAfterOperation(
   context: OperationContext,
@@ -28,8 +39,8 @@ async function listMovementsAfterOperation(
   const {store, createdAt} = context;
   const movements = await store.listLaterMovements({productId, branchId, createdAt});
   return movements
-    .filter(movement => isAfterOperation(context, movement.createdAt))
-    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+    .filter(movement => isAfterOperation(context, movement.createdAt) && !isOpeningStock(movement))
+    .sort(compareCreatedAt);
 }
 
 /** Returns the pieces on record at the time of the operation. */
@@ -43,18 +54,33 @@ export async function getRecordedPieceCount(
   return (bulkStock?.qty ?? 0) - sumBy(laterMovements, movement => movement.pieceDelta);
 }
 
+async function findNextCount(
+  context: OperationContext,
+  {productId, branchId, countedAt}: BulkStock,
+  movement: StockMovement,
+): Promise<StockMovement | undefined> {
+  if (countedAt === null || (movement.createdAt >= countedAt && !isOpeningStock(movement))) {
+    return undefined;
+  }
+  const laterMovements = isOpeningStock(movement)
+    ? await context.store.listLaterMovements({productId, branchId, createdAt: EPOCH_TIMESTAMP})
+    : await listMovementsAfterOperation(context, movement);
+  return laterMovements
+    .filter(({countedPieceCount}) => countedPieceCount !== null)
+    .sort(compareCreatedAt)
+    .at(0);
+}
+
 /** A later count already includes the movement, so its difference changes and the stock does not. */
 async function applyMovement(
   context: OperationContext,
   bulkStock: BulkStock,
-  {pieceDelta, countedPieceCount, createdAt}: StockMovement,
+  movement: StockMovement,
 ): Promise<void> {
   const {store} = context;
+  const {pieceDelta, countedPieceCount, createdAt} = movement;
   const isBeforeLatestCount = bulkStock.countedAt !== null && createdAt < bulkStock.countedAt;
-  const laterMovements = isBeforeLatestCount
-    ? await listMovementsAfterOperation(context, bulkStock)
-    : [];
-  const nextCount = laterMovements.find(movement => movement.countedPieceCount !== null);
+  const nextCount = await findNextCount(context, bulkStock, movement);
   if (nextCount) {
     await store.updateRow('stockMovements', nextCount.id, {
       pieceDelta: nextCount.pieceDelta - pieceDelta,

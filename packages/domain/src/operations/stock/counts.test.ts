@@ -1,5 +1,5 @@
 import {createMemoryTenantStore} from '../../../../../dev/fakeServer/memoryTenantStore';
-import {buildBulkLine, createShopInStore} from '../../../../../dev/fixtures';
+import {buildBulkLine, buildBulkProduct, createShopInStore} from '../../../../../dev/fixtures';
 
 let shop;
 
@@ -137,4 +137,48 @@ describe('with 35 pieces on record', () => {
 
     expect(await shop.getCablePieceCount()).toBe(28);
   });
+});
+
+describe('an opening stock of 50 that a device imports without knowing of a count', () => {
+  const product = buildBulkProduct();
+  const steps = {
+    count() {
+      setTime('08:00');
+      return shop.runOperation('stock.adjustBulk', {
+        productId: product.id,
+        branchId: shop.branchId,
+        countedPieceCount: 30,
+        reason: 'Count',
+      });
+    },
+    sale() {
+      setTime('09:00');
+      return shop.sellLines([buildBulkLine(product, {qty: 2})]);
+    },
+    import() {
+      setTime('10:00');
+      return shop.runOperation('product.import', {
+        branchId: shop.branchId,
+        newProducts: [],
+        updates: [],
+        openingStocks: [{productId: product.id, pieceCount: 50, totalCostMinor: 0}],
+        units: [],
+      });
+    },
+  };
+
+  test.each(listPermutations(Object.keys(steps)))(
+    'is not added to the count in sync order %s, %s, %s',
+    async (...stepNames) => {
+      await shop.runOperation('product.create', product);
+
+      for (const stepName of stepNames) {
+        await steps[stepName]();
+      }
+
+      expect(await shop.store.findRows('bulkStocks', 'productId', product.id)).toMatchObject([
+        {qty: 28},
+      ]);
+    },
+  );
 });

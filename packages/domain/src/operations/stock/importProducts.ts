@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {deriveChildId, deriveId} from '../../entities/ids';
+import {deriveChildId, deriveOpeningStockId} from '../../entities/ids';
 import type {TableName} from '../../entities/tables';
 import type {StockType} from '../../stock/products';
 import {amountSchema, createIntegerSchema, idSchema} from '../../validation/fields';
@@ -61,7 +61,7 @@ async function recordOpeningStocks(
 ): Promise<void> {
   await assertStockTypes(context.store, openingStocks, 'bulk');
   const movements = openingStocks.map(({productId, pieceCount, totalCostMinor}) => ({
-    id: deriveId(productId, `openingStock/${branchId}`),
+    id: deriveOpeningStockId(productId, branchId),
     productId,
     branchId,
     movementType: 'received' as const,
