@@ -4,6 +4,10 @@ import {createFakeServer} from '../../../dev/fakeServer';
 import {buildCustomer} from '../../../dev/fixtures';
 import {cacheRows} from './cacheRows';
 
+function buildCustomerRow(overrides = {}) {
+  return {...buildCustomer(overrides), mergedIntoId: null};
+}
+
 const {getServer} = setUpPostgresServer();
 let memoryServer;
 
@@ -34,7 +38,7 @@ describe.each([
     const {business} = await createShopOnServer(getStoreServer());
 
     await runTransaction(business.id, transaction =>
-      insertAndThrow(transaction, buildCustomer()),
+      insertAndThrow(transaction, buildCustomerRow()),
     ).catch(() => {});
 
     expect(
@@ -44,7 +48,7 @@ describe.each([
 
   test('rolls back only the writes of a savepoint that throws', async () => {
     const {business} = await createShopOnServer(getStoreServer());
-    const [keptCustomer, discardedCustomer] = [buildCustomer(), buildCustomer()];
+    const [keptCustomer, discardedCustomer] = [buildCustomerRow(), buildCustomerRow()];
 
     const rows = await runTransaction(business.id, async transaction => {
       await transaction.insertRows('customers', [keptCustomer]);
@@ -63,7 +67,9 @@ describe.each([
   test('lists the page of rows that follows afterId', async () => {
     const {business} = await createShopOnServer(getStoreServer());
     const formatId = name => `${name}0000000-0000-4000-8000-000000000000`;
-    const customers = ['f', '1', 'a', '9'].map(name => buildCustomer({id: formatId(name), name}));
+    const customers = ['f', '1', 'a', '9'].map(name =>
+      buildCustomerRow({id: formatId(name), name}),
+    );
 
     const page = await runTransaction(business.id, async transaction => {
       await transaction.insertRows('customers', customers);

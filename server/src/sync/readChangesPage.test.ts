@@ -31,7 +31,10 @@ test('returns a row that changed twice once, in its latest state', async () => {
   await pushOp(owner, 'business.update', {changes: {name: 'First'}});
   await pushOp(owner, 'business.update', {changes: {name: 'Second'}});
 
-  expect((await pullPage(owner, 3)).changes).toMatchObject([{rows: [{name: 'Second'}]}]);
+  expect((await pullPage(owner, 3)).changes).toMatchObject([
+    {tableName: 'businesses', rows: [{name: 'Second'}]},
+    {tableName: 'editTimes'},
+  ]);
 });
 
 test('restarts from the first version when the cursor is ahead of the server', async () => {
