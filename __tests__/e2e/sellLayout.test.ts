@@ -77,7 +77,7 @@ test('shows six whole tiles above the cart bar', async () => {
 
 test('shows three whole rows above the cart bar and a keyboard', async () => {
   await showResults('basus cable', 'rows');
-  const tabBar = await getVerticalBounds(app.page.getByRole('tablist'));
+  const tabBar = await getVerticalBounds(app.page.getByRole('tablist').locator('..'));
 
   expect(await getClearance(2)).toBeGreaterThanOrEqual(KEYBOARD_HEIGHT - tabBar.height);
 });
