@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {Text, type TextProps, type TextStyle} from 'react-native';
 import {
   createStylesHook,
   createStyleVariants,
@@ -32,7 +32,7 @@ export function AppText({
       // Unlike View, Text does not pass `aria-live` to the system.
       accessibilityLiveRegion={textProps['aria-live']}
       style={[
-        sizeStyles[size],
+        TEXT_SIZES[size],
         isBold ? fontStyles.bold : fontStyles.regular,
         colorStyles[color],
         align && {textAlign: align},
@@ -42,6 +42,5 @@ export function AppText({
   );
 }
 
-const sizeStyles = StyleSheet.create(TEXT_SIZES);
 const fontStyles = createStyleVariants(FONT_FAMILIES, fontFamily => ({fontFamily}));
 const useColorStyles = createStylesHook(colors => createStyleVariants(colors, color => ({color})));

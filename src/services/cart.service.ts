@@ -9,7 +9,7 @@ import {
 } from '../cart/cart';
 import {refreshLine} from '../cart/lineRefresh';
 import type {CartStock, CartStockKeys} from '../checkout/stockShortages';
-import {bulkStocks, carts, products, sales, stockUnits} from '../database/schema';
+import {bulkStocks, carts, products, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
@@ -107,16 +107,10 @@ export async function getCartStock(
       and(eq(bulkStocks.productId, products.id), eq(bulkStocks.branchId, branchId)),
     )
     .where(inArray(products.id, productIds));
-  const inStockUnits = await database.orm
-    .select()
-    .from(stockUnits)
-    .where(
-      and(
-        inArray(stockUnits.id, stockUnitIds),
-        eq(stockUnits.branchId, branchId),
-        eq(stockUnits.status, 'in_stock'),
-      ),
-    );
+  const units = await createSqliteTenantStore(database.orm).getRows('stockUnits', stockUnitIds);
+  const inStockUnits = units.filter(
+    unit => unit.branchId === branchId && unit.status === 'in_stock',
+  );
   return {
     pieceCountByProductId: Object.fromEntries(productRows.map(row => [row.id, row.qty ?? 0])),
     inStockUnits,

@@ -133,10 +133,17 @@ export function listClaims(
 }
 
 /** Returns the branch's claims, open or closed, whose charge has not been sold. */
-export function listUnpaidRepairs(orm: Orm, branchId: string): Promise<ClaimSummary[]> {
+export async function listUnpaidRepairs(orm: Orm, branchId: string): Promise<ClaimSummary[]> {
   // SQLite uses the partial index rma_claims_unpaid only if these values are literals.
   const isUnpaid = sql`${rmaClaims.chargeMinor} > 0 and ${rmaClaims.chargeSaleIds} = '[]'`;
-  return listClaimSummaries(orm, and(eq(rmaClaims.branchId, branchId), isUnpaid));
+  const condition = and(eq(rmaClaims.branchId, branchId), isUnpaid);
+  // Sell asks after every sale. There is usually none, and the joined query is slow to build.
+  const [firstClaim] = await orm
+    .select({id: rmaClaims.id})
+    .from(rmaClaims)
+    .where(condition)
+    .limit(1);
+  return firstClaim ? listClaimSummaries(orm, condition) : [];
 }
 
 export async function getClaimRecord(orm: Orm, claimId: string): Promise<ClaimRecord> {

@@ -2,7 +2,6 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPriceChange} from '../../cart/lineRefresh';
 import {DiscardGuard, EmptyState, Screen} from '../../components';
-import {MethodSelector} from '../../components/payments/MethodSelector';
 import {useSession} from '../../context/SessionContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {DiscountSheet} from '../cart/components/DiscountSheet';
@@ -10,14 +9,13 @@ import {CustomerSheet} from '../customers/components/CustomerSheet';
 import {CheckoutFooter} from './components/CheckoutFooter';
 import {CheckoutScrollView} from './components/CheckoutScrollView';
 import {CustomerButton} from './components/CustomerButton';
-import {MethodPanel} from './components/MethodPanel';
-import {PaidPanel} from './components/PaidPanel';
 import {PartialPaymentListSheet} from './components/PartialPaymentList';
 import {PartialPaymentSheet} from './components/PartialPaymentSheet';
+import {PaymentSection} from './components/PaymentSection';
 import {PriceChangeReview} from './components/PriceChangeReview';
 import {TotalCard} from './components/TotalCard';
 import {useCheckoutActions} from './useCheckoutActions';
-import {CHECKOUT_METHODS, useCheckoutState} from './useCheckoutState';
+import {useCheckoutState} from './useCheckoutState';
 import {useSaleConfirmation} from './useSaleConfirmation';
 
 export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): ReactNode {
@@ -73,18 +71,7 @@ export function CheckoutScreen({navigation}: RootScreenProps<'Checkout'>): React
       }>
       <CheckoutScrollView isDisabled={isSubmitted}>
         <TotalCard cart={cart} totals={totals} onOpenSheet={actions.openSheet} />
-        {totals.remainderMinor > 0 ? (
-          <>
-            <MethodSelector
-              methods={CHECKOUT_METHODS}
-              value={input.method}
-              onChange={actions.selectMethod}
-            />
-            <MethodPanel state={state} actions={actions} />
-          </>
-        ) : (
-          <PaidPanel state={state} />
-        )}
+        <PaymentSection state={state} actions={actions} />
       </CheckoutScrollView>
       {sheet === 'customer' && <CustomerSheet onClose={actions.closeSheet} />}
       {sheet === 'total' && <DiscountSheet isAgreedTotal onClose={actions.closeSheet} />}

@@ -34,7 +34,6 @@ export interface ProductSummary {
   cartText: string;
   hasPacks: boolean;
   accessibilityLabel: string;
-  longPressLabel: string;
 }
 
 /** Returns the prices at which a tap can sell. There is at least one. */
@@ -122,6 +121,5 @@ export function useProductSummary(result: ProductSearchResult): ProductSummary {
     accessibilityLabel: [name, details, priceText, stockLabel, cartLabel]
       .filter(Boolean)
       .join(', '),
-    longPressLabel: t('sell.setQuantity'),
   };
 }

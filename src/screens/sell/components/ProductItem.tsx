@@ -14,6 +14,8 @@ interface ProductItemProps {
   result: ProductSearchResult;
   /** Null for a full-width row. */
   tileWidth: number | null;
+  /** Translated once by the list, because every keystroke renders several products. */
+  longPressLabel: string;
   onGesture: TileHandler;
 }
 
@@ -24,7 +26,12 @@ function arePropsEqual(
   return shallowEqual(previousProps, nextProps) && areResultsEqual(previousResult, nextResult);
 }
 
-function ProductItemView({result, tileWidth, onGesture}: ProductItemProps): ReactNode {
+function ProductItemView({
+  result,
+  tileWidth,
+  longPressLabel,
+  onGesture,
+}: ProductItemProps): ReactNode {
   const styles = useStyles();
   const summary = useProductSummary(result);
   const isTile = tileWidth !== null;
@@ -32,7 +39,7 @@ function ProductItemView({result, tileWidth, onGesture}: ProductItemProps): Reac
     <Touchable
       actionKey={result.product.id}
       aria-label={summary.accessibilityLabel}
-      accessibilityActions={[{name: 'longpress', label: summary.longPressLabel}]}
+      accessibilityActions={[{name: 'longpress', label: longPressLabel}]}
       onAccessibilityAction={() => onGesture(result, 'longPress')}
       onPress={() => onGesture(result, 'press')}
       onLongPress={() => onGesture(result, 'longPress')}

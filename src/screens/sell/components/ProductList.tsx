@@ -41,6 +41,7 @@ function ProductListView({
     ? Math.max(Math.floor(width / MIN_COLUMN_WIDTH / fontScale), MIN_COLUMN_COUNT)
     : 1;
   const tileWidth = (width - 2 * SPACING.lg + TILE_GAP) / columnCount - TILE_GAP;
+  const longPressLabel = t('sell.setQuantity');
 
   const listRef = useRef<FlatList<ProductSearchResult>>(null);
   const scrollOffsetRef = useRef(0);
@@ -66,6 +67,7 @@ function ProductListView({
         <ProductItem
           result={item}
           tileWidth={showsTiles ? tileWidth : null}
+          longPressLabel={longPressLabel}
           onGesture={onGesture}
         />
       )}

@@ -13,17 +13,15 @@ import {useRootNavigation} from '../../../hooks/useRootNavigation';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {countPendingUploads, getSyncPhase, SYNC_PHASE_APPEARANCES} from '../syncPhase';
 
-/** Summarizes the sync state and the issues, and opens Sync status. */
-export function SyncBadge(): ReactNode {
+function VisibleSyncBadge(): ReactNode {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const isOwner = useHasRole('owner');
   const status = useAppSelector(selectSyncStatus);
   const downloadProgress = useDownloadProgress('all');
-  const isHidden = useIsTabHidden();
-  const {data: summary} = useGetSyncSummaryQuery(undefined, {skip: isHidden});
-  const {data: issueCounts} = useCountSyncIssuesQuery(undefined, {skip: isHidden});
-  if (isHidden || !summary || !issueCounts) {
+  const {data: summary} = useGetSyncSummaryQuery();
+  const {data: issueCounts} = useCountSyncIssuesQuery();
+  if (!summary || !issueCounts) {
     return null;
   }
 
@@ -53,6 +51,11 @@ export function SyncBadge(): ReactNode {
       ))}
     </Touchable>
   );
+}
+
+/** Summarizes the sync state and the issues, and opens Sync status. */
+export function SyncBadge(): ReactNode {
+  return useIsTabHidden() ? null : <VisibleSyncBadge />;
 }
 
 const styles = StyleSheet.create({
