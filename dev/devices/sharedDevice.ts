@@ -37,9 +37,12 @@ export async function switchStaff(
   }
 }
 
-/** Enters `pin` at each approval prompt, and cancels if it is refused. The result grows with each request. */
+/**
+ * Enters `pin` at each approval prompt, and cancels if it is refused or `approverId` has signed out.
+ * The result grows with each request.
+ */
 export function answerApprovalRequests(
-  {session: {approvalPrompt}}: SignedInDevice,
+  {session: {accounts, approvalPrompt}}: SignedInDevice,
   approverId: string,
   pin: string,
 ): ApprovalRequest[] {
@@ -47,7 +50,8 @@ export function answerApprovalRequests(
 
   async function answerRequest(request: ApprovalRequest): Promise<void> {
     requests.push(request);
-    if (!(await approvalPrompt.submitPin(approverId, pin))) {
+    const isSignedIn = accounts.getState().staffIds.includes(approverId);
+    if (!isSignedIn || !(await approvalPrompt.submitPin(approverId, pin))) {
       approvalPrompt.closePrompt();
     }
   }

@@ -1,4 +1,5 @@
 import {OperationRejectedError} from '@torit/domain';
+import {ApprovalRequiredError} from '../../../src/session/approvalPrompt';
 import {NoCandidateError, type Action, type ActionContext} from './action';
 import * as collectionActions from './collectionActions';
 import * as correctionActions from './correctionActions';
@@ -64,14 +65,16 @@ const WEIGHTED_ACTION_NAMES = Object.entries(ACTION_WEIGHTS).flatMap(([actionNam
   Array<ActionName>(weight).fill(actionName as ActionName),
 );
 
-/** Like a user's attempt, an action may find nothing to act on or be refused by the device. */
+/** Like a user's attempt, an action may find nothing to act on, be refused, or find no approver. */
+const EXPECTED_ERROR_TYPES = [NoCandidateError, OperationRejectedError, ApprovalRequiredError];
+
 export async function performRandomAction(context: ActionContext): Promise<void> {
   const actionName = context.random.pickItem(WEIGHTED_ACTION_NAMES);
   try {
     await ACTIONS[actionName](context);
     context.events.push(`action: ${actionName}`);
   } catch (error) {
-    if (!(error instanceof NoCandidateError || error instanceof OperationRejectedError)) {
+    if (!EXPECTED_ERROR_TYPES.some(errorType => error instanceof errorType)) {
       throw error;
     }
     context.events.push('action not possible on the device');
