@@ -44,6 +44,8 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
   for (const result of serverResults) {
     const {operationId, operationType, restoreCount} = result;
     const resultKey = `${operationId}/${restoreCount}`;
+    // hasLostToken describes the request, and can differ when an operation is resent.
+    const serializedResult = serializeCanonically({...result, hasLostToken: undefined});
     if (result.status === 'rejected') {
       if (
         !REJECTABLE_OPERATION_TYPES.includes(operationType) ||
@@ -53,9 +55,9 @@ export function* checkResults({serverResults}: SimulationContext): Violations {
         yield `${operationType} ${operationId} was rejected as ${result.reason}`;
       }
     } else if (!committedResults.has(resultKey)) {
-      committedResults.set(resultKey, serializeCanonically(result));
-    } else if (committedResults.get(resultKey) !== serializeCanonically(result)) {
-      yield `${operationType} ${operationId} was committed with two different results`;
+      committedResults.set(resultKey, serializedResult);
+    } else if (committedResults.get(resultKey) !== serializedResult) {
+      yield `${operationType} ${operationId} was committed with results ${committedResults.get(resultKey)} and ${serializedResult}`;
     }
   }
 }
