@@ -16,6 +16,8 @@ import {MIN_SERIAL_SUFFIX_LENGTH} from './stockUnit.service';
 
 /** A shorter number, such as `20000`, is more likely a specification than part of a barcode. */
 const PARTIAL_BARCODE_PATTERN = /^(?=.*[\d০-৯])\S{6,}$/;
+/** Without a digit, several words or Bengali text is a name, and needs no query for a serial. */
+const NAME_ONLY_PATTERN = /^(?!.*[\d০-৯]).*[\sঅ-হ]/;
 
 export interface ProductSearch {
   query: string;
@@ -119,12 +121,12 @@ export async function searchProducts(
   const options: RankingOptions<IndexEntry> = {
     limit: offset + limit,
     isIncluded: entry =>
-      entry.isArchived === isArchived &&
-      (!category || entry.fields.category === category) &&
-      !(search.excludesServices && entry.isService) &&
-      (!search.isLowStockOnly || isLowOnStock(entry, getStockCount(entry))) &&
-      (!isSerializedOnly || entry.fields.serialized),
-    isInStock: entry => entry.isService || getStockCount(entry) > 0,
+      entry.product.isArchived === isArchived &&
+      (!category || entry.product.category === category) &&
+      !(search.excludesServices && entry.product.isService) &&
+      (!search.isLowStockOnly || isLowOnStock(entry.product, getStockCount(entry))) &&
+      (!isSerializedOnly || entry.product.serialized),
+    isInStock: entry => entry.product.isService || getStockCount(entry) > 0,
   };
 
   function listMatches(index: ProductIndex, units: StockUnit[]): EntryMatch[] {
@@ -149,17 +151,15 @@ export async function searchProducts(
   }
 
   return getProductIndex(database).readIndex(async index => {
-    const units = await findMatchedUnits(index, code, branchId);
+    const units = NAME_ONLY_PATTERN.test(query)
+      ? []
+      : await findMatchedUnits(index, code, branchId);
     const matches = removeRepeatedEntries(listMatches(index, units))
       .filter(match => options.isIncluded(match.item))
       .slice(offset, offset + limit);
-    const productsById = await index.loadProducts(matches.map(match => match.item.productId));
-    return matches.flatMap(({item, correctedQuery, matchedWords, includesLeadingNumber}) => {
-      const product = productsById.get(item.productId);
+    return matches.map(({item, correctedQuery, matchedWords, includesLeadingNumber}) => {
+      const {product} = item;
       const stock = item.stockByBranchId[branchId];
-      if (!product) {
-        return [];
-      }
       return {
         product,
         stockCount: stock?.count ?? 0,
@@ -180,8 +180,8 @@ export function getStockedProduct(
   branchId: string,
 ): Promise<StockedProduct | null> {
   return getProductIndex(database).readIndex(async index => {
-    const product = (await index.loadProducts([productId])).get(productId);
-    const stockCount = index.getEntry(productId)?.stockByBranchId[branchId]?.count ?? 0;
-    return product ? {product, stockCount} : null;
+    const entry = index.getEntry(productId);
+    const stockCount = entry?.stockByBranchId[branchId]?.count ?? 0;
+    return entry ? {product: entry.product, stockCount} : null;
   });
 }

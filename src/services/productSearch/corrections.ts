@@ -6,12 +6,15 @@ import {
   measurePrefixDistance,
   type Pronunciation,
 } from './pronunciation';
+import {TopList} from './topList';
 import type {Vocabulary} from './vocabulary';
 import {isBengali} from './words';
 
 const MIN_LATIN_LENGTH = 3;
 /** Replacing or dropping a letter of a shorter word gives another word, such as `gtx` for `rtx`. */
 const MIN_FREE_EDIT_LENGTH = 4;
+/** Fewer sounds are too few for two words. */
+const MIN_COMPOUND_SOUND_COUNT = 4;
 const MAX_WORD_LENGTH = 30;
 const MAX_CORRECTION_COUNT = 12;
 const MAX_CACHED_WORD_COUNT = 32;
@@ -34,29 +37,31 @@ export interface Correction {
   cost: number;
 }
 
+function matchesText(word: string, text: string, allowsPrefix: boolean): boolean {
+  return allowsPrefix ? word.startsWith(text) : word === text;
+}
+
 /** Returns the one edit that turns `word`, or a prefix of it, into `typed`; else null. */
 function identifyTypo(typed: string, word: string, allowsPrefix: boolean): TypoType | null {
   let index = 0;
   while (index < typed.length && typed[index] === word[index]) {
     index += 1;
   }
-  const hasSameRest = (typedIndex: number, wordIndex: number): boolean =>
-    (allowsPrefix || typed.length - typedIndex === word.length - wordIndex) &&
-    word.startsWith(typed.slice(typedIndex), wordIndex);
   const isSwapped = typed[index] === word[index + 1] && typed[index + 1] === word[index];
-  if (isSwapped && hasSameRest(index + 2, index + 2)) {
+  if (isSwapped && matchesText(word.slice(index + 2), typed.slice(index + 2), allowsPrefix)) {
     return 'transposition';
   }
-  if (hasSameRest(index, index + 1)) {
+  if (matchesText(word.slice(index + 1), typed.slice(index), allowsPrefix)) {
     return 'omission';
   }
   if (typed.length < MIN_FREE_EDIT_LENGTH) {
     return null;
   }
-  if (hasSameRest(index + 1, index)) {
+  const typedSuffix = typed.slice(index + 1);
+  if (matchesText(word.slice(index), typedSuffix, allowsPrefix)) {
     return 'insertion';
   }
-  return hasSameRest(index + 1, index + 1) ? 'substitution' : null;
+  return matchesText(word.slice(index + 1), typedSuffix, allowsPrefix) ? 'substitution' : null;
 }
 
 function listTypoCorrections<Item>(vocabulary: Vocabulary<Item>, typed: string): Correction[] {
@@ -116,12 +121,13 @@ interface SoundSearch<Item> {
 
 function listSameKeyWords<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
   return vocabulary
-    .listPronunciationsStartingLike(typed)
-    .filter(candidate => candidate.key.startsWith(typed.key))
+    .getPronunciationsStartingLike(typed)
+    .listByKeyPrefix(typed.key)
     .map(candidate => ({
       text: candidate.word,
       cost: measureSoundCost(typed, candidate, maxDistance),
-    }));
+    }))
+    .filter(({cost}) => cost < Infinity);
 }
 
 /** Returns the words that sound like `typed` but for one consonant. */
@@ -129,19 +135,23 @@ function listNearKeyWords<Item>({vocabulary, typed, maxDistance}: SoundSearch<It
   if (typed.key.length < MIN_LATIN_LENGTH) {
     return [];
   }
-  return vocabulary
-    .listPronunciationsStartingLike(typed)
-    .filter(({key}) => Math.abs(key.length - typed.key.length) <= 1)
-    .filter(({key}) => identifyTypo(typed.key, key, false) !== null)
+  const pronunciations = vocabulary.getPronunciationsStartingLike(typed);
+  return pronunciations
+    .listKeysNearLength(typed.key.length)
+    .filter(key => identifyTypo(typed.key, key, false) !== null)
+    .flatMap(key => pronunciations.listByKey(key))
     .map(candidate => ({text: candidate.word, cost: measureDistance(typed, candidate)}))
     .filter(({cost}) => cost <= maxDistance);
 }
 
 /** Returns the pairs of adjacent words that sound like `typed`: "pen drive" for পেনড্রাইভ. */
 function listCompounds<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>): Correction[] {
-  const firstWords = vocabulary
-    .listPronunciationsStartingLike(typed)
-    .filter(({key}) => key.length < typed.key.length && typed.key.startsWith(key))
+  if (typed.sounds.length < MIN_COMPOUND_SOUND_COUNT) {
+    return [];
+  }
+  const pronunciations = vocabulary.getPronunciationsStartingLike(typed);
+  const firstWords = Array.from(typed.key, (_, length) => typed.key.slice(0, length))
+    .flatMap(keyPrefix => pronunciations.listByKey(keyPrefix))
     .filter(first => measurePrefixDistance(first, typed) <= (first.key.length > 1 ? 1 : 0));
   const compounds: Correction[] = [];
   for (const first of firstWords) {
@@ -155,7 +165,7 @@ function listCompounds<Item>({vocabulary, typed, maxDistance}: SoundSearch<Item>
       }
     }
   }
-  return compounds;
+  return compounds.filter(({cost}) => cost < Infinity);
 }
 
 function createSoundSearches<Item>(
@@ -176,18 +186,12 @@ function selectCorrections<Item>(
   vocabulary: Vocabulary<Item>,
   corrections: Correction[],
 ): Correction[] {
-  const costsByText = new Map<string, number>();
-  for (const {text, cost} of corrections) {
-    if (cost < (costsByText.get(text) ?? Infinity)) {
-      costsByText.set(text, cost);
-    }
+  const cheapest = new TopList<Correction>(MAX_CORRECTION_COUNT);
+  for (const {text, cost: editCost} of corrections) {
+    const cost = editCost - FREQUENCY_DISCOUNT * Math.log10(vocabulary.countTokens(text) + 1);
+    cheapest.addValue({text, cost}, cost, text);
   }
-  return Array.from(costsByText, ([text, cost]) => ({
-    text,
-    cost: cost - FREQUENCY_DISCOUNT * Math.log10(vocabulary.getTokens(text).length + 1),
-  }))
-    .sort((left, right) => left.cost - right.cost || (left.text < right.text ? -1 : 1))
-    .slice(0, MAX_CORRECTION_COUNT);
+  return cheapest.listValues();
 }
 
 function computeCorrections<Item>(vocabulary: Vocabulary<Item>, word: string): Correction[] {
@@ -196,8 +200,7 @@ function computeCorrections<Item>(vocabulary: Vocabulary<Item>, word: string): C
     return [];
   }
   const searches = createSoundSearches(vocabulary, word);
-  const isUsable = ({text, cost}: Correction): boolean =>
-    cost < Infinity && vocabulary.hasWord(text);
+  const isUsable = ({text}: Correction): boolean => vocabulary.hasWord(text);
   const corrections = [
     ...(isShort ? [] : listTypoCorrections(vocabulary, word)),
     ...searches.flatMap(listSameKeyWords),

@@ -1,6 +1,10 @@
-import {sql} from 'drizzle-orm';
+import type {Product} from '@torit/domain';
+import {getTableColumns, sql} from 'drizzle-orm';
+import {products} from '../../database/schema';
 import type {Orm} from '../../database/shopDatabase';
-import type {SearchFields} from './searchDocument';
+
+const PRODUCT_FIELD_NAMES = Object.keys(getTableColumns(products));
+const PRODUCT_COLUMNS = Object.values(getTableColumns(products));
 
 export interface BranchStock {
   /** In-stock units or pieces. */
@@ -9,14 +13,8 @@ export interface BranchStock {
   unitPricesMinor?: number[];
 }
 
-/** What search needs of one product. */
 export interface IndexEntry {
-  productId: string;
-  fields: SearchFields;
-  barcode: string | null;
-  isService: boolean;
-  isArchived: boolean;
-  lowStockThreshold: number;
+  product: Product;
   stockByBranchId: Partial<Record<string, BranchStock>>;
 }
 
@@ -27,39 +25,18 @@ export interface ProductChange {
   entry: IndexEntry | null;
 }
 
-type ChangeRow = [
-  version: number,
-  productId: string,
-  category: string | null,
-  serialized: number,
-  isService: number,
-  isArchived: number,
-  nameEn: string,
-  nameBn: string,
-  brand: string | null,
-  model: string | null,
-  variant: string | null,
-  barcode: string | null,
-  lowStockThreshold: number,
-  stockJson: string,
-];
+type ChangeRow = [version: number, productId: string, stockJson: string, ...values: unknown[]];
 
-function convertToEntry(row: ChangeRow): IndexEntry | null {
-  const [, productId, category, serialized, isService, isArchived, ...otherColumns] = row;
-  const [nameEn, nameBn, brand, model, variant, barcode, lowStockThreshold, stockJson] =
-    otherColumns;
-  if (category === null) {
-    return null;
-  }
-  return {
-    productId,
-    fields: {nameEn, nameBn, brand, model, variant, category, serialized: serialized === 1},
-    barcode,
-    isService: isService === 1,
-    isArchived: isArchived === 1,
-    lowStockThreshold,
-    stockByBranchId: JSON.parse(stockJson),
-  };
+/** `values` are those of `PRODUCT_COLUMNS`. They are all null if the product is not stored. */
+function convertToEntry(stockJson: string, values: unknown[]): IndexEntry | null {
+  const fields: Record<string, unknown> = {};
+  PRODUCT_COLUMNS.forEach((column, index) => {
+    const value = values[index];
+    fields[PRODUCT_FIELD_NAMES[index]] = value === null ? null : column.mapFromDriverValue(value);
+  });
+  return fields.id === null
+    ? null
+    : {product: fields as unknown as Product, stockByBranchId: JSON.parse(stockJson)};
 }
 
 /**
@@ -72,8 +49,7 @@ export async function listProductChanges(
   limit: number,
 ): Promise<ProductChange[]> {
   const rows = await orm.values<ChangeRow>(sql`
-    select version, product_id, category, serialized, is_service, is_archived, name_en, name_bn,
-      brand, model, variant, barcode, low_stock_threshold,
+    select version, product_id,
       case when serialized then (
         select json_group_object(branch_id, json(stock)) from (
           select branch_id, json_object(
@@ -86,8 +62,13 @@ export async function listProductChanges(
       ) else (
         select json_group_object(branch_id, json_object('count', qty))
         from bulk_stocks where product_id = products.id
-      ) end
+      ) end,
+      ${sql.join(PRODUCT_COLUMNS, sql`, `)}
     from product_changes left join products on products.id = product_id
     where version > ${version} order by version limit ${limit}`);
-  return rows.map(row => ({version: row[0], productId: row[1], entry: convertToEntry(row)}));
+  return rows.map(([changeVersion, productId, stockJson, ...values]) => ({
+    version: changeVersion,
+    productId,
+    entry: convertToEntry(stockJson, values),
+  }));
 }

@@ -5,28 +5,34 @@ import {waitForDuration} from '../../platform/timers';
 import {prepareSerialLookup, type SerialLookup} from '../stockUnit.service';
 import {listProductChanges, type IndexEntry, type ProductChange} from './indexEntries';
 import {MultiMap} from './multiMap';
-import {prepareProductLookup, type ProductLookup} from './productLookup';
 import {ProductMatcher} from './productMatcher';
 
 /** The JavaScript thread is free for input between batches. */
 const CHANGE_BATCH_SIZE = 100;
 
-function hasSameText(left: IndexEntry, right: IndexEntry): boolean {
-  return (
-    left.barcode === right.barcode && JSON.stringify(left.fields) === JSON.stringify(right.fields)
-  );
+const INDEXED_FIELD_NAMES: (keyof Product)[] = [
+  'nameEn',
+  'nameBn',
+  'brand',
+  'model',
+  'variant',
+  'category',
+  'serialized',
+  'barcode',
+];
+
+function hasSameText(left: Product, right: Product): boolean {
+  return INDEXED_FIELD_NAMES.every(fieldName => left[fieldName] === right[fieldName]);
 }
 
-/** The searchable text and the stock of every product, in memory. */
+/** Every product and its stock, in memory. An unchanged product keeps its object identity. */
 export class ProductIndex {
   readonly matcher = new ProductMatcher<IndexEntry>();
   readonly findUnitsBySerial: SerialLookup;
-  private readonly findProducts: ProductLookup;
   private readonly orm: Orm;
   private readonly mutex = new Mutex();
   private readonly entriesById = new Map<string, IndexEntry>();
   private readonly entriesByBarcode = new MultiMap<IndexEntry>();
-  private readonly loadedProductsById = new Map<string, Product>();
   private version = 0;
   private commitCount = 0;
   private appliedCommitCount: number | null = null;
@@ -34,7 +40,6 @@ export class ProductIndex {
   constructor(database: ShopDatabase) {
     this.orm = database.orm;
     this.findUnitsBySerial = prepareSerialLookup(database.orm);
-    this.findProducts = prepareProductLookup(database.orm);
     database.subscribeToChanges(() => {
       this.commitCount += 1;
     });
@@ -66,16 +71,6 @@ export class ProductIndex {
       .flatMap(barcode => this.listEntriesByBarcode(barcode));
   }
 
-  /** Returns rows by id, including those of `productIds`. An unchanged row keeps its identity. */
-  async loadProducts(productIds: string[]): Promise<ReadonlyMap<string, Product>> {
-    const missingIds = productIds.filter(productId => !this.loadedProductsById.has(productId));
-    if (missingIds.length > 0) {
-      const rows = await this.findProducts(missingIds);
-      rows.forEach(product => this.loadedProductsById.set(product.id, product));
-    }
-    return this.loadedProductsById;
-  }
-
   private async applyCommittedChanges(): Promise<void> {
     const {commitCount} = this;
     while ((await this.applyNextBatch()) === CHANGE_BATCH_SIZE) {
@@ -93,9 +88,8 @@ export class ProductIndex {
 
   private applyChange({version, productId, entry}: ProductChange): void {
     this.version = version;
-    this.loadedProductsById.delete(productId);
     const currentEntry = this.entriesById.get(productId);
-    if (entry && currentEntry && hasSameText(entry, currentEntry)) {
+    if (entry && currentEntry && hasSameText(entry.product, currentEntry.product)) {
       // A sale changes no text, so the matcher keeps its entry.
       Object.assign(currentEntry, entry);
       return;
@@ -109,18 +103,20 @@ export class ProductIndex {
   }
 
   private addEntry(entry: IndexEntry): void {
-    this.entriesById.set(entry.productId, entry);
-    this.matcher.setItem(entry.productId, entry.fields, entry);
-    if (entry.barcode !== null) {
-      this.entriesByBarcode.addValue(entry.barcode, entry);
+    const {id, barcode} = entry.product;
+    this.entriesById.set(id, entry);
+    this.matcher.setItem(id, entry.product, entry);
+    if (barcode !== null) {
+      this.entriesByBarcode.addValue(barcode, entry);
     }
   }
 
   private removeEntry(entry: IndexEntry): void {
-    this.entriesById.delete(entry.productId);
-    this.matcher.deleteItem(entry.productId);
-    if (entry.barcode !== null) {
-      this.entriesByBarcode.removeValue(entry.barcode, entry);
+    const {id, barcode} = entry.product;
+    this.entriesById.delete(id);
+    this.matcher.deleteItem(id);
+    if (barcode !== null) {
+      this.entriesByBarcode.removeValue(barcode, entry);
     }
   }
 }

@@ -263,6 +263,36 @@ test.each([
   expect(segments.filter(({isMatched}) => isMatched).map(({text}) => text)).toEqual(expectedTexts);
 });
 
+test('lists the first included items by name across initials', () => {
+  const matcher = createMatcher(['Cover', 'Battery', 'Cable', 'Adapter', 'Drone']);
+  matcher.deleteItem('Adapter');
+
+  const names = matcher.listItemsByName({
+    ...OPTIONS,
+    limit: 2,
+    isIncluded: name => name !== 'Cable',
+  });
+
+  expect(names).toEqual(['Battery', 'Cover']);
+});
+
+test.each(['s', 'samsung', 'samsung g', 'a1', 'cover samsung a15'])(
+  'a limit of 2 keeps the two best matches of %s',
+  query => {
+    const matcher = createMatcher([
+      'Silicone cover for Samsung Galaxy A15',
+      'Samsung Galaxy A15 Cover',
+      'Samsung A15 Glass Cover',
+      {...PHONE, nameEn: 'Samsung Galaxy A15'},
+      {...PHONE, nameEn: 'Samsung Galaxy A16'},
+    ]);
+
+    expect(matcher.findMatches(query, {...OPTIONS, limit: 2})).toEqual(
+      matcher.findMatches(query, OPTIONS).slice(0, 2),
+    );
+  },
+);
+
 test('keeps the whole name when matches overlap', () => {
   const segments = splitMatchedText('USB-C to USB-A (1 m)', ['usbc', 'cto', 'usb']);
 

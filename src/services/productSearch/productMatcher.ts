@@ -1,5 +1,6 @@
 import {normalizeSearchText} from '@torit/domain';
 import {MODEL_SUFFIXES} from './lexicon';
+import {MultiMap} from './multiMap';
 import {findMeasureMatches, resolveTerms, splitTerms, type QueryTerm} from './queryTerms';
 import {rankHits, type Hit, type RankingOptions} from './ranking';
 import {createDocument, type SearchDocument, type SearchFields} from './searchDocument';
@@ -22,6 +23,10 @@ export interface ItemMatch<Item> extends MatchDescription {
   item: Item;
 }
 
+function formatHit<Item>({term, match}: Hit<Item>): string {
+  return match.coverage === 'whole' ? formatWords(match.words) : term.text;
+}
+
 function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
   const hits: Hit<Item>[] = [];
   for (let hit: Hit<Item> | undefined = lastHit; hit; hit = hit.previousHit) {
@@ -30,8 +35,6 @@ function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
       hits.unshift(hit);
     }
   }
-  const formatHit = ({term, match}: Hit<Item>): string =>
-    match.coverage === 'whole' ? formatWords(match.words) : term.text;
   const isCorrected = hits.some(hit => hit.match.correctionRank > 0);
   return {
     item: lastHit.token.document.item,
@@ -43,6 +46,7 @@ function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
 /** Finds products or catalog items by their text, however it is typed. It does no I/O. */
 export class ProductMatcher<Item> {
   private readonly documentsById = new Map<string, SearchDocument<Item>>();
+  private readonly documentsByInitial = new MultiMap<SearchDocument<Item>>();
   private readonly vocabulary = new Vocabulary<Item>();
   private nextDocumentIndex = 0;
 
@@ -52,19 +56,29 @@ export class ProductMatcher<Item> {
     const document = createDocument(id, this.nextDocumentIndex, fields, item);
     this.nextDocumentIndex += 1;
     this.documentsById.set(id, document);
+    this.documentsByInitial.addValue(document.sortKey[0], document);
     document.tokens.forEach(token => this.vocabulary.addToken(token));
   }
 
   deleteItem(id: string): void {
-    this.documentsById.get(id)?.tokens.forEach(token => this.vocabulary.removeToken(token));
-    this.documentsById.delete(id);
+    const document = this.documentsById.get(id);
+    if (document) {
+      this.documentsById.delete(id);
+      this.documentsByInitial.removeValue(document.sortKey[0], document);
+      document.tokens.forEach(token => this.vocabulary.removeToken(token));
+    }
   }
 
   listItemsByName({limit, isIncluded}: RankingOptions<Item>): Item[] {
     const items = new TopList<Item>(limit);
-    for (const {item, sortKey} of this.documentsById.values()) {
-      if (isIncluded(item)) {
-        items.addValue(item, 0, sortKey);
+    for (const initial of this.documentsByInitial.listKeys().sort()) {
+      if (!items.canAccept(0, initial)) {
+        break;
+      }
+      for (const {item, sortKey} of this.documentsByInitial.getValues(initial)) {
+        if (items.canAccept(0, sortKey) && isIncluded(item)) {
+          items.addValue(item, 0, sortKey);
+        }
       }
     }
     return items.listValues();

@@ -1,3 +1,4 @@
+// The loops over every token of a term use an index, because an iterator is slow without a JIT.
 import {CODE_PART_PENALTY, COVERAGE_PENALTIES, getGapPenalty, WEIGHTS} from './penalties';
 import type {QueryTerm} from './queryTerms';
 import type {Token} from './searchDocument';
@@ -32,26 +33,31 @@ interface Candidates<Item> {
   tokens: readonly Token<Item>[];
   penalty: number;
   codePartPenalty: number;
+  /** A lower bound of the penalty of a hit on any of `tokens`. */
+  minHitPenalty: number;
 }
 
 function isShortTerm<Item>({text}: QueryTerm<Item>): boolean {
   return text.length <= MAX_SHORT_TERM_LENGTH;
 }
 
-/** Returns the matches of `term`, lowest penalty first. */
 function listCandidates<Item>(term: QueryTerm<Item>): Candidates<Item>[] {
   const coverageWeight = /\d/.test(term.text) ? WEIGHTS.numberCoverage : WEIGHTS.wordCoverage;
   const codePartPenalty = CODE_PART_PENALTY * coverageWeight;
-  return term.matches
-    .map(match => ({
-      match,
-      tokens: match.tokens,
-      penalty:
-        match.correctionRank * WEIGHTS.correction +
-        COVERAGE_PENALTIES[match.coverage] * coverageWeight,
-      codePartPenalty,
-    }))
-    .sort((left, right) => left.penalty - right.penalty);
+  return term.matches.map(match => {
+    const penalty =
+      match.correctionRank * WEIGHTS.correction +
+      COVERAGE_PENALTIES[match.coverage] * coverageWeight;
+    const minHitPenalty = penalty + match.minTokenPenalty;
+    return {match, tokens: match.tokens, penalty, codePartPenalty, minHitPenalty};
+  });
+}
+
+/** Returns the candidates that have tokens, lowest penalty first. */
+function sortCandidates<Item>(termCandidates: Candidates<Item>[]): Candidates<Item>[] {
+  return termCandidates
+    .filter(({tokens}) => tokens.length > 0)
+    .sort((left, right) => left.minHitPenalty - right.minHitPenalty);
 }
 
 function countTokens<Item>(termCandidates: Candidates<Item>[]): number {
@@ -69,14 +75,15 @@ function intersectCandidates<Item>(
   );
   rarestFirst.forEach((termCandidates, earlierTermCount) => {
     for (const candidates of termCandidates) {
-      const tokens: Token<Item>[] = [];
-      for (const token of candidates.tokens) {
-        if (matchedTermCounts[token.documentIndex] >= earlierTermCount) {
-          matchedTermCounts[token.documentIndex] = earlierTermCount + 1;
-          tokens.push(token);
+      const {tokens, documentIndexes} = candidates.match;
+      const remainingTokens: Token<Item>[] = [];
+      for (let index = 0; index < documentIndexes.length; index += 1) {
+        if (matchedTermCounts[documentIndexes[index]] >= earlierTermCount) {
+          matchedTermCounts[documentIndexes[index]] = earlierTermCount + 1;
+          remainingTokens.push(tokens[index]);
         }
       }
-      candidates.tokens = tokens;
+      candidates.tokens = remainingTokens;
     }
   });
   for (const candidates of rarestFirst.slice(0, -1).flat()) {
@@ -123,7 +130,7 @@ function collectHits<Item>(
   previousHits: HitsByDocument<Item>,
 ): HitsByDocument<Item> {
   const hits = new Map<number, Hit<Item>>();
-  for (const candidates of termCandidates) {
+  for (const candidates of sortCandidates(termCandidates)) {
     for (const token of candidates.tokens) {
       const previousHit = previousHits?.get(token.documentIndex);
       const bestPenalty = hits.get(token.documentIndex)?.penalty ?? Infinity;
@@ -139,45 +146,57 @@ function collectHits<Item>(
   return hits;
 }
 
+/** Adds `hit` with the penalties that apply once to a whole match. */
+function addHit<Item>(
+  bestHits: TopList<Hit<Item>>,
+  hit: Hit<Item>,
+  options: RankingOptions<Item>,
+): void {
+  const penalty = hit.namesDevice ? hit.penalty : hit.penalty + WEIGHTS.notDevice;
+  if (penalty > bestHits.maxPenalty) {
+    return;
+  }
+  const {item, sortKey} = hit.token.document;
+  if (bestHits.canAccept(penalty, sortKey) && options.isIncluded(item)) {
+    bestHits.addValue(hit, penalty + (options.isInStock(item) ? 0 : WEIGHTS.outOfStock), sortKey);
+  }
+}
+
+function getMinPenalty<Item>(hits: Map<number, Hit<Item>>): number {
+  return [...hits.values()].reduce((penalty, hit) => Math.min(penalty, hit.penalty), Infinity);
+}
+
 /** Like `collectHits` for the last term. It skips the tokens that cannot reach the best `limit`. */
 function selectBestHits<Item>(
   term: QueryTerm<Item>,
   termCandidates: Candidates<Item>[],
   previousHits: HitsByDocument<Item>,
-  {limit, isIncluded, isInStock}: RankingOptions<Item>,
+  options: RankingOptions<Item>,
 ): Hit<Item>[] {
-  const {notDevice, outOfStock} = WEIGHTS;
-  const bestHits = new TopList<Hit<Item>>(limit);
-  for (const candidates of termCandidates) {
-    if (candidates.penalty > bestHits.maxPenalty) {
-      break;
+  const bestHits = new TopList<Hit<Item>>(options.limit);
+  const minPreviousPenalty = previousHits ? getMinPenalty(previousHits) : 0;
+  for (const candidates of sortCandidates(termCandidates)) {
+    const {match, tokens} = candidates;
+    const isWhole = match.coverage === 'whole';
+    const basePenalty = minPreviousPenalty + candidates.penalty;
+    // The highest penalty of a token that can enter `bestHits`, if it names a device and if not.
+    let maxDevicePenalty = bestHits.maxPenalty - basePenalty;
+    let maxOtherPenalty = maxDevicePenalty - WEIGHTS.notDevice;
+    if (match.minTokenPenalty > (isWhole ? maxDevicePenalty : maxOtherPenalty)) {
+      continue;
     }
-    const isWhole = candidates.match.coverage === 'whole';
-    const isOneWholeWord = isWhole && candidates.match.words.length === 1;
-    const notDevicePenalty = candidates.penalty + notDevice;
-    const codePartPenalty = notDevicePenalty + candidates.codePartPenalty;
-    for (const token of candidates.tokens) {
-      const previousHit = previousHits?.get(token.documentIndex);
-      let minPenalty = isWhole && token.role === 'device' ? candidates.penalty : notDevicePenalty;
-      if (token.isAttached || (isOneWholeWord && token.hasAttachedSuffix)) {
-        minPenalty = codePartPenalty;
-      } else if (previousHit?.namesDevice === false) {
-        minPenalty = notDevicePenalty;
-      }
-      minPenalty += token.penalty + (previousHit?.penalty ?? 0);
-      if (
-        minPenalty > bestHits.maxPenalty ||
-        (previousHits && !previousHit) ||
-        !bestHits.canAccept(minPenalty, token.document.sortKey)
-      ) {
+    for (let index = 0; index < tokens.length; index += 1) {
+      const token = tokens[index];
+      const minPenalty = token.isAttached ? candidates.codePartPenalty : token.penalty;
+      if (minPenalty > (isWhole && token.role === 'device' ? maxDevicePenalty : maxOtherPenalty)) {
         continue;
       }
-      const hit = createHit(term, candidates, token, previousHit);
-      if (hit && isIncluded(token.document.item)) {
-        const {item, sortKey} = token.document;
-        const penalty =
-          hit.penalty + (hit.namesDevice ? 0 : notDevice) + (isInStock(item) ? 0 : outOfStock);
-        bestHits.addValue(hit, penalty, sortKey);
+      const previousHit = previousHits?.get(token.documentIndex);
+      const hit = (previousHit || !previousHits) && createHit(term, candidates, token, previousHit);
+      if (hit) {
+        addHit(bestHits, hit, options);
+        maxDevicePenalty = bestHits.maxPenalty - basePenalty;
+        maxOtherPenalty = maxDevicePenalty - WEIGHTS.notDevice;
       }
     }
   }

@@ -101,7 +101,7 @@ export function createDocument<Item>(
   const categoryTexts = categoryWords.map(word => word.text);
   const document: SearchDocument<Item> = {
     item,
-    sortKey: `${names[0]}\0${id}`,
+    sortKey: [names[0], id].join('\0'),
     tokens: [],
   };
 

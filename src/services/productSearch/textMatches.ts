@@ -1,7 +1,7 @@
 // Finds text in the vocabulary as it is spelled, ignoring the separators between words.
 import {MultiMap} from './multiMap';
 import {getLaterWord, type Token} from './searchDocument';
-import type {Vocabulary} from './vocabulary';
+import type {Vocabulary, WordEntry} from './vocabulary';
 import {isNumber} from './words';
 
 /** How much of the matched words the text covers. `joinedPrefix` ends inside a later word. */
@@ -12,6 +12,10 @@ export interface TextMatch<Item> {
   words: string[];
   /** The first token of each occurrence. */
   tokens: readonly Token<Item>[];
+  /** The `documentIndex` of each of `tokens`. */
+  documentIndexes: readonly number[];
+  /** A lower bound of the penalties of `tokens`. */
+  minTokenPenalty: number;
   coverage: Coverage;
   /** 0 if the text is what was typed, 1 for its likeliest correction, and so on. */
   correctionRank: number;
@@ -33,11 +37,19 @@ function extendMatch<Item>(
   remainingText: string,
 ): TextMatch<Item>[] {
   const matches: TextMatch<Item>[] = [];
-  for (const word of tokensByNextWord.listKeys().filter(key => key[0] === remainingText[0])) {
+  const [initial] = remainingText;
+  for (const word of tokensByNextWord.listKeys().filter(key => key[0] === initial)) {
     const tokens = tokensByNextWord.getValues(word);
     if (word.startsWith(remainingText) && tokens.length > 0) {
       const coverage = word === remainingText ? 'whole' : 'joinedPrefix';
-      matches.push({words: [...words, word], tokens, coverage, correctionRank: 0});
+      matches.push({
+        words: [...words, word],
+        tokens,
+        documentIndexes: tokens.map(token => token.documentIndex),
+        minTokenPenalty: 0,
+        coverage,
+        correctionRank: 0,
+      });
     } else if (remainingText.startsWith(word)) {
       const laterTokens = groupByLaterWord(tokens, words.length + 1);
       matches.push(...extendMatch([...words, word], laterTokens, remainingText.slice(word.length)));
@@ -53,19 +65,17 @@ function getCoverage(word: string, text: string): Coverage {
   return word.startsWith(text) ? 'prefix' : 'infix';
 }
 
-function matchWords<Item>(
-  vocabulary: Vocabulary<Item>,
-  words: string[],
-  text: string,
-): TextMatch<Item>[] {
-  return words
-    .map(word => ({
+function matchWords<Item>(entries: WordEntry<Item>[], text: string): TextMatch<Item>[] {
+  return entries
+    .filter(entry => entry.tokens.length > 0)
+    .map(({word, tokens, documentIndexes, minTokenPenalty}) => ({
       words: [word],
-      tokens: vocabulary.getTokens(word),
+      tokens,
+      documentIndexes,
+      minTokenPenalty,
       coverage: getCoverage(word, text),
       correctionRank: 0,
-    }))
-    .filter(match => match.tokens.length > 0);
+    }));
 }
 
 function matchSequences<Item>(vocabulary: Vocabulary<Item>, text: string): TextMatch<Item>[] {
@@ -96,7 +106,7 @@ export function findTextMatches<Item>(
 ): TextMatch<Item>[] {
   const sequenceMatches = matchSequences(vocabulary, text);
   const matches = [
-    ...matchWords(vocabulary, vocabulary.listWordsContaining(text), text),
+    ...matchWords(vocabulary.listEntriesContaining(text), text),
     ...sequenceMatches.filter(match => !joinsNumbers(match)),
   ];
   return matches.length === 0 && text.length >= MIN_JOINED_NUMBERS_LENGTH
@@ -109,7 +119,8 @@ export function findWholeMatches<Item>(
   vocabulary: Vocabulary<Item>,
   text: string,
 ): TextMatch<Item>[] {
-  return [...matchWords(vocabulary, [text], text), ...matchSequences(vocabulary, text)].filter(
+  const entry = vocabulary.getEntry(text);
+  return [...matchWords(entry ? [entry] : [], text), ...matchSequences(vocabulary, text)].filter(
     match => match.coverage === 'whole' && !joinsNumbers(match),
   );
 }

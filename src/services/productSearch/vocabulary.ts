@@ -1,10 +1,28 @@
 import {MultiMap} from './multiMap';
 import {getInitialSound, listPronunciations, type Pronunciation} from './pronunciation';
+import {PronunciationIndex} from './pronunciationIndex';
 import {getLaterWord, type Token} from './searchDocument';
 import {isNumber} from './words';
 
 /** Shorter text, and any number, matches only the start of a word. */
 const TRIGRAM_LENGTH = 3;
+
+export interface WordEntry<Item> {
+  word: string;
+  tokens: Token<Item>[];
+  /** The `documentIndex` of each of `tokens`. Scanning these numbers loads no token. */
+  documentIndexes: number[];
+  tokensByNextWord: MultiMap<Token<Item>>;
+  /** A lower bound of the penalties of `tokens`. Removing a token does not raise it. */
+  minTokenPenalty: number;
+  pronunciations: Pronunciation[];
+}
+
+function listTrigrams(word: string): string[] {
+  return Array.from({length: word.length - TRIGRAM_LENGTH + 1}, (_, index) =>
+    word.slice(index, index + TRIGRAM_LENGTH),
+  );
+}
 
 /**
  * An inverted index: the tokens of each word, and the words by spelling and by sound. A word stays
@@ -13,48 +31,56 @@ const TRIGRAM_LENGTH = 3;
 export class Vocabulary<Item> {
   /** Changes whenever a token is added or removed. */
   version = 0;
-  private readonly tokensByWord = new MultiMap<Token<Item>>();
-  private readonly tokensByWordPair = new Map<string, MultiMap<Token<Item>>>();
-  private readonly wordsByInitial = new MultiMap<string>();
-  private readonly wordsByTrigram = new MultiMap<string>();
-  private readonly pronunciationsByWord = new Map<string, Pronunciation[]>();
+  private readonly entriesByWord = new Map<string, WordEntry<Item>>();
+  private readonly entriesByInitial = new MultiMap<WordEntry<Item>>();
+  private readonly entriesByTrigram = new MultiMap<WordEntry<Item>>();
   private readonly pronunciationsByKey = new MultiMap<Pronunciation>();
-  private readonly pronunciationsByInitialSound = new MultiMap<Pronunciation>();
+  private readonly pronunciationsByInitialSound = new Map<string, PronunciationIndex>();
 
   addToken(token: Token<Item>): void {
-    if (!this.pronunciationsByWord.has(token.word)) {
-      this.addWord(token.word);
-    }
-    this.tokensByWord.addValue(token.word, token);
-    this.getTokensByNextWord(token.word).addValue(getLaterWord(token, 1), token);
+    const entry = this.getEntry(token.word) ?? this.addEntry(token.word);
+    entry.tokens.push(token);
+    entry.documentIndexes.push(token.documentIndex);
+    entry.tokensByNextWord.addValue(getLaterWord(token, 1), token);
+    entry.minTokenPenalty = Math.min(entry.minTokenPenalty, token.penalty);
     this.version += 1;
   }
 
   removeToken(token: Token<Item>): void {
-    this.tokensByWord.removeValue(token.word, token);
-    this.getTokensByNextWord(token.word).removeValue(getLaterWord(token, 1), token);
+    const entry = this.getEntry(token.word);
+    if (!entry) {
+      return;
+    }
+    const tokenIndex = entry.tokens.indexOf(token);
+    entry.tokens.splice(tokenIndex, 1);
+    entry.documentIndexes.splice(tokenIndex, 1);
+    entry.tokensByNextWord.removeValue(getLaterWord(token, 1), token);
     this.version += 1;
   }
 
-  getTokens(word: string): readonly Token<Item>[] {
-    return this.tokensByWord.getValues(word);
+  getEntry(word: string): WordEntry<Item> | undefined {
+    return this.entriesByWord.get(word);
+  }
+
+  countTokens(word: string): number {
+    return this.entriesByWord.get(word)?.tokens.length ?? 0;
   }
 
   /** Groups the tokens of `word` by the word that follows them. */
   getTokensByNextWord(word: string): MultiMap<Token<Item>> {
-    return this.tokensByWordPair.get(word) ?? new MultiMap();
+    return this.entriesByWord.get(word)?.tokensByNextWord ?? new MultiMap();
   }
 
   hasWord(word: string): boolean {
-    return this.getTokens(word).length > 0;
+    return this.countTokens(word) > 0;
   }
 
-  listWordsContaining(text: string): string[] {
+  listEntriesContaining(text: string): WordEntry<Item>[] {
     return text.length < TRIGRAM_LENGTH || isNumber(text)
-      ? this.wordsByInitial.getValues(text[0]).filter(word => word.startsWith(text))
-      : this.wordsByTrigram
+      ? this.entriesByInitial.getValues(text[0]).filter(entry => entry.word.startsWith(text))
+      : this.entriesByTrigram
           .getValues(text.slice(0, TRIGRAM_LENGTH))
-          .filter(word => word.includes(text));
+          .filter(entry => entry.word.includes(text));
   }
 
   /**
@@ -62,41 +88,52 @@ export class Vocabulary<Item> {
    * only if it is at the start, and then it leaves the second letter first or the end unchanged.
    */
   listWordsSpelledLike(text: string): string[] {
-    return [
-      ...this.wordsByInitial.getValues(text[0]),
-      ...this.wordsByTrigram.getValues(text.slice(-TRIGRAM_LENGTH)),
-      text[1] + text[0] + text.slice(2),
+    const entries = [
+      ...this.entriesByInitial.getValues(text[0]),
+      ...this.entriesByTrigram.getValues(text.slice(-TRIGRAM_LENGTH)),
     ];
+    return [...entries.map(entry => entry.word), text[1] + text[0] + text.slice(2)];
   }
 
   getPronunciations(word: string): Pronunciation[] {
-    return this.pronunciationsByWord.get(word) ?? [];
+    return this.entriesByWord.get(word)?.pronunciations ?? [];
   }
 
-  listPronunciationsStartingLike(pronunciation: Pronunciation): readonly Pronunciation[] {
-    return this.pronunciationsByInitialSound.getValues(getInitialSound(pronunciation));
+  getPronunciationsStartingLike(pronunciation: Pronunciation): PronunciationIndex {
+    const initialSound = getInitialSound(pronunciation);
+    return this.pronunciationsByInitialSound.get(initialSound) ?? new PronunciationIndex();
   }
 
   listPronunciationsWithKey({key}: Pronunciation): readonly Pronunciation[] {
     return this.pronunciationsByKey.getValues(key);
   }
 
-  private addWord(word: string): void {
-    this.tokensByWordPair.set(word, new MultiMap());
-    this.wordsByInitial.addValue(word[0], word);
-    if (isNumber(word)) {
-      this.pronunciationsByWord.set(word, []);
-      return;
+  private addEntry(word: string): WordEntry<Item> {
+    const entry: WordEntry<Item> = {
+      word,
+      tokens: [],
+      documentIndexes: [],
+      tokensByNextWord: new MultiMap(),
+      minTokenPenalty: Infinity,
+      pronunciations: isNumber(word) ? [] : listPronunciations(word),
+    };
+    this.entriesByWord.set(word, entry);
+    this.entriesByInitial.addValue(word[0], entry);
+    if (!isNumber(word)) {
+      new Set(listTrigrams(word)).forEach(trigram =>
+        this.entriesByTrigram.addValue(trigram, entry),
+      );
     }
-    const trigrams = Array.from({length: word.length - TRIGRAM_LENGTH + 1}, (_, index) =>
-      word.slice(index, index + TRIGRAM_LENGTH),
-    );
-    new Set(trigrams).forEach(trigram => this.wordsByTrigram.addValue(trigram, word));
-    const pronunciations = listPronunciations(word);
-    this.pronunciationsByWord.set(word, pronunciations);
+    this.addPronunciations(entry.pronunciations);
+    return entry;
+  }
+
+  private addPronunciations(pronunciations: Pronunciation[]): void {
     for (const pronunciation of pronunciations) {
       this.pronunciationsByKey.addValue(pronunciation.key, pronunciation);
-      this.pronunciationsByInitialSound.addValue(getInitialSound(pronunciation), pronunciation);
+      const index = this.getPronunciationsStartingLike(pronunciation);
+      index.addPronunciation(pronunciation);
+      this.pronunciationsByInitialSound.set(getInitialSound(pronunciation), index);
     }
   }
 }
