@@ -134,6 +134,20 @@ export function describeTenantStoreContract(
         expect(units.map(unit => unit.serial).sort()).toEqual(['A1', 'A2', 'U1']);
       }));
 
+    test('finds the rows of several text values', () =>
+      runWithSampleRows(async store => {
+        const units = await store.findRowsByValues('stockUnits', 'serial', ['A1', 'U1', '",A2']);
+
+        expect(units.map(unit => unit.serial).sort()).toEqual(['A1', 'U1']);
+      }));
+
+    test('finds every row that shares one of several ids', () =>
+      runWithSampleRows(async store => {
+        const productIds = [sample.shop.phone.id, generateId()];
+
+        expect(await store.findRowsByValues('stockUnits', 'productId', productIds)).toHaveLength(3);
+      }));
+
     test.each([
       ['A1', true],
       ['a1', false],

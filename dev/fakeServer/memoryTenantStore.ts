@@ -50,6 +50,10 @@ export function createMemoryTenantStore(
     async findRows(tableName, columnName, value) {
       return [...tables[tableName].values()].filter(row => row[columnName] === value);
     },
+    async findRowsByValues(tableName, columnName, values) {
+      const valueSet = new Set<unknown>(values);
+      return [...tables[tableName].values()].filter(row => valueSet.has(row[columnName]));
+    },
     async hasRow(tableName, columnName, value) {
       return [...tables[tableName].values()].some(row => row[columnName] === value);
     },

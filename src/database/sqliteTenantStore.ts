@@ -45,6 +45,11 @@ export function createSqliteTenantStore(orm: Orm): TenantStore {
     findRows(tableName, columnName, value) {
       return selectRowsByColumn(orm, tableName, columnName, value);
     },
+    async findRowsByValues(tableName, columnName, values) {
+      return values.length === 0
+        ? []
+        : selectRows(orm, tableName, inArray(getSyncedColumn(tableName, columnName), values));
+    },
     async hasRow(tableName, columnName, value) {
       const table = getSyncedTable(tableName);
       const rows = await orm

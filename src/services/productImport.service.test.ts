@@ -1,4 +1,4 @@
-import {LANGUAGES} from '@torit/domain';
+import {buildProductUpdate, LANGUAGES} from '@torit/domain';
 import {setUpShop} from '../../__tests__/support/fakeShop';
 import {addDevice, sellLines, stockBulkProduct, stockSerializedProduct} from '../../dev/devices';
 import {buildBulkLine, buildServiceProduct} from '../../dev/fixtures';
@@ -33,6 +33,14 @@ async function listValues(tableName, columnName) {
   return (await device.listRows(tableName)).map(row => row[columnName]).sort();
 }
 
+async function correctSerial(serial, correctedSerial) {
+  const unit = (await device.listRows('stockUnits')).find(row => row.serial === serial);
+  await device.commitOperation('stock.correctUnit', {
+    stockUnitId: unit.id,
+    changes: {serial: correctedSerial},
+  });
+}
+
 test('a preview saves nothing', async () => {
   await previewFile(STOCK_CSV);
 
@@ -56,6 +64,12 @@ describe('a first import', () => {
       {pieceDelta: 10, totalCostMinor: 900_00},
     ]);
     expect(await listValues('stockUnits', 'costMinor')).toEqual([40_000_00, 40_000_00]);
+  });
+
+  test('receives two rows of a product at the sum of their costs', async () => {
+    await importFile('Name,Price,Cost,Qty\nCable,150,90,10\nCable,150,110,30');
+
+    expect(await listValues('deliveryTotals', 'totalCostMinor')).toEqual([4_200_00]);
   });
 
   test('uses a default only where the file has no value', async () => {
@@ -138,6 +152,15 @@ describe('importing a file again', () => {
     await importFile('Name,Price\nCABLE,180');
 
     expect(await findProduct('Cable')).toEqual({...cable, priceMinor: 180_00});
+  });
+
+  test('does not restore a serial that was corrected', async () => {
+    await correctSerial('A1', 'A9');
+
+    const {errors} = await importFile(STOCK_CSV);
+
+    expect(await listValues('stockUnits', 'serial')).toEqual(['A2', 'A9']);
+    expect(errors).toMatchObject([{code: 'corrected_serial', value: 'A1'}]);
   });
 
   test('adds only the new serials', async () => {
@@ -231,13 +254,17 @@ test.each([0.25, 0.75])(
 );
 
 describe('two offline devices', () => {
+  async function syncBothDevices(otherDevice) {
+    await device.syncNow();
+    await otherDevice.syncNow();
+    await device.syncNow();
+  }
+
   async function importOnBothDevices(otherCsvText) {
     const otherDevice = await addDevice(device);
     await importFile(STOCK_CSV);
     await importFile(otherCsvText, otherDevice);
-    await device.syncNow();
-    await otherDevice.syncNow();
-    await device.syncNow();
+    await syncBothDevices(otherDevice);
   }
 
   test('that import the same file store everything once', async () => {
@@ -247,6 +274,34 @@ describe('two offline devices', () => {
     expect(await listValues('bulkStocks', 'qty')).toEqual([10]);
     expect(await listValues('stockUnits', 'serial')).toEqual(['A1', 'A2']);
     expect(await device.listRows('flaggedOperations')).toEqual([]);
+  });
+
+  test('do not restore a serial that one has corrected', async () => {
+    const otherDevice = await addDevice(device);
+    await importFile(STOCK_CSV);
+    await correctSerial('A1', 'A9');
+    await importFile(STOCK_CSV, otherDevice);
+
+    await syncBothDevices(otherDevice);
+
+    expect(await listValues('stockUnits', 'serial')).toEqual(['A2', 'A9']);
+    expect(await device.listRows('flaggedOperations')).toMatchObject([{detail: 'A1'}]);
+  });
+
+  test('do not sell a pack at the imported price of a piece', async () => {
+    await importFile(STOCK_CSV);
+    await device.syncNow();
+    const otherDevice = await addDevice(device);
+    const changes = {sellUnit: 'pack', packSize: 10, priceMinor: 1_400_00};
+    await device.commitOperation(
+      'product.update',
+      buildProductUpdate(await findProduct('Cable'), changes),
+    );
+    await importFile('Name,Price\nCable,180', otherDevice);
+
+    await syncBothDevices(otherDevice);
+
+    expect(await findProduct('Cable')).toMatchObject({sellUnit: 'piece', priceMinor: 180_00});
   });
 
   test('that give a serial to different products raise an issue', async () => {

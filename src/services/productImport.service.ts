@@ -1,9 +1,16 @@
-import {LIMITS, type ImportBatch, type MappedTable} from '@torit/domain';
-import {eq, inArray, or} from 'drizzle-orm';
-import {bulkStocks, products, stockUnits} from '../database/schema';
-import type {Orm} from '../database/shopDatabase';
+import {
+  findReceivedUnits,
+  LIMITS,
+  listUnitSerials,
+  type ImportBatch,
+  type MappedTable,
+} from '@torit/domain';
+import {eq} from 'drizzle-orm';
+import {bulkStocks, products} from '../database/schema';
+import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import {parseProducts} from '../import/products/parseProducts';
 import {planImport, type ImportDefaults, type ImportPlan} from '../import/products/planImport';
+import type {StoredStock} from '../import/products/planStock';
 import {
   ignoreRowNumberColumn,
   PRODUCT_LAYOUT,
@@ -38,39 +45,40 @@ export async function pickProductFile({
     : file;
 }
 
-async function findProductIdsBySerial(orm: Orm, serials: string[]): Promise<Map<string, string>> {
-  const {serial, secondarySerial, productId} = stockUnits;
+async function findStoredSerials(
+  {businessId, database}: ShopSession,
+  serials: string[],
+): Promise<Pick<StoredStock, 'productIdsBySerial' | 'correctedSerials'>> {
+  const store = createSqliteTenantStore(database.orm);
   const productIdsBySerial = new Map<string, string>();
+  const correctedSerials = new Set<string>();
   for (const batch of splitIntoBatches(serials)) {
-    const units = await orm
-      .select({serial, secondarySerial, productId})
-      .from(stockUnits)
-      .where(or(inArray(serial, batch), inArray(secondarySerial, batch)));
-    for (const unit of units) {
-      productIdsBySerial.set(unit.serial, unit.productId);
-      productIdsBySerial.set(unit.secondarySerial ?? unit.serial, unit.productId);
+    for (const [serial, unit] of await findReceivedUnits({store, businessId}, batch)) {
+      productIdsBySerial.set(serial, unit.productId);
+      if (!listUnitSerials(unit).includes(serial)) {
+        correctedSerials.add(serial);
+      }
     }
   }
-  return productIdsBySerial;
+  return {productIdsBySerial, correctedSerials};
 }
 
 /** Returns what importing `table` into the session's branch would change. Saves nothing. */
 export async function previewProductImport(
-  {businessId, branchId, database: {orm}}: ShopSession,
+  session: ShopSession,
   table: MappedTable<ProductField>,
 ): Promise<ImportPlan> {
+  const {businessId, branchId} = session;
+  const {orm} = session.database;
   const storedProducts = await orm.select().from(products);
   const stocks = await orm.select().from(bulkStocks).where(eq(bulkStocks.branchId, branchId));
   const parsed = parseProducts(table);
-  const serials = parsed.products
-    .flatMap(product => product.units)
-    .flatMap(unit => [unit.serial, unit.secondarySerial])
-    .filter(serial => serial !== null);
+  const serials = parsed.products.flatMap(product => product.units).flatMap(listUnitSerials);
   return planImport(parsed, {
     businessId,
     products: storedProducts,
     pieceCountsByProductId: new Map(stocks.map(stock => [stock.productId, stock.qty])),
-    productIdsBySerial: await findProductIdsBySerial(orm, serials),
+    ...(await findStoredSerials(session, serials)),
   });
 }
 

@@ -26,6 +26,14 @@ export function cacheRows(transaction: TenantTransaction): TenantTransaction {
   return {
     ...transaction,
     getRow,
+    async getRows(tableName, rowIds) {
+      const cache = getCache(tableName);
+      const cachedRows = rowIds.map(rowId => cache.get(rowId)).filter(row => row !== undefined);
+      const missingIds = rowIds.filter(rowId => !cache.has(rowId));
+      const rows = missingIds.length === 0 ? [] : await transaction.getRows(tableName, missingIds);
+      rows.forEach(row => cache.set(row.id, row));
+      return [...cachedRows, ...rows];
+    },
     async hasRow(tableName, columnName, value) {
       return columnName === 'id'
         ? (await getRow(tableName, value)) !== null

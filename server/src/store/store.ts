@@ -33,6 +33,11 @@ export interface RowStore {
     columnName: keyof StoredRow<Name>,
     value: string,
   ): Promise<StoredRow<Name>[]>;
+  findRowsByValues<Name extends StoredTableName>(
+    tableName: Name,
+    columnName: keyof StoredRow<Name>,
+    values: string[],
+  ): Promise<StoredRow<Name>[]>;
   hasRow<Name extends StoredTableName>(
     tableName: Name,
     columnName: keyof StoredRow<Name>,

@@ -62,6 +62,8 @@ export const tableFile = defineMessages({
         'A spreadsheet rounded this IMEI or serial, so the product is imported without it.',
       invalid_serial: 'This is too long for a serial, so it is left out.',
       duplicate_serial: 'This serial is already in the shop or in another row, so it is left out.',
+      corrected_serial:
+        'This serial was corrected earlier, so it is left out. If it is another piece, add it in Receive stock.',
       suspect_serial:
         'This may be a mistyped IMEI or a product’s barcode. It is imported as written.',
       unpaired_serials: 'There is not one second IMEI for each first IMEI, so these are left out.',
@@ -134,6 +136,8 @@ export const tableFile = defineMessages({
       rounded_serial: 'এক্সেল এই IMEI বা সিরিয়াল রাউন্ড করে ফেলেছে, তাই পণ্যটি এটি ছাড়া যোগ হবে।',
       invalid_serial: 'সিরিয়ালটি বেশি লম্বা, তাই নেওয়া হবে না।',
       duplicate_serial: 'এই সিরিয়াল দোকানে বা অন্য সারিতে আগেই আছে, তাই নেওয়া হবে না।',
+      corrected_serial:
+        'এই সিরিয়াল আগে সংশোধন করা হয়েছে, তাই নেওয়া হবে না। আলাদা পিস হলে সেটি নিজে স্টকে তুলুন।',
       suspect_serial: 'এটি ভুল IMEI বা পণ্যের বারকোড হতে পারে। যেমন লেখা আছে তেমনই যোগ হবে।',
       unpaired_serials: 'প্রথম আর দ্বিতীয় IMEI-এর সংখ্যা মেলেনি, তাই এগুলো নেওয়া হবে না।',
       missing_serials: 'সিরিয়ালের চেয়ে পরিমাণ বেশি। শুধু যেগুলোর সিরিয়াল আছে সেগুলো যোগ হবে।',

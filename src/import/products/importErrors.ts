@@ -30,6 +30,7 @@ type WarningCode =
   | 'rounded_serial'
   | 'invalid_serial'
   | 'duplicate_serial'
+  | 'corrected_serial'
   | 'suspect_serial'
   | 'unpaired_serials'
   | 'missing_serials'

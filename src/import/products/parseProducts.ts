@@ -20,6 +20,17 @@ function rejectFile(error: ImportError): ParsedProducts {
   return {products: [], errors: [error]};
 }
 
+/** Weights the costs by quantity. A unit with a serial keeps its own cost, so it has no weight. */
+function calculateAverageCost(product: ImportedProduct, row: ImportedProduct): number | null {
+  const quantity = product.quantity + row.quantity;
+  if (row.hasSerials || quantity === 0 || product.costMinor === null || row.costMinor === null) {
+    return product.costMinor ?? row.costMinor;
+  }
+  return Math.round(
+    (product.quantity * product.costMinor + row.quantity * row.costMinor) / quantity,
+  );
+}
+
 /** Adds a later row's stock to `product`, with the details that its earlier rows left empty. */
 function mergeRow(
   product: ImportedProduct,
@@ -35,6 +46,7 @@ function mergeRow(
   } else if (!hasSamePrice) {
     reportError('first_price_used', getImportedName(row));
   }
+  product.costMinor = calculateAverageCost(product, row);
   // The row of each serial can repeat the product's whole quantity.
   product.quantity = row.hasSerials
     ? Math.max(product.quantity, row.quantity)
@@ -46,7 +58,6 @@ function mergeRow(
   product.brand ??= row.brand;
   product.model ??= row.model;
   product.barcode ??= row.barcode;
-  product.costMinor ??= row.costMinor;
   product.vatRatePct ??= row.vatRatePct;
   product.warrantyMonths ??= row.warrantyMonths;
 }

@@ -1,4 +1,5 @@
 import {
+  buildProductUpdate,
   createDraftProduct,
   createTableError,
   generateId,
@@ -131,8 +132,8 @@ export function planImport(parsed: ParsedProducts, inventory: StoredInventory): 
     plan.openingStocks.push(...openingStocks);
 
     const changes = stored ? listChanges(stored, candidate) : {};
-    if (hasFieldChanges(changes)) {
-      plan.updates.push({id: product.id, changes});
+    if (stored && hasFieldChanges(changes)) {
+      plan.updates.push(buildProductUpdate(stored, changes));
     }
     if (!stored) {
       plan.newProducts.push(product);

@@ -4,6 +4,7 @@ import {
   getStockType,
   isSerializedByDefault,
   LIMITS,
+  listUnitSerials,
   type ImportBatch,
   type Product,
   type ProductCategory,
@@ -23,6 +24,8 @@ export interface StoredStock {
   pieceCountsByProductId: Map<string, number>;
   /** Covers at least the serials of the file. */
   productIdsBySerial: Map<string, string>;
+  /** The serials of the file that a unit had before a correction. */
+  correctedSerials: Set<string>;
 }
 
 /** Returns how a new product is stocked. */
@@ -40,7 +43,7 @@ export function inferStockType(
 function planUnits(
   imported: ImportedProduct,
   product: StockedProduct,
-  productIdsBySerial: Map<string, string>,
+  {productIdsBySerial, correctedSerials}: StoredStock,
   errors: ImportError[],
 ): ImportBatch['units'] {
   if (imported.quantity > imported.units.length) {
@@ -48,7 +51,12 @@ function planUnits(
   }
   const listedSerials = new Set<string>();
   return imported.units.flatMap(({serial, secondarySerial, costMinor, rowNumber}) => {
-    const serials = secondarySerial === null ? [serial] : [serial, secondarySerial];
+    const serials = listUnitSerials({serial, secondarySerial});
+    const correctedSerial = serials.find(value => correctedSerials.has(value));
+    if (correctedSerial) {
+      errors.push(createTableError('corrected_serial', rowNumber, correctedSerial));
+      return [];
+    }
     const knownSerial = serials.find(value => productIdsBySerial.has(value));
     // A stored unit of the same product comes from an earlier import of the file.
     if (
@@ -105,15 +113,15 @@ function planOpeningStock(
 export function planStock(
   imported: ImportedProduct,
   product: StockedProduct,
-  {pieceCountsByProductId, productIdsBySerial}: StoredStock,
+  stock: StoredStock,
   errors: ImportError[],
 ): Pick<ImportBatch, 'units' | 'openingStocks'> {
   const reportError: ErrorReporter = (code, value) =>
     errors.push(createTableError(code, imported.rowNumber, value));
-  const storedPieceCount = pieceCountsByProductId.get(product.id);
+  const storedPieceCount = stock.pieceCountsByProductId.get(product.id);
   switch (getStockType(product)) {
     case 'serialized':
-      return {units: planUnits(imported, product, productIdsBySerial, errors), openingStocks: []};
+      return {units: planUnits(imported, product, stock, errors), openingStocks: []};
     case 'bulk':
       return {
         units: [],

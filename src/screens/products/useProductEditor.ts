@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {
+  buildProductUpdate,
   hasFieldChanges,
   pickChangedFields,
-  productPricingSchema,
   type Operation,
   type Product,
 } from '@torit/domain';
@@ -42,10 +42,8 @@ export interface ProductEditor {
 /** Returns null when nothing has changed. */
 function buildUpdateOperation(originalProduct: Product, product: Product): Operation | null {
   const changes = pickChangedFields(originalProduct, product);
-  const changesPricing = Object.keys(changes).some(name => name in productPricingSchema.shape);
-  const pricing = changesPricing ? productPricingSchema.parse(product) : undefined;
   return hasFieldChanges(changes)
-    ? {operationType: 'product.update', payload: {id: product.id, changes, pricing}}
+    ? {operationType: 'product.update', payload: buildProductUpdate(originalProduct, changes)}
     : null;
 }
 

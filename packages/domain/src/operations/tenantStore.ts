@@ -18,6 +18,12 @@ export interface TenantStore {
     columnName: TextColumnName<Name>,
     value: string,
   ): Promise<Row<Name>[]>;
+  /** Like `findRows`, in one query for distinct `values`. */
+  findRowsByValues<Name extends TableName>(
+    tableName: Name,
+    columnName: TextColumnName<Name>,
+    values: string[],
+  ): Promise<Row<Name>[]>;
   /** Returns whether `findRows` would return a row, without reading every match. */
   hasRow<Name extends TableName>(
     tableName: Name,
@@ -52,6 +58,8 @@ export function trackChanges(store: TenantStore): ChangeTrackingStore {
     getRow: (tableName, rowId) => store.getRow(tableName, rowId),
     getRows: (tableName, rowIds) => store.getRows(tableName, rowIds),
     findRows: (tableName, columnName, value) => store.findRows(tableName, columnName, value),
+    findRowsByValues: (tableName, columnName, values) =>
+      store.findRowsByValues(tableName, columnName, values),
     hasRow: (tableName, columnName, value) => store.hasRow(tableName, columnName, value),
     listLaterMovements: start => store.listLaterMovements(start),
     insertRows(tableName, rows) {
@@ -64,6 +72,16 @@ export function trackChanges(store: TenantStore): ChangeTrackingStore {
     },
     getChangedKeys: () => [...changedKeys.values()],
   };
+}
+
+/** Returns the rows of `rowIds` that exist, read in one query. */
+export async function getRowsById<Name extends TableName>(
+  store: TenantStore,
+  tableName: Name,
+  rowIds: string[],
+): Promise<Map<string, Row<Name>>> {
+  const rows = await store.getRows(tableName, rowIds);
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 /** Returns a row, or rejects the operation with `missing_reference`. */

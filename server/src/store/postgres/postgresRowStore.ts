@@ -36,32 +36,42 @@ export function createPostgresRowStore(
     return castRows(rows);
   };
 
+  const findRowsByValues: RowStore['findRowsByValues'] = async (tableName, columnName, values) => {
+    if (values.length === 0) {
+      return [];
+    }
+    const table = getTable(tableName);
+    const column = getRowColumns(table)[String(columnName)];
+    const statementKey = `findAny/${tableName}/${String(columnName)}`;
+    const rows = await executePrepared(statementKey, {businessId, values, limit: null}, () => {
+      // A LIMIT, even a null one, forces one index lookup per value. With `= any(...)`, the planner
+      // may scan the whole business.
+      const row = database
+        .select(getRowColumns(table))
+        .from(table)
+        .where(and(matchBusiness(table), eq(column, sql`requested_value`)))
+        .limit(sql.placeholder('limit'))
+        .as('row');
+      const columns = Object.keys(getRowColumns(table)).map(name => [name, row[name]]);
+      const arrayType = sql.raw(`${column.getSQLType()}[]`);
+      return database
+        .select(Object.fromEntries(columns))
+        .from(sql`unnest(${sql.placeholder('values')}::${arrayType}) as requested_value`)
+        .crossJoinLateral(row);
+    });
+    return castRows(rows);
+  };
+
   return {
     findRows,
+    findRowsByValues,
 
     async getRow(tableName, rowId) {
       const [row] = await findRows(tableName, 'id', rowId);
       return row ?? null;
     },
 
-    async getRows(tableName, rowIds) {
-      const table = getTable(tableName);
-      // One key lookup per id. With `id = any(...)`, the planner may scan the whole business.
-      const matches = await executePrepared(`get/${tableName}`, {businessId, rowIds}, () => {
-        const row = database
-          .select(getRowColumns(table))
-          .from(table)
-          .where(and(matchBusiness(table), eq(table.id, sql`requested_id`)))
-          .limit(1)
-          .as('row');
-        const columns = Object.keys(getRowColumns(table)).map(name => [name, row[name]]);
-        return database
-          .select(Object.fromEntries(columns))
-          .from(sql`unnest(${sql.placeholder('rowIds')}::uuid[]) as requested_id`)
-          .crossJoinLateral(row);
-      });
-      return castRows(matches);
-    },
+    getRows: (tableName, rowIds) => findRowsByValues(tableName, 'id', rowIds),
 
     async hasRow(tableName, columnName, value) {
       const table = getTable(tableName);

@@ -4,6 +4,7 @@ import type {SaleLine} from '../../entities/sales';
 import {sumBy} from '../../money/arithmetic';
 import type {OperationContext} from '../definition';
 import {isAfterOperation} from '../operationOrder';
+import {getRowsById} from '../tenantStore';
 import {addToDeliveryTotals} from './stockCosts';
 
 const EPOCH_TIMESTAMP = '1970-01-01T00:00:00.000Z';
@@ -71,12 +72,15 @@ async function findNextCount(
     .at(0);
 }
 
-/** A later count already includes the movement, so its difference changes and the stock does not. */
+/**
+ * Returns the updated stock. A later count already includes the movement, so its difference changes
+ * and the stock does not.
+ */
 async function applyMovement(
   context: OperationContext,
   bulkStock: BulkStock,
   movement: StockMovement,
-): Promise<void> {
+): Promise<BulkStock> {
   const {store} = context;
   const {pieceDelta, countedPieceCount, createdAt} = movement;
   const isBeforeLatestCount = bulkStock.countedAt !== null && createdAt < bulkStock.countedAt;
@@ -85,12 +89,14 @@ async function applyMovement(
     await store.updateRow('stockMovements', nextCount.id, {
       pieceDelta: nextCount.pieceDelta - pieceDelta,
     });
-    return;
+    return bulkStock;
   }
-  await store.updateRow('bulkStocks', bulkStock.id, {
+  const changes = {
     qty: bulkStock.qty + pieceDelta,
     ...(countedPieceCount !== null && !isBeforeLatestCount && {countedAt: createdAt}),
-  });
+  };
+  await store.updateRow('bulkStocks', bulkStock.id, changes);
+  return {...bulkStock, ...changes};
 }
 
 /** Records all the movements of one operation and adds them to the branch totals. */
@@ -110,13 +116,15 @@ export async function recordMovements(
     ...fields,
   }));
   await store.insertRows('stockMovements', movements);
+  const stockIds = movements.map(({productId, branchId}) => deriveBulkStockId(productId, branchId));
+  const storedStocks = await getRowsById(store, 'bulkStocks', stockIds);
   const newStocks = new Map<string, BulkStock>();
-  for (const movement of movements) {
+  for (const [index, movement] of movements.entries()) {
     const {productId, branchId, pieceDelta, countedPieceCount} = movement;
-    const id = deriveBulkStockId(productId, branchId);
-    const bulkStock = await store.getRow('bulkStocks', id);
+    const id = stockIds[index];
+    const bulkStock = storedStocks.get(id);
     if (bulkStock) {
-      await applyMovement(context, bulkStock, movement);
+      storedStocks.set(id, await applyMovement(context, bulkStock, movement));
     } else {
       const qty = (newStocks.get(id)?.qty ?? 0) + pieceDelta;
       const countedAt = countedPieceCount === null ? null : createdAt;

@@ -1,24 +1,35 @@
 import {z} from 'zod';
-import {deriveChildId, deriveOpeningStockId} from '../../entities/ids';
+import {deriveChildId, deriveOpeningStockId, deriveStockUnitId} from '../../entities/ids';
 import type {TableName} from '../../entities/tables';
 import type {StockType} from '../../stock/products';
-import {amountSchema, createIntegerSchema, idSchema} from '../../validation/fields';
+import {
+  amountSchema,
+  createIntegerSchema,
+  idSchema,
+  serialInputSchema,
+} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
 import {checkReference, describeStockItem} from '../issues';
 import {createOutcome, deferOperation, type IssueItem, type OperationIssue} from '../outcome';
-import type {TenantStore} from '../tenantStore';
+import {getRowsById, type TenantStore} from '../tenantStore';
 import {recordMovements} from './bulkStock';
 import {productSchema, updateProductOperation} from './productOperations';
-import {assertProductStockType, unitSerialsSchema} from './stockOperations';
-import {findUnitBySerials, insertUnit} from './stockUnits';
+import {assertProductStockType} from './stockOperations';
+import {findReceivedUnits, insertUnits, listUnitSerials} from './stockUnits';
 
 const openingStockSchema = z.object({
   productId: idSchema,
   pieceCount: createIntegerSchema(1, LIMITS.movementPieceCount),
   totalCostMinor: amountSchema,
 });
-const importedUnitSchema = unitSerialsSchema.extend({productId: idSchema, costMinor: amountSchema});
+const importedUnitSchema = z.object({
+  productId: idSchema,
+  serial: serialInputSchema,
+  secondarySerial: serialInputSchema.nullable(),
+  costMinor: amountSchema,
+});
+type ImportedUnit = z.output<typeof importedUnitSchema>;
 
 const importBatchSchema = z.object({
   branchId: idSchema,
@@ -34,12 +45,12 @@ async function omitStoredRows<Entry extends {id: string}>(
   tableName: TableName,
   entries: Entry[],
 ): Promise<Entry[]> {
-  const storedRows = await store.getRows(
+  const storedRows = await getRowsById(
+    store,
     tableName,
     entries.map(entry => entry.id),
   );
-  const storedIds = new Set(storedRows.map(row => row.id));
-  return entries.filter(entry => !storedIds.has(entry.id));
+  return entries.filter(entry => !storedRows.has(entry.id));
 }
 
 async function assertStockTypes(
@@ -71,33 +82,49 @@ async function recordOpeningStocks(
   await recordMovements(context, await omitStoredRows(context.store, 'stockMovements', movements));
 }
 
-/** Returns one issue for the serials that belong to another product. */
+function isSameUnit(left: ImportedUnit, right: ImportedUnit): boolean {
+  return (
+    left.productId === right.productId &&
+    listUnitSerials(left).some(serial => listUnitSerials(right).includes(serial))
+  );
+}
+
+/** Returns one issue for the serials that belong to another product, or that have been corrected. */
 async function receiveMissingUnits(
   context: OperationContext,
   {branchId, units}: ImportBatch,
 ): Promise<OperationIssue[]> {
-  const {store} = context;
+  const {store, businessId} = context;
   await assertStockTypes(store, units, 'serialized');
+  const unitsBySerial: Map<string, ImportedUnit> = await findReceivedUnits(
+    context,
+    units.flatMap(listUnitSerials),
+  );
+  const missingUnits: ImportedUnit[] = [];
   const items: IssueItem[] = [];
   for (const unit of units) {
-    const storedUnit = await findUnitBySerials(store, unit);
-    if (!storedUnit) {
-      await insertUnit(
-        context,
-        {
-          ...unit,
-          branchId,
-          source: 'purchase',
-          supplier: null,
-          resalePriceMinor: null,
-          resaleWarrantyMonths: null,
-        },
-        {eventType: 'received'},
-      );
-    } else if (storedUnit.productId !== unit.productId) {
+    const serials = listUnitSerials(unit);
+    const knownUnit = serials.map(serial => unitsBySerial.get(serial)).find(Boolean);
+    if (!knownUnit) {
+      missingUnits.push(unit);
+      serials.forEach(serial => unitsBySerial.set(serial, unit));
+    } else if (!isSameUnit(knownUnit, unit)) {
       items.push(await describeStockItem(store, unit.productId, unit));
     }
   }
+  await insertUnits(
+    context,
+    missingUnits.map(unit => ({
+      ...unit,
+      id: deriveStockUnitId(businessId, unit.serial),
+      branchId,
+      source: 'purchase',
+      supplier: null,
+      resalePriceMinor: null,
+      resaleWarrantyMonths: null,
+    })),
+    {eventType: 'received'},
+  );
   const detail = items.map(item => item.serial).join(', ');
   return items.length === 0 ? [] : [{reason: 'serial_already_exists', detail, items}];
 }

@@ -117,14 +117,26 @@ async function recordPriceChanges(
   await store.insertRows('priceChanges', priceChanges);
 }
 
+const productUpdateSchema = z.object({
+  id: idSchema,
+  changes: createChangesSchema(productFieldsSchema),
+  /** The whole pricing as the author left it, if `changes` has a part of it. */
+  pricing: productPricingSchema.optional(),
+});
+
+/** Returns the payload of `product.update` that applies `changes` to `product`. */
+export function buildProductUpdate(
+  product: Product,
+  changes: Partial<Product>,
+): z.output<typeof productUpdateSchema> {
+  const changesPricing = Object.keys(changes).some(name => name in productPricingSchema.shape);
+  const pricing = changesPricing ? productPricingSchema.parse({...product, ...changes}) : undefined;
+  return {id: product.id, changes, pricing};
+}
+
 export const updateProductOperation = defineOperation({
   requiredRole: 'stock_clerk',
-  payloadSchema: z.object({
-    id: idSchema,
-    changes: createChangesSchema(productFieldsSchema),
-    /** The whole pricing as the author left it, if `changes` has a part of it. */
-    pricing: productPricingSchema.optional(),
-  }),
+  payloadSchema: productUpdateSchema,
   async applyPayload(context, {id, changes, pricing}) {
     const {store} = context;
     const product = await requireRow(store, 'products', id);

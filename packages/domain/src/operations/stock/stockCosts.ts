@@ -1,31 +1,34 @@
 import type {DeliveryTotal, StockMovement, StockUnit} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
 import {calculatePiecesCost} from '../../stock/products';
-import type {TenantStore} from '../tenantStore';
+import {getRowsById, type TenantStore} from '../tenantStore';
 
 /** A delivery without a cost is left out, so that it does not lower the average. */
 export async function addToDeliveryTotals(
   store: TenantStore,
   movements: StockMovement[],
 ): Promise<void> {
-  const newTotals = new Map<string, DeliveryTotal>();
-  for (const {productId, pieceDelta, totalCostMinor} of movements) {
-    if (!totalCostMinor) {
-      continue;
-    }
-    const storedTotal = await store.getRow('deliveryTotals', productId);
-    const previousTotal = storedTotal ?? newTotals.get(productId);
-    const sums = {
+  const deliveries = movements.filter(movement => movement.totalCostMinor);
+  const productIds = deliveries.map(delivery => delivery.productId);
+  const storedTotals = await getRowsById(store, 'deliveryTotals', productIds);
+  const totals = new Map<string, DeliveryTotal>(storedTotals);
+  for (const {productId, pieceDelta, totalCostMinor} of deliveries) {
+    const previousTotal = totals.get(productId);
+    totals.set(productId, {
+      id: productId,
       pieceCount: (previousTotal?.pieceCount ?? 0) + pieceDelta,
-      totalCostMinor: (previousTotal?.totalCostMinor ?? 0) + totalCostMinor,
-    };
-    if (storedTotal) {
-      await store.updateRow('deliveryTotals', productId, sums);
+      totalCostMinor: (previousTotal?.totalCostMinor ?? 0) + (totalCostMinor ?? 0),
+    });
+  }
+  const newTotals: DeliveryTotal[] = [];
+  for (const {id, ...sums} of totals.values()) {
+    if (storedTotals.has(id)) {
+      await store.updateRow('deliveryTotals', id, sums);
     } else {
-      newTotals.set(productId, {id: productId, ...sums});
+      newTotals.push({id, ...sums});
     }
   }
-  await store.insertRows('deliveryTotals', [...newTotals.values()]);
+  await store.insertRows('deliveryTotals', newTotals);
 }
 
 /** Returns null if the cost was left blank, which is stored as 0. */

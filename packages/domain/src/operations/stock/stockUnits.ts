@@ -6,7 +6,7 @@ import {listSerialForms, normalizeSerial} from '../../text/identifiers';
 import type {OperationContext} from '../definition';
 import {OperationRejectedError} from '../outcome';
 import {endConflictIfResolved} from '../sales/saleRows';
-import {requireRow, type TenantStore} from '../tenantStore';
+import {getRowsById, requireRow, type TenantStore} from '../tenantStore';
 import {getUnitCost} from './stockCosts';
 
 export interface UnitEventFields {
@@ -18,6 +18,7 @@ export interface UnitEventFields {
 
 type SaleLink = Pick<StockUnit, 'currentSaleId' | 'currentSaleLineId' | 'warrantyUntil'>;
 type UnitSerials = Pick<StockUnit, 'serial' | 'secondarySerial'>;
+type NewUnit = Omit<StockUnit, 'id' | 'status' | 'receivedAt' | keyof SaleLink>;
 
 /** The fields of a unit that no customer holds. */
 export const NO_SALE_LINK: SaleLink = {
@@ -25,6 +26,10 @@ export const NO_SALE_LINK: SaleLink = {
   currentSaleLineId: null,
   warrantyUntil: null,
 };
+
+export function listUnitSerials({serial, secondarySerial}: UnitSerials): string[] {
+  return secondarySerial === null ? [serial] : [serial, secondarySerial];
+}
 
 export async function findUnitBySerial(
   store: TenantStore,
@@ -44,10 +49,10 @@ export async function findUnitBySerial(
 /** Returns each unit that has either given serial as its first or its second serial. */
 export async function listUnitsBySerials(
   store: TenantStore,
-  {serial, secondarySerial}: UnitSerials,
+  serials: UnitSerials,
 ): Promise<StockUnit[]> {
   const unitsById = new Map<string, StockUnit>();
-  for (const value of secondarySerial === null ? [serial] : [serial, secondarySerial]) {
+  for (const value of listUnitSerials(serials)) {
     const unit = await findUnitBySerial(store, value);
     if (unit) {
       unitsById.set(unit.id, unit);
@@ -62,6 +67,32 @@ export async function findUnitBySerials(
 ): Promise<StockUnit | null> {
   const [unit] = await listUnitsBySerials(store, serials);
   return unit ?? null;
+}
+
+/**
+ * Maps each of the normalized `serials` to the unit that has it or, failing that, to the unit that
+ * was received with it and then corrected. The number of queries is constant.
+ */
+export async function findReceivedUnits(
+  {store, businessId}: Pick<OperationContext, 'store' | 'businessId'>,
+  serials: string[],
+): Promise<Map<string, StockUnit>> {
+  const serialsById = new Map(
+    serials.map(serial => [deriveStockUnitId(businessId, serial), serial]),
+  );
+  const unitsById = await getRowsById(store, 'stockUnits', [...serialsById.keys()]);
+  const unitsBySerial = new Map<string, StockUnit>();
+  for (const [id, serial] of serialsById) {
+    const unit = unitsById.get(id);
+    if (unit) {
+      unitsBySerial.set(serial, unit);
+    }
+  }
+  for (const columnName of ['secondarySerial', 'serial'] as const) {
+    const units = await store.findRowsByValues('stockUnits', columnName, [...serialsById.values()]);
+    units.forEach(unit => unitsBySerial.set(unit[columnName] ?? unit.serial, unit));
+  }
+  return unitsBySerial;
 }
 
 /**
@@ -97,25 +128,23 @@ export async function requireInStockUnit(
   return unit;
 }
 
-async function insertUnitEvent(
-  {store, operationId, authorId, createdAt}: OperationContext,
+function buildUnitEvent(
+  {operationId, authorId, createdAt}: OperationContext,
   stockUnitId: string,
   eventIndex: number,
   {eventType, referenceId, note, previousFields}: UnitEventFields,
-): Promise<void> {
-  await store.insertRows('unitEvents', [
-    {
-      id: deriveChildId(operationId, `unitEvent/${stockUnitId}`),
-      stockUnitId,
-      eventIndex,
-      eventType,
-      referenceId: referenceId ?? null,
-      note: note ?? null,
-      previousFields: previousFields ?? null,
-      staffId: authorId,
-      createdAt,
-    },
-  ]);
+): UnitEvent {
+  return {
+    id: deriveChildId(operationId, `unitEvent/${stockUnitId}`),
+    stockUnitId,
+    eventIndex,
+    eventType,
+    referenceId: referenceId ?? null,
+    note: note ?? null,
+    previousFields: previousFields ?? null,
+    staffId: authorId,
+    createdAt,
+  };
 }
 
 /** A unit whose serial was corrected keeps the id of the old serial, so that id can be taken. */
@@ -130,29 +159,49 @@ async function deriveUnusedUnitId(
   return id;
 }
 
-/** Inserts an in-stock unit with the first event of its timeline, and returns its id. */
+/** Inserts in-stock units, each with the first event of its timeline. Their ids must be unused. */
+export async function insertUnits(
+  context: OperationContext,
+  newUnits: (NewUnit & Pick<StockUnit, 'id'>)[],
+  event: UnitEventFields,
+): Promise<void> {
+  const {store} = context;
+  const units = newUnits.map<StockUnit>(fields => {
+    const serial = normalizeSerial(fields.serial);
+    const secondarySerial = fields.secondarySerial && normalizeSerial(fields.secondarySerial);
+    return {
+      ...fields,
+      ...NO_SALE_LINK,
+      serial,
+      secondarySerial: secondarySerial === serial ? null : secondarySerial,
+      status: 'in_stock',
+      receivedAt: context.createdAt,
+    };
+  });
+  const unitIds = units.map(unit => unit.id);
+  await store.insertRows('stockUnits', units);
+  await store.insertRows(
+    'unitEvents',
+    unitIds.map(id => buildUnitEvent(context, id, 0, event)),
+  );
+
+  // A unit's sale arrives first if this operation was rejected and is now retried.
+  const saleLines = await store.findRowsByValues('saleLines', 'stockUnitId', unitIds);
+  const soldUnitIds = new Set(saleLines.map(line => line.stockUnitId));
+  for (const unit of units.filter(({id}) => soldUnitIds.has(id))) {
+    await settleUnitConflict(context, unit);
+  }
+}
+
+/** Like `insertUnits` for one unit, whose id it derives and returns. */
 export async function insertUnit(
   context: OperationContext,
-  fields: Omit<StockUnit, 'id' | 'status' | 'receivedAt' | keyof SaleLink>,
+  fields: NewUnit,
   event: UnitEventFields,
 ): Promise<string> {
   // Later operations in the same outbox refer to the id of the serial as it was written.
   const id = await deriveUnusedUnitId(context, fields.serial);
-  const serial = normalizeSerial(fields.serial);
-  const secondarySerial = fields.secondarySerial && normalizeSerial(fields.secondarySerial);
-  const unit: StockUnit = {
-    ...fields,
-    ...NO_SALE_LINK,
-    id,
-    serial,
-    secondarySerial: secondarySerial === serial ? null : secondarySerial,
-    status: 'in_stock',
-    receivedAt: context.createdAt,
-  };
-  await context.store.insertRows('stockUnits', [unit]);
-  await insertUnitEvent(context, id, 0, event);
-  // The unit's sale arrives first if this operation was rejected and is now retried.
-  await settleUnitConflict(context, unit);
+  await insertUnits(context, [{...fields, id}], event);
   return id;
 }
 
@@ -165,7 +214,9 @@ export async function updateUnit(
 ): Promise<void> {
   const earlierEvents = await context.store.findRows('unitEvents', 'stockUnitId', stockUnitId);
   await context.store.updateRow('stockUnits', stockUnitId, changes);
-  await insertUnitEvent(context, stockUnitId, earlierEvents.length, event);
+  await context.store.insertRows('unitEvents', [
+    buildUnitEvent(context, stockUnitId, earlierEvents.length, event),
+  ]);
 }
 
 export function markUnitSold(
