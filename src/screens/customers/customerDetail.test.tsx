@@ -31,7 +31,7 @@ async function openCustomer(fields = {}) {
 test('lists the purchases', async () => {
   await openCustomer();
 
-  expect(await screen.findByRole('button', {name: /৳9,000 /})).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: '৳9,000'})).toBeOnTheScreen();
 });
 
 test('collects across the sales and lists one collection', async () => {

@@ -62,7 +62,7 @@ describe('a trade-in saved offline', () => {
     await openSell(await switchToSecondDevice(await saveOfflineTradeIn(), ['cashier']));
 
     await pressTile('Galaxy A55');
-    await pressElement('checkbox', `${USED_IMEI}, Used · ৳22,000.00`);
+    await pressElement('checkbox', `${USED_IMEI}, Used · ৳22,000`);
     await pressButton('Add · ৳22,000.00');
     await pressButton('Pay');
     await pressButton('Confirm sale');
