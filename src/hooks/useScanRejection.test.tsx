@@ -12,7 +12,7 @@ test('a scan leaves the cash of a part payment unchanged', async () => {
   const {device} = await setUpShopWithCart();
   await renderCheckout(device);
   await selectOption('Due');
-  await pressButton('Take part now');
+  await pressButton('Take some now');
   await fillField('Cash received', '500');
 
   await sendKeys('Cash received', BARCODE, 20);

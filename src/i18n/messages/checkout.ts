@@ -51,7 +51,7 @@ export const checkout = defineMessages({
     due: {
       action: 'Keep as due',
       amount: 'Kept as due',
-      addPayment: 'Take part now',
+      addPayment: 'Take some now',
       date: 'To be paid in',
       noDate: 'No date',
       dayCount_one: '{{count, number}} day',
