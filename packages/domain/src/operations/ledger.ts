@@ -1,7 +1,7 @@
 // Every row of the money ledger is written through this module.
 import {getDhakaDate} from '../dates/dhakaTime';
 import {deriveChildId, deriveReversalId} from '../entities/ids';
-import type {Payment, PaymentKey} from '../entities/payments';
+import {CORRECTABLE_PAYMENT_TYPES, type Payment, type PaymentKey} from '../entities/payments';
 import {excludeCorrectedPayments} from '../sales/payments';
 import type {OperationContext} from './definition';
 import type {TenantStore} from './tenantStore';
@@ -63,7 +63,9 @@ export async function reversePayments(
 ): Promise<void> {
   const reversals: PaymentFields[] = [];
   for (const {id, method, amountMinor, creditId = null} of payments) {
-    const isRepeated = await isPaymentReversed(context.store, id);
+    const isRepeated =
+      (await isPaymentReversed(context.store, id)) ||
+      (await context.store.hasRow('payments', 'id', deriveReversalId(id)));
     reversals.push({
       ...cause,
       id: isRepeated ? deriveChildId(context.operationId, `reversal/${id}`) : deriveReversalId(id),
@@ -108,12 +110,26 @@ export async function replacePayment(
   }
 }
 
+/**
+ * An interrupted pull can leave a device with a correction's replacement but not its reversal. The
+ * payment and its replacement are the same money, so only one of them is returned.
+ */
+function omitDuplicatedPayments(payments: Payment[]): Payment[] {
+  const currentRows = excludeCorrectedPayments(payments).filter(({paymentType}) =>
+    CORRECTABLE_PAYMENT_TYPES.includes(paymentType),
+  );
+  const keys = currentRows.map(({collectionId, paymentIndex}) => `${collectionId}/${paymentIndex}`);
+  const duplicatedRows = currentRows.filter((_row, index) => keys.includes(keys[index], index + 1));
+  return payments.filter(payment => !duplicatedRows.includes(payment));
+}
+
 /** Returns the rows of a collection as corrected, one for each plan that it paid. */
 export async function listCollectionPayments(
   store: TenantStore,
   collectionId: string,
 ): Promise<Payment[]> {
-  return excludeCorrectedPayments(await store.findRows('payments', 'collectionId', collectionId))
+  const payments = await store.findRows('payments', 'collectionId', collectionId);
+  return excludeCorrectedPayments(omitDuplicatedPayments(payments))
     .filter(payment => payment.paymentType === 'collection')
     .sort((left, right) => left.paymentIndex - right.paymentIndex);
 }
@@ -129,7 +145,7 @@ export async function isCollectionReversed(
 /** Returns a sale's payments, collections, refunds and reversals, oldest first. */
 export async function listSaleLedger(store: TenantStore, saleId: string): Promise<Payment[]> {
   const payments = await store.findRows('payments', 'saleId', saleId);
-  return payments.sort(
+  return omitDuplicatedPayments(payments).sort(
     (left, right) =>
       Date.parse(left.createdAt) - Date.parse(right.createdAt) ||
       left.paymentIndex - right.paymentIndex,

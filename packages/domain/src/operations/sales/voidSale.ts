@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
-import {deriveChildId} from '../../entities/ids';
+import {deriveChildId, deriveReversalId} from '../../entities/ids';
 import {isTenderMethod, type Payment} from '../../entities/payments';
 import type {Sale, SaleLine} from '../../entities/sales';
 import {
@@ -49,9 +49,13 @@ export async function buildVoidPayload(
   fields: Pick<VoidPayload, 'saleId' | 'branchId' | 'reason'>,
 ): Promise<VoidPayload> {
   const saleLedger = await listSaleLedger(store, fields.saleId);
-  const reversedIds = saleLedger.map(payment => payment.reversedPaymentId);
+  // A void's row can refer to a replacement that an interrupted pull has not brought yet.
+  const isReversed = (paymentId: string): boolean =>
+    saleLedger.some(
+      row => row.reversedPaymentId === paymentId || row.id === deriveReversalId(paymentId),
+    );
   const payments = saleLedger
-    .filter(({id, amountMinor}) => amountMinor > 0 && !reversedIds.includes(id))
+    .filter(({id, amountMinor}) => amountMinor > 0 && !isReversed(id))
     .flatMap(({id, method, amountMinor}) =>
       isTenderMethod(method) ? {id, method, amountMinor} : [],
     );
