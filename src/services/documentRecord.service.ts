@@ -83,7 +83,7 @@ async function getCreditNoteRecord(
 async function getSlipRecord(
   store: TenantStore,
   businessId: string,
-  {branchId, identifier, buildBlocks}: SlipContent,
+  {branchId, identifier, labelDate, buildBlocks}: SlipContent,
 ): Promise<SlipRecord> {
   const shop = getShopDetails(
     await requireRow(store, 'businesses', businessId),
@@ -96,6 +96,7 @@ async function getSlipRecord(
   return {
     documentType: 'slip',
     identifier,
+    labelDate,
     blocksByLanguage: {bn: buildSlip('bn'), en: buildSlip('en')},
   };
 }

@@ -29,6 +29,7 @@ export interface CreditNoteRecord {
 export interface SlipRecord {
   documentType: 'slip';
   identifier: string;
+  labelDate?: string;
   blocksByLanguage: Record<Language, SlipBlock[]>;
 }
 
@@ -62,4 +63,14 @@ export function getDocumentIdentifier(record: DocumentRecord): string {
   }
   const {finalNo, provisionalNo} = getDocumentNumbers(record);
   return finalNo ?? provisionalNo;
+}
+
+/** Returns the text by which screens refer to `record`. */
+export function formatDocumentLabel(
+  record: DocumentRecord,
+  formatDate: (date: string) => string,
+): string {
+  return record.documentType === 'slip' && record.labelDate
+    ? formatDate(record.labelDate)
+    : getDocumentIdentifier(record);
 }

@@ -63,6 +63,15 @@ test('a cashier closes the first day offline and gets its slip', async () => {
   expect(await cashier.listRows('dayCloses')).toMatchObject([CLOSE_REQUEST]);
 });
 
+test("labels the slip with the close's formatted date", async () => {
+  await fillFirstClose('6700');
+
+  await pressButton('Save the close');
+
+  await screen.findByRole('heading', {name: 'Day Close'});
+  expect(await screen.findByText('7 Jan 2027')).toBeOnTheScreen();
+});
+
 test('refuses to leave more than was counted', async () => {
   await fillFirstClose('67000');
 

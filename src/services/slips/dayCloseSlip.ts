@@ -148,6 +148,7 @@ export const dayCloseSlip: SlipDefinition = {
     return {
       branchId: close.branchId,
       identifier: close.closeDate,
+      labelDate: close.closeDate,
       buildBlocks(locale) {
         const {t} = locale;
         const movementBlocks = buildAmountBlocks(buildMovementRows(movements), locale);

@@ -10,6 +10,8 @@ export interface SlipContent {
   branchId: string;
   /** Names the slip on screen and its shared files. */
   identifier: string;
+  /** The `yyyy-MM-dd` date that screens show in place of `identifier`. */
+  labelDate?: string;
   /** Returns everything below the shop's details, from the title on. */
   buildBlocks(locale: DocumentLocale): SlipBlock[];
 }

@@ -2,11 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Notice, Row} from '../../../components';
 import type {PrintJob} from '../../../features/printQueueSlice';
+import {useFormatters} from '../../../hooks/useFormatters';
 import type {DocumentCopy} from '../../../printing/documents/documentLayout';
-import {
-  getDocumentIdentifier,
-  getDocumentNumbers,
-} from '../../../printing/documents/documentRecord';
+import {formatDocumentLabel, getDocumentNumbers} from '../../../printing/documents/documentRecord';
 import type {Tone} from '../../../theme';
 
 const JOB_TONES: Record<PrintJob['status'], Tone> = {
@@ -24,6 +22,7 @@ export function DocumentStatus({
   job: PrintJob | undefined;
 }): ReactNode {
   const {t} = useTranslation();
+  const {formatDate} = useFormatters();
   const isProvisional =
     record.documentType !== 'slip' && getDocumentNumbers(record).finalNo === null;
   const conflictReason = record.documentType === 'receipt' ? record.sale.conflictReason : null;
@@ -31,7 +30,7 @@ export function DocumentStatus({
     <>
       <Row gap="sm" isWrapping aria-live="polite">
         <AppText color="textSecondary" selectable>
-          {getDocumentIdentifier(record)}
+          {formatDocumentLabel(record, formatDate)}
         </AppText>
         {conflictReason && <Badge tone="error" label={t('labels.conflict')} />}
         {isProvisional && !conflictReason && (

@@ -10,7 +10,8 @@ import {
 } from '../../../features/printQueueSlice';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useAppStore';
 import {useErrorMessages} from '../../../hooks/useErrorMessages';
-import {getDocumentIdentifier} from '../../../printing/documents/documentRecord';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {formatDocumentLabel} from '../../../printing/documents/documentRecord';
 import {getJobKey} from '../../../services/printJob.service';
 import {createStylesHook, RADII, SPACING} from '../../../theme';
 import {usePrinterErrorAction} from '../../printer/usePrinterErrorAction';
@@ -18,6 +19,7 @@ import {useShareAction} from '../useShareAction';
 
 function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
   const {t} = useTranslation();
+  const {formatDate} = useFormatters();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const {getErrorMessage} = useErrorMessages();
@@ -31,7 +33,7 @@ function FailedJobNotice({job: {request, error}}: {job: PrintJob}): ReactNode {
         <Column isFlexible accessible role="alert" aria-live="polite">
           <AppText size="small" isBold color="errorText">
             {copy
-              ? t('receipt.notPrinted', {identifier: getDocumentIdentifier(copy.record)})
+              ? t('receipt.notPrinted', {identifier: formatDocumentLabel(copy.record, formatDate)})
               : t('receipt.jobStatus.failed')}
           </AppText>
           {error && (
