@@ -1,4 +1,6 @@
 import {addDevice, sellUnit} from '../../dev/devices';
+import {getDeviceState} from '../../src/database/deviceState';
+import {setUpShop} from '../support/fakeShop';
 import {
   interceptRequests,
   loseNextResponse,
@@ -72,4 +74,58 @@ test('a page of a server that states no payload version is not stored', async ()
   await expect(otherDevice.syncNow()).rejects.toMatchObject({code: 'server_outdated'});
 
   expect(await otherDevice.listRows('sales')).toEqual([]);
+});
+
+describe('an empty page', () => {
+  const MINUTE_MS = 60_000;
+  let device;
+  let serverClock;
+
+  function advanceTime(durationMs: number) {
+    serverClock.advanceTime(durationMs);
+    device.clock.advanceTime(durationMs);
+  }
+
+  beforeEach(async () => {
+    ({device, serverClock} = await setUpShop());
+    // The last stored page is from the start of a minute.
+    advanceTime(MINUTE_MS - (serverClock.getCurrentTime().getTime() % MINUTE_MS));
+    await device.syncNow();
+  });
+
+  test('writes nothing in the minute of the last stored page', async () => {
+    const onChange = jest.fn();
+    device.session.database.subscribeToChanges(onChange);
+    advanceTime(MINUTE_MS / 2);
+
+    await device.syncNow();
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('stores the server time in a later minute', async () => {
+    advanceTime(MINUTE_MS);
+
+    await device.syncNow();
+
+    const serverTime = serverClock.getCurrentTime();
+    expect(await getDeviceState(device.session.database.orm)).toMatchObject({
+      lastSyncedAt: serverTime.toISOString(),
+      lastServerTimeMs: serverTime.getTime(),
+    });
+  });
+
+  test.each([
+    [5, 'trusted'],
+    [60, 'suspect'],
+  ])('stores a new clock offset of %d minutes as %s', async (minuteCount, expectedStatus) => {
+    device.clock.advanceTime(minuteCount * MINUTE_MS);
+
+    await device.syncNow();
+
+    expect(await getDeviceState(device.session.database.orm)).toMatchObject({
+      clockOffsetMs: minuteCount * MINUTE_MS,
+      clockStatus: expectedStatus,
+    });
+  });
 });

@@ -6,6 +6,7 @@ import {
   type ChangesPage,
   type TableChanges,
 } from '@torit/domain';
+import {isSameMinute} from 'date-fns/isSameMinute';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {outbox} from '../database/schema';
 import {deleteRows, replaceRows} from '../database/serverRows';
@@ -64,6 +65,17 @@ async function applyChanges(orm: Orm, changes: TableChanges[]): Promise<void> {
   }
 }
 
+/** Returns whether `page` would only move `state.lastSyncedAt` within its minute, which no screen shows. */
+function isRedundantPage(state: DownloadState, page: ChangesPage): boolean {
+  return (
+    page.cursor === state.pullCursor &&
+    !isDownloadRunning(state) &&
+    page.withheldFieldGroups.join() === state.withheldFieldGroups.join() &&
+    state.lastSyncedAt !== null &&
+    isSameMinute(state.lastSyncedAt, page.serverTime)
+  );
+}
+
 /** Stores the next page with its cursors. `isComplete` means that nothing is left to pull or push. */
 export async function pullNextPage(
   database: ShopDatabase,
@@ -79,9 +91,9 @@ export async function pullNextPage(
   assertCurrentPage(page);
 
   return database.runTransaction(async orm => {
-    const nextState = advanceDownload(await getDeviceState(orm), page);
+    const state = await getDeviceState(orm);
+    const nextState = advanceDownload(state, page);
     const isLastPage = nextState.pullCursor >= page.latestVersion && !isDownloadRunning(nextState);
-    await clock.saveState(orm);
     await dropFieldGroups(orm, page.withheldFieldGroups);
     await applyChanges(orm, page.changes);
     if (await hasUnverifiedRows(orm)) {
@@ -91,11 +103,15 @@ export async function pullNextPage(
       }
     }
     await saveJournalUpdate(orm, page.journalUpdate);
-    await updateDeviceState(orm, {
-      ...nextState,
-      withheldFieldGroups: page.withheldFieldGroups,
-      ...(isLastPage && {lastSyncedAt: page.serverTime}),
-    });
+    // A transaction without a write flushes nothing to disk and invalidates no query.
+    if (!isRedundantPage(state, page) || clock.hasChangedSince(state)) {
+      await clock.saveState(orm);
+      await updateDeviceState(orm, {
+        ...nextState,
+        withheldFieldGroups: page.withheldFieldGroups,
+        ...(isLastPage && {lastSyncedAt: page.serverTime}),
+      });
+    }
     return {isComplete: isLastPage && (await isOutboxEmpty(orm))};
   });
 }

@@ -105,6 +105,9 @@ async function pushBatch(
  */
 export async function pushOutbox(database: ShopDatabase, apiClient: ApiClient): Promise<void> {
   const lastQueueIndex = await getLastQueueIndex(database.orm);
+  if (lastQueueIndex === 0) {
+    return;
+  }
   let maxOperationCount: number = LIMITS.pushOperationCount;
   let afterQueueIndex = 0;
   let storageError: unknown = null;

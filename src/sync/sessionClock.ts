@@ -75,6 +75,14 @@ export class SessionClock implements Clock {
     return this.state;
   }
 
+  /** Returns whether the status differs from `storedState`, or the offset by more than jitter. */
+  hasChangedSince(storedState: ClockState): boolean {
+    return (
+      this.state.clockStatus !== storedState.clockStatus ||
+      Math.abs(this.state.clockOffsetMs - storedState.clockOffsetMs) > CLOCK_JITTER_MS
+    );
+  }
+
   saveState(orm: Orm): Promise<void> {
     return updateDeviceState(orm, this.state);
   }
