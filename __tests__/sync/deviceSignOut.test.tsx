@@ -52,8 +52,8 @@ async function listNonEmptyTables() {
 }
 
 function refuseRequests(route, code, requestCount) {
-  const respond = async () => Response.json({code}, {status: API_ERROR_STATUSES[code]});
-  interceptRequests(device, route, respond, requestCount);
+  const buildErrorResponse = async () => Response.json({code}, {status: API_ERROR_STATUSES[code]});
+  interceptRequests(device, route, buildErrorResponse, requestCount);
 }
 
 describe('a device that an owner signs out', () => {
