@@ -92,6 +92,30 @@ function recordOperation(
   }
 }
 
+/** After an unnoticed restore, a collection can precede its sale. The server then defers it. */
+function orderCollectionsAfterSales(
+  results: SimulationContext['serverResults'],
+): SimulationContext['serverResults'] {
+  const operations = results.map(parseOperation);
+  const planIds = operations.map(({operationType, payload}) =>
+    operationType === 'sale.create' ? deriveEmiPlanId(payload.id) : null,
+  );
+  const saleIndexesByCollectionId = new Map<string, number>();
+  for (const {operationType, payload} of operations) {
+    if (operationType === 'collection.create') {
+      const saleIndexes = payload.emiPlanIds.map(emiPlanId => planIds.indexOf(emiPlanId));
+      saleIndexesByCollectionId.set(payload.id, Math.max(...saleIndexes));
+    }
+  }
+  return operations
+    .map(({payload}, index) => {
+      const saleIndex = 'id' in payload ? saleIndexesByCollectionId.get(payload.id) : undefined;
+      return {result: results[index], sortIndex: Math.max(index, (saleIndex ?? -1) + 1)};
+    })
+    .sort((left, right) => left.sortIndex - right.sortIndex)
+    .map(({result}) => result);
+}
+
 /** Yields one message for each phone number with several customers or with a wrong balance. */
 export function* checkBalances(
   tables: Tables,
@@ -99,7 +123,7 @@ export function* checkBalances(
 ): Generator<string> {
   const record: BalanceRecord = new Map();
   const recordedIds = new Set<string>();
-  for (const result of serverResults) {
+  for (const result of orderCollectionsAfterSales(serverResults)) {
     if (result.status !== 'rejected' && !recordedIds.has(result.operationId)) {
       recordedIds.add(result.operationId);
       recordOperation(record, parseOperation(result), result.createdAt, tables);
