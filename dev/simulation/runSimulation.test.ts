@@ -2,6 +2,8 @@ import type {Store} from '../../server/src/store/store';
 import {runSimulation} from './runSimulation';
 import {startServerCluster} from './servers';
 
+const SEED_WITH_RESENT_SALE = 3;
+
 let cluster;
 
 afterEach(() => cluster.close());
@@ -40,7 +42,7 @@ test('a seed reproduces its run', async () => {
 test('fails when deduplication is disabled', async () => {
   cluster = await startServerCluster(corruptInserts('operationResults', () => []));
 
-  const {violations} = await runSimulation(cluster, 1);
+  const {violations} = await runSimulation(cluster, SEED_WITH_RESENT_SALE);
 
   expect(violations).toContainEqual(expect.stringMatching(/^sale.create .* already_exists$/));
 });
