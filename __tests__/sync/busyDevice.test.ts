@@ -52,14 +52,12 @@ describe('a device with a backlog of five pages that sells during every request'
   test('uploads its photos meanwhile', async () => {
     const {database, photoUploader} = busyDevice.session;
     const id = generateId();
-    await database.orm
-      .insert(photos)
-      .values({
-        id,
-        photoType: 'product',
-        isUploaded: false,
-        jpeg: Buffer.from(SAMPLE_JPEG_BASE64, 'base64'),
-      });
+    await database.orm.insert(photos).values({
+      id,
+      photoType: 'product',
+      isUploaded: false,
+      jpeg: Buffer.from(SAMPLE_JPEG_BASE64, 'base64'),
+    });
 
     await syncWhileSelling();
     await photoUploader.waitUntilIdle();
