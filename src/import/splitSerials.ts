@@ -20,9 +20,10 @@ function splitLine(line: string): string[] {
   if (imeis?.every(isValidImei)) {
     return imeis;
   }
-  const words = line.trim().split(/\s+/).map(normalizeSerial);
-  const isList = words.some(hasImeiFormat) || words.every(word => WHOLE_SERIAL_PATTERN.test(word));
-  return isList ? words.filter(word => !LABEL_PATTERN.test(word)) : [serial];
+  const tokens = line.trim().split(/\s+/).map(normalizeSerial);
+  const isList =
+    tokens.some(hasImeiFormat) || tokens.every(token => WHOLE_SERIAL_PATTERN.test(token));
+  return isList ? tokens.filter(token => !LABEL_PATTERN.test(token)) : [serial];
 }
 
 /** Returns the normalized serials of a typed, scanned or pasted `text`. */
