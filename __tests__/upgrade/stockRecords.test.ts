@@ -1,7 +1,8 @@
-import {deriveSaleLineId} from '@torit/domain';
+import {deriveSaleLineId, deriveStockUnitId} from '@torit/domain';
 import {eq} from 'drizzle-orm';
+import {openDeviceSession} from '../../dev/devices';
 import {outbox} from '../../src/database/schema';
-import {openReleasedDevice, RELEASED_IDS} from '../support/releasedDevice';
+import {openReleasedDevice, RELEASED_IDS, restoreReleasedDevice} from '../support/releasedDevice';
 import {setUpUpgradedShop} from '../support/releasedServer';
 
 const {products, sales} = RELEASED_IDS;
@@ -19,6 +20,31 @@ test('a queued adjustment of 18 pieces by -1 becomes a count of 17', async () =>
   const rows = await orm.select().from(outbox).where(eq(outbox.operationType, 'stock.adjustBulk'));
 
   expect(rows).toMatchObject([{payload: {countedPieceCount: 17}}]);
+});
+
+test.each([
+  ['stock.writeOffUnit', {serial: 'R5'}],
+  ['stock.restockUnit', {serial: 'A1'}],
+  ['rma.create', {serial: 'A4'}],
+  ['sale.resolve', {unitReplacements: [expect.objectContaining({serial: 'A7'})]}],
+])('a queued %s gains the serial of its unit', async (operationType, expectedFields) => {
+  const {orm} = offlineDevice.session.database;
+
+  const rows = await orm.select().from(outbox).where(eq(outbox.operationType, operationType));
+
+  expect(rows.map(row => row.payload)).toContainEqual(expect.objectContaining(expectedFields));
+});
+
+test('a queued replacement gains the serial of its unit', async () => {
+  const unitId = deriveStockUnitId(RELEASED_IDS.businessId, 'A7');
+  const device = await restoreReleasedDevice('ownerDevice', undefined, sql =>
+    sql.replace('"replacementUnitId":null', `"replacementUnitId":"${unitId}"`),
+  );
+  const {orm} = (await openDeviceSession(device)).session.database;
+
+  const rows = await orm.select().from(outbox).where(eq(outbox.operationType, 'rma.transition'));
+
+  expect(rows).toMatchObject([{payload: {replacementSerial: 'A7'}}]);
 });
 
 test('the converted count syncs with the same difference', async () => {

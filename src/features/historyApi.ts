@@ -1,6 +1,12 @@
 import type {PageRange} from '../services/pagination';
 import {copySaleToCart} from '../services/saleCopy.service';
 import {
+  changeSaleUnit,
+  resolveSale,
+  type ResolutionRequest,
+  type UnitChangeRequest,
+} from '../services/saleCorrection.service';
+import {
   getSaleDetail,
   listSales,
   type SaleDetail,
@@ -19,6 +25,8 @@ export const {
   useGetSaleDetailQuery,
   useReturnSaleMutation,
   useVoidSaleMutation,
+  useChangeSaleUnitMutation,
+  useResolveSaleMutation,
 } = api.injectEndpoints({
   endpoints: builder => ({
     listSales: builder.infiniteQuery<SaleSummary[], SaleFilter, PageRange>({
@@ -57,6 +65,10 @@ export const {
     }),
     returnSale: builder.mutation<string, ReturnRequest>({queryFn: createQueryFn(returnSale)}),
     voidSale: builder.mutation<void, VoidRequest>({queryFn: createQueryFn(voidSale)}),
+    changeSaleUnit: builder.mutation<void, UnitChangeRequest>({
+      queryFn: createQueryFn(changeSaleUnit),
+    }),
+    resolveSale: builder.mutation<void, ResolutionRequest>({queryFn: createQueryFn(resolveSale)}),
   }),
 });
 

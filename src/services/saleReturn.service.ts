@@ -1,8 +1,8 @@
 import {
   generateId,
+  getHeldUnits,
   getReturnVatIdentity,
   isReturnBlockedByConflict,
-  listHeldUnitIds,
   listSaleLines,
   OperationRejectedError,
   requireRow,
@@ -30,10 +30,10 @@ export async function returnSale(session: ShopSession, request: ReturnRequest): 
     }
     const header = await issueDocumentHeader(orm, session, 'creditNote', createdAt);
     const seller = {...header.seller, ...getReturnVatIdentity(sale.seller, header.seller)};
-    const heldUnitIds = await listHeldUnitIds(store, saleId);
+    const heldUnits = await getHeldUnits(store, saleId);
     return {
       operationType: 'sale.return',
-      payload: {...header, ...request, id: creditNoteId, seller, heldUnitIds},
+      payload: {...header, ...request, id: creditNoteId, seller, ...heldUnits},
     };
   });
   return creditNoteId;

@@ -39,7 +39,7 @@ export {canCorrectPayment} from './operations/sales/correctPayment';
 export * from './operations/sales/emiPlans';
 export * from './operations/sales/paymentRules';
 export {resolutionSchema} from './operations/sales/resolveSale';
-export {getRestockStatus, listHeldUnitIds} from './operations/sales/restockLines';
+export {getHeldUnits, getRestockStatus} from './operations/sales/restockLines';
 export * from './operations/sales/returnSale';
 export * from './operations/sales/salePayload';
 export * from './operations/sales/saleRows';

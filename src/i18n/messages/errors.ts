@@ -68,6 +68,8 @@ export const errors = defineMessages({
     corrected_trx_id_used: 'Another payment has this transaction ID',
     sale_has_customer: 'This sale already has a customer',
     unit_not_changed: 'The sale or the unit has just changed. Check the sale again',
+    duplicate_serial_corrected:
+      'Another phone received this serial first. Receive your unit with its right serial',
     sold_unit_changed:
       'This unit has just been sold, moved or corrected. Remove it and scan it again',
     credit_exceeded: 'This exchange credit has already been used or paid out',
@@ -151,6 +153,8 @@ export const errors = defineMessages({
     corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে',
     sale_has_customer: 'এই বিক্রিতে আগেই ক্রেতার নাম আছে',
     unit_not_changed: 'বিক্রি বা সেটটি এইমাত্র বদলে গেছে। বিক্রিটি আবার দেখুন',
+    duplicate_serial_corrected:
+      'অন্য ফোন থেকে এই সিরিয়াল আগে স্টকে তোলা হয়েছে। আপনার সেটটি সঠিক সিরিয়ালে স্টকে তুলুন',
     sold_unit_changed:
       'সেটটি এইমাত্র বিক্রি হয়েছে, বা এর শাখা বা তথ্য বদলেছে। বাদ দিয়ে আবার স্ক্যান করুন',
     credit_exceeded: 'এক্সচেঞ্জের এই টাকা আগেই ব্যবহার করা বা দিয়ে দেওয়া হয়েছে',

@@ -129,6 +129,8 @@ export const sync = defineMessages({
         sale_has_customer: 'This customer was not added, because another phone had added another.',
         unit_not_changed:
           'The sale was not changed to this unit, because another phone had changed the sale or the unit.',
+        duplicate_serial_corrected:
+          'Two phones received this serial, and one then corrected it. Each serial is now a unit.',
         sold_unit_changed: 'One phone sold this unit while another moved or corrected it.',
         credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
         unverified_author:
@@ -193,6 +195,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'Search for this ID in History, and correct the sale that is wrong.',
         sale_has_customer: 'Open the sale, and ask both staff members who the buyer was.',
         unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
+        duplicate_serial_corrected:
+          'Check that the shop has or had a unit with this serial. If not, write it off.',
         sold_unit_changed:
           'Compare the model and serial on the receipt with the unit’s history, and check that it is on no branch’s shelf.',
         credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
@@ -410,6 +414,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'এই ট্রানজেকশন আইডি অন্য পেমেন্টে আছে, তাই পেমেন্ট বদলানো হয়নি।',
         sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
         unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা সেটটি আগেই বদলেছে, তাই বিক্রিতে এই সেট বসেনি।',
+        duplicate_serial_corrected:
+          'দুই ফোন থেকে এই সিরিয়াল স্টকে তোলা হয়েছে, পরে একটি থেকে সংশোধন হয়েছে। এখন দুই সিরিয়ালে দুটি সেট আছে।',
         sold_unit_changed:
           'এক ফোন থেকে সেটটি বিক্রি হয়েছে, আর অন্য ফোন থেকে এর শাখা বা তথ্য বদলানো হয়েছে।',
         credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
@@ -465,6 +471,8 @@ export const sync = defineMessages({
         corrected_trx_id_used: 'বিক্রির খাতায় এই আইডি খুঁজুন, আর যে বিক্রিতে ভুল আছে সেটি ঠিক করুন।',
         sale_has_customer: 'বিক্রিটি খুলে দেখুন, আর দুই কর্মীকে জিজ্ঞেস করুন ক্রেতা কে ছিলেন।',
         unit_not_changed: 'ক্রেতার কাছে কোন সেট আছে জেনে নিন, দরকার হলে আবার বদলান।',
+        duplicate_serial_corrected:
+          'এই সিরিয়ালের সেট দোকানে আছে বা ছিল কি না দেখুন। না থাকলে স্টক থেকে বাদ দিন।',
         sold_unit_changed:
           'রসিদের মডেল ও সিরিয়াল সেটের ইতিহাসের সঙ্গে মিলিয়ে নিন। কোনো শাখার তাকে এটি রয়ে গেছে কি না দেখুন।',
         credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',

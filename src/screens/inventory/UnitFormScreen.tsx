@@ -70,7 +70,7 @@ function UnitForm({initialUnit}: {initialUnit: StockUnit}): ReactNode {
       if (hasFieldChanges(changes)) {
         await commitOperation({
           operationType: 'stock.correctUnit',
-          payload: {stockUnitId: unit.id, changes},
+          payload: {stockUnitId: unit.id, previousUnit: unit, changes},
         }).unwrap();
         showToast(t('common.saved'));
       }

@@ -1,19 +1,16 @@
 import type {OperationPayload} from '@torit/domain';
 import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../context/ToastContext';
-import {useCommitOperationMutation} from '../../features/operationApi';
+import {useResolveSaleMutation} from '../../features/historyApi';
 
 type Corrections = Omit<OperationPayload<'sale.resolve'>, 'saleId'>;
 
 export function useResolveSale(saleId: string): (corrections: Corrections) => Promise<void> {
   const {t} = useTranslation();
   const showToast = useShowToast();
-  const [commitOperation] = useCommitOperationMutation();
+  const [resolveSale] = useResolveSaleMutation();
   return async corrections => {
-    await commitOperation({
-      operationType: 'sale.resolve',
-      payload: {...corrections, saleId},
-    }).unwrap();
+    await resolveSale({...corrections, saleId}).unwrap();
     showToast(t('sync.conflict.resolved'));
   };
 }

@@ -53,7 +53,7 @@ export function ClaimIntakeScreen({route, navigation}: RootScreenProps<'ClaimInt
   const unit = candidatesQuery.data?.length === 1 ? candidatesQuery.data[0].unit : null;
   const unitSubject =
     unit?.status === 'sold' && unit.currentSaleId !== null
-      ? {stockUnitId: unit.id, saleId: unit.currentSaleId}
+      ? {stockUnitId: unit.id, serial: unit.serial, saleId: unit.currentSaleId}
       : null;
   const {soldSubject, warrantyUntil = null} = {
     serial: {soldSubject: unitSubject, warrantyUntil: unit?.warrantyUntil},

@@ -21,7 +21,7 @@ export interface LineSelection {
 
 function buildSubject({sale, line, unit}: ClaimableLine, pieceCount: number): ClaimSubject {
   return unit
-    ? {saleId: sale.id, stockUnitId: unit.id}
+    ? {saleId: sale.id, stockUnitId: unit.id, serial: unit.serial}
     : {saleId: sale.id, saleLineId: line.id, pieceCount};
 }
 

@@ -6,6 +6,7 @@ import {useCommitOperationMutation} from '../../features/operationApi';
 interface StepFields {
   status: ClaimStep;
   replacementUnitId?: string;
+  replacementSerial?: string;
   replacementBranchId?: string;
 }
 

@@ -32,6 +32,7 @@ export const CONFLICT_REASONS = [
   'unit_not_changed',
   'credit_exceeded',
   'sold_unit_changed',
+  'duplicate_serial_corrected',
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 

@@ -3,8 +3,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Sheet, SubmitButton} from '../../../components';
 import {ReplacementUnitPicker} from '../../../components/stock/ReplacementUnitPicker';
+import {useShowToast} from '../../../context/ToastContext';
+import {useChangeSaleUnitMutation} from '../../../features/historyApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useSaveCorrection} from '../useSaveCorrection';
 
 interface ChangeUnitSheetProps {
   line: SaleLine;
@@ -14,19 +15,19 @@ interface ChangeUnitSheetProps {
 
 export function ChangeUnitSheet({line, branchId, onClose}: ChangeUnitSheetProps): ReactNode {
   const {t} = useTranslation();
-  const saveCorrection = useSaveCorrection(onClose);
+  const showToast = useShowToast();
+  const [changeSaleUnit] = useChangeSaleUnitMutation();
   const [stockUnitId, setStockUnitId] = useState('');
-  const saveAction = useAsyncAction(() =>
-    saveCorrection({
-      operationType: 'sale.changeUnit',
-      payload: {
-        saleId: line.saleId,
-        saleLineId: line.id,
-        previousUnitId: line.stockUnitId ?? '',
-        stockUnitId,
-      },
-    }),
-  );
+  const saveAction = useAsyncAction(async () => {
+    await changeSaleUnit({
+      saleId: line.saleId,
+      saleLineId: line.id,
+      previousUnitId: line.stockUnitId ?? '',
+      stockUnitId,
+    }).unwrap();
+    showToast(t('history.correct.saved'));
+    onClose();
+  });
   return (
     <Sheet
       title={t('history.correct.unit')}

@@ -65,7 +65,7 @@ export function RestockSheet({detail: {unit, events}, onClose}: RestockSheetProp
       }
       await commitOperation({
         operationType: 'stock.restockUnit',
-        payload: {stockUnitId: unit.id, reason: values.reason, resaleTerms},
+        payload: {stockUnitId: unit.id, serial: unit.serial, reason: values.reason, resaleTerms},
       }).unwrap();
       showToast(t('common.saved'));
       onClose();

@@ -25,7 +25,7 @@ export function WriteOffSheet({unit, onClose}: WriteOffSheetProps): ReactNode {
     form.handleSubmit(async ({reason}) => {
       await commitOperation({
         operationType: 'stock.writeOffUnit',
-        payload: {stockUnitId: unit.id, reason},
+        payload: {stockUnitId: unit.id, serial: unit.serial, reason},
       }).unwrap();
       showToast(t('common.saved'));
       onClose();

@@ -44,7 +44,9 @@ export function ClaimStepSheet({record, step, onClose}: ClaimStepSheetProps): Re
         productId={product.id}
         isBusy={submission.isPending}
         error={submission.error}
-        onConfirm={replacementUnitId => submission.runAction({status: step, replacementUnitId})}
+        onConfirm={({id, serial}) =>
+          submission.runAction({status: step, replacementUnitId: id, replacementSerial: serial})
+        }
         onClose={onClose}
       />
     );

@@ -1,3 +1,4 @@
+import type {StockUnit} from '@torit/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
@@ -24,7 +25,7 @@ interface ReplacementSheetProps {
   productId: string;
   isBusy: boolean;
   error: unknown;
-  onConfirm(replacementUnitId: string): void;
+  onConfirm(replacement: StockUnit): void;
   onClose(): void;
 }
 
@@ -56,7 +57,7 @@ export function ReplacementSheet({
   function confirmReplacement(): void {
     setIsConfirmingExpiry(false);
     if (selectedUnit) {
-      onConfirm(selectedUnit.id);
+      onConfirm(selectedUnit);
     }
   }
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {StockUnit} from '../../entities/inventory';
 import type {Sale, SaleLine} from '../../entities/sales';
 import {calculateWarrantyUntil} from '../../service/warranty';
-import {idSchema} from '../../validation/fields';
+import {idSchema, serialSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
 import {
@@ -13,7 +13,13 @@ import {
   type OperationIssue,
 } from '../outcome';
 import {getUnitCost} from '../stock/stockCosts';
-import {markUnitSold, NO_SALE_LINK, settleUnitConflict, updateUnit} from '../stock/stockUnits';
+import {
+  markUnitSold,
+  NO_SALE_LINK,
+  resolveUnit,
+  settleUnitConflict,
+  updateUnit,
+} from '../stock/stockUnits';
 import {requireRow, type TenantStore} from '../tenantStore';
 import {endConflictIfResolved, recordCorrection} from './saleRows';
 
@@ -103,11 +109,14 @@ export const changeSaleUnitOperation = defineOperation({
     saleLineId: idSchema,
     /** The line's unit as the device knew it. */
     previousUnitId: idSchema,
+    previousSerial: serialSchema.optional(),
     stockUnitId: idSchema,
+    serial: serialSchema.optional(),
   }),
-  async applyPayload(context, {saleId, saleLineId, previousUnitId, stockUnitId}) {
+  async applyPayload(context, payload) {
     const {store} = context;
-    const unit = await store.getRow('stockUnits', stockUnitId);
+    const {saleId, saleLineId, previousUnitId, previousSerial, stockUnitId} = payload;
+    const unit = await resolveUnit(store, payload);
     if (!unit) {
       return deferOperation({tableName: 'stockUnits', rowId: stockUnitId});
     }
@@ -116,7 +125,7 @@ export const changeSaleUnitOperation = defineOperation({
       return deferOperation({tableName: 'sales', rowId: saleId}, {detail: unit.serial});
     }
     const line = await requireRow(store, 'saleLines', saleLineId);
-    if (line.stockUnitId === stockUnitId && unit.currentSaleLineId === saleLineId) {
+    if (line.stockUnitId === unit.id && unit.currentSaleLineId === saleLineId) {
       return APPLIED;
     }
     const heldUnits = await store.findRows('stockUnits', 'currentSaleId', saleId);
@@ -124,7 +133,7 @@ export const changeSaleUnitOperation = defineOperation({
     const isLineInConflict = line.hasConflict && sale.syncState === 'conflict';
     const isLineChangeable =
       line.saleId === saleId &&
-      line.stockUnitId === previousUnitId &&
+      (line.stockUnitId === previousUnitId || line.serial === previousSerial) &&
       (isLineInConflict || canChangeUnit(line, heldUnits));
     if (!isLineChangeable || unit.status !== 'in_stock') {
       return createOutcome([await createUnitIssue(store, 'unit_not_changed', unit)]);

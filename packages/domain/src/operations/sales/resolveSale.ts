@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Payment} from '../../entities/payments';
 import type {Sale, SaleLine} from '../../entities/sales';
-import {idSchema, trxIdSchema} from '../../validation/fields';
+import {idSchema, serialSchema, trxIdSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
 import {createOutcome, OperationRejectedError, type OperationIssue} from '../outcome';
@@ -15,7 +15,7 @@ import {endSaleConflict, listSaleLines, listSalePayments} from './saleRows';
 export const resolutionSchema = z.object({
   saleId: idSchema,
   unitReplacements: z
-    .array(z.object({saleLineId: idSchema, stockUnitId: idSchema}))
+    .array(z.object({saleLineId: idSchema, stockUnitId: idSchema, serial: serialSchema.optional()}))
     .max(LIMITS.cartLineCount),
   trxIdCorrections: z
     .array(z.object({paymentId: idSchema, trxId: trxIdSchema}))
@@ -38,7 +38,7 @@ async function replaceLineUnit(
       line.serial,
     );
   }
-  const unit = await requireInStockUnit(context.store, replacement.stockUnitId);
+  const unit = await requireInStockUnit(context.store, replacement);
   return assignLineUnit(context, sale, line, unit);
 }
 

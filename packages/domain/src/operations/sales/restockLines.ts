@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {StockUnit} from '../../entities/inventory';
 import type {SaleLine} from '../../entities/sales';
-import {idSchema} from '../../validation/fields';
+import {idSchema, serialSchema} from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import type {OperationContext} from '../definition';
 import {createUnitIssue, describeLineItem} from '../issues';
@@ -18,8 +18,13 @@ import {isBulkStockLine, recordMovements, type MovementFields} from '../stock/bu
 import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
 import type {TenantStore} from '../tenantStore';
 
-/** The units that the customer held according to the device: `listHeldUnitIds`. */
-export const heldUnitIdsSchema = z.array(idSchema).max(LIMITS.cartLineCount);
+/** The units that the customer held according to the device: `getHeldUnits`. */
+export const heldUnitsSchema = z.object({
+  heldUnitIds: z.array(idSchema).max(LIMITS.cartLineCount),
+  heldSerials: z.array(serialSchema).max(LIMITS.cartLineCount).optional(),
+});
+
+type HeldUnits = z.output<typeof heldUnitsSchema>;
 
 export interface ReturnedLine {
   saleLine: SaleLine;
@@ -27,11 +32,10 @@ export interface ReturnedLine {
   isFaulty: boolean;
 }
 
-export interface RestockSource {
+export interface RestockSource extends HeldUnits {
   saleId: string;
   /** The branch that takes the goods back. */
   branchId: string;
-  heldUnitIds: string[];
 }
 
 interface RestockEvent {
@@ -40,9 +44,9 @@ interface RestockEvent {
   note?: string;
 }
 
-export async function listHeldUnitIds(store: TenantStore, saleId: string): Promise<string[]> {
+export async function getHeldUnits(store: TenantStore, saleId: string): Promise<HeldUnits> {
   const units = await store.findRows('stockUnits', 'currentSaleId', saleId);
-  return units.map(unit => unit.id);
+  return {heldUnitIds: units.map(unit => unit.id), heldSerials: units.map(unit => unit.serial)};
 }
 
 /** Returns the status of a unit that is taken back. One under a claim stays out of stock. */
@@ -52,7 +56,7 @@ export function getRestockStatus(unit: StockUnit, isFaulty: boolean): 'returned'
 
 async function releaseUnits(
   context: OperationContext,
-  {saleId, branchId, heldUnitIds}: RestockSource,
+  {saleId, branchId, heldUnitIds, heldSerials = []}: RestockSource,
   lines: ReturnedLine[],
   event: RestockEvent,
 ): Promise<OperationIssue[]> {
@@ -71,7 +75,11 @@ async function releaseUnits(
         amountMinor: saleLine.totalMinor,
         items: [describeLineItem(line)],
       });
-    } else if (unit.id === saleLine.stockUnitId || heldUnitIds.includes(unit.id)) {
+    } else if (
+      unit.id === saleLine.stockUnitId ||
+      heldUnitIds.includes(unit.id) ||
+      heldSerials.includes(unit.serial)
+    ) {
       const status = getRestockStatus(unit, isFaulty);
       await updateUnit(context, unit.id, {...NO_SALE_LINK, status, branchId}, event);
       await cancelClaims(context, selectUnitClaims(openClaims, unit.id), 'refunded');

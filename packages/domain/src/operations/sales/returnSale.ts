@@ -20,7 +20,7 @@ import {assertNewRow, type TenantStore} from '../tenantStore';
 import {issueCreditNote} from './creditNotes';
 import {cancelEmiPlan, findEmiPlan, refreshPlan} from './emiPlans';
 import {checkRefundAmount, refundSchema} from './refundRules';
-import {heldUnitIdsSchema, type ReturnedLine} from './restockLines';
+import {heldUnitsSchema, type ReturnedLine} from './restockLines';
 import {provisionalNumberSchema, sellerSnapshotSchema} from './salePayload';
 import {endSaleConflict, listSaleLines, listSalePayments, needsResolution} from './saleRows';
 
@@ -38,7 +38,7 @@ const returnPayloadSchema = z.object({
       refunds => refunds.length === 1 || refunds.every(({method}) => method !== 'credit'),
       'a credit excludes any other refund',
     ),
-  heldUnitIds: heldUnitIdsSchema,
+  ...heldUnitsSchema.shape,
   lines: z
     .array(z.object({saleLineId: idSchema, qty: lineQuantitySchema, isFaulty: z.boolean()}))
     .min(1)

@@ -20,7 +20,7 @@ import type {TenantStore} from '../tenantStore';
 import {issueCreditNote} from './creditNotes';
 import {cancelEmiPlan} from './emiPlans';
 import {checkRefundAmount, refundSchema} from './refundRules';
-import {heldUnitIdsSchema, listHeldUnitIds, restockLines, type ReturnedLine} from './restockLines';
+import {getHeldUnits, heldUnitsSchema, restockLines, type ReturnedLine} from './restockLines';
 import {endSaleConflict, listSaleLines} from './saleRows';
 
 const MAX_REVERSED_PAYMENT_COUNT = 500;
@@ -38,7 +38,7 @@ const voidPayloadSchema = z.object({
       payments => new Set(payments.map(({id}) => id)).size === payments.length,
       'payments repeat an id',
     ),
-  heldUnitIds: heldUnitIdsSchema,
+  ...heldUnitsSchema.shape,
 });
 
 type VoidPayload = z.output<typeof voidPayloadSchema>;
@@ -59,7 +59,7 @@ export async function buildVoidPayload(
     .flatMap(({id, method, amountMinor}) =>
       isTenderMethod(method) ? {id, method, amountMinor} : [],
     );
-  return {...fields, payments, heldUnitIds: await listHeldUnitIds(store, fields.saleId)};
+  return {...fields, payments, ...(await getHeldUnits(store, fields.saleId))};
 }
 
 /** Returns why a device refuses to void `sale` on the Dhaka date `date`, or null if it does not. */

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {getDhakaDate} from '../../dates/dhakaTime';
+import type {StockUnit} from '../../entities/inventory';
 import type {Sale, SaleLine} from '../../entities/sales';
 import {isWarrantyValid} from '../../service/warranty';
 import {
@@ -11,6 +12,7 @@ import {
   noteSchema,
   photoIdsSchema,
   serialInputSchema,
+  serialSchema,
 } from '../../validation/fields';
 import {LIMITS} from '../../validation/limits';
 import {defineOperation, type OperationContext} from '../definition';
@@ -22,8 +24,8 @@ import {
   type OperationIssue,
   type OperationOutcome,
 } from '../outcome';
-import {updateUnit} from '../stock/stockUnits';
-import {insertNewRow, requireRow} from '../tenantStore';
+import {resolveUnit, updateUnit} from '../stock/stockUnits';
+import {insertNewRow, requireRow, type TenantStore} from '../tenantStore';
 import {countClaimablePieces, createLineIssue, issueReplacementPieces} from './lineClaims';
 import {appendClaimStatus, listOpenClaims} from './openClaims';
 import {recordEarlierCharges} from './repairCharges';
@@ -42,7 +44,11 @@ export const outsideDeviceSchema = z.object({
   customerName: nameSchema,
   customerPhone: customerPhoneSchema,
 });
-const unitSubjectSchema = z.object({saleId: idSchema, stockUnitId: idSchema});
+const unitSubjectSchema = z.object({
+  saleId: idSchema,
+  stockUnitId: idSchema,
+  serial: serialSchema.optional(),
+});
 const lineSubjectSchema = z.object({
   saleId: idSchema,
   saleLineId: idSchema,
@@ -84,19 +90,32 @@ async function insertClaim(
   await recordEarlierCharges(store, payload.id);
 }
 
+/** The unit that the sale holds is the customer's, even if another unit has taken its serial. */
+async function findClaimedUnit(
+  store: TenantStore,
+  subject: z.output<typeof unitSubjectSchema>,
+): Promise<StockUnit | null> {
+  const unit = await resolveUnit(store, subject);
+  if (unit?.currentSaleId === subject.saleId) {
+    return unit;
+  }
+  const unitWithId = await store.getRow('stockUnits', subject.stockUnitId);
+  return unitWithId?.currentSaleId === subject.saleId ? unitWithId : unit;
+}
+
 async function openUnitClaim(
   context: OperationContext,
-  payload: z.output<typeof unitClaimSchema>,
+  {serial, ...payload}: z.output<typeof unitClaimSchema>,
 ): Promise<OperationOutcome> {
   const {store} = context;
-  const unit = await store.getRow('stockUnits', payload.stockUnitId);
+  const unit = await findClaimedUnit(store, {...payload, serial});
   if (!unit) {
     return deferOperation({tableName: 'stockUnits', rowId: payload.stockUnitId});
   }
   if (!(await store.hasRow('sales', 'id', payload.saleId))) {
     return deferOperation({tableName: 'sales', rowId: payload.saleId}, {detail: unit.serial});
   }
-  await insertClaim(context, payload, unit.warrantyUntil);
+  await insertClaim(context, {...payload, stockUnitId: unit.id}, unit.warrantyUntil);
   const issues = await checkReference(store, 'branches', payload.branchId, {detail: unit.serial});
   if (unit.currentSaleId !== payload.saleId) {
     issues.push(await createUnitIssue(store, 'unit_not_with_customer', unit));

@@ -3,7 +3,7 @@ import type {RmaClaim} from '../../entities/service';
 import type {OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
 import {OperationRejectedError, type OperationIssue} from '../outcome';
-import {NO_SALE_LINK, updateUnit} from '../stock/stockUnits';
+import {NO_SALE_LINK, resolveUnit, updateUnit} from '../stock/stockUnits';
 import {requireRow} from '../tenantStore';
 
 /** Returns the unit as it was, or null if it has already been replaced, refunded or bought back. */
@@ -37,10 +37,11 @@ async function takeFaultyUnit(
 export async function issueReplacement(
   context: OperationContext,
   claim: RmaClaim | null,
-  replacementUnitId: string,
+  reference: {stockUnitId: string; serial?: string},
 ): Promise<OperationIssue[]> {
   const {store} = context;
-  const replacement = await store.getRow('stockUnits', replacementUnitId);
+  const replacement = await resolveUnit(store, reference);
+  const replacementUnitId = replacement?.id ?? reference.stockUnitId;
   const faultyUnit = claim && (await takeFaultyUnit(context, claim, replacementUnitId));
   if (faultyUnit?.currentSaleLineId && replacement?.status !== 'in_stock') {
     // The line now holds no unit. Without the mark, a device would refuse to return it.

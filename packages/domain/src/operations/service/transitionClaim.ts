@@ -6,7 +6,7 @@ import {
   type RmaClaim,
 } from '../../entities/service';
 import {isClaimOpen, NEXT_CLAIM_STATUSES} from '../../service/warranty';
-import {idSchema} from '../../validation/fields';
+import {idSchema, serialSchema} from '../../validation/fields';
 import {defineOperation, type OperationContext} from '../definition';
 import {createUnitIssue} from '../issues';
 import {
@@ -27,6 +27,7 @@ const transitionSchema = z
     id: idSchema,
     status: z.enum(CLAIM_STEPS),
     replacementUnitId: idSchema.nullable(),
+    replacementSerial: serialSchema.optional(),
     /** The branch from whose stock bulk goods are replaced. */
     replacementBranchId: idSchema.optional(),
   })
@@ -120,10 +121,16 @@ async function applyStep(
 export const transitionClaimOperation = defineOperation({
   requiredRole: 'service_desk',
   payloadSchema: transitionSchema,
-  async applyPayload(context, {id, status, replacementUnitId, replacementBranchId}) {
+  async applyPayload(context, payload) {
+    const {id, status, replacementUnitId, replacementSerial, replacementBranchId} = payload;
     const claim = await context.store.getRow('rmaClaims', id);
     const issues: OperationIssue[] =
-      replacementUnitId === null ? [] : await issueReplacement(context, claim, replacementUnitId);
+      replacementUnitId === null
+        ? []
+        : await issueReplacement(context, claim, {
+            stockUnitId: replacementUnitId,
+            serial: replacementSerial,
+          });
     if (!claim) {
       return replacementUnitId === null
         ? deferOperation({tableName: 'rmaClaims', rowId: id})

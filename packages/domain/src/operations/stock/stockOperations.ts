@@ -24,13 +24,17 @@ import {
 } from '../outcome';
 import type {TenantStore} from '../tenantStore';
 import {getRecordedPieceCount, recordMovements, type MovementFields} from './bulkStock';
-import {findUnitBySerials, insertUnit, updateUnit} from './stockUnits';
+import {findUnitBySerials, insertUnit, resolveUnit, updateUnit} from './stockUnits';
 
 export const WRITE_OFF_SOURCE_STATUSES: UnitStatus[] = ['in_stock', 'returned'];
 export const RESTOCK_SOURCE_STATUSES: UnitStatus[] = ['returned', 'written_off'];
 
 const stockKeySchema = z.object({productId: idSchema, branchId: idSchema});
-const statusChangeSchema = z.object({stockUnitId: idSchema, reason: noteSchema});
+const statusChangeSchema = z.object({
+  stockUnitId: idSchema,
+  serial: serialSchema.optional(),
+  reason: noteSchema,
+});
 
 export const unitSerialsSchema = z.object({
   serial: serialSchema,
@@ -84,12 +88,12 @@ interface UnitStatusChange {
 /** Leaves a unit unchanged if a customer holds it or another device made the same change. */
 async function changeUnitStatus(
   context: OperationContext,
-  {stockUnitId, reason}: z.output<typeof statusChangeSchema>,
+  {stockUnitId, serial, reason}: z.output<typeof statusChangeSchema>,
   {sourceStatuses, status, eventType, otherChanges}: UnitStatusChange,
 ): Promise<OperationOutcome> {
-  const unit = await context.store.getRow('stockUnits', stockUnitId);
+  const unit = await resolveUnit(context.store, {stockUnitId, serial});
   if (!unit) {
-    return deferOperation({tableName: 'stockUnits', rowId: stockUnitId});
+    return deferOperation({tableName: 'stockUnits', rowId: stockUnitId}, {detail: serial});
   }
   if (unit.status === status) {
     return APPLIED;
@@ -97,7 +101,7 @@ async function changeUnitStatus(
   if (!sourceStatuses.includes(unit.status)) {
     return createOutcome([await createUnitIssue(context.store, 'invalid_unit_status', unit)]);
   }
-  await updateUnit(context, stockUnitId, {...otherChanges, status}, {eventType, note: reason});
+  await updateUnit(context, unit.id, {...otherChanges, status}, {eventType, note: reason});
   return APPLIED;
 }
 

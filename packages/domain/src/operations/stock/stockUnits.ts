@@ -6,7 +6,7 @@ import {listSerialForms, normalizeSerial} from '../../text/identifiers';
 import type {OperationContext} from '../definition';
 import {OperationRejectedError} from '../outcome';
 import {endConflictIfResolved} from '../sales/saleRows';
-import {getRowsById, requireRow, type TenantStore} from '../tenantStore';
+import {getRowsById, type TenantStore} from '../tenantStore';
 import {getUnitCost} from './stockCosts';
 
 export interface UnitEventFields {
@@ -14,6 +14,11 @@ export interface UnitEventFields {
   referenceId?: string;
   note?: string | null;
   previousFields?: UnitEvent['previousFields'];
+}
+
+interface UnitReference {
+  stockUnitId: string | null;
+  serial?: string | null;
 }
 
 type SaleLink = Pick<StockUnit, 'currentSaleId' | 'currentSaleLineId' | 'warrantyUntil'>;
@@ -97,17 +102,18 @@ export async function findReceivedUnits(
 
 /**
  * Returns the unit that a device knew by `stockUnitId` and `serial`. After a correction the two can
- * name different units. The serial then decides, because it is what the user saw.
+ * name different units. The serial then decides, because it is what the user saw. Every payload
+ * that names a unit must therefore have its serial.
  */
 export async function resolveUnit(
   store: TenantStore,
-  {stockUnitId, serial}: Pick<SaleLine, 'stockUnitId' | 'serial'>,
+  {stockUnitId, serial}: UnitReference,
 ): Promise<StockUnit | null> {
   if (stockUnitId === null) {
     return null;
   }
   const unit = await store.getRow('stockUnits', stockUnitId);
-  if (serial === null || unit?.serial === serial) {
+  if (!serial || unit?.serial === serial) {
     return unit;
   }
   return (await findUnitBySerial(store, serial)) ?? unit;
@@ -115,9 +121,15 @@ export async function resolveUnit(
 
 export async function requireInStockUnit(
   store: TenantStore,
-  stockUnitId: string,
+  reference: UnitReference,
 ): Promise<StockUnit> {
-  const unit = await requireRow(store, 'stockUnits', stockUnitId);
+  const unit = await resolveUnit(store, reference);
+  if (!unit) {
+    throw new OperationRejectedError(
+      'missing_reference',
+      `stockUnits has no row with id ${reference.stockUnitId}`,
+    );
+  }
   if (unit.status !== 'in_stock') {
     throw new OperationRejectedError(
       'serial_already_sold',
