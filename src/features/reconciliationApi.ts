@@ -1,4 +1,4 @@
-import type {StatementSummary, StatementUpload} from '@torit/domain';
+import type {DateOrder, StatementSummary, StatementUpload} from '@torit/domain';
 import {
   listProviderPayments,
   reconcileMonth,
@@ -7,10 +7,12 @@ import {
   type RecordedPayment,
 } from '../services/reconciliation.service';
 import {deleteStatement, uploadStatement} from '../services/statement.service';
+import {inferDateOrder, type DateOrderQuery} from '../services/statementDateOrder.service';
 import {api, createQueryFn} from './api';
 
 export const {
   useListProviderPaymentsQuery,
+  useInferDateOrderQuery,
   useReconcileMonthMutation,
   useUploadStatementMutation,
   useDeleteStatementMutation,
@@ -18,6 +20,10 @@ export const {
   endpoints: builder => ({
     listProviderPayments: builder.query<RecordedPayment[], ReconciliationScope>({
       queryFn: createQueryFn(({database}, scope) => listProviderPayments(database.orm, scope)),
+      providesTags: ['payments', 'sales'],
+    }),
+    inferDateOrder: builder.query<DateOrder | null, DateOrderQuery>({
+      queryFn: createQueryFn(({database}, query) => inferDateOrder(database.orm, query)),
       providesTags: ['payments', 'sales'],
     }),
     reconcileMonth: builder.mutation<Reconciliation, ReconciliationScope>({

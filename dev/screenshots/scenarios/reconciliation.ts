@@ -51,6 +51,10 @@ export async function runScenario({
   await captureScreen('pdf');
   await app.pressButton(t('common.close'));
 
+  await chooseFile('bkash-day.csv', 'Date,TrxID,Amount\n12/05/2025,CL91XK2M7P,12500');
+  await captureScreen('date-order');
+  await app.pressButton(t('common.close'));
+
   await chooseFile('bkash-statement.csv', await buildStatementCsv(backend));
   await selectColumn(app, t('reconciliation.fields.trxId'), 'Slip');
   await selectColumn(app, t('reconciliation.fields.amount'), 'Collected');

@@ -70,6 +70,7 @@ export * from './sales/vatIdentity';
 export * from './service/warranty';
 export * from './statements/matchStatements';
 export * from './statements/parseStatement';
+export type {DateOrder} from './statements/statementDates';
 export * from './statements/statementErrors';
 export * from './statements/statementLayout';
 export * from './statements/summarizeStatementRows';

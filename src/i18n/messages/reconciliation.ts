@@ -38,6 +38,7 @@ export const reconciliation = defineMessages({
       title: '{{provider}} statement',
       transactions: 'Transactions',
       dates: 'Dates',
+      dateOrder: 'How does this file write dates?',
       moneyIn: 'Money in',
       moneyOut: 'Money out',
       statusColumn: 'Status column',
@@ -52,6 +53,7 @@ export const reconciliation = defineMessages({
       upload_other: 'Upload {{count, number}} transactions',
       uploaded: 'Statement uploaded',
     },
+    dateOrders: {dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first'},
     fields: {
       trxId: 'Transaction ID',
       amount: 'Amount before charges',
@@ -96,6 +98,7 @@ export const reconciliation = defineMessages({
       title: '{{provider}} স্টেটমেন্ট',
       transactions: 'লেনদেন',
       dates: 'তারিখ',
+      dateOrder: 'এই ফাইলে তারিখ কীভাবে লেখা?',
       moneyIn: 'টাকা এসেছে',
       moneyOut: 'টাকা গেছে',
       statusColumn: 'স্ট্যাটাসের কলাম',
@@ -109,6 +112,7 @@ export const reconciliation = defineMessages({
       upload_other: '{{count, number}}টি লেনদেন আপলোড করুন',
       uploaded: 'স্টেটমেন্ট আপলোড হয়েছে',
     },
+    dateOrders: {dayFirst: 'আগে দিন', monthFirst: 'আগে মাস', yearFirst: 'আগে সাল'},
     fields: {
       trxId: 'ট্রানজেকশন আইডি',
       amount: 'চার্জ কাটার আগের টাকা',

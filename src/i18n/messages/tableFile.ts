@@ -31,7 +31,7 @@ export const tableFile = defineMessages({
       invalid_amount: 'This is not an amount in taka. Write it like 1250.50.',
       ambiguous_amount: 'This could be thousands or decimals. Write it like 1250.50.',
       ambiguous_date_order:
-        'This date may have the month or the year before the day. Write the dates like 2026-12-31 and choose the file again.',
+        'This date may have the month or the year before the day. Choose above which comes first.',
       failed_transaction: 'The statement says that this transaction is unfinished or was undone.',
       unknown_status: 'Torit does not know this status. If the money moved, turn it on above.',
       rounded_trx_id:
@@ -105,8 +105,7 @@ export const tableFile = defineMessages({
       extra_cells: 'এই সারিতে কলামের চেয়ে বেশি ঘর আছে। টাকার অঙ্কে বা নামে কমা আছে কি না দেখুন।',
       invalid_amount: 'এটি টাকার অঙ্ক নয়। ১২৫০.৫০ এভাবে লিখুন।',
       ambiguous_amount: 'এটি হাজার না দশমিক বোঝা যাচ্ছে না। ১২৫০.৫০ এভাবে লিখুন।',
-      ambiguous_date_order:
-        'এই তারিখে হয়তো দিনের আগে মাস বা সাল লেখা। তারিখগুলো ২০২৬-১২-৩১ এভাবে লিখে ফাইলটি আবার বাছুন।',
+      ambiguous_date_order: 'এই তারিখে হয়তো দিনের আগে মাস বা সাল লেখা। কোনটি আগে, ওপরে বেছে দিন।',
       failed_transaction: 'স্টেটমেন্ট অনুযায়ী এই লেনদেন শেষ হয়নি বা বাতিল হয়েছে।',
       unknown_status: 'এই স্ট্যাটাস তড়িৎ চেনে না। টাকা লেনদেন হয়ে থাকলে ওপরে এটি চালু করুন।',
       rounded_trx_id:

@@ -78,7 +78,7 @@ export function ReconciliationScreen({route}: RootScreenProps<'Reconciliation'>)
       {file && 'sheets' in file && (
         <UploadSheet
           file={file}
-          provider={provider}
+          scope={{provider, month}}
           onUploaded={showUploadedStatement}
           onClose={closeSheet}
         />

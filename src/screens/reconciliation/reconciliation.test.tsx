@@ -151,6 +151,39 @@ test('shows the month of an uploaded statement', async () => {
   expect(screen.getByText('November 2026')).toBeOnTheScreen();
 });
 
+test('matches a one-day statement that has the month first', async () => {
+  await uploadFile('Date,TrxID,Amount\n01/07/2027,MATCHED1,50');
+
+  expect(screen.getByRole('button', {name: /^Matched/})).toHaveTextContent(/1 transaction/);
+});
+
+describe('a date that can have the day or the month first', () => {
+  const AMBIGUOUS_CSV = 'Date,TrxID,Amount\n05/12/2026,UNKNOWN1,900';
+
+  test('is read day first if that is in the open month', async () => {
+    await pressButton('Previous month');
+
+    await chooseFile(AMBIGUOUS_CSV);
+
+    expect(await screen.findByLabelText('Dates: 5 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('prevents the upload and is named if nothing decides the order', async () => {
+    await chooseFile(AMBIGUOUS_CSV);
+
+    expect(await screen.findByText('Row 2: 05/12/2026')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^Upload \d/})).toBeNull();
+  });
+
+  test('is read in the order that the owner chooses', async () => {
+    await chooseFile(AMBIGUOUS_CSV);
+
+    await selectOption('Month first');
+
+    expect(screen.getByLabelText('Dates: 12 May 2026')).toBeOnTheScreen();
+  });
+});
+
 test('shows a row error before the upload', async () => {
   await chooseFile(`${STATEMENT_CSV}\n07/01/2027,3.56938E+14,10`);
 

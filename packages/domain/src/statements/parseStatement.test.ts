@@ -3,6 +3,7 @@ import {findHeaderRow, recognizeColumns} from '../tabular/tableHeader';
 import {parseStatement} from './parseStatement';
 import {STATEMENT_LAYOUT} from './statementLayout';
 
+const CURRENT_DATE = '2027-01-07';
 const HEADER = 'Date,Transaction ID,Amount';
 const FIRST_LINE = '05/12/2026,0012345678,1250.50';
 const SECOND_LINE = '21/12/2026,BK7A2C9D1E,43500';
@@ -18,9 +19,15 @@ function readTable(csvText) {
   return {rows, header, mapping: recognizeColumns(header, STATEMENT_LAYOUT)};
 }
 
-function parseStatementCsv(csvText, mapping) {
+/** Reads an ambiguous date, such as `05/12/2026`, day first. */
+function parseStatementCsv(csvText, {mapping, acceptedStatuses} = {}) {
   const table = readTable(csvText);
-  return parseStatement({...table, mapping: mapping ?? table.mapping});
+  const statement = parseStatement(
+    {...table, mapping: mapping ?? table.mapping},
+    {currentDate: CURRENT_DATE, acceptedStatuses},
+  );
+  const {rows, errors, unknownStatuses} = statement.alternatives?.[0] ?? statement;
+  return {rows, errors, unknownStatuses};
 }
 
 function parseCells(...cellOverrides) {
@@ -125,11 +132,11 @@ describe('columns', () => {
   });
 
   test('reads the mapped columns', () => {
-    expect(parseStatementCsv(UNRECOGNIZED_CSV, MAPPING).rows).toEqual(CLEAN_ROWS);
+    expect(parseStatementCsv(UNRECOGNIZED_CSV, {mapping: MAPPING}).rows).toEqual(CLEAN_ROWS);
   });
 
   test('returns empty IDs for a mapping without an ID column', () => {
-    const {rows} = parseStatementCsv(UNRECOGNIZED_CSV, {...MAPPING, trxId: null});
+    const {rows} = parseStatementCsv(UNRECOGNIZED_CSV, {mapping: {...MAPPING, trxId: null}});
 
     expect(rows.map(row => row.trxId)).toEqual(['', '']);
   });
@@ -171,7 +178,9 @@ describe('status', () => {
   });
 
   test('counts an unknown value that the owner accepts', () => {
-    expect(parseStatement(readTable(buildCsv('Posted')), ['Posted']).rows).toEqual([CLEAN_ROWS[0]]);
+    const {rows} = parseStatementCsv(buildCsv('Posted'), {acceptedStatuses: ['Posted']});
+
+    expect(rows).toEqual([CLEAN_ROWS[0]]);
   });
 });
 
@@ -281,7 +290,10 @@ describe('cells', () => {
 });
 
 describe('date order', () => {
-  const parseDates = dates => parseCells(...dates.map(date => ({date})));
+  const parseDates = dates =>
+    parseStatement(readTable([HEADER, ...dates.map(date => `${date},A1,50`)].join('\n')), {
+      currentDate: CURRENT_DATE,
+    });
 
   test('is month first if several dates are valid only that way', () => {
     const {rows} = parseDates(['12/05/2026', '12/14/2026', '12/21/2026']);
@@ -295,15 +307,40 @@ describe('date order', () => {
     ]);
   });
 
+  test('is day first for several days of one month', () => {
+    const {rows} = parseDates(['03/12/2026', '04/12/2026', '05/12/2026']);
+
+    expect(rows.map(row => row.date)).toEqual(['2026-12-03', '2026-12-04', '2026-12-05']);
+  });
+
+  test.each(['05/01/2027', '01/05/2027'])('is the one that puts %s in the past', date => {
+    expect(parseDates([date]).rows).toMatchObject([{date: '2027-01-05'}]);
+  });
+
+  test('is not year first if that is several years ago', () => {
+    expect(parseDates(['20/12/26']).rows).toMatchObject([{date: '2026-12-20'}]);
+  });
+
   test.each([
-    [['12/14/2026', '12/05/2026']],
-    [['12/03/2026', '12/04/2026', '12/05/2026']],
-    [['26-12-05', '26-12-06']],
-  ])('is ambiguous for %j', dates => {
-    expect(parseDates(dates)).toEqual({
+    [['12/05/2026'], 'monthFirst'],
+    [['12/05/2026', '12/06/2026'], 'monthFirst'],
+    [['12/05/2026', '11/10/2026', '11/11/2026'], 'monthFirst'],
+    [['12/05/2026', '12/06/2026', '12/07/2026'], 'monthFirst'],
+    [['12/05/2026', '12/14/2026'], 'monthFirst'],
+    [['26-12-05'], 'yearFirst'],
+    [['26-Dec-05'], 'yearFirst'],
+    [['26-12-05', '26-12-06'], 'yearFirst'],
+  ])('of %j can be day first or %s', (dates, dateOrder) => {
+    const {alternatives} = parseDates(dates);
+
+    expect(alternatives.map(option => option.dateOrder)).toEqual(['dayFirst', dateOrder]);
+    expect(alternatives[1].rows[0].date).toBe('2026-12-05');
+  });
+
+  test('rejects an ambiguous file with its first date that depends on the order', () => {
+    expect(parseDates(['12/12/2026', '12/05/2026'])).toMatchObject({
       rows: [],
-      errors: [{code: 'ambiguous_date_order', rowNumber: 2, value: dates[0]}],
-      unknownStatuses: [],
+      errors: [{code: 'ambiguous_date_order', rowNumber: 3, value: '12/05/2026'}],
     });
   });
 });

@@ -26,12 +26,12 @@ const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|লা|রা|ঠা|ই|শে)/;
 const COMPACT_DATE_PATTERN = /^(20\d{2})(\d{2})(\d{2})(?:\d{6})?$/;
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 /** A cell's `yyyy-MM-dd` date under each order; null where it is not a valid date. */
 export type DateReadings = Record<DateOrder, string | null>;
 
-const INVALID_READINGS: DateReadings = {dayFirst: null, monthFirst: null};
+const INVALID_READINGS: DateReadings = {dayFirst: null, monthFirst: null, yearFirst: null};
 
 function isNumeric(text: string): boolean {
   return /^\d+$/.test(text);
@@ -53,7 +53,7 @@ function padNumber(value: number | string): string {
 }
 
 function createEqualReadings(date: string | null): DateReadings {
-  return {dayFirst: date, monthFirst: date};
+  return {dayFirst: date, monthFirst: date, yearFirst: date};
 }
 
 function parseCalendarDate(text: string): DateReadings {
@@ -73,7 +73,11 @@ function parseCalendarDate(text: string): DateReadings {
     return createEqualReadings(buildDate(first, second, third));
   }
   const dayFirst = buildDate(third, second, first);
-  return {dayFirst, monthFirst: isNumeric(second) ? buildDate(third, first, second) : dayFirst};
+  return {
+    dayFirst,
+    monthFirst: isNumeric(second) ? buildDate(third, first, second) : dayFirst,
+    yearFirst: third.length === 4 ? null : buildDate(first, second, third),
+  };
 }
 
 /** A time without a zone is Dhaka time, which leaves `date` unchanged. */
@@ -102,9 +106,10 @@ export function parseDateReadings(cell: string): DateReadings {
   if (!timeMatch) {
     return parseCalendarDate(text.replace(DOTTED_TIME_PATTERN, ''));
   }
-  const {dayFirst, monthFirst} = parseCalendarDate(text.replace(timeMatch[0], ' ').trim());
+  const readings = parseCalendarDate(text.replace(timeMatch[0], ' ').trim());
   return {
-    dayFirst: convertToDhakaDate(dayFirst, timeMatch),
-    monthFirst: convertToDhakaDate(monthFirst, timeMatch),
+    dayFirst: convertToDhakaDate(readings.dayFirst, timeMatch),
+    monthFirst: convertToDhakaDate(readings.monthFirst, timeMatch),
+    yearFirst: convertToDhakaDate(readings.yearFirst, timeMatch),
   };
 }

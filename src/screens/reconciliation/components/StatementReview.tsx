@@ -1,28 +1,28 @@
-import {
-  sumBy,
-  summarizeStatementRows,
-  type ParsedStatement,
-  type StatementField,
-  type StatementRow,
-} from '@torit/domain';
+import {sumBy, summarizeStatementRows, type StatementField, type StatementRow} from '@torit/domain';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {Column, DetailRow, Notice, SwitchRow} from '../../../components';
+import {
+  ChipGroup,
+  Column,
+  DetailRow,
+  Field,
+  Notice,
+  Skeleton,
+  SwitchRow,
+} from '../../../components';
 import {TableErrorRow, TableSource, type TableChoice} from '../../../components/tableFiles';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../theme';
 import {formatDateRange} from '../formatDateRange';
+import type {StatementChoice} from '../useStatementChoice';
 
 /** A wrongly chosen status column can have another value in every row. */
 const MAX_STATUS_SWITCH_COUNT = 20;
 
 interface StatementReviewProps {
-  statement: ParsedStatement;
   choice: TableChoice<StatementField>;
-  /** The unknown status values that the owner counts as success. */
-  acceptedStatuses: string[];
-  onChangeStatuses(acceptedStatuses: string[]): void;
+  statementChoice: StatementChoice;
 }
 
 function RowSummary({rows}: {rows: StatementRow[]}): ReactNode {
@@ -55,25 +55,48 @@ function RowSummary({rows}: {rows: StatementRow[]}): ReactNode {
   );
 }
 
-/** What a file contains and every row that an upload would omit. */
-export function StatementReview({
-  statement: {rows, errors, unknownStatuses},
-  choice,
-  acceptedStatuses,
-  onChangeStatuses,
-}: StatementReviewProps): ReactNode {
+/** Shows nothing unless the owner has to choose the order. */
+function DateOrderChips({
+  statementChoice: {dateOrderOptions, chosenDateOrder, setChosenDateOrder},
+}: Pick<StatementReviewProps, 'statementChoice'>): ReactNode {
   const {t} = useTranslation();
+  return (
+    dateOrderOptions.length > 0 && (
+      <Field label={t('reconciliation.review.dateOrder')}>
+        <ChipGroup
+          label={t('reconciliation.review.dateOrder')}
+          options={dateOrderOptions.map(value => ({
+            value,
+            label: t(`reconciliation.dateOrders.${value}`),
+          }))}
+          value={chosenDateOrder}
+          onChange={setChosenDateOrder}
+        />
+      </Field>
+    )
+  );
+}
+
+/** What a file contains and every row that an upload would omit. */
+export function StatementReview({choice, statementChoice}: StatementReviewProps): ReactNode {
+  const {t} = useTranslation();
+  const {statement, acceptedStatuses, setAcceptedStatuses} = statementChoice;
+  if (!statement) {
+    return <Skeleton rowCount={1} />;
+  }
+  const {rows, errors, unknownStatuses} = statement;
   const statuses = [...acceptedStatuses, ...unknownStatuses]
     .sort()
     .slice(0, MAX_STATUS_SWITCH_COUNT);
 
   function setStatusAccepted(status: string, isAccepted: boolean): void {
     const otherStatuses = acceptedStatuses.filter(otherStatus => otherStatus !== status);
-    onChangeStatuses(isAccepted ? [...otherStatuses, status] : otherStatuses);
+    setAcceptedStatuses(isAccepted ? [...otherStatuses, status] : otherStatuses);
   }
 
   const header = (
     <Column gap="sm">
+      <DateOrderChips statementChoice={statementChoice} />
       {rows.length > 0 && <RowSummary rows={rows} />}
       <DetailRow
         label={t('reconciliation.review.statusColumn')}

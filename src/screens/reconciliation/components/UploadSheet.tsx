@@ -1,11 +1,5 @@
-import {
-  parseStatement,
-  STATEMENT_LAYOUT,
-  type PaymentProvider,
-  type StatementField,
-  type StatementSummary,
-} from '@torit/domain';
-import {useMemo, useState, type ReactNode} from 'react';
+import {STATEMENT_LAYOUT, type StatementField, type StatementSummary} from '@torit/domain';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OfflineNotice, Sheet, SubmitButton} from '../../../components';
 import {ColumnChooser, ConfirmColumnsButton, useTableChoice} from '../../../components/tableFiles';
@@ -15,19 +9,22 @@ import {useUploadStatementMutation} from '../../../features/reconciliationApi';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsConnected} from '../../../hooks/useIsConnected';
 import type {TableFile} from '../../../import/readTableFile';
+import type {ReconciliationScope} from '../../../services/reconciliation.service';
 import {saveColumnMapping} from '../../../services/statementFile.service';
+import {useStatementChoice} from '../useStatementChoice';
 import {StatementReview} from './StatementReview';
 
 interface UploadSheetProps {
   file: TableFile<StatementField>;
-  provider: PaymentProvider;
+  scope: ReconciliationScope;
   onUploaded(statement: StatementSummary): void;
   onClose(): void;
 }
 
 /** Asks for the columns if they are not recognized, then shows the file's contents for upload. */
-export function UploadSheet({file, provider, onUploaded, onClose}: UploadSheetProps): ReactNode {
+export function UploadSheet({file, scope, onUploaded, onClose}: UploadSheetProps): ReactNode {
   const {fileName, sheets} = file;
+  const {provider} = scope;
   const {t} = useTranslation();
   const session = useSession();
   const showToast = useShowToast();
@@ -36,12 +33,8 @@ export function UploadSheet({file, provider, onUploaded, onClose}: UploadSheetPr
 
   const choice = useTableChoice(sheets, STATEMENT_LAYOUT);
   const {table, isChoosingColumns} = choice;
-  const [acceptedStatuses, setAcceptedStatuses] = useState<string[]>([]);
-  const statement = useMemo(
-    () => (isChoosingColumns ? null : parseStatement(table, acceptedStatuses)),
-    [isChoosingColumns, table, acceptedStatuses],
-  );
-  const rows = statement?.rows ?? [];
+  const statementChoice = useStatementChoice(choice, scope);
+  const rows = statementChoice.statement?.rows ?? [];
 
   const uploadAction = useAsyncAction(async () => {
     const hasChosenColumns = !sheets.includes(table);
@@ -71,18 +64,13 @@ export function UploadSheet({file, provider, onUploaded, onClose}: UploadSheetPr
       isScrollable={isChoosingColumns}
       footer={isChoosingColumns ? <ConfirmColumnsButton choice={choice} /> : uploadButton}
       onClose={onClose}>
-      {statement ? (
-        <StatementReview
-          statement={statement}
-          choice={choice}
-          acceptedStatuses={acceptedStatuses}
-          onChangeStatuses={setAcceptedStatuses}
-        />
-      ) : (
+      {isChoosingColumns ? (
         <ColumnChooser
           choice={choice}
           getFieldLabel={field => t(`reconciliation.fields.${field}`)}
         />
+      ) : (
+        <StatementReview choice={choice} statementChoice={statementChoice} />
       )}
     </Sheet>
   );
