@@ -22,7 +22,7 @@ export const OLD_WALLET_PAYMENT = {method: 'walletA', trxId: 'TX00000001', amoun
  * sale that is half paid and one that is paid, and sold 5 cables.
  */
 export async function setUpShopWithHistory(serverOptions = {}) {
-  const shop = await setUpStockedShop({pageSize: 10, ...serverOptions});
+  const shop = await setUpStockedShop({pageSize: 7, ...serverOptions});
   const {device, phone} = shop;
   await sellUnit(device, phone, 'A1', {payments: [OLD_WALLET_PAYMENT]});
   const openSaleId = await sellOnEmi(device);

@@ -13,7 +13,7 @@ let shop;
 let busyDevice;
 
 beforeEach(async () => {
-  shop = await setUpStockedShop({pageSize: 20});
+  shop = await setUpStockedShop({pageSize: 25});
   busyDevice = await addDevice(shop.device);
 });
 

@@ -12,6 +12,7 @@ import type {
   TransactionCallback,
   VersionStore,
 } from '../../server/src/store/store';
+import {formatKey} from '../../server/src/sync/rowKeys';
 import {createMemorySignInStore} from './memorySignInStore';
 import {createMemoryTables, createMemoryTenantStore, type MemoryTables} from './memoryTenantStore';
 import {createUndoLog, type UndoLog} from './undoLog';
@@ -39,15 +40,28 @@ function createVersionStore({versions}: Tenant, undoLog: UndoLog): VersionStore 
         .sort((left, right) => left.version - right.version)
         .slice(0, limit);
     },
-    async listEarlierVersions(maxVersion, limit) {
-      return [...versions.values()]
-        .filter(entry => entry.version <= maxVersion)
+    async listEarlierVersions(minVersion, maxVersion, limit) {
+      // Entries are inserted in version order, so the last entry of each key remains.
+      const latestEntries = new Map([...versions.values()].map(entry => [formatKey(entry), entry]));
+      return [...latestEntries.values()]
+        .filter(entry => entry.version >= minVersion && entry.version <= maxVersion)
         .sort((left, right) => right.version - left.version)
+        .slice(0, limit ?? undefined);
+    },
+    async findEntriesByVersions(requestedVersions, limit) {
+      return [...versions.values()]
+        .filter(entry => requestedVersions.includes(entry.version))
+        .slice(0, limit ?? undefined);
+    },
+    async findEntriesByKeys(keys, afterVersion, limit) {
+      const requestedKeys = new Set(keys.map(formatKey));
+      return [...versions.values()]
+        .filter(entry => entry.version > afterVersion && requestedKeys.has(formatKey(entry)))
         .slice(0, limit);
     },
-    async upsertVersions(entries) {
+    async insertVersions(entries) {
       for (const entry of entries) {
-        undoLog.setEntry(versions, `${entry.tableName}/${entry.rowId}`, entry);
+        undoLog.setEntry(versions, `${formatKey(entry)}/${entry.version}`, entry);
       }
     },
   };

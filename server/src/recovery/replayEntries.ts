@@ -129,7 +129,7 @@ export async function replayNextEntries(
     if (entry.event.eventType === 'deferredOperationsCompleted' || entry === entries.at(-1)) {
       const handlerContext = {transaction, cipher, serverTime: clock.getCurrentTime()};
       const completion = await replayDeferredOperations(handlerContext, handleError);
-      await assignVersions(transaction, completion.changedKeys);
+      await assignVersions(transaction, ...completion.keyGroups);
       replayedEntries.push(...completion.journalEntries);
     }
   }

@@ -64,16 +64,27 @@ export interface RowVersion extends RowKey {
   version: number;
 }
 
-/** The business version at which each synced row last changed. */
+/** The log of synced rows: one version for each operation, with an entry for each row that it wrote. */
 export interface VersionStore {
   /** Returns 0 when no row has a version. */
   getLatestVersion(): Promise<number>;
-  /** Returns the lowest `limit` versions above `afterVersion`, in ascending order. */
+  /** Returns the first `limit` entries above `afterVersion`, in ascending version order. */
   listVersions(afterVersion: number, limit: number): Promise<RowVersion[]>;
-  /** Returns the highest `limit` versions up to `maxVersion`, in descending order. */
-  listEarlierVersions(maxVersion: number, limit: number): Promise<RowVersion[]>;
-  /** `rowVersions` repeats no key. */
-  upsertVersions(rowVersions: RowVersion[]): Promise<void>;
+  /**
+   * Returns the first `limit` entries from `maxVersion` down to `minVersion`, both inclusive. Omits
+   * an entry whose row has a later one.
+   */
+  listEarlierVersions(
+    minVersion: number,
+    maxVersion: number,
+    limit: number | null,
+  ): Promise<RowVersion[]>;
+  /** Returns at most `limit` entries of the distinct `versions`, in any order. */
+  findEntriesByVersions(versions: number[], limit: number | null): Promise<RowVersion[]>;
+  /** Returns at most `limit` entries of the distinct `keys` above `afterVersion`, in any order. */
+  findEntriesByKeys(keys: RowKey[], afterVersion: number, limit: number): Promise<RowVersion[]>;
+  /** `entries` repeats no key within a version. */
+  insertVersions(entries: RowVersion[]): Promise<void>;
 }
 
 /** The current rows of tables that also hold history. */

@@ -21,8 +21,10 @@ import {listDeviceAuthors} from './authorizeAuthor';
 import {executeOperation} from './executeOperation';
 import {assertCurrentPayloadVersion} from './payloadVersion';
 import {replayDeferredOperations} from './replayDeferredOperations';
+import type {ExecutedOperation} from './runHandler';
 
 type OperationInput = z.output<typeof pushRequestSchema>['operations'][number];
+type PushedOperation = Pick<ExecutedOperation, 'result' | 'changedKeys'>;
 
 /** A malformed `payloadVersion` passes here and is rejected with its operation. */
 function assertSupportedVersion(input: OperationInput): void {
@@ -78,7 +80,7 @@ export function pushOperations(
     const serverTime = clock.getCurrentTime();
     const committedResults = await readStoredResults(transaction, inputs);
     const newResults: OperationResult[] = [];
-    const changedKeys: RowKey[] = [];
+    const keyGroups: RowKey[][] = [];
     const journalEntries: NewJournalEntry[] = [];
 
     const handleError = (operationId: string, error: unknown): OperationResult => {
@@ -89,37 +91,41 @@ export function pushOperations(
     };
 
     // A rejection is not stored, so that the owner can retry the operation.
-    const executeInSavepoint = async (input: OperationInput): Promise<OperationResult> => {
+    const executeOnce = async (input: OperationInput): Promise<PushedOperation> => {
+      const committedResult = committedResults.get(input.id);
+      if (committedResult) {
+        return {result: committedResult, changedKeys: []};
+      }
       try {
         const executedOperation = await transaction.runInSavepoint(() =>
           executeOperation({transaction, cipher, deviceAuthors, serverTime}, input),
         );
         committedResults.set(executedOperation.result.operationId, executedOperation.result);
         newResults.push(executedOperation.result);
-        changedKeys.push(...executedOperation.changedKeys);
         journalEntries.push(executedOperation.journalEntry);
-        return executedOperation.result;
+        return executedOperation;
       } catch (error) {
-        return handleError(input.id, error);
+        return {result: handleError(input.id, error), changedKeys: []};
       }
     };
 
     const results: OperationResult[] = [];
     for (const input of inputs) {
-      results.push(committedResults.get(input.id) ?? (await executeInSavepoint(input)));
-      changedKeys.push(...readDeviceKeys(input));
+      const {result, changedKeys} = await executeOnce(input);
+      results.push(result);
+      keyGroups.push([...changedKeys, ...readDeviceKeys(input)]);
     }
     const completion = await replayDeferredOperations(
       {transaction, cipher, serverTime},
       handleError,
     );
-    changedKeys.push(...completion.changedKeys);
+    keyGroups.push(...completion.keyGroups);
     journalEntries.push(...completion.journalEntries);
     await transaction.insertRows(
       'operationResults',
       newResults.map(result => ({id: result.operationId, result})),
     );
-    await assignVersions(transaction, changedKeys);
+    await assignVersions(transaction, ...keyGroups);
     if (generation > 0) {
       await deleteLossFlags(transaction, journalEntries);
     }

@@ -12,7 +12,9 @@ import type {Session} from '../auth/sessions';
 import {getTimestamp, type ServerContext} from '../serverContext';
 import type {TenantTransaction} from '../store/store';
 import {readDownloadPage} from './readDownloadPage';
+import {listDistinctKeys} from './rowKeys';
 import {readKeyChanges, readPlanDetails, withholdFields} from './tableChanges';
+import {listChangedEntries, listLinkedEntries} from './versionPages';
 
 type PageContent = Pick<ChangesPage, 'changes' | 'cursor' | 'latestVersion' | 'downloadCursors'>;
 
@@ -35,10 +37,16 @@ async function readPageContent(
   const latestVersion = await transaction.getLatestVersion();
   // After a restore, the cursor of a device without a checkpoint can exceed the latest version.
   const afterVersion = cursor > latestVersion ? 0 : cursor;
-  const entries = await transaction.listVersions(afterVersion, pageSize);
+  const entries = await listChangedEntries(transaction, afterVersion, pageSize);
+  const nextCursor = entries.at(-1)?.version ?? afterVersion;
+  // A page from version 0 either holds the whole shop or is followed by a download.
+  const linkedEntries =
+    afterVersion > 0 && nextCursor < latestVersion
+      ? await listLinkedEntries(transaction, entries, nextCursor)
+      : [];
   const content: PageContent = {
-    changes: await readKeyChanges(transaction, entries),
-    cursor: entries.at(-1)?.version ?? afterVersion,
+    changes: await readKeyChanges(transaction, listDistinctKeys([...entries, ...linkedEntries])),
+    cursor: nextCursor,
     latestVersion,
     downloadCursors,
   };

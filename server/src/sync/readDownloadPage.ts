@@ -13,6 +13,7 @@ import {
 } from '@torit/domain';
 import type {IdPage, TenantTransaction} from '../store/store';
 import {createTableChanges, readKeyChanges, readPlanDetails} from './tableChanges';
+import {listHistoryEntries} from './versionPages';
 
 /** About how many rows a plan has with its sale, lines, instalments and ledger. */
 const ROWS_PER_PLAN = 10;
@@ -130,8 +131,8 @@ export async function readDownloadPage(
     );
     return {changes, cursors: {...cursors, restrictedCursor: nextCursor}};
   }
-  const entries = await transaction.listEarlierVersions(cursors.historyCursor ?? 0, limit);
-  const historyCursor = entries.length === limit ? entries[limit - 1].version - 1 : null;
+  const entries = await listHistoryEntries(transaction, cursors.historyCursor ?? 0, limit);
+  const historyCursor = entries.length >= limit ? entries[limit - 1].version - 1 : null;
   return {
     changes: await readKeyChanges(transaction, entries),
     cursors: {...cursors, historyCursor},

@@ -4,7 +4,8 @@ import type {DeferredOperationRow} from '../store/rows';
 import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
 
 interface Completion {
-  changedKeys: RowKey[];
+  /** The changed rows of each completed operation. */
+  keyGroups: RowKey[][];
   journalEntries: NewJournalEntry[];
 }
 
@@ -32,14 +33,14 @@ export async function replayDeferredOperations(
   onError: (operationId: string, error: unknown) => void,
 ): Promise<Completion> {
   const {transaction} = context;
-  const completion: Completion = {changedKeys: [], journalEntries: []};
+  const completion: Completion = {keyGroups: [], journalEntries: []};
   for (const row of await transaction.listRows('deferredOperations')) {
     if (await transaction.getRow(row.missingKey.tableName, row.missingKey.rowId)) {
       try {
         const {changedKeys, issuedNumbers} = await transaction.runInSavepoint(() =>
           replayOperation(context, row),
         );
-        completion.changedKeys.push(...changedKeys, ...row.interimKeys);
+        completion.keyGroups.push([...changedKeys, ...row.interimKeys]);
         completion.journalEntries.push({
           id: generateId(),
           event: {eventType: 'deferredOperationsCompleted', issuedNumbers},

@@ -66,7 +66,7 @@ export interface TableChanges<Name extends TableName = TableName> {
 /** The response of `GET /sync/changes`. */
 export interface ChangesPage {
   changes: TableChanges[];
-  /** The version of the last change in this page. */
+  /** Every operation up to this version is in this page or an earlier one. */
   cursor: number;
   /** The current business version. Another page follows while `cursor` is below it. */
   latestVersion: number;

@@ -2,6 +2,7 @@ import {and, eq, inArray, sql, type WithSubquery} from 'drizzle-orm';
 import type {SessionRecord, SessionStore} from '../store';
 import type {Connection, PreparableQuery} from './connection';
 import {DATABASE_ID} from './postgresJournalStore';
+import {VERSION_INDEX_CONDITION} from './postgresVersionStore';
 import {createPlaceholders, matchBusiness, matchColumn} from './rowQueries';
 import {devices, sessions} from './schema/accessTables';
 import {businesses} from './schema/businessTables';
@@ -11,7 +12,7 @@ import {rowVersions} from './schema/syncTables';
 
 const LATEST_VERSION = sql`(
   select coalesce(max(${rowVersions.version}), 0) from ${rowVersions}
-  where ${matchBusiness(rowVersions)}
+  where ${VERSION_INDEX_CONDITION}
 )`.mapWith(Number);
 
 const ANY_TOKEN_HASH = sql`any(${sql.placeholder('tokenHashes')}::text[])`;

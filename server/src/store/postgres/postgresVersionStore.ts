@@ -1,8 +1,15 @@
-import {and, desc, gt, lte, sql} from 'drizzle-orm';
+import {and, between, desc, eq, gt, max, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
 import type {VersionStore} from '../store';
 import type {Connection} from './connection';
 import {matchBusiness} from './rowQueries';
 import {rowVersions} from './schema/syncTables';
+
+/** Selects the business's entries, with the literal condition of the partial index on `version`. */
+export const VERSION_INDEX_CONDITION = and(
+  matchBusiness(rowVersions),
+  sql`${rowVersions.version} > 0`,
+);
 
 export function createPostgresVersionStore(
   {database, executePrepared}: Connection,
@@ -15,7 +22,7 @@ export function createPostgresVersionStore(
         database
           .select({version})
           .from(rowVersions)
-          .where(matchBusiness(rowVersions))
+          .where(VERSION_INDEX_CONDITION)
           .orderBy(desc(version))
           .limit(1),
       );
@@ -27,38 +34,104 @@ export function createPostgresVersionStore(
         database
           .select({tableName, rowId, version})
           .from(rowVersions)
-          .where(and(matchBusiness(rowVersions), gt(version, sql.placeholder('afterVersion'))))
+          .where(and(VERSION_INDEX_CONDITION, gt(version, sql.placeholder('afterVersion'))))
           .orderBy(version)
           .limit(sql.placeholder('limit')),
       );
     },
 
-    listEarlierVersions(maxVersion, limit) {
-      return executePrepared('listEarlierVersions', {businessId, maxVersion, limit}, () =>
-        database
+    listEarlierVersions(minVersion, maxVersion, limit) {
+      const values = {businessId, minVersion, maxVersion, limit};
+      return executePrepared('listEarlierVersions', values, () => {
+        const rowEntries = alias(rowVersions, 'row_entries');
+        const latestRowVersion = database
+          .select({version: max(rowEntries.version)})
+          .from(rowEntries)
+          .where(
+            and(
+              matchBusiness(rowEntries),
+              eq(rowEntries.tableName, tableName),
+              eq(rowEntries.rowId, rowId),
+            ),
+          );
+        return database
           .select({tableName, rowId, version})
           .from(rowVersions)
-          .where(and(matchBusiness(rowVersions), lte(version, sql.placeholder('maxVersion'))))
+          .where(
+            and(
+              VERSION_INDEX_CONDITION,
+              between(version, sql.placeholder('minVersion'), sql.placeholder('maxVersion')),
+              eq(version, latestRowVersion),
+            ),
+          )
           .orderBy(desc(version))
-          .limit(sql.placeholder('limit')),
-      );
+          .limit(sql.placeholder('limit'));
+      });
     },
 
-    async upsertVersions(entries) {
+    findEntriesByVersions(versions, limit) {
+      return executePrepared('findEntriesByVersions', {businessId, versions, limit}, () => {
+        // The inner LIMIT forces one index lookup per value.
+        const entry = database
+          .select({tableName, rowId, version})
+          .from(rowVersions)
+          .where(and(VERSION_INDEX_CONDITION, eq(version, sql`requested_version`)))
+          .limit(sql.placeholder('limit'))
+          .as('entry');
+        return database
+          .select({tableName: entry.tableName, rowId: entry.rowId, version: entry.version})
+          .from(sql`unnest(${sql.placeholder('versions')}::bigint[]) as requested_version`)
+          .crossJoinLateral(entry)
+          .limit(sql.placeholder('limit'));
+      });
+    },
+
+    findEntriesByKeys(keys, afterVersion, limit) {
+      const tableNames = keys.map(key => key.tableName);
+      const rowIds = keys.map(key => key.rowId);
+      const values = {businessId, tableNames, rowIds, afterVersion, limit};
+      return executePrepared('findEntriesByKeys', values, () => {
+        const entry = database
+          .select({tableName, rowId, version})
+          .from(rowVersions)
+          .where(
+            and(
+              matchBusiness(rowVersions),
+              eq(tableName, sql`requested_table_name`),
+              eq(rowId, sql`requested_row_id`),
+              gt(version, sql.placeholder('afterVersion')),
+            ),
+          )
+          .limit(sql.placeholder('limit'))
+          .as('entry');
+        return database
+          .select({tableName: entry.tableName, rowId: entry.rowId, version: entry.version})
+          .from(
+            sql`unnest(${sql.placeholder('tableNames')}::text[], ${sql.placeholder('rowIds')}::uuid[])
+              as requested_key(requested_table_name, requested_row_id)`,
+          )
+          .crossJoinLateral(entry)
+          .limit(sql.placeholder('limit'));
+      });
+    },
+
+    async insertVersions(entries) {
       // One array per column, because a statement takes at most 65,535 parameters.
-      await database
-        .insert(rowVersions)
-        .select(
-          sql`select ${businessId}::uuid, * from unnest(
-            ${sql.param(entries.map(entry => entry.tableName))}::text[],
-            ${sql.param(entries.map(entry => entry.rowId))}::uuid[],
-            ${sql.param(entries.map(entry => entry.version))}::bigint[]
+      const values = {
+        businessId,
+        tableNames: entries.map(entry => entry.tableName),
+        rowIds: entries.map(entry => entry.rowId),
+        versions: entries.map(entry => entry.version),
+      };
+      await executePrepared('insertVersions', values, () =>
+        database.insert(rowVersions).select(
+          sql`select ${sql.placeholder('businessId')}::uuid, * from unnest(
+            ${sql.placeholder('tableNames')}::text[],
+            ${sql.placeholder('rowIds')}::uuid[],
+            ${sql.placeholder('versions')}::bigint[]
           )`,
-        )
-        .onConflictDoUpdate({
-          target: [rowVersions.businessId, tableName, rowId],
-          set: {version: sql`excluded.version`},
-        });
+        ),
+      );
     },
   };
 }

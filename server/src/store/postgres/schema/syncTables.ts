@@ -1,14 +1,6 @@
 import {TABLE_NAMES, type OperationResult, type RowKey} from '@torit/domain';
-import {
-  bigint,
-  integer,
-  json,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {bigint, index, integer, json, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {businesses} from './businessTables';
 import {bytea} from './columnTypes';
 import {defineTenantTable} from './defineTenantTable';
@@ -29,7 +21,7 @@ export const documentCounters = defineTenantTable('document_counters', {
   lastSeq: integer().notNull(),
 });
 
-/** An entry whose row does not exist is a tombstone. */
+/** One entry for each row that each operation wrote. An entry without a row is a tombstone. */
 export const rowVersions = pgTable(
   'row_versions',
   {
@@ -43,9 +35,12 @@ export const rowVersions = pgTable(
   table => [
     primaryKey({
       name: 'row_versions_pkey',
-      columns: [table.businessId, table.tableName, table.rowId],
+      columns: [table.businessId, table.tableName, table.rowId, table.version],
     }),
-    uniqueIndex('row_versions_version_idx').on(table.businessId, table.version),
+    // Without the predicate, the planner could also use this index for a lookup by row.
+    index('row_versions_version_idx')
+      .on(table.businessId, table.version)
+      .where(sql`version > 0`),
     createTenantPolicy(),
   ],
 );
