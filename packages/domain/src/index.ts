@@ -82,6 +82,7 @@ export * from './tabular/tableHeader';
 export * from './tabular/tableRows';
 export * from './text/digits';
 export * from './text/identifiers';
+export * from './text/memoize';
 export * from './text/search';
 export * from './validation/fields';
 export * from './validation/limits';

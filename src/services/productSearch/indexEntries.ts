@@ -1,10 +1,9 @@
 import type {Product} from '@torit/domain';
-import {getTableColumns, sql} from 'drizzle-orm';
-import {products} from '../../database/schema';
+import {eq, getTableColumns, gt, sql} from 'drizzle-orm';
+import {getPreparedQuery} from '../../database/preparedQueries';
+import {productChanges, products} from '../../database/schema';
 import type {Orm} from '../../database/shopDatabase';
-
-const PRODUCT_FIELD_NAMES = Object.keys(getTableColumns(products));
-const PRODUCT_COLUMNS = Object.values(getTableColumns(products));
+import {selectJsonObject} from '../jsonRows';
 
 export interface BranchStock {
   /** In-stock units or pieces. */
@@ -25,50 +24,50 @@ export interface ProductChange {
   entry: IndexEntry | null;
 }
 
-type ChangeRow = [version: number, productId: string, stockJson: string, ...values: unknown[]];
+/** The JSON of `stockByBranchId`. */
+const STOCK_JSON = sql<string>`
+  case when serialized then (
+    select json_group_object(branch_id, json(stock)) from (
+      select branch_id, json_object(
+        'count', count(*),
+        'unitPricesMinor', json_group_array(coalesce(resale_price_minor, products.price_minor))
+      ) as stock
+      from stock_units
+      where product_id = products.id and status = 'in_stock' group by branch_id
+    )
+  ) else (
+    select json_group_object(branch_id, json_object('count', qty))
+    from bulk_stocks where product_id = products.id
+  ) end`;
 
-/** `values` are those of `PRODUCT_COLUMNS`. They are all null if the product is not stored. */
-function convertToEntry(stockJson: string, values: unknown[]): IndexEntry | null {
-  const fields: Record<string, unknown> = {};
-  PRODUCT_COLUMNS.forEach((column, index) => {
-    const value = values[index];
-    fields[PRODUCT_FIELD_NAMES[index]] = value === null ? null : column.mapFromDriverValue(value);
-  });
-  return fields.id === null
-    ? null
-    : {product: fields as unknown as Product, stockByBranchId: JSON.parse(stockJson)};
+type ChangeRow = [version: number, productId: string, productJson: string, stockJson: string];
+
+function parseChangeRow([version, productId, productJson, stockJson]: ChangeRow): ProductChange {
+  const product: Product | {id: null} = JSON.parse(productJson);
+  const entry = product.id === null ? null : {product, stockByBranchId: JSON.parse(stockJson)};
+  return {version, productId, entry};
 }
 
-/**
- * Returns up to `limit` changes above `version`, oldest first. It is raw SQL because the first
- * search reads every product, and Drizzle's row mapping is slow without a JIT.
- */
+/** Returns up to `limit` changes above `version`, oldest first. */
 export async function listProductChanges(
   orm: Orm,
   version: number,
   limit: number,
 ): Promise<ProductChange[]> {
-  const rows = await orm.values<ChangeRow>(sql`
-    select version, product_id,
-      case when serialized then (
-        select json_group_object(branch_id, json(stock)) from (
-          select branch_id, json_object(
-            'count', count(*),
-            'unitPricesMinor', json_group_array(coalesce(resale_price_minor, products.price_minor))
-          ) as stock
-          from stock_units
-          where product_id = products.id and status = 'in_stock' group by branch_id
-        )
-      ) else (
-        select json_group_object(branch_id, json_object('count', qty))
-        from bulk_stocks where product_id = products.id
-      ) end,
-      ${sql.join(PRODUCT_COLUMNS, sql`, `)}
-    from product_changes left join products on products.id = product_id
-    where version > ${version} order by version limit ${limit}`);
-  return rows.map(([changeVersion, productId, stockJson, ...values]) => ({
-    version: changeVersion,
-    productId,
-    entry: convertToEntry(stockJson, values),
-  }));
+  const query = getPreparedQuery(orm, 'productChanges', () =>
+    orm
+      .select({
+        version: productChanges.version,
+        productId: productChanges.productId,
+        productJson: selectJsonObject(getTableColumns(products)),
+        stockJson: STOCK_JSON,
+      })
+      .from(productChanges)
+      .leftJoin(products, eq(products.id, productChanges.productId))
+      .where(gt(productChanges.version, sql.placeholder('version')))
+      .orderBy(productChanges.version)
+      .limit(sql.placeholder('limit'))
+      .prepare(),
+  );
+  return ((await query.values({version, limit})) as ChangeRow[]).map(parseChangeRow);
 }

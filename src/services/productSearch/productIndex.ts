@@ -8,7 +8,7 @@ import {MultiMap} from './multiMap';
 import {ProductMatcher} from './productMatcher';
 
 /** The JavaScript thread is free for input between batches. */
-const CHANGE_BATCH_SIZE = 100;
+const CHANGE_BATCH_SIZE = 200;
 
 const INDEXED_FIELD_NAMES: (keyof Product)[] = [
   'nameEn',

@@ -298,3 +298,12 @@ test('keeps the whole name when matches overlap', () => {
 
   expect(segments.map(({text}) => text).join('')).toBe('USB-C to USB-A (1 m)');
 });
+
+test('joins the words of products that change after a search', () => {
+  const matcher = createMatcher(['USB-C Hub']);
+  matcher.findMatches('usbc', OPTIONS);
+
+  matcher.setItem('USB-C Hub', {...DEFAULT_FIELDS, nameEn: 'USB-C Dock'}, 'USB-C Dock');
+
+  expect(matcher.findMatches('usbc', OPTIONS).map(match => match.item)).toEqual(['USB-C Dock']);
+});

@@ -1,9 +1,10 @@
 import {normalizeSearchText} from '@torit/domain';
+import {DocumentFactory} from './documentFactory';
 import {MODEL_SUFFIXES} from './lexicon';
 import {MultiMap} from './multiMap';
 import {findMeasureMatches, resolveTerms, splitTerms, type QueryTerm} from './queryTerms';
 import {rankHits, type Hit, type RankingOptions} from './ranking';
-import {createDocument, type SearchDocument, type SearchFields} from './searchDocument';
+import type {SearchDocument, SearchFields} from './searchDocument';
 import {findTextMatches} from './textMatches';
 import {TopList} from './topList';
 import {Vocabulary} from './vocabulary';
@@ -45,6 +46,7 @@ function describeHit<Item>(lastHit: Hit<Item>): ItemMatch<Item> {
 
 /** Finds products or catalog items by their text, however it is typed. It does no I/O. */
 export class ProductMatcher<Item> {
+  private readonly documentFactory = new DocumentFactory();
   private readonly documentsById = new Map<string, SearchDocument<Item>>();
   private readonly documentsByInitial = new MultiMap<SearchDocument<Item>>();
   private readonly vocabulary = new Vocabulary<Item>();
@@ -53,11 +55,11 @@ export class ProductMatcher<Item> {
   /** Adds `item`, or replaces the item that has `id`. No other item is indexed again. */
   setItem(id: string, fields: SearchFields, item: Item): void {
     this.deleteItem(id);
-    const document = createDocument(id, this.nextDocumentIndex, fields, item);
+    const document = this.documentFactory.createDocument(id, this.nextDocumentIndex, fields, item);
     this.nextDocumentIndex += 1;
     this.documentsById.set(id, document);
     this.documentsByInitial.addValue(document.sortKey[0], document);
-    document.tokens.forEach(token => this.vocabulary.addToken(token));
+    this.vocabulary.addTokens(document.tokens);
   }
 
   deleteItem(id: string): void {

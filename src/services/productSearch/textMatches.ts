@@ -1,6 +1,6 @@
 // Finds text in the vocabulary as it is spelled, ignoring the separators between words.
-import {MultiMap} from './multiMap';
-import {getLaterWord, type Token} from './searchDocument';
+import type {MultiMap} from './multiMap';
+import {groupByLaterWord, type Token} from './searchDocument';
 import type {Vocabulary, WordEntry} from './vocabulary';
 import {isNumber} from './words';
 
@@ -19,15 +19,6 @@ export interface TextMatch<Item> {
   coverage: Coverage;
   /** 0 if the text is what was typed, 1 for its likeliest correction, and so on. */
   correctionRank: number;
-}
-
-function groupByLaterWord<Item>(
-  tokens: readonly Token<Item>[],
-  offset: number,
-): MultiMap<Token<Item>> {
-  const tokensByWord = new MultiMap<Token<Item>>();
-  tokens.forEach(token => tokensByWord.addValue(getLaterWord(token, offset), token));
-  return tokensByWord;
 }
 
 /** Returns the matches in which `remainingText` follows an occurrence of `words`. */

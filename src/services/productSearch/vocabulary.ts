@@ -1,7 +1,7 @@
 import {MultiMap} from './multiMap';
 import {getInitialSound, listPronunciations, type Pronunciation} from './pronunciation';
 import {PronunciationIndex} from './pronunciationIndex';
-import {getLaterWord, type Token} from './searchDocument';
+import {getLaterWord, groupByLaterWord, type Token} from './searchDocument';
 import {isNumber} from './words';
 
 /** Shorter text, and any number, matches only the start of a word. */
@@ -12,7 +12,8 @@ export interface WordEntry<Item> {
   tokens: Token<Item>[];
   /** The `documentIndex` of each of `tokens`. Scanning these numbers loads no token. */
   documentIndexes: number[];
-  tokensByNextWord: MultiMap<Token<Item>>;
+  /** Null until a query needs it, which is never for most words. */
+  tokensByNextWord: MultiMap<Token<Item>> | null;
   /** A lower bound of the penalties of `tokens`. Removing a token does not raise it. */
   minTokenPenalty: number;
   pronunciations: Pronunciation[];
@@ -37,12 +38,15 @@ export class Vocabulary<Item> {
   private readonly pronunciationsByKey = new MultiMap<Pronunciation>();
   private readonly pronunciationsByInitialSound = new Map<string, PronunciationIndex>();
 
-  addToken(token: Token<Item>): void {
-    const entry = this.getEntry(token.word) ?? this.addEntry(token.word);
-    entry.tokens.push(token);
-    entry.documentIndexes.push(token.documentIndex);
-    entry.tokensByNextWord.addValue(getLaterWord(token, 1), token);
-    entry.minTokenPenalty = Math.min(entry.minTokenPenalty, token.penalty);
+  addTokens(tokens: Token<Item>[]): void {
+    for (let index = 0; index < tokens.length; index += 1) {
+      const token = tokens[index];
+      const entry = this.entriesByWord.get(token.word) ?? this.addEntry(token.word);
+      entry.tokens.push(token);
+      entry.documentIndexes.push(token.documentIndex);
+      entry.tokensByNextWord?.addValue(getLaterWord(token, 1), token);
+      entry.minTokenPenalty = Math.min(entry.minTokenPenalty, token.penalty);
+    }
     this.version += 1;
   }
 
@@ -54,7 +58,7 @@ export class Vocabulary<Item> {
     const tokenIndex = entry.tokens.indexOf(token);
     entry.tokens.splice(tokenIndex, 1);
     entry.documentIndexes.splice(tokenIndex, 1);
-    entry.tokensByNextWord.removeValue(getLaterWord(token, 1), token);
+    entry.tokensByNextWord?.removeValue(getLaterWord(token, 1), token);
     this.version += 1;
   }
 
@@ -68,7 +72,12 @@ export class Vocabulary<Item> {
 
   /** Groups the tokens of `word` by the word that follows them. */
   getTokensByNextWord(word: string): MultiMap<Token<Item>> {
-    return this.entriesByWord.get(word)?.tokensByNextWord ?? new MultiMap();
+    const entry = this.getEntry(word);
+    if (!entry) {
+      return new MultiMap();
+    }
+    entry.tokensByNextWord ??= groupByLaterWord(entry.tokens, 1);
+    return entry.tokensByNextWord;
   }
 
   hasWord(word: string): boolean {
@@ -113,7 +122,7 @@ export class Vocabulary<Item> {
       word,
       tokens: [],
       documentIndexes: [],
-      tokensByNextWord: new MultiMap(),
+      tokensByNextWord: null,
       minTokenPenalty: Infinity,
       pronunciations: isNumber(word) ? [] : listPronunciations(word),
     };
