@@ -75,7 +75,11 @@ function formatCell(value: Row[number]): string {
   return value === null ? '' : unwrapCell(String(value));
 }
 
-async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[] | WorkbookError> {
+/**
+ * Returns the workbook without compression, because read-excel-file would inflate a large entry in
+ * a `Worker`, which Hermes lacks.
+ */
+function inflateWorkbook(bytes: Uint8Array): Uint8Array | WorkbookError {
   if (sumBy(listXmlEntries(bytes), entry => entry.originalSize) > LIMITS.unzippedWorkbookBytes) {
     return createTableError('workbook_too_large');
   }
@@ -86,8 +90,15 @@ async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[] | Workbook
       return dimensionError;
     }
   }
-  // The library would inflate a large entry in a `Worker`, which Hermes lacks.
-  const sheets = await readXlsxFile(zipSync(entries, {level: 0}));
+  return zipSync(entries, {level: 0});
+}
+
+async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[] | WorkbookError> {
+  const workbook = inflateWorkbook(bytes);
+  if ('code' in workbook) {
+    return workbook;
+  }
+  const sheets = await readXlsxFile(workbook);
   return sheets.map(({sheet, data}) => ({
     sheetName: sheet,
     rows: data

@@ -65,6 +65,9 @@ export function parseUnitCells(
   quantity: number,
   reportError: ErrorReporter,
 ): UnitSerials[] {
+  if (serialCell === '' && secondarySerialCell === '') {
+    return [];
+  }
   const unitTexts = listUnitTexts(serialCell, quantity);
   const secondaryTexts = splitList(secondarySerialCell).flatMap(splitSerials);
   const isPaired = secondaryTexts.length === unitTexts.length;

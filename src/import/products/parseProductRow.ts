@@ -1,4 +1,9 @@
-import {assignNameByScript, nameTextSchema, type DecimalSeparator} from '@torit/domain';
+import {
+  assignNameByScript,
+  formatTableRow,
+  nameTextSchema,
+  type DecimalSeparator,
+} from '@torit/domain';
 import {parseIdentifier, parseUnitCells, type UnitSerials} from './identifierCells';
 import type {ErrorReporter, ImportError} from './importErrors';
 import {
@@ -37,14 +42,22 @@ export interface ImportedProduct extends ProductIdentity {
 export interface ProductFormat {
   decimalSeparator: DecimalSeparator;
   warrantyColumnName: string;
+  parseText: typeof parseTextCell;
 }
 
 type ProductTexts = Omit<ProductIdentity, 'barcode'> & Pick<ImportedProduct, 'categoryName'>;
 
+/** Returns null if `cell` is too long for a name. */
+export function parseTextCell(cell: string): string | null {
+  return nameTextSchema.safeParse(cell.replace(/\s+/g, ' ')).data ?? null;
+}
+
 function parseProductTexts(
-  {texts, rowText}: ProductRecord,
+  record: ProductRecord,
+  {parseText}: ProductFormat,
   reportError: ErrorReporter,
 ): ProductTexts | null {
+  const {texts} = record;
   const values: string[] = [];
   for (const cell of [
     texts.name,
@@ -54,9 +67,9 @@ function parseProductTexts(
     texts.variant,
     texts.category,
   ]) {
-    const value = cell && nameTextSchema.safeParse(cell.replace(/\s+/g, ' ')).data;
-    if (value === undefined || UNREADABLE_TEXT_PATTERN.test(value)) {
-      reportError(value === undefined ? 'text_too_long' : 'unreadable_text', cell);
+    const value = parseText(cell);
+    if (value === null || UNREADABLE_TEXT_PATTERN.test(value)) {
+      reportError(value === null ? 'text_too_long' : 'unreadable_text', cell);
       return null;
     }
     values.push(value);
@@ -65,7 +78,7 @@ function parseProductTexts(
   const modelName = model && (nameTextSchema.safeParse(`${brand} ${model}`).data ?? model);
   const names = nameBn === '' ? assignNameByScript(name || modelName) : {nameEn: name, nameBn};
   if (names.nameEn === '' && names.nameBn === '') {
-    reportError('missing_name', rowText);
+    reportError('missing_name', formatTableRow(record));
     return null;
   }
   return {
@@ -79,10 +92,11 @@ function parseProductTexts(
 
 /** A price of zero counts as missing, because the product would be given away with one tap. */
 function parsePrice(
-  {texts, rowText}: ProductRecord,
+  record: ProductRecord,
   decimalSeparator: DecimalSeparator,
   reportError: ErrorReporter,
 ): number | null {
+  const {texts} = record;
   const isVariable = texts.price.toLowerCase() === 'variable';
   const priceMinor =
     texts.price === '' || isVariable ? 0 : parsePriceCell(texts.price, decimalSeparator);
@@ -91,7 +105,10 @@ function parsePrice(
     return null;
   }
   if (priceMinor === 0) {
-    reportError(isVariable ? 'variable_price' : 'missing_price', texts.name || rowText);
+    reportError(
+      isVariable ? 'variable_price' : 'missing_price',
+      texts.name || formatTableRow(record),
+    );
     return null;
   }
   return priceMinor;
@@ -100,15 +117,16 @@ function parsePrice(
 /** Returns null, after one error, for a row that is skipped. */
 export function parseProductRow(
   record: ProductRecord,
-  {decimalSeparator, warrantyColumnName}: ProductFormat,
+  format: ProductFormat,
   reportError: ErrorReporter,
 ): ImportedProduct | null {
   const {rowNumber, texts, isUntracked} = record;
+  const {decimalSeparator, warrantyColumnName} = format;
   if (record.hasExtraCells) {
-    reportError('extra_cells', record.rowText);
+    reportError('extra_cells', formatTableRow(record));
     return null;
   }
-  const productTexts = parseProductTexts(record, reportError);
+  const productTexts = parseProductTexts(record, format, reportError);
   const priceMinor = productTexts && parsePrice(record, decimalSeparator, reportError);
   if (productTexts === null || priceMinor === null) {
     return null;
@@ -138,8 +156,8 @@ export function parseProductRow(
   const quantity = parseOptionalNumber(texts.quantity, 'invalid_quantity', parseQuantityCell) ?? 0;
   const units = parseUnitCells(texts.serial, texts.secondarySerial, quantity, reportError);
   return {
-    ...productTexts,
     rowNumber,
+    ...productTexts,
     barcode: texts.barcode === '' ? null : parseIdentifier(texts.barcode, 'barcode', reportError),
     priceMinor,
     costMinor,
@@ -148,7 +166,7 @@ export function parseProductRow(
       parseWarrantyCell(cell, warrantyColumnName),
     ),
     quantity,
-    units: units.map(serials => ({...serials, rowNumber, costMinor})),
+    units: units.map(serials => ({rowNumber, costMinor, ...serials})),
     hasSerials: texts.serial !== '',
     isUntracked,
   };

@@ -3,11 +3,12 @@ import {
   detectDecimalSeparator,
   findDuplicateColumn,
   LIMITS,
+  memoizeFunction,
   type MappedTable,
 } from '@torit/domain';
 import type {ErrorReporter, ImportError} from './importErrors';
-import {parseProductRow, type ImportedProduct} from './parseProductRow';
-import {getImportedName, IdentityIndex} from './productIdentity';
+import {parseProductRow, parseTextCell, type ImportedProduct} from './parseProductRow';
+import {buildIdentityKeys, getImportedName, IdentityIndex} from './productIdentity';
 import type {ProductField} from './productLayout';
 import {listProductRecords} from './productRecords';
 
@@ -80,6 +81,8 @@ export function parseProducts(table: MappedTable<ProductField>): ParsedProducts 
   const format = {
     decimalSeparator: detectDecimalSeparator(records.map(record => record.texts.price)),
     warrantyColumnName: mapping.warranty ?? '',
+    // Brands, variants and categories repeat in most rows.
+    parseText: memoizeFunction(parseTextCell),
   };
   const products: ImportedProduct[] = [];
   const errors: ImportError[] = [];
@@ -91,13 +94,16 @@ export function parseProducts(table: MappedTable<ProductField>): ParsedProducts 
     if (!row) {
       continue;
     }
-    const product = index.findIdentical(row) ?? index.findByName(row);
+    const keys = buildIdentityKeys(row);
+    const product =
+      index.findIdentical(row, keys.identityKey) ?? index.findByName(row, keys.nameKeys);
     if (product) {
       mergeRow(product, row, reportError);
+      index.addEntry(product);
     } else {
       products.push(row);
+      index.addEntry(row, keys);
     }
-    index.addEntry(product ?? row);
   }
   return {products, errors};
 }

@@ -21,6 +21,8 @@ import type {ParsedProducts} from './parseProducts';
 import {inferStockType, planStock, type StoredStock} from './planStock';
 import {getImportedName} from './productIdentity';
 
+const DRAFT_PRODUCT = createDraftProduct('');
+
 /** The values of a new product for which the file has none. */
 export type ImportDefaults = Pick<Product, 'vatRatePct' | 'warrantyMonths'>;
 
@@ -50,18 +52,18 @@ function listCandidates(
     const category = resolveCategory(product.categoryName);
     const stockType = inferStockType(product, category);
     return {
-      ...product,
       id: deriveProductId(inventory.businessId, product, stockType),
       category,
       serialized: stockType === 'serialized',
       isService: stockType === 'service',
+      ...product,
     };
   });
 }
 
 function buildNewProduct(candidate: ImportCandidate): NewProduct {
   const {rowNumber, categoryName, quantity, units, hasSerials, isUntracked, ...fields} = candidate;
-  return {...createDraftProduct(candidate.id), ...fields, costMinor: candidate.costMinor ?? 0};
+  return {...DRAFT_PRODUCT, ...fields, costMinor: candidate.costMinor ?? 0};
 }
 
 /** The file's numbers replace the stored ones. Its texts only fill empty fields. */

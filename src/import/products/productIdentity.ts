@@ -30,6 +30,16 @@ function listNameKeys({nameEn, nameBn, variant}: ProductIdentity): string[] {
   return [nameEn, nameBn].filter(name => name !== '').map(name => buildKey(name, variant));
 }
 
+/** The normalized texts by which a product is looked up. */
+interface IdentityKeys {
+  identityKey: string;
+  nameKeys: string[];
+}
+
+export function buildIdentityKeys(product: ProductIdentity): IdentityKeys {
+  return {identityKey: getIdentityKey(product), nameKeys: listNameKeys(product)};
+}
+
 function hasCompatibleDetails(left: ProductIdentity, right: ProductIdentity): boolean {
   return DETAIL_FIELDS.every(
     field =>
@@ -39,27 +49,33 @@ function hasCompatibleDetails(left: ProductIdentity, right: ProductIdentity): bo
   );
 }
 
-/** Finds the product that another description refers to, in constant time. */
+/**
+ * Finds the product that another description refers to, in constant time. A caller that uses a
+ * product more than once passes its keys, because normalizing text is most of the work.
+ */
 export class IdentityIndex<Entry extends ProductIdentity> {
   private readonly entriesByIdentity = new Map<string, Entry>();
   /** Null for a name and variant that several entries share. */
   private readonly entriesByName = new Map<string, Entry | null>();
 
-  addEntry(entry: Entry): void {
-    this.entriesByIdentity.set(getIdentityKey(entry), entry);
-    for (const key of listNameKeys(entry)) {
+  addEntry(entry: Entry, {identityKey, nameKeys} = buildIdentityKeys(entry)): void {
+    this.entriesByIdentity.set(identityKey, entry);
+    for (const key of nameKeys) {
       const isShared = this.entriesByName.has(key) && this.entriesByName.get(key) !== entry;
       this.entriesByName.set(key, isShared ? null : entry);
     }
   }
 
-  findIdentical(product: ProductIdentity): Entry | undefined {
-    return this.entriesByIdentity.get(getIdentityKey(product));
+  findIdentical(
+    product: ProductIdentity,
+    identityKey = getIdentityKey(product),
+  ): Entry | undefined {
+    return this.entriesByIdentity.get(identityKey);
   }
 
   /** Returns the only entry with the name and variant, unless its brand, model or barcode differs. */
-  findByName(product: ProductIdentity): Entry | undefined {
-    const [mainKey, bengaliKey] = listNameKeys(product);
+  findByName(product: ProductIdentity, nameKeys = listNameKeys(product)): Entry | undefined {
+    const [mainKey, bengaliKey] = nameKeys;
     // Different English names often share one generic Bengali name.
     const bengaliEntry = this.entriesByName.get(bengaliKey);
     const entry = this.entriesByName.get(mainKey) ?? (bengaliEntry?.nameEn === '' && bengaliEntry);

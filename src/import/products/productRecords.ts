@@ -3,7 +3,6 @@ import {
   hasExtraCells,
   isBlankCell,
   isSummaryLabel,
-  listFilledCells,
   listLayoutFields,
   recognizeColumns,
   startsWithSummaryLabel,
@@ -19,9 +18,7 @@ const SUMMARY_SUFFIX_PATTERN =
   /( (amount|price|value|stock|qty|quantity|items?|products?|tk|টাকা|দাম|মূল্য))* ?([:=]-?|\(.*\))?$/i;
 
 /** A row below the header, with the text of each field. */
-export interface ProductRecord {
-  rowNumber: number;
-  rowText: string;
+export interface ProductRecord extends TableRow {
   texts: Record<ProductField, string>;
   hasExtraCells: boolean;
   /** Loyverse sells the item without counting it. */
@@ -84,7 +81,7 @@ export function listProductRecords(table: MappedTable<ProductField>): ProductRec
 
     const record = {
       rowNumber: row.rowNumber,
-      rowText: listFilledCells(row).join(', '),
+      cells: row.cells,
       texts,
       hasExtraCells: hasExtraCells(table, row, 'price'),
       isUntracked:

@@ -2,9 +2,9 @@ import type {StatementRow} from '../api/statements';
 import {parseAmountCell, type DecimalSeparator} from '../tabular/amountCells';
 import {
   createTableError,
+  formatTableRow,
   isBlankCell,
   isRoundedIdentifier,
-  listFilledCells,
   removeNumberFormat,
 } from '../tabular/tableRows';
 import {normalizeSerial} from '../text/identifiers';
@@ -52,7 +52,7 @@ export function parseStatementRow(
 ): StatementRow | StatementError {
   const {rowNumber, trxIdText, dateText, statusText} = record;
   const createError = (code: StatementError['code'], cell?: string | null): StatementError =>
-    createTableError(code, rowNumber, cell || listFilledCells(record).join(', '));
+    createTableError(code, rowNumber, cell || formatTableRow(record));
 
   if (record.hasExtraCells) {
     return createError('extra_cells');

@@ -46,9 +46,14 @@ export function listFilledCells({cells}: TableRow): string[] {
   return cells.filter(cell => cell !== '');
 }
 
+/** Quotes a row in an error. */
+export function formatTableRow(row: TableRow): string {
+  return listFilledCells(row).join(', ');
+}
+
 /** Returns whether `cell` is empty or holds a placeholder such as `-` or `N/A`. */
 export function isBlankCell(cell: string): boolean {
-  return /^([-–—]*|#?n\/?a|null|none)$/i.test(cell);
+  return cell === '' || /^([-–—]+|#?n\/?a|null|none)$/i.test(cell);
 }
 
 /** Removes a spreadsheet's number format from an identifier: `12,345,678.00` is `12345678`. */
