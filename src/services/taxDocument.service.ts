@@ -1,12 +1,52 @@
 import type {CreditNote, CreditNoteLine, DateRange, Sale, SaleLine} from '@torit/domain';
 import {and, between, eq, inArray, max, min, or, sql} from 'drizzle-orm';
 import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
+import {getPreparedQuery} from '../database/preparedQueries';
 import {branches, creditNoteLines, creditNotes, saleLines, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
+import {selectJsonObject} from './jsonRows';
+
+const INVOICE_COLUMNS = {
+  id: sales.id,
+  receiptNo: sales.receiptNo,
+  provisionalNo: sales.provisionalNo,
+  saleDate: sales.saleDate,
+  seller: sales.seller,
+  customerName: sales.customerName,
+  customerBin: sales.customerBin,
+  customerPhone: sales.customerPhone,
+  customerAddress: sales.customerAddress,
+  totalMinor: sales.totalMinor,
+  vatMinor: sales.vatMinor,
+  voided: sales.voided,
+  syncState: sales.syncState,
+};
+
+const INVOICE_LINE_COLUMNS = {
+  saleId: saleLines.saleId,
+  nameEn: saleLines.nameEn,
+  nameBn: saleLines.nameBn,
+  brand: saleLines.brand,
+  variant: saleLines.variant,
+  serial: saleLines.serial,
+  secondarySerial: saleLines.secondarySerial,
+  sellUnit: saleLines.sellUnit,
+  qty: saleLines.qty,
+  discountMinor: saleLines.discountMinor,
+  vatRatePct: saleLines.vatRatePct,
+  totalMinor: saleLines.totalMinor,
+  vatMinor: saleLines.vatMinor,
+};
+
+const SALE_IDS = sql`(select value from json_each(${sql.placeholder('saleIdsJson')}))`;
+
+/** The fields of a sale that the NBR worksheet shows. */
+export type Invoice = Pick<Sale, keyof typeof INVOICE_COLUMNS>;
+type InvoiceLine = Pick<SaleLine, keyof typeof INVOICE_LINE_COLUMNS>;
 
 export interface SaleWithLines {
-  sale: Sale;
-  lines: SaleLine[];
+  sale: Invoice;
+  lines: InvoiceLine[];
 }
 
 export interface CreditNoteWithLines {
@@ -62,12 +102,24 @@ export function listCreditNoteSeriesIds(orm: Orm, range: DateRange): Promise<str
 
 /** Returns the sales in the order of `saleIds`. */
 export async function listSalesWithLines(orm: Orm, saleIds: string[]): Promise<SaleWithLines[]> {
-  const saleRows = await orm.select().from(sales).where(inArray(sales.id, saleIds));
-  const lineRows = await orm
-    .select()
-    .from(saleLines)
-    .where(inArray(saleLines.saleId, saleIds))
-    .orderBy(saleLines.lineIndex);
+  const saleQuery = getPreparedQuery(orm, 'invoices', () =>
+    orm
+      .select({json: selectJsonObject(INVOICE_COLUMNS)})
+      .from(sales)
+      .where(inArray(sales.id, SALE_IDS))
+      .prepare(),
+  );
+  const lineQuery = getPreparedQuery(orm, 'invoiceLines', () =>
+    orm
+      .select({json: selectJsonObject(INVOICE_LINE_COLUMNS)})
+      .from(saleLines)
+      .where(inArray(saleLines.saleId, SALE_IDS))
+      .orderBy(saleLines.lineIndex)
+      .prepare(),
+  );
+  const parameters = {saleIdsJson: JSON.stringify(saleIds)};
+  const saleRows = (await saleQuery.all(parameters)).map(({json}): Invoice => JSON.parse(json));
+  const lineRows = (await lineQuery.all(parameters)).map(({json}): InvoiceLine => JSON.parse(json));
   const salesById = new Map<string, SaleWithLines>(
     saleRows.map(sale => [sale.id, {sale, lines: []}]),
   );

@@ -1,4 +1,4 @@
-import {sumBy, type Language} from '@torit/domain';
+import {memoizeFunction, sumBy, type Language} from '@torit/domain';
 import {getTranslator} from '../../i18n';
 import {createDocumentLocale} from '../../printing/documents/documentText';
 import {escapeHtml, type HtmlContent} from '../../printing/html';
@@ -42,9 +42,9 @@ function createCellFormatters(language: Language): CellFormatters {
   return {
     text: value => escapeHtml(String(value)),
     digits: value => escapeHtml(formatDigits(value)),
-    date: date => formatNumericDate(String(date)),
-    number: formatDigits,
-    amount: amountMinor => formatAmount(Number(amountMinor)),
+    date: memoizeFunction(date => formatNumericDate(String(date))),
+    number: memoizeFunction(formatDigits),
+    amount: memoizeFunction(amountMinor => formatAmount(Number(amountMinor))),
   };
 }
 
@@ -55,9 +55,10 @@ export function buildRowsHtml(
 ): string[] {
   const columnNames = listPdfColumns(sectionName);
   const formatters = createCellFormatters(language);
+  const cellTags = columnNames.map(name => `<td class="${COLUMNS[name].type}">`);
   return rows.map(row => {
     const cells = columnNames.map(
-      name => `<td class="${COLUMNS[name].type}">${formatCell(row, name, formatters)}</td>`,
+      (name, index) => `${cellTags[index]}${formatCell(row, name, formatters)}</td>`,
     );
     return `<tr${row.isTotal ? ' class="total"' : ''}>${cells.join('')}</tr>`;
   });

@@ -4,8 +4,9 @@ import {
   getCreditNoteNumber,
   getSaleNumber,
   isVatRegistered,
+  memoizeFunction,
   type Language,
-  type Sale,
+  type SellUnit,
 } from '@torit/domain';
 import {getTranslator} from '../../i18n';
 import {joinDetails} from '../../i18n/joinDetails';
@@ -14,7 +15,7 @@ import {
   describeProduct,
   describeSerials,
 } from '../../printing/documents/documentText';
-import type {CreditNoteWithLines, SaleWithLines} from '../../services/taxDocument.service';
+import type {CreditNoteWithLines, Invoice, SaleWithLines} from '../../services/taxDocument.service';
 import {getMonthOfDate} from '../../reports/months';
 import {negateAmounts, sumAmounts, type RatedAmounts, type VatAmounts} from './vatTotals';
 import type {WorksheetRow} from './worksheet';
@@ -41,7 +42,7 @@ function buildAmountCells({totalMinor, vatMinor}: VatAmounts): WorksheetRow {
   return {taxableMinor: totalMinor - vatMinor, vatMinor, totalMinor};
 }
 
-function buildInvoiceCells(sale: Sale): WorksheetRow {
+function buildInvoiceCells(sale: Invoice): WorksheetRow {
   return {
     invoiceNo: getSaleNumber(sale),
     date: sale.saleDate,
@@ -71,7 +72,7 @@ function getSaleStatus({
   voided,
   syncState,
   receiptNo,
-}: Sale): 'voided' | 'conflict' | 'provisional' | null {
+}: Invoice): 'voided' | 'conflict' | 'provisional' | null {
   if (voided) {
     return 'voided';
   }
@@ -81,34 +82,43 @@ function getSaleStatus({
   return receiptNo === null ? 'provisional' : null;
 }
 
-export function buildSaleEntry(
-  {sale, lines}: SaleWithLines,
-  {month, language}: RowOptions,
-): DocumentEntry {
-  const invoiceCells = buildInvoiceCells(sale);
-  if (getMonthOfDate(sale.saleDate) !== month) {
-    return buildOtherMonthEntry(invoiceCells, sale.saleDate, language);
-  }
+/** Returns a function for all of an export's sales, which share its locale and labels. */
+export function createSaleEntryBuilder({
+  month,
+  language,
+}: RowOptions): (saleWithLines: SaleWithLines) => DocumentEntry {
   const locale = createDocumentLocale(language);
-  const status = getSaleStatus(sale);
-  const remarks = status && locale.t(`labels.${status}`);
-  const rows = lines.map(line => ({
-    ...invoiceCells,
-    description: describeProduct(line, locale),
-    // The label before each serial keeps a spreadsheet from reading it as a number.
-    serial: describeSerials(line, locale).join(', '),
-    sellUnit: locale.t(`labels.sellUnit.${line.sellUnit}`),
-    qty: sale.voided ? 0 : line.qty,
-    discountMinor: sale.voided ? 0 : line.discountMinor,
-    vatRatePct: line.vatRatePct,
-    remarks,
-    ...buildAmountCells(sale.voided ? {totalMinor: 0, vatMinor: 0} : line),
-  }));
-  if (!isVatRegistered(sale.seller)) {
-    const memoRemarks = joinDetails(locale.t('documents.memo.title'), remarks);
-    return buildMemoEntry(rows, memoRemarks, sale.voided ? 0 : sale.totalMinor);
-  }
-  return {rows, countedLines: sale.voided ? [] : lines};
+  const formatSellUnit = memoizeFunction((unit: SellUnit) => locale.t(`labels.sellUnit.${unit}`));
+  const memoTitle = locale.t('documents.memo.title');
+
+  return ({sale, lines}) => {
+    const invoiceCells = buildInvoiceCells(sale);
+    if (getMonthOfDate(sale.saleDate) !== month) {
+      return buildOtherMonthEntry(invoiceCells, sale.saleDate, language);
+    }
+    const status = getSaleStatus(sale);
+    const remarks = status && locale.t(`labels.${status}`);
+    const rows = lines.map(line => ({
+      description: describeProduct(line, locale),
+      // The label before each serial keeps a spreadsheet from reading it as a number.
+      serial: describeSerials(line, locale).join(', '),
+      sellUnit: formatSellUnit(line.sellUnit),
+      qty: sale.voided ? 0 : line.qty,
+      discountMinor: sale.voided ? 0 : line.discountMinor,
+      vatRatePct: line.vatRatePct,
+      remarks,
+      ...invoiceCells,
+      ...buildAmountCells(sale.voided ? {totalMinor: 0, vatMinor: 0} : line),
+    }));
+    if (!isVatRegistered(sale.seller)) {
+      return buildMemoEntry(
+        rows,
+        joinDetails(memoTitle, remarks),
+        sale.voided ? 0 : sale.totalMinor,
+      );
+    }
+    return {rows, countedLines: sale.voided ? [] : lines};
+  };
 }
 
 export function buildCreditNoteEntry(
@@ -145,7 +155,7 @@ export function buildCreditNoteEntry(
   return {rows, countedLines};
 }
 
-export function isLargeInvoice(sale: Sale, month: string): boolean {
+export function isLargeInvoice(sale: Invoice, month: string): boolean {
   return (
     isVatRegistered(sale.seller) &&
     !sale.voided &&
@@ -154,7 +164,7 @@ export function isLargeInvoice(sale: Sale, month: string): boolean {
   );
 }
 
-export function buildLargeInvoiceRow(sale: Sale): WorksheetRow {
+export function buildLargeInvoiceRow(sale: Invoice): WorksheetRow {
   return {
     ...buildInvoiceCells(sale),
     buyerAddress: sale.customerAddress,

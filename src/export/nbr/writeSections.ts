@@ -14,9 +14,9 @@ import type {WorksheetRow, WorksheetWriter} from './worksheet';
 import {
   buildCreditNoteEntry,
   buildLargeInvoiceRow,
-  buildSaleEntry,
   buildTotalRows,
   buildVatByRateRows,
+  createSaleEntryBuilder,
   isLargeInvoice,
   type DocumentEntry,
   type RowOptions,
@@ -63,6 +63,7 @@ async function writeRegister(
   options: SectionOptions,
 ): Promise<RegisterSummary> {
   const t = getTranslator(options.language);
+  const buildSaleEntry = createSaleEntryBuilder(options);
   const largeInvoiceRows: WorksheetRow[] = [];
   let saleTotals: RatedAmounts[] = [];
   let memoMinor = 0;
@@ -70,7 +71,7 @@ async function writeRegister(
   await writer.startSection('register');
   await processInPages(saleIds, options, async pageIds => {
     const sales = await listSalesWithLines(orm, pageIds);
-    const entries = sales.map(sale => buildSaleEntry(sale, options));
+    const entries = sales.map(buildSaleEntry);
     const largeSales = sales.filter(({sale}) => isLargeInvoice(sale, options.month));
     largeInvoiceRows.push(...largeSales.map(({sale}) => buildLargeInvoiceRow(sale)));
     saleTotals = sumAmountsByRate([...saleTotals, ...entries.flatMap(entry => entry.countedLines)]);
