@@ -1,6 +1,8 @@
 import {eq} from 'drizzle-orm';
 import {
   collectInstalment,
+  correctPayout,
+  listPayouts,
   sellLines,
   sellUnit,
   stockSerializedProduct,
@@ -211,3 +213,29 @@ describe('a repair charge that arrives before its rejected claim', () => {
     expect(await device.listRows('rmaClaims')).toMatchObject([{chargeMinor, chargeSaleIds: []}]);
   });
 });
+
+test.each([
+  ['void', 'sale.create', async () => voidSale(device, await sellUnit(device, phone, 'A1'))],
+  [
+    'return',
+    'sale.create',
+    async () => returnFirstLine(device, await sellUnit(device, phone, 'A1')),
+  ],
+  ['trade-in', 'product.create', buyNewModel],
+  ['trade-in', 'tradeIn.create', buyNewModel],
+])(
+  'the corrected payout of a %s counts once after %s is retried',
+  async (_name, rejectedType, payOut) => {
+    ({device, phone} = await setUpStockedShop());
+    await device.syncNow();
+    await payOut();
+    const [payout] = await listPayouts(device);
+    await correctPayout(device, payout, {method: 'walletA', trxId: null});
+    await syncWithRejection(rejectedType);
+
+    await retryRejectedOperations(device.session, {});
+    await device.syncNow();
+
+    expect(await listPayouts(device)).toMatchObject([{method: 'walletA', saleId: payout.saleId}]);
+  },
+);

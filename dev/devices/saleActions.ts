@@ -3,10 +3,14 @@ import {
   deriveInstalmentId,
   generateId,
   listSalePayments,
+  payoutTenderSchema,
   requireRow,
+  selectPayouts,
   tenderSchema,
   type Customer,
   type OperationPayload,
+  type Payment,
+  type PayoutTender,
   type Tender,
 } from '@torit/domain';
 import {createSqliteTenantStore} from '../../src/database/sqliteTenantStore';
@@ -31,17 +35,29 @@ export async function correctPayment(
   tender: Tender,
   paymentIndex = 0,
 ): Promise<void> {
-  const payments = await listSalePayments(
-    createSqliteTenantStore(device.session.database.orm),
-    saleId,
-  );
+  const store = createSqliteTenantStore(device.session.database.orm);
+  const payments = await listSalePayments(store, saleId);
   const previousTender = tenderSchema.parse(payments[paymentIndex]);
   await device.commitOperation('sale.correctPayment', {
     saleId,
     paymentIndex,
     previousTender,
     tender,
+    isVoided: (await requireRow(store, 'sales', saleId)).voided,
   });
+}
+
+export async function listPayouts(device: SignedInDevice): Promise<Payment[]> {
+  return selectPayouts(await device.listRows('payments'));
+}
+
+export function correctPayout(
+  device: SignedInDevice,
+  payout: Payment,
+  tender: PayoutTender,
+): Promise<void> {
+  const previousTender = payoutTenderSchema.parse(payout);
+  return device.commitOperation('sale.correctPayment', {payout, previousTender, tender});
 }
 
 /** Returns `lines`, by default for the suggested refund, and resolves to the credit note's id. */

@@ -1,16 +1,19 @@
 // The simulated staff's own record of the money that they took and paid out. It uses no ledger row
 // and none of the app's date code.
 import {
-  CORRECTABLE_PAYMENT_TYPES,
   isTenderMethod,
   parseOperation,
   type LedgerMethod,
+  type Operation,
   type Payment,
+  type PaymentType,
 } from '@torit/domain';
 import type {SignedInDevice} from '../devices';
 import type {SimulationContext} from './context';
 
 const DHAKA_OFFSET_MS = 6 * 60 * 60_000;
+
+const INFLOW_TYPES: PaymentType[] = ['sale', 'collection', 'cash_in'];
 
 /** Signed sums in poisha, by method, direction, branch and date. */
 export type MoneyRecord = Map<string, number>;
@@ -67,6 +70,70 @@ function applyCollectionChanges(
   }
 }
 
+type Payout = Pick<Payment, 'referenceId' | 'paymentIndex' | 'branchId' | 'method' | 'amountMinor'>;
+
+/** Returns what an operation paid out, as positive amounts. */
+function listPayouts({operationType, payload}: Operation): Payout[] {
+  switch (operationType) {
+    case 'sale.return':
+      return payload.refunds.map((refund, paymentIndex) => ({
+        ...payload,
+        ...refund,
+        referenceId: payload.id,
+        paymentIndex,
+      }));
+    case 'sale.void':
+      return payload.payments.map((payment, paymentIndex) => ({
+        ...payload,
+        ...payment,
+        referenceId: payload.saleId,
+        paymentIndex,
+      }));
+    case 'tradeIn.create': {
+      const {id, branchId, payoutMethod, priceMinor} = payload;
+      return [
+        {referenceId: id, paymentIndex: 0, branchId, method: payoutMethod, amountMinor: priceMinor},
+      ];
+    }
+    case 'credit.payOut':
+      return [{...payload, referenceId: payload.creditId, paymentIndex: 1}];
+    case 'sale.create':
+      return (payload.creditPayouts ?? []).map(payout => ({
+        ...payload,
+        ...payout,
+        referenceId: payout.creditId,
+        paymentIndex: 1,
+      }));
+    default:
+      return [];
+  }
+}
+
+function applyPayoutCorrections(
+  record: MoneyRecord,
+  results: SimulationContext['serverResults'],
+): void {
+  const corrections = results
+    .map(parseOperation)
+    .flatMap(({payload}) => ('payout' in payload ? payload : []));
+  for (const result of results) {
+    const paymentDate = formatDhakaDate(new Date(result.createdAt));
+    for (const payout of listPayouts(parseOperation(result))) {
+      const correction = corrections.findLast(
+        ({payout: {referenceId, paymentIndex, createdAt}}) =>
+          referenceId === payout.referenceId &&
+          paymentIndex === payout.paymentIndex &&
+          createdAt === result.createdAt,
+      );
+      if (correction) {
+        const {method} = correction.tender;
+        addMovement(record, {...payout, paymentDate}, false);
+        addMovement(record, {...payout, paymentDate, method, amountMinor: -payout.amountMinor});
+      }
+    }
+  }
+}
+
 /** Returns `moneyRecord` with each corrected payment under the method that synced last. */
 function applyCorrections({moneyRecord, serverResults}: SimulationContext): MoneyRecord {
   const record = new Map(moneyRecord);
@@ -77,7 +144,7 @@ function applyCorrections({moneyRecord, serverResults}: SimulationContext): Mone
   const corrections = results
     .map(parseOperation)
     .filter(operation => operation.operationType === 'sale.correctPayment')
-    .map(operation => operation.payload);
+    .flatMap(({payload}) => ('payout' in payload ? [] : payload));
   for (const result of results) {
     const {operationType, payload} = parseOperation(result);
     if (operationType !== 'sale.create') {
@@ -96,6 +163,7 @@ function applyCorrections({moneyRecord, serverResults}: SimulationContext): Mone
     }
   }
   applyCollectionChanges(record, results);
+  applyPayoutCorrections(record, results);
   return record;
 }
 
@@ -104,11 +172,7 @@ export function* checkLedger(payments: Payment[], context: SimulationContext): G
   const moneyRecord = applyCorrections(context);
   const ledgerSums: MoneyRecord = new Map();
   for (const payment of payments) {
-    addMovement(
-      ledgerSums,
-      payment,
-      payment.amountMinor > 0 || CORRECTABLE_PAYMENT_TYPES.includes(payment.paymentType),
-    );
+    addMovement(ledgerSums, payment, INFLOW_TYPES.includes(payment.paymentType));
   }
   for (const key of new Set([...ledgerSums.keys(), ...moneyRecord.keys()])) {
     const [ledgerMinor, recordedMinor] = [ledgerSums.get(key) ?? 0, moneyRecord.get(key) ?? 0];

@@ -33,7 +33,7 @@ export const {
     }),
     getTradeInRecord: builder.query<TradeInRecord, string>({
       queryFn: createQueryFn(({database}, tradeInId) => getTradeInRecord(database.orm, tradeInId)),
-      providesTags: ['tradeIns', 'stockUnits', 'products', 'staff'],
+      providesTags: ['tradeIns', 'stockUnits', 'products', 'staff', 'payments'],
     }),
     checkTradeInSerials: builder.query<SerialCheck, SerialInputs>({
       queryFn: createQueryFn(({database}, inputs) => checkTradeInSerials(database.orm, inputs)),

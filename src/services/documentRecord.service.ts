@@ -1,5 +1,6 @@
 import {
   deriveCreditPayoutId,
+  excludeCorrectedPayments,
   listSaleLedger,
   listSaleLines,
   OperationRejectedError,
@@ -73,7 +74,7 @@ async function getCreditNoteRecord(
   assertLinesComplete(lines, creditNote);
   const saleLedger = await listSaleLedger(store, sale.id);
   // A later payout of its credit does not change the credit note.
-  const refunds = saleLedger.filter(
+  const refunds = excludeCorrectedPayments(saleLedger).filter(
     ({id, referenceId, creditId}) =>
       referenceId === creditNoteId && (creditId === null || creditId === id),
   );

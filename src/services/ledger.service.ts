@@ -1,4 +1,9 @@
-import {CORRECTABLE_PAYMENT_TYPES, TENDER_METHODS, type TenderMethod} from '@torit/domain';
+import {
+  CORRECTABLE_PAYMENT_TYPES,
+  CORRECTABLE_PAYOUT_TYPES,
+  TENDER_METHODS,
+  type TenderMethod,
+} from '@torit/domain';
 import {and, eq, inArray, notExists, sql, type SQL} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {payments} from '../database/schema';
@@ -6,7 +11,10 @@ import type {Orm} from '../database/shopDatabase';
 import type {LedgerTotal} from '../reports/ledgerTotals';
 import {matchTotalsFilter, sumColumn, type TotalsFilter} from './totalsQuery';
 
-const HAS_CORRECTABLE_TYPE = inArray(payments.paymentType, CORRECTABLE_PAYMENT_TYPES);
+const IS_CORRECTION_REVERSAL = sql`(${payments.reversedPaymentId} is not null and iif(
+  ${payments.amountMinor} < 0,
+  ${inArray(payments.paymentType, CORRECTABLE_PAYMENT_TYPES)},
+  ${inArray(payments.paymentType, CORRECTABLE_PAYOUT_TYPES)}))`;
 
 /** The SQL form of `excludeCorrectedPayments`. */
 export function matchCurrentPayments(orm: Orm): SQL | undefined {
@@ -20,16 +28,13 @@ export function matchCurrentPayments(orm: Orm): SQL | undefined {
         eq(corrections.paymentType, payments.paymentType),
       ),
     );
-  return and(
-    sql`not (${HAS_CORRECTABLE_TYPE} and ${payments.amountMinor} < 0)`,
-    notExists(rowCorrections),
-  );
+  return and(sql`not ${IS_CORRECTION_REVERSAL}`, notExists(rowCorrections));
 }
 
 /** The source of every figure about money received or paid out. `sumMoneyFlow` adds its rows up. */
 export function sumLedger(orm: Orm, filter: TotalsFilter, condition?: SQL): Promise<LedgerTotal[]> {
-  // The reversal in a correction paid nothing out: it lowers the money received.
-  const isInflow = sql`${payments.amountMinor} > 0 or ${HAS_CORRECTABLE_TYPE}`;
+  // The reversal in a correction moved no money: it lowers the sum that has the corrected row.
+  const isInflow = sql`(${payments.amountMinor} > 0) <> ${IS_CORRECTION_REVERSAL}`;
   return orm
     .select({
       date: payments.paymentDate,

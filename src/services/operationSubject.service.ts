@@ -67,8 +67,18 @@ export async function getOperationSubject(
       };
     case 'credit.payOut':
       return {amountMinor: payload.amountMinor};
+    case 'sale.correctPayment': {
+      if (!('payout' in payload)) {
+        return describeSale(store, payload.saleId);
+      }
+      const {saleId, referenceId} = payload.payout;
+      if (saleId) {
+        return describeSale(store, saleId);
+      }
+      const tradeIn = referenceId ? await store.getRow('tradeIns', referenceId) : null;
+      return tradeIn ? describeUnit(store, tradeIn.stockUnitId) : {};
+    }
     case 'sale.resolve':
-    case 'sale.correctPayment':
     case 'sale.addCustomer':
     case 'sale.changeUnit':
       return describeSale(store, payload.saleId);

@@ -1,8 +1,10 @@
 import {
   findUnitBySerials,
   listOpenDeviceClaims,
+  listPayoutRows,
   normalizeSerial,
   requireRow,
+  type Payment,
   type Product,
   type RmaClaim,
   type SellerCodeRequest,
@@ -36,6 +38,8 @@ export interface TradeInSummary {
 
 export interface TradeInRecord extends TradeInSummary {
   buyer: Staff | null;
+  /** The payout, or the rows of its credit, with their corrections. */
+  ledger: Payment[];
 }
 
 /** The serials as typed. Either can be blank. */
@@ -87,6 +91,10 @@ export async function getTradeInRecord(orm: Orm, tradeInId: string): Promise<Tra
     unit,
     product: tradeIn.productId ? await store.getRow('products', tradeIn.productId) : null,
     buyer: await store.getRow('staff', tradeIn.staffId),
+    ledger:
+      tradeIn.payoutMethod === 'credit'
+        ? await store.findRows('payments', 'creditId', tradeInId)
+        : await listPayoutRows(store, tradeInId),
   };
 }
 

@@ -41,7 +41,7 @@ export function SaleDetailScreen({navigation, route}: RootScreenProps<'SaleDetai
             <SalePaymentsCard detail={detail} />
             <ApprovalsCard referenceId={detail.sale.id} />
             <CorrectionActionsCard detail={detail} />
-            <CorrectionListCard corrections={detail.sale.corrections} />
+            <CorrectionListCard ledger={detail.ledger} saleCorrections={detail.sale.corrections} />
           </>
         )}
       </QueryView>

@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {deriveStockUnitId, generateId} from '@torit/domain';
 import {fillField, pressButton, selectOption} from '../../../__tests__/support/appDriver';
+import {returnFirstLine} from '../../../__tests__/support/reportShop';
 import {getUnit, setUpStockedShop} from '../../../__tests__/support/stockedShop';
 import {openSaleOffline} from '../../../__tests__/support/syncScreens';
-import {addDevice, sellUnit} from '../../../dev/devices';
+import {addDevice, sellUnit, voidSale} from '../../../dev/devices';
 import {buildCustomer, buildTradeInPayload} from '../../../dev/fixtures';
 import {loadActiveCart} from '../../services/cart.service';
 
@@ -17,7 +18,10 @@ beforeEach(async () => {
   await device.syncNow();
 });
 
-test('a changed payment is listed on the sale', async () => {
+test.each([false, true])('a changed payment is listed on a sale with voided %s', async isVoided => {
+  if (isVoided) {
+    await voidSale(device, saleId);
+  }
   await openSaleOffline(device);
 
   await pressButton(/Change the payment/);
@@ -26,6 +30,33 @@ test('a changed payment is listed on the sale', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Changed from Cash to bKash BK7A2C9D1E')).toBeOnTheScreen();
+});
+
+test.each([
+  ['return', returnFirstLine],
+  ['void', voidSale],
+])('the payout of a %s is changed without a transaction ID', async (_description, payBack) => {
+  await payBack(device, saleId);
+  await openSaleOffline(device);
+
+  await pressButton(/Change the payout/);
+  await selectOption('bKash');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Payout changed from Cash to bKash')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^[-−]৳43,000.00$/)).toHaveLength(1);
+});
+
+test('a payout refuses a malformed transaction ID', async () => {
+  await returnFirstLine(device, saleId);
+  await openSaleOffline(device);
+  await pressButton(/Change the payout/);
+  await selectOption('bKash');
+
+  await fillField('Transaction ID', 'BK7');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/8 to 12/);
 });
 
 test('a cashier can only add a customer to another’s sale', async () => {

@@ -11,6 +11,9 @@ import type {RootScreenProps} from '../../navigation/types';
 import type {TradeInRecord} from '../../services/tradeIn.service';
 import {UnitBadges} from '../../components/stock/UnitBadges';
 import {UnitRow} from '../../components/stock/UnitRow';
+import {CorrectionListCard} from '../history/components/CorrectionListCard';
+import {CorrectPayoutRow} from '../history/components/CorrectPayoutRow';
+import {useCorrectablePayouts} from '../history/useCorrectablePayouts';
 import {SellerCard} from './components/SellerCard';
 
 function DeviceCard({tradeIn, unit, product}: TradeInRecord): ReactNode {
@@ -54,6 +57,21 @@ function PurchaseCard({tradeIn, buyer}: TradeInRecord): ReactNode {
   );
 }
 
+function PayoutActionsCard({ledger}: TradeInRecord): ReactNode {
+  const {t} = useTranslation();
+  const payouts = useCorrectablePayouts(ledger);
+  if (payouts.length === 0) {
+    return null;
+  }
+  return (
+    <Card isList title={t('history.correct.title')}>
+      {payouts.map(payout => (
+        <CorrectPayoutRow key={payout.id} payout={payout} />
+      ))}
+    </Card>
+  );
+}
+
 export function TradeInDetailScreen({route}: RootScreenProps<'TradeInDetail'>): ReactNode {
   const {t} = useTranslation();
   const query = useGetTradeInRecordQuery(route.params.tradeInId);
@@ -72,6 +90,8 @@ export function TradeInDetailScreen({route}: RootScreenProps<'TradeInDetail'>): 
             </Card>
             <SellerCard tradeIn={record.tradeIn} />
             <PurchaseCard {...record} />
+            <PayoutActionsCard {...record} />
+            <CorrectionListCard ledger={record.ledger} />
           </>
         )}
       </QueryView>

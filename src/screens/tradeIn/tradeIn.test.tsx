@@ -261,6 +261,17 @@ describe('going back', () => {
   });
 });
 
+test('the payout of a saved trade-in is changed', async () => {
+  await saveOfflineTradeIn();
+
+  await pressButton(/Change the payout/);
+  await selectOption('Cash');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Payout changed from bKash to Cash')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Paid by: Cash')).toBeOnTheScreen();
+});
+
 test('names the open claim that the trade-in will close', async () => {
   const {device, saleId} = await openTradeInIntake();
   const {businessId, branchId} = device.session;

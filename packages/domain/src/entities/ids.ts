@@ -27,6 +27,11 @@ export function deriveReversalId(paymentId: string): string {
   return `${paymentId.slice(0, VERSION_DIGIT_INDEX)}6${paymentId.slice(VERSION_DIGIT_INDEX + 1)}`;
 }
 
+/** Returns the id of the row that corrects the payout `paymentId`. */
+export function deriveReplacementId(paymentId: string): string {
+  return deriveChildId(paymentId, 'replacement');
+}
+
 /** Two devices that receive the same normalized `serial` offline refer to one unit. */
 export function deriveStockUnitId(businessId: string, serial: string): string {
   return deriveId(businessId, serial);

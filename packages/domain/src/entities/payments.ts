@@ -44,6 +44,13 @@ export type PaymentType = (typeof PAYMENT_TYPES)[number];
 /** A negative row of one of these types is the reversal in a correction, and paid nothing out. */
 export const CORRECTABLE_PAYMENT_TYPES: readonly PaymentType[] = ['sale', 'collection'];
 
+/** Money that a row of one of these types adds is the reversal in a correction, and not received. */
+export const CORRECTABLE_PAYOUT_TYPES: readonly PaymentType[] = [
+  'refund',
+  'void',
+  'trade_in_payout',
+];
+
 /**
  * One row of the append-only money ledger. Its amount, method, branch and time never change. The
  * correction of a payment is two more rows of its type: its reversal and its replacement.

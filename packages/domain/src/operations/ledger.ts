@@ -1,6 +1,6 @@
 // Every row of the money ledger is written through this module.
 import {getDhakaDate} from '../dates/dhakaTime';
-import {deriveChildId, deriveReversalId} from '../entities/ids';
+import {deriveChildId, deriveReplacementId, deriveReversalId} from '../entities/ids';
 import {CORRECTABLE_PAYMENT_TYPES, type Payment, type PaymentKey} from '../entities/payments';
 import {excludeCorrectedPayments} from '../sales/payments';
 import type {OperationContext} from './definition';
@@ -100,10 +100,12 @@ export async function replacePayment(
     paymentDate,
     paymentIndex,
   };
-  const {amountMinor, staffId, createdAt} = payment;
+  const {amountMinor, creditId, reversedPaymentId, staffId, createdAt} = payment;
   const voidRows = await store.findRows('payments', 'reversedPaymentId', payment.id);
   await reversePayments(context, [payment], cause);
-  await appendPayments(context, [{...cause, ...replacement, amountMinor, staffId, createdAt}]);
+  await appendPayments(context, [
+    {...cause, ...replacement, amountMinor, creditId, reversedPaymentId, staffId, createdAt},
+  ]);
   // Another device's void then reverses the replacement, as it would if it had synced later.
   for (const voidRow of voidRows) {
     await store.updateRow('payments', voidRow.id, {reversedPaymentId: replacement.id});
@@ -132,6 +134,17 @@ export async function listCollectionPayments(
   return excludeCorrectedPayments(omitDuplicatedPayments(payments))
     .filter(payment => payment.paymentType === 'collection')
     .sort((left, right) => left.paymentIndex - right.paymentIndex);
+}
+
+/** Returns the row `payoutId`, followed by the reversal and the replacement of each correction. */
+export async function listPayoutRows(store: TenantStore, payoutId: string): Promise<Payment[]> {
+  const rows: Payment[] = [];
+  let payout = await store.getRow('payments', payoutId);
+  while (payout) {
+    rows.push(payout, ...(await store.findRows('payments', 'reversedPaymentId', payout.id)));
+    payout = await store.getRow('payments', deriveReplacementId(payout.id));
+  }
+  return rows;
 }
 
 export async function isCollectionReversed(

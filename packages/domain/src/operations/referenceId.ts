@@ -5,10 +5,13 @@ export function getReferenceId({operationType, payload}: Operation): string | nu
   switch (operationType) {
     case 'sale.void':
     case 'sale.return':
-    case 'sale.correctPayment':
     case 'sale.addCustomer':
     case 'sale.changeUnit':
       return payload.saleId;
+    case 'sale.correctPayment':
+      return 'payout' in payload
+        ? (payload.payout.saleId ?? payload.payout.referenceId)
+        : payload.saleId;
     case 'credit.payOut':
       return payload.creditId;
     case 'stock.correctUnit':

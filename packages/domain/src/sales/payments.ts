@@ -1,5 +1,6 @@
 import {
   CORRECTABLE_PAYMENT_TYPES,
+  CORRECTABLE_PAYOUT_TYPES,
   isTenderMethod,
   type Payment,
   type PaymentKey,
@@ -39,12 +40,19 @@ export function sumHeldValue(saleLedger: readonly PaymentAmount[]): number {
   return Math.max(0, sumNetValue(saleLedger));
 }
 
+/** A void also reverses a row, but only a correction has the opposite sign of its type. */
+function hasReversedSign({paymentType, amountMinor}: Payment): boolean {
+  return (amountMinor < 0 ? CORRECTABLE_PAYMENT_TYPES : CORRECTABLE_PAYOUT_TYPES).includes(
+    paymentType,
+  );
+}
+
 /** Returns `payments` without each corrected row and its reversal. The replacements remain. */
 export function excludeCorrectedPayments(payments: readonly Payment[]): Payment[] {
   const excludedIds = new Set(
-    payments.flatMap(({id, paymentType, reversedPaymentId}) =>
-      reversedPaymentId !== null && CORRECTABLE_PAYMENT_TYPES.includes(paymentType)
-        ? [id, reversedPaymentId]
+    payments.flatMap(payment =>
+      payment.reversedPaymentId !== null && hasReversedSign(payment)
+        ? [payment.id, payment.reversedPaymentId]
         : [],
     ),
   );

@@ -13,9 +13,11 @@ import {useDhakaDate} from '../../../hooks/useDhakaDate';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {joinDetails} from '../../../i18n/joinDetails';
 import type {SaleDetail} from '../../../services/saleHistory.service';
+import {useCorrectablePayouts} from '../useCorrectablePayouts';
 import {AddCustomerSheet} from './AddCustomerSheet';
 import {ChangeUnitSheet} from './ChangeUnitSheet';
 import {CorrectPaymentSheet} from './CorrectPaymentSheet';
+import {CorrectPayoutRow} from './CorrectPayoutRow';
 
 /** The corrections that the signed-in staff member may make to a sale. */
 export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode {
@@ -31,9 +33,10 @@ export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode
   const payments = detail.payments.filter(
     payment => isTenderMethod(payment.method) && canCorrectPayment(payment, staff, currentDate),
   );
+  const payouts = useCorrectablePayouts(detail.ledger);
   const lines = isOwner ? detail.lines.filter(line => canChangeUnit(line, heldUnits)) : [];
-  const isWalkIn = sale.customerId === null;
-  if (sale.voided || (payments.length === 0 && lines.length === 0 && !isWalkIn)) {
+  const canAddCustomer = !sale.voided && sale.customerId === null;
+  if (payments.length + payouts.length + lines.length === 0 && !canAddCustomer) {
     return null;
   }
   return (
@@ -51,7 +54,10 @@ export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode
             onPress={() => setEditedPayment(payment)}
           />
         ))}
-        {isWalkIn && (
+        {payouts.map(payout => (
+          <CorrectPayoutRow key={payout.id} payout={payout} />
+        ))}
+        {canAddCustomer && (
           <ListRow
             icon="person-add-outline"
             title={t('history.correct.customer')}
@@ -70,7 +76,11 @@ export function CorrectionActionsCard({detail}: {detail: SaleDetail}): ReactNode
       </Card>
       {editedPayment && (
         <CorrectPaymentSheet
-          target={{saleId: sale.id, paymentIndex: editedPayment.paymentIndex}}
+          target={{
+            saleId: sale.id,
+            paymentIndex: editedPayment.paymentIndex,
+            isVoided: sale.voided,
+          }}
           payment={editedPayment}
           onClose={() => setEditedPayment(null)}
         />

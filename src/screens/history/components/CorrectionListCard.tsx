@@ -1,10 +1,16 @@
-import type {PaymentKey, SaleCorrection} from '@torit/domain';
+import {
+  listPayoutCorrections,
+  type Payment,
+  type PaymentKey,
+  type PayoutCorrection,
+  type SaleCorrection,
+} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '../../../components';
 import {useAuthorshipFormatter} from '../../../hooks/useAuthorshipFormatter';
 
-function CorrectionRow({correction}: {correction: SaleCorrection}): ReactNode {
+function CorrectionRow({correction}: {correction: SaleCorrection | PayoutCorrection}): ReactNode {
   const {t} = useTranslation();
   const formatAuthorship = useAuthorshipFormatter();
 
@@ -16,6 +22,11 @@ function CorrectionRow({correction}: {correction: SaleCorrection}): ReactNode {
     switch (correction.correctionType) {
       case 'payment':
         return t('history.correct.changed', {
+          previous: formatTender(correction.previousTender),
+          next: formatTender(correction.tender),
+        });
+      case 'payout':
+        return t('history.correct.payoutChanged', {
           previous: formatTender(correction.previousTender),
           next: formatTender(correction.tender),
         });
@@ -32,8 +43,20 @@ function CorrectionRow({correction}: {correction: SaleCorrection}): ReactNode {
   return <ListRow title={formatChange()} subtitle={formatAuthorship(correction)} />;
 }
 
-export function CorrectionListCard({corrections}: {corrections: SaleCorrection[]}): ReactNode {
+interface CorrectionListCardProps {
+  /** The rows of a sale or a trade-in, which record the corrections of its payouts. */
+  ledger: Payment[];
+  saleCorrections?: SaleCorrection[];
+}
+
+export function CorrectionListCard({
+  ledger,
+  saleCorrections = [],
+}: CorrectionListCardProps): ReactNode {
   const {t} = useTranslation();
+  const corrections = [...saleCorrections, ...listPayoutCorrections(ledger)].sort(
+    (left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt),
+  );
   if (corrections.length === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import {getCreditNoteNumber} from '@torit/domain';
+import {excludeCorrectedPayments, getCreditNoteNumber} from '@torit/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, ListRow} from '../../../components';
@@ -17,7 +17,9 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
   // The plan lists the collections.
   const payments = [
     ...detail.payments,
-    ...ledger.filter(row => row.paymentType !== 'sale' && row.collectionId === null),
+    ...excludeCorrectedPayments(ledger).filter(
+      row => row.paymentType !== 'sale' && row.collectionId === null,
+    ),
   ];
   if (payments.length === 0 && creditNotes.length === 0) {
     return null;
@@ -34,6 +36,7 @@ export function SalePaymentsCard({detail}: {detail: SaleDetail}): ReactNode {
               : joinDetails(
                   t(`ledger.row.${payment.paymentType}`),
                   formatDateTime(payment.createdAt),
+                  payment.trxId,
                 )
           }
           icon={payment.method === 'cash' ? 'cash-outline' : 'wallet-outline'}

@@ -30,12 +30,12 @@ function RecordLink({review: {flag, sale, emiPlanId}}: {review: FlagReview}): Re
     case 'sale.create':
     case 'sale.void':
     case 'sale.return':
-    case 'sale.correctPayment':
     case 'sale.addCustomer':
     case 'sale.changeUnit':
       return renderLink(t('sync.flag.openSale'), () =>
         navigate('SaleDetail', {saleId: referenceId}),
       );
+    case 'sale.correctPayment':
     case 'credit.payOut':
       return sale
         ? renderLink(t('sync.flag.openSale'), () => navigate('SaleDetail', {saleId: sale.id}))

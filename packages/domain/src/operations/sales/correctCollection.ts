@@ -10,8 +10,7 @@ import {
   replacePayment,
 } from '../ledger';
 import {createOutcome, deferOperation} from '../outcome';
-import {assertAuthorCanCorrect} from './correctPayment';
-import {findTrxIdPayment, tenderSchema} from './paymentRules';
+import {assertAuthorCanCorrect, findTrxIdPayment, tenderSchema} from './paymentRules';
 
 /**
  * Changes the method or transaction ID of a whole collection, and no balance. Of two concurrent

@@ -54,7 +54,7 @@ export async function buildVoidPayload(
     saleLedger.some(
       row => row.reversedPaymentId === paymentId || row.id === deriveReversalId(paymentId),
     );
-  const payments = saleLedger
+  const payments = excludeCorrectedPayments(saleLedger)
     .filter(({id, amountMinor}) => amountMinor > 0 && !isReversed(id))
     .flatMap(({id, method, amountMinor}) =>
       isTenderMethod(method) ? {id, method, amountMinor} : [],
