@@ -5,7 +5,7 @@ import {
   stockBulkProduct,
   stockSerializedProduct,
 } from '../devices';
-import {buildBranch, buildCustomer, createRandomGenerator} from '../fixtures';
+import {buildBranch, buildCustomer, buildServiceProduct, createRandomGenerator} from '../fixtures';
 import {checkBalances} from './balanceRecord';
 import {checkRepairCharges, checkReplacedPieces} from './claimInvariants';
 import {checkCloses} from './closeInvariant';
@@ -31,7 +31,7 @@ import {
 } from './restores';
 import type {ServerCluster} from './servers';
 import {createSimulatedDevice, type SimulatedDevice} from './simulatedDevice';
-import {checkCounts, checkSerials, checkTransfers} from './stockInvariants';
+import {checkCounts, checkSerials, checkStockTypes, checkTransfers} from './stockInvariants';
 import {readTables, type Tables} from './tables';
 
 const STEP_COUNT = 200;
@@ -61,6 +61,10 @@ async function setUpShop(
   const secondBranch = buildBranch({name: 'Uttara', code: 'BR2'});
   await setupDevice.commitOperation('branch.create', secondBranch);
   await setupDevice.commitOperation('customer.create', buildCustomer({id: random.generateId()}));
+  await setupDevice.commitOperation(
+    'product.create',
+    buildServiceProduct({id: random.generateId()}),
+  );
   await stockBulkProduct(setupDevice, 10, {id: random.generateId()});
   await stockSerializedProduct(setupDevice, ['A1', 'A2', 'A3', 'A4'], {id: random.generateId()});
   await setupDevice.syncNow();
@@ -155,6 +159,7 @@ export async function runSimulation(
       ...checkCounts(serverTables),
       ...checkTransfers(serverTables),
       ...checkSerials(serverTables),
+      ...checkStockTypes(serverTables),
       ...checkReturns(serverTables),
       ...checkCredits(serverTables),
       ...checkRepairCharges(serverTables),

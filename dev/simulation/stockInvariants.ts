@@ -1,4 +1,4 @@
-import {deriveOpeningStockId, sumBy} from '@torit/domain';
+import {deriveOpeningStockId, getStockType, sumBy} from '@torit/domain';
 import type {Tables} from './tables';
 
 /**
@@ -41,6 +41,23 @@ export function* checkTransfers({
     ];
     if (new Set(pieceCounts).size > 1) {
       yield `transfer ${id} has listed, sent and received piece counts ${pieceCounts}`;
+    }
+  }
+}
+
+/** Only bulk products have movements, and only serialized products have units. */
+export function* checkStockTypes({
+  products,
+  stockMovements,
+  stockUnits,
+}: Tables): Generator<string> {
+  for (const product of products) {
+    const stockType = getStockType(product);
+    if (stockType !== 'bulk' && stockMovements.some(row => row.productId === product.id)) {
+      yield `product ${product.id} has stockType ${stockType} and a movement`;
+    }
+    if (stockType !== 'serialized' && stockUnits.some(row => row.productId === product.id)) {
+      yield `product ${product.id} has stockType ${stockType} and a unit`;
     }
   }
 }

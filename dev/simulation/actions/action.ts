@@ -1,4 +1,12 @@
-import type {Product, Row, StockUnit, Tender, UnitStatus} from '@torit/domain';
+import {
+  getStockType,
+  type Product,
+  type Row,
+  type StockType,
+  type StockUnit,
+  type Tender,
+  type UnitStatus,
+} from '@torit/domain';
 import type {SignedInDevice} from '../../devices';
 import type {SimulationContext} from '../context';
 
@@ -46,15 +54,8 @@ export async function pickRow<Name extends SeededTableName>(
   return pickCandidate(context, rows.filter(isCandidate), row => row.id);
 }
 
-export function pickProduct(
-  context: ActionContext,
-  stockType: 'serialized' | 'bulk',
-): Promise<Product> {
-  return pickRow(
-    context,
-    'products',
-    product => product.serialized === (stockType === 'serialized'),
-  );
+export function pickProduct(context: ActionContext, stockType: StockType): Promise<Product> {
+  return pickRow(context, 'products', product => getStockType(product) === stockType);
 }
 
 export async function pickUnit(context: ActionContext, statuses: UnitStatus[]): Promise<StockUnit> {

@@ -1,7 +1,25 @@
-import {excludeCorrectedPayments, isTenderMethod, tenderSchema, type Tender} from '@torit/domain';
+import {
+  excludeCorrectedPayments,
+  isTenderMethod,
+  TENDER_METHODS,
+  tenderSchema,
+  type Tender,
+} from '@torit/domain';
+import {changeSaleUnit as commitUnitChange} from '../../../src/services/saleCorrection.service';
 import {getSaleRecord} from '../../../src/services/saleRecord.service';
-import {correctPayment as commitCorrection} from '../../devices';
-import {pickCandidate, pickRow, pickUnit, type Action, type ActionContext} from './action';
+import {
+  correctPayment as commitCorrection,
+  correctPayout as commitPayoutCorrection,
+  listPayouts,
+} from '../../devices';
+import {
+  generateTender,
+  pickCandidate,
+  pickRow,
+  pickUnit,
+  type Action,
+  type ActionContext,
+} from './action';
 
 /** The transaction ID is unique, so that the server refuses none, as `moneyRecord.ts` assumes. */
 function generateUniqueTender({random}: ActionContext): Tender {
@@ -12,11 +30,25 @@ function generateUniqueTender({random}: ActionContext): Tender {
 
 export const correctPayment: Action = async context => {
   const {device} = context;
-  const sale = await pickRow(context, 'sales', ({voided}) => !voided);
+  const sale = await pickRow(context, 'sales');
   const {payments} = await getSaleRecord(device.session.database.orm, sale.id);
   const tenders = payments.filter(({method}) => isTenderMethod(method));
   const {paymentIndex} = pickCandidate(context, tenders, payment => String(payment.paymentIndex));
   await commitCorrection(device, sale.id, generateUniqueTender(context), paymentIndex);
+};
+
+/** Its transaction ID is often that of a sale, which must stay usable. */
+export const correctPayout: Action = async context => {
+  const {device, random} = context;
+  const payout = pickCandidate(
+    context,
+    await listPayouts(device),
+    ({referenceId, createdAt, paymentIndex}) => `${referenceId} ${createdAt} ${paymentIndex}`,
+  );
+  const tender = random.generateBoolean(0.5)
+    ? generateTender(context)
+    : {method: random.pickItem(TENDER_METHODS), trxId: null};
+  await commitPayoutCorrection(device, payout, tender);
 };
 
 export const correctCollection: Action = async context => {
@@ -46,7 +78,7 @@ export const changeSaleUnit: Action = async context => {
   const lines = await context.device.listRows('saleLines');
   const heldLines = lines.filter(({id}) => id === previousUnit.currentSaleLineId);
   const line = pickCandidate(context, heldLines, ({id}) => id);
-  await context.device.commitOperation('sale.changeUnit', {
+  await commitUnitChange(context.device.session, {
     saleId: line.saleId,
     saleLineId: line.id,
     previousUnitId: previousUnit.id,

@@ -31,6 +31,7 @@ const ACTION_WEIGHTS: Record<ActionName, number> = {
   returnSale: 3,
   resolveSale: 4,
   correctPayment: 4,
+  correctPayout: 4,
   addSaleCustomer: 1,
   changeSaleUnit: 3,
   createCollection: 5,

@@ -23,6 +23,7 @@ import {
 } from '../../../src/services/credit.service';
 import {issueDocumentHeader} from '../../../src/services/document.service';
 import {commitPreparedOperation} from '../../../src/services/operation.service';
+import {resolveSale as commitResolution} from '../../../src/services/saleCorrection.service';
 import {voidSale as commitVoid} from '../../../src/services/saleVoid.service';
 import {buildBulkLine, buildSerializedLine, prepareReturnPayload} from '../../fixtures';
 import {recordMoney} from '../moneyRecord';
@@ -48,6 +49,17 @@ async function buildCart(context: ActionContext, hasCustomer: boolean): Promise<
       buildSerializedLine(product, device.session.businessId, serial, {
         stockUnitId: id,
         isUsed: source === 'trade_in',
+      }),
+    );
+  }
+  if (random.generateBoolean(0.3)) {
+    const product = await pickProduct(context, 'service');
+    lines.push(
+      buildBulkLine(product, {
+        // A one-off line has no product.
+        productId: random.generateBoolean(0.25) ? null : product.id,
+        qty: random.generateInteger(1, 3),
+        warrantyMonths: 1,
       }),
     );
   }
@@ -193,7 +205,7 @@ export const resolveSale: Action = async context => {
   const sale = await pickRow(context, 'sales', ({syncState}) => syncState === 'conflict');
   const line = (await listSaleLines(store, sale.id)).find(({hasConflict}) => hasConflict);
   const payment = (await listSalePayments(store, sale.id)).find(({hasConflict}) => hasConflict);
-  await device.commitOperation('sale.resolve', {
+  await commitResolution(device.session, {
     saleId: sale.id,
     unitReplacements: line
       ? [{saleLineId: line.id, stockUnitId: (await pickUnit(context, ['in_stock'])).id}]

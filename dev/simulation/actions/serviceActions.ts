@@ -25,6 +25,7 @@ export const createClaim: Action = async context => {
   await device.commitOperation('rma.create', {
     id: random.generateId(),
     stockUnitId: unit.id,
+    serial: unit.serial,
     saleId: (await pickRow(context, 'sales', sale => sale.id === unit.currentSaleId)).id,
     branchId: device.session.branchId,
     fault: 'Does not charge',
@@ -36,9 +37,7 @@ async function buildLineClaim(
   context: ActionContext,
 ): Promise<OperationPayload<'rma.replacePieces'>> {
   const {device, random} = context;
-  const lines = (await device.listRows('saleLines')).filter(
-    line => line.stockUnitId === null && !line.isService,
-  );
+  const lines = (await device.listRows('saleLines')).filter(line => line.stockUnitId === null);
   const line = pickCandidate(context, lines, ({id}) => id);
   return {
     id: random.generateId(),
@@ -76,10 +75,12 @@ export const transitionClaim: Action = async context => {
     NEXT_CLAIM_STATUSES[claim.status].filter(step => step !== 'replaced' || claim.saleId !== null),
   );
   const replacesUnit = status === 'replaced' && claim.stockUnitId !== null;
+  const replacement = replacesUnit ? await pickUnit(context, ['in_stock']) : null;
   await device.commitOperation('rma.transition', {
     id: claim.id,
     status,
-    replacementUnitId: replacesUnit ? (await pickUnit(context, ['in_stock'])).id : null,
+    replacementUnitId: replacement?.id ?? null,
+    replacementSerial: replacement?.serial,
     replacementBranchId:
       status === 'replaced' && !replacesUnit ? device.session.branchId : undefined,
   });

@@ -1,10 +1,12 @@
 import {rejectedOperations} from '../../../src/database/schema';
 import {retryRejectedOperations} from '../../../src/services/rejectedOperation.service';
-import {buildBulkProduct, buildCustomer} from '../../fixtures';
+import {buildBulkProduct, buildCustomer, buildServiceProduct} from '../../fixtures';
 import {pickCandidate, pickRow, type Action} from './action';
 
-export const createProduct: Action = ({device, random}) =>
-  device.commitOperation('product.create', buildBulkProduct({id: random.generateId()}));
+export const createProduct: Action = ({device, random}) => {
+  const buildProduct = random.pickItem([buildBulkProduct, buildServiceProduct]);
+  return device.commitOperation('product.create', buildProduct({id: random.generateId()}));
+};
 
 export const updateProduct: Action = async context => {
   const {device, random} = context;

@@ -58,8 +58,10 @@ export const transferStock: Action = async context => {
 
 export const correctUnit: Action = async context => {
   const {device, random} = context;
+  const previousUnit = await pickUnit(context, ['in_stock']);
   await device.commitOperation('stock.correctUnit', {
-    stockUnitId: (await pickUnit(context, ['in_stock'])).id,
+    stockUnitId: previousUnit.id,
+    previousUnit,
     changes: random.pickItem([
       {serial: generateSerial(context)},
       {secondarySerial: generateSerial(context)},
@@ -72,6 +74,7 @@ export const writeOffUnit: Action = async context => {
   const unit = await pickUnit(context, ['in_stock', 'returned']);
   await context.device.commitOperation('stock.writeOffUnit', {
     stockUnitId: unit.id,
+    serial: unit.serial,
     reason: 'Damaged',
   });
 };
@@ -80,6 +83,7 @@ export const restockUnit: Action = async context => {
   const unit = await pickUnit(context, ['returned', 'written_off']);
   await context.device.commitOperation('stock.restockUnit', {
     stockUnitId: unit.id,
+    serial: unit.serial,
     reason: 'Repaired',
     resaleTerms:
       unit.status === 'returned'
