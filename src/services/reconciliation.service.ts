@@ -13,11 +13,12 @@ import {
   type StatementRow,
   type StatementSummary,
 } from '@torit/domain';
-import {and, between, eq, exists, sql} from 'drizzle-orm';
-import {alias} from 'drizzle-orm/sqlite-core';
+import {and, between, eq, exists, sql, type SQL} from 'drizzle-orm';
+import {alias, type SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import {payments, sales} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import type {ShopSession} from '../session/shopSession';
+import {selectJsonBoolean, selectJsonObject} from './jsonRows';
 import {matchCurrentPayments} from './ledger.service';
 import {commitOperation} from './operation.service';
 import {fetchStatement, fetchStatementSummaries} from './statement.service';
@@ -74,7 +75,7 @@ export function sumEntries(entries: ReconciliationEntry[]): {
 }
 
 /** Returns the provider's transactions in and near the month. The rows of a collection are one. */
-export function listProviderPayments(
+export async function listProviderPayments(
   orm: Orm,
   {provider, month}: ReconciliationScope,
 ): Promise<RecordedPayment[]> {
@@ -84,25 +85,26 @@ export function listProviderPayments(
     .select({id: reversals.id})
     .from(reversals)
     .where(eq(reversals.reversedPaymentId, payments.id));
-  return orm
-    .select({
-      id: sql<string>`min(${payments.id})`,
-      paymentIds: sql`group_concat(${payments.id})`.mapWith((ids: string) => ids.split(',')),
-      method: payments.method,
-      paymentIndex: payments.paymentIndex,
-      trxId: payments.trxId,
-      amountMinor: sumColumn(payments.amountMinor),
-      paymentDate: payments.paymentDate,
-      reconciled: payments.reconciled,
-      saleId: payments.saleId,
-      collectionId: payments.collectionId,
-      paymentType: payments.paymentType,
-      referenceId: payments.referenceId,
-      reversedPaymentId: sql<string | null>`min(${payments.reversedPaymentId})`,
-      // A void reverses only its own sale's row of a collection.
-      isReversed: sql`min(${exists(rowReversals)})`.mapWith(Boolean),
-      receiptNo: sql<string | null>`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
-    })
+  const fields: Record<keyof RecordedPayment, SQLiteColumn | SQL> = {
+    id: sql`min(${payments.id})`,
+    paymentIds: sql`json_group_array(${payments.id})`,
+    method: payments.method,
+    paymentIndex: payments.paymentIndex,
+    trxId: payments.trxId,
+    amountMinor: sumColumn(payments.amountMinor),
+    paymentDate: payments.paymentDate,
+    reconciled: payments.reconciled,
+    saleId: payments.saleId,
+    collectionId: payments.collectionId,
+    paymentType: payments.paymentType,
+    referenceId: payments.referenceId,
+    reversedPaymentId: sql`min(${payments.reversedPaymentId})`,
+    // A void reverses only its own sale's row of a collection.
+    isReversed: selectJsonBoolean(sql`min(${exists(rowReversals)})`),
+    receiptNo: sql`coalesce(${sales.receiptNo}, ${sales.provisionalNo})`,
+  };
+  const rows = await orm
+    .select({json: selectJsonObject(fields)})
     .from(payments)
     .leftJoin(sales, eq(sales.id, payments.saleId))
     .where(
@@ -118,6 +120,7 @@ export function listProviderPayments(
       payments.createdAt,
     )
     .orderBy(payments.paymentDate, payments.createdAt, payments.id);
+  return rows.map(({json}) => JSON.parse(json));
 }
 
 /** Sets `reconciled` on those payments of `entries` that have the other value. */
