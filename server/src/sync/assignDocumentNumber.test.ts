@@ -127,8 +127,8 @@ test('keeps the number of a voided sale', async () => {
   });
 
   expect(await pullRows(owner, 'sales')).toMatchObject([
-    {seq: 2, voided: false},
     {seq: 1, voided: true},
+    {seq: 2, voided: false},
   ]);
 });
 
