@@ -34,14 +34,12 @@ export function readJournalUpdate(
       checkpoint?.entryIndex ?? 0,
       MAX_ENTRY_COUNT,
     );
+    const entriesById = new Map(latestEntries.map(entry => [entry.id, entry]));
     // The entry of a resent operation can be older than `latestEntries`.
-    const pushedEntries = await transaction.getRows(
-      'journalEntries',
-      pushedOperations.map(({id}) => id),
-    );
-    const entriesById = new Map(
-      [...latestEntries, ...pushedEntries].map(entry => [entry.id, entry]),
-    );
+    const missingIds = pushedOperations.map(({id}) => id).filter(id => !entriesById.has(id));
+    for (const entry of await transaction.getRows('journalEntries', missingIds)) {
+      entriesById.set(entry.id, entry);
+    }
     return {
       checkpoint: createCheckpoint(cipher, head, deviceId),
       encryptedRecord: encryptEnvelope(cipher, businessId, 'record', {

@@ -3,6 +3,7 @@ import {deriveId, formatDocumentNumber} from '@torit/domain';
 import type {IssuedNumber, ReservedNumber} from '../store/recoveryRows';
 import type {TenantTransaction} from '../store/store';
 import {getDocumentCounter} from '../sync/documentCounters';
+import {getJournalHead} from './journal';
 import {insertRecoveryFlag} from './recoveryFlags';
 
 export type SeriesNumber = Pick<IssuedNumber, 'series' | 'seq'>;
@@ -80,6 +81,10 @@ export async function takeReservedNumber(
   transaction: TenantTransaction,
   documentId: string,
 ): Promise<SeriesNumber | null> {
+  // Only a recovery reserves numbers. A push has the head in its cache.
+  if ((await getJournalHead(transaction)).generation === 0) {
+    return null;
+  }
   const reservations = await transaction.findRows('reservedNumbers', 'documentId', documentId);
   for (const reservation of reservations.sort(
     (left, right) => right.entryIndex - left.entryIndex,

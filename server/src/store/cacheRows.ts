@@ -9,18 +9,21 @@ import type {TenantTransaction} from './store';
 export function cacheRows(transaction: TenantTransaction): TenantTransaction {
   const cachesByTableName = new Map<StoredTableName, Map<string, unknown>>();
 
-  function getCache<Name extends StoredTableName>(tableName: Name): Map<string, StoredRow<Name>> {
+  /** A null value records that the row does not exist. */
+  function getCache<Name extends StoredTableName>(
+    tableName: Name,
+  ): Map<string, StoredRow<Name> | null> {
     const cache = cachesByTableName.get(tableName) ?? new Map();
     cachesByTableName.set(tableName, cache);
     return cache;
   }
 
   const getRow: TenantTransaction['getRow'] = async (tableName, rowId) => {
-    const row = getCache(tableName).get(rowId) ?? (await transaction.getRow(tableName, rowId));
-    if (row) {
-      getCache(tableName).set(rowId, row);
+    const cache = getCache(tableName);
+    if (!cache.has(rowId)) {
+      cache.set(rowId, await transaction.getRow(tableName, rowId));
     }
-    return row;
+    return cache.get(rowId) ?? null;
   };
 
   return {
@@ -28,7 +31,7 @@ export function cacheRows(transaction: TenantTransaction): TenantTransaction {
     getRow,
     async getRows(tableName, rowIds) {
       const cache = getCache(tableName);
-      const cachedRows = rowIds.map(rowId => cache.get(rowId)).filter(row => row !== undefined);
+      const cachedRows = rowIds.map(rowId => cache.get(rowId) ?? null).filter(row => row !== null);
       const missingIds = rowIds.filter(rowId => !cache.has(rowId));
       const rows = missingIds.length === 0 ? [] : await transaction.getRows(tableName, missingIds);
       rows.forEach(row => cache.set(row.id, row));

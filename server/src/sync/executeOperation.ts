@@ -16,7 +16,7 @@ import {buildArrivalFlags, buildCorrectionFlags, buildReductionFlags} from './bu
 import {runHandler, type ExecutedOperation, type HandlerContext} from './runHandler';
 
 /** What the operations of one push share. */
-interface BatchContext extends HandlerContext {
+export interface BatchContext extends HandlerContext {
   deviceAuthors: Author[];
 }
 

@@ -10,6 +10,7 @@ import {
   stockShop,
 } from '../../../__tests__/support/server';
 import {buildBulkLine, buildBulkProduct, buildCustomer} from '../../../dev/fixtures';
+import {countStatements} from '../../../dev/postgres/countStatements';
 
 const {getServer, runWithFailingInserts, runSql} = setUpPostgresServer();
 let owner;
@@ -166,4 +167,23 @@ test.each([
   ],
 ])('refuses %s', async (_description, buildOperations, expectedError) => {
   await expect(pushOps(owner, buildOperations())).rejects.toThrow(expectedError);
+});
+
+test('applies each operation of a batch once when a later one is rejected', async () => {
+  const results = await pushOps(owner, [
+    buildSaleOp(),
+    buildSaleOp({}, {payload: {}}),
+    buildSaleOp(),
+  ]);
+
+  expect(results).toMatchObject([{documentSeq: 1}, {status: 'rejected'}, {documentSeq: 2}]);
+  expect(await pullRows(owner, 'bulkStocks')).toMatchObject([{qty: 98}]);
+});
+
+test('runs 8 statements for each further cash sale of a batch', async () => {
+  const oneSaleCount = await countStatements(() => pushOps(owner, [buildSaleOp()]));
+
+  const twoSalesCount = await countStatements(() => pushOps(owner, [buildSaleOp(), buildSaleOp()]));
+
+  expect(twoSalesCount - oneSaleCount).toBe(8);
 });

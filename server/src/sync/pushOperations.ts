@@ -1,30 +1,17 @@
-import {
-  idSchema,
-  OperationRejectedError,
-  outboxOpSchema,
-  type OperationResult,
-  type pushRequestSchema,
-  type RowKey,
-} from '@torit/domain';
+import {OperationRejectedError, outboxOpSchema, type OperationResult} from '@torit/domain';
 import type {FastifyBaseLogger} from 'fastify';
-import type {z} from 'zod';
 import type {Session} from '../auth/sessions';
 import {createRecoveryError} from '../recovery/checkpoints';
-import {getJournalHead, recordCommit, type NewJournalEntry} from '../recovery/journal';
+import {getJournalHead, recordCommit} from '../recovery/journal';
 import {deleteLossFlags} from '../recovery/recoveryFlags';
 import type {ServerContext} from '../serverContext';
 import {runWithBusinessLock} from '../shop/businessLock';
 import {cacheRows} from '../store/cacheRows';
-import type {TenantTransaction} from '../store/store';
+import {applyBatch, type OperationInput} from './applyBatch';
 import {assignVersions} from './assignVersions';
 import {listDeviceAuthors} from './authorizeAuthor';
-import {executeOperation} from './executeOperation';
 import {assertCurrentPayloadVersion} from './payloadVersion';
 import {replayDeferredOperations} from './replayDeferredOperations';
-import type {ExecutedOperation} from './runHandler';
-
-type OperationInput = z.output<typeof pushRequestSchema>['operations'][number];
-type PushedOperation = Pick<ExecutedOperation, 'result' | 'changedKeys'>;
 
 /** A malformed `payloadVersion` passes here and is rejected with its operation. */
 function assertSupportedVersion(input: OperationInput): void {
@@ -32,20 +19,6 @@ function assertSupportedVersion(input: OperationInput): void {
   if (data !== undefined) {
     assertCurrentPayloadVersion(data);
   }
-}
-
-async function readStoredResults(
-  transaction: TenantTransaction,
-  inputs: OperationInput[],
-): Promise<Map<string, OperationResult>> {
-  const operationIds = inputs.flatMap(input => idSchema.safeParse(input.id).data ?? []);
-  const rows = await transaction.getRows('operationResults', operationIds);
-  return new Map(rows.map(row => [row.id, row.result]));
-}
-
-/** Read apart from the rest of the operation, so that an invalid one is also corrected. */
-function readDeviceKeys(input: OperationInput): RowKey[] {
-  return outboxOpSchema.shape.changedKeys.safeParse(input.changedKeys).data ?? [];
 }
 
 function rejectOperation(
@@ -78,10 +51,6 @@ export function pushOperations(
     }
     const deviceAuthors = await listDeviceAuthors(transaction, session);
     const serverTime = clock.getCurrentTime();
-    const committedResults = await readStoredResults(transaction, inputs);
-    const newResults: OperationResult[] = [];
-    const keyGroups: RowKey[][] = [];
-    const journalEntries: NewJournalEntry[] = [];
 
     const handleError = (operationId: string, error: unknown): OperationResult => {
       if (store.isTransientError(error)) {
@@ -90,46 +59,15 @@ export function pushOperations(
       return rejectOperation(log, operationId, error);
     };
 
-    // A rejection is not stored, so that the owner can retry the operation.
-    const executeOnce = async (input: OperationInput): Promise<PushedOperation> => {
-      const committedResult = committedResults.get(input.id);
-      if (committedResult) {
-        return {result: committedResult, changedKeys: []};
-      }
-      try {
-        const executedOperation = await transaction.runInSavepoint(() =>
-          executeOperation({transaction, cipher, deviceAuthors, serverTime}, input),
-        );
-        committedResults.set(executedOperation.result.operationId, executedOperation.result);
-        newResults.push(executedOperation.result);
-        journalEntries.push(executedOperation.journalEntry);
-        return executedOperation;
-      } catch (error) {
-        return {result: handleError(input.id, error), changedKeys: []};
-      }
-    };
-
-    const results: OperationResult[] = [];
-    for (const input of inputs) {
-      const {result, changedKeys} = await executeOnce(input);
-      results.push(result);
-      keyGroups.push([...changedKeys, ...readDeviceKeys(input)]);
-    }
-    const completion = await replayDeferredOperations(
-      {transaction, cipher, serverTime},
-      handleError,
-    );
-    keyGroups.push(...completion.keyGroups);
-    journalEntries.push(...completion.journalEntries);
-    await transaction.insertRows(
-      'operationResults',
-      newResults.map(result => ({id: result.operationId, result})),
-    );
-    await assignVersions(transaction, ...keyGroups);
+    const context = {transaction, cipher, deviceAuthors, serverTime};
+    const batch = await applyBatch(context, inputs, store.isTransientError, handleError);
+    const completion = await replayDeferredOperations(context, handleError);
+    await assignVersions(transaction, ...batch.keyGroups, ...completion.keyGroups);
+    const journalEntries = [...batch.journalEntries, ...completion.journalEntries];
     if (generation > 0) {
       await deleteLossFlags(transaction, journalEntries);
     }
     await recordCommit(transaction, journalEntries);
-    return results;
+    return batch.results;
   });
 }
