@@ -49,3 +49,18 @@ test.each([
 
   expect(await inferOrderOfRow(dates, {month, trxId: 'UNKNOWN1'})).toBe(expectedOrder);
 });
+
+test('does not infer day first from the month if that omits a row', async () => {
+  const rows = ['2026-12-12', '2026-12-14'].map(date => ({trxId: '', amountMinor: 50_00, date}));
+
+  const dateOrder = await inferDateOrder(device.session.database.orm, {
+    provider: 'card',
+    month: '2026-12',
+    alternatives: [
+      {dateOrder: 'dayFirst', rows: [rows[0]]},
+      {dateOrder: 'monthFirst', rows},
+    ],
+  });
+
+  expect(dateOrder).toBeNull();
+});

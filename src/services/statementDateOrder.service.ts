@@ -45,9 +45,7 @@ export async function inferDateOrder(
     return candidates[0].dateOrder;
   }
   // The owner can upload another month's file, so `month` only confirms the order of Bangladesh.
-  const isDayFirstInMonth = candidates.some(
-    ({dateOrder, rows}) =>
-      dateOrder === 'dayFirst' && rows.length > 0 && rows.every(row => row.date.startsWith(month)),
-  );
-  return isDayFirstInMonth ? 'dayFirst' : null;
+  const dayFirstRows = candidates.find(({dateOrder}) => dateOrder === 'dayFirst')?.rows ?? [];
+  const monthRowCount = dayFirstRows.filter(row => row.date.startsWith(month)).length;
+  return alternatives.every(({rows}) => rows.length <= monthRowCount) ? 'dayFirst' : null;
 }
