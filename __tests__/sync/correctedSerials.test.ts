@@ -236,3 +236,19 @@ test('a correction that two devices made leaves the unit that has taken the seri
     C1: 40_000_00,
   });
 });
+
+test.each(['A1', 'B1'])(
+  'A1 is reported if its correction to B1 syncs after another device received %s',
+  async serial => {
+    await receiveUnit(device, serial);
+    await receiveUnit(correctingDevice, 'A1');
+    await correctUnit(correctingDevice, 'A1', {serial: 'B1'});
+
+    await device.syncNow();
+    await correctingDevice.syncNow();
+
+    expect(await correctingDevice.listRows('flaggedOperations')).toContainEqual(
+      expect.objectContaining({reason: 'duplicate_serial_corrected', detail: 'A1'}),
+    );
+  },
+);

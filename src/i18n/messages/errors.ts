@@ -70,6 +70,7 @@ export const errors = defineMessages({
     unit_not_changed: 'The sale or the unit has just changed. Check the sale again',
     duplicate_serial_corrected:
       'Another phone received this serial first. Receive your unit with its right serial',
+    transfer_repeated: 'The same goods have just been moved',
     sold_unit_changed:
       'This unit has just been sold, moved or corrected. Remove it and scan it again',
     credit_exceeded: 'This exchange credit has already been used or paid out',
@@ -155,6 +156,7 @@ export const errors = defineMessages({
     unit_not_changed: 'বিক্রি বা সেটটি এইমাত্র বদলে গেছে। বিক্রিটি আবার দেখুন',
     duplicate_serial_corrected:
       'অন্য ফোন থেকে এই সিরিয়াল আগে স্টকে তোলা হয়েছে। আপনার সেটটি সঠিক সিরিয়ালে স্টকে তুলুন',
+    transfer_repeated: 'একই মাল এইমাত্র পাঠানো হয়েছে',
     sold_unit_changed:
       'সেটটি এইমাত্র বিক্রি হয়েছে, বা এর শাখা বা তথ্য বদলেছে। বাদ দিয়ে আবার স্ক্যান করুন',
     credit_exceeded: 'এক্সচেঞ্জের এই টাকা আগেই ব্যবহার করা বা দিয়ে দেওয়া হয়েছে',

@@ -130,7 +130,9 @@ export const sync = defineMessages({
         unit_not_changed:
           'The sale was not changed to this unit, because another phone had changed the sale or the unit.',
         duplicate_serial_corrected:
-          'Two phones received this serial, and one then corrected it. Each serial is now a unit.',
+          'One phone corrected this serial while another entered the old or the new one. Each serial is now a unit.',
+        transfer_repeated:
+          'The same quantity was moved to the same branch twice within a day. Both moves count.',
         sold_unit_changed: 'One phone sold this unit while another moved or corrected it.',
         credit_exceeded: 'More exchange credit was used than the return or trade-in was worth.',
         unverified_author:
@@ -197,6 +199,7 @@ export const sync = defineMessages({
         unit_not_changed: 'Ask the customer which unit they have, and change it again if needed.',
         duplicate_serial_corrected:
           'Check that the shop has or had a unit with this serial. If not, write it off.',
+        transfer_repeated: 'If the goods were sent only once, move this quantity back.',
         sold_unit_changed:
           'Compare the model and serial on the receipt with the unit’s history, and check that it is on no branch’s shelf.',
         credit_exceeded: 'If two phones gave the customer this credit, ask for this amount back.',
@@ -415,7 +418,9 @@ export const sync = defineMessages({
         sale_has_customer: 'অন্য ফোন থেকে আগেই আরেক ক্রেতা যোগ হয়েছে, তাই এই ক্রেতা যোগ হয়নি।',
         unit_not_changed: 'অন্য ফোন থেকে বিক্রি বা সেটটি আগেই বদলেছে, তাই বিক্রিতে এই সেট বসেনি।',
         duplicate_serial_corrected:
-          'দুই ফোন থেকে এই সিরিয়াল স্টকে তোলা হয়েছে, পরে একটি থেকে সংশোধন হয়েছে। এখন দুই সিরিয়ালে দুটি সেট আছে।',
+          'এক ফোন থেকে এই সিরিয়াল সংশোধন হয়েছে, আর অন্য ফোন থেকে আগের বা নতুন সিরিয়ালটি স্টকে তোলা হয়েছে। এখন দুই সিরিয়ালে দুটি সেট আছে।',
+        transfer_repeated:
+          'এক দিনের মধ্যে একই শাখায় একই পরিমাণ মাল দুবার পাঠানো হয়েছে। দুটোই হিসাবে ধরা হয়েছে।',
         sold_unit_changed:
           'এক ফোন থেকে সেটটি বিক্রি হয়েছে, আর অন্য ফোন থেকে এর শাখা বা তথ্য বদলানো হয়েছে।',
         credit_exceeded: 'ফেরত পণ্য বা পুরোনো ডিভাইসের দামের চেয়ে বেশি টাকা এক্সচেঞ্জে ব্যবহার হয়েছে।',
@@ -473,6 +478,7 @@ export const sync = defineMessages({
         unit_not_changed: 'ক্রেতার কাছে কোন সেট আছে জেনে নিন, দরকার হলে আবার বদলান।',
         duplicate_serial_corrected:
           'এই সিরিয়ালের সেট দোকানে আছে বা ছিল কি না দেখুন। না থাকলে স্টক থেকে বাদ দিন।',
+        transfer_repeated: 'মাল একবারই গিয়ে থাকলে এই পরিমাণ আগের শাখায় পাঠানো দেখান।',
         sold_unit_changed:
           'রসিদের মডেল ও সিরিয়াল সেটের ইতিহাসের সঙ্গে মিলিয়ে নিন। কোনো শাখার তাকে এটি রয়ে গেছে কি না দেখুন।',
         credit_exceeded: 'ক্রেতা দুই ফোন থেকেই এই টাকা পেয়ে থাকলে বাড়তিটুকু ফেরত চান।',

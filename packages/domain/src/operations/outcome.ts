@@ -33,6 +33,7 @@ export const CONFLICT_REASONS = [
   'credit_exceeded',
   'sold_unit_changed',
   'duplicate_serial_corrected',
+  'transfer_repeated',
 ] as const;
 export type ConflictReason = (typeof CONFLICT_REASONS)[number];
 

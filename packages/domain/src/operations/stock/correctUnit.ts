@@ -138,6 +138,7 @@ export const correctUnitOperation = defineOperation({
       if (serial && otherUnit && otherUnit.id !== unit.id) {
         return createOutcome([
           await createUnitIssue(store, 'serial_already_exists', {...otherUnit, serial}),
+          await createUnitIssue(store, 'duplicate_serial_corrected', unit),
         ]);
       }
     }

@@ -7,6 +7,7 @@ import {checkReference, createUnitIssue, describeStockItem} from '../issues';
 import {isAfterOperation} from '../operationOrder';
 import {createOutcome, deferOperation, type IssueItem, type OperationIssue} from '../outcome';
 import {recordMovements, type MovementFields} from './bulkStock';
+import {isConcurrentTransfer, listSimilarTransfers} from './repeatedTransfers';
 import {assertStockType} from './stockOperations';
 import {resolveUnit, updateUnit} from './stockUnits';
 
@@ -96,16 +97,26 @@ async function transferUnits(
   return result;
 }
 
+/** Skips a quantity that another transfer has moved together with one of `skippedSerials`. */
 async function transferQuantities(
   context: OperationContext,
   transfer: Transfer,
+  skippedSerials: string[],
 ): Promise<TransferResult> {
   const {store, operationId} = context;
   const result: TransferResult = {items: [], issues: []};
   const movements: MovementFields[] = [];
   for (const {productId, pieceCount} of transfer.quantities) {
     await assertStockType(store, productId, 'bulk');
+    const similarTransfers = await listSimilarTransfers(context, transfer, {productId, pieceCount});
+    const similarSerials = similarTransfers.flatMap(({items}) => items.map(({serial}) => serial));
+    if (skippedSerials.some(serial => similarSerials.includes(serial))) {
+      continue;
+    }
     const item = await describeItem(context, productId, {pieceCount});
+    if (similarTransfers.some(similarTransfer => isConcurrentTransfer(context, similarTransfer))) {
+      result.issues.push({reason: 'transfer_repeated', items: [item]});
+    }
     result.items.push(item);
     result.issues.push(...(await checkReference(store, 'products', productId, {items: [item]})));
     movements.push(
@@ -147,10 +158,11 @@ export const transferStockOperation = defineOperation({
       });
     }
     const transfer = {...payload, sourceName: sourceBranch.name, targetName: targetBranch.name};
-    const results = [
-      await transferUnits(context, transfer),
-      await transferQuantities(context, transfer),
-    ];
+    const unitResult = await transferUnits(context, transfer);
+    const skippedSerials = payload.units
+      .map(unit => unit.serial)
+      .filter(serial => !unitResult.items.some(item => item.serial === serial));
+    const results = [unitResult, await transferQuantities(context, transfer, skippedSerials)];
     const items = results.flatMap(result => result.items);
     if (items.length > 0) {
       await store.insertRows('stockTransfers', [
