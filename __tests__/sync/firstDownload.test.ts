@@ -157,6 +157,8 @@ describe('with a sale and a restart after every page', () => {
 });
 
 test('the progress of history rises with each page', async () => {
+  await shop.queueCableSales(15);
+  await shop.device.syncNow();
   const device = await signInUntilSellable(shop.server);
   const fractions = [];
 

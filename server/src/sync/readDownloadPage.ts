@@ -17,6 +17,8 @@ import {listHistoryEntries} from './versionPages';
 
 /** About how many rows a plan has with its sale, lines, instalments and ledger. */
 const ROWS_PER_PLAN = 10;
+/** History is most of a download, and each page costs a round trip and a commit on the device. */
+const HISTORY_PAGE_FACTOR = 3;
 
 interface TablePage {
   changes: TableChanges[];
@@ -105,7 +107,7 @@ async function readTables(
   return {changes, nextCursor: null};
 }
 
-/** Returns about `limit` rows of the first stage that is running. `limit` is positive. */
+/** Returns the next rows of the first stage that is running. `limit` is positive. */
 export async function readDownloadPage(
   transaction: TenantTransaction,
   cursors: DownloadCursors,
@@ -131,8 +133,10 @@ export async function readDownloadPage(
     );
     return {changes, cursors: {...cursors, restrictedCursor: nextCursor}};
   }
-  const entries = await listHistoryEntries(transaction, cursors.historyCursor ?? 0, limit);
-  const historyCursor = entries.length >= limit ? entries[limit - 1].version - 1 : null;
+  const historyLimit = limit * HISTORY_PAGE_FACTOR;
+  const entries = await listHistoryEntries(transaction, cursors.historyCursor ?? 0, historyLimit);
+  const historyCursor =
+    entries.length >= historyLimit ? entries[historyLimit - 1].version - 1 : null;
   return {
     changes: await readKeyChanges(transaction, entries),
     cursors: {...cursors, historyCursor},
