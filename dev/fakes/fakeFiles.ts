@@ -1,4 +1,4 @@
-import {toByteArray} from 'base64-js';
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {strToU8, zipSync} from 'fflate';
 import type {Platform} from '../../src/platform';
 import type {PdfRequest} from '../../src/platform/files';
@@ -39,7 +39,7 @@ export function createFakeFiles(onShare?: (file: FakeSharedFile) => void): FakeF
         return `/cache/${directoryCount}`;
       },
       async appendFile(filePath, content, encoding) {
-        const bytes = encoding === 'base64' ? toByteArray(content) : strToU8(content);
+        const bytes = encoding === 'base64' ? fromBase64(content) : strToU8(content);
         contentsByPath.set(
           filePath,
           new Blob([contentsByPath.get(filePath) ?? '', new Uint8Array(bytes)]),

@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {toBase64} from '@exodus/bytes/base64.js';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import type {FontName} from '../../src/assets/fontFamilies';
@@ -29,7 +29,7 @@ export function loadSkia(): Promise<SkiaApi> {
 
 export async function readFontBase64(fontName: FontName): Promise<string> {
   const response = await fetch(FONT_URLS[fontName]);
-  return fromByteArray(new Uint8Array(await response.arrayBuffer()));
+  return toBase64(new Uint8Array(await response.arrayBuffer()));
 }
 
 /** Draws a phone on a desk of a random colour, as the fake camera's photo. */

@@ -1,5 +1,5 @@
+import {toBase64} from '@exodus/bytes/base64.js';
 import {listLayoutFields, type Language} from '@torit/domain';
-import {fromByteArray} from 'base64-js';
 import {getTranslator} from '../i18n';
 import {PRODUCT_LAYOUT} from '../import/products/productLayout';
 import type {Platform} from '../platform';
@@ -13,7 +13,7 @@ export async function shareImportTemplate(platform: Platform, language: Language
   const workbook = buildWorkbook({[t('productImport.templateSheet')]: [header]});
   await shareTemporaryFiles(platform, async outputDirectory => {
     const filePath = `${outputDirectory}/torit-products.xlsx`;
-    await platform.temporaryFiles.appendFile(filePath, fromByteArray(workbook), 'base64');
+    await platform.temporaryFiles.appendFile(filePath, toBase64(workbook), 'base64');
     return [{filePath, mimeType: XLSX_MIME_TYPE}];
   });
 }

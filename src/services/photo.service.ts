@@ -1,3 +1,4 @@
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {
   idSchema,
   LIMITS,
@@ -9,7 +10,6 @@ import {
   type PhotoType,
   PHOTO_TYPES,
 } from '@torit/domain';
-import {fromByteArray, toByteArray} from 'base64-js';
 import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import {photos} from '../database/schema';
@@ -50,7 +50,7 @@ async function insertCapturedPhoto(orm: Orm, id: string, photo: Photo): Promise<
       `photo ${id} is not a JPEG of at most ${LIMITS.photoBytes} bytes`,
     );
   }
-  const jpeg = toByteArray(photo.jpegBase64);
+  const jpeg = fromBase64(photo.jpegBase64);
   await orm.insert(photos).values({id, photoType: photo.photoType, isUploaded: false, jpeg});
 }
 
@@ -78,7 +78,7 @@ export async function loadPhoto(
 ): Promise<string> {
   const [row] = await database.orm.select().from(photos).where(eq(photos.id, photoId));
   if (row) {
-    return fromByteArray(row.jpeg);
+    return toBase64(row.jpeg);
   }
   const photo = await apiClient.sendRequest<Photo>('GET', `/photos/${photoId}`);
   if (photo.photoType !== 'nid') {

@@ -1,5 +1,5 @@
+import {fromBase64} from '@exodus/bytes/base64.js';
 import type {Photo} from '@torit/domain';
-import {toByteArray} from 'base64-js';
 import {eq, gt, inArray, sql} from 'drizzle-orm';
 import {photos} from '../database/schema';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
@@ -34,7 +34,7 @@ export function cacheDownloadedPhoto(
   return database.runTransaction(async orm => {
     await orm
       .insert(photos)
-      .values({id, photoType, isUploaded: true, jpeg: toByteArray(jpegBase64)})
+      .values({id, photoType, isUploaded: true, jpeg: fromBase64(jpegBase64)})
       .onConflictDoNothing();
     await evictPhotos(orm);
   });

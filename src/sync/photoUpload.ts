@@ -1,6 +1,6 @@
+import {toBase64} from '@exodus/bytes/base64.js';
 import {ApiError, type Clock, type Photo} from '@torit/domain';
 import {Mutex} from 'async-mutex';
-import {fromByteArray} from 'base64-js';
 import {eq} from 'drizzle-orm';
 import {photos} from '../database/schema';
 import type {ShopDatabase} from '../database/shopDatabase';
@@ -93,7 +93,7 @@ export class PhotoUploader {
     const {orm} = this.database;
     const idCondition = eq(photos.id, photoId);
     const [{photoType, jpeg}] = await orm.select().from(photos).where(idCondition);
-    const body: Photo = {photoType, jpegBase64: fromByteArray(jpeg)};
+    const body: Photo = {photoType, jpegBase64: toBase64(jpeg)};
     await this.apiClient.sendRequest('PUT', `/photos/${photoId}`, body);
     if (photoType === 'nid') {
       await orm.delete(photos).where(idCondition);

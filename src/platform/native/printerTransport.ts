@@ -1,4 +1,4 @@
-import {fromByteArray, toByteArray} from 'base64-js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import type {PermissionsAndroid} from 'react-native';
 import type BluetoothClassic from 'react-native-bluetooth-classic';
 import {
@@ -50,14 +50,14 @@ async function mapFailure<Result>(
 function createConnection(bluetooth: Bluetooth, address: string): PrinterConnection {
   return {
     async writeBytes(bytes) {
-      const write = bluetooth.writeToDevice(address, fromByteArray(bytes), 'base64');
+      const write = bluetooth.writeToDevice(address, toBase64(bytes), 'base64');
       await mapFailure(bluetooth, 'disconnected', write);
     },
     // `onDeviceRead` is no alternative: subscribing after the socket has closed ends the app.
     async readBytes() {
       const base64 = await mapFailure(bluetooth, 'disconnected', bluetooth.readFromDevice(address));
       // Android's encoder ends each line of its output with a line feed.
-      return toByteArray(base64.replace(/\s/g, ''));
+      return fromBase64(base64.replace(/\s/g, ''));
     },
     async closeConnection() {
       // The library rejects only when the socket is already closed.

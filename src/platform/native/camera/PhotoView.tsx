@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {toBase64} from '@exodus/bytes/base64.js';
 import {useImperativeHandle, type ReactElement} from 'react';
 import {
   CommonResolutions,
@@ -20,7 +20,7 @@ function captureJpegBase64(photoOutput: CameraPhotoOutput): Promise<string> {
     const {width, height} = limitSize(uprightImage, MAX_PHOTO_SIDE_PIXELS);
     const resizedImage = disposeLater(await uprightImage.resizeAsync(width, height));
     const {buffer} = await resizedImage.toEncodedImageDataAsync('jpg', JPEG_QUALITY_PCT);
-    return fromByteArray(new Uint8Array(buffer));
+    return toBase64(new Uint8Array(buffer));
   });
 }
 
