@@ -27,16 +27,8 @@ export function createSurface(skia: SkiaApi, width: number, height: number): SkS
   return surface;
 }
 
-/** Returns base64. */
-export function encodeSurfaceAsPng(surface: SkSurface): string {
-  const image = surface.makeImageSnapshot();
-  const pngBase64 = image.encodeToBase64();
-  image.dispose();
-  return pngBase64;
-}
-
 function drawStrip(
-  {skia, thresholdPaint}: SlipGraphics,
+  {skia}: SlipGraphics,
   blocks: PositionedBlock[],
   stripTopDots: number,
   {widthDots, heightDots}: StripSize,
@@ -44,10 +36,8 @@ function drawStrip(
   const surface = createSurface(skia, widthDots, heightDots);
   const canvas = surface.getCanvas();
   canvas.clear(skia.Color('transparent'));
-  canvas.saveLayer(thresholdPaint);
   canvas.translate(SIDE_MARGIN_DOTS, 0);
   blocks.forEach(block => block.drawBlock(canvas, block.topDots - stripTopDots));
-  canvas.restore();
   return surface;
 }
 
@@ -63,7 +53,7 @@ function releaseBlocksAbove(blocks: PositionedBlock[], limitDots: number): Posit
 }
 
 /**
- * Draws `slip` from the top as strips of opaque black and transparent pixels, and returns what
+ * Draws `slip` from the top as strips of black on a transparent background, and returns what
  * `readStrip` makes of each. Only one strip and its text are in memory at a time, and the event
  * loop runs before each strip, so that the screen that asked for the slip is drawn first.
  */

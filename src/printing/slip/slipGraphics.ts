@@ -19,16 +19,11 @@ const PAINT_STYLE_STROKE = 1;
 export const STROKE_WIDTH_DOTS = 2;
 const DASH_PATTERN_DOTS = [6, 4];
 
-/** A dot is black above this coverage, out of 255. Less than half keeps thin strokes unbroken. */
-const COVERAGE_THRESHOLD = 104;
-
 /** Skia objects that last for the life of the process. */
 export interface SlipGraphics {
   skia: SkiaApi;
   framePaint: SkPaint;
   dividerPaint: SkPaint;
-  /** Makes each pixel of a layer either opaque black or transparent. */
-  thresholdPaint: SkPaint;
   /** Returns `text` as `createParagraph` draws it. */
   replaceMissingGlyphs(text: string): string;
   /** The caller lays the paragraph out and disposes of it. */
@@ -63,15 +58,6 @@ function createStrokePaint(skia: SkiaApi): SkPaint {
   return paint;
 }
 
-function createThresholdPaint(skia: SkiaApi): SkPaint {
-  // Alpha becomes 2 × (coverage - threshold) - 1, which Skia clamps to exactly 0 or 1.
-  const colorRows = new Array<number>(15).fill(0);
-  const alphaRow = [0, 0, 0, 2 * 255, -2 * COVERAGE_THRESHOLD - 1];
-  const paint = skia.Paint();
-  paint.setColorFilter(skia.ColorFilter.MakeMatrix([...colorRows, ...alphaRow]));
-  return paint;
-}
-
 function createSlipGraphics(skia: SkiaApi, {fontProvider, typefaces}: Fonts): SlipGraphics {
   const replaceMissingGlyphs = createGlyphFallback(typefaces);
   const dividerPaint = createStrokePaint(skia);
@@ -98,7 +84,6 @@ function createSlipGraphics(skia: SkiaApi, {fontProvider, typefaces}: Fonts): Sl
     skia,
     framePaint: createStrokePaint(skia),
     dividerPaint,
-    thresholdPaint: createThresholdPaint(skia),
     replaceMissingGlyphs,
     createParagraph(text, style, alignment) {
       const builder = (builders[`${style} ${alignment}`] ??= createBuilder(style, alignment));

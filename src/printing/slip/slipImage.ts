@@ -1,6 +1,6 @@
 import {waitForDuration} from '../../platform/timers';
 import {layOutBlock} from './blockLayout';
-import {createSurface, encodeSurfaceAsPng, type PositionedBlock} from './renderStrips';
+import {createSurface, type PositionedBlock} from './renderStrips';
 import {SIDE_MARGIN_DOTS, SLIP_WIDTH_DOTS, type Slip} from './slip';
 import {loadSlipGraphics, type GraphicsPlatform, type SlipGraphics} from './slipGraphics';
 
@@ -31,7 +31,9 @@ function drawImage(
     block.drawBlock(canvas, block.topDots);
     block.paragraphs.forEach(paragraph => paragraph.dispose());
   }
-  const pngBase64 = encodeSurfaceAsPng(surface);
+  const image = surface.makeImageSnapshot();
+  const pngBase64 = image.encodeToBase64();
+  image.dispose();
   surface.dispose();
   return pngBase64;
 }

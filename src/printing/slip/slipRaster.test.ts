@@ -1,4 +1,3 @@
-import {PNG} from 'pngjs';
 import {countPrintedBlocks, renderWholeRaster} from '../../../__tests__/support/printing';
 import * as nodeGraphics from '../../../dev/devices/nodeGraphics';
 import {convertRasterToRgba} from '../../../dev/fakes/rasterPixels';
@@ -20,6 +19,13 @@ test('packs the leftmost pixel into the highest bit', () => {
 });
 
 test.each([
+  [104, 0x00],
+  [105, 0xff],
+])('packs pixels of alpha %i into the byte %i', (alpha, expectedByte) => {
+  expect([...packPixels(new Uint8Array(32).fill(alpha))]).toEqual([expectedByte]);
+});
+
+test.each([
   ['58mm', 384],
   ['80mm', 576],
 ] as const)('renders %s paper at %i dots', async (paperWidth, widthDots) => {
@@ -29,14 +35,14 @@ test.each([
 test('previews exactly the dots of the raster', async () => {
   const slip = {blocks: buildTestSlip('শ্রীকৃষ্ণ ট্রেডার্স'), paperWidth: '58mm'} as const;
 
-  const [{pngDataUri, ...raster}] = await renderSlipRasters(nodeGraphics, slip);
+  const [{imageUri, ...raster}] = await renderSlipRasters(nodeGraphics, slip);
 
-  const {data} = PNG.sync.read(Buffer.from(pngDataUri.split(',')[1], 'base64'));
-  const previewCoverage = data.filter((_value, index) => index % 4 === 3);
-  const rasterCoverage = convertRasterToRgba(raster)
-    .filter((_value, index) => index % 4 === 0)
-    .map(red => 255 - red);
-  expect(Buffer.from(rasterCoverage).equals(previewCoverage)).toBe(true);
+  const skia = await nodeGraphics.loadSkia();
+  const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBase64(imageUri.split(',')[1]));
+  expect([image.width(), image.height()]).toEqual([384, raster.heightDots]);
+  expect(Buffer.from(image.readPixels()).equals(Buffer.from(convertRasterToRgba(raster)))).toBe(
+    true,
+  );
 });
 
 test('renders a slip once for the preview and the printer', async () => {

@@ -1,6 +1,8 @@
+import {toBase64} from '@exodus/bytes/base64.js';
 import type {SkSurface} from '@shopify/react-native-skia';
 import {Mutex} from 'async-mutex';
-import {encodeSurfaceAsPng, renderStrips, type StripSize} from './renderStrips';
+import {buildBmpFile} from './bmp';
+import {renderStrips, type StripSize} from './renderStrips';
 import type {Slip} from './slip';
 import type {GraphicsPlatform} from './slipGraphics';
 
@@ -15,27 +17,46 @@ export interface Raster extends StripSize {
 
 /** The same dots for the printer and for the preview. */
 export interface RenderedStrip extends Raster {
-  /** Black dots on a transparent background. */
-  pngDataUri: string;
+  /** A data URI of black dots on white. */
+  imageUri: string;
 }
 
 /**
- * Packs RGBA pixels whose alpha is 0 or 255 into bits. Hermes has no JIT, so one iteration handles
- * 8 pixels without a branch: each mask keeps a different bit of one pixel's alpha.
+ * Packs RGBA pixels into bits, by their alpha. Hermes has no JIT, so one iteration handles the 8
+ * pixels of a byte.
  */
 export function packPixels(pixels: Uint8Array): Uint8Array {
+  // A dot is black above this alpha, out of 255. Less than half keeps thin strokes unbroken.
+  const threshold = 104;
   const byteCount = pixels.length / 32;
   const bytes = new Uint8Array(byteCount);
   for (let index = 0, offset = 0; index < byteCount; index += 1, offset += 32) {
-    bytes[index] =
-      (pixels[offset + 3] & 0x80) |
-      (pixels[offset + 7] & 0x40) |
-      (pixels[offset + 11] & 0x20) |
-      (pixels[offset + 15] & 0x10) |
-      (pixels[offset + 19] & 0x08) |
-      (pixels[offset + 23] & 0x04) |
-      (pixels[offset + 27] & 0x02) |
-      (pixels[offset + 31] & 0x01);
+    let byte = 0;
+    if (pixels[offset + 3] > threshold) {
+      byte |= 0x80;
+    }
+    if (pixels[offset + 7] > threshold) {
+      byte |= 0x40;
+    }
+    if (pixels[offset + 11] > threshold) {
+      byte |= 0x20;
+    }
+    if (pixels[offset + 15] > threshold) {
+      byte |= 0x10;
+    }
+    if (pixels[offset + 19] > threshold) {
+      byte |= 0x08;
+    }
+    if (pixels[offset + 23] > threshold) {
+      byte |= 0x04;
+    }
+    if (pixels[offset + 27] > threshold) {
+      byte |= 0x02;
+    }
+    if (pixels[offset + 31] > threshold) {
+      byte |= 0x01;
+    }
+    bytes[index] = byte;
   }
   return bytes;
 }
@@ -55,9 +76,10 @@ function readRaster(surface: SkSurface, size: StripSize): Raster {
 }
 
 function readStrip(surface: SkSurface, size: StripSize): RenderedStrip {
+  const raster = readRaster(surface, size);
   return {
-    ...readRaster(surface, size),
-    pngDataUri: `data:image/png;base64,${encodeSurfaceAsPng(surface)}`,
+    ...raster,
+    imageUri: `data:image/bmp;base64,${toBase64(buildBmpFile(raster.bytes, size))}`,
   };
 }
 

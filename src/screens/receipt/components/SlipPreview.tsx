@@ -37,7 +37,7 @@ function StripList({slip, strips, isScrollable}: StripListProps): ReactNode {
         // The first strip carries the text of the whole slip for screen readers.
         <View {...(index === 0 && {accessible: true, role: 'img', 'aria-label': slipText})}>
           <Image
-            source={{uri: strip.pngDataUri}}
+            source={{uri: strip.imageUri}}
             fadeDuration={0}
             resizeMode="stretch"
             style={{width: widthDots * dpPerDot, height: strip.heightDots * dpPerDot}}
