@@ -1,42 +1,14 @@
 import type {Row, TableName} from '@torit/domain';
-import {getTableColumns, inArray, sql} from 'drizzle-orm';
 import type {Orm} from './shopDatabase';
-import {getSyncedTable} from './syncedTables';
+import {deleteRows, insertRows} from './tableRows';
 
-/**
- * Stores the server's version of `rows`. They are bound as one JSON parameter that SQLite unpacks,
- * which avoids the parameter limit and per-value work in JavaScript. `jsonb_each` parses each row
- * once, where `json_each` would serialize and parse it again for every column.
- */
+/** Stores the server's version of `rows`. */
 export async function replaceRows<Name extends TableName>(
   orm: Orm,
   tableName: Name,
   rows: Row<Name>[],
 ): Promise<void> {
-  if (rows.length === 0) {
-    return;
-  }
-  const table = getSyncedTable(tableName);
-  const fieldValues = sql.raw(
-    Object.keys(getTableColumns(table))
-      .map(fieldName => `value ->> '${fieldName}'`)
-      .join(', '),
-  );
-  await deleteRows(
-    orm,
-    tableName,
-    rows.map(row => row.id),
-  );
-  await orm
-    .insert(table)
-    .select(sql`select ${fieldValues} from jsonb_each(${JSON.stringify(rows)})`);
-}
-
-export async function deleteRows(orm: Orm, tableName: TableName, rowIds: string[]): Promise<void> {
-  if (rowIds.length > 0) {
-    const table = getSyncedTable(tableName);
-    await orm
-      .delete(table)
-      .where(inArray(table.id, sql`(select value from json_each(${JSON.stringify(rowIds)}))`));
-  }
+  const rowIds = rows.map(row => row.id);
+  await deleteRows(orm, tableName, rowIds);
+  await insertRows(orm, tableName, rows);
 }

@@ -1,62 +1,25 @@
-import type {Row, TableName, TenantStore} from '@torit/domain';
-import {and, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
-import {getPreparedQuery} from './preparedQueries';
+import type {TenantStore} from '@torit/domain';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {stockMovements} from './schema';
 import type {Orm} from './shopDatabase';
-import {getSyncedColumn, getSyncedTable} from './syncedTables';
-
-async function selectRows<Name extends TableName>(
-  orm: Orm,
-  tableName: Name,
-  condition: SQL,
-): Promise<Row<Name>[]> {
-  const rows: unknown[] = await orm.select().from(getSyncedTable(tableName)).where(condition);
-  return rows as Row<Name>[];
-}
-
-async function selectRowsByColumn<Name extends TableName>(
-  orm: Orm,
-  tableName: Name,
-  columnName: PropertyKey,
-  value: string,
-): Promise<Row<Name>[]> {
-  const query = getPreparedQuery(orm, `${tableName}.${String(columnName)}`, () =>
-    orm
-      .select()
-      .from(getSyncedTable(tableName))
-      .where(eq(getSyncedColumn(tableName, columnName), sql.placeholder('value')))
-      .prepare(),
-  );
-  const rows: unknown[] = await query.all({value});
-  return rows as Row<Name>[];
-}
+import {getSyncedTable} from './syncedTables';
+import {insertRows, matchValues, selectRows} from './tableRows';
+import {getTableSql} from './tableSql';
 
 export function createSqliteTenantStore(orm: Orm): TenantStore {
   return {
     async getRow(tableName, rowId) {
-      const [row] = await selectRowsByColumn(orm, tableName, 'id', rowId);
+      const [row] = await selectRows(orm, tableName, 'id', [rowId]);
       return row ?? null;
     },
-    async getRows(tableName, rowIds) {
-      return rowIds.length === 0
-        ? []
-        : selectRows(orm, tableName, inArray(getSyncedTable(tableName).id, rowIds));
-    },
-    findRows(tableName, columnName, value) {
-      return selectRowsByColumn(orm, tableName, columnName, value);
-    },
-    async findRowsByValues(tableName, columnName, values) {
-      return values.length === 0
-        ? []
-        : selectRows(orm, tableName, inArray(getSyncedColumn(tableName, columnName), values));
-    },
+    getRows: (tableName, rowIds) => selectRows(orm, tableName, 'id', rowIds),
+    findRows: (tableName, columnName, value) => selectRows(orm, tableName, columnName, [value]),
+    findRowsByValues: (tableName, columnName, values) =>
+      selectRows(orm, tableName, columnName, values),
     async hasRow(tableName, columnName, value) {
-      const table = getSyncedTable(tableName);
-      const rows = await orm
-        .select({id: table.id})
-        .from(table)
-        .where(eq(getSyncedColumn(tableName, columnName), value))
-        .limit(1);
+      const {table} = getTableSql(tableName);
+      const condition = matchValues(tableName, columnName, [value]);
+      const rows = await orm.values(sql`select 1 from ${table} where ${condition} limit 1`);
       return rows.length > 0;
     },
     listLaterMovements({productId, branchId, createdAt}) {
@@ -71,11 +34,7 @@ export function createSqliteTenantStore(orm: Orm): TenantStore {
           ),
         );
     },
-    async insertRows(tableName, rows) {
-      if (rows.length > 0) {
-        await orm.insert(getSyncedTable(tableName)).values(rows);
-      }
-    },
+    insertRows: (tableName, rows) => insertRows(orm, tableName, rows),
     async updateRow(tableName, rowId, changes) {
       const table = getSyncedTable(tableName);
       await orm.update(table).set(changes).where(eq(table.id, rowId));

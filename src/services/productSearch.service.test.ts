@@ -11,7 +11,8 @@ import {
 } from '../../dev/devices';
 import {buildBulkLine, buildBulkProduct} from '../../dev/fixtures';
 import {stockUnits} from '../database/schema';
-import {deleteRows, replaceRows} from '../database/serverRows';
+import {replaceRows} from '../database/serverRows';
+import {deleteRows} from '../database/tableRows';
 import {listBestSellerIds} from './bestSeller.service';
 import {listUsedCategories} from './category.service';
 import type {PageRange} from './pagination';

@@ -9,8 +9,9 @@ import {
 import {isSameMinute} from 'date-fns/isSameMinute';
 import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {outbox} from '../database/schema';
-import {deleteRows, replaceRows} from '../database/serverRows';
+import {replaceRows} from '../database/serverRows';
 import type {Orm, ShopDatabase} from '../database/shopDatabase';
+import {deleteRows} from '../database/tableRows';
 import type {ApiClient} from './apiClient';
 import {advanceDownload, type DownloadState} from './downloadState';
 import {isOutboxEmpty} from './outbox';
@@ -44,6 +45,9 @@ function assertCurrentPage({payloadVersion}: ChangesPage): void {
  * versions, whatever its result, so a later page brings them.
  */
 async function applyChanges(orm: Orm, changes: TableChanges[]): Promise<void> {
+  if (changes.length === 0) {
+    return;
+  }
   const operations = await orm.select({changedKeys: outbox.changedKeys}).from(outbox);
   const queuedKeys = operations.flatMap(operation => operation.changedKeys);
   // A newer server may send tables that this build lacks.
