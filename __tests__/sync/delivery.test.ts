@@ -170,3 +170,15 @@ test('a sale has its final number although the pull fails', async () => {
     {receiptNo: 'BR1-2026-27-000001', seq: 1, syncState: 'synced'},
   ]);
 });
+
+test('an operation counts its failed pushes', async () => {
+  const {device, sellCable} = await setUpStockedShop();
+  await sellCable();
+  loseNextResponse(device, 'POST /sync/outbox');
+
+  await expect(device.syncNow()).rejects.toThrow('Network request failed');
+
+  expect(await device.session.database.orm.select().from(outbox)).toMatchObject([
+    {attemptCount: 1},
+  ]);
+});

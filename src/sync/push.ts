@@ -82,12 +82,17 @@ async function pushBatch(
     outbox.id,
     batch.map(operation => operation.id),
   );
-  await database.orm
-    .update(outbox)
-    .set({attemptCount: sql`${outbox.attemptCount} + 1`})
-    .where(isInBatch)
-    .catch(ignoreStorageFullError);
-  const {results = [], journalUpdate} = await requestResults(apiClient, batch);
+  const {results = [], journalUpdate} = await requestResults(apiClient, batch).catch(
+    async error => {
+      // Counted only after a failure, so that a successful push flushes to disk once.
+      await database.orm
+        .update(outbox)
+        .set({attemptCount: sql`${outbox.attemptCount} + 1`})
+        .where(isInBatch)
+        .catch(ignoreStorageFullError);
+      throw error;
+    },
+  );
   await database.runTransaction(async orm => {
     for (const operation of batch) {
       await saveResult(orm, operation, results);

@@ -33,10 +33,12 @@ function sendRecoveryRequest(
   return apiClient.sendRequest('POST', '/sync/recovery', request);
 }
 
-/** Operations that are too large for the report are pushed after the recovery, and keep their numbers. */
+/**
+ * Reports the oldest queued operations, which the server may have applied without its response arriving.
+ * If they are too large for the report, they are pushed after the recovery and keep their numbers.
+ */
 async function uploadOutbox(orm: Orm, apiClient: ApiClient): Promise<RecoveryStep> {
-  const batch = await readNextBatch(orm, LIMITS.pushOperationCount);
-  const queuedOperations = batch.filter(operation => operation.attemptCount > 0);
+  const queuedOperations = await readNextBatch(orm, LIMITS.pushOperationCount);
   try {
     return await sendRecoveryRequest(apiClient, {stepType: 'uploadOutbox', queuedOperations});
   } catch (error) {

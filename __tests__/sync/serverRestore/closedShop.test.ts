@@ -1,4 +1,4 @@
-import {syncDevices} from '../../../dev/devices';
+import {sellUnit, syncDevices} from '../../../dev/devices';
 import {updateDeviceState} from '../../../src/database/deviceState';
 import {updateDevice} from '../../../src/services/device.service';
 import {syncClosedShop} from '../../../src/session/closedShops';
@@ -23,6 +23,24 @@ test('a device on which everyone has signed out returns its sales to a restored 
   await syncWithoutSession(cashier);
 
   expect(await shop.listServerSeqs([saleId])).toEqual([1]);
+});
+
+test('a sale keeps its serial if the app was terminated during its push', async () => {
+  const {owner, cashier, ...shop} = await createShop();
+  const backup = await shop.backUp();
+  const firstSaleId = await sellUnit(cashier, shop.phone, 'A1');
+  const secondSaleId = await sellUnit(owner, shop.phone, 'A1');
+  cashier.sqlite.failStatements(/^(update|delete from) "outbox"/);
+  await expect(cashier.syncNow()).rejects.toThrow('Failed query: delete from "outbox"');
+  cashier.sqlite.failStatements(null);
+  await cashier.session.accounts.removeAllAccounts();
+  await owner.syncNow();
+  await backup.restoreBackup('dump');
+  await syncDevices(owner);
+
+  await syncWithoutSession(cashier);
+
+  expect(await shop.listServerSeqs([firstSaleId, secondSaleId])).toEqual([1, null]);
 });
 
 test('a signed-out device without a checkpoint erases its copy', async () => {

@@ -53,6 +53,7 @@ export const outbox = sqliteTable('outbox', {
   queueIndex: integer().primaryKey({autoIncrement: true}),
   id: text().notNull().unique(),
   ...operationColumns,
+  /** The number of failed pushes. */
   attemptCount: integer().notNull().default(0),
 });
 
