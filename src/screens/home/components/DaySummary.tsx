@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {QueryView} from '../../../components';
 import {OpenCredits} from '../../../components/payments/OpenCredits';
 import {useShopProfile} from '../../../context/ShopProfileContext';
@@ -6,6 +6,7 @@ import {selectDataAndError} from '../../../features/api';
 import {useListLatestSalesQuery} from '../../../features/historyApi';
 import {useGetHomeTotalsQuery} from '../../../features/reportApi';
 import {useIsTabHidden} from '../../../hooks/useIsTabHidden';
+import type {HomeTotals} from '../../../services/dailyTotals.service';
 import {CashDrawerCard} from './CashDrawerCard';
 import {ImportOffer} from './ImportOffer';
 import {LatestSalesCard} from './LatestSalesCard';
@@ -16,6 +17,20 @@ import {Shortcuts} from './Shortcuts';
 import {TodayCard} from './TodayCard';
 
 const LATEST_SALE_COUNT = 3;
+
+// Memoized, because each change of the selected tab renders `DaySummary`.
+const MemoizedLatestSalesCard = memo(LatestSalesCard);
+const TotalsCards = memo(({totals}: {totals: HomeTotals}): ReactNode => (
+  <>
+    <OpenCredits />
+    <ImportOffer />
+    <TodayCard totals={totals} />
+    {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}
+    <Shortcuts />
+    <CashDrawerCard />
+    <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
+  </>
+));
 
 export function DaySummary({date}: {date: string}): ReactNode {
   const {branch} = useShopProfile();
@@ -32,15 +47,9 @@ export function DaySummary({date}: {date: string}): ReactNode {
     <QueryView query={totalsQuery}>
       {totals => (
         <>
-          <OpenCredits />
-          <ImportOffer />
-          <TodayCard totals={totals} />
-          {totals.saleCount > 0 ? <PaymentSplitCard totals={totals} /> : <NoSalesCard />}
-          <Shortcuts />
-          <CashDrawerCard />
-          <MoneyFlowCard ledgerTotals={totals.ledgerTotals} />
+          <TotalsCards totals={totals} />
           <QueryView query={salesQuery}>
-            {sales => <LatestSalesCard sales={sales} currentDate={date} />}
+            {sales => <MemoizedLatestSalesCard sales={sales} currentDate={date} />}
           </QueryView>
         </>
       )}
