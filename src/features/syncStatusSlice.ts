@@ -25,10 +25,9 @@ export const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState,
   reducers: {
-    updateSyncStatus: (status, action: PayloadAction<Partial<SyncStatus>>) => ({
-      ...status,
-      ...action.payload,
-    }),
+    updateSyncStatus(status, action: PayloadAction<Partial<SyncStatus>>) {
+      Object.assign(status, action.payload);
+    },
   },
   selectors: {
     selectSyncStatus: status => status,
@@ -46,7 +45,7 @@ export function convertToStatusChanges(event: SyncEvent): Partial<SyncStatus> {
     case 'started':
       return {isSyncing: true};
     case 'pageStored':
-      return {lastError: null, awaitedDevices: []};
+      return {lastError: null, awaitedDevices: initialState.awaitedDevices};
     case 'succeeded':
       return {isSyncing: false, lastError: null};
     case 'failed':

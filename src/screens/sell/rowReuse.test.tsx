@@ -3,7 +3,8 @@ import {FlatList} from 'react-native';
 import {runInApp} from '../../../__tests__/support/appDriver';
 import {setUpShop} from '../../../__tests__/support/fakeShop';
 import {findTile, openSell, typeSearch} from '../../../__tests__/support/sellDriver';
-import {stockBulkProduct} from '../../../dev/devices';
+import {addDevice, sellLines, stockBulkProduct} from '../../../dev/devices';
+import {buildBulkLine} from '../../../dev/fixtures';
 
 test.each([
   {query: 'cab', productName: 'Cable', timestamp: 1_000, expectedSheetCount: 1},
@@ -40,8 +41,30 @@ test('loads the next page after a keystroke that found the same products', async
   typeSearch('mou');
   await waitForElementToBeRemoved(() => screen.getByText('Adapter'));
   await runInApp(() => typeSearch('mous'));
+  const getRowList = () =>
+    screen.UNSAFE_getAllByType(FlatList).find(list => list.props.numColumns === 1);
 
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  fireEvent(getRowList(), 'endReached');
 
-  await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(25));
+  await waitFor(() => expect(getRowList().props.data).toHaveLength(25));
+});
+
+test('the tiles return with the stock that changed during a search', async () => {
+  const {device} = await setUpShop();
+  const cable = await stockBulkProduct(device, 10, {nameEn: 'Cable', nameBn: 'তার'});
+  const mouse = await stockBulkProduct(device, 10, {nameEn: 'Mouse', nameBn: 'মাউস'});
+  const otherDevice = await addDevice(device);
+  device.setConnected(false);
+  await openSell(device);
+  await findTile('Cable');
+  typeSearch('mouse');
+  await waitForElementToBeRemoved(() => screen.getByText('Cable'));
+  await sellLines(otherDevice, [buildBulkLine(cable, {qty: 3}), buildBulkLine(mouse)]);
+  await otherDevice.syncNow();
+  await runInApp(() => device.setConnected(true));
+  await screen.findByText('9 pcs');
+
+  await runInApp(() => typeSearch(''));
+
+  expect(await findTile('Cable')).toHaveTextContent(/7 pcs/);
 });

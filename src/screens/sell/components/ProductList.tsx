@@ -1,4 +1,3 @@
-import {parseSearchInput} from '@torit/domain';
 import {memo, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -17,6 +16,7 @@ const TILE_GAP = SPACING.sm;
 
 interface ProductListProps {
   results: SellResults;
+  showsTiles: boolean;
   width: number;
   /** Dismissing the keyboard also blurs the search field. */
   dismissesKeyboardOnDrag: boolean;
@@ -27,6 +27,7 @@ interface ProductListProps {
 
 function ProductListView({
   results,
+  showsTiles,
   width,
   dismissesKeyboardOnDrag,
   onGesture,
@@ -36,7 +37,6 @@ function ProductListView({
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const [isScrolled, setIsScrolled] = useState(false);
-  const showsTiles = parseSearchInput(results.query).query === '';
   const columnCount = showsTiles
     ? Math.max(Math.floor(width / MIN_COLUMN_WIDTH / fontScale), MIN_COLUMN_COUNT)
     : 1;
@@ -102,7 +102,7 @@ function ProductListView({
   );
 }
 
-/** Shows tiles for browsing, and full-width rows for the results of typed text. */
+/** Shows `results` as tiles or as full-width rows. */
 export const ProductList = memo(ProductListView);
 
 const styles = StyleSheet.create({

@@ -1,9 +1,12 @@
-import {useCallback, type ReactNode} from 'react';
+import {parseSearchInput} from '@torit/domain';
+import {memo, useCallback, type ReactNode} from 'react';
+import {Column} from '../../../components';
 import {useCategoryFilter} from '../../../hooks/useCategoryFilter';
 import {useSellResults} from '../useSellResults';
 import type {Feedback, SellActions} from '../useSellScreen';
 import type {TileHandler} from './ProductItem';
 import {ProductList} from './ProductList';
+import {RetainedView} from './RetainedView';
 import {StatusRow} from './StatusRow';
 
 interface SearchResultsProps {
@@ -16,8 +19,7 @@ interface SearchResultsProps {
   actions: SellActions;
 }
 
-/** Everything below the search field. Arriving results re-render this and not the field. */
-export function SearchResults({
+function SearchResultsView({
   query,
   ignoresQuantity,
   feedback,
@@ -38,6 +40,17 @@ export function SearchResults({
       ),
     [actions, clearsPrefill],
   );
+  const showsTiles = parseSearchInput(results.query).query === '';
+  const list = (
+    <ProductList
+      {...listProps}
+      results={results}
+      showsTiles={showsTiles}
+      onGesture={handleGesture}
+      onClearCategory={clearCategory}
+      onAddOneOffLine={actions.openOneOffSheet}
+    />
+  );
   return (
     <>
       <StatusRow
@@ -47,13 +60,14 @@ export function SearchResults({
         actions={actions}
         onChangeCategory={setCategory}
       />
-      <ProductList
-        {...listProps}
-        results={results}
-        onGesture={handleGesture}
-        onClearCategory={clearCategory}
-        onAddOneOffLine={actions.openOneOffSheet}
-      />
+      {/* Every search changes from the tiles to the rows, and its sale changes back. */}
+      <Column isFlexible>
+        <RetainedView isVisible={showsTiles}>{list}</RetainedView>
+        <RetainedView isVisible={!showsTiles}>{list}</RetainedView>
+      </Column>
     </>
   );
 }
+
+/** Everything below the search field. Arriving results re-render this and not the field. */
+export const SearchResults = memo(SearchResultsView);
