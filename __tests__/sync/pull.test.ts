@@ -34,6 +34,19 @@ test('a page does not overwrite a sale made during its request', async () => {
   expect(await getUnit(device, 'A1')).toMatchObject({status: 'sold'});
 });
 
+test('pulling its own sale writes none of the sale’s tables', async () => {
+  const {device, sellCable} = await setUpStockedShop();
+  await sellCable();
+  const onChange = jest.fn();
+  runDuringNextRequest(device, 'GET /sync/changes', async () => {
+    device.session.database.subscribeToChanges(onChange);
+  });
+
+  await device.syncNow();
+
+  expect(onChange.mock.calls).toEqual([[['deviceState']]]);
+});
+
 test('a page that fails to apply is downloaded again', async () => {
   const {device, sellCable} = await setUpStockedShop();
   const otherDevice = await addDevice(device);
