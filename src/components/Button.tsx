@@ -31,7 +31,7 @@ export interface ButtonProps extends ButtonAction {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
-  /** Shares the width of a `Row` with its siblings. */
+  /** Shares the free width of a `Row` with its siblings. */
   isFlexible?: boolean;
 }
 
@@ -59,6 +59,7 @@ export function Button({
         styles.button,
         isLarge && styles.large,
         isFlexible && styles.flexible,
+        isFlexible && label.includes(' ') && styles.wrapping,
         {backgroundColor},
       ]}>
       {isBusy && <ActivityIndicator color={colors[textColor]} />}
@@ -88,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   large: {minHeight: 56, paddingHorizontal: SPACING.lg},
-  flexible: {flex: 1},
+  flexible: {flexGrow: 1},
+  // A label of one word does not shrink, because it would break inside the word.
+  wrapping: {flexShrink: 1},
   label: {flexShrink: 1},
 });
