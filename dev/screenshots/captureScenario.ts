@@ -6,7 +6,7 @@ import {SCREEN_SIZES, type PreviewBrowser} from '../browser/previewBrowser';
 import {startTestBackend, type TestBackend} from '../browser/testBackend';
 import {DEMO_LOGINS, seedDemoShop} from '../demoShop';
 import {createFakeDevice, createShopOnDevice} from '../devices';
-import {applyFontScale, captureAboveKeyboard} from './phoneConditions';
+import {applyFontScale, captureAboveKeyboard, removeFontScale} from './phoneConditions';
 import type {Scenario} from './scenario';
 
 export const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
@@ -75,6 +75,7 @@ export async function captureScenario(
     if (showsKeyboard) {
       await captureAboveKeyboard(app.page, path.join(outputDirectory, `${fileName}-keyboard.png`));
     }
+    await removeFontScale(app.page);
   }
 
   async function captureScreen(name: string): Promise<void> {
