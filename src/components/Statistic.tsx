@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   // The minimum width aligns the columns of cards that are stacked.
   statistic: {minWidth: '28%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   value: {flexShrink: 1},
-  row: {justifyContent: 'space-between', columnGap: SPACING.sm, paddingVertical: SPACING.sm},
+  row: {justifyContent: 'space-between', gap: SPACING.sm, paddingVertical: SPACING.sm},
 });

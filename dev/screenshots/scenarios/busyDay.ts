@@ -1,6 +1,7 @@
 // A busy day on a shared counter phone and the owner's own, with mistakes and double taps. It fails
 // unless Home, Reports and Close day show the totals of what was done.
 import {localizeDigits} from '@torit/domain';
+import type {Locator} from 'playwright-core';
 import {getCenterPosition, type AppPage} from '../../browser/appPage';
 import {addBulkProduct, typeCash} from '../../browser/counterSteps';
 import {
@@ -66,8 +67,10 @@ async function startReturn(app: AppPage, productName: string): Promise<void> {
 
 /** Waits until `label` is shown with `takaText`, a whole amount such as `1,150`. */
 function waitForAmount(app: AppPage, label: string, takaText: string): Promise<void> {
-  return app.page
-    .getByLabel(`${label}: ${localizeDigits(`৳${takaText}.00`, app.language)}`, {exact: true})
+  const getAmount = (text: string): Locator =>
+    app.page.getByLabel(`${label}: ${localizeDigits(`৳${text}`, app.language)}`, {exact: true});
+  return getAmount(takaText)
+    .or(getAmount(`${takaText}.00`))
     .filter({visible: true})
     .first()
     .waitFor();

@@ -39,7 +39,7 @@ describe('Sales by day', () => {
     expect(await screen.findByLabelText('Gross sales: ৳5,750.00')).toBeOnTheScreen();
     expect(
       screen.getAllByLabelText(/^Net cash/).map(element => element.props['aria-label']),
-    ).toEqual(['Net cash: ৳4,600.00', 'Net cash: ৳3,450.00', 'Net cash: ৳1,150.00']);
+    ).toEqual(['Net cash: ৳4,600', 'Net cash: ৳3,450', 'Net cash: ৳1,150']);
   });
 
   test('shows the return of an EMI sale on which nothing was collected', async () => {
@@ -55,9 +55,9 @@ describe('Sales by day', () => {
     await openReports();
 
     // Once for the month and once for the day.
-    expect(await screen.findAllByLabelText('Returned: ৳23,000.00')).toHaveLength(2);
-    expect(screen.getAllByLabelText('Net sales: ৳0.00')).toHaveLength(2);
-    expect(screen.getAllByLabelText('Net VAT: ৳0.00')).toHaveLength(2);
+    expect(await screen.findAllByLabelText('Returned: ৳23,000')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Net sales: ৳0')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Net VAT: ৳0')).toHaveLength(2);
   });
 
   test('steps to the previous month', async () => {

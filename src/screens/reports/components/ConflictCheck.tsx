@@ -9,7 +9,7 @@ import {useRootNavigation} from '../../../hooks/useRootNavigation';
 
 export function ConflictCheck({month}: {month: string}): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatMoney} = useFormatters();
+  const {formatDate, formatPrice} = useFormatters();
   const navigation = useRootNavigation();
   const conflictsQuery = useListMonthConflictsQuery(getMonthRange(month));
   return (
@@ -27,7 +27,7 @@ export function ConflictCheck({month}: {month: string}): ReactNode {
                 icon="warning-outline"
                 iconTone="warning"
                 title={sale.provisionalNo}
-                subtitle={`${formatDate(sale.saleDate)} · ${formatMoney(sale.totalMinor)}`}
+                subtitle={`${formatDate(sale.saleDate)} · ${formatPrice(sale.totalMinor)}`}
                 onPress={() => navigation.navigate('SaleDetail', {saleId: sale.id})}
               />
             ))}

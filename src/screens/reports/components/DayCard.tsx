@@ -7,7 +7,7 @@ import {TotalsStatistics} from './TotalsStatistics';
 
 export function DayCard({day, onPress}: {day: DailyTotals; onPress(): void}): ReactNode {
   const {t} = useTranslation();
-  const {formatDateWithWeekday, formatMoney} = useFormatters();
+  const {formatDateWithWeekday, formatPrice} = useFormatters();
   return (
     <Card isList>
       <ListRow
@@ -16,7 +16,7 @@ export function DayCard({day, onPress}: {day: DailyTotals; onPress(): void}): Re
         trailing={
           <Row gap="xs">
             <AppText size="heading" isBold>
-              {formatMoney(day.grossMinor)}
+              {formatPrice(day.grossMinor)}
             </AppText>
             <Icon name="chevron-forward" size={20} />
           </Row>

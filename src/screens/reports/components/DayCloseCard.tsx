@@ -46,7 +46,7 @@ function ResultBadges({result}: {result: CloseResult}): ReactNode {
 
 export function DayCloseCard({result, isBranchShown}: DayCloseCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDateTime, formatMoney} = useFormatters();
+  const {formatDateTime, formatPrice} = useFormatters();
   const navigation = useRootNavigation();
   const {id, branchId, staffId, createdAt, countedMinor} = result.close;
   const branch = useListBranchesQuery().data?.find(candidate => candidate.id === branchId);
@@ -55,7 +55,7 @@ export function DayCloseCard({result, isBranchShown}: DayCloseCardProps): ReactN
   return (
     <ListCard
       title={formatDateTime(createdAt)}
-      subtitle={`${authorText}\n${t('drawer.counted')} ${formatMoney(countedMinor)}`}
+      subtitle={`${authorText}\n${t('drawer.counted')} ${formatPrice(countedMinor)}`}
       onPress={() => navigation.navigate('Slip', {documentType: 'dayCloseSlip', documentId: id})}>
       <ResultBadges result={result} />
     </ListCard>

@@ -38,7 +38,7 @@ function GrossProfitCard({report}: {report: ProfitReport}): ReactNode {
 
 function BestProductsCard({bestProducts}: {bestProducts: BestProduct[]}): ReactNode {
   const {t} = useTranslation();
-  const {formatModelName, formatMoney} = useFormatters();
+  const {formatModelName, formatPrice} = useFormatters();
   return (
     <Card isList title={t('reports.profit.bestProducts')}>
       {bestProducts.map(({product, pieceCount, revenueMinor, profitMinor, uncostedLineCount}) => (
@@ -47,10 +47,10 @@ function BestProductsCard({bestProducts}: {bestProducts: BestProduct[]}): ReactN
           title={formatModelName(product)}
           subtitle={joinDetails(
             t('common.pieceCount', {count: pieceCount}),
-            formatMoney(revenueMinor),
+            formatPrice(revenueMinor),
             uncostedLineCount > 0
               ? t('reports.profit.costMissing')
-              : t('reports.profit.productProfit', {amount: formatMoney(profitMinor)}),
+              : t('reports.profit.productProfit', {amount: formatPrice(profitMinor)}),
           )}
         />
       ))}

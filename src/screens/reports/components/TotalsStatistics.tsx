@@ -21,10 +21,10 @@ interface TotalsStatisticsProps {
 export function TotalsStatistics({totals, areReturnsShown}: TotalsStatisticsProps): ReactNode {
   const {t} = useTranslation();
   const isVatShown = useIsVatRegistered() || hasVat(totals);
-  const {formatMoney} = useFormatters();
+  const {formatPrice} = useFormatters();
   const refundMinor = sumMoneyFlow(totals.ledgerTotals, {paymentType: 'refund'}).outMinor;
   const renderAmount = (label: string, amountMinor: number): ReactNode => (
-    <Statistic label={label} value={formatMoney(amountMinor)} valueSize="small" />
+    <Statistic label={label} value={formatPrice(amountMinor)} valueSize="small" />
   );
   return (
     <>
