@@ -121,7 +121,7 @@ export async function populateShop(owner: StaffClient) {
     'stock.receiveUnits': buildUnitReceipt('A4'),
     'stock.receiveBulk': bulkReceipt,
     'stock.adjustBulk': {productId: cable.id, branchId, countedPieceCount: 9, reason: 'Lost'},
-    'stock.transfer': transfer,
+    'stock.transfer': {...transfer, quantities: [{productId: cable.id, pieceCount: 2}]},
     'stock.correctUnit': {
       stockUnitId: unitCorrection.stockUnitId,
       changes: {secondarySerial: 'A2B'},
