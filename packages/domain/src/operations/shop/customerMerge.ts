@@ -38,3 +38,24 @@ export async function mergeCustomerByPhone(
     }
   }
 }
+
+/**
+ * Moves the sales of a merged `customer`, with their plans, back from `target`. Their printed name
+ * identifies them, so nothing moves if both customers have the same name.
+ */
+export async function restoreCustomerSales(
+  store: TenantStore,
+  customer: CustomerRow,
+  target: CustomerRow,
+): Promise<void> {
+  if (customer.name === target.name) {
+    return;
+  }
+  const targetSales = await store.findRows('sales', 'customerId', target.id);
+  for (const sale of targetSales.filter(({customerName}) => customerName === customer.name)) {
+    await store.updateRow('sales', sale.id, {customerId: customer.id});
+    for (const plan of await store.findRows('emiPlans', 'saleId', sale.id)) {
+      await store.updateRow('emiPlans', plan.id, {customerId: customer.id});
+    }
+  }
+}

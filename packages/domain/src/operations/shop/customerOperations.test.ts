@@ -94,6 +94,23 @@ describe('a customer who is added with a phone that exists', () => {
     });
   });
 
+  test.each([
+    ['sales', 'id'],
+    ['emiPlans', 'saleId'],
+  ])('takes only their own %s back when they are separated', async (tableName, saleIdField) => {
+    const firstSaleId = await shop.sellOnDue(100_00, {customer: shop.customer});
+    const secondSaleId = await shop.sellOnDue(200_00, {customer: duplicate});
+
+    await shop.runOperation('customer.update', {id: duplicate.id, changes: {phone: '01712345679'}});
+
+    expect(await shop.store.findRows(tableName, 'customerId', shop.customer.id)).toMatchObject([
+      {[saleIdField]: firstSaleId},
+    ]);
+    expect(await shop.store.findRows(tableName, 'customerId', duplicate.id)).toMatchObject([
+      {[saleIdField]: secondSaleId},
+    ]);
+  });
+
   test('passes a later edit on', async () => {
     await shop.runOperation('customer.update', {id: duplicate.id, changes: {address: 'Uttara'}});
 

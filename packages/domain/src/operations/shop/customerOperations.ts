@@ -11,7 +11,7 @@ import {createChangesSchema} from '../fieldChanges';
 import {acceptLatestChanges} from '../operationOrder';
 import {APPLIED} from '../outcome';
 import {insertNewRow, requireRow} from '../tenantStore';
-import {findCurrentCustomer, mergeCustomerByPhone} from './customerMerge';
+import {findCurrentCustomer, mergeCustomerByPhone, restoreCustomerSales} from './customerMerge';
 
 const customerFieldsSchema = z.object({
   name: nameSchema,
@@ -48,6 +48,7 @@ export const updateCustomerOperation = defineOperation({
     const latestChanges = await acceptLatestChanges(context, customer.id, changes);
     if (latestChanges) {
       await store.updateRow('customers', customer.id, {...latestChanges, mergedIntoId: null});
+      await restoreCustomerSales(store, customer, currentCustomer);
       await mergeCustomerByPhone(store, {...customer, ...latestChanges});
     }
     return APPLIED;
