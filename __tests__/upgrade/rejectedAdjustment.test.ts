@@ -52,3 +52,11 @@ test('a retry of the converted count syncs with the same difference', async () =
     expect.objectContaining({id: MOVEMENT_ID, countedPieceCount: 17, pieceDelta: -1}),
   );
 });
+
+test('the count excludes its own movement, which no pull has deleted yet', async () => {
+  const device = await openDeviceAfter(REJECTION_STATEMENTS);
+
+  const operations = await listRejectedOperations(device);
+
+  expect(operations.find(({id}) => id === OPERATION_ID).payload.countedPieceCount).toBe(17);
+});

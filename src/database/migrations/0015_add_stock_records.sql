@@ -44,6 +44,8 @@ UPDATE outbox SET payload = json_set(json_remove(payload, '$.pieceDelta'), '$.co
 		AND stock_movements.id NOT IN (
 			SELECT changed_key.value ->> 'rowId' FROM outbox AS later, json_each(later.changed_keys) AS changed_key
 			WHERE later.queue_index >= outbox.queue_index
+			UNION SELECT changed_key.value ->> 'rowId' FROM rejected_operations AS later, json_each(later.changed_keys) AS changed_key
+			WHERE later.queue_index >= outbox.queue_index
 		)
 ))) WHERE operation_type = 'stock.adjustBulk';--> statement-breakpoint
 UPDATE rejected_operations SET payload = json_set(json_remove(payload, '$.pieceDelta'), '$.countedPieceCount', max(0, (payload ->> 'pieceDelta') + (
@@ -52,6 +54,8 @@ UPDATE rejected_operations SET payload = json_set(json_remove(payload, '$.pieceD
 		AND stock_movements.created_at <= rejected_operations.created_at
 		AND stock_movements.id NOT IN (
 			SELECT changed_key.value ->> 'rowId' FROM outbox AS later, json_each(later.changed_keys) AS changed_key
+			WHERE later.queue_index >= rejected_operations.queue_index
+			UNION SELECT changed_key.value ->> 'rowId' FROM rejected_operations AS later, json_each(later.changed_keys) AS changed_key
 			WHERE later.queue_index >= rejected_operations.queue_index
 		)
 ))) WHERE operation_type = 'stock.adjustBulk';--> statement-breakpoint
