@@ -66,7 +66,7 @@ function restrictToPayouts(findPairs: PairingRule): PairingRule {
     );
 }
 
-/** Money that the shop pays out is recorded without a transaction ID. */
+/** A payout has no transaction ID unless a correction added one. */
 const WALLET_RULES = [...ID_RULES, ...AMOUNT_RULES.map(restrictToPayouts)];
 
 /** Returns `month` with margins for its transactions' counterparts and for their other candidates. */
