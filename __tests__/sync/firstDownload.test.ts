@@ -1,5 +1,6 @@
 import {deriveEmiPlanId} from '@torit/domain';
-import {addDevice, collectInstalment, sellUnit} from '../../dev/devices';
+import {addDevice, collectInstalment, sellUnit, voidSale} from '../../dev/devices';
+import {buildCustomer} from '../../dev/fixtures';
 import {readTables} from '../../dev/simulation/tables';
 import {updateDeviceState} from '../../src/database/deviceState';
 import {findCodeMatch} from '../../src/services/codeLookup.service';
@@ -201,5 +202,37 @@ describe('a device whose cursor a migration has reset', () => {
     await device.syncNow();
 
     expect(await readTables(device)).toEqual(await readServerTables());
+  });
+});
+
+describe('a sale that a repeated download has brought without its payment', () => {
+  let device;
+  let saleId;
+
+  beforeEach(async () => {
+    device = await addDevice(shop.device);
+    saleId = await sellUnit(shop.device, shop.phone, 'A2');
+    await shop.queueCableSales(30);
+    const customer = buildCustomer({phone: '01912345678'});
+    await shop.device.commitOperation('customer.create', customer);
+    await shop.device.commitOperation('sale.addCustomer', {saleId, customer});
+    await shop.device.syncNow();
+    await updateDeviceState(device.session.database.orm, {pullCursor: 0});
+    await pullOnePage(device);
+    await pullOnePage(device);
+  });
+
+  test('cannot be voided', async () => {
+    await expect(voidSale(device, saleId)).rejects.toThrow('lacks lines or payments');
+  });
+
+  test('is refunded in full once the download is complete', async () => {
+    await device.syncNow();
+
+    await voidSale(device, saleId);
+
+    expect(await device.listRows('payments')).toContainEqual(
+      expect.objectContaining({saleId, paymentType: 'void', amountMinor: -43_500_00}),
+    );
   });
 });

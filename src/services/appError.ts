@@ -9,7 +9,7 @@ import {PrinterError, type PrinterErrorCode} from '../platform/printer';
 import {ApprovalRequiredError} from '../session/approvalPrompt';
 import {ConnectionError} from '../sync/apiClient';
 import {ClockUnconfirmedError} from '../sync/sessionClock';
-import {DownloadIncompleteError} from '../sync/withheldFields';
+import {DownloadIncompleteError} from '../sync/downloadState';
 
 export type AppErrorCode =
   | RejectionReason

@@ -3,15 +3,14 @@ import {
   getHeldUnits,
   getReturnVatIdentity,
   isReturnBlockedByConflict,
-  listSaleLines,
   OperationRejectedError,
-  requireRow,
   type OperationPayload,
 } from '@torit/domain';
 import {createSqliteTenantStore} from '../database/sqliteTenantStore';
 import type {ShopSession} from '../session/shopSession';
 import {issueDocumentHeader} from './document.service';
 import {commitPreparedOperation} from './operation.service';
+import {getSaleRecord} from './saleRecord.service';
 
 export type ReturnRequest = Pick<
   OperationPayload<'sale.return'>,
@@ -24,8 +23,8 @@ export async function returnSale(session: ShopSession, request: ReturnRequest): 
   const creditNoteId = generateId();
   await commitPreparedOperation(session, async (orm, createdAt) => {
     const store = createSqliteTenantStore(orm);
-    const sale = await requireRow(store, 'sales', saleId);
-    if (isReturnBlockedByConflict(sale, await listSaleLines(store, saleId))) {
+    const {sale, lines} = await getSaleRecord(orm, saleId);
+    if (isReturnBlockedByConflict(sale, lines)) {
       throw new OperationRejectedError('sale_in_conflict', `sale ${saleId} has syncState conflict`);
     }
     const header = await issueDocumentHeader(orm, session, 'creditNote', createdAt);

@@ -31,6 +31,8 @@ export interface DownloadProgress {
   completedFraction: number;
 }
 
+export class DownloadIncompleteError extends Error {}
+
 type Cursors = DownloadCursors & {pullCursor: number};
 
 function advanceCursors(state: DownloadState, page: ChangesPage): Cursors {

@@ -4,9 +4,7 @@ import {getDeviceState, updateDeviceState} from '../database/deviceState';
 import {photos} from '../database/schema';
 import type {Orm} from '../database/shopDatabase';
 import {getSyncedColumn, getSyncedTable} from '../database/syncedTables';
-import {lacksRestrictedFields} from './downloadState';
-
-export class DownloadIncompleteError extends Error {}
+import {DownloadIncompleteError, lacksRestrictedFields} from './downloadState';
 
 async function eraseFields(orm: Orm, fieldGroups: FieldGroup[]): Promise<void> {
   for (const tableName of listRestrictedTables(fieldGroups)) {
