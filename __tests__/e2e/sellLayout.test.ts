@@ -57,7 +57,10 @@ function getProducts() {
 async function showResults(text: string, layout: 'tiles' | 'rows') {
   await app.fillField(app.t('sell.searchPlaceholder'), text);
   await app.page.waitForFunction(
-    isRow => document.querySelector('[aria-label^="Baseus"]')?.clientWidth > 300 === isRow,
+    isRow =>
+      document.querySelector('[aria-label^="Baseus"]:not([aria-hidden="true"] *)')?.clientWidth >
+        300 ===
+      isRow,
     layout === 'rows',
   );
 }
@@ -96,6 +99,19 @@ test.each([
   }
 
   expect(await lastProduct.count()).toBe(1);
+});
+
+test('returns to the first tile after a search', async () => {
+  await showResults('', 'tiles');
+  const initialBounds = await getVerticalBounds(getProducts().first());
+  await app.page.mouse.move(180, 300);
+  await app.page.mouse.wheel(0, 400);
+  await showResults('cable', 'rows');
+
+  await showResults('', 'tiles');
+
+  expect(initialBounds.top).toBeGreaterThan(0);
+  expect(await getVerticalBounds(getProducts().first())).toEqual(initialBounds);
 });
 
 test('shows a toast below the search field and the held carts', async () => {

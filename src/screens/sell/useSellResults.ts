@@ -12,21 +12,26 @@ import {useBestSellerIds} from './useBestSellerIds';
 const PAGE_SIZE = 20;
 
 export interface SellResults extends QueryState<ProductSearchResult[]> {
-  /** The first search that returned `data`. Results stay until a newer search changes them. */
-  query: string;
-  category: ProductCategory | null;
+  /**
+   * The first filter that returned `data`. Results stay until a newer search changes them. It is a
+   * new object each time that it is entered, even if it equals an earlier one.
+   */
+  filter: {query: string; category: ProductCategory | null};
   /** Does nothing on the last page. */
   fetchNextPage?(): void;
 }
 
-const PENDING_RESULTS: SellResults = {query: '', category: null, refetch: () => undefined};
+const PENDING_RESULTS: SellResults = {
+  filter: {query: '', category: null},
+  refetch: () => undefined,
+};
 
 /** Finishing a word often finds the same products. An empty list differs, as it quotes its query. */
 function haveSameRows(left: SellResults, right: SellResults): boolean {
   const {data: leftRows = []} = left;
   const {data: rightRows = []} = right;
   return (
-    (left.query === '') === (right.query === '') &&
+    (left.filter.query === '') === (right.filter.query === '') &&
     leftRows.length > 0 &&
     leftRows.length === rightRows.length &&
     leftRows.every((row, index) => areResultsEqual(row, rightRows[index]))
@@ -40,6 +45,7 @@ function haveSameRows(left: SellResults, right: SellResults): boolean {
 export function useSellResults(query: string, category: ProductCategory | null): SellResults {
   const {database, branchId} = useSession();
   const leadingProductIds = useBestSellerIds();
+  const filter = useMemo(() => ({query, category}), [query, category]);
   const [results, setResults] = useState(PENDING_RESULTS);
   const latestResultsRef = useRef(PENDING_RESULTS);
 
@@ -47,12 +53,12 @@ export function useSellResults(query: string, category: ProductCategory | null):
     if (!leadingProductIds) {
       return undefined;
     }
-    const search = {query, branchId, category, allowsQuantityPrefix: true, leadingProductIds};
+    const search = {...filter, branchId, allowsQuantityPrefix: true, leadingProductIds};
     let limit = PAGE_SIZE;
     let isObsolete = false;
 
     async function runSearch(): Promise<void> {
-      const nextResults: SellResults = {query, category, refetch: runSearch};
+      const nextResults: SellResults = {filter, refetch: runSearch};
       const requestedLimit = limit;
       try {
         nextResults.data = await searchProducts(database, search, {offset: 0, limit});
@@ -85,7 +91,7 @@ export function useSellResults(query: string, category: ProductCategory | null):
       isObsolete = true;
       unsubscribe();
     };
-  }, [database, branchId, query, category, leadingProductIds]);
+  }, [database, branchId, filter, leadingProductIds]);
 
   return useMemo(
     () => ({...results, fetchNextPage: () => latestResultsRef.current.fetchNextPage?.()}),

@@ -1,4 +1,4 @@
-import {memo, useEffect, useRef, useState, type ReactNode} from 'react';
+import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
@@ -45,13 +45,13 @@ function ProductListView({
 
   const listRef = useRef<FlatList<ProductSearchResult>>(null);
   const scrollOffsetRef = useRef(0);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (scrollOffsetRef.current > 0) {
       scrollOffsetRef.current = 0;
       listRef.current?.scrollToOffset({offset: 0, animated: false});
       setIsScrolled(false);
     }
-  }, [results.query, results.category]);
+  }, [results.filter]);
 
   return (
     <FlatList
@@ -78,8 +78,8 @@ function ProductListView({
           <QueryView query={results}>
             {() => (
               <NoResults
-                searchText={results.query}
-                hasCategory={results.category !== null}
+                searchText={results.filter.query}
+                hasCategory={results.filter.category !== null}
                 onClearCategory={onClearCategory}
                 onAddOneOffLine={onAddOneOffLine}
               />
