@@ -114,6 +114,23 @@ test('returns to the first tile after a search', async () => {
   expect(await getVerticalBounds(getProducts().first())).toEqual(initialBounds);
 });
 
+test('keeps its position when it loads a page after a keystroke with the same results', async () => {
+  await showResults('', 'tiles');
+  await showResults('cabl', 'rows');
+  await showResults('cable', 'rows');
+  await app.page.mouse.move(180, 300);
+  const topPositions = [];
+
+  for (let stepCount = 0; stepCount < 8; stepCount += 1) {
+    await app.page.mouse.wheel(0, 200);
+    await app.page.waitForTimeout(200);
+    topPositions.push((await getVerticalBounds(getProducts().first())).top);
+  }
+
+  expect(topPositions.at(-1)).toBeLessThan(0);
+  expect(topPositions).toEqual(topPositions.toSorted((left, right) => right - left));
+});
+
 test('shows a toast below the search field and the held carts', async () => {
   await openCartFromBar(app, 1);
 

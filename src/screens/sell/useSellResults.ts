@@ -12,17 +12,19 @@ import {useBestSellerIds} from './useBestSellerIds';
 const PAGE_SIZE = 20;
 
 export interface SellResults extends QueryState<ProductSearchResult[]> {
-  /**
-   * The first filter that returned `data`. Results stay until a newer search changes them. It is a
-   * new object each time that it is entered, even if it equals an earlier one.
-   */
-  filter: {query: string; category: ProductCategory | null};
+  /** The first search that returned `data`. Results stay until a newer search changes them. */
+  query: string;
+  category: ProductCategory | null;
+  /** Increases when another query or category changes `data`, but not with a page or the stock. */
+  listVersion: number;
   /** Does nothing on the last page. */
   fetchNextPage?(): void;
 }
 
 const PENDING_RESULTS: SellResults = {
-  filter: {query: '', category: null},
+  query: '',
+  category: null,
+  listVersion: 0,
   refetch: () => undefined,
 };
 
@@ -31,7 +33,7 @@ function haveSameRows(left: SellResults, right: SellResults): boolean {
   const {data: leftRows = []} = left;
   const {data: rightRows = []} = right;
   return (
-    (left.filter.query === '') === (right.filter.query === '') &&
+    (left.query === '') === (right.query === '') &&
     leftRows.length > 0 &&
     leftRows.length === rightRows.length &&
     leftRows.every((row, index) => areResultsEqual(row, rightRows[index]))
@@ -45,7 +47,6 @@ function haveSameRows(left: SellResults, right: SellResults): boolean {
 export function useSellResults(query: string, category: ProductCategory | null): SellResults {
   const {database, branchId} = useSession();
   const leadingProductIds = useBestSellerIds();
-  const filter = useMemo(() => ({query, category}), [query, category]);
   const [results, setResults] = useState(PENDING_RESULTS);
   const latestResultsRef = useRef(PENDING_RESULTS);
 
@@ -53,12 +54,12 @@ export function useSellResults(query: string, category: ProductCategory | null):
     if (!leadingProductIds) {
       return undefined;
     }
-    const search = {...filter, branchId, allowsQuantityPrefix: true, leadingProductIds};
+    const search = {query, branchId, category, allowsQuantityPrefix: true, leadingProductIds};
     let limit = PAGE_SIZE;
     let isObsolete = false;
 
     async function runSearch(): Promise<void> {
-      const nextResults: SellResults = {filter, refetch: runSearch};
+      const nextResults: SellResults = {query, category, listVersion: 0, refetch: runSearch};
       const requestedLimit = limit;
       try {
         nextResults.data = await searchProducts(database, search, {offset: 0, limit});
@@ -75,8 +76,13 @@ export function useSellResults(query: string, category: ProductCategory | null):
       if (isObsolete) {
         return;
       }
-      if (!haveSameRows(latestResultsRef.current, nextResults)) {
-        setResults(nextResults);
+      const latestResults = latestResultsRef.current;
+      if (!haveSameRows(latestResults, nextResults)) {
+        const isNewList = latestResults.query !== query || latestResults.category !== category;
+        setResults(({listVersion}) => ({
+          ...nextResults,
+          listVersion: isNewList ? listVersion + 1 : listVersion,
+        }));
       }
       latestResultsRef.current = nextResults;
     }
@@ -91,7 +97,7 @@ export function useSellResults(query: string, category: ProductCategory | null):
       isObsolete = true;
       unsubscribe();
     };
-  }, [database, branchId, filter, leadingProductIds]);
+  }, [database, branchId, query, category, leadingProductIds]);
 
   return useMemo(
     () => ({...results, fetchNextPage: () => latestResultsRef.current.fetchNextPage?.()}),

@@ -1,4 +1,4 @@
-import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
+import {memo, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {CartLine} from '../../../cart/cart';
@@ -45,13 +45,13 @@ function ProductListView({
 
   const listRef = useRef<FlatList<ProductSearchResult>>(null);
   const scrollOffsetRef = useRef(0);
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (scrollOffsetRef.current > 0) {
       scrollOffsetRef.current = 0;
       listRef.current?.scrollToOffset({offset: 0, animated: false});
       setIsScrolled(false);
     }
-  }, [results.filter]);
+  }, [results.listVersion]);
 
   return (
     <FlatList
@@ -78,8 +78,8 @@ function ProductListView({
           <QueryView query={results}>
             {() => (
               <NoResults
-                searchText={results.filter.query}
-                hasCategory={results.filter.category !== null}
+                searchText={results.query}
+                hasCategory={results.category !== null}
                 onClearCategory={onClearCategory}
                 onAddOneOffLine={onAddOneOffLine}
               />

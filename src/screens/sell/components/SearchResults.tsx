@@ -40,7 +40,7 @@ function SearchResultsView({
       ),
     [actions, clearsPrefill],
   );
-  const showsTiles = parseSearchInput(results.filter.query).query === '';
+  const showsTiles = parseSearchInput(results.query).query === '';
   const list = (
     <ProductList
       {...listProps}
