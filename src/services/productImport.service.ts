@@ -34,6 +34,15 @@ function splitIntoBatches<Item>(items: Item[]): Item[][] {
   );
 }
 
+function compareIds(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** Ids are random, so an unsorted batch would rewrite pages throughout each index on the product. */
+function sortByProductId<Item>(items: Item[], getProductId: (item: Item) => string): Item[] {
+  return [...items].sort((left, right) => compareIds(getProductId(left), getProductId(right)));
+}
+
 /** Opens the file picker. Returns null if the user dismisses it. */
 export async function pickProductFile({
   platform,
@@ -93,11 +102,14 @@ export async function saveProductImport(
     vatRatePct: product.vatRatePct ?? defaults.vatRatePct,
     warrantyMonths: product.warrantyMonths ?? defaults.warrantyMonths,
   }));
+  const sortedProducts = sortByProductId(completeProducts, product => product.id);
+  const sortedStocks = sortByProductId(plan.openingStocks, stock => stock.productId);
+  const sortedUnits = sortByProductId(plan.units, unit => unit.productId);
   const batches: Partial<ImportBatch>[] = [
-    ...splitIntoBatches(completeProducts).map(newProducts => ({newProducts})),
+    ...splitIntoBatches(sortedProducts).map(newProducts => ({newProducts})),
     ...splitIntoBatches(plan.updates).map(updates => ({updates})),
-    ...splitIntoBatches(plan.openingStocks).map(openingStocks => ({openingStocks})),
-    ...splitIntoBatches(plan.units).map(units => ({units})),
+    ...splitIntoBatches(sortedStocks).map(openingStocks => ({openingStocks})),
+    ...splitIntoBatches(sortedUnits).map(units => ({units})),
   ];
   const {branchId} = session;
   for (const [index, batch] of batches.entries()) {
