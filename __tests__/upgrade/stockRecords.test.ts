@@ -47,6 +47,21 @@ test('a queued replacement gains the serial of its unit', async () => {
   expect(rows).toMatchObject([{payload: {replacementSerial: 'A7'}}]);
 });
 
+test('a queued void gains the serial of the unit that it took back', async () => {
+  const unitKey = {
+    tableName: 'stockUnits',
+    rowId: deriveStockUnitId(RELEASED_IDS.businessId, 'A7'),
+  };
+  const device = await restoreReleasedDevice('ownerDevice', undefined, sql =>
+    sql.replace(/('sale\.void'.*?'\[)(?=\{"tableName")/, `$1${JSON.stringify(unitKey)},`),
+  );
+  const {orm} = (await openDeviceSession(device)).session.database;
+
+  const rows = await orm.select().from(outbox).where(eq(outbox.operationType, 'sale.void'));
+
+  expect(rows.flatMap(row => row.payload.heldSerials)).toEqual(['A7']);
+});
+
 test('the converted count syncs with the same difference', async () => {
   expect(await shop.ownerDevice.listRows('stockMovements')).toContainEqual(
     expect.objectContaining({productId: products.charger, countedPieceCount: 17, pieceDelta: -1}),
