@@ -32,7 +32,7 @@ export interface DocumentReference {
   documentId: string;
 }
 
-/** A pull can deliver a document before some of its lines. It must not print without them. */
+/** A download of history can deliver a document before some of its lines. It must not print without them. */
 function assertLinesComplete(
   lines: SaleLine[],
   {id, totalMinor}: {id: string; totalMinor: number},

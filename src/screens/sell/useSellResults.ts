@@ -21,6 +21,8 @@ export interface SellResults extends QueryState<ProductSearchResult[]> {
   fetchNextPage?(): void;
 }
 
+type SearchResponse = Omit<SellResults, 'listVersion'>;
+
 const PENDING_RESULTS: SellResults = {
   query: '',
   category: null,
@@ -29,7 +31,7 @@ const PENDING_RESULTS: SellResults = {
 };
 
 /** Finishing a word often finds the same products. An empty list differs, as it quotes its query. */
-function haveSameRows(left: SellResults, right: SellResults): boolean {
+function haveSameRows(left: SearchResponse, right: SearchResponse): boolean {
   const {data: leftRows = []} = left;
   const {data: rightRows = []} = right;
   return (
@@ -48,7 +50,7 @@ export function useSellResults(query: string, category: ProductCategory | null):
   const {database, branchId} = useSession();
   const leadingProductIds = useBestSellerIds();
   const [results, setResults] = useState(PENDING_RESULTS);
-  const latestResultsRef = useRef(PENDING_RESULTS);
+  const latestResultsRef = useRef<SearchResponse>(PENDING_RESULTS);
 
   useEffect(() => {
     if (!leadingProductIds) {
@@ -59,7 +61,7 @@ export function useSellResults(query: string, category: ProductCategory | null):
     let isObsolete = false;
 
     async function runSearch(): Promise<void> {
-      const nextResults: SellResults = {query, category, listVersion: 0, refetch: runSearch};
+      const nextResults: SearchResponse = {query, category, refetch: runSearch};
       const requestedLimit = limit;
       try {
         nextResults.data = await searchProducts(database, search, {offset: 0, limit});
